@@ -1,0 +1,49 @@
+import js from '@eslint/js';
+import expoConfig from 'eslint-config-expo/flat.js';
+import prettierConfig from 'eslint-config-prettier';
+import globals from 'globals';
+
+const TEST_FILES = ['**/__tests__/**', 'apps/*/test/**', 'packages/*/test/**'];
+
+const DEV_IMPORTS = { group: ['**/dev/**', '@ramplight/dev'], message: 'Production code cannot import from dev/.' };
+const FIREBASE_IMPORTS = { group: ['firebase/*'], message: 'Only lib/api/ and firebase/ use the Firebase SDK.' };
+const SCREEN_IMPORTS = { group: ['**/screens/**', '**/navigation/**'], message: 'Imports run from screens down.' };
+const VIEW_IMPORTS = { group: ['**/components/**'], message: 'Imports run from components down.' };
+const HOOK_IMPORTS = { group: ['**/hooks/**', '**/stores/**'], message: 'Imports run from hooks down.' };
+const FRAMEWORK_IMPORTS = { group: ['firebase*', 'react*', 'node:*', '**/apps/**'], message: 'The domain is pure.' };
+
+function restrictImports(files, patterns) {
+  return {
+    files,
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS, ...patterns] }] },
+  };
+}
+
+export default [
+  { ignores: ['**/dist/', '**/.cache/', '**/.expo/', '**/android/', '**/ios/', '**/test-results/'] },
+  js.configs.recommended,
+  ...expoConfig,
+  prettierConfig,
+  {
+    languageOptions: { ecmaVersion: 'latest', parserOptions: { ecmaVersion: 'latest' }, globals: globals.node },
+    // The TypeScript resolver is the one that understands `exports` in package.json. It checks no types.
+    settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
+    rules: {
+      curly: 'error',
+      eqeqeq: 'error',
+      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true }, 'newlines-between': 'never' }],
+      'no-nested-ternary': 'error',
+      'no-unused-vars': ['error', { args: 'after-used', ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+      'react/no-unescaped-entities': ['error', { forbid: ['>', '}'] }],
+    },
+  },
+  { files: TEST_FILES, languageOptions: { globals: globals.jest } },
+  restrictImports(['apps/**', 'packages/**'], []),
+  restrictImports(['packages/domain/**'], [FRAMEWORK_IMPORTS]),
+  restrictImports(['apps/mobile/{screens,navigation}/**'], [FIREBASE_IMPORTS]),
+  restrictImports(['apps/mobile/components/**'], [FIREBASE_IMPORTS, SCREEN_IMPORTS]),
+  restrictImports(['apps/mobile/{hooks,stores}/**'], [FIREBASE_IMPORTS, SCREEN_IMPORTS, VIEW_IMPORTS]),
+  restrictImports(['apps/mobile/lib/**'], [SCREEN_IMPORTS, VIEW_IMPORTS, HOOK_IMPORTS]),
+];
