@@ -1,0 +1,66 @@
+import { checkEligibility } from '../booking/eligibility.js';
+import { getEarliestStart, getLastBookableDate } from '../booking/timeLimits.js';
+import { HOUR_MS, SLOT_MS } from '../time/duration.js';
+import { getInstant } from '../time/timeZone.js';
+import { findConflict } from './busyIndex.js';
+
+export const SUGGESTION_DAY_COUNT = 14;
+
+/** Returns the aircraft of `aircraftList` that the pilot may fly on `flightDate`. */
+export function listEligibleAircraft({ aircraftList, pilot, instructor, currencyDefinitions }, flightDate) {
+  // Aircraft with the same type, endorsement flag and status have the same result, so each group is checked once.
+  const resultByGroup = new Map();
+  return aircraftList.filter((aircraft) => {
+    const groupKey = `${aircraft.type}:${aircraft.requiresEndorsement}:${aircraft.status}`;
+    if (!resultByGroup.has(groupKey)) {
+      const { isEligible } = checkEligibility({ pilot, aircraft, instructor, currencyDefinitions, flightDate });
+      resultByGroup.set(groupKey, isEligible);
+    }
+    return resultByGroup.get(groupKey);
+  });
+}
+
+function listFreeTimesOnDate(search, date, context) {
+  const { durationMs, pilot, instructor } = search;
+  const { openingMinute, closingMinute, timezone } = context.organization;
+  const eligibleAircraft = listEligibleAircraft(search, date);
+  if (eligibleAircraft.length === 0) {
+    return [];
+  }
+  const busyIndex = search.getBusyIndex(date);
+  const closingAt = getInstant(date, closingMinute, timezone);
+
+  const drafts = [];
+  let startAt = Math.max(getInstant(date, openingMinute, timezone), getEarliestStart(context));
+  while (startAt + durationMs <= closingAt) {
+    const draft = { memberId: pilot.id, instructorId: instructor?.id ?? null, startAt, endAt: startAt + durationMs };
+    const arePeopleFree = !findConflict(busyIndex, draft);
+    const aircraft =
+      arePeopleFree && eligibleAircraft.find(({ id }) => !findConflict(busyIndex, { ...draft, aircraftId: id }));
+    if (aircraft) {
+      drafts.push({ ...draft, aircraftId: aircraft.id });
+    }
+    startAt += aircraft ? durationMs : SLOT_MS;
+  }
+  return drafts;
+}
+
+/**
+ * Returns up to `search.maxCount` booking drafts on `search.dates`: the earliest non-overlapping times within opening
+ * hours at which an aircraft of `search.aircraftList`, the instructor and the pilot are free and the pilot is eligible.
+ * `search.getBusyIndex(date)` is called only for the dates that the search reaches.
+ */
+export function findNextFreeTimes(search, context) {
+  if (search.durationMs > context.organization.maxBookingHours * HOUR_MS) {
+    return [];
+  }
+  const lastBookableDate = getLastBookableDate(context);
+  const drafts = [];
+  for (const date of search.dates) {
+    if (drafts.length >= search.maxCount || date > lastBookableDate) {
+      break;
+    }
+    drafts.push(...listFreeTimesOnDate(search, date, context));
+  }
+  return drafts.slice(0, search.maxCount);
+}

@@ -1,0 +1,72 @@
+import { isSameAircraftType } from '../aircraft/identity.js';
+import { findBlockingInspection } from '../aircraft/inspections.js';
+import { checkBookingEligibility } from '../booking/directory.js';
+import { isInstructor } from '../roles.js';
+import { getFlightDate } from '../time/slots.js';
+import { addBusyInterval, findConflict } from './busyIndex.js';
+
+// `field` is the booking field to replace: 'aircraftId' or 'instructorId'.
+
+function listCandidateIds(booking, field, directory) {
+  if (field === 'aircraftId') {
+    return [...directory.aircraftById.keys()];
+  }
+  const instructors = [...directory.profilesById.values()].filter((profile) => profile.active && isInstructor(profile));
+  return instructors.map(({ id }) => id).filter((id) => id !== booking.memberId);
+}
+
+function isValidReplacement({ booking, field, busyIndex, directory }, replacementId) {
+  const draft = { ...booking, [field]: replacementId };
+  if (replacementId === booking[field] || findConflict(busyIndex, draft)) {
+    return false;
+  }
+  const flightDate = getFlightDate(booking, directory.timeZone);
+  if (field === 'aircraftId' && findBlockingInspection(directory.aircraftById.get(replacementId), flightDate)) {
+    return false;
+  }
+  return checkBookingEligibility(draft, directory).isEligible;
+}
+
+/** Returns the ids that can replace `booking[field]`: free at that time, and with the pilot still eligible. */
+export function listReplacementIds({ booking, field, busyIndex, directory }) {
+  const search = { booking, field, busyIndex, directory };
+  return listCandidateIds(booking, field, directory).filter((id) => isValidReplacement(search, id));
+}
+
+function reserveReplacement(busyIndex, { booking, replacementId }) {
+  if (replacementId) {
+    addBusyInterval(busyIndex, replacementId, {
+      bookingId: booking.id,
+      startAt: booking.startAt,
+      endAt: booking.endAt,
+    });
+  }
+}
+
+/** Returns a copy of `busyIndex` in which each { booking, replacementId } occupies its replacement. */
+export function reserveReplacements(busyIndex, proposals) {
+  const reservedIndex = new Map([...busyIndex].map(([resourceId, intervals]) => [resourceId, [...intervals]]));
+  proposals.forEach((proposal) => reserveReplacement(reservedIndex, proposal));
+  return reservedIndex;
+}
+
+/**
+ * Returns { booking, replacementId } for each booking, with null where nothing fits. A proposed aircraft has the type
+ * of the original. `overrides` maps booking ids to the replacements that staff chose, which proposals then avoid.
+ */
+export function proposeReplacements({ bookings, field, busyIndex, directory, overrides = {} }) {
+  const getAircraftType = (aircraftId) => directory.aircraftById.get(aircraftId).type;
+  const proposals = bookings.map((booking) => ({ booking, replacementId: overrides[booking.id] ?? null }));
+  const reservedIndex = reserveReplacements(busyIndex, proposals);
+
+  for (const proposal of proposals.filter(({ booking }) => !(booking.id in overrides))) {
+    const { booking } = proposal;
+    const search = { booking, field, busyIndex: reservedIndex, directory };
+    const equivalentIds = listCandidateIds(booking, field, directory).filter(
+      (id) => field === 'instructorId' || isSameAircraftType(getAircraftType(id), getAircraftType(booking.aircraftId)),
+    );
+    proposal.replacementId = equivalentIds.find((id) => isValidReplacement(search, id)) ?? null;
+    reserveReplacement(reservedIndex, proposal);
+  }
+  return proposals;
+}

@@ -1,0 +1,56 @@
+import { LIMITS } from '../limits.js';
+import { DAY_MS, HOUR_MS } from '../time/duration.js';
+import { expandRecurrence } from '../time/recurrence.js';
+import { hasOverlap } from '../time/slots.js';
+import { fromFloatingTime, getLocalDate, toFloatingTime } from '../time/timeZone.js';
+
+/** The resource ids of a weather closure. Every other block has an aircraft id or a member id as `resourceId`. */
+export const CLOSURE_SCOPES = ['all_flights', 'solo_flights'];
+
+/** Returns the intervals of an unavailability that overlap `range`, without its skipped occurrences. */
+export function expandUnavailability(unavailability, range, timeZone) {
+  const { startAt, endAt, rrule, skippedDates } = unavailability;
+  if (!rrule) {
+    return hasOverlap(unavailability, range) ? [{ startAt, endAt }] : [];
+  }
+  // The length is measured in wall time, so that the end of an occurrence also keeps its wall time.
+  const wallDurationMs = toFloatingTime(endAt, timeZone) - toFloatingTime(startAt, timeZone);
+  const { occurrencesUtc } = expandRecurrence({
+    rrule,
+    timeZone,
+    localStart: new Date(toFloatingTime(startAt, timeZone)).toISOString().slice(0, 16),
+    range: { startAt: range.startAt - wallDurationMs - DAY_MS, endAt: range.endAt },
+  });
+  return occurrencesUtc
+    .map((occurrence) => ({
+      startAt: occurrence.getTime(),
+      endAt: fromFloatingTime(toFloatingTime(occurrence.getTime(), timeZone) + wallDurationMs, timeZone),
+    }))
+    .filter((interval) => hasOverlap(interval, range))
+    .filter((interval) => !skippedDates.includes(getLocalDate(interval.startAt, timeZone)));
+}
+
+/** Returns the closure scopes that apply to a booking. No closure applies to a ground lesson. */
+export function listClosureScopes({ aircraftId, instructorId }) {
+  if (!aircraftId) {
+    return [];
+  }
+  return instructorId ? ['all_flights'] : CLOSURE_SCOPES;
+}
+
+/** Returns the resource ids whose unavailability blocks a booking. An instructor may still rent on a day off. */
+export function listBlockingResourceIds(booking) {
+  return [booking.aircraftId, booking.instructorId, ...listClosureScopes(booking)].filter(Boolean);
+}
+
+/** Returns the range in which a booking must start in order to overlap `closure`. */
+export function getClosureSearchRange(closure) {
+  return { startAt: closure.startAt - LIMITS.maxBookingHours * HOUR_MS, endAt: closure.endAt };
+}
+
+export function isBlockedBy(booking, unavailability, timeZone) {
+  return (
+    listBlockingResourceIds(booking).includes(unavailability.resourceId) &&
+    expandUnavailability(unavailability, booking, timeZone).length > 0
+  );
+}

@@ -1,0 +1,51 @@
+import { DomainError } from '../errors.js';
+import { isStaff } from '../roles.js';
+import { addDaysToDate } from '../time/calendarDate.js';
+import { HOUR_MS, SLOT_MS } from '../time/duration.js';
+import { getSlotStart } from '../time/slots.js';
+import { getLocalDate } from '../time/timeZone.js';
+
+/** Returns the first slot that `member` can book. For staff that is the slot in progress, so a walk-in can fly. */
+export function getEarliestStart({ organization, member, now }) {
+  const slotStart = getSlotStart(now, organization.timezone);
+  return isStaff(member) || slotStart === now ? slotStart : slotStart + SLOT_MS;
+}
+
+export function getLastBookableDate({ organization, now }) {
+  return addDaysToDate(getLocalDate(now, organization.timezone), organization.maxDaysAhead);
+}
+
+/** Returns the error code for an interval that is empty, off the slot boundaries or too long, or null. */
+export function findLengthViolation({ startAt, endAt }, { timezone, maxBookingHours }) {
+  if (endAt <= startAt) {
+    return 'invalid_time_range';
+  }
+  if (getSlotStart(startAt, timezone) !== startAt || getSlotStart(endAt, timezone) !== endAt) {
+    return 'time_not_on_slot';
+  }
+  return endAt - startAt > maxBookingHours * HOUR_MS ? 'booking_too_long' : null;
+}
+
+function findStartViolation({ startAt }, { organization, member, now }) {
+  if (startAt < getEarliestStart({ organization, member, now })) {
+    return 'start_in_past';
+  }
+  const startDate = getLocalDate(startAt, organization.timezone);
+  return startDate > getLastBookableDate({ organization, now }) ? 'too_far_ahead' : null;
+}
+
+/** Returns the error code of the first booking limit that `interval` breaks when `member` books it, or null. */
+export function findTimeViolation(interval, { organization, member, now }) {
+  return findLengthViolation(interval, organization) ?? findStartViolation(interval, { organization, member, now });
+}
+
+export function buildTimeViolationError(code, { startAt, endAt }, { maxBookingHours, maxDaysAhead }) {
+  return new DomainError(code, 'Interval breaks a booking limit', { startAt, endAt, maxBookingHours, maxDaysAhead });
+}
+
+export function assertBookableTime(interval, { organization, member, now }) {
+  const code = findTimeViolation(interval, { organization, member, now });
+  if (code) {
+    throw buildTimeViolationError(code, interval, organization);
+  }
+}

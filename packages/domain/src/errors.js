@@ -1,0 +1,82 @@
+/** Every code that an operation can fail with. The app chooses the user's text by this code. */
+export const ERROR_CODES = [
+  // Requests
+  'unauthenticated',
+  'forbidden',
+  'invalid_input',
+  'not_found',
+  'internal',
+  // Booking
+  'slot_taken',
+  'pilot_busy',
+  'resource_unavailable',
+  'invalid_time_range',
+  'time_not_on_slot',
+  'booking_too_long',
+  'too_far_ahead',
+  'start_in_past',
+  'not_eligible',
+  'invalid_instructor',
+  'invalid_transition',
+  'booking_changed',
+  'bookings_affected',
+  // Dispatch and billing
+  'no_show_too_early',
+  'aircraft_checked_out',
+  'earlier_booking_open',
+  'early_check_out_unconfirmed',
+  'long_flight_unconfirmed',
+  'inspection_overdue',
+  'meter_reading_missing',
+  'meter_decreased',
+  'account_no_missing',
+  'billing_link_disabled',
+  'billing_retry_unavailable',
+  // Currency
+  'date_in_future',
+  'item_read_only',
+  'self_attestation',
+  // Administration
+  'duplicate_registration',
+  'duplicate_email',
+  'duplicate_account_no',
+  'last_admin',
+  'member_checked_out',
+  'inspection_limit',
+  'grounding_squawk_open',
+  // Accounts
+  'invite_invalid',
+  'invite_expired',
+  'invite_used',
+  'invite_revoked',
+  'invite_wrong_account',
+  'invite_requires_sign_in',
+  'not_invitable',
+  'already_member',
+  'email_not_sent',
+  'email_rate_limited',
+  // Import and export
+  'file_empty',
+  'file_too_large',
+  'file_is_workbook',
+  'file_not_utf8',
+  'file_unclosed_quote',
+  'name_column_missing',
+  'import_too_large',
+  'import_has_errors',
+  'export_too_large',
+];
+
+/** An expected failure. `details` is JSON, goes to the client, and is appended to the message as name=value pairs. */
+export class DomainError extends Error {
+  constructor(code, description, details = {}) {
+    if (!ERROR_CODES.includes(code)) {
+      throw new TypeError(`Unknown error code: code=${code}`);
+    }
+    const pairs = Object.entries(details).map(([name, value]) => `${name}=${JSON.stringify(value)}`);
+    super(pairs.length > 0 ? `${description}: ${pairs.join(', ')}` : description);
+    this.name = 'DomainError';
+    this.code = code;
+    this.details = details;
+  }
+}

@@ -1,0 +1,84 @@
+import { MEDICAL_CLASSES } from '../currency/medical.js';
+import { LIMITS } from '../limits.js';
+import { dateSchema, emailSchema } from '../schemas/common.js';
+
+/** A file never creates an admin. */
+export const IMPORT_ROLES = ['pilot', 'student', 'instructor', 'dispatcher'];
+
+const REPLACEMENT_CHARACTER = '\uFFFD';
+
+// A spreadsheet shows a long number as 1.23457E+11 and saves that text, which has lost digits.
+const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d+$/i;
+
+// Each check returns an error code or null.
+
+function checkText(value) {
+  if (typeof value !== 'string') {
+    return null;
+  }
+  if (value.includes(REPLACEMENT_CHARACTER)) {
+    return 'invalid_character';
+  }
+  return value.length > LIMITS.nameLength ? 'text_too_long' : null;
+}
+
+function checkDate(value, latestDate) {
+  if (value === null) {
+    return null;
+  }
+  if (!dateSchema.safeParse(value).success) {
+    return 'invalid_date';
+  }
+  return latestDate && value > latestDate ? 'date_in_future' : null;
+}
+
+function checkRole(role) {
+  if (role === 'admin') {
+    return 'admin_role';
+  }
+  return IMPORT_ROLES.includes(role) ? null : 'unknown_role';
+}
+
+function checkBoolean(value) {
+  return typeof value === 'boolean' ? null : 'invalid_boolean';
+}
+
+function checkMedicalExpiry({ medicalClass, medicalExpiresAt }) {
+  const requiresExpiry = MEDICAL_CLASSES.includes(medicalClass) && medicalClass !== 'not_required';
+  return requiresExpiry && !medicalExpiresAt ? 'missing_medical_expiry' : checkDate(medicalExpiresAt);
+}
+
+const FIELD_CHECKS = {
+  fullName: (row) => (row.fullName ? null : 'missing_name'),
+  email: (row) => (!row.email || emailSchema.safeParse(row.email).success ? null : 'invalid_email'),
+  phone: (row) => (SCIENTIFIC_NOTATION.test(row.phone) ? 'rounded_number' : null),
+  billingAccountNo: (row) => (SCIENTIFIC_NOTATION.test(row.billingAccountNo) ? 'rounded_number' : null),
+  role: (row) => checkRole(row.role),
+  active: (row) => checkBoolean(row.active),
+  canInstruct: (row) => checkBoolean(row.canInstruct),
+  medicalClass: (row) =>
+    !row.medicalClass || MEDICAL_CLASSES.includes(row.medicalClass) ? null : 'unknown_medical_class',
+  medicalExpiresAt: checkMedicalExpiry,
+  flightReviewLastDate: (row, today) => checkDate(row.flightReviewLastDate, today),
+};
+
+function checkEndorsement({ aircraftType, date, expiresAt }, role, today) {
+  // A student's endorsement expires 90 days after its date, so the date cannot be omitted.
+  const missingDateCode = role === 'student' && !date ? 'missing_endorsement_date' : null;
+  return [
+    { code: checkText(aircraftType) ?? missingDateCode, value: aircraftType },
+    { code: checkDate(date, today), value: date },
+    { code: checkDate(expiresAt), value: expiresAt },
+  ].map((result) => ({ ...result, field: 'endorsements' }));
+}
+
+/** Returns { code, field, value } for each value of an import row that is not valid on its own. */
+export function listFieldErrors(row, today) {
+  const fieldResults = Object.entries(FIELD_CHECKS).map(([field, checkField]) => ({
+    code: checkText(row[field]) ?? checkField(row, today),
+    field,
+    value: row[field],
+  }));
+  const endorsementResults = row.endorsements.flatMap((endorsement) => checkEndorsement(endorsement, row.role, today));
+  return [...fieldResults, ...endorsementResults].filter((result) => result.code);
+}

@@ -1,0 +1,17 @@
+export const LIMITS = {
+  nameLength: 120,
+  noteLength: 1000,
+  maxBookingHours: 168,
+  maxDaysAhead: 365,
+  cancelNoticeHours: 720,
+  minPasswordLength: 8,
+  inviteValidityDays: 14,
+  invitesPerRequest: 25,
+  accountEmailsPerHour: 5,
+  importFileBytes: 5 * 1024 * 1024,
+  importDocumentCount: 5000,
+  exportFlightCount: 20000,
+  inspectionsPerAircraft: 40,
+  replacementsPerRequest: 50,
+  seriesWeekCount: 53,
+};

@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import { AIRCRAFT_STATUSES } from '../aircraft/identity.js';
+import { INSPECTION_PRESETS } from '../aircraft/inspections.js';
+import {
+  affectedBookingsSchema,
+  buildIntegerSchema,
+  buildLabelSchema,
+  buildNoteSchema,
+  flagSchema,
+  idSchema,
+  meterSchema,
+  optionalDateSchema,
+  optionalIdSchema,
+  optionalNoteSchema,
+} from './common.js';
+
+export const aircraftIdSchema = z.object({ aircraftId: idSchema });
+
+export const aircraftFormSchema = z.object({
+  registration: buildLabelSchema('Enter the registration.').toUpperCase(),
+  type: buildLabelSchema('Enter the aircraft type.'),
+  rateCode: buildLabelSchema('Enter the rate code that your billing system uses.'),
+  status: z.enum(AIRCRAFT_STATUSES),
+  requiresEndorsement: z.boolean(),
+  hobbs: meterSchema,
+  tach: meterSchema,
+});
+
+/** `changes` holds the edited fields only, so an open form cannot undo a check-in or a grounding. */
+export const updateAircraftSchema = aircraftIdSchema.extend({
+  changes: aircraftFormSchema.partial(),
+  affectedBookings: affectedBookingsSchema,
+});
+
+export const resetMeterSchema = aircraftIdSchema.extend({ meter: z.enum(['hobbs', 'tach']), reading: meterSchema });
+
+export const squawkFormSchema = z.object({
+  description: buildNoteSchema('Describe what is wrong.'),
+  isGrounding: flagSchema,
+});
+
+export const reportSquawkSchema = aircraftIdSchema.extend(squawkFormSchema.shape);
+
+export const updateSquawkSchema = z.object({
+  squawkId: idSchema,
+  state: z.enum(['deferred', 'resolved']),
+  note: optionalNoteSchema,
+  shouldReturnToService: flagSchema,
+});
+
+export const inspectionIdSchema = aircraftIdSchema.extend({ inspectionId: idSchema });
+
+/** `isNewSignOff` records that the inspection was done again; otherwise the values correct the existing record. */
+export const saveInspectionSchema = aircraftIdSchema
+  .extend({
+    inspectionId: optionalIdSchema,
+    kind: z.enum([...Object.keys(INSPECTION_PRESETS), 'custom']),
+    label: buildLabelSchema('Name the inspection.'),
+    basis: z.enum(['calendar', 'tach']),
+    interval: buildIntegerSchema(1, 5000),
+    lastDate: optionalDateSchema,
+    lastInspectionHours: meterSchema.nullable().default(null),
+    isRequired: z.boolean(),
+    isNewSignOff: flagSchema,
+  })
+  .refine(({ basis, lastDate }) => basis !== 'calendar' || lastDate !== null, {
+    path: ['lastDate'],
+    message: 'Choose the date it was last done.',
+  })
+  .refine(({ basis, lastInspectionHours }) => basis !== 'tach' || lastInspectionHours !== null, {
+    path: ['lastInspectionHours'],
+    message: 'Enter the tach reading when it was last done.',
+  });

@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { CANCEL_REASONS } from '../booking/cancellation.js';
+import { LIMITS } from '../limits.js';
+import {
+  flagSchema,
+  idSchema,
+  instantSchema,
+  optionalIdSchema,
+  optionalLabelSchema,
+  optionalNoteSchema,
+} from './common.js';
+
+const intervalShape = { startAt: instantSchema, endAt: instantSchema };
+
+/** `memberId` is the pilot and defaults to the caller. */
+const bookingDraftSchema = z.object({
+  ...intervalShape,
+  memberId: optionalIdSchema,
+  aircraftId: optionalIdSchema,
+  instructorId: optionalIdSchema,
+});
+
+/** With `aircraftType`, `aircraftId` is only the first choice among the aircraft of that type. */
+export const createBookingSchema = bookingDraftSchema.extend({ aircraftType: optionalLabelSchema });
+
+export const bookingIdSchema = z.object({ bookingId: idSchema });
+
+/** `expectedRevision` is the revision that the caller saw. The operation fails when the booking has changed since. */
+export const bookingActionSchema = bookingIdSchema.extend({ expectedRevision: z.int().min(1).optional() });
+
+/** An omitted resource stays as it is, and null removes it. */
+export const reassignBookingSchema = bookingActionSchema.extend({
+  aircraftId: idSchema.nullable().optional(),
+  instructorId: idSchema.nullable().optional(),
+});
+
+export const rescheduleBookingSchema = reassignBookingSchema.extend(intervalShape);
+
+export const extendBookingSchema = bookingActionSchema.extend({ endAt: instantSchema });
+
+export const noteFormSchema = z.object({ note: optionalNoteSchema });
+
+export const declineBookingSchema = bookingActionSchema.extend(noteFormSchema.shape);
+
+export const cancellationFormSchema = noteFormSchema.extend({
+  reason: z.enum(CANCEL_REASONS, 'Choose a reason.'),
+  shouldWaive: flagSchema,
+  includesFollowing: flagSchema,
+});
+
+export const cancelBookingSchema = bookingActionSchema.extend(cancellationFormSchema.shape);
+
+export const previewSeriesSchema = bookingDraftSchema.extend({ weekCount: z.int().min(1).max(LIMITS.seriesWeekCount) });
+
+export const createSeriesSchema = bookingDraftSchema.extend({
+  weekIndexes: z.array(z.int().min(0).lt(LIMITS.seriesWeekCount)).min(1).max(LIMITS.seriesWeekCount),
+});
+
+export const applyReplacementsSchema = z.object({
+  replacements: z.array(reassignBookingSchema).min(1).max(LIMITS.replacementsPerRequest),
+});
+
+export const joinStandbySchema = z.object({ ...intervalShape, aircraftId: idSchema, instructorId: optionalIdSchema });
+
+export const standbyIdSchema = z.object({ standbyId: idSchema });

@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { DOCUMENT_KINDS } from '../currency/items.js';
+import { LANDING_KINDS } from '../currency/landings.js';
+import { MEDICAL_CLASSES } from '../currency/medical.js';
+import {
+  buildIntegerSchema,
+  buildLabelSchema,
+  dateSchema,
+  idSchema,
+  optionalDateSchema,
+  optionalIdSchema,
+} from './common.js';
+
+export const itemIdSchema = z.object({ itemId: idSchema });
+
+/** Which of the nullable fields an item needs depends on its kind; see listRequiredItemFields. */
+export const saveCurrencyItemSchema = z
+  .object({
+    itemId: optionalIdSchema,
+    memberId: idSchema,
+    kind: z.enum([...DOCUMENT_KINDS, ...LANDING_KINDS]),
+    definitionId: optionalIdSchema,
+    medicalClass: z.enum(MEDICAL_CLASSES).nullable().default(null),
+    lastDate: optionalDateSchema,
+    expiresAt: optionalDateSchema,
+    count: buildIntegerSchema(1, 99).nullable().default(null),
+  })
+  .refine(({ kind, definitionId }) => (kind === 'custom') === (definitionId !== null), { path: ['definitionId'] });
+
+export const definitionIdSchema = z.object({ definitionId: idSchema });
+
+export const saveCurrencyDefinitionSchema = z
+  .object({
+    definitionId: optionalIdSchema,
+    label: buildLabelSchema('Name the item.'),
+    validity: z.enum(['none', 'date', 'days', 'months']),
+    validityLength: buildIntegerSchema(1, 999).nullable().default(null),
+    entryRole: z.enum(['member', 'instructor', 'staff']),
+    blocksSolo: z.boolean(),
+  })
+  .refine(({ validity, validityLength }) => !['days', 'months'].includes(validity) || validityLength !== null, {
+    path: ['validityLength'],
+    message: 'Enter how long it lasts.',
+  });
+
+export const endorsementIdSchema = z.object({ endorsementId: idSchema });
+
+export const recordEndorsementSchema = z
+  .object({
+    memberId: idSchema,
+    aircraftType: buildLabelSchema('Choose an aircraft type.'),
+    date: dateSchema,
+    expiresAt: optionalDateSchema,
+  })
+  .refine(({ date, expiresAt }) => expiresAt === null || expiresAt >= date, {
+    path: ['expiresAt'],
+    message: 'Choose an expiry after the endorsement date.',
+  });

@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits.js';
+import { DAY_MINUTES, SLOT_MINUTES } from '../time/duration.js';
+import { isValidTimeZone } from '../time/timeZone.js';
+import { allowBlank, buildIntegerSchema, buildLabelSchema, dateSchema, emailSchema, flagSchema } from './common.js';
+
+const nameSchema = buildLabelSchema('Enter the name of the organization.');
+const minuteSchema = z.int().min(0).max(DAY_MINUTES).multipleOf(SLOT_MINUTES);
+
+export const createOrganizationSchema = z.object({
+  name: nameSchema,
+  timezone: z.string('Enter a time zone.').refine(isValidTimeZone, 'Enter an IANA time zone such as America/Denver.'),
+  email: emailSchema,
+  adminName: buildLabelSchema('Enter the name of the first admin.').default('Admin'),
+});
+
+export const updateOrganizationSchema = z
+  .object({
+    name: nameSchema,
+    cancelNoticeHours: buildIntegerSchema(0, LIMITS.cancelNoticeHours),
+    maxBookingHours: buildIntegerSchema(1, LIMITS.maxBookingHours),
+    maxDaysAhead: buildIntegerSchema(1, LIMITS.maxDaysAhead),
+    requiresApproval: z.boolean(),
+    openingMinute: minuteSchema,
+    closingMinute: minuteSchema,
+  })
+  .refine(({ openingMinute, closingMinute }) => closingMinute > openingMinute, {
+    path: ['closingMinute'],
+    message: 'Choose a closing time after opening.',
+  });
+
+const billingUrlSchema = z
+  .url({ protocol: /^https$/, error: 'Enter an address that starts with https://.' })
+  .max(LIMITS.noteLength, 'Use at most 1,000 characters.')
+  .refine((url) => !/^https:\/*[^/?#]*@/i.test(url), 'Put credentials in the token, not in the address.');
+
+const billingTokenSchema = z
+  .string()
+  .trim()
+  .max(4096, 'Use at most 4,096 characters.')
+  .regex(/^[!-~]+$/, 'A token has no spaces or accented letters.');
+
+/** A blank `token` keeps the stored one unless `shouldRemoveToken` is set. */
+export const saveBillingLinkSchema = z
+  .object({
+    isEnabled: z.boolean(),
+    url: allowBlank(billingUrlSchema),
+    token: allowBlank(billingTokenSchema),
+    shouldRemoveToken: flagSchema,
+  })
+  .refine(({ isEnabled, url }) => !isEnabled || url !== null, {
+    path: ['url'],
+    message: 'Enter the address of your billing system.',
+  });
+
+export const monthlyReportSchema = z.object({ month: z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/) });
+
+export const exportFlightsSchema = z
+  .object({ firstDate: dateSchema, lastDate: dateSchema })
+  .refine(({ firstDate, lastDate }) => lastDate >= firstDate, {
+    path: ['lastDate'],
+    message: 'Choose a date on or after the first.',
+  });
