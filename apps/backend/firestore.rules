@@ -1,0 +1,112 @@
+rules_version = '2';
+
+// A client writes only what it owns: its preferences, and `readAt` on its notifications. No rule grants a write because
+// of a role; staff act through the callables. A path without a rule (slots, private, invites, accountEmails,
+// emailRateLimits) is for the server alone.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    match /users/{userId}/memberships/{orgId} {
+      allow read: if request.auth != null && request.auth.uid == userId;
+    }
+
+    match /organizations/{orgId} {
+      function getMemberId() {
+        return get(/databases/$(database)/documents/users/$(request.auth.uid)/memberships/$(orgId)).data.memberId;
+      }
+
+      // Role and `active` come from the member itself, so a change applies to the next request.
+      function getMember() {
+        return get(/databases/$(database)/documents/organizations/$(orgId)/members/$(getMemberId())).data;
+      }
+
+      function isActiveMember() {
+        return request.auth != null && getMember().active == true;
+      }
+
+      function isOwner(memberId) {
+        return isActiveMember() && getMemberId() == memberId;
+      }
+
+      function hasRole(roles) {
+        return isActiveMember() && getMember().role in roles;
+      }
+
+      function isStaff() {
+        return hasRole(['dispatcher', 'admin']);
+      }
+
+      function isInstructorOrStaff() {
+        return hasRole(['instructor', 'dispatcher', 'admin']);
+      }
+
+      function isParticipant(booking) {
+        return isActiveMember() && getMemberId() in booking.participantIds;
+      }
+
+      allow get: if isActiveMember();
+
+      match /{collection}/{documentId} {
+        allow read: if collection in ['aircraft', 'currencyDefinitions', 'freeBusy', 'instructors', 'squawks', 'unavailabilities']
+          && isActiveMember();
+      }
+
+      match /members/{memberId} {
+        allow read: if isStaff() || isOwner(memberId);
+      }
+
+      match /memberProfiles/{memberId} {
+        allow read: if isInstructorOrStaff() || isOwner(memberId);
+      }
+
+      match /bookings/{bookingId} {
+        allow read: if isStaff() || isParticipant(resource.data);
+
+        match /events/{eventId} {
+          allow read: if isStaff()
+            || isParticipant(get(/databases/$(database)/documents/organizations/$(orgId)/bookings/$(bookingId)).data);
+        }
+      }
+
+      match /currencyItems/{itemId} {
+        allow read: if isInstructorOrStaff() || isOwner(resource.data.memberId);
+      }
+
+      match /endorsements/{endorsementId} {
+        allow read: if isInstructorOrStaff() || isOwner(resource.data.memberId);
+      }
+
+      match /standbyRequests/{standbyId} {
+        allow read: if isOwner(resource.data.memberId);
+      }
+
+      match /preferences/{memberId} {
+        allow get: if isOwner(memberId);
+        allow create, update: if isOwner(memberId)
+          && request.resource.data.keys().hasOnly([
+            'bookingChangeEmail', 'currencyEmail', 'currencyDevice', 'flightReminderDevice', 'standbyEmail',
+            'organizationEmail'
+          ])
+          && request.resource.data.values().hasOnly([true, false]);
+      }
+
+      match /notifications/{notificationId} {
+        allow read: if isOwner(resource.data.memberId);
+        allow update: if isOwner(resource.data.memberId)
+          && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['readAt'])
+          && request.resource.data.readAt is int;
+      }
+
+      match /billingDeliveries/{bookingId} {
+        allow read: if isStaff();
+      }
+
+      match /importJobs/{importJobId} {
+        allow read: if hasRole(['admin']);
+      }
+
+      match /deletionRequests/{memberId} {
+        allow read: if hasRole(['admin']) || isOwner(memberId);
+      }
+    }
+  }
+}

@@ -1,0 +1,8 @@
+import { emailFormSchema } from '@ramplight/domain';
+import { queueAccountEmail } from './queueAccountEmail.js';
+
+export const inputSchema = emailFormSchema;
+
+export function sendPasswordResetEmail(context, { email }) {
+  return queueAccountEmail(context, { kind: 'password_reset', email });
+}

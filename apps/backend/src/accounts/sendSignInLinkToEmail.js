@@ -1,0 +1,8 @@
+import { emailFormSchema } from '@ramplight/domain';
+import { queueAccountEmail } from './queueAccountEmail.js';
+
+export const inputSchema = emailFormSchema;
+
+export function sendSignInLinkToEmail(context, { email }) {
+  return queueAccountEmail(context, { kind: 'sign_in', email });
+}

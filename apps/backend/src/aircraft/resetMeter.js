@@ -1,0 +1,32 @@
+import { ADMIN_ROLES, DomainError, resetMeterSchema, subtractHours } from '@ramplight/domain';
+import { readRecord, runTransaction, updateRecord } from '../firestore/records.js';
+
+export const inputSchema = resetMeterSchema;
+export const allowedRoles = ADMIN_ROLES;
+
+/** Restates tach-based inspections on the new meter, so that their remaining hours stay the same. */
+function rebaseInspections({ inspections, tach }, newTach) {
+  const offsetHours = subtractHours(tach, newTach);
+  const rebaseHours = (hours) => (hours === null ? null : subtractHours(hours, offsetHours));
+  return inspections.map((inspection) => ({
+    ...inspection,
+    lastInspectionHours: rebaseHours(inspection.lastInspectionHours),
+    previousDueHours: rebaseHours(inspection.previousDueHours),
+  }));
+}
+
+/** Records that the Hobbs meter or the tach was replaced by one that shows `reading`. */
+export function resetMeter(context, { aircraftId, meter, reading }) {
+  return runTransaction(context, async (scope) => {
+    const aircraft = await readRecord(scope, 'aircraft', aircraftId);
+    if (aircraft.openBookingId) {
+      throw new DomainError('aircraft_checked_out', 'Meter cannot be reset during a check-out', { aircraftId });
+    }
+    const fields =
+      meter === 'hobbs'
+        ? { hobbs: reading, hobbsBookingId: null }
+        : { tach: reading, tachBookingId: null, inspections: rebaseInspections(aircraft, reading) };
+    updateRecord(scope, 'aircraft', { id: aircraftId, ...fields });
+    return { aircraftId };
+  });
+}

@@ -1,0 +1,41 @@
+import { applyAttemptResult } from '@ramplight/domain';
+import { loadOrganizationContext, readRecord, runTransaction, updateRecord } from '../firestore/records.js';
+
+function isAwaitingTask(delivery, taskId) {
+  return delivery.state === 'queued' && delivery.taskId === taskId;
+}
+
+async function postDelivery(context, delivery) {
+  if (!context.organization.billingLinkEnabled) {
+    return { outcome: 'link_disabled', httpStatus: null };
+  }
+  return context.billingClient.postDelivery(await readRecord(context, 'private', 'billing'), delivery);
+}
+
+/** Returns true when another attempt remains. A duplicate task can report a success, but cannot undo one. */
+async function recordAttempt(scope, { bookingId, taskId }, result) {
+  const delivery = await readRecord(scope, 'billingDeliveries', bookingId);
+  if (result.outcome !== 'accepted' && !isAwaitingTask(delivery, taskId)) {
+    return false;
+  }
+  const fields = applyAttemptResult(delivery, result);
+  updateRecord(scope, 'billingDeliveries', { id: bookingId, ...fields, updatedAt: scope.now });
+  updateRecord(scope, 'bookings', { id: bookingId, billingSyncState: fields.state === 'sent' ? 'sent' : 'failed' });
+  return fields.state === 'queued';
+}
+
+/** Makes one attempt. Attempts are counted in the delivery, and throwing makes the task queue retry with backoff. */
+export async function attemptDelivery(services, task) {
+  const context = await loadOrganizationContext(services, task.orgId);
+  const delivery = await readRecord(context, 'billingDeliveries', task.bookingId);
+  if (!isAwaitingTask(delivery, task.taskId)) {
+    return;
+  }
+  const result = await postDelivery(context, delivery);
+  const shouldRetry = await runTransaction(context, (scope) => recordAttempt(scope, task, result));
+  if (shouldRetry) {
+    throw new Error(
+      `Billing attempt failed: bookingId=${task.bookingId}, outcome=${result.outcome}, httpStatus=${result.httpStatus}`,
+    );
+  }
+}

@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import { bookingIdSchema, buildBillingBody, DomainError, shouldRebuildDelivery, STAFF_ROLES } from '@ramplight/domain';
+import { writeBookingChange } from '../bookings/writeBookingChange.js';
+import { findRecord, readRecord, runTransaction, setRecord } from '../firestore/records.js';
+import { buildDelivery } from './buildDelivery.js';
+
+export const inputSchema = bookingIdSchema;
+export const allowedRoles = STAFF_ROLES;
+
+async function rebuildDelivery(scope, booking) {
+  const [member, aircraft] = await Promise.all([
+    readRecord(scope, 'members', booking.memberId),
+    readRecord(scope, 'aircraft', booking.aircraftId),
+  ]);
+  if (!member.billingAccountNo) {
+    throw new DomainError('account_no_missing', 'Member has no billingAccountNo', { memberId: member.id });
+  }
+  return buildDelivery(scope, booking, buildBillingBody({ booking, member, aircraft }));
+}
+
+/** Queues a stopped delivery again with a full set of attempts. */
+export function retryBilling(context, { bookingId }) {
+  if (!context.organization.billingLinkEnabled) {
+    throw new DomainError('billing_link_disabled', 'billingLinkEnabled is false', { orgId: context.organization.id });
+  }
+  return runTransaction(context, async (scope) => {
+    const [booking, delivery, earlierEvent] = await Promise.all([
+      readRecord(scope, 'bookings', bookingId),
+      readRecord(scope, 'billingDeliveries', bookingId),
+      findRecord(scope, `bookings/${bookingId}/events`, scope.requestId),
+    ]);
+    if (earlierEvent) {
+      return { bookingId };
+    }
+    if (delivery.state !== 'stopped') {
+      throw new DomainError('billing_retry_unavailable', 'Delivery is not stopped', {
+        bookingId,
+        state: delivery.state,
+      });
+    }
+
+    const queuedDelivery = shouldRebuildDelivery(delivery)
+      ? await rebuildDelivery(scope, booking)
+      : { ...delivery, state: 'queued', attemptCount: 0, taskId: randomUUID(), updatedAt: scope.now };
+    setRecord(scope, 'billingDeliveries', queuedDelivery);
+    writeBookingChange(scope, {
+      before: booking,
+      after: { ...booking, billingSyncState: 'pending' },
+      event: { kind: 'billing_retried' },
+    });
+    return { bookingId };
+  });
+}

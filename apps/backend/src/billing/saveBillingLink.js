@@ -1,0 +1,23 @@
+import { ADMIN_ROLES, saveBillingLinkSchema } from '@ramplight/domain';
+import { findRecord, getOrganizationRef, runTransaction, setRecord } from '../firestore/records.js';
+
+export const inputSchema = saveBillingLinkSchema;
+export const allowedRoles = ADMIN_ROLES;
+
+/** A stored token stays with its origin. Otherwise an admin could read it by pointing the URL at their own server. */
+function getRetainedToken(storedLink, { url, shouldRemoveToken }) {
+  const isSameOrigin = Boolean(url && storedLink?.url) && new URL(url).origin === new URL(storedLink.url).origin;
+  return isSameOrigin && !shouldRemoveToken ? storedLink.token : null;
+}
+
+export function saveBillingLink(context, input) {
+  return runTransaction(context, async (scope) => {
+    const token = input.token ?? getRetainedToken(await findRecord(scope, 'private', 'billing'), input);
+    setRecord(scope, 'private', { id: 'billing', url: input.url, token });
+    scope.transaction.update(getOrganizationRef(scope), {
+      billingLinkEnabled: input.isEnabled,
+      isBillingReviewed: true,
+    });
+    return { isEnabled: input.isEnabled, url: input.url, hasToken: token !== null };
+  });
+}

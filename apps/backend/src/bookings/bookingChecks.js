@@ -1,0 +1,59 @@
+import {
+  assertEligible,
+  buildBusyIndex,
+  buildConflictError,
+  checkEligibility,
+  DomainError,
+  findConflict,
+  getFlightDate,
+  isInstructor,
+  listBlockingResourceIds,
+} from '@ramplight/domain';
+import { getCollection, queryRecords, readRecord } from '../firestore/records.js';
+
+/** Reads the pilot, aircraft and instructor of a booking, and evaluates eligibility for its date. */
+export async function readFlight(context, booking) {
+  const [pilot, aircraft, instructor, currencyDefinitions] = await Promise.all([
+    readRecord(context, 'memberProfiles', booking.memberId),
+    readRecord(context, 'aircraft', booking.aircraftId),
+    readRecord(context, 'memberProfiles', booking.instructorId),
+    queryRecords(context, getCollection(context, 'currencyDefinitions')),
+  ]);
+  const flightDate = getFlightDate(booking, context.organization.timezone);
+  const eligibility = checkEligibility({ pilot, aircraft, instructor, currencyDefinitions, flightDate });
+  return { pilot, aircraft, instructor, eligibility };
+}
+
+export function assertValidInstructor({ pilot, instructor }) {
+  if (instructor && (!instructor.active || !isInstructor(instructor) || instructor.id === pilot.id)) {
+    throw new DomainError('invalid_instructor', 'Member cannot instruct on this booking', {
+      instructorId: instructor.id,
+    });
+  }
+}
+
+/** Fails when the booking overlaps a block on its aircraft or instructor, or a weather closure. */
+export async function assertNotBlocked(context, booking) {
+  const resourceIds = listBlockingResourceIds(booking);
+  if (resourceIds.length === 0) {
+    return;
+  }
+  const query = getCollection(context, 'unavailabilities')
+    .where('resourceId', 'in', resourceIds)
+    .where('lastEndAt', '>', booking.startAt);
+  const unavailabilities = await queryRecords(context, query);
+  const busyIndex = buildBusyIndex({ unavailabilities, range: booking, timeZone: context.organization.timezone });
+  const conflict = findConflict(busyIndex, booking);
+  if (conflict) {
+    throw buildConflictError(conflict);
+  }
+}
+
+/** Runs every check on a booking's people, aircraft and blocks, and returns the records that it read. */
+export async function readBookableFlight(context, booking) {
+  const flight = await readFlight(context, booking);
+  assertValidInstructor(flight);
+  assertEligible(flight.eligibility);
+  await assertNotBlocked(context, booking);
+  return flight;
+}

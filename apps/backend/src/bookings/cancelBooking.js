@@ -1,0 +1,24 @@
+import { cancelBookingSchema, DomainError, findActionViolation, isStaff, ROLES } from '@ramplight/domain';
+import { getCollection, queryRecords } from '../firestore/records.js';
+import { runBookingAction } from './runBookingAction.js';
+import { writeCancellation } from './writeBookingChange.js';
+
+export const inputSchema = cancelBookingSchema;
+export const allowedRoles = ROLES;
+
+async function readFollowingBookings(scope, { seriesId, startAt }) {
+  const series = await queryRecords(scope, getCollection(scope, 'bookings').where('seriesId', '==', seriesId));
+  return series.filter((booking) => booking.startAt > startAt && !findActionViolation('cancel', booking, scope));
+}
+
+/** Cancels a booking and, with `includesFollowing`, the later bookings of its weekly series. */
+export function cancelBooking(context, input) {
+  if (input.shouldWaive && !isStaff(context.member)) {
+    throw new DomainError('forbidden', 'Only staff can set shouldWaive', { role: context.member.role });
+  }
+  return runBookingAction(context, 'cancel', input, async (scope, booking) => {
+    const followingBookings =
+      input.includesFollowing && booking.seriesId ? await readFollowingBookings(scope, booking) : [];
+    [booking, ...followingBookings].forEach((target) => writeCancellation(scope, target, input));
+  });
+}

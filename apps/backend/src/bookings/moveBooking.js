@@ -1,0 +1,28 @@
+import { isInstructor } from '@ramplight/domain';
+import { pick } from 'es-toolkit';
+import { readBookableFlight } from './bookingChecks.js';
+import { assertSlotsFree } from './slots.js';
+import { writeBookingChange } from './writeBookingChange.js';
+
+/** Returns the booking with the resources of `input`. An omitted resource stays, and null removes it. */
+export function applyResources(booking, { aircraftId = booking.aircraftId, instructorId = booking.instructorId }) {
+  return { ...booking, aircraftId, instructorId };
+}
+
+/** Checks and writes a change of times or resources. The event records the values before and after it. */
+export async function moveBooking(scope, { before, after, kind, isLate = false }) {
+  await assertSlotsFree(scope, { before, after });
+  const { pilot, aircraft } = await readBookableFlight(scope, after);
+  const recordedFields = ['startAt', 'endAt', 'aircraftId', 'instructorId'];
+  const details = {
+    from: pick(before, recordedFields),
+    to: pick(after, recordedFields),
+    registration: aircraft?.registration ?? null,
+    isLate,
+  };
+  writeBookingChange(scope, {
+    before,
+    after: { ...after, isPilotInstructor: isInstructor(pilot) },
+    event: { kind, details },
+  });
+}

@@ -1,0 +1,34 @@
+import {
+  assertBookableTime,
+  assertCanBookFor,
+  getInitialStatus,
+  isInsideNoticePeriod,
+  isStaff,
+  rescheduleBookingSchema,
+  ROLES,
+} from '@ramplight/domain';
+import { applyResources, moveBooking } from './moveBooking.js';
+import { runBookingAction } from './runBookingAction.js';
+
+export const inputSchema = rescheduleBookingSchema;
+export const allowedRoles = ROLES;
+
+/** Moves a booking under the same id. When staff move a request, it stays a request. */
+export function rescheduleBooking(context, input) {
+  return runBookingAction(context, 'reschedule', input, (scope, booking) => {
+    const after = {
+      ...applyResources(booking, input),
+      startAt: input.startAt,
+      endAt: input.endAt,
+      status: isStaff(scope.member) ? booking.status : getInitialStatus(scope),
+    };
+    assertCanBookFor(scope.member, after);
+    assertBookableTime(after, scope);
+    return moveBooking(scope, {
+      before: booking,
+      after,
+      kind: 'rescheduled',
+      isLate: isInsideNoticePeriod(booking, scope),
+    });
+  });
+}

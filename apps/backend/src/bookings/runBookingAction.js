@@ -1,0 +1,37 @@
+import { DomainError, findActionViolation } from '@ramplight/domain';
+import { findRecord, readRecord, runTransaction } from '../firestore/records.js';
+import { retryOnSlotConflict } from './slots.js';
+
+function assertActionAllowed(scope, action, booking, expectedRevision) {
+  const code = findActionViolation(action, booking, scope);
+  if (code === 'forbidden') {
+    throw new DomainError(code, 'Caller cannot act on the booking', { bookingId: booking.id, action });
+  }
+  const details = { bookingId: booking.id, action, status: booking.status, lastEventKind: booking.lastEventKind };
+  if (expectedRevision !== undefined && expectedRevision !== booking.revision) {
+    throw new DomainError('booking_changed', 'Booking has a newer revision', { ...details, expectedRevision });
+  }
+  if (code) {
+    throw new DomainError(code, 'Booking state does not allow the action', details);
+  }
+}
+
+/**
+ * Runs `applyAction(scope, booking)` in a transaction once the caller, the status and the revision allow `action`.
+ * A repeated request finds its own event and changes nothing.
+ */
+export async function runBookingAction(context, action, { bookingId, expectedRevision }, applyAction) {
+  await retryOnSlotConflict(() =>
+    runTransaction(context, async (scope) => {
+      const [booking, earlierEvent] = await Promise.all([
+        readRecord(scope, 'bookings', bookingId),
+        findRecord(scope, `bookings/${bookingId}/events`, scope.requestId),
+      ]);
+      if (earlierEvent?.actorId !== scope.member.id) {
+        assertActionAllowed(scope, action, booking, expectedRevision);
+        await applyAction(scope, booking);
+      }
+    }),
+  );
+  return { bookingId };
+}

@@ -1,0 +1,36 @@
+import {
+  assertDateNotInFuture,
+  DomainError,
+  getEndorsementExpiry,
+  getLocalDate,
+  INSTRUCTOR_AND_STAFF_ROLES,
+  isInstructor,
+  recordEndorsementSchema,
+} from '@ramplight/domain';
+import { findRecord, runTransaction } from '../firestore/records.js';
+import { readCurrencyRecords, writeCurrencyChanges } from './currencyRecords.js';
+
+export const inputSchema = recordEndorsementSchema;
+export const allowedRoles = INSTRUCTOR_AND_STAFF_ROLES;
+
+export function recordEndorsement(context, input) {
+  const { member, organization, now, requestId: endorsementId } = context;
+  if (!isInstructor(member)) {
+    throw new DomainError('forbidden', 'Only an instructor can endorse', { role: member.role });
+  }
+  if (input.memberId === member.id) {
+    throw new DomainError('self_attestation', 'Caller cannot endorse themself', { memberId: member.id });
+  }
+  assertDateNotInFuture(input.date, getLocalDate(now, organization.timezone));
+
+  return runTransaction(context, async (scope) => {
+    if (await findRecord(scope, 'endorsements', endorsementId)) {
+      return { endorsementId };
+    }
+    const records = await readCurrencyRecords(scope, input.memberId);
+    const expiresAt = getEndorsementExpiry(input, records.profile.role);
+    const endorsement = { ...input, id: endorsementId, expiresAt, enteredBy: member.id, revokedAt: null };
+    writeCurrencyChanges(scope, records, { savedEndorsements: [endorsement] });
+    return { endorsementId };
+  });
+}

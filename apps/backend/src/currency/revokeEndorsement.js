@@ -1,0 +1,21 @@
+import { endorsementIdSchema, INSTRUCTOR_AND_STAFF_ROLES, isSameAircraftType } from '@ramplight/domain';
+import { readRecord, runTransaction } from '../firestore/records.js';
+import { readCurrencyRecords, writeCurrencyChanges } from './currencyRecords.js';
+
+export const inputSchema = endorsementIdSchema;
+export const allowedRoles = INSTRUCTOR_AND_STAFF_ROLES;
+
+/** Also revokes the member's other endorsements for that type, since an earlier one may still be valid. */
+export function revokeEndorsement(context, { endorsementId }) {
+  return runTransaction(context, async (scope) => {
+    const { memberId, aircraftType, revokedAt } = await readRecord(scope, 'endorsements', endorsementId);
+    if (!revokedAt) {
+      const records = await readCurrencyRecords(scope, memberId);
+      const savedEndorsements = records.endorsements
+        .filter((endorsement) => !endorsement.revokedAt && isSameAircraftType(endorsement.aircraftType, aircraftType))
+        .map((endorsement) => ({ ...endorsement, revokedAt: scope.now }));
+      writeCurrencyChanges(scope, records, { savedEndorsements });
+    }
+    return { endorsementId };
+  });
+}

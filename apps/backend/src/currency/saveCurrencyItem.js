@@ -1,0 +1,58 @@
+import {
+  assertDateNotInFuture,
+  buildCurrencyItemFields,
+  canEnterCurrencyItem,
+  canVerifyCurrencyItem,
+  DomainError,
+  getLocalDate,
+  listRequiredItemFields,
+  ROLES,
+  saveCurrencyItemSchema,
+} from '@ramplight/domain';
+import { readRecord, readSaveTarget, runTransaction } from '../firestore/records.js';
+import { assertItemEditable } from './assertItemEditable.js';
+import { readCurrencyRecords, writeCurrencyChanges } from './currencyRecords.js';
+
+export const inputSchema = saveCurrencyItemSchema;
+export const allowedRoles = ROLES;
+
+function assertValidItem(input, definition, existingItem) {
+  const missingFields = listRequiredItemFields(input, definition).filter((field) => input[field] === null);
+  if (missingFields.length > 0) {
+    throw new DomainError('invalid_input', 'Currency item lacks required fields', { kind: input.kind, missingFields });
+  }
+  if (existingItem && (existingItem.memberId !== input.memberId || existingItem.kind !== input.kind)) {
+    throw new DomainError('invalid_input', 'memberId and kind of an item cannot change', { itemId: existingItem.id });
+  }
+}
+
+/** Adds or edits an item. It is verified exactly when an instructor or staff member saves it for someone else. */
+export function saveCurrencyItem(context, input) {
+  return runTransaction(context, async (scope) => {
+    const definition = await readRecord(scope, 'currencyDefinitions', input.definitionId);
+    if (!canEnterCurrencyItem(scope.member, input, definition)) {
+      throw new DomainError('forbidden', 'Caller cannot enter the currency item', {
+        memberId: input.memberId,
+        kind: input.kind,
+      });
+    }
+    const existingItem = await readSaveTarget(scope, 'currencyItems', input.itemId);
+    if (existingItem) {
+      assertItemEditable(scope.member, existingItem);
+    }
+    assertValidItem(input, definition, existingItem);
+
+    const item = {
+      ...buildCurrencyItemFields(input, definition),
+      id: input.itemId ?? scope.requestId,
+      memberId: input.memberId,
+      bookingId: null,
+      enteredBy: scope.member.id,
+      verified: canVerifyCurrencyItem(scope.member, input),
+      createdAt: existingItem?.createdAt ?? scope.now,
+    };
+    assertDateNotInFuture(item.lastDate, getLocalDate(scope.now, scope.organization.timezone));
+    writeCurrencyChanges(scope, await readCurrencyRecords(scope, input.memberId), { savedItems: [item] });
+    return { itemId: item.id };
+  });
+}

@@ -1,0 +1,63 @@
+import { ADMIN_ROLES, DomainError, memberIdSchema } from '@ramplight/domain';
+import { cancelAffectedBookings, readUpcomingBookings } from '../bookings/affectedBookings.js';
+import { getCollection, queryRecords, readRecord, runTransaction, updateRecord } from '../firestore/records.js';
+import { assertNotLastAdmin } from '../members/memberChecks.js';
+import { getMembershipRef, hasAnyMembership, writeMember } from '../members/memberDocuments.js';
+import { erasePersonalData } from './erasePersonalData.js';
+
+export const inputSchema = memberIdSchema;
+export const allowedRoles = ADMIN_ROLES;
+
+const ANONYMIZED_FIELDS = { fullName: 'Former member', email: null, phone: null, userId: null, isDeleted: true };
+
+/** Deactivates first, so that the member can add nothing while their data is being erased. */
+async function deactivateMember(scope, memberId) {
+  const openFlightsQuery = getCollection(scope, 'bookings')
+    .where('participantIds', 'array-contains', memberId)
+    .where('status', '==', 'checked_out');
+  const [before, openFlights, upcomingBookings] = await Promise.all([
+    readRecord(scope, 'members', memberId),
+    queryRecords(scope, openFlightsQuery),
+    readUpcomingBookings(scope, { memberId }),
+  ]);
+  await assertNotLastAdmin(scope, before);
+  if (openFlights.length > 0) {
+    throw new DomainError('member_checked_out', 'Member is on a flight that is checked out', { memberId });
+  }
+  cancelAffectedBookings(scope, upcomingBookings, { reason: 'other' });
+  const after = { ...before, active: false, invite: null };
+  writeMember(scope, { before, after });
+  return after;
+}
+
+async function removeLogin(context, userId) {
+  await getMembershipRef(context, userId).delete();
+  if (await hasAnyMembership(context, userId)) {
+    return;
+  }
+  try {
+    await context.auth.deleteUser(userId);
+  } catch (error) {
+    if (error.code !== 'auth/user-not-found') {
+      throw error;
+    }
+  }
+}
+
+/** The name and user id are removed last, so a run that was interrupted can find everything again. */
+export async function completeDeletion(context, { memberId }) {
+  const request = await readRecord(context, 'deletionRequests', memberId);
+  if (request.state === 'done') {
+    return { memberId };
+  }
+  const member = await runTransaction(context, (scope) => deactivateMember(scope, memberId));
+  await erasePersonalData(context, member);
+  if (member.userId) {
+    await removeLogin(context, member.userId);
+  }
+  await runTransaction(context, async (scope) => {
+    writeMember(scope, { before: member, after: { ...member, ...ANONYMIZED_FIELDS } });
+    updateRecord(scope, 'deletionRequests', { id: memberId, state: 'done' });
+  });
+  return { memberId };
+}

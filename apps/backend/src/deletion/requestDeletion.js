@@ -1,0 +1,31 @@
+import { emptySchema, ROLES } from '@ramplight/domain';
+import { createRecord, findRecord, getCollection, queryRecords, runTransaction } from '../firestore/records.js';
+import { assertNotLastAdmin } from '../members/memberChecks.js';
+import { writeNotification } from '../notifications/writeNotification.js';
+
+export const inputSchema = emptySchema;
+export const allowedRoles = ROLES;
+
+/** Opens the caller's deletion request, whose id is their member id, and tells the admins. */
+export function requestDeletion(context) {
+  const memberId = context.member.id;
+  return runTransaction(context, async (scope) => {
+    if (await findRecord(scope, 'deletionRequests', memberId)) {
+      return { memberId };
+    }
+    await assertNotLastAdmin(scope, scope.member);
+    const admins = await queryRecords(scope, getCollection(scope, 'members').where('role', '==', 'admin'));
+
+    createRecord(scope, 'deletionRequests', { id: memberId, memberId, requestedAt: scope.now, state: 'open' });
+    for (const admin of admins.filter(({ id, active }) => active && id !== memberId)) {
+      writeNotification(scope, {
+        memberId: admin.id,
+        category: 'organization',
+        title: 'Data deletion requested',
+        body: 'A member has asked for their data to be deleted.',
+        target: { type: 'deletionRequests' },
+      });
+    }
+    return { memberId };
+  });
+}

@@ -1,0 +1,18 @@
+import { bookingActionSchema, STAFF_ROLES } from '@ramplight/domain';
+import { readBookableFlight } from '../bookings/bookingChecks.js';
+import { runBookingAction } from '../bookings/runBookingAction.js';
+import { writeBookingChange } from '../bookings/writeBookingChange.js';
+
+export const inputSchema = bookingActionSchema;
+export const allowedRoles = STAFF_ROLES;
+
+export function approveBooking(context, input) {
+  return runBookingAction(context, 'approve', input, async (scope, booking) => {
+    await readBookableFlight(scope, booking);
+    writeBookingChange(scope, {
+      before: booking,
+      after: { ...booking, status: 'confirmed' },
+      event: { kind: 'approved' },
+    });
+  });
+}

@@ -1,0 +1,14 @@
+import { declineBookingSchema, STAFF_ROLES } from '@ramplight/domain';
+import { runBookingAction } from '../bookings/runBookingAction.js';
+import { writeBookingChange } from '../bookings/writeBookingChange.js';
+
+export const inputSchema = declineBookingSchema;
+export const allowedRoles = STAFF_ROLES;
+
+/** A declined request is cancelled and is never late. */
+export function declineBooking(context, input) {
+  return runBookingAction(context, 'decline', input, (scope, booking) => {
+    const after = { ...booking, status: 'cancelled', cancelReason: 'declined' };
+    writeBookingChange(scope, { before: booking, after, event: { kind: 'declined', note: input.note } });
+  });
+}

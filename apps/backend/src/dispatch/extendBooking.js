@@ -1,0 +1,28 @@
+import {
+  buildTimeViolationError,
+  extendBookingSchema,
+  findLengthViolation,
+  INSTRUCTOR_AND_STAFF_ROLES,
+} from '@ramplight/domain';
+import { assertNotBlocked } from '../bookings/bookingChecks.js';
+import { runBookingAction } from '../bookings/runBookingAction.js';
+import { assertSlotsFree } from '../bookings/slots.js';
+import { writeBookingChange } from '../bookings/writeBookingChange.js';
+
+export const inputSchema = extendBookingSchema;
+export const allowedRoles = INSTRUCTOR_AND_STAFF_ROLES;
+
+/** Moves the end of a flight that is out. The flight has left, so eligibility is not checked again. */
+export function extendBooking(context, input) {
+  return runBookingAction(context, 'extend', input, async (scope, booking) => {
+    const after = { ...booking, endAt: input.endAt };
+    const extension = { ...after, startAt: booking.endAt };
+    const code = findLengthViolation(extension, scope.organization) ?? findLengthViolation(after, scope.organization);
+    if (code) {
+      throw buildTimeViolationError(code, after, scope.organization);
+    }
+    await assertSlotsFree(scope, { before: booking, after });
+    await assertNotBlocked(scope, extension);
+    writeBookingChange(scope, { before: booking, after, event: { kind: 'extended', details: { endAt: input.endAt } } });
+  });
+}

@@ -1,0 +1,16 @@
+import { bookingActionSchema, STAFF_ROLES } from '@ramplight/domain';
+import { runBookingAction } from '../bookings/runBookingAction.js';
+import { writeBookingChange } from '../bookings/writeBookingChange.js';
+
+export const inputSchema = bookingActionSchema;
+export const allowedRoles = STAFF_ROLES;
+
+export function markNoShow(context, input) {
+  return runBookingAction(context, 'markNoShow', input, (scope, booking) => {
+    writeBookingChange(scope, {
+      before: booking,
+      after: { ...booking, status: 'no_show' },
+      event: { kind: 'no_show' },
+    });
+  });
+}

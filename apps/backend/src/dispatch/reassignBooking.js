@@ -1,0 +1,13 @@
+import { reassignBookingSchema, STAFF_ROLES } from '@ramplight/domain';
+import { applyResources, moveBooking } from '../bookings/moveBooking.js';
+import { runBookingAction } from '../bookings/runBookingAction.js';
+
+export const inputSchema = reassignBookingSchema;
+export const allowedRoles = STAFF_ROLES;
+
+/** Changes the aircraft or instructor. The times stay, so the time limits are not checked again. */
+export function reassignBooking(context, input) {
+  return runBookingAction(context, 'reassign', input, (scope, booking) =>
+    moveBooking(scope, { before: booking, after: applyResources(booking, input), kind: 'reassigned' }),
+  );
+}

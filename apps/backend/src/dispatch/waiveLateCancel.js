@@ -1,0 +1,13 @@
+import { bookingActionSchema, STAFF_ROLES } from '@ramplight/domain';
+import { runBookingAction } from '../bookings/runBookingAction.js';
+import { writeBookingChange } from '../bookings/writeBookingChange.js';
+
+export const inputSchema = bookingActionSchema;
+export const allowedRoles = STAFF_ROLES;
+
+export function waiveLateCancel(context, input) {
+  return runBookingAction(context, 'waiveLateCancel', input, (scope, booking) => {
+    const after = { ...booking, lateCancelWaived: true };
+    writeBookingChange(scope, { before: booking, after, event: { kind: 'late_cancel_waived' } });
+  });
+}

@@ -1,0 +1,40 @@
+import { ADMIN_ROLES, emptySchema, IMPORT_FIELD_LABELS, MEDICAL_CLASS_LABELS } from '@ramplight/domain';
+import { keyBy } from 'es-toolkit';
+import { getCollection, queryRecords } from '../firestore/records.js';
+import { formatCsv } from './formatCsv.js';
+
+export const inputSchema = emptySchema;
+export const allowedRoles = ADMIN_ROLES;
+
+// The name is exported in two columns, because the importer reads a comma in a whole name as "Last, First".
+const EXPORTED_FIELDS = Object.keys(IMPORT_FIELD_LABELS).filter((field) => field !== 'fullName');
+
+function buildCells(member, { currency }) {
+  const [firstName, ...otherNames] = member.fullName.split(' ');
+  const joinEndorsements = (field) => currency.endorsements.map((endorsement) => endorsement[field] ?? '').join('; ');
+  return {
+    ...member,
+    firstName,
+    lastName: otherNames.join(' '),
+    active: member.active ? 'Yes' : 'No',
+    canInstruct: member.canInstruct ? 'Yes' : 'No',
+    medicalClass: MEDICAL_CLASS_LABELS[currency.medicalClass],
+    medicalExpiresAt: currency.medicalExpiresAt,
+    flightReviewLastDate: currency.flightReviewDate,
+    endorsedTypes: joinEndorsements('aircraftType'),
+    endorsementDate: joinEndorsements('date'),
+    endorsementExpiresAt: joinEndorsements('expiresAt'),
+  };
+}
+
+/** Returns every member as CSV that the importer reads back. */
+export async function exportMembers(context) {
+  const members = await queryRecords(context, getCollection(context, 'members').orderBy('fullName'));
+  const profilesById = keyBy(await queryRecords(context, getCollection(context, 'memberProfiles')), ({ id }) => id);
+  const rows = members
+    .filter((member) => !member.isDeleted)
+    .map((member) => buildCells(member, profilesById[member.id]))
+    .map((cells) => EXPORTED_FIELDS.map((field) => cells[field]));
+  const headers = EXPORTED_FIELDS.map((field) => IMPORT_FIELD_LABELS[field]);
+  return { fileName: 'people.csv', text: formatCsv(headers, rows), rowCount: rows.length };
+}

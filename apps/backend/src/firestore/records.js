@@ -1,0 +1,83 @@
+import { DomainError } from '@ramplight/domain';
+
+// A record is a document's data with its `id`. Collection paths are relative to the organization of the context.
+// A scope is a context with a `transaction`: reads through it take part in that transaction, and writes require it.
+
+const ALREADY_EXISTS_STATUS = 6;
+
+export function runTransaction(context, runScope) {
+  return context.firestore.runTransaction((transaction) => runScope({ ...context, transaction }));
+}
+
+/** True when a commit failed because a created document exists. */
+export function isAlreadyExistsError(error) {
+  return error.code === ALREADY_EXISTS_STATUS;
+}
+
+export function toRecord(snapshot) {
+  return snapshot.exists ? { ...snapshot.data(), id: snapshot.id } : null;
+}
+
+export function getOrganizationRef({ firestore, organization }) {
+  return firestore.collection('organizations').doc(organization.id);
+}
+
+export function getCollection(context, collectionPath) {
+  return getOrganizationRef(context).collection(collectionPath);
+}
+
+function readSnapshot({ transaction }, refOrQuery) {
+  return transaction ? transaction.get(refOrQuery) : refOrQuery.get();
+}
+
+/** Returns the record, or null when it does not exist. */
+export async function findRecord(context, collectionPath, id) {
+  return toRecord(await readSnapshot(context, getCollection(context, collectionPath).doc(id)));
+}
+
+/** Returns the record, or null when `id` is null. Fails with `not_found` when it does not exist. */
+export async function readRecord(context, collectionPath, id) {
+  if (id === null) {
+    return null;
+  }
+  const record = await findRecord(context, collectionPath, id);
+  if (!record) {
+    throw new DomainError('not_found', 'Document does not exist', { collectionPath, id });
+  }
+  return record;
+}
+
+/**
+ * Returns the record that a save operation replaces: the one with `id` for an edit, or, when `id` is null, the one that
+ * an earlier attempt of this request created. Returns null for a first attempt to create.
+ */
+export function readSaveTarget(scope, collectionPath, id) {
+  return id === null ? findRecord(scope, collectionPath, scope.requestId) : readRecord(scope, collectionPath, id);
+}
+
+export async function queryRecords(context, query) {
+  return (await readSnapshot(context, query)).docs.map(toRecord);
+}
+
+/** Fails the commit when the document exists. */
+export function createRecord(scope, collectionPath, { id, ...data }) {
+  scope.transaction.create(getCollection(scope, collectionPath).doc(id), data);
+}
+
+export function setRecord(scope, collectionPath, { id, ...data }) {
+  scope.transaction.set(getCollection(scope, collectionPath).doc(id), data);
+}
+
+export function updateRecord(scope, collectionPath, { id, ...fields }) {
+  scope.transaction.update(getCollection(scope, collectionPath).doc(id), fields);
+}
+
+export function deleteRecord(scope, collectionPath, id) {
+  scope.transaction.delete(getCollection(scope, collectionPath).doc(id));
+}
+
+/** Returns the context for work that no member requested, such as a trigger or a job. */
+export async function loadOrganizationContext(services, orgId) {
+  const snapshot = await services.firestore.collection('organizations').doc(orgId).get();
+  return { ...services, organization: toRecord(snapshot) };
+}

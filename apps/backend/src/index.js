@@ -1,0 +1,75 @@
+import { MAX_BILLING_ATTEMPT_COUNT } from '@ramplight/domain';
+import { onDocumentCreated, onDocumentUpdated, onDocumentWritten } from 'firebase-functions/firestore';
+import { onCall, onRequest } from 'firebase-functions/https';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { onTaskDispatched } from 'firebase-functions/tasks';
+import { sendAccountEmail } from './accounts/sendAccountEmail.js';
+import { attemptDelivery } from './billing/attemptDelivery.js';
+import { enqueueDelivery } from './billing/enqueueDelivery.js';
+import { reconcileDeliveries } from './billing/reconcileDeliveries.js';
+import { runCurrencyJob } from './currency/runCurrencyJob.js';
+import { serveLink } from './links/serveLink.js';
+import { sendNotificationEmail } from './notifications/sendNotificationEmail.js';
+import { getListValue, parameters } from './parameters.js';
+import { routeMemberRequest, routePublicRequest } from './requests/routeRequest.js';
+import { toHttpsError } from './requests/toHttpsError.js';
+import { createBillingServices, createMailServices, createServices } from './services.js';
+import { notifyStandbyMembers } from './standby/notifyStandbyMembers.js';
+
+const secrets = [parameters.smtpPassword];
+
+export const handleMemberRequest = onCall({ secrets, memory: '1GiB', timeoutSeconds: 120 }, (request) =>
+  routeMemberRequest(createMailServices(), request).catch((error) => Promise.reject(toHttpsError(error))),
+);
+
+export const handlePublicRequest = onCall((request) =>
+  routePublicRequest(createServices(), request).catch((error) => Promise.reject(toHttpsError(error))),
+);
+
+export const handleLinkRequest = onRequest((request, response) =>
+  serveLink(request, response, {
+    appIdentifier: parameters.appIdentifier.value(),
+    appleTeamId: parameters.appleTeamId.value(),
+    androidFingerprints: getListValue(parameters.androidCertificateFingerprints),
+  }),
+);
+
+export const handleAccountEmailCreated = onDocumentCreated(
+  { document: 'accountEmails/{emailId}', secrets, retry: true },
+  (event) => sendAccountEmail(createMailServices(), event.params),
+);
+
+export const handleNotificationCreated = onDocumentCreated(
+  { document: 'organizations/{orgId}/notifications/{notificationId}', secrets, retry: true },
+  (event) => sendNotificationEmail(createMailServices(), event.params),
+);
+
+export const handleBookingUpdated = onDocumentUpdated(
+  { document: 'organizations/{orgId}/bookings/{bookingId}', retry: true },
+  ({ params, data }) =>
+    notifyStandbyMembers(createServices(), { ...params, before: data.before.data(), after: data.after.data() }),
+);
+
+export const handleDeliveryWritten = onDocumentWritten(
+  { document: 'organizations/{orgId}/billingDeliveries/{bookingId}', retry: true },
+  ({ params, data }) =>
+    enqueueDelivery(createBillingServices(), { ...params, before: data.before.data(), after: data.after.data() }),
+);
+
+export const handleBillingTask = onTaskDispatched(
+  {
+    retryConfig: {
+      maxAttempts: MAX_BILLING_ATTEMPT_COUNT,
+      minBackoffSeconds: parameters.billingMinBackoffSeconds,
+      maxBackoffSeconds: parameters.billingMaxBackoffSeconds,
+    },
+  },
+  (request) => attemptDelivery(createBillingServices(), request.data),
+);
+
+export const handleBillingSchedule = onSchedule('every 30 minutes', () => reconcileDeliveries(createServices()));
+
+// Each organization is processed once a day. The schedule is hourly because their mornings differ.
+export const handleCurrencySchedule = onSchedule({ schedule: '0 * * * *', timeoutSeconds: 1800 }, () =>
+  runCurrencyJob(createServices()),
+);

@@ -1,0 +1,22 @@
+import { ADMIN_ROLES, inviteMembersSchema } from '@ramplight/domain';
+import { chunk, uniq } from 'es-toolkit';
+import { captureDomainError } from '../requests/captureDomainError.js';
+import { sendInvite } from './sendInvite.js';
+
+export const inputSchema = inviteMembersSchema;
+export const allowedRoles = ADMIN_ROLES;
+
+const CONCURRENT_SMTP_CONNECTION_COUNT = 3;
+
+/** Invites each member, or resends their invite, and reports the result of each. */
+export async function inviteMembers(context, { memberIds }) {
+  const inviteMember = async (memberId) => ({
+    memberId,
+    error: await captureDomainError(sendInvite(context, memberId)),
+  });
+  const results = [];
+  for (const batch of chunk(uniq(memberIds), CONCURRENT_SMTP_CONNECTION_COUNT)) {
+    results.push(...(await Promise.all(batch.map(inviteMember))));
+  }
+  return { results };
+}

@@ -1,0 +1,13 @@
+import { ADMIN_ROLES, memberIdSchema } from '@ramplight/domain';
+import { readRecord, runTransaction, updateRecord } from '../firestore/records.js';
+
+export const inputSchema = memberIdSchema;
+export const allowedRoles = ADMIN_ROLES;
+
+export function revokeInvite(context, { memberId }) {
+  return runTransaction(context, async (scope) => {
+    const { id } = await readRecord(scope, 'members', memberId);
+    updateRecord(scope, 'members', { id, invite: null });
+    return { memberId };
+  });
+}

@@ -1,0 +1,56 @@
+import { randomBytes } from 'node:crypto';
+import { DAY_MS, DomainError, LIMITS } from '@ramplight/domain';
+import * as logger from 'firebase-functions/logger';
+import { readRecord, runTransaction, updateRecord } from '../firestore/records.js';
+import { buildLinkUrl } from '../links/buildLinkUrl.js';
+import { getInviteRef, hashToken } from './inviteTokens.js';
+
+/** Stores the invite and returns the member as it was, or null when this request has already invited them. */
+async function openInvite(scope, memberId, tokenHash) {
+  const invitee = await readRecord(scope, 'members', memberId);
+  if (invitee.invite?.requestId === scope.requestId) {
+    return null;
+  }
+  if (!invitee.email || !invitee.active || invitee.userId) {
+    throw new DomainError('not_invitable', 'Member has no email, is inactive or has a login', { memberId });
+  }
+  const expiresAt = scope.now + LIMITS.inviteValidityDays * DAY_MS;
+  scope.transaction.create(getInviteRef(scope, tokenHash), {
+    orgId: scope.organization.id,
+    memberId,
+    acceptedRequestId: null,
+  });
+  updateRecord(scope, 'members', { id: memberId, invite: { tokenHash, expiresAt, requestId: scope.requestId } });
+  return invitee;
+}
+
+async function restorePreviousInvite(scope, invitee, tokenHash) {
+  const member = await readRecord(scope, 'members', invitee.id);
+  if (member.invite?.tokenHash === tokenHash) {
+    updateRecord(scope, 'members', { id: invitee.id, invite: invitee.invite });
+  }
+  scope.transaction.delete(getInviteRef(scope, tokenHash));
+}
+
+/** E-mails a new invite, which replaces the open one. When the e-mail fails, the previous invite stays valid. */
+export async function sendInvite(context, memberId) {
+  const token = randomBytes(32).toString('base64url');
+  const tokenHash = hashToken(token);
+  const invitee = await runTransaction(context, (scope) => openInvite(scope, memberId, tokenHash));
+  if (!invitee) {
+    return;
+  }
+  try {
+    await context.mailer.sendEmail({
+      to: invitee.email,
+      subject: `Join ${context.organization.name} on Ramplight`,
+      body: `Hello ${invitee.fullName}. ${context.organization.name} uses Ramplight to book flights and keep track of currency. Open this invite on your phone to get started.`,
+      action: { label: 'Accept invite', url: buildLinkUrl(context, 'invite', { token }) },
+      footer: `This link works once and is valid for ${LIMITS.inviteValidityDays} days.`,
+    });
+  } catch (error) {
+    logger.error(`Invite e-mail failed: memberId=${memberId}, reason=${error.message}`);
+    await runTransaction(context, (scope) => restorePreviousInvite(scope, invitee, tokenHash));
+    throw new DomainError('email_not_sent', 'SMTP server did not accept the invite', { memberId });
+  }
+}

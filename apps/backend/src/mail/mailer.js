@@ -1,0 +1,30 @@
+import { createTransport } from 'nodemailer';
+import { renderMessagePage } from './renderMessagePage.js';
+
+const IMPLICIT_TLS_PORT = 465;
+const SMTP_TIMEOUT_MS = 10_000;
+
+export function createMailer({ host, port, user, password, from }) {
+  /** `action` is the { label, url } of the message's one button. */
+  async function sendEmail({ to, subject, body, action, footer }) {
+    const transport = createTransport({
+      host,
+      port,
+      secure: port === IMPLICIT_TLS_PORT,
+      requireTLS: true,
+      auth: { user, pass: password },
+      connectionTimeout: SMTP_TIMEOUT_MS,
+      greetingTimeout: SMTP_TIMEOUT_MS,
+      socketTimeout: SMTP_TIMEOUT_MS,
+    });
+    await transport.sendMail({
+      from,
+      to,
+      subject,
+      text: [body, `${action.label}: ${action.url}`, footer].join('\n\n'),
+      html: renderMessagePage({ title: subject, body, action, footer }),
+    });
+  }
+
+  return { sendEmail };
+}

@@ -1,0 +1,84 @@
+import { getLocalDate, isInstructor, isSoloEndorsed, isStaff, summarizeCurrency } from '@ramplight/domain';
+import { pick } from 'es-toolkit';
+import { deleteRecord, setRecord, updateRecord } from '../firestore/records.js';
+
+// The only writer of the documents that derive from a member: memberProfiles, instructors and the user's membership.
+
+export function getMembershipsCollection({ firestore }, userId) {
+  return firestore.collection('users').doc(userId).collection('memberships');
+}
+
+export function getMembershipRef(context, userId) {
+  return getMembershipsCollection(context, userId).doc(context.organization.id);
+}
+
+export async function hasAnyMembership(context, userId) {
+  return !(await getMembershipsCollection(context, userId).limit(1).get()).empty;
+}
+
+export function buildNewMember(
+  { organization },
+  { id, fullName, role, email = null, phone = null, billingAccountNo = null, active = true, canInstruct = false },
+) {
+  return {
+    id,
+    orgId: organization.id,
+    userId: null,
+    fullName,
+    role,
+    email,
+    phone,
+    billingAccountNo,
+    active,
+    canInstruct,
+    invite: null,
+    isDeleted: false,
+  };
+}
+
+function isBookableInstructor(member) {
+  return Boolean(member?.active) && isInstructor(member);
+}
+
+function getSoloEndorsed({ now, organization }, { role }, currency) {
+  return isSoloEndorsed({ role, currency }, getLocalDate(now, organization.timezone));
+}
+
+/** `active` is copied because an inactive member can read only this document. The rules do not rely on the copy. */
+export function writeMembership(scope, { id, userId, active }) {
+  scope.transaction.set(getMembershipRef(scope, userId), {
+    memberId: id,
+    organizationName: scope.organization.name,
+    active,
+  });
+}
+
+/** Writes a member with its derived documents. `before` is null for a new member. */
+export function writeMember(scope, { before, after, currency = summarizeCurrency() }) {
+  const member = {
+    ...after,
+    canInstruct: isStaff(after) && after.canInstruct,
+    soloEndorsed: getSoloEndorsed(scope, after, currency),
+  };
+  setRecord(scope, 'members', member);
+  setRecord(scope, 'memberProfiles', {
+    ...pick(member, ['id', 'fullName', 'role', 'canInstruct', 'active', 'soloEndorsed']),
+    currency,
+  });
+  if (isBookableInstructor(member)) {
+    setRecord(scope, 'instructors', pick(member, ['id', 'fullName']));
+  } else if (isBookableInstructor(before)) {
+    deleteRecord(scope, 'instructors', member.id);
+  }
+  if (member.userId) {
+    writeMembership(scope, member);
+  }
+}
+
+export function writeMemberCurrency(scope, profile, currency) {
+  const soloEndorsed = getSoloEndorsed(scope, profile, currency);
+  updateRecord(scope, 'memberProfiles', { id: profile.id, currency, soloEndorsed });
+  if (soloEndorsed !== profile.soloEndorsed) {
+    updateRecord(scope, 'members', { id: profile.id, soloEndorsed });
+  }
+}

@@ -1,0 +1,57 @@
+import { ADMIN_ROLES, isAdmin, isInstructor, updateMemberSchema } from '@ramplight/domain';
+import { assertBookingsReviewed, cancelAffectedBookings, readUpcomingBookings } from '../bookings/affectedBookings.js';
+import { writeFreeBusyChanges } from '../bookings/freeBusy.js';
+import { readRecord, runTransaction, updateRecord } from '../firestore/records.js';
+import { assertNotLastAdmin, assertUniqueMember } from './memberChecks.js';
+import { writeMember } from './memberDocuments.js';
+
+export const inputSchema = updateMemberSchema;
+export const allowedRoles = ADMIN_ROLES;
+
+/** Returns the bookings that the member can no longer fly or teach. */
+function listAffectedBookings(bookings, before, after) {
+  if (before.active && !after.active) {
+    return bookings;
+  }
+  const hasStoppedInstructing = isInstructor(before) && !isInstructor(after);
+  return hasStoppedInstructing ? bookings.filter(({ instructorId }) => instructorId === after.id) : [];
+}
+
+/** Free/busy entries name a pilot only while that pilot is an instructor. */
+function syncPilotInstructorFlags(scope, bookings, member) {
+  const isPilotInstructor = isInstructor(member);
+  const staleBookings = bookings.filter(
+    (booking) => booking.memberId === member.id && booking.isPilotInstructor !== isPilotInstructor,
+  );
+  for (const booking of staleBookings) {
+    updateRecord(scope, 'bookings', { id: booking.id, isPilotInstructor });
+    writeFreeBusyChanges(scope, { before: booking, after: { ...booking, isPilotInstructor } });
+  }
+}
+
+/** Edits a member. A new e-mail address or a deactivation revokes the open invite; the Auth user never changes. */
+export function updateMember(context, { memberId, affectedBookings, ...fields }) {
+  return runTransaction(context, async (scope) => {
+    const [before, profile, upcomingBookings] = await Promise.all([
+      readRecord(scope, 'members', memberId),
+      readRecord(scope, 'memberProfiles', memberId),
+      readUpcomingBookings(scope, { memberId }),
+    ]);
+    const after = {
+      ...before,
+      ...fields,
+      invite: fields.email === before.email && fields.active ? before.invite : null,
+    };
+    await assertUniqueMember(scope, after);
+    if (!isAdmin(after) || !after.active) {
+      await assertNotLastAdmin(scope, before);
+    }
+    const bookings = listAffectedBookings(upcomingBookings, before, after);
+    assertBookingsReviewed(bookings, affectedBookings.bookingIds);
+
+    syncPilotInstructorFlags(scope, upcomingBookings, after);
+    cancelAffectedBookings(scope, affectedBookings.shouldCancel ? bookings : [], { reason: 'other' });
+    writeMember(scope, { before, after, currency: profile.currency });
+    return { memberId };
+  });
+}

@@ -1,0 +1,36 @@
+import { isChannelEnabled } from '@ramplight/domain';
+import { findRecord, getCollection, loadOrganizationContext, readRecord } from '../firestore/records.js';
+import { buildLinkUrl } from '../links/buildLinkUrl.js';
+
+function shouldSendEmail({ category }, member, preferences) {
+  // Imported people have no login until they are invited, and a currency reminder must not be the first they hear.
+  const isReachable = member.active && Boolean(member.email) && (category !== 'currency' || Boolean(member.userId));
+  return isReachable && isChannelEnabled(preferences, category, 'Email');
+}
+
+/** E-mails a notification if its member allows it. An SMTP failure throws, which makes the trigger retry. */
+export async function sendNotificationEmail(services, { orgId, notificationId }) {
+  const context = await loadOrganizationContext(services, orgId);
+  const notification = await findRecord(context, 'notifications', notificationId);
+  if (!notification || notification.emailedAt) {
+    return;
+  }
+  const [member, preferences] = await Promise.all([
+    readRecord(context, 'members', notification.memberId),
+    findRecord(context, 'preferences', notification.memberId),
+  ]);
+  if (!shouldSendEmail(notification, member, preferences)) {
+    return;
+  }
+  await context.mailer.sendEmail({
+    to: member.email,
+    subject: notification.title,
+    body: notification.body,
+    action: {
+      label: 'Open in Ramplight',
+      url: buildLinkUrl(context, 'notification', { ...notification.target, orgId }),
+    },
+    footer: `Sent for ${context.organization.name}. You can turn these e-mails off in the app's Settings.`,
+  });
+  await getCollection(context, 'notifications').doc(notificationId).update({ emailedAt: context.now });
+}

@@ -1,0 +1,118 @@
+import * as sendPasswordResetEmail from '../accounts/sendPasswordResetEmail.js';
+import * as sendSignInLinkToEmail from '../accounts/sendSignInLinkToEmail.js';
+import * as createAircraft from '../aircraft/createAircraft.js';
+import * as deleteInspection from '../aircraft/deleteInspection.js';
+import * as resetMeter from '../aircraft/resetMeter.js';
+import * as returnToService from '../aircraft/returnToService.js';
+import * as saveInspection from '../aircraft/saveInspection.js';
+import * as updateAircraft from '../aircraft/updateAircraft.js';
+import * as closeForWeather from '../availability/closeForWeather.js';
+import * as deleteUnavailability from '../availability/deleteUnavailability.js';
+import * as saveUnavailability from '../availability/saveUnavailability.js';
+import * as skipOccurrence from '../availability/skipOccurrence.js';
+import * as getBillingLink from '../billing/getBillingLink.js';
+import * as retryBilling from '../billing/retryBilling.js';
+import * as saveBillingLink from '../billing/saveBillingLink.js';
+import * as cancelBooking from '../bookings/cancelBooking.js';
+import * as createBooking from '../bookings/createBooking.js';
+import * as rescheduleBooking from '../bookings/rescheduleBooking.js';
+import * as deleteCurrencyDefinition from '../currency/deleteCurrencyDefinition.js';
+import * as deleteCurrencyItem from '../currency/deleteCurrencyItem.js';
+import * as recordEndorsement from '../currency/recordEndorsement.js';
+import * as revokeEndorsement from '../currency/revokeEndorsement.js';
+import * as saveCurrencyDefinition from '../currency/saveCurrencyDefinition.js';
+import * as saveCurrencyItem from '../currency/saveCurrencyItem.js';
+import * as verifyCurrencyItem from '../currency/verifyCurrencyItem.js';
+import * as completeDeletion from '../deletion/completeDeletion.js';
+import * as requestDeletion from '../deletion/requestDeletion.js';
+import * as applyReplacements from '../dispatch/applyReplacements.js';
+import * as approveBooking from '../dispatch/approveBooking.js';
+import * as checkInBooking from '../dispatch/checkInBooking.js';
+import * as checkOutBooking from '../dispatch/checkOutBooking.js';
+import * as correctReadings from '../dispatch/correctReadings.js';
+import * as declineBooking from '../dispatch/declineBooking.js';
+import * as extendBooking from '../dispatch/extendBooking.js';
+import * as markNoShow from '../dispatch/markNoShow.js';
+import * as reassignBooking from '../dispatch/reassignBooking.js';
+import * as undoCheckOut from '../dispatch/undoCheckOut.js';
+import * as waiveLateCancel from '../dispatch/waiveLateCancel.js';
+import * as exportFlights from '../export/exportFlights.js';
+import * as exportMembers from '../export/exportMembers.js';
+import * as commitImport from '../import/commitImport.js';
+import * as previewImport from '../import/previewImport.js';
+import * as acceptInvite from '../invites/acceptInvite.js';
+import * as getInvite from '../invites/getInvite.js';
+import * as inviteMembers from '../invites/inviteMembers.js';
+import * as revokeInvite from '../invites/revokeInvite.js';
+import * as createMember from '../members/createMember.js';
+import * as setAccountNo from '../members/setAccountNo.js';
+import * as updateMember from '../members/updateMember.js';
+import * as updateOrganization from '../organizations/updateOrganization.js';
+import * as getMonthlyReport from '../reports/getMonthlyReport.js';
+import * as createSeries from '../series/createSeries.js';
+import * as previewSeries from '../series/previewSeries.js';
+import * as reportSquawk from '../squawks/reportSquawk.js';
+import * as updateSquawk from '../squawks/updateSquawk.js';
+import * as joinStandby from '../standby/joinStandby.js';
+import * as leaveStandby from '../standby/leaveStandby.js';
+
+// An operation is a module that exports `inputSchema`, a handler under the operation's name and, for members,
+// `allowedRoles`.
+
+export const MEMBER_OPERATIONS = {
+  createAircraft,
+  deleteInspection,
+  resetMeter,
+  returnToService,
+  saveInspection,
+  updateAircraft,
+  closeForWeather,
+  deleteUnavailability,
+  saveUnavailability,
+  skipOccurrence,
+  getBillingLink,
+  retryBilling,
+  saveBillingLink,
+  cancelBooking,
+  createBooking,
+  rescheduleBooking,
+  deleteCurrencyDefinition,
+  deleteCurrencyItem,
+  recordEndorsement,
+  revokeEndorsement,
+  saveCurrencyDefinition,
+  saveCurrencyItem,
+  verifyCurrencyItem,
+  completeDeletion,
+  requestDeletion,
+  applyReplacements,
+  approveBooking,
+  checkInBooking,
+  checkOutBooking,
+  correctReadings,
+  declineBooking,
+  extendBooking,
+  markNoShow,
+  reassignBooking,
+  undoCheckOut,
+  waiveLateCancel,
+  exportFlights,
+  exportMembers,
+  commitImport,
+  previewImport,
+  inviteMembers,
+  revokeInvite,
+  createMember,
+  setAccountNo,
+  updateMember,
+  updateOrganization,
+  getMonthlyReport,
+  createSeries,
+  previewSeries,
+  reportSquawk,
+  updateSquawk,
+  joinStandby,
+  leaveStandby,
+};
+
+export const PUBLIC_OPERATIONS = { sendPasswordResetEmail, sendSignInLinkToEmail, acceptInvite, getInvite };

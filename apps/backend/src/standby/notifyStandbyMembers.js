@@ -1,0 +1,70 @@
+import { formatInterval, getEarliestStart, hasOverlap, isHoldingSlots } from '@ramplight/domain';
+import { assertNotBlocked } from '../bookings/bookingChecks.js';
+import { assertSlotsFree } from '../bookings/slots.js';
+import {
+  deleteRecord,
+  findRecord,
+  getCollection,
+  loadOrganizationContext,
+  queryRecords,
+  readRecord,
+  runTransaction,
+} from '../firestore/records.js';
+import { writeNotification } from '../notifications/writeNotification.js';
+import { captureDomainError } from '../requests/captureDomainError.js';
+
+function hasReleasedAircraftTime(before, after) {
+  const coversSameTime =
+    after.aircraftId === before.aircraftId && after.startAt <= before.startAt && after.endAt >= before.endAt;
+  return Boolean(before.aircraftId) && isHoldingSlots(before) && !(isHoldingSlots(after) && coversSameTime);
+}
+
+async function assertAircraftFree(scope, draft) {
+  await assertSlotsFree(scope, { before: null, after: { ...draft, instructorId: null } });
+  await assertNotBlocked(scope, draft);
+}
+
+async function notifyIfFree(scope, standbyId) {
+  const standby = await findRecord(scope, 'standbyRequests', standbyId);
+  if (!standby) {
+    return;
+  }
+  const { memberId, aircraftId, instructorId, endAt } = standby;
+  const [aircraft, member] = await Promise.all([
+    readRecord(scope, 'aircraft', aircraftId),
+    readRecord(scope, 'members', memberId),
+  ]);
+  // A no-show or an early check-in frees an interval that has begun. Its remainder is still worth offering.
+  const startAt = Math.max(standby.startAt, getEarliestStart({ ...scope, member }));
+  const draft = { aircraftId, instructorId, startAt, endAt };
+  if (
+    startAt >= endAt ||
+    aircraft.status !== 'available' ||
+    (await captureDomainError(assertAircraftFree(scope, draft)))
+  ) {
+    return;
+  }
+  deleteRecord(scope, 'standbyRequests', standbyId);
+  writeNotification(scope, {
+    memberId,
+    category: 'standby',
+    title: `${aircraft.registration} is free`,
+    body: `${formatInterval(draft, scope.organization.timezone)}. The first to book it gets it.`,
+    target: { type: 'confirm', ...draft },
+  });
+}
+
+/** Notifies the members who wait for aircraft time that a booking change released. Each request is answered once. */
+export async function notifyStandbyMembers(services, { orgId, before, after }) {
+  if (!hasReleasedAircraftTime(before, after)) {
+    return;
+  }
+  const context = await loadOrganizationContext(services, orgId);
+  const query = getCollection(context, 'standbyRequests')
+    .where('aircraftId', '==', before.aircraftId)
+    .where('endAt', '>', before.startAt);
+  const standbyRequests = await queryRecords(context, query);
+  for (const standby of standbyRequests.filter((request) => hasOverlap(request, before))) {
+    await runTransaction(context, (scope) => notifyIfFree(scope, standby.id));
+  }
+}
