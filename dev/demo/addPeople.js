@@ -1,0 +1,81 @@
+import {
+  CURRENT_PILOTS,
+  DEMO_LOGINS,
+  DEMO_PASSWORD,
+  OTHER_INSTRUCTORS,
+  OTHER_STUDENTS,
+  PILOTS_WITH_WARNINGS,
+  UNINVITED_PILOTS,
+} from './roster.js';
+
+const FIRST_ACCOUNT_NO = 10401;
+
+function createGroupAdder(school) {
+  let personCount = 0;
+  const toDate = (dayOffset) => (dayOffset === null ? null : school.getDate(dayOffset));
+
+  return async function addGroup(role, people) {
+    const members = [];
+    for (const person of people) {
+      personCount += 1;
+      const { medicalDays = 120 + personCount * 23, reviewDays = -30 - personCount * 11, ...fields } = person;
+      const member = await school.addPilot({
+        role,
+        email: `${person.fullName.split(' ')[0].toLowerCase()}@example.com`,
+        phone: `303-555-01${String(personCount).padStart(2, '0')}`,
+        billingAccountNo: String(FIRST_ACCOUNT_NO + personCount),
+        password: DEMO_PASSWORD,
+        medicalExpiresAt: toDate(medicalDays),
+        flightReviewDate: role === 'student' ? null : toDate(reviewDays),
+        ...fields,
+      });
+      members.push(member);
+    }
+    return members;
+  };
+}
+
+async function addCurrencyRecords(school, { pilots, students, instructors }) {
+  const [maya] = pilots;
+  const [dana] = instructors;
+  const saveOwnItem = (member, item) =>
+    school.callOperation(member, 'saveCurrencyItem', { memberId: member.id, ...item });
+  const endorseMember = (member, aircraftType, dayOffset) =>
+    school.callOperation(dana, 'recordEndorsement', {
+      memberId: member.id,
+      aircraftType,
+      date: school.getDate(dayOffset),
+    });
+
+  await saveOwnItem(maya, { kind: 'night_landings', lastDate: school.getDate(-97), count: 3 });
+  await saveOwnItem(maya, { kind: 'night_landings', lastDate: school.getDate(-40), count: 1 });
+  await saveOwnItem(maya, { kind: 'day_landings', lastDate: school.getDate(-18), count: 4 });
+  for (const instructor of instructors) {
+    await saveOwnItem(instructor, { kind: 'night_landings', lastDate: school.getDate(-9), count: 3 });
+  }
+  await endorseMember(students[0], 'Cessna 172', -70);
+  await endorseMember(students[1], 'Piper PA-28', -95);
+  await endorseMember(pilots[5], 'Cessna 182', -300);
+
+  const definition = { label: "Renter's insurance", validity: 'date', entryRole: 'member', blocksSolo: false };
+  const { definitionId } = await school.callOperation(school.admin, 'saveCurrencyDefinition', definition);
+  await saveOwnItem(maya, { kind: 'custom', definitionId, expiresAt: school.getDate(210) });
+}
+
+/** Adds the members of the demo school. The first member of each group has that role's printed login. */
+export async function addPeople(school) {
+  const addGroup = createGroupAdder(school);
+  const toPeople = (names, fields) => names.map((fullName) => ({ fullName, ...fields }));
+
+  const [dispatcher] = await addGroup('dispatcher', [DEMO_LOGINS.dispatcher]);
+  const people = {
+    dispatcher,
+    instructors: await addGroup('instructor', [DEMO_LOGINS.instructor, ...toPeople(OTHER_INSTRUCTORS)]),
+    pilots: await addGroup('pilot', [DEMO_LOGINS.pilot, ...toPeople(CURRENT_PILOTS)]),
+    students: await addGroup('student', [DEMO_LOGINS.student, ...toPeople(OTHER_STUDENTS)]),
+    pilotsWithWarnings: await addGroup('pilot', PILOTS_WITH_WARNINGS),
+  };
+  await addGroup('pilot', toPeople(UNINVITED_PILOTS, { userId: null, password: null, billingAccountNo: null }));
+  await addCurrencyRecords(school, people);
+  return people;
+}

@@ -1,0 +1,83 @@
+import { sumHours } from '@ramplight/domain';
+import { attemptDelivery } from '../../apps/backend/src/billing/attemptDelivery.js';
+import { refreshOrganizationCurrency } from '../../apps/backend/src/currency/refreshOrganizationCurrency.js';
+import { createEmulatorServices } from '../../apps/backend/test/createServices.js';
+import { School } from '../../apps/backend/test/School.js';
+import { getBillingEndpoint } from '../../test/fakes/clients.js';
+import { addPeople } from './addPeople.js';
+import { addAirworthiness, addBlocks, addFlightsInProgress, addPersonalBookings } from './addScenarios.js';
+import { addSchedule } from './addSchedule.js';
+import { checkOutAtStart } from './flyBooking.js';
+import { DEMO_LOGINS, DEMO_PASSWORD, FLEET } from './roster.js';
+
+const GROUNDED_REGISTRATION = 'N6158M';
+
+async function addFleet(school) {
+  const aircraftByRegistration = {};
+  for (const aircraft of FLEET) {
+    aircraftByRegistration[aircraft.registration] = await school.addAircraft({
+      ...aircraft,
+      tach: sumHours([aircraft.hobbs, -208.4]),
+    });
+  }
+  return aircraftByRegistration;
+}
+
+/** Records the past flights as delivered, except the latest, which shows "Billing not sent". */
+async function settleDeliveries(school) {
+  const deliveries = (await school.listRecords('billingDeliveries')).sort(
+    (first, second) => second.updatedAt - first.updatedAt,
+  );
+  for (const [index, { id: bookingId, taskId, updatedAt }] of deliveries.entries()) {
+    const result = index === 0 ? { outcome: 'rejected', httpStatus: 400 } : { outcome: 'accepted', httpStatus: 200 };
+    await attemptDelivery(
+      { ...school.services, now: updatedAt, billingClient: { postDelivery: () => result } },
+      { orgId: school.id, bookingId, taskId },
+    );
+  }
+}
+
+/** The demo instructor also rents at a flying club, so their sign-in leads to the organization picker. */
+async function addSecondOrganization(services, { userId, fullName, email }) {
+  const club = await School.create(services, {
+    id: 'lakeside',
+    name: 'Lakeside Flying Club',
+    timezone: 'America/Chicago',
+  });
+  await club.addPilot({ userId, fullName, email });
+}
+
+/** Builds the demo school around the current time, through the backend's own operations. */
+export async function loadDemoSchool() {
+  const services = createEmulatorServices();
+  const school = await School.create(services, {
+    id: 'cedar-ridge',
+    timezone: 'America/Denver',
+    areRulesReviewed: true,
+    admin: { ...DEMO_LOGINS.admin, password: DEMO_PASSWORD, billingAccountNo: '10400' },
+  });
+  await school.callOperation(school.admin, 'saveBillingLink', {
+    isEnabled: true,
+    url: getBillingEndpoint('demo').url,
+    token: 'demo-token',
+  });
+
+  const aircraftByRegistration = await addFleet(school);
+  const fleet = Object.values(aircraftByRegistration).filter(
+    ({ registration }) => registration !== GROUNDED_REGISTRATION,
+  );
+  const resources = { ...(await addPeople(school)), aircraftByRegistration, fleet };
+
+  await addBlocks(school, resources);
+  await addPersonalBookings(school, resources);
+  const inProgressBookingIds = await addFlightsInProgress(school, resources);
+  await addSchedule(school, resources);
+  for (const bookingId of inProgressBookingIds) {
+    await checkOutAtStart(school, resources.dispatcher, bookingId);
+  }
+  await addAirworthiness(school, resources);
+  await settleDeliveries(school);
+  await refreshOrganizationCurrency(school.context);
+  await addSecondOrganization(services, resources.instructors[0]);
+  return { school, ...resources };
+}
