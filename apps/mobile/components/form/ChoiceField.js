@@ -1,0 +1,42 @@
+import { xor } from 'es-toolkit';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { ChoiceChip, Row, Text } from '../ui';
+import { FieldError } from './FieldError';
+
+/** A few options as chips. With `isMultiple`, the value is an array. */
+export function ChoiceField({ form, name, label, options, isMultiple = false, onValueChange }) {
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control: form.control, name });
+
+  function handlePress(optionValue) {
+    onChange(isMultiple ? xor(value, [optionValue]).sort() : optionValue);
+    onValueChange?.(optionValue);
+  }
+
+  return (
+    <View style={styles.field}>
+      <Text variant="detailStrong" color="onSurfaceVariant">
+        {label}
+      </Text>
+      <Row role={isMultiple ? 'group' : 'radiogroup'} aria-label={label}>
+        {options.map((option) => (
+          <ChoiceChip
+            key={option.label}
+            role={isMultiple ? 'checkbox' : 'radio'}
+            label={option.label}
+            isSelected={isMultiple ? value.includes(option.value) : value === option.value}
+            onPress={() => handlePress(option.value)}
+          />
+        ))}
+      </Row>
+      <FieldError error={fieldState.error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+});

@@ -1,0 +1,38 @@
+import { formatDecimal, parseDecimal } from '@ramplight/domain';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { InputField } from './InputField';
+
+/** Holds a number in the form: null while empty, and NaN while the text is not a number. */
+export function NumberField({ form, name, isInteger = false, onValueChange, ...fieldProps }) {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control: form.control, name });
+  const [typedText, setTypedText] = useState('');
+  const formatValue = isInteger ? String : formatDecimal;
+  // The typed text, such as "12,", stays for as long as it stands for the form's value.
+  const isTypedTextCurrent = Object.is(parseDecimal(typedText), value);
+  const formattedText = Number.isFinite(value) ? formatValue(value) : '';
+
+  function handleChangeText(text) {
+    setTypedText(text);
+    onChange(parseDecimal(text));
+    onValueChange?.(parseDecimal(text));
+  }
+
+  return (
+    <InputField
+      ref={ref}
+      form={form}
+      variant="reading"
+      inputMode={isInteger ? 'numeric' : 'decimal'}
+      selectTextOnFocus
+      value={isTypedTextCurrent ? typedText : formattedText}
+      error={fieldState.error}
+      onChangeText={handleChangeText}
+      onBlur={onBlur}
+      {...fieldProps}
+    />
+  );
+}

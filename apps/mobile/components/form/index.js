@@ -1,0 +1,13 @@
+export { ChoiceField } from './ChoiceField';
+export { DateField } from './DateField';
+export { DiscardGuard } from './DiscardGuard';
+export { EmailField } from './EmailField';
+export { FormScreen } from './FormScreen';
+export { FormSheet } from './FormSheet';
+export { IntervalFields } from './IntervalFields';
+export { NumberField } from './NumberField';
+export { PasswordField } from './PasswordField';
+export { StepperField } from './StepperField';
+export { SwitchField } from './SwitchField';
+export { TextField } from './TextField';
+export { TimeField } from './TimeField';

@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+import { Avatar as PaperAvatar, useTheme } from 'react-native-paper';
+import { FONTS } from '../../theme/typography';
+
+function getInitials(fullName) {
+  const [firstInitial, ...otherInitials] = fullName.split(/\s+/).map((word) => [...word][0]);
+  return `${firstInitial}${otherInitials.at(-1) ?? ''}`.toUpperCase();
+}
+
+export function Avatar({ fullName, size = 40 }) {
+  const { colors } = useTheme();
+  return (
+    <PaperAvatar.Text
+      aria-hidden
+      size={size}
+      label={getInitials(fullName)}
+      color={colors.primary}
+      maxFontSizeMultiplier={1}
+      labelStyle={[styles.label, { fontSize: size * 0.36, lineHeight: size }]}
+      style={{ backgroundColor: colors.primaryContainer }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  label: FONTS.bold,
+});

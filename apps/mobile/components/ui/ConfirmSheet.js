@@ -1,0 +1,36 @@
+import { useSubmit } from '../../hooks/useSubmit';
+import { ErrorNotice } from './ErrorNotice';
+import { Sheet } from './Sheet';
+import { SubmitButton } from './SubmitButton';
+import { Text } from './Text';
+
+/** Names the consequence of a request, sends it on confirmation, and closes. */
+export function ConfirmSheet({
+  title,
+  subtitle,
+  message,
+  confirmLabel,
+  disabledReason,
+  isDestructive = false,
+  request,
+  input,
+  successMessage,
+  onClose,
+  children,
+}) {
+  const submission = useSubmit(request, { successMessage, onSuccess: onClose });
+  return (
+    <Sheet title={title} subtitle={subtitle} isLocked={submission.isSubmitting} onClose={onClose}>
+      {message && <Text>{message}</Text>}
+      {children}
+      <ErrorNotice error={submission.error} />
+      <SubmitButton
+        submission={submission}
+        variant={isDestructive ? 'destructive' : 'action'}
+        label={confirmLabel}
+        disabledReason={disabledReason}
+        onPress={() => submission.submit(input)}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,24 @@
+import { useShowMessage } from '../../hooks/useServices';
+import { useSubmit } from '../../hooks/useSubmit';
+import { describeError } from '../../lib/text/errorMessages';
+import { TextButton } from './TextButton';
+
+/** A text button that sends one request with one tap. It has no room for an error, so the snackbar shows it. */
+export function RequestButton({ request, input, successMessage, onSuccess, ...buttonProps }) {
+  const showMessage = useShowMessage();
+
+  function handleError(error) {
+    const { title, detail } = describeError(error);
+    showMessage(`${title}. ${detail}`);
+  }
+
+  const submission = useSubmit(request, { successMessage, onSuccess, onError: handleError });
+  return (
+    <TextButton
+      requiresConnection
+      isLoading={submission.isSubmitting}
+      onPress={() => submission.submit(input)}
+      {...buttonProps}
+    />
+  );
+}

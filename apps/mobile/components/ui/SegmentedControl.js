@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { MIN_TOUCH_SIZE, RADIUS } from '../../theme/tokens';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export function SegmentedControl({ options, value, onChange, style }) {
+  const { colors } = useTheme();
+  return (
+    <View role="tablist" style={[styles.track, { backgroundColor: colors.surfaceVariant }, style]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[
+              styles.segment,
+              { borderColor: colors.surfaceVariant },
+              isSelected && { backgroundColor: colors.surface },
+            ]}
+          >
+            <Text
+              variant="bodyStrong"
+              color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
+              isCentered
+              maxFontSizeMultiplier={1.4}
+              style={styles.label}
+            >
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', borderRadius: RADIUS.field },
+  segment: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', borderWidth: 3, borderRadius: RADIUS.field },
+  label: { fontSize: 14 },
+});

@@ -1,0 +1,23 @@
+import { Text as NativeText, StyleSheet } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { TEXT_VARIANTS } from '../../theme/typography';
+
+// Text that is already large grows less, so that a word still fits on a narrow phone.
+const MAX_FONT_SCALES = { brand: 1.2, title: 1.3, subtitle: 1.5 };
+
+/** `variant` is a key of TEXT_VARIANTS, and `color` is the name of a theme colour. */
+export function Text({ variant = 'body', color = 'onSurface', isCentered = false, style, ...textProps }) {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      style={[styles[variant], isCentered && styles.centered, { color: colors[color] }, style]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...TEXT_VARIANTS,
+  centered: { textAlign: 'center' },
+});
