@@ -1,0 +1,62 @@
+import notifee, { AlarmType, AuthorizationStatus, EventType, TriggerType } from '@notifee/react-native';
+
+const CHANNEL = { id: 'reminders', name: 'Flight and currency reminders' };
+
+function isGranted({ authorizationStatus }) {
+  return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+}
+
+function scheduleReminder({ id, title, body, at, target }) {
+  return notifee.createTriggerNotification(
+    {
+      id,
+      title,
+      body,
+      data: target,
+      android: { channelId: CHANNEL.id, smallIcon: 'notification_icon', pressAction: { id: 'default' } },
+    },
+    // An inexact alarm needs no permission, and still fires while the phone is idle.
+    { type: TriggerType.TIMESTAMP, timestamp: at, alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE } },
+  );
+}
+
+async function replaceReminders(reminders) {
+  await notifee.cancelTriggerNotifications();
+  await notifee.createChannel(CHANNEL);
+  // Notifee rejects a timestamp that has passed.
+  await Promise.all(reminders.filter(({ at }) => at > Date.now()).map(scheduleReminder));
+}
+
+/** The only module that uses Notifee, which is no longer maintained. Call it once, before the app is registered. */
+export function createNotifications() {
+  let pressListener = null;
+  let lastUpdate = Promise.resolve();
+
+  // Updates run in order, so that reminders being scheduled cannot outlive the clearing at sign-out.
+  function enqueueUpdate(runUpdate) {
+    lastUpdate = lastUpdate.then(runUpdate, runUpdate);
+    return lastUpdate;
+  }
+
+  async function handleEvent({ type, detail }) {
+    if (type === EventType.PRESS) {
+      pressListener?.(detail.notification.data);
+    }
+  }
+
+  /** Calls `listener(target)` for the notification that started the app and for each later press. */
+  function subscribeToPresses(listener) {
+    pressListener = listener;
+    notifee.getInitialNotification().then((initial) => initial && listener(initial.notification.data));
+    return notifee.onForegroundEvent(handleEvent);
+  }
+
+  notifee.onBackgroundEvent(handleEvent);
+  return {
+    hasPermission: async () => isGranted(await notifee.getNotificationSettings()),
+    requestPermission: async () => isGranted(await notifee.requestPermission()),
+    setReminders: (reminders) => enqueueUpdate(() => replaceReminders(reminders)),
+    clearAll: () => enqueueUpdate(() => notifee.cancelAllNotifications()),
+    subscribeToPresses,
+  };
+}

@@ -1,0 +1,48 @@
+import { addDaysToDate, getDateRangeInterval, listDates, SUGGESTION_DAY_COUNT } from '@ramplight/domain';
+import { useMemo } from 'react';
+import { getUnresolvedSquawksQuery } from '../lib/api/aircraft';
+import { getFreeBusyQueries } from '../lib/api/availability';
+import { getStoppedDeliveriesQuery } from '../lib/api/billing';
+import { getBookingsByStatusQuery, getScheduledBookingsQuery } from '../lib/api/bookings';
+import { getProfilesQuery } from '../lib/api/members';
+import { groupUpcomingByAircraft, listAttentionItems } from '../lib/attentionItems';
+import { useDirectory } from './useDirectory';
+import { useNow, useSession, useToday } from './useSession';
+import { useSubscription } from './useSubscription';
+
+const CURRENCY_LOOKAHEAD_DAYS = 2;
+
+/**
+ * Subscribes to everything that needs attention across days: `data` is { items, checkedOut }. Currency is checked for
+ * today and the next two days, and aircraft against the next 14.
+ */
+export function useAttention() {
+  const { fleet, timeZone } = useSession();
+  const now = useNow();
+  const today = useToday();
+  const subscription = useSubscription({
+    checkedOut: getBookingsByStatusQuery('checked_out'),
+    requested: getBookingsByStatusQuery('requested'),
+    scheduled: getScheduledBookingsQuery(
+      getDateRangeInterval(today, addDaysToDate(today, CURRENCY_LOOKAHEAD_DAYS), timeZone),
+    ),
+    deliveries: getStoppedDeliveriesQuery(),
+    squawks: getUnresolvedSquawksQuery(),
+    profiles: getProfilesQuery(),
+  });
+  const freeBusyByDate = useSubscription(getFreeBusyQueries(listDates(today, SUGGESTION_DAY_COUNT))).partialData;
+  const directory = useDirectory(subscription.data?.profiles);
+
+  const data = useMemo(() => {
+    if (!subscription.data) {
+      return undefined;
+    }
+    const upcomingByAircraft = groupUpcomingByAircraft(Object.values(freeBusyByDate), now);
+    return {
+      checkedOut: subscription.data.checkedOut,
+      items: listAttentionItems({ ...subscription.data, upcomingByAircraft, fleet, directory, now, today }),
+    };
+  }, [subscription.data, freeBusyByDate, fleet, directory, now, today]);
+
+  return { ...subscription, data };
+}

@@ -1,0 +1,30 @@
+import { ApiError } from '../lib/api/ApiError';
+import { getBookingQuery, getPastBookingsQuery, getUpcomingBookingsQuery } from '../lib/api/bookings';
+import { PAGE_SIZE } from './usePagedSubscription';
+import { useSession, useTodayStart } from './useSession';
+import { useSubscription } from './useSubscription';
+
+/** Subscribes to `data.booking`. Until the server answers, and offline, it comes from the member's stored schedule. */
+export function useBooking(bookingId) {
+  const { member } = useSession();
+  const todayStart = useTodayStart();
+  const live = useSubscription({ booking: getBookingQuery(bookingId) });
+  const shouldUseSchedule = !live.data && live.error?.code !== 'forbidden';
+  const schedule = useSubscription({
+    upcoming: shouldUseSchedule ? getUpcomingBookingsQuery(member.id, todayStart) : null,
+    past: shouldUseSchedule ? getPastBookingsQuery(member.id, todayStart, PAGE_SIZE) : null,
+  });
+
+  if (live.data?.booking === null) {
+    return { ...live, data: undefined, error: new ApiError('not_found') };
+  }
+  if (live.error?.code === 'forbidden') {
+    return { ...live, data: undefined };
+  }
+  const storedBooking = Object.values(schedule.partialData)
+    .flat()
+    .find((booking) => booking?.id === bookingId);
+  return live.data || !storedBooking
+    ? live
+    : { ...live, data: { booking: storedBooking }, updatedAt: schedule.updatedAt };
+}

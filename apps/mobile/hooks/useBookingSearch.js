@@ -1,0 +1,49 @@
+import { addDaysToDate, getEarliestStart, getInstant, getLocalDate, getLocalMinute, isStaff } from '@ramplight/domain';
+import { useCallback, useState } from 'react';
+import { ANY_AIRCRAFT, getDefaultDuration, GROUND_LESSON } from '../lib/bookingDrafts';
+import { useRuleContext, useSession, useToday } from './useSession';
+
+const DEFAULT_START_MINUTE = 10 * 60;
+
+/** Returns the search for a booking that is moved or booked again. */
+export function buildSearchFromBooking(booking, timeZone) {
+  return {
+    date: getLocalDate(booking.startAt, timeZone),
+    startMinute: getLocalMinute(booking.startAt, timeZone),
+    durationMs: booking.endAt - booking.startAt,
+    aircraftFilter: booking.aircraftId ? ANY_AIRCRAFT : GROUND_LESSON,
+    instructorId: booking.instructorId,
+    memberId: booking.memberId,
+  };
+}
+
+/** Opens on today while a flight still fits before closing, and otherwise on tomorrow. */
+function buildDefaultSearch(ruleContext, today) {
+  const { organization, member } = ruleContext;
+  const durationMs = getDefaultDuration(organization);
+  const fitsToday =
+    getEarliestStart(ruleContext) + durationMs <= getInstant(today, organization.closingMinute, organization.timezone);
+  return {
+    date: fitsToday ? today : addDaysToDate(today, 1),
+    startMinute: DEFAULT_START_MINUTE,
+    durationMs,
+    aircraftFilter: ANY_AIRCRAFT,
+    instructorId: null,
+    // Staff mostly book for others, so they choose the pilot.
+    memberId: isStaff(member) ? null : member.id,
+  };
+}
+
+/** Holds the choices on Book a flight. The returned date and `interval` move forward as the clock passes them. */
+export function useBookingSearch(initialSearch) {
+  const { timeZone } = useSession();
+  const ruleContext = useRuleContext();
+  const today = useToday();
+  const [choices, setChoices] = useState(() => ({ ...buildDefaultSearch(ruleContext, today), ...initialSearch }));
+
+  const date = choices.date < today ? today : choices.date;
+  const startAt = Math.max(getInstant(date, choices.startMinute, timeZone), getEarliestStart(ruleContext));
+  const search = { ...choices, date, interval: { startAt, endAt: startAt + choices.durationMs } };
+  const updateSearch = useCallback((changes) => setChoices((current) => ({ ...current, ...changes })), []);
+  return [search, updateSearch];
+}

@@ -1,0 +1,25 @@
+import { checkBookingEligibility, isStaff } from '@ramplight/domain';
+import { useMemo } from 'react';
+import { getMemberQuery, getProfileQuery } from '../lib/api/members';
+import { useDirectory } from './useDirectory';
+import { useSession } from './useSession';
+import { useSubscription } from './useSubscription';
+
+/**
+ * Subscribes to what an instructor or staff member needs before a flight: `eligibility`, and for staff `pilotMember`
+ * with the account number and phone. Both are undefined while loading.
+ */
+export function useFlightReadiness(booking) {
+  const { member } = useSession();
+  const { data } = useSubscription({
+    pilot: getProfileQuery(booking.memberId),
+    instructor: booking.instructorId && getProfileQuery(booking.instructorId),
+    pilotMember: isStaff(member) ? getMemberQuery(booking.memberId) : null,
+  });
+  const directory = useDirectory(useMemo(() => data && [data.pilot, data.instructor].filter(Boolean), [data]));
+  return {
+    eligibility: data && checkBookingEligibility(booking, directory),
+    pilot: data?.pilot,
+    pilotMember: data?.pilotMember,
+  };
+}

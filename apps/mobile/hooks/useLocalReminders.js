@@ -1,0 +1,32 @@
+import { listCurrencyStatuses } from '@ramplight/domain';
+import { useEffect } from 'react';
+import { getPreferencesQuery } from '../lib/api/notifications';
+import { planReminders } from '../lib/planReminders';
+import { useServices, useStatusStore } from './useServices';
+import { useNow, useSession, useToday } from './useSession';
+import { useSubscription } from './useSubscription';
+import { useUpcomingBookings } from './useUpcomingBookings';
+
+/** Keeps the phone's pending notifications equal to what the member's bookings, currency and preferences imply. */
+export function useLocalReminders() {
+  const { device } = useServices();
+  const { organization, member, profile, aircraftById, currencyDefinitions } = useSession();
+  const now = useNow();
+  const today = useToday();
+  const hasPermission = useStatusStore((state) => state.hasNotificationPermission);
+  const bookings = useUpcomingBookings(member.id).data?.upcoming;
+  const { data } = useSubscription({ preferences: getPreferencesQuery(member.id) });
+
+  const currencyStatuses = listCurrencyStatuses({ profile, currencyDefinitions, today });
+  const isReady = hasPermission && bookings && data;
+  // Compared by value, so the phone is asked to reschedule only when a reminder changes.
+  const serializedReminders = isReady
+    ? JSON.stringify(planReminders({ ...data, bookings, currencyStatuses, aircraftById, organization, now }))
+    : null;
+
+  useEffect(() => {
+    if (serializedReminders) {
+      device.notifications.setReminders(JSON.parse(serializedReminders));
+    }
+  }, [device, serializedReminders]);
+}

@@ -1,0 +1,14 @@
+import { isStaff } from '@ramplight/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useSession } from './useSession';
+
+/** Returns the function that takes staff to the affected bookings after a squawk that grounds its aircraft. */
+export function useOfferRepair() {
+  const navigation = useNavigation();
+  const { member } = useSession();
+  return ({ aircraftId, isGrounding }) => {
+    if (isGrounding && isStaff(member)) {
+      navigation.navigate('RepairSchedule', { aircraftId });
+    }
+  };
+}

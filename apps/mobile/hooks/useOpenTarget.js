@@ -1,0 +1,39 @@
+import { isStaff } from '@ramplight/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useSession } from './useSession';
+
+/** Returns [routeName, params] for a notification's target. A target that came through a link has only strings. */
+function getTargetRoute(target, member) {
+  switch (target.type) {
+    case 'booking':
+      return ['BookingDetail', { bookingId: target.bookingId }];
+    case 'rebook':
+      return ['Rebook', { bookingId: target.bookingId }];
+    case 'confirm': {
+      const { aircraftId, instructorId = null } = target;
+      const draft = {
+        memberId: member.id,
+        aircraftId,
+        instructorId,
+        startAt: Number(target.startAt),
+        endAt: Number(target.endAt),
+      };
+      return ['ConfirmBooking', { draft }];
+    }
+    case 'deletionRequests':
+      return ['DeletionRequests'];
+    default: {
+      const screen = target.type === 'currency' ? 'Currency' : 'Schedule';
+      // These two are tabs, except for staff.
+      return isStaff(member) ? [screen] : ['Tabs', { screen }, { pop: true }];
+    }
+  }
+}
+
+/** Returns the function that opens the screen for a target such as { type: 'booking', bookingId }. */
+export function useOpenTarget() {
+  const navigation = useNavigation();
+  const { member } = useSession();
+  return useCallback((target) => navigation.navigate(...getTargetRoute(target, member)), [navigation, member]);
+}

@@ -1,0 +1,15 @@
+import { isLongerThanBooking } from '@ramplight/domain';
+import { useWatch } from 'react-hook-form';
+import { findReadingErrors } from '../lib/readingErrors';
+import { useSchemaForm } from './useSchemaForm';
+
+/** The form of a check-in or correction. `flight` is the booking with the values typed so far. */
+export function useReadingsForm(schema, booking, defaultValues) {
+  const form = useSchemaForm(schema, { isLongFlightConfirmed: false, ...defaultValues }, (values) =>
+    findReadingErrors({ ...booking, ...values }),
+  );
+  const flight = { ...booking, ...useWatch({ control: form.control }) };
+  const disabledReason =
+    isLongerThanBooking(flight) && !flight.isLongFlightConfirmed ? 'Confirm the readings first' : null;
+  return { form, flight, disabledReason };
+}

@@ -1,0 +1,40 @@
+import { buildBusyIndex, getDateRangeInterval } from '@ramplight/domain';
+import { uniq } from 'es-toolkit';
+import { useMemo } from 'react';
+import { getFreeBusyQueries, getUnavailabilitiesQuery } from '../lib/api/availability';
+import { getProfilesQuery } from '../lib/api/members';
+import { useDirectory } from './useDirectory';
+import { useSession, useTodayStart } from './useSession';
+import { useSubscription } from './useSubscription';
+
+/** Subscribes to what the replacement rules need for `bookings`: `data` is { busyIndex, directory }. */
+export function useReplacementData(bookings) {
+  const { timeZone } = useSession();
+  const dates = uniq(bookings.flatMap(({ localDates }) => localDates)).sort();
+  const subscription = useSubscription({
+    profiles: getProfilesQuery(),
+    unavailabilities: getUnavailabilitiesQuery(useTodayStart()),
+    ...getFreeBusyQueries(dates),
+  });
+  const directory = useDirectory(subscription.data?.profiles);
+
+  const data = useMemo(() => {
+    if (!subscription.data) {
+      return undefined;
+    }
+    const { profiles, unavailabilities, ...freeBusyByDate } = subscription.data;
+    const loadedDates = Object.keys(freeBusyByDate);
+    const range = getDateRangeInterval(loadedDates[0], loadedDates.at(-1), timeZone);
+    return {
+      directory,
+      busyIndex: buildBusyIndex({
+        freeBusyDays: Object.values(freeBusyByDate).filter(Boolean),
+        unavailabilities,
+        range,
+        timeZone,
+      }),
+    };
+  }, [subscription.data, directory, timeZone]);
+
+  return { ...subscription, data };
+}

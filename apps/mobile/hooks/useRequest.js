@@ -1,0 +1,34 @@
+import { useEffect, useState } from 'react';
+import { useClient, useIsOffline } from './useServices';
+
+/** Sends a read-only request, and again when its input changes or the connection returns. Returns { data, error, retry }. */
+export function useRequest(sendRequest, input = {}) {
+  const client = useClient();
+  const isOffline = useIsOffline();
+  const [attemptCount, setAttemptCount] = useState(0);
+  const [outcome, setOutcome] = useState(null);
+  const serializedInput = JSON.stringify(input);
+  const isCurrent = outcome?.serializedInput === serializedInput && outcome.attemptCount === attemptCount;
+  const hasData = isCurrent && outcome.data !== undefined;
+
+  useEffect(() => {
+    if (isOffline || hasData) {
+      return undefined;
+    }
+    let isCancelled = false;
+    const storeOutcome = (fields) => !isCancelled && setOutcome({ serializedInput, attemptCount, ...fields });
+    sendRequest(client, JSON.parse(serializedInput)).then(
+      (data) => storeOutcome({ data }),
+      (error) => storeOutcome({ error }),
+    );
+    return () => {
+      isCancelled = true;
+    };
+  }, [sendRequest, client, serializedInput, attemptCount, isOffline, hasData]);
+
+  return {
+    data: isCurrent ? outcome.data : undefined,
+    error: isCurrent ? outcome.error : null,
+    retry: () => setAttemptCount(attemptCount + 1),
+  };
+}

@@ -1,0 +1,41 @@
+import { useRef, useState } from 'react';
+import { useClient, useShowMessage } from './useServices';
+
+/**
+ * The one way to send a request from lib/api. Returns a submission: { submit(input), isSubmitting, error, clearError }.
+ * `successMessage` is text or a function of the result. `onSuccess` gets (result, input).
+ */
+export function useSubmit(sendRequest, { successMessage, onSuccess, onError } = {}) {
+  const client = useClient();
+  const showMessage = useShowMessage();
+  const [state, setState] = useState({ isSubmitting: false, error: null });
+  // A second tap can arrive before the render that disables the button.
+  const isInFlightRef = useRef(false);
+
+  function reportSuccess(result, input) {
+    if (successMessage) {
+      showMessage(typeof successMessage === 'function' ? successMessage(result) : successMessage);
+      client.device.haptics.signalSuccess();
+    }
+    onSuccess?.(result, input);
+  }
+
+  async function submitInput(input) {
+    if (isInFlightRef.current) {
+      return;
+    }
+    isInFlightRef.current = true;
+    setState({ isSubmitting: true, error: null });
+    try {
+      reportSuccess(await sendRequest(client, input), input);
+      setState({ isSubmitting: false, error: null });
+    } catch (error) {
+      setState({ isSubmitting: false, error });
+      onError?.(error, input);
+    } finally {
+      isInFlightRef.current = false;
+    }
+  }
+
+  return { ...state, submit: submitInput, clearError: () => setState((current) => ({ ...current, error: null })) };
+}

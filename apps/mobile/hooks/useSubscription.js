@@ -1,0 +1,71 @@
+import { zipObject } from 'es-toolkit';
+import { useEffect, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { useServices, useSessionStore } from './useServices';
+
+const SKIPPED_ENTRY = { data: null, updatedAt: Infinity, isLive: true };
+
+function buildCacheKey(query, userId, orgId) {
+  if (!query) {
+    return null;
+  }
+  const { collectionPath } = query;
+  const absolutePath = collectionPath.startsWith('/') ? collectionPath : `/organizations/${orgId}/${collectionPath}`;
+  return JSON.stringify({ userId, query: { ...query, collectionPath: absolutePath } });
+}
+
+/** Keeps named queries loaded without rendering on their results. Returns their names and cache keys. */
+export function usePrefetch(queries) {
+  const { subscriptionCache } = useServices();
+  const userId = useSessionStore((state) => state.user?.id);
+  const orgId = useSessionStore((state) => state.orgId);
+
+  // Callers build `queries` on each render, so it is compared by value.
+  const serializedQueries = JSON.stringify(queries);
+  const retained = useMemo(() => {
+    const stableQueries = JSON.parse(serializedQueries);
+    return {
+      names: Object.keys(stableQueries),
+      keys: Object.values(stableQueries).map((query) => buildCacheKey(query, userId, orgId)),
+    };
+  }, [serializedQueries, userId, orgId]);
+
+  useEffect(() => {
+    const releases = retained.keys.filter(Boolean).map(subscriptionCache.retainQuery);
+    return () => releases.forEach((releaseQuery) => releaseQuery());
+  }, [retained, subscriptionCache]);
+
+  return retained;
+}
+
+/**
+ * The one way to read live data. Takes named queries from lib/api; a null query is skipped and yields null. Returns:
+ *   data         the results by name, or undefined until every query has one
+ *   partialData  the results that have arrived
+ *   error        the first failure; `data` then holds the last known results, if any
+ *   isLive       whether the server has confirmed every result
+ *   updatedAt    when it last did so
+ *   retry        starts the failed queries again
+ */
+export function useSubscription(queries) {
+  const { subscriptionCache } = useServices();
+  const { names, keys } = usePrefetch(queries);
+  const entries = useStore(
+    subscriptionCache.store,
+    useShallow((state) => keys.map((key) => (key ? state[key] : SKIPPED_ENTRY))),
+  );
+
+  return useMemo(() => {
+    const results = entries.map((entry) => entry?.data);
+    const partialData = zipObject(names, results);
+    return {
+      data: results.includes(undefined) ? undefined : partialData,
+      partialData,
+      error: entries.find((entry) => entry?.error)?.error ?? null,
+      isLive: entries.every((entry) => entry?.isLive),
+      updatedAt: Math.min(...entries.map((entry) => entry?.updatedAt ?? Infinity)),
+      retry: () => keys.filter(Boolean).forEach(subscriptionCache.retryQuery),
+    };
+  }, [entries, names, keys, subscriptionCache]);
+}

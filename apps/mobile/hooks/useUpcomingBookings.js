@@ -1,0 +1,30 @@
+import { partition, sortBy, unionBy } from 'es-toolkit';
+import { useMemo } from 'react';
+import { getCheckedOutBookingsQuery, getUpcomingBookingsQuery } from '../lib/api/bookings';
+import { useNow, useTodayStart } from './useSession';
+import { useSubscription } from './useSubscription';
+
+/**
+ * Subscribes to a member's bookings from today on. `data.upcoming` has those that are out or have not ended, earliest
+ * first, and `data.ended` the others, latest first.
+ */
+export function useUpcomingBookings(memberId) {
+  const now = useNow();
+  const subscription = useSubscription({
+    fromToday: getUpcomingBookingsQuery(memberId, useTodayStart()),
+    checkedOut: getCheckedOutBookingsQuery(memberId),
+  });
+
+  return useMemo(() => {
+    if (!subscription.data) {
+      return subscription;
+    }
+    const bookings = sortBy(
+      unionBy(subscription.data.fromToday, subscription.data.checkedOut, ({ id }) => id),
+      ['startAt'],
+    );
+    const isUpcoming = ({ status, endAt }) => status === 'checked_out' || (status !== 'completed' && endAt > now);
+    const [upcoming, ended] = partition(bookings, isUpcoming);
+    return { ...subscription, data: { upcoming, ended: ended.reverse() } };
+  }, [subscription, now]);
+}

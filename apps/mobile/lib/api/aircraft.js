@@ -1,0 +1,50 @@
+import { defineOperation } from './operations';
+
+const RESOLVED_SQUAWK_COUNT = 5;
+
+/** Every aircraft by registration. */
+export function getFleetQuery() {
+  return { collectionPath: 'aircraft', order: ['registration'], storageKey: 'all' };
+}
+
+/** The open and deferred squawks of all aircraft. */
+export function getUnresolvedSquawksQuery() {
+  return { collectionPath: 'squawks', filters: [['state', 'in', ['open', 'deferred']]], storageKey: 'unresolved' };
+}
+
+/** The squawks of an aircraft that were resolved most recently. */
+export function getResolvedSquawksQuery(aircraftId) {
+  return {
+    collectionPath: 'squawks',
+    filters: [
+      ['aircraftId', '==', aircraftId],
+      ['state', '==', 'resolved'],
+    ],
+    order: ['updatedAt', 'desc'],
+    maxCount: RESOLVED_SQUAWK_COUNT,
+  };
+}
+
+/** Adds an aircraft. Returns { aircraftId }. */
+export const createAircraft = defineOperation('createAircraft');
+
+/** Applies `changes` to an aircraft. Can fail with `bookings_affected`. */
+export const updateAircraft = defineOperation('updateAircraft');
+
+/** Records that a meter was replaced. */
+export const resetMeter = defineOperation('resetMeter');
+
+/** Makes an aircraft in maintenance available. */
+export const returnToService = defineOperation('returnToService');
+
+/** Adds, corrects or signs off an inspection. */
+export const saveInspection = defineOperation('saveInspection');
+
+/** Stops tracking an inspection. */
+export const deleteInspection = defineOperation('deleteInspection');
+
+/** Reports a defect, and optionally grounds the aircraft. */
+export const reportSquawk = defineOperation('reportSquawk');
+
+/** Defers or resolves a squawk. */
+export const updateSquawk = defineOperation('updateSquawk');

@@ -1,0 +1,139 @@
+import { OPEN_STATUSES, SCHEDULED_STATUSES } from '@ramplight/domain';
+import { defineOperation } from './operations';
+
+/** One booking. */
+export function getBookingQuery(bookingId) {
+  return { collectionPath: 'bookings', id: bookingId };
+}
+
+/** The history of a booking, newest first. */
+export function getBookingEventsQuery(bookingId) {
+  return { collectionPath: `bookings/${bookingId}/events`, order: ['revision', 'desc'] };
+}
+
+/** A member's bookings, as pilot or instructor, that end after `fromAt`, earliest first. */
+export function getUpcomingBookingsQuery(memberId, fromAt) {
+  return {
+    collectionPath: 'bookings',
+    filters: [
+      ['participantIds', 'array-contains', memberId],
+      ['endAt', '>', fromAt],
+    ],
+    order: ['endAt'],
+    storageKey: `upcoming:${memberId}`,
+  };
+}
+
+/** A member's bookings that ended by `untilAt`, latest first. */
+export function getPastBookingsQuery(memberId, untilAt, maxCount) {
+  return {
+    collectionPath: 'bookings',
+    filters: [
+      ['participantIds', 'array-contains', memberId],
+      ['endAt', '<=', untilAt],
+    ],
+    order: ['endAt', 'desc'],
+    maxCount,
+    storageKey: `past:${memberId}`,
+  };
+}
+
+/** A member's flights that are checked out, however long ago they were due back. */
+export function getCheckedOutBookingsQuery(memberId) {
+  return {
+    collectionPath: 'bookings',
+    filters: [
+      ['participantIds', 'array-contains', memberId],
+      ['status', '==', 'checked_out'],
+    ],
+    storageKey: `checkedOut:${memberId}`,
+  };
+}
+
+/** A list with the last flight that a member completed as the pilot. */
+export function getLastFlightQuery(memberId) {
+  return {
+    collectionPath: 'bookings',
+    filters: [
+      ['participantIds', 'array-contains', memberId],
+      ['memberId', '==', memberId],
+      ['status', '==', 'completed'],
+    ],
+    order: ['endAt', 'desc'],
+    maxCount: 1,
+  };
+}
+
+/** Every booking that touches a local date. Staff only. */
+export function getDayBookingsQuery(date) {
+  return { collectionPath: 'bookings', filters: [['localDates', 'array-contains', date]] };
+}
+
+/** Every booking with a status, earliest first. Staff only. */
+export function getBookingsByStatusQuery(status) {
+  return { collectionPath: 'bookings', filters: [['status', '==', status]], order: ['startAt'] };
+}
+
+/** The requested and confirmed bookings that start in a range. Staff only. */
+export function getScheduledBookingsQuery({ startAt, endAt }) {
+  return {
+    collectionPath: 'bookings',
+    filters: [
+      ['status', 'in', SCHEDULED_STATUSES],
+      ['startAt', '>=', startAt],
+      ['startAt', '<', endAt],
+    ],
+    order: ['startAt'],
+  };
+}
+
+/** The open bookings of an aircraft that end after `fromAt`. Staff only. */
+export function getAircraftBookingsQuery(aircraftId, fromAt) {
+  return {
+    collectionPath: 'bookings',
+    filters: [
+      ['aircraftId', '==', aircraftId],
+      ['status', 'in', OPEN_STATUSES],
+      ['endAt', '>', fromAt],
+    ],
+    order: ['endAt'],
+  };
+}
+
+/** A member's standby requests that end after `fromAt`. */
+export function getStandbyRequestsQuery(memberId, fromAt) {
+  return {
+    collectionPath: 'standbyRequests',
+    filters: [
+      ['memberId', '==', memberId],
+      ['endAt', '>', fromAt],
+    ],
+    order: ['endAt'],
+  };
+}
+
+/** Returns the input that names a booking at the revision that the caller sees. */
+export function getBookingReference(booking) {
+  return { bookingId: booking.id, expectedRevision: booking.revision };
+}
+
+/** Books a draft. Returns { bookingId }. */
+export const createBooking = defineOperation('createBooking');
+
+/** Moves a booking under the same id. */
+export const rescheduleBooking = defineOperation('rescheduleBooking');
+
+/** Cancels a booking, and optionally the rest of its series. */
+export const cancelBooking = defineOperation('cancelBooking');
+
+/** Returns { occurrences } with the error, if any, that each week would give. */
+export const previewSeries = defineOperation('previewSeries');
+
+/** Books the chosen weeks. Returns { results } with one entry for each. */
+export const createSeries = defineOperation('createSeries', { isBulk: true });
+
+/** Asks to be told when an aircraft becomes free. */
+export const joinStandby = defineOperation('joinStandby');
+
+/** Withdraws a standby request. */
+export const leaveStandby = defineOperation('leaveStandby');

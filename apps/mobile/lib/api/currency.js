@@ -1,0 +1,59 @@
+import { DOCUMENT_KINDS, getLandingWindowStart, LANDING_KINDS } from '@ramplight/domain';
+import { defineOperation } from './operations';
+
+/** The items that the organization tracks besides the standard ones. */
+export function getCurrencyDefinitionsQuery() {
+  return { collectionPath: 'currencyDefinitions', order: ['label'], storageKey: 'all' };
+}
+
+/** A member's medicals, flight reviews and custom items. */
+export function getCurrencyDocumentsQuery(memberId) {
+  return {
+    collectionPath: 'currencyItems',
+    filters: [
+      ['memberId', '==', memberId],
+      ['kind', 'in', DOCUMENT_KINDS],
+    ],
+    storageKey: `documents:${memberId}`,
+  };
+}
+
+/** A member's landing entries that count on `today`, newest first. */
+export function getRecentLandingsQuery(memberId, today) {
+  return {
+    collectionPath: 'currencyItems',
+    filters: [
+      ['memberId', '==', memberId],
+      ['kind', 'in', LANDING_KINDS],
+      ['lastDate', '>=', getLandingWindowStart(today)],
+    ],
+    order: ['lastDate', 'desc'],
+    storageKey: `landings:${memberId}`,
+  };
+}
+
+/** A member's endorsements, including revoked ones. */
+export function getEndorsementsQuery(memberId) {
+  return { collectionPath: 'endorsements', filters: [['memberId', '==', memberId]], storageKey: memberId };
+}
+
+/** Adds or edits a medical, flight review, landing entry or custom item. */
+export const saveCurrencyItem = defineOperation('saveCurrencyItem');
+
+/** Deletes an item. */
+export const deleteCurrencyItem = defineOperation('deleteCurrencyItem');
+
+/** Marks another member's item as verified. */
+export const verifyCurrencyItem = defineOperation('verifyCurrencyItem');
+
+/** Endorses a member for an aircraft type. */
+export const recordEndorsement = defineOperation('recordEndorsement');
+
+/** Revokes a member's endorsement for an aircraft type. */
+export const revokeEndorsement = defineOperation('revokeEndorsement');
+
+/** Adds or edits one of the organization's own items. */
+export const saveCurrencyDefinition = defineOperation('saveCurrencyDefinition');
+
+/** Stops tracking one of the organization's own items. */
+export const deleteCurrencyDefinition = defineOperation('deleteCurrencyDefinition');

@@ -1,0 +1,44 @@
+import { LIMITS } from '@ramplight/domain';
+import { chunk } from 'es-toolkit';
+import { defineOperation } from './operations';
+
+const applyReplacementBatch = defineOperation('applyReplacements', { isBulk: true });
+
+/** Reassigns any number of bookings in batches. Returns { bookingId, error } for each. */
+export async function applyReplacements(client, replacements) {
+  const results = [];
+  for (const batch of chunk(replacements, LIMITS.replacementsPerRequest)) {
+    results.push(...(await applyReplacementBatch(client, { replacements: batch })).results);
+  }
+  return results;
+}
+
+/** Confirms a requested booking. */
+export const approveBooking = defineOperation('approveBooking');
+
+/** Cancels a requested booking, with an optional note. */
+export const declineBooking = defineOperation('declineBooking');
+
+/** Starts a flight at the given meter readings. */
+export const checkOutBooking = defineOperation('checkOutBooking');
+
+/** Returns a checked-out booking to confirmed. */
+export const undoCheckOut = defineOperation('undoCheckOut');
+
+/** Completes a flight and queues it for billing. */
+export const checkInBooking = defineOperation('checkInBooking');
+
+/** Changes the readings of a completed flight. */
+export const correctReadings = defineOperation('correctReadings');
+
+/** Moves the end of a flight that is out. */
+export const extendBooking = defineOperation('extendBooking');
+
+/** Changes the aircraft or the instructor. */
+export const reassignBooking = defineOperation('reassignBooking');
+
+/** Ends a booking whose pilot did not come. */
+export const markNoShow = defineOperation('markNoShow');
+
+/** Waives the late flag of a cancelled booking. */
+export const waiveLateCancel = defineOperation('waiveLateCancel');

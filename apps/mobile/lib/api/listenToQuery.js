@@ -1,0 +1,76 @@
+import { collection, doc, limit, onSnapshot, orderBy, query, where } from 'firebase/firestore';
+import { ApiError } from './ApiError';
+
+// A query is plain data: { collectionPath, id } for one document, or { collectionPath, filters, order, maxCount } for a
+// list. With `storageKey`, its result is also kept on the phone.
+
+// A snapshot is also marked as cached for a moment while Firestore confirms that a document left the result.
+const DISCONNECT_DELAY_MS = 2500;
+
+function buildReference(firestore, { collectionPath, id, filters = [], order, maxCount }) {
+  if (id) {
+    return doc(firestore, collectionPath, id);
+  }
+  const constraints = [
+    ...filters.map((filter) => where(...filter)),
+    order && orderBy(...order),
+    maxCount && limit(maxCount),
+  ];
+  return query(collection(firestore, collectionPath), ...constraints.filter(Boolean));
+}
+
+function toRecord(snapshot) {
+  return snapshot.exists() ? { ...snapshot.data(), id: snapshot.id } : null;
+}
+
+/** Unchanged records, and an unchanged list, keep their identity, so memoized views skip rendering. */
+function applyChanges(records, querySnapshot) {
+  const changes = querySnapshot.docChanges();
+  const nextRecords = changes.length > 0 ? [...records] : records;
+  for (const { type, oldIndex, newIndex, doc: snapshot } of changes) {
+    if (type !== 'added') {
+      nextRecords.splice(oldIndex, 1);
+    }
+    if (type !== 'removed') {
+      nextRecords.splice(newIndex, 0, toRecord(snapshot));
+    }
+  }
+  return nextRecords;
+}
+
+/**
+ * Calls `onData` with each result that the server confirms. A snapshot from Firestore's cache can be empty or partial,
+ * so it is reported only as an `unreachable` error, from which the listener recovers by itself.
+ */
+export function listenToQuery(firestore, queryDefinition, { onData, onError }) {
+  let records = [];
+  let disconnectTimer;
+
+  function handleSnapshot(snapshot) {
+    clearTimeout(disconnectTimer);
+    if (!queryDefinition.id) {
+      records = applyChanges(records, snapshot);
+    }
+    if (snapshot.metadata.fromCache) {
+      disconnectTimer = setTimeout(() => onError(new ApiError('unreachable')), DISCONNECT_DELAY_MS);
+    } else {
+      onData(queryDefinition.id ? toRecord(snapshot) : records);
+    }
+  }
+
+  function handleError(error) {
+    clearTimeout(disconnectTimer);
+    onError(new ApiError(error.code === 'permission-denied' ? 'forbidden' : 'internal', { cause: error }));
+  }
+
+  const unsubscribe = onSnapshot(
+    buildReference(firestore, queryDefinition),
+    { includeMetadataChanges: true },
+    handleSnapshot,
+    handleError,
+  );
+  return () => {
+    clearTimeout(disconnectTimer);
+    unsubscribe();
+  };
+}

@@ -1,0 +1,56 @@
+import { defineOperation } from './operations';
+
+/** The caller's own member document. */
+export function getOwnMemberQuery(memberId) {
+  return { collectionPath: 'members', id: memberId, storageKey: 'own' };
+}
+
+/** One member with contact details and account number. Staff only. */
+export function getMemberQuery(memberId) {
+  return { collectionPath: 'members', id: memberId };
+}
+
+/** Every member by name. Staff only. */
+export function getMembersQuery() {
+  return { collectionPath: 'members', order: ['fullName'] };
+}
+
+/** One member's name, role and currency summary. */
+export function getProfileQuery(memberId) {
+  return { collectionPath: 'memberProfiles', id: memberId, storageKey: memberId };
+}
+
+/** Every profile by name. Instructors and staff only. */
+export function getProfilesQuery() {
+  return { collectionPath: 'memberProfiles', order: ['fullName'] };
+}
+
+/** The names of the instructors who can be booked. */
+export function getInstructorsQuery() {
+  return { collectionPath: 'instructors', order: ['fullName'], storageKey: 'all' };
+}
+
+/** A member's own deletion request, or null. */
+export function getDeletionRequestQuery(memberId) {
+  return { collectionPath: 'deletionRequests', id: memberId };
+}
+
+/** The deletion requests that an admin has yet to complete. */
+export function getOpenDeletionRequestsQuery() {
+  return { collectionPath: 'deletionRequests', filters: [['state', '==', 'open']] };
+}
+
+/** Adds a member without a login. Returns { memberId }. */
+export const createMember = defineOperation('createMember');
+
+/** Edits a member. Can fail with `bookings_affected`. */
+export const updateMember = defineOperation('updateMember');
+
+/** Sets only the billing account number. */
+export const setAccountNo = defineOperation('setAccountNo');
+
+/** Asks the admins to delete the caller's data. */
+export const requestDeletion = defineOperation('requestDeletion');
+
+/** Erases and anonymizes a member who asked for it. */
+export const completeDeletion = defineOperation('completeDeletion', { isBulk: true });

@@ -1,0 +1,81 @@
+import {
+  checkBookingEligibility,
+  findNotCurrentCheck,
+  forecastDueDate,
+  isOverdue,
+  listInspectionStatuses,
+} from '@ramplight/domain';
+import { groupBy } from 'es-toolkit';
+
+// An attention item is { key, kind } and the records that its card shows.
+
+function listNotCurrentItems({ scheduled, directory, now }) {
+  return scheduled
+    .filter((booking) => booking.endAt > now && directory.profilesById.has(booking.memberId))
+    .map((booking) => ({
+      key: `notCurrent:${booking.id}`,
+      kind: 'notCurrent',
+      booking,
+      check: findNotCurrentCheck(checkBookingEligibility(booking, directory)),
+    }))
+    .filter(({ check }) => check);
+}
+
+function listAircraftItems(aircraft, { upcomingByAircraft, squawks, today, directory }) {
+  const bookings = upcomingByAircraft[aircraft.id] ?? [];
+  const openSquawkCount = squawks.filter(
+    ({ aircraftId, state }) => aircraftId === aircraft.id && state === 'open',
+  ).length;
+  const inspections =
+    aircraft.status === 'retired'
+      ? []
+      : listInspectionForecasts(aircraft, { bookings, today, timeZone: directory.timeZone });
+  return [
+    aircraft.status !== 'available' &&
+      bookings.length > 0 && {
+        key: `grounded:${aircraft.id}`,
+        kind: 'grounded',
+        aircraft,
+        bookingCount: bookings.length,
+      },
+    ...inspections
+      .filter(({ status, forecastDate }) => status !== 'current' || forecastDate)
+      .map((inspection) => ({ key: inspection.id, kind: 'inspection', aircraft, inspection })),
+    aircraft.status !== 'retired' &&
+      openSquawkCount > 0 && { key: `squawks:${aircraft.id}`, kind: 'squawks', aircraft, openSquawkCount },
+  ];
+}
+
+/** Groups the free/busy entries that have not ended by aircraft id. */
+export function groupUpcomingByAircraft(freeBusyDays, now) {
+  const entriesByBookingId = Object.assign({}, ...freeBusyDays.map((freeBusyDay) => freeBusyDay?.bookings));
+  return groupBy(
+    Object.values(entriesByBookingId).filter(({ endAt }) => endAt > now),
+    ({ aircraftId }) => aircraftId,
+  );
+}
+
+/** Returns the aircraft's inspection statuses, with the date on which `bookings` use up each tach-based one. */
+export function listInspectionForecasts(aircraft, { bookings, today, timeZone }) {
+  return listInspectionStatuses(aircraft, today).map((inspection) => ({
+    ...inspection,
+    forecastDate:
+      inspection.remainingHours > 0
+        ? forecastDueDate({ remainingHours: inspection.remainingHours, bookings, timeZone })
+        : null,
+  }));
+}
+
+/** Returns what staff need to act on, most urgent kind first. */
+export function listAttentionItems(sources) {
+  const { checkedOut, requested, deliveries, fleet, now } = sources;
+  return [
+    ...checkedOut
+      .filter((booking) => isOverdue(booking, now))
+      .map((booking) => ({ key: `overdue:${booking.id}`, kind: 'overdue', booking })),
+    ...listNotCurrentItems(sources),
+    ...deliveries.map((delivery) => ({ key: `billing:${delivery.id}`, kind: 'billing', delivery })),
+    requested.length > 0 && { key: 'requests', kind: 'requests', requested },
+    ...fleet.flatMap((aircraft) => listAircraftItems(aircraft, sources)),
+  ].filter(Boolean);
+}

@@ -1,0 +1,30 @@
+import { HOUR_MS, isSameAircraftType, isStaff } from '@ramplight/domain';
+
+const DEFAULT_DURATION_HOURS = 2;
+
+// An aircraft filter is one of these two constants, { type } or { aircraftId }.
+export const ANY_AIRCRAFT = {};
+export const GROUND_LESSON = { isGroundLesson: true };
+
+export function getDefaultDuration({ maxBookingHours }) {
+  return Math.min(DEFAULT_DURATION_HOURS, maxBookingHours) * HOUR_MS;
+}
+
+/** Aircraft in maintenance or retired are never offered. */
+export function filterBookableAircraft(fleet, { type, aircraftId, isGroundLesson }) {
+  const isMatch = (aircraft) =>
+    (!type || isSameAircraftType(aircraft.type, type)) && (!aircraftId || aircraft.id === aircraftId);
+  return isGroundLesson ? [] : fleet.filter((aircraft) => aircraft.status === 'available' && isMatch(aircraft));
+}
+
+/** Returns the people of a draft once `memberId` is its pilot. An instructor who books for someone else teaches them. */
+export function assignPilot({ instructorId }, memberId, caller) {
+  if (!isStaff(caller) && memberId !== caller.id) {
+    return { memberId, instructorId: caller.id };
+  }
+  return { memberId, instructorId: instructorId === memberId ? null : instructorId };
+}
+
+export function canChangeInstructor({ memberId }, caller) {
+  return isStaff(caller) || memberId === caller.id;
+}

@@ -1,0 +1,46 @@
+import { isOverdue } from '@ramplight/domain';
+
+const STATUS_APPEARANCES = {
+  requested: { label: 'Requested', tone: 'tentative', icon: 'clock-outline' },
+  confirmed: { label: 'Confirmed', tone: 'primary', icon: 'check' },
+  checked_out: { label: 'Checked out', tone: 'solid', icon: 'airplane-takeoff' },
+  overdue: { label: 'Overdue', tone: 'error', icon: 'clock-alert-outline' },
+  completed: { label: 'Completed', tone: 'success', icon: 'check-all' },
+  cancelled: { label: 'Cancelled', tone: 'neutral', icon: 'close' },
+  no_show: { label: 'No-show', tone: 'warning', icon: 'account-off-outline' },
+};
+
+/** Returns the { label, tone, icon } of a booking's status. */
+export function getStatusAppearance(booking, now) {
+  return STATUS_APPEARANCES[isOverdue(booking, now) ? 'overdue' : booking.status];
+}
+
+export function formatAircraftName({ aircraftId }, aircraftById) {
+  return aircraftId ? (aircraftById.get(aircraftId)?.registration ?? 'Aircraft') : 'Ground lesson';
+}
+
+/** `instructorName` is null for an instructor who has left, whose name a pilot can no longer read. */
+export function formatInstructorName({ instructorId }, instructorName) {
+  return instructorId ? (instructorName ?? 'Former instructor') : 'None (solo)';
+}
+
+export const ACTION_APPEARANCES = {
+  approve: { label: 'Approve', icon: 'check-circle-outline', isPrimary: true },
+  checkOut: { label: 'Check out', icon: 'airplane-takeoff', isPrimary: true },
+  checkIn: { label: 'Check in', icon: 'airplane-landing', isPrimary: true },
+  extend: { label: 'Extend', icon: 'clock-plus-outline' },
+  undoCheckOut: { label: 'Undo check-out', icon: 'undo' },
+  reschedule: { label: 'Reschedule', icon: 'calendar-edit' },
+  reassign: { label: 'Reassign', icon: 'swap-horizontal' },
+  markNoShow: { label: 'No-show', icon: 'account-off-outline', isDestructive: true },
+  decline: { label: 'Decline', icon: 'cancel', isDestructive: true },
+  cancel: { label: 'Cancel', icon: 'close-circle-outline', isDestructive: true },
+  correctReadings: { label: 'Correct readings', icon: 'counter' },
+  waiveLateCancel: { label: 'Waive late cancellation', icon: 'hand-heart-outline' },
+};
+
+/** Returns the title of an unavailability on a timeline or in a list. */
+export function getBlockTitle({ resourceId, aircraftId, label }) {
+  const closureTitles = { all_flights: 'Closed for weather', solo_flights: 'No solo flights: weather' };
+  return closureTitles[resourceId] ?? (aircraftId && label ? label : 'Unavailable');
+}

@@ -1,0 +1,80 @@
+import {
+  countDaysBetween,
+  formatDate,
+  formatDecimal,
+  formatTime,
+  getLocalDate,
+  HOUR_MS,
+  MINUTE_MS,
+} from '@ramplight/domain';
+
+export const OFFLINE_MESSAGE = 'You are offline';
+
+export const ROLE_LABELS = {
+  pilot: 'Pilot',
+  student: 'Student',
+  instructor: 'Instructor',
+  dispatcher: 'Dispatcher',
+  admin: 'Admin',
+};
+
+/** Converts { value: label } to the options of a picker. */
+export function toOptions(labels, values = Object.keys(labels)) {
+  return values.map((value) => ({ value, label: labels[value] }));
+}
+
+/** Returns "1 booking" or "1,200 bookings". */
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
+}
+
+/** Joins the parts that are present with a middle dot. */
+export function joinParts(...parts) {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function formatHours(hours) {
+  return `${formatDecimal(hours)} h`;
+}
+
+/** Returns "30 minutes" or "1.5 hours" for a whole number of slots. */
+export function formatLength(durationMs) {
+  return durationMs < HOUR_MS ? `${durationMs / MINUTE_MS} minutes` : formatCount(durationMs / HOUR_MS, 'hour');
+}
+
+/** Returns "11 min" or "2 h 5 min". */
+export function formatElapsed(durationMs) {
+  const minuteCount = Math.ceil(durationMs / MINUTE_MS);
+  return minuteCount < 60 ? `${minuteCount} min` : `${Math.floor(minuteCount / 60)} h ${minuteCount % 60} min`;
+}
+
+/** Returns "Mar 31", with the year when it is not the current one. */
+export function formatShortDate(date, today) {
+  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'MMM d' : 'MMM d, yyyy');
+}
+
+/** Returns "yesterday", "today", "tomorrow" or the short date. */
+export function formatRelativeDate(date, today) {
+  return ['yesterday', 'today', 'tomorrow'][countDaysBetween(today, date) + 1] ?? formatShortDate(date, today);
+}
+
+/** Returns "today, 9:12 AM" or "Mar 7, 4:40 PM". */
+export function formatRelativeTime(instant, today, timeZone) {
+  return `${formatRelativeDate(getLocalDate(instant, timeZone), today)}, ${formatTime(instant, timeZone)}`;
+}
+
+/** Returns "Wed 12:00 PM" within the coming week, and "Mar 24, 12:00 PM" after it. */
+export function formatUpcomingTime(instant, today, timeZone) {
+  const date = getLocalDate(instant, timeZone);
+  return `${formatDate(date, countDaysBetween(today, date) < 7 ? 'EEE' : 'MMM d,')} ${formatTime(instant, timeZone)}`;
+}
+
+export function getFirstName(fullName) {
+  return fullName.split(' ')[0];
+}
+
+/** Returns "D. Ortiz" for "Dana Ortiz". */
+export function abbreviateName(fullName) {
+  const [firstName, ...otherNames] = fullName.split(' ');
+  return otherNames.length > 0 ? `${[...firstName][0]}. ${otherNames.join(' ')}` : fullName;
+}

@@ -1,0 +1,63 @@
+import { formatShortDate } from './commonText';
+import { describeRemedy, describeValidity, isLandingStatus } from './currencyText';
+
+const FIXED_FAILURES = {
+  member_inactive: { title: 'Membership inactive', detail: 'An admin can make this member active again.' },
+  aircraft_unavailable: { title: 'Aircraft out of service', detail: 'Choose another aircraft.' },
+  instructor_required: { title: 'Instructor required', detail: 'A ground lesson needs an instructor.' },
+};
+
+const FAILURE_TITLES = {
+  medical_expired: 'Medical expired',
+  medical_missing: 'No medical on file',
+  flight_review_expired: 'Flight review expired',
+  flight_review_missing: 'No flight review on file',
+  endorsement_expired: 'Endorsement expired',
+  endorsement_missing: 'Instructor required',
+  custom_expired: 'A required item has expired',
+  custom_missing: 'A required item is not on file',
+  instructor_medical_expired: "Instructor's medical expired",
+  instructor_flight_review_expired: "Instructor's flight review expired",
+};
+
+/** Returns the title for a failure code from the server. */
+export function getFailureTitle(code) {
+  return FAILURE_TITLES[code] ?? FIXED_FAILURES[code]?.title ?? 'Not eligible for this flight';
+}
+
+/** Returns the title of an eligibility check that did not pass. */
+export function getCheckTitle(check) {
+  if (isLandingStatus(check)) {
+    return check.kind === 'day_landings' ? 'No passengers' : 'No passengers at night';
+  }
+  if (check.kind === 'custom') {
+    return `${check.label} ${check.expiresAt === null ? 'not on file' : 'expired'}`;
+  }
+  return check.result === 'covered' && check.code === 'endorsement_missing'
+    ? 'Not endorsed for solo'
+    : getFailureTitle(check.code);
+}
+
+function getCheckDetail(check, today) {
+  if (check.result === 'covered') {
+    return 'Not needed with an instructor on board.';
+  }
+  if (isLandingStatus(check)) {
+    return `${describeRemedy(check)}.`;
+  }
+  if (check.expiresAt === null) {
+    return check.kind === 'endorsement'
+      ? `Flying the ${check.aircraftType} solo needs an instructor's endorsement.`
+      : 'A solo flight needs it on file.';
+  }
+  const date = formatShortDate(check.expiresAt, today);
+  return check.expiresAt < today ? `It ran out on ${date}.` : `It runs out on ${date}, before this flight.`;
+}
+
+/** Returns the { title, detail } of an eligibility check. */
+export function describeCheck(check, today) {
+  if (check.result === 'passed') {
+    return { title: check.label, detail: describeValidity(check, today) };
+  }
+  return FIXED_FAILURES[check.code] ?? { title: getCheckTitle(check), detail: getCheckDetail(check, today) };
+}

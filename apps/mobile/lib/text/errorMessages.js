@@ -1,0 +1,166 @@
+import { formatDecimal, LIMITS } from '@ramplight/domain';
+import { formatCount } from './commonText';
+import { getFailureTitle } from './eligibilityText';
+import { getEventParticiple } from './eventText';
+
+const STATUS_PHRASES = {
+  requested: 'still waiting for approval',
+  confirmed: 'confirmed and not checked out',
+  checked_out: 'already checked out',
+  completed: 'already checked in',
+  cancelled: 'already cancelled',
+  no_show: 'marked as a no-show',
+};
+
+const UNAVAILABLE_TITLES = {
+  aircraft: 'The aircraft is unavailable then',
+  instructor: 'The instructor is unavailable then',
+  all_flights: 'Closed for weather',
+  solo_flights: 'Solo flights are closed for weather',
+};
+
+const SAVE_AS_CSV = 'In your spreadsheet, choose Save As, then "CSV UTF-8", and pick that file.';
+
+/** For each error code, a function from the error's details to [title, detail]. */
+export const ERROR_MESSAGES = {
+  // Connection and sign-in
+  timeout: () => ['That took too long', 'Check your connection and try again.'],
+  unreachable: () => ["Can't reach Ramplight", 'Check your connection and try again.'],
+  wrong_credentials: () => ['Wrong e-mail or password', 'Check them and try again.'],
+  account_disabled: () => ['This account is disabled', 'Contact your flight school.'],
+  too_many_attempts: () => ['Too many attempts', 'Wait a few minutes, or sign in with a link.'],
+  weak_password: () => ['That password is too easy to guess', 'Choose a longer one.'],
+  link_expired: () => ['This link no longer works', 'It has expired or was already used. Ask for a new one.'],
+  link_wrong_email: () => ["That address doesn't match", 'Enter the address that the link was sent to.'],
+  email_rate_limited: () => [
+    'Too many e-mails',
+    `We send up to ${LIMITS.accountEmailsPerHour} an hour to one address. Try again later.`,
+  ],
+
+  // Requests
+  unauthenticated: () => ['You are signed out', 'Sign in again to continue.'],
+  forbidden: () => ["You don't have access to this", 'Ask the front desk if you think you should.'],
+  invalid_input: () => ["Something here isn't valid", 'Check what you entered and try again.'],
+  not_found: () => ['That no longer exists', 'It may have been removed. Go back and try again.'],
+  internal: () => ['Something went wrong', 'Please try again in a moment.'],
+
+  // Booking
+  slot_taken: ({ resource }) => ['Slot just taken', `Someone else has booked the ${resource} for this time.`],
+  pilot_busy: () => ['You already have a booking then', 'Nobody can hold two bookings at once. Choose another time.'],
+  resource_unavailable: ({ resource }) => [UNAVAILABLE_TITLES[resource], 'Choose another time.'],
+  invalid_time_range: () => ['The end must be after the start', 'Choose a later end.'],
+  time_not_on_slot: () => ['Times go in half hours', 'Choose a time on the hour or half hour.'],
+  booking_too_long: ({ maxBookingHours }) => [
+    'That booking is too long',
+    `A booking can last up to ${formatCount(maxBookingHours, 'hour')}.`,
+  ],
+  too_far_ahead: ({ maxDaysAhead }) => [
+    "That's too far ahead",
+    `You can book up to ${formatCount(maxDaysAhead, 'day')} ahead.`,
+  ],
+  start_in_past: () => ['That time has passed', 'Choose a later start.'],
+  not_eligible: ({ failureCodes }) => [getFailureTitle(failureCodes[0]), "The flight can't go ahead like this."],
+  invalid_instructor: () => ["That instructor can't take this booking", 'Choose another instructor.'],
+  invalid_transition: ({ status }) => [`This booking is ${STATUS_PHRASES[status]}`, 'Nothing was changed.'],
+  booking_changed: ({ lastEventKind }) => [
+    `This booking was just ${getEventParticiple(lastEventKind)}`,
+    'Someone else got there first, so your change was not saved.',
+  ],
+  bookings_affected: () => ['The bookings have changed', 'Check the list and confirm again.'],
+
+  // Dispatch and billing
+  no_show_too_early: () => ["It's too early for a no-show", 'Wait until 30 minutes after the start.'],
+  aircraft_checked_out: () => ['This aircraft is still checked out', 'Check its current flight in first.'],
+  earlier_booking_open: () => [
+    'Another booking comes first',
+    'This aircraft is booked before this flight. Move one of them to leave early.',
+  ],
+  early_check_out_unconfirmed: () => ["This booking hasn't started yet", 'Confirm that it leaves early.'],
+  long_flight_unconfirmed: () => ['That is longer than the booking', 'Check the readings and confirm them.'],
+  inspection_overdue: ({ label }) => [
+    `${label} inspection is overdue`,
+    "The aircraft can't be checked out until it is signed off.",
+  ],
+  meter_reading_missing: () => ['A reading is missing', 'Enter both Hobbs and tach.'],
+  meter_decreased: ({ minimum }) => ["A meter can't go backwards", `Enter ${formatDecimal(minimum)} or more.`],
+  account_no_missing: () => [
+    'No account number',
+    "An admin needs to set this member's account number before check-in.",
+  ],
+  billing_link_disabled: () => ['The billing link is off', 'An admin can turn it on under More, Billing link.'],
+  billing_retry_unavailable: () => ['Already on its way', 'This flight has been sent, or is being sent now.'],
+
+  // Currency
+  date_in_future: () => ['That date is in the future', 'Choose today or an earlier date.'],
+  item_read_only: () => ["You can't change this entry", 'Add a newer one, or ask the front desk.'],
+  self_attestation: () => ["You can't sign off your own records", 'Ask another instructor.'],
+
+  // Administration
+  duplicate_registration: ({ registration }) => [
+    `${registration} is already in your fleet`,
+    'Each registration can be added once.',
+  ],
+  duplicate_email: ({ otherMemberName }) => ['That e-mail address is taken', `It belongs to ${otherMemberName}.`],
+  duplicate_account_no: ({ otherMemberName }) => ['That account number is taken', `It belongs to ${otherMemberName}.`],
+  last_admin: () => ['This is the only admin', 'Make someone else who can sign in an admin first.'],
+  member_checked_out: () => ['This member is on a flight', 'Check that flight in first.'],
+  inspection_limit: () => ['Too many inspections', `An aircraft can have up to ${LIMITS.inspectionsPerAircraft}.`],
+  grounding_squawk_open: () => ['A squawk still grounds this aircraft', 'Resolve or defer it first.'],
+
+  // Invites
+  invite_invalid: () => ["This invite link isn't complete", 'Open the link in your invite e-mail again.'],
+  invite_expired: () => [
+    'This invite has expired',
+    `Invites last ${LIMITS.inviteValidityDays} days. Ask your flight school for a new one.`,
+  ],
+  invite_used: () => ['This invite was already used', 'If that was you, sign in with your e-mail address.'],
+  invite_revoked: () => ['This invite was withdrawn', 'Look for a newer invite, or ask your flight school for one.'],
+  invite_wrong_account: () => ['This invite is for another account', 'Sign out, then accept it.'],
+  invite_requires_sign_in: () => ['You already have an account', 'Sign in to accept this invite.'],
+  not_invitable: () => [
+    "This person can't be invited",
+    'They need an e-mail address, an active membership and no login yet.',
+  ],
+  already_member: () => ["You're already a member here", 'Sign in to continue.'],
+  email_not_sent: () => ["The e-mail couldn't be sent", 'Check the address and try again.'],
+
+  // Import and export
+  file_empty: () => ['This file has no people in it', 'It needs a header row and at least one row below it.'],
+  file_too_large: () => ['This file is larger than 5 MB', 'Split it into smaller files and import them one at a time.'],
+  file_is_workbook: () => ['This is a spreadsheet workbook, not a CSV file', SAVE_AS_CSV],
+  file_not_utf8: () => ["This file isn't UTF-8 text", SAVE_AS_CSV],
+  file_unclosed_quote: ({ rowNumber }) => [
+    `Row ${rowNumber} has a stray quotation mark`,
+    'Fix that cell and pick the file again.',
+  ],
+  name_column_missing: () => ["We couldn't find a name column", 'Choose the column that holds the names.'],
+  import_too_large: ({ rowCount, fittingRowCount }) => [
+    'Too many rows for one import',
+    `This file has ${formatCount(rowCount, 'row')}, and the first ${formatCount(fittingRowCount, 'row')} fit. Split it and import each part.`,
+  ],
+  import_has_errors: ({ firstRowNumber }) => [
+    'Nothing was imported',
+    `Row ${firstRowNumber} now has a problem. Fix it and confirm again.`,
+  ],
+  export_too_large: () => [
+    'Too many flights for one file',
+    `A file holds up to ${formatCount(LIMITS.exportFlightCount, 'flight')}. Choose a shorter range.`,
+  ],
+};
+
+/** Returns the { title, detail } to show for an error. A library's own message never reaches the user. */
+export function describeError({ code, details = {} }) {
+  const [title, detail] = (ERROR_MESSAGES[code] ?? ERROR_MESSAGES.internal)(details);
+  return { title, detail };
+}
+
+/** As describeError, for a time that was already taken when it was chosen. `pilotName` names a pilot other than the user. */
+export function describeKnownConflict(error, pilotName) {
+  if (error.code === 'slot_taken') {
+    return { title: `The ${error.details.resource} is booked then`, detail: 'Choose another time.' };
+  }
+  const message = describeError(error);
+  return error.code === 'pilot_busy' && pilotName
+    ? { ...message, title: `${pilotName} already has a booking then` }
+    : message;
+}

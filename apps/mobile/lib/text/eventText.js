@@ -1,0 +1,100 @@
+import { CANCEL_REASON_LABELS, formatDateTime, formatTime, getLocalDate } from '@ramplight/domain';
+import { formatAircraftName } from './bookingText';
+import { formatHours, joinParts } from './commonText';
+
+function describeResourceChange({ from, to }, { aircraftById }) {
+  if (from.aircraftId !== to.aircraftId) {
+    return from.aircraftId ? `Aircraft changed from ${formatAircraftName(from, aircraftById)}` : 'Aircraft added';
+  }
+  if (from.instructorId === to.instructorId) {
+    return null;
+  }
+  if (!from.instructorId) {
+    return 'Instructor added';
+  }
+  return to.instructorId ? 'Instructor changed' : 'Instructor removed';
+}
+
+function describeReschedule(details, session) {
+  const { from, to, isLate } = details;
+  const { timeZone } = session;
+  const isSameDate = getLocalDate(from.startAt, timeZone) === getLocalDate(to.startAt, timeZone);
+  const previousStart = isSameDate ? formatTime(from.startAt, timeZone) : formatDateTime(from.startAt, timeZone);
+  const change = from.startAt === to.startAt ? 'Rescheduled' : `Rescheduled from ${previousStart}`;
+  return joinParts(isLate ? `${change} (late)` : change, describeResourceChange(details, session));
+}
+
+function describeCancellation({ reason, isLate, isWaived }) {
+  return joinParts(isLate && !isWaived ? 'Cancelled late' : 'Cancelled', CANCEL_REASON_LABELS[reason]);
+}
+
+function describeCorrection({ previousHobbsTime, hobbsTime }) {
+  return previousHobbsTime === hobbsTime
+    ? 'Readings corrected'
+    : `Corrected from ${formatHours(previousHobbsTime)} to ${formatHours(hobbsTime)}`;
+}
+
+/** `participle` completes "This booking was just …". `getTitle` takes the event's details and the session. */
+const EVENT_KINDS = {
+  created: { icon: 'check-circle', color: 'success', participle: 'booked', getTitle: () => 'Booked and confirmed' },
+  requested: { icon: 'clock-outline', color: 'primary', participle: 'requested', getTitle: () => 'Requested' },
+  approved: { icon: 'check-circle', color: 'success', participle: 'approved', getTitle: () => 'Approved' },
+  declined: { icon: 'cancel', color: 'error', participle: 'declined', getTitle: () => 'Request declined' },
+  rescheduled: { icon: 'calendar-edit', color: 'primary', participle: 'rescheduled', getTitle: describeReschedule },
+  reassigned: {
+    icon: 'swap-horizontal',
+    color: 'primary',
+    participle: 'reassigned',
+    getTitle: (details, session) => describeResourceChange(details, session) ?? 'Reassigned',
+  },
+  cancelled: { icon: 'close-circle', color: 'error', participle: 'cancelled', getTitle: describeCancellation },
+  late_cancel_waived: {
+    icon: 'hand-heart-outline',
+    color: 'success',
+    participle: 'waived',
+    getTitle: () => 'Late cancellation waived',
+  },
+  no_show: {
+    icon: 'account-off-outline',
+    color: 'warning',
+    participle: 'marked as a no-show',
+    getTitle: () => 'Marked as a no-show',
+  },
+  checked_out: {
+    icon: 'airplane-takeoff',
+    color: 'primary',
+    participle: 'checked out',
+    getTitle: ({ overriddenCodes }) =>
+      overriddenCodes.length > 0 ? 'Checked out with a currency override' : 'Checked out',
+  },
+  check_out_undone: {
+    icon: 'undo',
+    color: 'primary',
+    participle: 'put back to confirmed',
+    getTitle: () => 'Check-out undone',
+  },
+  extended: {
+    icon: 'clock-plus-outline',
+    color: 'primary',
+    participle: 'extended',
+    getTitle: ({ endAt }, { timeZone }) => `Extended to ${formatTime(endAt, timeZone)}`,
+  },
+  checked_in: { icon: 'airplane-landing', color: 'success', participle: 'checked in', getTitle: () => 'Checked in' },
+  corrected: { icon: 'counter', color: 'primary', participle: 'corrected', getTitle: describeCorrection },
+  billing_retried: {
+    icon: 'receipt-text-outline',
+    color: 'primary',
+    participle: 'sent to billing again',
+    getTitle: () => 'Billing retried',
+  },
+};
+
+/** Returns the { icon, color, title } of a BookingEvent. */
+export function describeEvent({ kind, details }, session) {
+  const { icon, color, getTitle } = EVENT_KINDS[kind];
+  return { icon, color, title: getTitle(details, session) };
+}
+
+export function getEventParticiple(kind) {
+  return EVENT_KINDS[kind]?.participle ?? 'changed';
+}

@@ -1,0 +1,70 @@
+import { AppState } from 'react-native';
+import { subscribeToUser } from '../lib/api/auth';
+import { parseLink } from '../lib/parseLink';
+import { clearStoredCopies } from '../lib/storedCopies';
+import { createSessionStore } from './sessionStore';
+import { createStatusStore } from './statusStore';
+import { createSubscriptionCache } from './subscriptionCache';
+
+const CLOCK_INTERVAL_MS = 20_000;
+
+export function createServices({ firebase, device }) {
+  return {
+    firebase,
+    device,
+    sessionStore: createSessionStore(),
+    statusStore: createStatusStore(),
+    subscriptionCache: createSubscriptionCache(firebase.firestore),
+  };
+}
+
+function trackStatus({ device, statusStore }) {
+  const refreshClock = () => statusStore.setState({ now: Date.now() });
+  // Timers stop in the background, where the date and the permission can both change.
+  function refreshAll() {
+    refreshClock();
+    device.notifications.hasPermission().then(statusStore.getState().setNotificationPermission);
+  }
+
+  refreshAll();
+  const clockTimer = setInterval(refreshClock, CLOCK_INTERVAL_MS);
+  const appStateSubscription = AppState.addEventListener('change', (state) => state === 'active' && refreshAll());
+  return [
+    () => clearInterval(clockTimer),
+    () => appStateSubscription.remove(),
+    device.connectivity.subscribeToConnectivity((isOffline) => statusStore.setState({ isOffline })),
+  ];
+}
+
+function trackSession({ firebase, device, sessionStore }) {
+  function handleUserChange(user) {
+    const previousUser = sessionStore.getState().user;
+    if (previousUser && previousUser.id !== user?.id) {
+      sessionStore.setState({ user, orgId: null });
+      clearStoredCopies();
+      device.notifications.clearAll();
+    } else {
+      sessionStore.setState({ user });
+    }
+  }
+
+  const openLink = (pendingLink) => pendingLink && sessionStore.setState({ pendingLink });
+
+  sessionStore.setState({ isRestored: true });
+  return [
+    subscribeToUser(firebase, handleUserChange),
+    device.links.subscribeToLinks((url) => openLink(parseLink(url))),
+    device.notifications.subscribeToPresses((parameters) => openLink({ name: 'notification', parameters })),
+  ];
+}
+
+/** Connects the stores to Firebase Auth and the device. Returns the function that disconnects them. */
+export function startServices(services) {
+  const runAll = (callbacks) => callbacks.forEach((callback) => callback());
+  const statusCleanups = trackStatus(services);
+  const sessionCleanups = Promise.resolve(services.sessionStore.persist.rehydrate()).then(() => trackSession(services));
+  return () => {
+    runAll(statusCleanups);
+    sessionCleanups.then(runAll);
+  };
+}
