@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatCount } from '../../lib/text/commonText';
+import { Button, Sheet, SubmitButton } from '../ui';
+import { BookingList } from './BookingList';
+
+/**
+ * Lists the bookings that a change affects, and sends it again with the decision. `canKeep` allows saving without
+ * cancelling them, and `repairParams` offers to move them instead.
+ */
+export function AffectedBookingsSheet({ submission, canKeep = false, repairParams }) {
+  const navigation = useNavigation();
+  const {
+    review: { bookings, input },
+    closeReview,
+  } = submission;
+  const bookingIds = bookings.map(({ id }) => id);
+  const isBlockedByFlight = !canKeep && bookings.some(({ status }) => status === 'checked_out');
+  const submitDecision = (shouldCancel) =>
+    submission.submit({ ...input, affectedBookings: { bookingIds, shouldCancel } });
+
+  function handleRepair() {
+    closeReview();
+    navigation.navigate('RepairSchedule', { ...repairParams, bookingIds });
+  }
+
+  return (
+    <Sheet
+      title={`This affects ${formatCount(bookings.length, 'booking')}`}
+      subtitle="Cancelling waives any late flag, and everyone on them is told."
+      onClose={closeReview}
+    >
+      <BookingList bookings={bookings} onSelect={null} />
+      {repairParams && <Button icon="swap-horizontal" label="Find replacements" onPress={handleRepair} />}
+      <SubmitButton
+        submission={submission}
+        variant="destructive"
+        label={`Cancel ${formatCount(bookings.length, 'booking')} and save`}
+        disabledReason={isBlockedByFlight ? 'One flight is still out' : null}
+        onPress={() => submitDecision(true)}
+      />
+      {canKeep && (
+        <Button
+          requiresConnection
+          variant="outlined"
+          label="Keep them and save"
+          onPress={() => submitDecision(false)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,64 @@
+import { formatTimeRange, hasOverlap } from '@ramplight/domain';
+import { useSession } from '../../hooks/useSession';
+import { BookableTime } from '../timeline/BookableTime';
+import { TimelineBlock } from '../timeline/TimelineBlock';
+import { UnavailableBlock } from '../timeline/UnavailableBlock';
+
+/** One row of the availability grid: one view for each busy or free interval, and the offered time. */
+export function AvailabilityTrack({
+  row,
+  scale,
+  search,
+  busyIntervals,
+  earliestStart,
+  isOffered,
+  canJoinStandby,
+  onSelect,
+  onStandby,
+}) {
+  const { timeZone } = useSession();
+  const { interval, durationMs, aircraftFilter } = search;
+
+  /** Waits for the searched time if this block is in its way, and otherwise for the block's own time. */
+  function handleTakenPress(takenInterval) {
+    const startAt = Math.max(takenInterval.startAt, earliestStart);
+    const blockInterval = { startAt, endAt: Math.min(takenInterval.endAt, startAt + durationMs) };
+    onStandby({ ...row.resources, ...(hasOverlap(interval, takenInterval) ? interval : blockInterval) });
+  }
+
+  function renderBusyInterval(busyInterval, index) {
+    if (busyInterval.unavailability) {
+      return <UnavailableBlock key={index} scale={scale} interval={busyInterval} />;
+    }
+    const pressProps = canJoinStandby(busyInterval) && {
+      label: `${row.title} taken ${formatTimeRange(busyInterval, timeZone)}`,
+      onPress: () => handleTakenPress(busyInterval),
+    };
+    return <TimelineBlock key={index} scale={scale} interval={busyInterval} {...pressProps} />;
+  }
+
+  return (
+    <>
+      <BookableTime
+        scale={scale}
+        busyIntervals={row.resources ? busyIntervals : [scale.day]}
+        earliestStart={earliestStart}
+        durationMs={durationMs}
+        rowTitle={row.title}
+        onSelect={(tappedInterval) => onSelect({ ...row.resources, ...tappedInterval })}
+      />
+      {busyIntervals.map(renderBusyInterval)}
+      {isOffered && (
+        <TimelineBlock
+          scale={scale}
+          interval={interval}
+          tone="solid"
+          title={formatTimeRange(interval, timeZone)}
+          detail="Tap to confirm"
+          label={`Book ${row.title}, ${formatTimeRange(interval, timeZone)}`}
+          onPress={() => onSelect({ ...row.resources, ...interval, aircraftType: aircraftFilter.type })}
+        />
+      )}
+    </>
+  );
+}

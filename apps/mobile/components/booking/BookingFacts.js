@@ -1,0 +1,50 @@
+import {
+  CANCEL_REASON_LABELS,
+  getNoticeDeadline,
+  isInstructorOrStaff,
+  isStaff,
+  SCHEDULED_STATUSES,
+} from '@ramplight/domain';
+import { useNavigation } from '@react-navigation/native';
+import { upperFirst } from 'es-toolkit';
+import { useMemberName } from '../../hooks/useMemberName';
+import { useSession, useToday } from '../../hooks/useSession';
+import { formatInstructorName } from '../../lib/text/bookingText';
+import { formatLength, formatRelativeTime } from '../../lib/text/commonText';
+import { Card, ValueRow } from '../ui';
+
+function formatLateCancellation({ lateCancel, lateCancelWaived }) {
+  if (!lateCancel) {
+    return 'No';
+  }
+  return lateCancelWaived ? 'Waived' : 'Yes';
+}
+
+export function BookingFacts({ booking }) {
+  const navigation = useNavigation();
+  const { organization, member, timeZone } = useSession();
+  const today = useToday();
+  const pilotName = useMemberName(booking.memberId);
+  const instructorName = useMemberName(booking.instructorId);
+  const isCancelled = booking.status === 'cancelled';
+  const canOpenPilot = isInstructorOrStaff(member) && booking.memberId !== member.id;
+  const openPilot = () =>
+    navigation.navigate(isStaff(member) ? 'MemberDetail' : 'MemberCurrency', { memberId: booking.memberId });
+
+  return (
+    <Card isList>
+      <ValueRow label="Pilot" value={pilotName ?? '…'} onPress={canOpenPilot ? openPilot : undefined} />
+      <ValueRow label="Instructor" value={formatInstructorName(booking, instructorName)} />
+      <ValueRow label="Length" value={formatLength(booking.endAt - booking.startAt)} />
+      {booking.seriesId && <ValueRow label="Repeats" value="Weekly" />}
+      {SCHEDULED_STATUSES.includes(booking.status) && (
+        <ValueRow
+          label="Late cancellation after"
+          value={upperFirst(formatRelativeTime(getNoticeDeadline(booking, organization), today, timeZone))}
+        />
+      )}
+      {isCancelled && <ValueRow label="Reason" value={CANCEL_REASON_LABELS[booking.cancelReason]} />}
+      {isCancelled && <ValueRow label="Late cancellation" value={formatLateCancellation(booking)} />}
+    </Card>
+  );
+}

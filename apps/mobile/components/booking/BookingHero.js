@@ -1,0 +1,52 @@
+import { formatTimeRange } from '@ramplight/domain';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { useNow, useSession } from '../../hooks/useSession';
+import { formatAircraftName, getStatusAppearance } from '../../lib/text/bookingText';
+import { joinParts } from '../../lib/text/commonText';
+import { NARROW_SCREEN_WIDTH, RADIUS } from '../../theme/tokens';
+import { GradientFill, Icon, Row, StatusChip, Text, Touchable } from '../ui';
+
+/** The blue card that states a booking's time, aircraft and status. */
+export function BookingHero({ booking, caption, footnote, onPress }) {
+  const { colors } = useTheme();
+  const { timeZone, aircraftById } = useSession();
+  const { label, icon } = getStatusAppearance(booking, useNow());
+  const { width } = useWindowDimensions();
+  const Container = onPress ? Touchable : View;
+
+  return (
+    <Container onPress={onPress} style={[styles.hero, { backgroundColor: colors.heroStart }]}>
+      <GradientFill from="heroStart" to="heroEnd" isDiagonal />
+      <Icon
+        name={booking.aircraftId ? 'airplane' : 'school'}
+        size={150}
+        color="heroWatermark"
+        style={styles.watermark}
+      />
+      <Row style={styles.header}>
+        <Text variant="detailStrong" color="onHeroVariant">
+          {caption}
+        </Text>
+        <StatusChip tone="hero" icon={icon} label={label} />
+      </Row>
+      <Text variant={width < NARROW_SCREEN_WIDTH ? 'subtitle' : 'title'} color="onHero">
+        {formatTimeRange(booking, timeZone)}
+      </Text>
+      <Text variant="bodyStrong" color="onHero">
+        {joinParts(formatAircraftName(booking, aircraftById), aircraftById.get(booking.aircraftId)?.type)}
+      </Text>
+      {footnote && (
+        <Text variant="detail" color="onHeroVariant">
+          {footnote}
+        </Text>
+      )}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { gap: 2, padding: 18, borderRadius: RADIUS.hero, overflow: 'hidden' },
+  header: { justifyContent: 'space-between', paddingBottom: 4 },
+  watermark: { position: 'absolute', right: -14, bottom: -34 },
+});

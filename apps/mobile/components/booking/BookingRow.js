@@ -1,0 +1,38 @@
+import { CANCEL_REASON_LABELS, formatTimeRange, getLocalDate, isHoldingSlots } from '@ramplight/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useCompanionName } from '../../hooks/useCompanionName';
+import { useNow, useSession } from '../../hooks/useSession';
+import { formatAircraftName, getStatusAppearance } from '../../lib/text/bookingText';
+import { joinParts } from '../../lib/text/commonText';
+import { DateTile, ListRow, StatusChip } from '../ui';
+
+/**
+ * A booking in a list. With `viewerId`, it names that member's companion, and otherwise the pilot. It opens the
+ * booking unless `onSelect` replaces that or is null.
+ */
+export function BookingRow({ booking, viewerId, onSelect }) {
+  const navigation = useNavigation();
+  const { timeZone, aircraftById } = useSession();
+  const { label, tone } = getStatusAppearance(booking, useNow());
+  const companionName = useCompanionName(booking, viewerId);
+  const handlePress = () =>
+    onSelect ? onSelect(booking) : navigation.navigate('BookingDetail', { bookingId: booking.id });
+
+  return (
+    <ListRow
+      leading={
+        <DateTile
+          date={getLocalDate(booking.startAt, timeZone)}
+          tone={isHoldingSlots(booking) ? 'primary' : 'neutral'}
+        />
+      }
+      title={formatTimeRange(booking, timeZone)}
+      detail={joinParts(
+        formatAircraftName(booking, aircraftById),
+        CANCEL_REASON_LABELS[booking.cancelReason] ?? companionName ?? 'Solo',
+      )}
+      status={<StatusChip label={label} tone={tone} />}
+      onPress={onSelect === null ? undefined : handlePress}
+    />
+  );
+}

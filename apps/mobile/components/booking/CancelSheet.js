@@ -1,0 +1,61 @@
+import {
+  CANCEL_REASON_LABELS,
+  CANCEL_REASONS,
+  cancellationFormSchema,
+  isInsideNoticePeriod,
+  isStaff,
+} from '@ramplight/domain';
+import { useBookingSummary } from '../../hooks/useBookingSummary';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useRuleContext, useSession } from '../../hooks/useSession';
+import { useSubmit } from '../../hooks/useSubmit';
+import { cancelBooking, getBookingReference } from '../../lib/api/bookings';
+import { formatCount, toOptions } from '../../lib/text/commonText';
+import { ChoiceField, FormSheet, SwitchField, TextField } from '../form';
+import { Card, Notice } from '../ui';
+
+export function CancelSheet({ booking, onClose }) {
+  const { organization, member } = useSession();
+  const isLate = isInsideNoticePeriod(booking, useRuleContext());
+  const summary = useBookingSummary(booking);
+  const form = useSchemaForm(cancellationFormSchema, {
+    reason: null,
+    note: '',
+    shouldWaive: false,
+    includesFollowing: false,
+  });
+  const submission = useSubmit(cancelBooking, { successMessage: 'Booking cancelled', onSuccess: onClose });
+  const canWaive = isLate && isStaff(member);
+
+  return (
+    <FormSheet
+      title="Cancel this booking?"
+      subtitle={summary}
+      form={form}
+      submission={submission}
+      submitLabel="Cancel booking"
+      submitVariant="destructive"
+      onSubmit={(values) => submission.submit({ ...getBookingReference(booking), ...values })}
+      onClose={onClose}
+    >
+      {isLate && (
+        <Notice
+          tone="warning"
+          icon="clock-alert-outline"
+          title="This will be a late cancellation"
+          detail={`${organization.name} asks for ${formatCount(organization.cancelNoticeHours, 'hour')} of notice.`}
+        />
+      )}
+      <ChoiceField form={form} name="reason" label="Reason" options={toOptions(CANCEL_REASON_LABELS, CANCEL_REASONS)} />
+      <TextField form={form} name="note" label="Note (optional)" multiline />
+      {(canWaive || booking.seriesId) && (
+        <Card isList>
+          {booking.seriesId && (
+            <SwitchField form={form} name="includesFollowing" label="Also cancel the following weeks" />
+          )}
+          {canWaive && <SwitchField form={form} name="shouldWaive" label="Waive the late cancellation" />}
+        </Card>
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,20 @@
+import { useToday } from '../../hooks/useSession';
+import { describeCheck } from '../../lib/text/eligibilityText';
+import { Icon, ListRow } from '../ui';
+
+const RESULT_APPEARANCES = {
+  passed: { name: 'check-circle', color: 'success' },
+  covered: { name: 'information', color: 'primary' },
+  warning: { name: 'alert', color: 'warning' },
+  failed: { name: 'close-circle', color: 'error' },
+};
+
+/** One eligibility check. `children` are its remedies. */
+export function CheckRow({ check, children }) {
+  const today = useToday();
+  return (
+    <ListRow leading={<Icon {...RESULT_APPEARANCES[check.result]} />} {...describeCheck(check, today)}>
+      {children}
+    </ListRow>
+  );
+}

@@ -1,0 +1,63 @@
+import { countDaysBetween, listDates } from '@ramplight/domain';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { useSession, useToday } from '../../hooks/useSession';
+import { SCREEN_PADDING } from '../../theme/tokens';
+import { DateStripDay } from './DateStripDay';
+
+const DAY_WIDTH = 52;
+const EDGE_PADDING = 12;
+
+function getItemLayout(data, index) {
+  return { index, length: DAY_WIDTH, offset: index * DAY_WIDTH };
+}
+
+/** The dates that can be booked, in one scrolling line. */
+export function DateStrip({ value, onChange }) {
+  const { organization } = useSession();
+  const today = useToday();
+  const { width } = useWindowDimensions();
+  const listRef = useRef(null);
+  const scrollOffsetRef = useRef(0);
+  const dates = useMemo(() => listDates(today, organization.maxDaysAhead + 1), [today, organization.maxDaysAhead]);
+  const selectedOffset = countDaysBetween(today, value) * DAY_WIDTH;
+
+  // A date from the calendar can be out of view. A tapped one is in view, and the strip stays still under the finger.
+  const revealSelection = useCallback(() => {
+    const offsetInView = selectedOffset - scrollOffsetRef.current;
+    if (offsetInView < 0 || offsetInView > width - DAY_WIDTH - EDGE_PADDING) {
+      listRef.current?.scrollToOffset({ offset: Math.max(0, selectedOffset - DAY_WIDTH) });
+    }
+  }, [selectedOffset, width]);
+  useEffect(revealSelection, [revealSelection]);
+
+  function handleScroll({ nativeEvent }) {
+    scrollOffsetRef.current = nativeEvent.contentOffset.x;
+  }
+
+  return (
+    <FlatList
+      ref={listRef}
+      role="radiogroup"
+      aria-label="Date"
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      data={dates}
+      keyExtractor={(date) => date}
+      renderItem={({ item: date }) => (
+        <DateStripDay date={date} width={DAY_WIDTH} isSelected={date === value} onSelect={onChange} />
+      )}
+      getItemLayout={getItemLayout}
+      windowSize={3}
+      onScroll={handleScroll}
+      onContentSizeChange={revealSelection}
+      style={styles.strip}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, marginHorizontal: -SCREEN_PADDING },
+  content: { paddingHorizontal: EDGE_PADDING },
+});

@@ -1,0 +1,90 @@
+import { canEnterCurrencyItem } from '@ramplight/domain';
+import { pick, sortBy } from 'es-toolkit';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSession } from '../../hooks/useSession';
+import { getFirstName } from '../../lib/text/commonText';
+import { getAddItemLabel } from '../../lib/text/currencyText';
+import { CurrencyItemSheet } from '../currency/CurrencyItemSheet';
+import { Button, Card, Hint, InlineActions, Section, TextButton } from '../ui';
+import { CheckRow } from './CheckRow';
+
+const RESULT_ORDER = ['failed', 'warning', 'covered', 'passed'];
+
+/** Lists every check of a draft, problems first, each with the remedy that applies. */
+export function EligibilityChecks({ eligibility, draft, availability, onChange }) {
+  const { member, instructors, currencyDefinitions } = useSession();
+  const [checkToRecord, setCheckToRecord] = useState(null);
+  const checks = sortBy(eligibility.checks, [({ result }) => RESULT_ORDER.indexOf(result)]);
+  const firstCheckForInstructor = checks.find(
+    ({ result, blocksSolo, code }) => result === 'failed' && (blocksSolo || code === 'instructor_required'),
+  );
+
+  function renderInstructorRemedy() {
+    const isFree = ({ id }) =>
+      id !== draft.memberId &&
+      !availability.findDraftConflict({ ...pick(draft, ['id', 'startAt', 'endAt']), instructorId: id });
+    const instructor = instructors.find(isFree);
+    if (!instructor) {
+      return <Hint>No instructor is free at this time. Choose another time to fly with one.</Hint>;
+    }
+    return (
+      <Button
+        isCompact
+        variant="outlined"
+        label={`Add ${instructor.fullName}, free at this time`}
+        onPress={() => onChange({ instructorId: instructor.id })}
+      />
+    );
+  }
+
+  function renderRemedies(check) {
+    const definition = currencyDefinitions.find(({ id }) => id === check.definitionId);
+    const isUnmet = check.result === 'failed' || check.result === 'warning';
+    const canRecord =
+      isUnmet && check.kind && check.kind !== 'endorsement' && canEnterCurrencyItem(member, draft, definition);
+    if (check !== firstCheckForInstructor && !canRecord) {
+      return null;
+    }
+    return (
+      <>
+        {check === firstCheckForInstructor && <View style={styles.remedy}>{renderInstructorRemedy()}</View>}
+        {canRecord && (
+          <InlineActions>
+            <TextButton requiresConnection label={getAddItemLabel(check)} onPress={() => setCheckToRecord(check)} />
+          </InlineActions>
+        )}
+      </>
+    );
+  }
+
+  if (checks.length === 0) {
+    return null;
+  }
+  return (
+    <Section
+      title={
+        draft.memberId === member.id ? 'Can you fly it?' : `Can ${getFirstName(availability.pilot.fullName)} fly it?`
+      }
+    >
+      <Card isList>
+        {checks.map((check) => (
+          <CheckRow key={check.key} check={check}>
+            {renderRemedies(check)}
+          </CheckRow>
+        ))}
+      </Card>
+      {checkToRecord && (
+        <CurrencyItemSheet
+          memberId={draft.memberId}
+          requirement={checkToRecord}
+          onClose={() => setCheckToRecord(null)}
+        />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  remedy: { paddingTop: 8 },
+});

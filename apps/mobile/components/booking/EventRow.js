@@ -1,0 +1,23 @@
+import { useMemberName } from '../../hooks/useMemberName';
+import { useSession, useToday } from '../../hooks/useSession';
+import { formatRelativeTime, joinParts } from '../../lib/text/commonText';
+import { describeEvent } from '../../lib/text/eventText';
+import { Icon, ListRow, Text } from '../ui';
+
+export function EventRow({ event }) {
+  const session = useSession();
+  const today = useToday();
+  const actorName = useMemberName(event.actorId);
+  const { icon, color, title } = describeEvent(event, session);
+  const actor = event.actorId === session.member.id ? 'You' : (actorName ?? 'Front desk');
+
+  return (
+    <ListRow
+      leading={<Icon name={icon} color={color} />}
+      title={title}
+      detail={joinParts(actor, formatRelativeTime(event.at, today, session.timeZone))}
+    >
+      {event.note && <Text variant="detail">“{event.note}”</Text>}
+    </ListRow>
+  );
+}

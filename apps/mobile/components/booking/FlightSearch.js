@@ -1,0 +1,96 @@
+import { addDaysToDate, SUGGESTION_DAY_COUNT } from '@ramplight/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAvailability } from '../../hooks/useAvailability';
+import { useBookingSearch } from '../../hooks/useBookingSearch';
+import { useIsOffline } from '../../hooks/useServices';
+import { useSession } from '../../hooks/useSession';
+import { filterBookableAircraft } from '../../lib/bookingDrafts';
+import { SCREEN_PADDING } from '../../theme/tokens';
+import { NoAircraftState } from '../aircraft/NoAircraftState';
+import { Button, Inset, PendingContent, Screen } from '../ui';
+import { AvailabilityGrid } from './AvailabilityGrid';
+import { CalendarButton } from './CalendarButton';
+import { DateStrip } from './DateStrip';
+import { NextFreeTimes } from './NextFreeTimes';
+import { SearchFilters } from './SearchFilters';
+
+/** The live availability grid with its date strip, filters and suggestions. */
+export function FlightSearch({ title, initialSearch, movedBooking }) {
+  const navigation = useNavigation();
+  const { fleet } = useSession();
+  const [search, updateSearch] = useBookingSearch(initialSearch);
+  const { date, memberId, instructorId, durationMs, aircraftFilter } = search;
+  // The day before and the days that "Next free" searches stay loaded, so changing the date draws at once.
+  const availability = useAvailability({
+    firstDate: addDaysToDate(date, -1),
+    dayCount: SUGGESTION_DAY_COUNT + 1,
+    pilotId: memberId,
+  });
+  const aircraftList = useMemo(() => filterBookableAircraft(fleet, aircraftFilter), [fleet, aircraftFilter]);
+  const isOffline = useIsOffline();
+  const isReady = !isOffline && Boolean(availability.getBusyIndex(date));
+  const handleDateChange = useCallback((nextDate) => updateSearch({ date: nextDate }), [updateSearch]);
+
+  function handleSelect(selection) {
+    const draft = { id: movedBooking?.id, memberId, instructorId, ...selection };
+    navigation.navigate('ConfirmBooking', { draft, hadConflict: Boolean(availability.findDraftConflict(draft)) });
+  }
+
+  if (fleet.every(({ status }) => status === 'retired') && !aircraftFilter.isGroundLesson) {
+    return (
+      <Screen title={title}>
+        <NoAircraftState />
+      </Screen>
+    );
+  }
+  const toolbar = (
+    <>
+      <DateStrip value={date} onChange={handleDateChange} />
+      <SearchFilters search={search} canChangePilot={!movedBooking} onChange={updateSearch} />
+    </>
+  );
+  return (
+    <Screen
+      title={title}
+      isWide
+      isScrollable={false}
+      subscription={isReady ? availability : undefined}
+      actions={<CalendarButton value={date} onChange={handleDateChange} />}
+      toolbar={toolbar}
+    >
+      {isReady ? (
+        <>
+          <AvailabilityGrid
+            search={search}
+            availability={availability}
+            aircraftList={aircraftList}
+            movedBookingId={movedBooking?.id}
+            onSelect={handleSelect}
+          />
+          {aircraftList.length > 0 && (
+            <NextFreeTimes
+              availability={availability}
+              firstDate={date}
+              durationMs={durationMs}
+              aircraftList={aircraftList}
+              instructorId={instructorId}
+              onSelect={handleSelect}
+              style={styles.suggestions}
+            />
+          )}
+        </>
+      ) : (
+        <Inset>
+          <PendingContent source={availability} shape="grid" isCompact />
+          {isOffline && <Button requiresConnection label="Book flight" />}
+        </Inset>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  suggestions: { paddingHorizontal: SCREEN_PADDING, paddingTop: 8, paddingBottom: 12 },
+});

@@ -1,0 +1,58 @@
+import { SUGGESTION_DAY_COUNT } from '@ramplight/domain';
+import { StyleSheet, View } from 'react-native';
+import { useMemberName } from '../../hooks/useMemberName';
+import { useNextFreeTimes } from '../../hooks/useNextFreeTimes';
+import { useSession, useToday } from '../../hooks/useSession';
+import { formatAircraftName } from '../../lib/text/bookingText';
+import { formatUpcomingTime, getFirstName } from '../../lib/text/commonText';
+import { Card, Hint, HorizontalScroller, Section, Text } from '../ui';
+
+const SUGGESTION_COUNT = 5;
+
+/** The earliest times at which the aircraft, the instructor and the pilot are all free. */
+export function NextFreeTimes({ onSelect, style, ...search }) {
+  const { timeZone, aircraftById } = useSession();
+  const today = useToday();
+  const instructorName = useMemberName(search.instructorId);
+  const drafts = useNextFreeTimes({ ...search, maxCount: SUGGESTION_COUNT });
+
+  function renderSuggestion(draft, index) {
+    const title = formatUpcomingTime(draft.startAt, today, timeZone);
+    const registration = formatAircraftName(draft, aircraftById);
+    return (
+      <Card
+        key={index}
+        aria-label={`Next free: ${title}, ${registration}`}
+        onPress={() => onSelect(draft)}
+        style={styles.suggestion}
+      >
+        <Text variant="bodyStrong" maxFontSizeMultiplier={1.3}>
+          {title}
+        </Text>
+        <Hint maxFontSizeMultiplier={1.3}>{registration}</Hint>
+      </Card>
+    );
+  }
+
+  if (!drafts) {
+    return null;
+  }
+  return (
+    <View style={style}>
+      <Section title={instructorName ? `Next free with ${getFirstName(instructorName)}` : 'Next free'}>
+        {drafts.length > 0 ? (
+          <HorizontalScroller>{drafts.map(renderSuggestion)}</HorizontalScroller>
+        ) : (
+          <Hint>
+            Nothing fits in the next {SUGGESTION_DAY_COUNT} days. Try {search.instructorId ? 'another' : 'adding an'}{' '}
+            instructor, or a shorter flight.
+          </Hint>
+        )}
+      </Section>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  suggestion: { gap: 0, paddingHorizontal: 14, paddingVertical: 10 },
+});

@@ -1,0 +1,56 @@
+import { checkBookingEligibility, formatDate, getLocalDate, SCHEDULED_STATUSES } from '@ramplight/domain';
+import { useNavigation } from '@react-navigation/native';
+import { pick } from 'es-toolkit';
+import { useMemo } from 'react';
+import { useDirectory } from '../../hooks/useDirectory';
+import { useSession } from '../../hooks/useSession';
+import { getCheckTitle } from '../../lib/text/eligibilityText';
+import { InlineActions, Notice, TextButton } from '../ui';
+
+/** Warns about the member's first booking that they can no longer fly as it stands. */
+export function IneligibleBookingWarning({ bookings }) {
+  const navigation = useNavigation();
+  const { member, profile, timeZone } = useSession();
+  const directory = useDirectory(useMemo(() => [profile], [profile]));
+  const failures = bookings
+    .filter(({ memberId, status }) => memberId === member.id && SCHEDULED_STATUSES.includes(status))
+    .map((booking) => ({
+      booking,
+      check: checkBookingEligibility(booking, directory).checks.find(({ result }) => result === 'failed'),
+    }))
+    .filter(({ check }) => check);
+
+  if (failures.length === 0) {
+    return null;
+  }
+  const [{ booking, check }] = failures;
+  const laterText = failures.length > 1 ? ` It's one of ${failures.length} bookings that need a change.` : '';
+  const draft = pick(booking, ['id', 'memberId', 'aircraftId', 'instructorId', 'startAt', 'endAt']);
+
+  return (
+    <Notice
+      tone="error"
+      icon="airplane-alert"
+      title={`You can't fly on ${formatDate(getLocalDate(booking.startAt, timeZone))} as booked`}
+      detail={`${getCheckTitle(check)}.${laterText}`}
+    >
+      <InlineActions>
+        {check.subject === 'aircraft' ? (
+          <TextButton
+            requiresConnection
+            color="error"
+            label="Choose another aircraft"
+            onPress={() => navigation.navigate('ChooseTime', { booking })}
+          />
+        ) : (
+          <TextButton
+            requiresConnection
+            color="error"
+            label="Add an instructor or renew"
+            onPress={() => navigation.navigate('ConfirmBooking', { draft })}
+          />
+        )}
+      </InlineActions>
+    </Notice>
+  );
+}

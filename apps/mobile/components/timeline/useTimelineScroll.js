@@ -1,0 +1,41 @@
+import { createContext, useLayoutEffect, useRef } from 'react';
+import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+
+/** Gives blocks the horizontal scroll offset, as a shared value. */
+export const ScrollOffsetContext = createContext(null);
+
+/** Scrolls to `focusSlotIndex` when that changes, and keeps the centre in place when `slotWidth` changes. */
+export function useTimelineScroll({ focusSlotIndex, slotWidth, viewportWidth }) {
+  const scrollRef = useRef(null);
+  const previousRef = useRef(null);
+  const pendingOffsetRef = useRef(null);
+  const scrollX = useSharedValue(focusSlotIndex * slotWidth);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
+
+  useLayoutEffect(() => {
+    const previous = previousRef.current;
+    previousRef.current = { focusSlotIndex, slotWidth };
+    if (previous?.focusSlotIndex === focusSlotIndex && previous.slotWidth === slotWidth) {
+      return;
+    }
+    const isZoom = previous?.focusSlotIndex === focusSlotIndex;
+    const offset = isZoom
+      ? (scrollX.get() + viewportWidth / 2) * (slotWidth / previous.slotWidth) - viewportWidth / 2
+      : focusSlotIndex * slotWidth;
+    // The offset can lie beyond content that is not laid out yet, so it is applied again when the content has its width.
+    pendingOffsetRef.current = isZoom || !previous ? offset : null;
+    scrollRef.current?.scrollTo({ x: offset, animated: false });
+  }, [focusSlotIndex, slotWidth, viewportWidth, scrollX]);
+
+  function handleContentSizeChange() {
+    if (pendingOffsetRef.current !== null) {
+      scrollRef.current?.scrollTo({ x: pendingOffsetRef.current, animated: false });
+      pendingOffsetRef.current = null;
+    }
+  }
+
+  return {
+    scrollX,
+    scrollViewProps: { ref: scrollRef, onScroll: handleScroll, onContentSizeChange: handleContentSizeChange },
+  };
+}

@@ -1,0 +1,46 @@
+import { formatDate, getLocalDate, isHoldingSlots, isStaff, OPEN_STATUSES } from '@ramplight/domain';
+import { SquawkSection } from '../../components/aircraft/SquawkSection';
+import { BillingSection } from '../../components/billing/BillingSection';
+import { BookingActionSheet } from '../../components/booking/BookingActionSheet';
+import { BookingActionTiles } from '../../components/booking/BookingActionTiles';
+import { BookingFacts } from '../../components/booking/BookingFacts';
+import { BookingHero } from '../../components/booking/BookingHero';
+import { PrimaryActionButton } from '../../components/booking/PrimaryActionButton';
+import { ReminderPrompt } from '../../components/notifications/ReminderPrompt';
+import { FlightRecord } from '../../components/booking/FlightRecord';
+import { BookingHistory } from '../../components/booking/BookingHistory';
+import { PendingScreen, Screen } from '../../components/ui';
+import { useBooking } from '../../hooks/useBooking';
+import { useBookingAction, usePrimaryAction } from '../../hooks/useBookingAction';
+import { useSession } from '../../hooks/useSession';
+
+export function BookingDetailScreen({ route }) {
+  const { member, timeZone } = useSession();
+  const subscription = useBooking(route.params.bookingId);
+  const booking = subscription.data?.booking;
+  const { startAction, actionSheetProps } = useBookingAction();
+  const primaryAction = usePrimaryAction(booking);
+
+  if (!booking) {
+    return <PendingScreen title="Booking" source={subscription} shape="hero" />;
+  }
+  const isOpen = OPEN_STATUSES.includes(booking.status);
+  const handleAction = (action) => startAction(action, booking);
+  return (
+    <Screen
+      title="Booking"
+      subscription={subscription}
+      footer={primaryAction && <PrimaryActionButton action={primaryAction} onAction={handleAction} />}
+    >
+      <BookingHero booking={booking} caption={formatDate(getLocalDate(booking.startAt, timeZone), 'EEEE, MMM d')} />
+      <BookingActionTiles booking={booking} onAction={handleAction} />
+      {isOpen && booking.participantIds.includes(member.id) && <ReminderPrompt />}
+      <BookingFacts booking={booking} />
+      <FlightRecord booking={booking} />
+      {isStaff(member) && booking.billingSyncState !== 'none' && <BillingSection booking={booking} />}
+      {isHoldingSlots(booking) && <SquawkSection aircraftId={booking.aircraftId} canReport />}
+      <BookingHistory booking={booking} />
+      <BookingActionSheet {...actionSheetProps} />
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import { StyleSheet } from 'react-native';
+import { NotificationRow } from '../../components/notifications/NotificationRow';
+import { CardList, EmptyState, PendingScreen, RequestButton, Screen } from '../../components/ui';
+import { usePagedSubscription } from '../../hooks/usePagedSubscription';
+import { useSession } from '../../hooks/useSession';
+import { getNotificationsQuery, markNotificationsRead } from '../../lib/api/notifications';
+
+export function NotificationsScreen() {
+  const { member } = useSession();
+  const subscription = usePagedSubscription((maxCount) => getNotificationsQuery(member.id, maxCount));
+
+  if (!subscription.data) {
+    return <PendingScreen title="Notifications" source={subscription} />;
+  }
+  const notifications = subscription.data.records;
+  const unread = notifications.filter(({ readAt }) => !readAt);
+  return (
+    <Screen title="Notifications" isScrollable={false} subscription={subscription}>
+      <CardList
+        header={
+          unread.length > 0 && (
+            <RequestButton
+              label="Mark all as read"
+              request={markNotificationsRead}
+              input={unread}
+              style={styles.markRead}
+            />
+          )
+        }
+        sections={[{ items: notifications }]}
+        renderRow={(notification) => <NotificationRow notification={notification} />}
+        emptyState={
+          <EmptyState
+            icon="bell-check-outline"
+            title="You're all caught up"
+            detail="Changes to your bookings and currency reminders appear here."
+          />
+        }
+        onEndReached={subscription.loadMore}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  markRead: { alignSelf: 'flex-end', marginBottom: -12 },
+});
