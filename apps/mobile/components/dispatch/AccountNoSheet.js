@@ -1,0 +1,22 @@
+import { setAccountNoSchema } from '@ramplight/domain';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useSubmit } from '../../hooks/useSubmit';
+import { setAccountNo } from '../../lib/api/members';
+import { FormSheet, TextField } from '../form';
+
+export function AccountNoSheet({ pilot, onClose }) {
+  const form = useSchemaForm(setAccountNoSchema, { memberId: pilot.id, billingAccountNo: '' });
+  const submission = useSubmit(setAccountNo, { successMessage: 'Account number saved', onSuccess: onClose });
+  return (
+    <FormSheet
+      title="Set account number"
+      subtitle={pilot.fullName}
+      form={form}
+      submission={submission}
+      submitLabel="Save"
+      onClose={onClose}
+    >
+      <TextField form={form} name="billingAccountNo" label="Account number" autoCapitalize="none" autoCorrect={false} />
+    </FormSheet>
+  );
+}

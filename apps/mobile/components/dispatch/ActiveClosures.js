@@ -1,0 +1,35 @@
+import { CLOSURE_SCOPES, formatInterval } from '@ramplight/domain';
+import { useNow, useSession, useTodayStart } from '../../hooks/useSession';
+import { useSubscription } from '../../hooks/useSubscription';
+import { deleteUnavailability, getUnavailabilitiesQuery } from '../../lib/api/availability';
+import { getBlockTitle } from '../../lib/text/bookingText';
+import { InlineActions, Notice, RequestButton } from '../ui';
+
+/** The closures that still block bookings, each of which can be lifted. */
+export function ActiveClosures() {
+  const { timeZone } = useSession();
+  const now = useNow();
+  const { data } = useSubscription({ blocks: getUnavailabilitiesQuery(useTodayStart()) });
+  const closures =
+    data?.blocks.filter(({ resourceId, endAt }) => CLOSURE_SCOPES.includes(resourceId) && endAt > now) ?? [];
+
+  return closures.map((closure) => (
+    <Notice
+      key={closure.id}
+      tone="warning"
+      icon="weather-pouring"
+      title={getBlockTitle(closure)}
+      detail={formatInterval(closure, timeZone)}
+    >
+      <InlineActions>
+        <RequestButton
+          color="warning"
+          label="Reopen"
+          request={deleteUnavailability}
+          input={{ unavailabilityId: closure.id }}
+          successMessage="Open for booking again"
+        />
+      </InlineActions>
+    </Notice>
+  ));
+}

@@ -1,0 +1,14 @@
+import { useDeliverySummary } from '../../hooks/useDeliverySummary';
+import { RetryBillingButton } from '../billing/RetryBillingButton';
+import { TextButton } from '../ui';
+import { AttentionCard } from './AttentionCard';
+
+export function BillingNotSentCard({ item: { delivery }, onNavigate }) {
+  const summary = useDeliverySummary(delivery);
+  return (
+    <AttentionCard icon="receipt-text-outline" tone="warning" title="Billing not sent" detail={summary}>
+      <RetryBillingButton bookingId={delivery.id} />
+      <TextButton label="Details" onPress={() => onNavigate('BookingDetail', { bookingId: delivery.id })} />
+    </AttentionCard>
+  );
+}

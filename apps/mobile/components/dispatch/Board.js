@@ -1,0 +1,108 @@
+import {
+  buildConflictError,
+  buildTimeViolationError,
+  checkBookingEligibility,
+  findConflict,
+  findTimeViolation,
+  formatTime,
+  getDayInterval,
+} from '@ramplight/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useIsOffline } from '../../hooks/useServices';
+import { useRuleContext, useSession } from '../../hooks/useSession';
+import { buildBoardRows } from '../../lib/boardRows';
+import { describeKnownConflict } from '../../lib/text/errorMessages';
+import { NoAircraftState } from '../aircraft/NoAircraftState';
+import { Timeline } from '../timeline/Timeline';
+import { TimelineBlock } from '../timeline/TimelineBlock';
+import { ROW_HEIGHT } from '../timeline/timeScale';
+import { EmptyState } from '../ui';
+import { BoardTrack } from './BoardTrack';
+import { MoveSheet } from './MoveSheet';
+import { useBlockDrag } from './useBlockDrag';
+
+/** Returns the coded error that the server would give for a dragged booking, or null. */
+function findMoveError({ booking, draft }, { busyIndex, directory }, ruleContext) {
+  const violationCode = draft.startAt !== booking.startAt && findTimeViolation(draft, ruleContext);
+  if (violationCode) {
+    return buildTimeViolationError(violationCode, draft, ruleContext.organization);
+  }
+  const conflict = findConflict(busyIndex, draft);
+  if (conflict) {
+    return buildConflictError(conflict);
+  }
+  const { isEligible, failureCodes } = checkBookingEligibility(draft, directory);
+  return isEligible ? null : { code: 'not_eligible', details: { failureCodes } };
+}
+
+/** The day's timeline with its drag gesture. `boardDay` is the data of useBoardDay. */
+export function Board({ date, boardDay, rowKind, slotWidth, focusAt, onZoom, onAction }) {
+  const navigation = useNavigation();
+  const { timeZone, fleet, instructors } = useSession();
+  const ruleContext = useRuleContext();
+  const isOffline = useIsOffline();
+  const { bookings, directory, busyIndex } = boardDay;
+  const scale = useMemo(() => ({ day: getDayInterval(date, timeZone), slotWidth }), [date, timeZone, slotWidth]);
+
+  const rows = useMemo(() => {
+    const openResource = ({ aircraftId, instructorId }) =>
+      aircraftId
+        ? navigation.navigate('AircraftDetail', { aircraftId })
+        : navigation.navigate('MemberDetail', { memberId: instructorId });
+    return buildBoardRows(rowKind, bookings, { fleet, instructors, ...directory }).map((row) => ({
+      ...row,
+      onPress: () => openResource(row.resources),
+    }));
+  }, [rowKind, bookings, fleet, instructors, directory, navigation]);
+
+  const renderTrack = useCallback(
+    (row) => <BoardTrack row={row} scale={scale} busyIndex={busyIndex} directory={directory} onAction={onAction} />,
+    [scale, busyIndex, directory, onAction],
+  );
+  const { gesture, previewStyle, drag, clearDrag } = useBlockDrag({ rows, scale, isEnabled: !isOffline });
+  const moveError = drag && findMoveError(drag, boardDay, ruleContext);
+  const obstacle =
+    moveError && describeKnownConflict(moveError, directory.profilesById.get(drag.booking.memberId).fullName).title;
+
+  if (rows.length === 0) {
+    return rowKind === 'aircraft' ? (
+      <NoAircraftState />
+    ) : (
+      <EmptyState icon="account-tie-hat-outline" title="No instructors yet" detail="An admin adds them under People." />
+    );
+  }
+  const preview = drag && (
+    <Animated.View style={[styles.preview, { top: drag.rowIndex * ROW_HEIGHT }, previewStyle]}>
+      <TimelineBlock
+        scale={scale}
+        interval={drag.booking}
+        tone={obstacle ? 'solidError' : 'solidSuccess'}
+        title={formatTime(drag.draft.startAt, timeZone)}
+        detail={obstacle ? 'Not possible' : 'Free'}
+      />
+    </Animated.View>
+  );
+  return (
+    <>
+      <Timeline
+        scale={scale}
+        rows={rows}
+        focusAt={focusAt}
+        renderTrack={renderTrack}
+        overlay={preview}
+        gesture={gesture}
+        onZoom={onZoom}
+      />
+      {drag?.isDropped && (
+        <MoveSheet booking={drag.booking} draft={drag.draft} obstacle={obstacle} onClose={clearDrag} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { position: 'absolute', left: 0, right: 0, height: ROW_HEIGHT, pointerEvents: 'none' },
+});

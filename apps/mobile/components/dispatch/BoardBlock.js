@@ -1,0 +1,59 @@
+import {
+  checkBookingEligibility,
+  findNotCurrentCheck,
+  formatTime,
+  formatTimeRange,
+  getHobbsTime,
+  isOverdue,
+  OPEN_STATUSES,
+} from '@ramplight/domain';
+import { formatAircraftName, getStatusAppearance } from '../../lib/text/bookingText';
+import { abbreviateName, formatElapsed, formatHours } from '../../lib/text/commonText';
+import { TimelineBlock } from '../timeline/TimelineBlock';
+
+function describeProgress(booking, now, timeZone) {
+  if (isOverdue(booking, now)) {
+    return `Overdue ${formatElapsed(now - booking.endAt)}`;
+  }
+  if (booking.status === 'checked_out') {
+    return `Out · due ${formatTime(booking.endAt, timeZone)}`;
+  }
+  if (booking.status === 'completed') {
+    return `Done · ${formatHours(booking.aircraftId ? getHobbsTime(booking) : booking.instructorTime)}`;
+  }
+  return booking.status === 'requested' ? 'Requested' : null;
+}
+
+export function BoardBlock({ booking, rowTitle, showsAircraft, scale, directory, now, onAction }) {
+  const { profilesById, aircraftById, timeZone } = directory;
+  const { label: statusLabel, tone } = getStatusAppearance(booking, now);
+  const pilotName = profilesById.get(booking.memberId).fullName;
+  const instructorText = booking.instructorId
+    ? abbreviateName(profilesById.get(booking.instructorId).fullName)
+    : 'Solo';
+  const assignment = showsAircraft ? formatAircraftName(booking, aircraftById) : instructorText;
+  const isNotCurrent =
+    OPEN_STATUSES.includes(booking.status) && Boolean(findNotCurrentCheck(checkBookingEligibility(booking, directory)));
+
+  return (
+    <TimelineBlock
+      scale={scale}
+      interval={booking}
+      tone={tone}
+      title={abbreviateName(pilotName)}
+      detail={describeProgress(booking, now, timeZone) ?? assignment}
+      hasAlert={isNotCurrent}
+      label={[
+        pilotName,
+        rowTitle,
+        formatTimeRange(booking, timeZone),
+        assignment,
+        statusLabel,
+        isNotCurrent && 'Not current',
+      ]
+        .filter(Boolean)
+        .join(', ')}
+      onPress={() => onAction('view', booking)}
+    />
+  );
+}

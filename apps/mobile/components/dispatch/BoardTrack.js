@@ -1,0 +1,80 @@
+import { CLOSURE_SCOPES, getEarliestStart, listBusyIntervals } from '@ramplight/domain';
+import { useNavigation } from '@react-navigation/native';
+import { pick } from 'es-toolkit';
+import { buildSearchFromBooking } from '../../hooks/useBookingSearch';
+import { useRuleContext } from '../../hooks/useSession';
+import { ANY_AIRCRAFT, getDefaultDuration } from '../../lib/bookingDrafts';
+import { BookableTime } from '../timeline/BookableTime';
+import { TimelineBlock } from '../timeline/TimelineBlock';
+import { UnavailableBlock } from '../timeline/UnavailableBlock';
+import { BoardBlock } from './BoardBlock';
+
+/** One row of the board: free time to book, blocks and closures, and the bookings on top. */
+export function BoardTrack({ row, scale, busyIndex, directory, onAction }) {
+  const navigation = useNavigation();
+  const ruleContext = useRuleContext();
+  const { aircraftId, instructorId = null } = row.resources;
+  const listBlocks = (resourceId) =>
+    listBusyIntervals(busyIndex, resourceId, scale.day).filter(({ unavailability }) => unavailability);
+  const blocks = [...listBlocks(row.id), ...(aircraftId ? listBlocks('all_flights') : [])];
+
+  /** An instructor's row says nothing of the aircraft, so it leads to the grid instead of straight to Confirm. */
+  function handleFreeTime(interval) {
+    const draft = { memberId: null, aircraftId, instructorId, ...interval };
+    if (aircraftId === undefined) {
+      navigation.navigate('ChooseTime', {
+        search: { ...buildSearchFromBooking(draft, directory.timeZone), aircraftFilter: ANY_AIRCRAFT },
+      });
+    } else {
+      navigation.navigate('ConfirmBooking', { draft });
+    }
+  }
+
+  function handleBlockPress({ unavailability }) {
+    const isClosure = CLOSURE_SCOPES.includes(unavailability.resourceId);
+    navigation.navigate(
+      isClosure ? 'WeatherClosure' : 'Availability',
+      pick(unavailability, ['memberId', 'aircraftId']),
+    );
+  }
+
+  return (
+    <>
+      {row.isOutOfService && scale.day.endAt > ruleContext.now ? (
+        <TimelineBlock
+          scale={scale}
+          interval={scale.day}
+          tone="neutral"
+          isHatched
+          title={row.subtitle}
+          detail="Out of service"
+        />
+      ) : (
+        <BookableTime
+          scale={scale}
+          isPastShaded={false}
+          busyIntervals={[...blocks, ...row.bookings]}
+          earliestStart={getEarliestStart(ruleContext)}
+          durationMs={getDefaultDuration(ruleContext.organization)}
+          rowTitle={row.title}
+          onSelect={handleFreeTime}
+        />
+      )}
+      {blocks.map((interval, index) => (
+        <UnavailableBlock key={index} scale={scale} interval={interval} onPress={() => handleBlockPress(interval)} />
+      ))}
+      {row.bookings.map((booking, index) => (
+        <BoardBlock
+          key={index}
+          booking={booking}
+          rowTitle={row.title}
+          showsAircraft={aircraftId === undefined}
+          scale={scale}
+          directory={directory}
+          now={ruleContext.now}
+          onAction={onAction}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { findNotCurrentCheck, formatInterval, OPEN_STATUSES } from '@ramplight/domain';
+import { useNavigation } from '@react-navigation/native';
+import { usePrimaryAction } from '../../hooks/useBookingAction';
+import { useCallPhone } from '../../hooks/useCallPhone';
+import { useFlightReadiness } from '../../hooks/useFlightReadiness';
+import { useMemberName } from '../../hooks/useMemberName';
+import { useNow, useSession } from '../../hooks/useSession';
+import { formatAircraftName, getStatusAppearance } from '../../lib/text/bookingText';
+import { joinParts } from '../../lib/text/commonText';
+import { getCheckTitle } from '../../lib/text/eligibilityText';
+import { BillingSection } from '../billing/BillingSection';
+import { BookingActionTiles } from '../booking/BookingActionTiles';
+import { PrimaryActionButton } from '../booking/PrimaryActionButton';
+import { Card, MenuRow, Row, Sheet, StatusChip } from '../ui';
+
+/** What opens on a block of the board: the booking at a glance, with the actions that its state allows. */
+export function BookingSheet({ booking, onAction, onClose }) {
+  const navigation = useNavigation();
+  const { timeZone, aircraftById } = useSession();
+  const callPhone = useCallPhone();
+  const pilotName = useMemberName(booking.memberId);
+  const instructorName = useMemberName(booking.instructorId);
+  const primaryAction = usePrimaryAction(booking);
+  const { eligibility, pilotMember } = useFlightReadiness(booking);
+  const { label, tone } = getStatusAppearance(booking, useNow());
+  const notCurrentCheck = eligibility && OPEN_STATUSES.includes(booking.status) && findNotCurrentCheck(eligibility);
+  const handleAction = (action) => onAction(action, booking);
+
+  function openScreen(routeName, params) {
+    onClose();
+    navigation.navigate(routeName, params);
+  }
+
+  return (
+    <Sheet
+      title={pilotName ?? 'Booking'}
+      subtitle={joinParts(formatAircraftName(booking, aircraftById), formatInterval(booking, timeZone))}
+      onClose={onClose}
+    >
+      <Row>
+        <StatusChip label={label} tone={tone} />
+        <StatusChip tone="neutral" icon="account-outline" label={instructorName ?? 'Solo'} />
+        {notCurrentCheck && <StatusChip tone="error" icon="alert-circle" label={getCheckTitle(notCurrentCheck)} />}
+      </Row>
+      <BookingActionTiles booking={booking} onAction={handleAction} />
+      {booking.billingSyncState === 'failed' && <BillingSection booking={booking} />}
+      <Card isList>
+        <MenuRow
+          icon="history"
+          title="Details and history"
+          onPress={() => openScreen('BookingDetail', { bookingId: booking.id })}
+        />
+        <MenuRow
+          icon="shield-check-outline"
+          title="Pilot's currency"
+          onPress={() => openScreen('MemberCurrency', { memberId: booking.memberId })}
+        />
+        {pilotMember?.phone && (
+          <MenuRow
+            icon="phone-outline"
+            title={`Call ${pilotMember.phone}`}
+            onPress={() => callPhone(pilotMember.phone)}
+          />
+        )}
+      </Card>
+      {primaryAction && <PrimaryActionButton action={primaryAction} onAction={handleAction} />}
+    </Sheet>
+  );
+}

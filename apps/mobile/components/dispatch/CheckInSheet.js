@@ -1,0 +1,86 @@
+import { checkInFormSchema, formatDecimal, getDefaultInstructorTime, getHobbsTime } from '@ramplight/domain';
+import { useFlightReadiness } from '../../hooks/useFlightReadiness';
+import { useOfferRepair } from '../../hooks/useOfferRepair';
+import { useReadingsForm } from '../../hooks/useReadingsForm';
+import { useSession } from '../../hooks/useSession';
+import { useSubmit } from '../../hooks/useSubmit';
+import { getBookingReference } from '../../lib/api/bookings';
+import { checkInBooking } from '../../lib/api/dispatch';
+import { formatHours, joinParts } from '../../lib/text/commonText';
+import { SquawkFields } from '../aircraft/SquawkFields';
+import { FormSheet } from '../form';
+import { Card, Notice, SwitchRow } from '../ui';
+import { AccountNoNotice } from './AccountNoNotice';
+import { ReadingsFields } from './ReadingsFields';
+
+function describeCharge(flight) {
+  const parts = [
+    flight.aircraftId && `${formatHours(getHobbsTime(flight))} flight`,
+    flight.instructorTime > 0 && `${formatHours(flight.instructorTime)} instruction`,
+  ];
+  return parts.filter(Boolean).join(' and ') || 'Nothing to charge';
+}
+
+export function CheckInSheet({ booking, onClose }) {
+  const { organization, aircraftById } = useSession();
+  const { pilot, pilotMember } = useFlightReadiness(booking);
+  const offerRepair = useOfferRepair();
+  const aircraft = aircraftById.get(booking.aircraftId);
+  const { form, flight, disabledReason } = useReadingsForm(checkInFormSchema, booking, {
+    hobbsIn: null,
+    tachIn: null,
+    fuelGal: null,
+    instructorTime: aircraft ? null : getDefaultInstructorTime(booking),
+    dayLandingCount: aircraft ? 1 : 0,
+    nightLandingCount: 0,
+    squawk: null,
+  });
+  const submission = useSubmit(checkInBooking, {
+    successMessage: 'Checked in',
+    onSuccess(result, { squawk }) {
+      onClose();
+      offerRepair({ ...squawk, aircraftId: booking.aircraftId });
+    },
+  });
+  const hasHobbsTime = !aircraft || (Number.isFinite(flight.hobbsIn) && flight.hobbsIn >= flight.hobbsOut);
+  const accountText = pilotMember?.billingAccountNo ? `account ${pilotMember.billingAccountNo}` : "the pilot's account";
+  const destination = `Goes to ${accountText}${aircraft ? ` at rate ${aircraft.rateCode}` : ''}`;
+
+  return (
+    <FormSheet
+      title={`Check in ${aircraft?.registration ?? 'ground lesson'}`}
+      subtitle={joinParts(
+        pilot?.fullName,
+        booking.hobbsOut !== null &&
+          `out at Hobbs ${formatDecimal(booking.hobbsOut)}, tach ${formatDecimal(booking.tachOut)}`,
+      )}
+      form={form}
+      submission={submission}
+      submitLabel="Check in"
+      disabledReason={pilot?.hasAccountNo === false ? 'Account number needed' : disabledReason}
+      onSubmit={(values) => submission.submit({ ...getBookingReference(booking), ...values })}
+      onClose={onClose}
+    >
+      <ReadingsFields form={form} flight={flight} />
+      {aircraft && (
+        <Card isList>
+          <SwitchRow
+            label="Report a squawk"
+            value={Boolean(flight.squawk)}
+            onChange={(isOn) => form.setValue('squawk', isOn ? { description: '', isGrounding: false } : null)}
+          />
+        </Card>
+      )}
+      {flight.squawk && <SquawkFields form={form} namePrefix="squawk." />}
+      <AccountNoNotice pilot={pilot} />
+      {hasHobbsTime && pilot?.hasAccountNo && (
+        <Notice
+          tone="primary"
+          icon="receipt-text-outline"
+          title={describeCharge(flight)}
+          detail={organization.billingLinkEnabled ? destination : "The billing link is off, so it isn't sent"}
+        />
+      )}
+    </FormSheet>
+  );
+}

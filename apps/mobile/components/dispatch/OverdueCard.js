@@ -1,0 +1,29 @@
+import { formatTime } from '@ramplight/domain';
+import { useCallPhone } from '../../hooks/useCallPhone';
+import { useNow, useSession } from '../../hooks/useSession';
+import { useSubscription } from '../../hooks/useSubscription';
+import { getMemberQuery } from '../../lib/api/members';
+import { formatAircraftName } from '../../lib/text/bookingText';
+import { formatElapsed, joinParts } from '../../lib/text/commonText';
+import { TextButton } from '../ui';
+import { AttentionCard } from './AttentionCard';
+
+export function OverdueCard({ item: { booking }, onAction }) {
+  const { timeZone, aircraftById } = useSession();
+  const now = useNow();
+  const callPhone = useCallPhone();
+  const pilot = useSubscription({ pilot: getMemberQuery(booking.memberId) }).data?.pilot;
+
+  return (
+    <AttentionCard
+      icon="clock-alert-outline"
+      tone="error"
+      title={`${formatAircraftName(booking, aircraftById)} is ${formatElapsed(now - booking.endAt)} overdue`}
+      detail={joinParts(pilot?.fullName, `due back ${formatTime(booking.endAt, timeZone)}`)}
+    >
+      {pilot?.phone && <TextButton label="Call" onPress={() => callPhone(pilot.phone)} />}
+      <TextButton label="Extend" onPress={() => onAction('extend', booking)} />
+      <TextButton label="Check in" onPress={() => onAction('checkIn', booking)} />
+    </AttentionCard>
+  );
+}

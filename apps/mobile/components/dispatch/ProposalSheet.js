@@ -1,0 +1,32 @@
+import { formatInterval, listReplacementIds } from '@ramplight/domain';
+import { useNavigation } from '@react-navigation/native';
+import { buildReplacementOption } from '../../lib/text/replacementText';
+import { Button, OptionSheet } from '../ui';
+
+/** Changes one proposal to any replacement that the other proposals leave free. */
+export function ProposalSheet({ proposal: { booking, pilotName, replacementId }, search, onSelect, onClose }) {
+  const navigation = useNavigation();
+  const { field, directory } = search;
+  const options = [
+    ...listReplacementIds({ ...search, booking }).map((id) => buildReplacementOption(field, id, directory)),
+    { value: null, label: "Don't move it" },
+  ];
+
+  function openBooking() {
+    onClose();
+    navigation.push('BookingDetail', { bookingId: booking.id });
+  }
+
+  return (
+    <OptionSheet
+      title={pilotName}
+      subtitle={formatInterval(booking, directory.timeZone)}
+      options={options}
+      value={replacementId}
+      onSelect={onSelect}
+      onClose={onClose}
+    >
+      <Button variant="outlined" label="Reschedule or cancel instead" onPress={openBooking} />
+    </OptionSheet>
+  );
+}

@@ -1,0 +1,59 @@
+import { getDefaultInstructorTime, getHobbsTime, isLongerThanBooking } from '@ramplight/domain';
+import { useEffect, useState } from 'react';
+import { formatLength } from '../../lib/text/commonText';
+import { NumberField, StepperField, SwitchField } from '../form';
+import { Card, Notice, Row } from '../ui';
+
+/** The fields that check-in and correction share. Instructor time follows the Hobbs time until someone changes it. */
+export function ReadingsFields({ form, flight }) {
+  const [followsHobbs, setFollowsHobbs] = useState(
+    flight.instructorTime === null || flight.instructorTime === getHobbsTime(flight),
+  );
+  const instructorTimeField = flight.instructorId && (
+    <NumberField
+      form={form}
+      name="instructorTime"
+      label="Instructor time (h)"
+      onValueChange={() => setFollowsHobbs(false)}
+    />
+  );
+  const defaultInstructorTime = flight.hobbsIn >= flight.hobbsOut ? getDefaultInstructorTime(flight) : null;
+
+  useEffect(() => {
+    if (followsHobbs) {
+      form.setValue('instructorTime', defaultInstructorTime);
+    }
+  }, [form, followsHobbs, defaultInstructorTime]);
+
+  if (!flight.aircraftId) {
+    return instructorTimeField;
+  }
+  return (
+    <>
+      <Row isEven gap={12}>
+        <NumberField form={form} name="hobbsIn" label="Hobbs in" nextName="tachIn" />
+        <NumberField form={form} name="tachIn" label="Tach in" nextName="fuelGal" />
+      </Row>
+      <Row isEven gap={12}>
+        <StepperField form={form} name="dayLandingCount" label="Day landings" />
+        <StepperField form={form} name="nightLandingCount" label="Night landings" />
+      </Row>
+      <Row isEven gap={12}>
+        <NumberField form={form} name="fuelGal" label="Fuel added (gal)" />
+        {instructorTimeField}
+      </Row>
+      {isLongerThanBooking(flight) && (
+        <>
+          <Notice
+            tone="warning"
+            title="That is longer than the booking"
+            detail={`It was booked for ${formatLength(flight.endAt - flight.startAt)}. Check for a missing decimal point.`}
+          />
+          <Card isList>
+            <SwitchField form={form} name="isLongFlightConfirmed" label="These readings are correct" />
+          </Card>
+        </>
+      )}
+    </>
+  );
+}

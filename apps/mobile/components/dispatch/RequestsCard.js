@@ -1,0 +1,19 @@
+import { useSession, useToday } from '../../hooks/useSession';
+import { formatCount, formatRelativeTime } from '../../lib/text/commonText';
+import { TextButton } from '../ui';
+import { AttentionCard } from './AttentionCard';
+
+export function RequestsCard({ item: { requested }, onNavigate }) {
+  const { timeZone } = useSession();
+  const today = useToday();
+  return (
+    <AttentionCard
+      icon="calendar-question"
+      tone="primary"
+      title={`${formatCount(requested.length, 'request')} to approve`}
+      detail={`First one starts ${formatRelativeTime(requested[0].startAt, today, timeZone)}`}
+    >
+      <TextButton label="Review" onPress={() => onNavigate('Requests')} />
+    </AttentionCard>
+  );
+}

@@ -1,0 +1,49 @@
+import { useBookingSummary } from '../../hooks/useBookingSummary';
+import { getBookingReference } from '../../lib/api/bookings';
+import { approveBooking, markNoShow, undoCheckOut, waiveLateCancel } from '../../lib/api/dispatch';
+import { ConfirmSheet } from '../ui';
+
+const CONFIRMATIONS = {
+  approve: {
+    title: 'Approve this request?',
+    message: 'The booking is confirmed and the pilot is told.',
+    confirmLabel: 'Approve',
+    successMessage: 'Approved',
+    request: approveBooking,
+  },
+  undoCheckOut: {
+    title: 'Undo the check-out?',
+    message: 'The booking goes back to confirmed, and its out readings are cleared.',
+    confirmLabel: 'Undo check-out',
+    successMessage: 'Check-out undone',
+    request: undoCheckOut,
+  },
+  markNoShow: {
+    title: 'Mark as a no-show?',
+    message: "The booking ends and its time becomes free. This can't be undone.",
+    confirmLabel: 'Mark no-show',
+    successMessage: 'Marked as a no-show',
+    request: markNoShow,
+    isDestructive: true,
+  },
+  waiveLateCancel: {
+    title: 'Waive the late cancellation?',
+    message: 'It stays in the history, marked as waived.',
+    confirmLabel: 'Waive',
+    successMessage: 'Late cancellation waived',
+    request: waiveLateCancel,
+  },
+};
+
+/** Confirms an action that takes no input. */
+export function SimpleActionSheet({ action, booking, onClose }) {
+  const summary = useBookingSummary(booking);
+  return (
+    <ConfirmSheet
+      subtitle={summary}
+      input={getBookingReference(booking)}
+      onClose={onClose}
+      {...CONFIRMATIONS[action]}
+    />
+  );
+}

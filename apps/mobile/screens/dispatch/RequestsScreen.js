@@ -1,0 +1,61 @@
+import { formatDate } from '@ramplight/domain';
+import { groupBy } from 'es-toolkit';
+import { StyleSheet } from 'react-native';
+import { BookingActionSheet } from '../../components/booking/BookingActionSheet';
+import { BookingRow } from '../../components/booking/BookingRow';
+import { CardList, EmptyState, PendingScreen, RequestButton, Row, Screen, TextButton } from '../../components/ui';
+import { useBookingAction } from '../../hooks/useBookingAction';
+import { useSubscription } from '../../hooks/useSubscription';
+import { getBookingReference, getBookingsByStatusQuery } from '../../lib/api/bookings';
+import { approveBooking } from '../../lib/api/dispatch';
+
+const TITLE = 'Requests to approve';
+
+export function RequestsScreen() {
+  const subscription = useSubscription({ requested: getBookingsByStatusQuery('requested') });
+  const { startAction, actionSheetProps } = useBookingAction();
+
+  function renderRequest(booking) {
+    return (
+      <>
+        <BookingRow booking={booking} />
+        <Row gap={20} style={styles.actions}>
+          <RequestButton
+            key={booking.id}
+            label="Approve"
+            request={approveBooking}
+            input={getBookingReference(booking)}
+            successMessage="Approved"
+          />
+          <TextButton label="Decline" color="error" onPress={() => startAction('decline', booking)} />
+        </Row>
+      </>
+    );
+  }
+
+  if (!subscription.data) {
+    return <PendingScreen title={TITLE} source={subscription} />;
+  }
+  const groups = groupBy(subscription.data.requested, ({ localDates }) => formatDate(localDates[0], 'MMMM'));
+  return (
+    <Screen title={TITLE} isScrollable={false} subscription={subscription}>
+      <CardList
+        sections={Object.entries(groups).map(([title, items]) => ({ title, items }))}
+        renderRow={renderRequest}
+        emptyState={
+          <EmptyState
+            icon="calendar-check-outline"
+            tone="success"
+            title="No requests waiting"
+            detail="New ones appear here and on the board."
+          />
+        }
+      />
+      <BookingActionSheet {...actionSheetProps} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { marginTop: -12, paddingLeft: 56 },
+});
