@@ -1,0 +1,76 @@
+import { DAY_MS, expandUnavailability, formatDate, getLocalDate, LIMITS } from '@ramplight/domain';
+import { useState } from 'react';
+import { useNow, useSession } from '../../hooks/useSession';
+import { deleteUnavailability, skipOccurrence } from '../../lib/api/availability';
+import { describeBlock } from '../../lib/text/availabilityText';
+import { joinParts } from '../../lib/text/commonText';
+import { ActionTile, Card, ConfirmSheet, ExpandableList, ListRow, RequestButton, Row, Section, Sheet } from '../ui';
+
+const OCCURRENCE_LOOKAHEAD_MS = LIMITS.maxDaysAhead * DAY_MS;
+
+/** Edits or deletes a block, or skips one date of a weekly one. */
+export function BlockSheet({ block, onEdit, onClose }) {
+  const { timeZone } = useSession();
+  const now = useNow();
+  const [isDeleting, setIsDeleting] = useState(false);
+  const { title, detail } = describeBlock(block, timeZone);
+  const occurrences = block.rrule
+    ? expandUnavailability(block, { startAt: now, endAt: now + OCCURRENCE_LOOKAHEAD_MS }, timeZone)
+    : [];
+
+  function handleEdit() {
+    onClose();
+    onEdit(block);
+  }
+
+  function renderOccurrence({ startAt }) {
+    const date = getLocalDate(startAt, timeZone);
+    const skipButton = (
+      <RequestButton
+        label="Skip"
+        accessibilityLabel={`Skip ${formatDate(date)}`}
+        request={skipOccurrence}
+        input={{ unavailabilityId: block.id, date }}
+        successMessage={`${formatDate(date)} is free to book`}
+      />
+    );
+    return <ListRow key={date} title={formatDate(date, 'EEEE, MMM d')} trailing={skipButton} />;
+  }
+
+  if (isDeleting) {
+    return (
+      <ConfirmSheet
+        title="Delete this block?"
+        subtitle={joinParts(title, detail)}
+        message="The time becomes free to book."
+        confirmLabel="Delete block"
+        isDestructive
+        request={deleteUnavailability}
+        input={{ unavailabilityId: block.id }}
+        successMessage="Block deleted"
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <Sheet title={title} subtitle={detail} onClose={onClose}>
+      <Row>
+        <ActionTile requiresConnection icon="pencil-outline" label="Edit" onPress={handleEdit} />
+        <ActionTile
+          requiresConnection
+          icon="trash-can-outline"
+          label="Delete"
+          isDestructive
+          onPress={() => setIsDeleting(true)}
+        />
+      </Row>
+      {occurrences.length > 0 && (
+        <Section title="Coming up">
+          <ExpandableList items={occurrences} stepSize={5}>
+            {(visibleOccurrences) => <Card isList>{visibleOccurrences.map(renderOccurrence)}</Card>}
+          </ExpandableList>
+        </Section>
+      )}
+    </Sheet>
+  );
+}

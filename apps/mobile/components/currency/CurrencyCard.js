@@ -1,0 +1,73 @@
+import {
+  buildReminderText,
+  LANDING_WINDOW_DAYS,
+  REQUIRED_LANDING_COUNT,
+  SOLO_ENDORSEMENT_VALIDITY_DAYS,
+} from '@ramplight/domain';
+import { StyleSheet, View } from 'react-native';
+import { useRecordSource } from '../../hooks/useRecordSource';
+import { useToday } from '../../hooks/useSession';
+import { getLandingStatus, listStatusRecords } from '../../lib/currencyRecords';
+import { formatCount } from '../../lib/text/commonText';
+import {
+  CURRENCY_ICONS,
+  describeRemedy,
+  describeValidity,
+  getCurrencyChip,
+  getCurrencyTitle,
+  isLandingStatus,
+} from '../../lib/text/currencyText';
+import { Card, Hint, IconTile, ListRow, ProgressBar, StatusChip } from '../ui';
+
+/** The number of remaining days at which the bar of each kind is full. */
+const FULL_BAR_DAYS = {
+  medical: 365,
+  flight_review: 730,
+  day_landings: LANDING_WINDOW_DAYS,
+  night_landings: LANDING_WINDOW_DAYS,
+  endorsement: SOLO_ENDORSEMENT_VALIDITY_DAYS,
+  custom: 365,
+};
+
+export function CurrencyCard({ status, records, onPress }) {
+  const today = useToday();
+  const isLanding = isLandingStatus(status);
+  const isExpired = status.status === 'expired';
+  const source = useRecordSource(isLanding ? null : listStatusRecords(status, records)[0]);
+  const landingCount = isLanding ? getLandingStatus(status.kind, records.landings, today).landingCount : 0;
+  const isLapsedLanding = isLanding && isExpired;
+  const currentFootnote = isLanding
+    ? `${formatCount(landingCount, 'landing')} in the last ${LANDING_WINDOW_DAYS} days`
+    : source;
+  const { label, tone } = getCurrencyChip(status);
+
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <ListRow
+        leading={<IconTile icon={CURRENCY_ICONS[status.kind]} tone={tone} />}
+        title={getCurrencyTitle(status)}
+        detail={
+          isLapsedLanding
+            ? `${landingCount} of ${REQUIRED_LANDING_COUNT} in the last ${LANDING_WINDOW_DAYS} days`
+            : describeValidity(status, today)
+        }
+        status={<StatusChip label={label} tone={tone} />}
+      />
+      <ProgressBar
+        tone={tone}
+        fraction={
+          isLapsedLanding ? landingCount / REQUIRED_LANDING_COUNT : status.daysRemaining / FULL_BAR_DAYS[status.kind]
+        }
+      />
+      <View style={styles.footnotes}>
+        {status.status === 'due_soon' && <Hint>{buildReminderText(status).body}</Hint>}
+        <Hint>{isExpired ? describeRemedy(status) : currentFootnote}</Hint>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingTop: 2 },
+  footnotes: { paddingTop: 8 },
+});

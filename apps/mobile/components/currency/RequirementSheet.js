@@ -1,0 +1,72 @@
+import { canEnterCurrencyItem, isInstructor, isInstructorOrStaff } from '@ramplight/domain';
+import { useSession, useToday } from '../../hooks/useSession';
+import { useSheets } from '../../hooks/useSheets';
+import { revokeEndorsement } from '../../lib/api/currency';
+import { listStatusRecords } from '../../lib/currencyRecords';
+import { describeValidity, getAddItemLabel, getCurrencyTitle } from '../../lib/text/currencyText';
+import { Button, Card, ConfirmSheet, Hint, Sheet } from '../ui';
+import { CurrencyItemSheet } from './CurrencyItemSheet';
+import { CurrencyRecordRow } from './CurrencyRecordRow';
+import { EndorsementSheet } from './EndorsementSheet';
+
+/** The records behind one currency status, with the actions that the user may take on them. */
+export function RequirementSheet({ status, records, onClose }) {
+  const { member, currencyDefinitions } = useSession();
+  const today = useToday();
+  const { openSheet, isOpen } = useSheets();
+  const { profile } = records;
+  const statusRecords = listStatusRecords(status, records);
+  const isEndorsement = status.kind === 'endorsement';
+  const definition = currencyDefinitions.find(({ id }) => id === status.definitionId);
+  const canAdd = isEndorsement
+    ? isInstructor(member) && profile.id !== member.id
+    : canEnterCurrencyItem(member, { memberId: profile.id }, definition);
+
+  if (isOpen('add')) {
+    return isEndorsement ? (
+      <EndorsementSheet profile={profile} aircraftType={status.aircraftType} onClose={onClose} />
+    ) : (
+      <CurrencyItemSheet memberId={profile.id} requirement={status} onClose={onClose} />
+    );
+  }
+  if (isOpen('revoke')) {
+    return (
+      <ConfirmSheet
+        title="Revoke this endorsement?"
+        subtitle={profile.fullName}
+        message={`Solo flights in the ${status.aircraftType} that need it will be blocked.`}
+        confirmLabel="Revoke endorsement"
+        isDestructive
+        request={revokeEndorsement}
+        input={{ endorsementId: statusRecords[0]?.id }}
+        successMessage="Endorsement revoked"
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <Sheet title={getCurrencyTitle(status)} subtitle={describeValidity(status, today)} onClose={onClose}>
+      {statusRecords.length > 0 && (
+        <Card isList>
+          {statusRecords.map((record, index) => (
+            <CurrencyRecordRow key={record.id} record={record} isReplaced={index > 0} />
+          ))}
+        </Card>
+      )}
+      {canAdd ? (
+        <Button
+          requiresConnection
+          label={statusRecords.length > 0 ? 'Add a newer one' : getAddItemLabel(status)}
+          onPress={() => openSheet('add')}
+        />
+      ) : (
+        <Hint isCentered>
+          {definition?.entryRole === 'staff' ? 'The front desk' : 'An instructor'} records this item.
+        </Hint>
+      )}
+      {isEndorsement && isInstructorOrStaff(member) && (
+        <Button requiresConnection variant="outlinedDestructive" label="Revoke" onPress={() => openSheet('revoke')} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,82 @@
+import {
+  addDaysToDate,
+  getInstant,
+  getLocalDate,
+  getWeekdayIndex,
+  isStaff,
+  parseWeeklyRule,
+  saveUnavailabilitySchema,
+} from '@ramplight/domain';
+import { useWatch } from 'react-hook-form';
+import { AffectedBookingsSheet } from '../../components/booking/AffectedBookingsSheet';
+import { ChoiceField, DateField, FormScreen, IntervalFields, TextField } from '../../components/form';
+import { Card, SwitchRow } from '../../components/ui';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useSession, useToday } from '../../hooks/useSession';
+import { useSubmitWithReview } from '../../hooks/useSubmitWithReview';
+import { saveUnavailability } from '../../lib/api/availability';
+import { WEEKDAY_LABELS } from '../../lib/text/availabilityText';
+
+const WEEKDAY_OPTIONS = WEEKDAY_LABELS.map((label, value) => ({ value, label }));
+const DEFAULT_MINUTES = { start: 9 * 60, end: 17 * 60 };
+
+function getDefaultValues({ memberId, aircraftId, block }, today, timeZone) {
+  const tomorrow = addDaysToDate(today, 1);
+  return {
+    memberId,
+    aircraftId,
+    unavailabilityId: block?.id ?? null,
+    label: block?.label ?? '',
+    startAt: block?.startAt ?? getInstant(tomorrow, DEFAULT_MINUTES.start, timeZone),
+    endAt: block?.endAt ?? getInstant(tomorrow, DEFAULT_MINUTES.end, timeZone),
+    recurrence: block?.rrule ? parseWeeklyRule(block.rrule, timeZone) : null,
+  };
+}
+
+export function EditUnavailabilityScreen({ navigation, route }) {
+  const { memberId, aircraftId } = route.params;
+  const { member, timeZone } = useSession();
+  const form = useSchemaForm(saveUnavailabilitySchema, getDefaultValues(route.params, useToday(), timeZone));
+  const [startAt, recurrence] = useWatch({ control: form.control, name: ['startAt', 'recurrence'] });
+  const startDate = getLocalDate(startAt, timeZone);
+  const submission = useSubmitWithReview(saveUnavailability, {
+    successMessage: 'Time blocked',
+    onSuccess: () => navigation.goBack(),
+  });
+
+  function handleRepeatChange(isWeekly) {
+    form.setValue('recurrence', isWeekly ? { weekdays: [getWeekdayIndex(startDate)], untilDate: null } : null, {
+      shouldDirty: true,
+    });
+  }
+
+  return (
+    <FormScreen title="Unavailable time" form={form} submission={submission} submitLabel="Save">
+      {aircraftId && (
+        <TextField form={form} name="label" label="Reason (optional)" hint="Everyone sees this on the grid." />
+      )}
+      <IntervalFields form={form} />
+      <Card isList>
+        <SwitchRow label="Repeat every week" value={Boolean(recurrence)} onChange={handleRepeatChange} />
+      </Card>
+      {recurrence && (
+        <>
+          <ChoiceField form={form} name="recurrence.weekdays" label="On" options={WEEKDAY_OPTIONS} isMultiple />
+          <DateField
+            form={form}
+            name="recurrence.untilDate"
+            label="Until"
+            minDate={startDate}
+            clearLabel="No end date"
+          />
+        </>
+      )}
+      {submission.review && (
+        <AffectedBookingsSheet
+          submission={submission}
+          repairParams={isStaff(member) && { aircraftId, instructorId: memberId }}
+        />
+      )}
+    </FormScreen>
+  );
+}

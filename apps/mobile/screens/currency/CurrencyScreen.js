@@ -1,0 +1,102 @@
+import { CURRENCY_KIND_LABELS, listCurrencyStatuses } from '@ramplight/domain';
+import { CurrencyCard } from '../../components/currency/CurrencyCard';
+import { CurrencyItemSheet } from '../../components/currency/CurrencyItemSheet';
+import { InstructorActions } from '../../components/currency/InstructorActions';
+import { ItemKindSheet } from '../../components/currency/ItemKindSheet';
+import { PrivilegeChips } from '../../components/currency/PrivilegeChips';
+import { RequirementSheet } from '../../components/currency/RequirementSheet';
+import { Button, EmptyState, IconButton, Notice, PendingScreen, Screen } from '../../components/ui';
+import { useSession, useToday } from '../../hooks/useSession';
+import { useSheets } from '../../hooks/useSheets';
+import { useSubscription } from '../../hooks/useSubscription';
+import { getCurrencyDocumentsQuery, getEndorsementsQuery, getRecentLandingsQuery } from '../../lib/api/currency';
+import { getProfileQuery } from '../../lib/api/members';
+import { CURRENCY_ICONS, isLandingStatus } from '../../lib/text/currencyText';
+
+/** The member's own currency, or with `params.memberId` another member's for an instructor or staff. */
+export function CurrencyScreen({ navigation, route }) {
+  const { member, currencyDefinitions } = useSession();
+  const today = useToday();
+  const memberId = route.params?.memberId ?? member.id;
+  const isOwn = memberId === member.id;
+  const { openSheet, isOpen, closeSheet, sheetValue } = useSheets();
+  const subscription = useSubscription({
+    profile: getProfileQuery(memberId),
+    documents: getCurrencyDocumentsQuery(memberId),
+    landings: getRecentLandingsQuery(memberId, today),
+    endorsements: getEndorsementsQuery(memberId),
+  });
+
+  if (!subscription.data) {
+    return <PendingScreen title="Currency" source={subscription} />;
+  }
+  const records = subscription.data;
+  const { profile } = records;
+  const statuses = listCurrencyStatuses({ profile, currencyDefinitions, today });
+  const isEmpty =
+    isOwn &&
+    [records.documents, profile.currency.landingEntries, profile.currency.endorsements].every(
+      (list) => list.length === 0,
+    );
+
+  function handleStatusPress(status) {
+    if (isLandingStatus(status)) {
+      navigation.navigate('Landings', { memberId, kind: status.kind });
+    } else {
+      openSheet('requirement', status.key);
+    }
+  }
+
+  const selectedStatus = isOpen('requirement') && statuses.find(({ key }) => key === sheetValue);
+  return (
+    <Screen
+      title={isOwn ? 'Currency' : profile.fullName}
+      subscription={subscription}
+      actions={<IconButton icon="plus" label="Add an item" onPress={() => openSheet('kinds')} />}
+    >
+      {isEmpty ? (
+        <EmptyState
+          icon="medical-bag"
+          title="Add your medical"
+          detail="You need it on file to book solo. We'll remind you before it runs out."
+        >
+          <Button
+            requiresConnection
+            label="Add medical"
+            onPress={() => openSheet('item', { kind: 'medical', label: CURRENCY_KIND_LABELS.medical })}
+          />
+        </EmptyState>
+      ) : (
+        <>
+          <PrivilegeChips profile={profile} />
+          {!isOwn && <InstructorActions profile={profile} onRecord={(requirement) => openSheet('item', requirement)} />}
+          {statuses.map((status) => (
+            <CurrencyCard
+              key={status.key}
+              status={status}
+              records={records}
+              onPress={() => handleStatusPress(status)}
+            />
+          ))}
+          {profile.role === 'student' && profile.currency.endorsements.length === 0 && (
+            <Notice
+              tone="primary"
+              icon={CURRENCY_ICONS.endorsement}
+              title="No solo endorsement yet"
+              detail="Until an instructor records one, every flight is booked with an instructor."
+            />
+          )}
+        </>
+      )}
+      {isOpen('kinds') && (
+        <ItemKindSheet
+          profile={profile}
+          onSelect={(requirement) => openSheet('item', requirement)}
+          onClose={closeSheet}
+        />
+      )}
+      {isOpen('item') && <CurrencyItemSheet memberId={memberId} requirement={sheetValue} onClose={closeSheet} />}
+      {selectedStatus && <RequirementSheet status={selectedStatus} records={records} onClose={closeSheet} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { groupBy, sortBy } from 'es-toolkit';
+import { useCallback, useMemo } from 'react';
+import { PersonRow } from '../../components/members/PersonRow';
+import { CardList, EmptyState, PendingScreen, Screen, SearchField } from '../../components/ui';
+import { useCurrencyWarnings } from '../../hooks/useCurrencyWarnings';
+import { usePeopleSearch } from '../../hooks/usePeopleSearch';
+import { useSession } from '../../hooks/useSession';
+import { useSubscription } from '../../hooks/useSubscription';
+import { getProfilesQuery } from '../../lib/api/members';
+
+const TITLE = 'Students and pilots';
+
+export function StudentsScreen({ navigation }) {
+  const { member } = useSession();
+  const subscription = useSubscription({ profiles: getProfilesQuery() });
+  const profiles = subscription.data?.profiles;
+  const people = useMemo(
+    () => profiles?.filter(({ id, active }) => active && id !== member.id) ?? [],
+    [profiles, member.id],
+  );
+  const warnings = useCurrencyWarnings(people);
+  const { searchText, setSearchText, matches } = usePeopleSearch(people);
+  const handleSelect = useCallback((memberId) => navigation.navigate('MemberCurrency', { memberId }), [navigation]);
+
+  if (!subscription.data) {
+    return <PendingScreen title={TITLE} source={subscription} />;
+  }
+  const {
+    due_soon: dueSoon = [],
+    expired = [],
+    current = [],
+  } = groupBy(matches, ({ id }) => warnings.get(id)?.status ?? 'current');
+  const sections = [
+    { title: 'Expiring soon', items: sortBy(dueSoon, [({ id }) => warnings.get(id).daysRemaining]) },
+    { title: 'Expired or missing', items: expired },
+    { title: 'Everyone else', items: current },
+  ];
+
+  return (
+    <Screen
+      title={TITLE}
+      isScrollable={false}
+      subscription={subscription}
+      toolbar={<SearchField label="Search by name" value={searchText} onChange={setSearchText} />}
+    >
+      <CardList
+        sections={sections}
+        renderRow={(person) => <PersonRow person={person} warning={warnings.get(person.id)} onSelect={handleSelect} />}
+        emptyState={
+          <EmptyState
+            icon="account-search-outline"
+            title="Nobody found"
+            detail="Check the spelling, or ask an admin to add them."
+          />
+        }
+      />
+    </Screen>
+  );
+}
