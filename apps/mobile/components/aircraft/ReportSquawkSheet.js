@@ -1,0 +1,35 @@
+import { reportSquawkSchema } from '@ramplight/domain';
+import { useOfferRepair } from '../../hooks/useOfferRepair';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useSession } from '../../hooks/useSession';
+import { useSubmit } from '../../hooks/useSubmit';
+import { reportSquawk } from '../../lib/api/aircraft';
+import { formatAircraftName } from '../../lib/text/bookingText';
+import { FormSheet } from '../form';
+import { SquawkFields } from './SquawkFields';
+
+export function ReportSquawkSheet({ aircraftId, onClose }) {
+  const { aircraftById } = useSession();
+  const offerRepair = useOfferRepair();
+  const form = useSchemaForm(reportSquawkSchema, { aircraftId, description: '', isGrounding: false });
+  const submission = useSubmit(reportSquawk, {
+    successMessage: 'Squawk reported',
+    onSuccess(result, squawk) {
+      onClose();
+      offerRepair(squawk);
+    },
+  });
+
+  return (
+    <FormSheet
+      title="Report a squawk"
+      subtitle={formatAircraftName({ aircraftId }, aircraftById)}
+      form={form}
+      submission={submission}
+      submitLabel="Save squawk"
+      onClose={onClose}
+    >
+      <SquawkFields form={form} />
+    </FormSheet>
+  );
+}

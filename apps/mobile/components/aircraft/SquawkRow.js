@@ -1,0 +1,30 @@
+import { getLocalDate, isInstructorOrStaff } from '@ramplight/domain';
+import { useMemberName } from '../../hooks/useMemberName';
+import { useSession, useToday } from '../../hooks/useSession';
+import { formatRelativeDate, joinParts } from '../../lib/text/commonText';
+import { ListRow, StatusChip } from '../ui';
+
+const STATE_CHIPS = {
+  grounding: { label: 'Grounded', tone: 'error' },
+  open: { label: 'Open', tone: 'warning' },
+  deferred: { label: 'Deferred', tone: 'neutral' },
+  resolved: { label: 'Resolved', tone: 'success' },
+};
+
+/** Pilots and students do not see who reported a squawk. */
+export function SquawkRow({ squawk, onPress }) {
+  const { member, timeZone } = useSession();
+  const today = useToday();
+  const reporterName = useMemberName(isInstructorOrStaff(member) ? squawk.reportedBy : null);
+  const reportedText = `Reported ${formatRelativeDate(getLocalDate(squawk.reportedAt, timeZone), today)}`;
+  const chip = STATE_CHIPS[squawk.isGrounding && squawk.state === 'open' ? 'grounding' : squawk.state];
+
+  return (
+    <ListRow
+      title={squawk.description}
+      detail={joinParts(reportedText, reporterName, squawk.note)}
+      status={<StatusChip {...chip} />}
+      onPress={onPress}
+    />
+  );
+}

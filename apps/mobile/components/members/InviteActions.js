@@ -1,0 +1,54 @@
+import { formatDate, getLocalDate } from '@ramplight/domain';
+import { useState } from 'react';
+import { useNow, useSession } from '../../hooks/useSession';
+import { useSubmit } from '../../hooks/useSubmit';
+import { inviteMember, revokeInvite } from '../../lib/api/invites';
+import { ConfirmSheet, ErrorNotice, InlineActions, Notice, SubmitButton, TextButton } from '../ui';
+
+/** Sends, resends or withdraws the invite of a member who has no login yet. */
+export function InviteActions({ person }) {
+  const { timeZone } = useSession();
+  const [isRevoking, setIsRevoking] = useState(false);
+  const input = { memberId: person.id };
+  const submission = useSubmit(inviteMember, { successMessage: `Invite sent to ${person.email}` });
+  const hasOpenInvite = person.invite?.expiresAt > useNow();
+
+  return (
+    <>
+      {hasOpenInvite && !submission.isSubmitting ? (
+        <Notice
+          tone="primary"
+          icon="email-check-outline"
+          title="Waiting for them to accept"
+          detail={`The invite is valid until ${formatDate(getLocalDate(person.invite.expiresAt, timeZone))}.`}
+        >
+          <InlineActions>
+            <TextButton requiresConnection label="Resend" onPress={() => submission.submit(input)} />
+            <TextButton label="Revoke" onPress={() => setIsRevoking(true)} />
+          </InlineActions>
+        </Notice>
+      ) : (
+        <SubmitButton
+          submission={submission}
+          icon="email-fast-outline"
+          label="Send invite"
+          onPress={() => submission.submit(input)}
+        />
+      )}
+      <ErrorNotice error={submission.error} />
+      {isRevoking && (
+        <ConfirmSheet
+          title="Revoke this invite?"
+          subtitle={person.email}
+          message="The link in their e-mail stops working."
+          confirmLabel="Revoke invite"
+          isDestructive
+          request={revokeInvite}
+          input={input}
+          successMessage="Invite revoked"
+          onClose={() => setIsRevoking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import { isAdmin, listInspectionStatuses } from '@ramplight/domain';
+import { partition } from 'es-toolkit';
+import { NoAircraftState } from '../../components/aircraft/NoAircraftState';
+import { CardList, IconButton, IconTile, ListRow, Screen, StatusChip, Text } from '../../components/ui';
+import { useSession, useToday } from '../../hooks/useSession';
+import { useSubscription } from '../../hooks/useSubscription';
+import { getUnresolvedSquawksQuery } from '../../lib/api/aircraft';
+import { formatInspectionRemaining, getAircraftChip } from '../../lib/text/aircraftText';
+import { formatCount, joinParts } from '../../lib/text/commonText';
+
+function describeConcerns(aircraft, squawks, today) {
+  const squawkCount = squawks.filter(({ aircraftId }) => aircraftId === aircraft.id).length;
+  const inspections = listInspectionStatuses(aircraft, today).filter(({ status }) => status !== 'current');
+  return joinParts(
+    ...inspections.map((inspection) => `${inspection.label}: ${formatInspectionRemaining(inspection).toLowerCase()}`),
+    squawkCount > 0 && formatCount(squawkCount, 'squawk'),
+  );
+}
+
+export function AircraftListScreen({ navigation }) {
+  const { member, fleet } = useSession();
+  const today = useToday();
+  const subscription = useSubscription({ squawks: getUnresolvedSquawksQuery() });
+  const [retired, active] = partition(fleet, ({ status }) => status === 'retired');
+
+  function renderAircraft(aircraft) {
+    const concerns =
+      aircraft.status !== 'retired' && describeConcerns(aircraft, subscription.data?.squawks ?? [], today);
+    return (
+      <ListRow
+        leading={<IconTile icon="airplane" tone={aircraft.status === 'available' ? 'primary' : 'neutral'} />}
+        title={aircraft.registration}
+        detail={aircraft.type}
+        status={<StatusChip {...getAircraftChip(aircraft)} />}
+        onPress={() => navigation.navigate('AircraftDetail', { aircraftId: aircraft.id })}
+      >
+        {concerns ? (
+          <Text variant="detail" color="warning">
+            {concerns}
+          </Text>
+        ) : null}
+      </ListRow>
+    );
+  }
+
+  return (
+    <Screen
+      title="Aircraft"
+      isScrollable={false}
+      subscription={subscription}
+      actions={
+        isAdmin(member) &&
+        fleet.length > 0 && (
+          <IconButton icon="plus" label="Add aircraft" onPress={() => navigation.navigate('EditAircraft')} />
+        )
+      }
+    >
+      <CardList
+        sections={[{ items: active }, { title: 'Retired', items: retired }]}
+        renderRow={renderAircraft}
+        emptyState={<NoAircraftState />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import { isInstructor, isStaff, memberFormSchema } from '@ramplight/domain';
+import { pick } from 'es-toolkit';
+import { useWatch } from 'react-hook-form';
+import { AffectedBookingsSheet } from '../../components/booking/AffectedBookingsSheet';
+import { ChoiceField, EmailField, FormScreen, SwitchField, TextField } from '../../components/form';
+import { Card } from '../../components/ui';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useSubmitWithReview } from '../../hooks/useSubmitWithReview';
+import { createMember, updateMember } from '../../lib/api/members';
+import { ROLE_LABELS, toOptions } from '../../lib/text/commonText';
+
+const NEW_MEMBER = {
+  fullName: '',
+  role: 'pilot',
+  email: null,
+  phone: null,
+  billingAccountNo: null,
+  active: true,
+  canInstruct: false,
+};
+
+/** Adds a person, or edits `params.person`. A new person's page opens next, where they can be invited. */
+export function EditMemberScreen({ navigation, route }) {
+  const person = route.params?.person;
+  const form = useSchemaForm(memberFormSchema, person ? pick(person, Object.keys(NEW_MEMBER)) : NEW_MEMBER);
+  const role = useWatch({ control: form.control, name: 'role' });
+  const submission = useSubmitWithReview(person ? updateMember : createMember, {
+    successMessage: 'Person saved',
+    onSuccess: ({ memberId }) => (person ? navigation.goBack() : navigation.replace('MemberDetail', { memberId })),
+  });
+  const emailHint =
+    (person?.userId && "Changing this doesn't change the address they sign in with.") ||
+    (person?.invite && 'Changing this withdraws their invite.') ||
+    'Needed for an invite.';
+
+  return (
+    <FormScreen
+      title={person ? 'Edit person' : 'Add a person'}
+      form={form}
+      submission={submission}
+      submitLabel="Save person"
+      onSubmit={(values) => submission.submit({ ...values, memberId: person?.id })}
+    >
+      <TextField form={form} name="fullName" label="Name" autoCapitalize="words" autoCorrect={false} nextName="email" />
+      <EmailField form={form} autoComplete="off" hint={emailHint} nextName="phone" />
+      <TextField form={form} name="phone" label="Phone" inputMode="tel" nextName="billingAccountNo" />
+      <TextField
+        form={form}
+        name="billingAccountNo"
+        label="Account number"
+        hint="As in your billing system. Needed for check-in."
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <ChoiceField form={form} name="role" label="Role" options={toOptions(ROLE_LABELS)} />
+      <Card isList>
+        {isStaff({ role }) && (
+          <SwitchField
+            form={form}
+            name="canInstruct"
+            label="Also instructs"
+            detail="Can be booked as an instructor and record endorsements."
+          />
+        )}
+        <SwitchField
+          form={form}
+          name="active"
+          label="Active"
+          detail="An inactive member can't sign in here or be booked."
+        />
+      </Card>
+      {submission.review && (
+        <AffectedBookingsSheet
+          submission={submission}
+          canKeep
+          repairParams={isInstructor(person) && { instructorId: person.id }}
+        />
+      )}
+    </FormScreen>
+  );
+}

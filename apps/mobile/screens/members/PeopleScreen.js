@@ -1,0 +1,96 @@
+import { ROLES, STAFF_ROLES } from '@ramplight/domain';
+import { useCallback, useMemo, useState } from 'react';
+import { AddPeopleButton } from '../../components/members/AddPeopleButton';
+import { PersonRow } from '../../components/members/PersonRow';
+import {
+  CardList,
+  ChoiceChip,
+  EmptyState,
+  HorizontalScroller,
+  PendingScreen,
+  Screen,
+  SearchField,
+} from '../../components/ui';
+import { useCurrencyWarnings } from '../../hooks/useCurrencyWarnings';
+import { usePeopleSearch } from '../../hooks/usePeopleSearch';
+import { useNow } from '../../hooks/useSession';
+import { useSubscription } from '../../hooks/useSubscription';
+import { getMembersQuery, getProfilesQuery } from '../../lib/api/members';
+import { formatCount } from '../../lib/text/commonText';
+import { getAccessChip } from '../../lib/text/memberText';
+
+const ROLE_FILTERS = [
+  { label: 'All', roles: ROLES },
+  { label: 'Pilots', roles: ['pilot'] },
+  { label: 'Students', roles: ['student'] },
+  { label: 'Instructors', roles: ['instructor'] },
+  { label: 'Staff', roles: STAFF_ROLES },
+];
+
+export function PeopleScreen({ navigation }) {
+  const now = useNow();
+  const [roleFilter, setRoleFilter] = useState(ROLE_FILTERS[0]);
+  const subscription = useSubscription({ members: getMembersQuery(), profiles: getProfilesQuery() });
+  const { members, profiles } = subscription.data ?? {};
+  const people = useMemo(
+    () => members?.filter(({ role, isDeleted }) => !isDeleted && roleFilter.roles.includes(role)) ?? [],
+    [members, roleFilter],
+  );
+  const warnings = useCurrencyWarnings(profiles);
+  const { searchText, setSearchText, matches } = usePeopleSearch(people);
+  const handleSelect = useCallback((memberId) => navigation.navigate('MemberDetail', { memberId }), [navigation]);
+
+  function renderPerson(person) {
+    const chip = getAccessChip(person, now);
+    return (
+      <PersonRow
+        person={person}
+        warning={person.active ? warnings.get(person.id) : undefined}
+        chipLabel={chip?.label}
+        chipTone={chip?.tone}
+        onSelect={handleSelect}
+      />
+    );
+  }
+
+  if (!subscription.data) {
+    return <PendingScreen title="People" source={subscription} />;
+  }
+  const toolbar = (
+    <>
+      <SearchField label="Search name, e-mail or account" value={searchText} onChange={setSearchText} />
+      <HorizontalScroller>
+        {ROLE_FILTERS.map((filter) => (
+          <ChoiceChip
+            key={filter.label}
+            label={filter.label}
+            isSelected={filter === roleFilter}
+            onPress={() => setRoleFilter(filter)}
+          />
+        ))}
+      </HorizontalScroller>
+    </>
+  );
+  return (
+    <Screen
+      overline={formatCount(matches.length, 'person', 'people')}
+      title="People"
+      isScrollable={false}
+      subscription={subscription}
+      actions={<AddPeopleButton />}
+      toolbar={toolbar}
+    >
+      <CardList
+        sections={[{ items: matches }]}
+        renderRow={renderPerson}
+        emptyState={
+          <EmptyState
+            icon="account-search-outline"
+            title="Nobody found"
+            detail="Try another search or filter, or add them with the plus button."
+          />
+        }
+      />
+    </Screen>
+  );
+}

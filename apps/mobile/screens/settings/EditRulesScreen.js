@@ -1,0 +1,58 @@
+import { updateOrganizationSchema } from '@ramplight/domain';
+import { pick } from 'es-toolkit';
+import { FormScreen, NumberField, SwitchField, TextField, TimeField } from '../../components/form';
+import { Card, Hint, Row } from '../../components/ui';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useSession } from '../../hooks/useSession';
+import { useSubmit } from '../../hooks/useSubmit';
+import { updateOrganization } from '../../lib/api/organizations';
+
+export function EditRulesScreen({ navigation }) {
+  const { organization } = useSession();
+  const form = useSchemaForm(updateOrganizationSchema, pick(organization, Object.keys(updateOrganizationSchema.shape)));
+  const submission = useSubmit(updateOrganization, {
+    successMessage: 'Rules saved',
+    onSuccess: () => navigation.goBack(),
+  });
+
+  return (
+    <FormScreen title="Edit rules" form={form} submission={submission} submitLabel="Save rules">
+      <TextField
+        form={form}
+        name="name"
+        label="Organization name"
+        autoCapitalize="words"
+        nextName="cancelNoticeHours"
+      />
+      <NumberField
+        form={form}
+        name="cancelNoticeHours"
+        label="Cancellation notice (hours)"
+        hint="A cancellation with less notice is marked late."
+        isInteger
+        nextName="maxBookingHours"
+      />
+      <NumberField
+        form={form}
+        name="maxBookingHours"
+        label="Longest booking (hours)"
+        isInteger
+        nextName="maxDaysAhead"
+      />
+      <NumberField form={form} name="maxDaysAhead" label="Book up to (days ahead)" isInteger />
+      <Row isEven gap={12}>
+        <TimeField form={form} name="openingMinute" label="Opens" />
+        <TimeField form={form} name="closingMinute" label="Closes" isEnd />
+      </Row>
+      <Card isList>
+        <SwitchField
+          form={form}
+          name="requiresApproval"
+          label="Approve each booking"
+          detail="Pilots' bookings wait for the front desk, with the time held."
+        />
+      </Card>
+      <Hint isCentered>Existing bookings stay as they are.</Hint>
+    </FormScreen>
+  );
+}

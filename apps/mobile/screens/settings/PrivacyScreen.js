@@ -1,0 +1,52 @@
+import { DeletionRow } from '../../components/settings/DeletionRow';
+import { Card, IconTile, ListRow, Screen, Text } from '../../components/ui';
+
+const TOPICS = [
+  {
+    icon: 'card-account-details-outline',
+    title: 'What is collected',
+    detail:
+      'Your name, e-mail address, phone number and account number; your bookings and flights; and your medical class and dates, flight reviews, landings and endorsements.',
+  },
+  {
+    icon: 'eye-outline',
+    title: 'Who sees it',
+    detail:
+      "Dispatchers and admins see all of it. Instructors see your name, your currency and the lessons they teach. Other pilots see only that a time is taken, and instructors' names.",
+  },
+  {
+    icon: 'receipt-text-outline',
+    title: 'What is shared',
+    detail:
+      "After each flight, your account number, the rate code, and the flight and instructor time go to your operator's billing provider. Google Firebase stores the data, and your operator's mail provider delivers e-mails.",
+  },
+  {
+    icon: 'lock-outline',
+    title: 'How it is protected',
+    detail:
+      'Everything is encrypted in transit. This phone keeps a copy of your schedule and currency for offline use, until you sign out.',
+  },
+  {
+    icon: 'trash-can-outline',
+    title: 'Deleting your data',
+    detail:
+      'Choose "Request data deletion" in Settings. Completed flights and your account number stay for billing and audit, without your name.',
+  },
+];
+
+export function PrivacyScreen() {
+  return (
+    <Screen title="Privacy">
+      <Card isList>
+        {TOPICS.map(({ icon, title, detail }) => (
+          <ListRow key={title} leading={<IconTile icon={icon} />} title={title}>
+            <Text color="onSurfaceVariant">{detail}</Text>
+          </ListRow>
+        ))}
+      </Card>
+      <Card isList>
+        <DeletionRow />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { formatMinute, isAdmin } from '@ramplight/domain';
+import { Button, Card, Hint, IconTile, ListRow, Screen, ValueRow } from '../../components/ui';
+import { useSession } from '../../hooks/useSession';
+import { formatCount } from '../../lib/text/commonText';
+
+export function RulesScreen({ navigation }) {
+  const { organization, member } = useSession();
+  const {
+    name,
+    timezone,
+    cancelNoticeHours,
+    maxBookingHours,
+    maxDaysAhead,
+    requiresApproval,
+    openingMinute,
+    closingMinute,
+  } = organization;
+
+  return (
+    <Screen
+      title="Booking rules"
+      footer={
+        isAdmin(member) && (
+          <Button
+            requiresConnection
+            icon="pencil-outline"
+            label="Edit rules"
+            onPress={() => navigation.navigate('EditRules')}
+          />
+        )
+      }
+    >
+      <Card isList>
+        <ListRow
+          leading={<IconTile icon="warehouse" />}
+          title={name}
+          detail={`All times are ${timezone.split('/').at(-1).replace(/_/g, ' ')} time`}
+        />
+        <ValueRow label="Cancellation notice" value={formatCount(cancelNoticeHours, 'hour')} />
+        <ValueRow label="Longest booking" value={formatCount(maxBookingHours, 'hour')} />
+        <ValueRow label="Book up to" value={`${formatCount(maxDaysAhead, 'day')} ahead`} />
+        <ValueRow label="Approval" value={requiresApproval ? 'By the front desk' : 'Not needed'} />
+        <ValueRow label="Opening hours" value={`${formatMinute(openingMinute)} – ${formatMinute(closingMinute)}`} />
+      </Card>
+      <Hint isCentered>Opening hours shape the suggested times. You can book outside them.</Hint>
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { Button, Card, Icon, IconTile, ListRow, MenuRow, ProgressBar, Screen, Text } from '../../components/ui';
+import { useSession } from '../../hooks/useSession';
+import { useSetupSteps } from '../../hooks/useSetupSteps';
+
+export function SetupScreen({ navigation }) {
+  const { organization } = useSession();
+  const steps = useSetupSteps();
+  const doneCount = steps.filter(({ isDone }) => isDone).length;
+  const isComplete = doneCount === steps.length;
+
+  return (
+    <Screen title="Setup" footer={isComplete && <Button label="Open the board" onPress={navigation.goBack} />}>
+      <Text role="heading" variant="subtitle">
+        {isComplete ? `${organization.name} is ready to fly` : `Get ${organization.name} flying`}
+      </Text>
+      <ProgressBar tone="success" fraction={doneCount / steps.length} />
+      <Card isList>
+        {steps.map(({ routeName, icon, title, detail, isDone }) => (
+          <ListRow
+            key={routeName}
+            leading={<IconTile icon={isDone ? 'check' : icon} tone={isDone ? 'success' : 'primary'} />}
+            title={title}
+            detail={isDone ? 'Done' : detail}
+            trailing={<Icon name="chevron-right" />}
+            onPress={() => navigation.navigate(routeName)}
+          />
+        ))}
+      </Card>
+      <Card isList>
+        <MenuRow
+          icon="file-upload-outline"
+          title="Switching from another system?"
+          detail="Import everyone from a file"
+          onPress={() => navigation.navigate('Import')}
+        />
+      </Card>
+    </Screen>
+  );
+}
