@@ -1,0 +1,101 @@
+import { IMPORT_FIELD_LABELS } from '@ramplight/domain';
+import { omit, partition } from 'es-toolkit';
+import { useState } from 'react';
+import { useSubmit } from '../../hooks/useSubmit';
+import { previewSource } from '../../lib/importFiles';
+import { joinParts } from '../../lib/text/commonText';
+import { listDateOrderOptions } from '../../lib/text/importText';
+import { Button, Card, ErrorNotice, Hint, Icon, ListRow, OptionList, OptionSheet, Screen, Section } from '../ui';
+
+const MAX_SAMPLE_LENGTH = 60;
+
+function buildColumnOption({ index, header, samples }) {
+  return {
+    value: index,
+    label: header || `Column ${index + 1}`,
+    detail: joinParts(...samples).slice(0, MAX_SAMPLE_LENGTH) || 'Empty',
+  };
+}
+
+/** Shows which column feeds each field. A change, or an answer about a date order, reads the file again. */
+export function ImportColumns({ preview, onPreview, onContinue }) {
+  const { source, columns, columnMapping, dateQuestions, mappingError } = preview;
+  const [editedField, setEditedField] = useState(null);
+  const submission = useSubmit(previewSource, { onSuccess: (nextPreview) => onPreview(nextPreview) });
+  const columnOptions = columns.map(buildColumnOption);
+  const [matchedFields, otherFields] = partition(Object.keys(IMPORT_FIELD_LABELS), (field) => field in columnMapping);
+  const hasOpenQuestion = dateQuestions.some(({ dateOrder }) => !dateOrder);
+
+  function handleColumnSelect(columnIndex) {
+    const nextMapping =
+      columnIndex === null ? omit(columnMapping, [editedField]) : { ...columnMapping, [editedField]: columnIndex };
+    submission.submit({ ...source, columnMapping: nextMapping, dateOrders: omit(source.dateOrders, [editedField]) });
+  }
+
+  function renderField(field) {
+    const column = columnOptions.find(({ value }) => value === columnMapping[field]);
+    return (
+      <ListRow
+        key={field}
+        title={IMPORT_FIELD_LABELS[field]}
+        detail={column && `From “${column.label}”`}
+        detailColor="primary"
+        trailing={<Icon name="chevron-down" />}
+        disabled={submission.isSubmitting}
+        onPress={() => setEditedField(field)}
+      >
+        {column && <Hint>{column.detail}</Hint>}
+      </ListRow>
+    );
+  }
+
+  const footer = (
+    <>
+      <ErrorNotice error={submission.error} />
+      <Button
+        label="Continue"
+        isLoading={submission.isSubmitting}
+        disabledReason={
+          (mappingError && 'Choose the name column') || (hasOpenQuestion && 'Answer the date question') || null
+        }
+        onPress={onContinue}
+      />
+    </>
+  );
+  return (
+    <Screen title="Check the columns" footer={footer}>
+      <ErrorNotice error={mappingError} />
+      {dateQuestions.map(({ field, sample, dateOrder }) => (
+        <Section key={field} title={`${IMPORT_FIELD_LABELS[field]}: which day is ${sample}?`}>
+          <OptionList
+            options={listDateOrderOptions(sample)}
+            value={dateOrder}
+            onSelect={(answer) =>
+              submission.submit({ ...source, columnMapping, dateOrders: { ...source.dateOrders, [field]: answer } })
+            }
+          />
+        </Section>
+      ))}
+      {matchedFields.length > 0 && (
+        <Section title="Matched">
+          <Card isList>{matchedFields.map(renderField)}</Card>
+        </Section>
+      )}
+      {otherFields.length > 0 && (
+        <Section title="Not matched">
+          <Card isList>{otherFields.map(renderField)}</Card>
+        </Section>
+      )}
+      {editedField && (
+        <OptionSheet
+          title={IMPORT_FIELD_LABELS[editedField]}
+          subtitle="Choose its column"
+          options={[{ value: null, label: "Don't import" }, ...columnOptions]}
+          value={columnMapping[editedField] ?? null}
+          onSelect={handleColumnSelect}
+          onClose={() => setEditedField(null)}
+        />
+      )}
+    </Screen>
+  );
+}
