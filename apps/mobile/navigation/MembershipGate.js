@@ -1,0 +1,57 @@
+import { useEffect, useMemo } from 'react';
+import { useServices, useSessionStore } from '../hooks/useServices';
+import { useSubscription } from '../hooks/useSubscription';
+import { getMembershipsQuery } from '../lib/api/organizations';
+import { clearOtherOrganizationCopies } from '../lib/storedCopies';
+import { OrganizationPickerScreen } from '../screens/auth/OrganizationPickerScreen';
+import { StartupScreen } from '../screens/auth/StartupScreen';
+import { SessionGate } from './SessionGate';
+
+/** Returns the organization to open: the one a notification names, the last one used, or the only one. */
+function chooseMembership(activeMemberships, linkedOrgId, selectedOrgId) {
+  const findMembership = (orgId) => activeMemberships.find(({ id }) => id === orgId);
+  const onlyMembership = activeMemberships.length === 1 ? activeMemberships[0] : undefined;
+  return findMembership(linkedOrgId) ?? findMembership(selectedOrgId) ?? onlyMembership;
+}
+
+/** Removes what the phone keeps for organizations that the user no longer belongs to. */
+function useLostMembershipCleanup(userId, activeOrgIds) {
+  const { device, sessionStore } = useServices();
+  useEffect(() => {
+    if (!activeOrgIds) {
+      return;
+    }
+    clearOtherOrganizationCopies(userId, activeOrgIds);
+    const { orgId, selectOrganization } = sessionStore.getState();
+    if (orgId && !activeOrgIds.includes(orgId)) {
+      device.notifications.clearAll();
+      selectOrganization(null);
+    }
+  }, [userId, activeOrgIds, device, sessionStore]);
+}
+
+export function MembershipGate({ userId }) {
+  const selectedOrgId = useSessionStore((state) => state.orgId);
+  const linkedOrgId = useSessionStore((state) => state.pendingLink?.parameters.orgId);
+  const selectOrganization = useSessionStore((state) => state.selectOrganization);
+  const subscription = useSubscription({ memberships: getMembershipsQuery(userId) });
+  const memberships = subscription.data?.memberships;
+  const activeMemberships = useMemo(() => memberships?.filter(({ active }) => active), [memberships]);
+  const activeOrgIds = useMemo(() => activeMemberships?.map(({ id }) => id), [activeMemberships]);
+  const membership = activeMemberships && chooseMembership(activeMemberships, linkedOrgId, selectedOrgId);
+
+  useLostMembershipCleanup(userId, subscription.isLive ? activeOrgIds : undefined);
+  useEffect(() => {
+    if (membership && membership.id !== selectedOrgId) {
+      selectOrganization(membership.id);
+    }
+  }, [membership, selectedOrgId, selectOrganization]);
+
+  if (activeMemberships && !membership) {
+    return <OrganizationPickerScreen memberships={activeMemberships} />;
+  }
+  if (!membership || membership.id !== selectedOrgId) {
+    return <StartupScreen source={subscription} />;
+  }
+  return <SessionGate key={membership.id} membership={membership} memberships={activeMemberships} />;
+}
