@@ -8,6 +8,8 @@ export const MAX_BILLING_ATTEMPT_COUNT = 6;
 const UNANSWERED_OUTCOMES = ['timeout', 'network_error'];
 const RETRYABLE_OUTCOMES = ['unavailable', ...UNANSWERED_OUTCOMES];
 const INVALID_BODY_STATUSES = [400, 422];
+// A gateway sends these when it got no reply from the billing system behind it.
+const GATEWAY_STATUSES = [502, 504];
 
 export function buildBillingBody({ booking, member, aircraft }) {
   return {
@@ -25,6 +27,10 @@ export function getHttpOutcome(httpStatus) {
   return httpStatus >= 500 || httpStatus === 408 || httpStatus === 429 ? 'unavailable' : 'rejected';
 }
 
+function isUnanswered({ outcome, httpStatus }) {
+  return UNANSWERED_OUTCOMES.includes(outcome) || GATEWAY_STATUSES.includes(httpStatus);
+}
+
 /** Returns the delivery fields that change after an attempt. `state` is queued, sent or stopped. */
 export function applyAttemptResult(delivery, result) {
   const attemptCount = delivery.attemptCount + 1;
@@ -34,7 +40,7 @@ export function applyAttemptResult(delivery, result) {
     state: result.outcome === 'accepted' ? 'sent' : failureState,
     attemptCount,
     lastResult: result,
-    hasUnansweredAttempt: delivery.hasUnansweredAttempt || UNANSWERED_OUTCOMES.includes(result.outcome),
+    hasUnansweredAttempt: delivery.hasUnansweredAttempt || isUnanswered(result),
   };
 }
 
