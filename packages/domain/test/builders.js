@@ -1,0 +1,100 @@
+import { summarizeCurrency } from '../src/currency/summary.js';
+import { getInstant } from '../src/time/timeZone.js';
+
+export const TIME_ZONE = 'America/New_York';
+export const TODAY = '2027-03-10';
+export const TOMORROW = '2027-03-11';
+
+/** Returns the instant of a wall time such as '10:30' in TIME_ZONE. */
+export function buildInstant(wallTime, date = TOMORROW) {
+  const [hour, minute] = wallTime.split(':').map(Number);
+  return getInstant(date, hour * 60 + minute, TIME_ZONE);
+}
+
+export function buildInterval(startTime, endTime, date = TOMORROW) {
+  return { startAt: buildInstant(startTime, date), endAt: buildInstant(endTime, date) };
+}
+
+export function buildOrganization(fields) {
+  return {
+    timezone: TIME_ZONE,
+    cancelNoticeHours: 24,
+    maxBookingHours: 8,
+    maxDaysAhead: 60,
+    requiresApproval: false,
+    openingMinute: 7 * 60,
+    closingMinute: 19 * 60,
+    ...fields,
+  };
+}
+
+/** Returns a member profile that is current on TODAY. Fields that are not the profile's own go into `currency`. */
+export function buildPilot({ id = 'pilot', role = 'pilot', active = true, canInstruct = false, ...currency } = {}) {
+  return {
+    id,
+    role,
+    active,
+    canInstruct,
+    currency: {
+      ...summarizeCurrency(),
+      medicalClass: 'third',
+      medicalExpiresAt: '2029-01-31',
+      flightReviewDate: '2026-12-01',
+      landingEntries: [{ date: '2027-03-01', dayLandingCount: 0, nightLandingCount: 3 }],
+      ...currency,
+    },
+  };
+}
+
+export function buildAircraft(fields) {
+  return {
+    id: 'aircraft',
+    registration: 'N172SP',
+    type: 'Cessna 172',
+    rateCode: 'C172-WET',
+    status: 'available',
+    requiresEndorsement: false,
+    hobbs: 1200,
+    tach: 980,
+    inspections: [],
+    openBookingId: null,
+    ...fields,
+  };
+}
+
+export function buildBooking(fields) {
+  const booking = {
+    id: 'booking',
+    memberId: 'pilot',
+    aircraftId: 'aircraft',
+    instructorId: null,
+    ...buildInterval('10:00', '12:00'),
+    status: 'confirmed',
+    cancelReason: null,
+    lateCancel: false,
+    lateCancelWaived: false,
+    hobbsOut: null,
+    hobbsIn: null,
+    tachOut: null,
+    tachIn: null,
+    instructorTime: null,
+    ...fields,
+  };
+  return { ...booking, participantIds: [booking.memberId, booking.instructorId].filter(Boolean) };
+}
+
+export function buildUnavailability(fields) {
+  return {
+    id: 'block',
+    resourceId: 'aircraft',
+    ...buildInterval('13:00', '15:00'),
+    rrule: null,
+    skippedDates: [],
+    ...fields,
+  };
+}
+
+/** Returns the { organization, member, now } that rules take: a pilot at 09:00 on TODAY. */
+export function buildContext(fields) {
+  return { organization: buildOrganization(), member: buildPilot(), now: buildInstant('09:00', TODAY), ...fields };
+}
