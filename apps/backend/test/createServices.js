@@ -4,6 +4,25 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { createConfiguredMailer } from '../src/services.js';
 
+const ABORTED_STATUS = 10;
+
+/**
+ * The emulator answers a read in a transaction that it has aborted with INVALID_ARGUMENT and a message of its own, which
+ * the SDK does not recognize as retryable. Reporting it as ABORTED lets the SDK retry the transaction.
+ */
+function retryClosedTransactions(firestore) {
+  const runTransaction = firestore.runTransaction.bind(firestore);
+  const convertError = (error) =>
+    Promise.reject(
+      error.message.includes('Transaction is invalid or closed')
+        ? Object.assign(error, { code: ABORTED_STATUS })
+        : error,
+    );
+  firestore.runTransaction = (updateFunction) =>
+    runTransaction((transaction) => updateFunction(transaction).catch(convertError));
+  return firestore;
+}
+
 /** Returns the backend's services for one project on the running emulators and fakes. */
 export function createEmulatorServices(projectId = process.env.GCLOUD_PROJECT) {
   if (!process.env.FIRESTORE_EMULATOR_HOST) {
@@ -11,7 +30,7 @@ export function createEmulatorServices(projectId = process.env.GCLOUD_PROJECT) {
   }
   const app = initializeApp({ projectId }, randomUUID());
   return {
-    firestore: getFirestore(app),
+    firestore: retryClosedTransactions(getFirestore(app)),
     auth: getAuth(app),
     mailer: createConfiguredMailer(),
     linkBaseUrl: process.env.LINK_BASE_URL,

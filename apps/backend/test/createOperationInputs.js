@@ -1,0 +1,135 @@
+import { getBillingEndpoint } from '../../../test/fakes/clients.js';
+import { attemptDelivery } from '../src/billing/attemptDelivery.js';
+import { previewCsv } from './importCsv.js';
+
+/** Creates a booking for each status that an operation starts from. Moves the clock to 10:30 today. */
+async function createBookings({ school, admin, pilot, instructor, aircraftId }) {
+  const bookGroundLesson = (member, ...times) =>
+    school.addBooking(member, { memberId: pilot.id, instructorId: instructor.id, ...school.getInterval(...times) });
+  const bookingIds = {
+    started: await bookGroundLesson(admin, '10:00', '11:00', 0),
+    checkedOut: await bookGroundLesson(admin, '11:00', '12:00', 0),
+    completed: await bookGroundLesson(admin, '14:00', '15:00', 0),
+    cancelled: await bookGroundLesson(admin, '15:00', '16:00', 0),
+    requested: await bookGroundLesson(pilot, '16:00', '17:00', 0),
+    confirmed: await school.addBooking(admin, { memberId: pilot.id, aircraftId }),
+  };
+  await school.checkOut(bookingIds.checkedOut);
+  await school.checkOut(bookingIds.completed);
+  await school.checkIn(bookingIds.completed);
+  await school.callOperation(admin, 'cancelBooking', { bookingId: bookingIds.cancelled, reason: 'other' });
+  school.now = school.getInstant('10:30', 0);
+  return bookingIds;
+}
+
+async function rejectDelivery(school, bookingId) {
+  const { taskId } = await school.readRecord('billingDeliveries', bookingId);
+  const billingClient = { postDelivery: async () => ({ outcome: 'rejected', httpStatus: 400 }) };
+  await attemptDelivery({ ...school.context, billingClient }, { orgId: school.id, bookingId, taskId });
+}
+
+/** Fills a scenario with one record of each kind. Returns, for each member operation, an input that the admin can send. */
+export async function createOperationInputs(scenario) {
+  const { school, admin, pilot, instructor, aircraftId } = scenario;
+  const callAsAdmin = (operation, input) => school.callOperation(admin, operation, input);
+  const freeTime = school.getInterval('10:00', '12:00', 2);
+  const draft = { memberId: pilot.id, aircraftId, ...freeTime };
+  const setupInputs = {
+    updateMember: { memberId: admin.id, fullName: admin.fullName, role: 'admin', canInstruct: true },
+    updateOrganization: {
+      name: 'Summit Aero',
+      cancelNoticeHours: 24,
+      maxBookingHours: 8,
+      maxDaysAhead: 60,
+      requiresApproval: true,
+      openingMinute: 420,
+      closingMinute: 1140,
+    },
+    saveBillingLink: { isEnabled: true, url: getBillingEndpoint(school.id).url },
+    saveInspection: {
+      aircraftId,
+      kind: 'annual',
+      label: 'Annual',
+      basis: 'calendar',
+      interval: 12,
+      lastDate: '2027-01-05',
+      isRequired: true,
+    },
+    saveUnavailability: { aircraftId, ...school.getInterval('10:00', '12:00', 3) },
+    saveCurrencyDefinition: { label: 'Insurance', validity: 'date', entryRole: 'member', blocksSolo: false },
+    saveCurrencyItem: { memberId: pilot.id, kind: 'day_landings', lastDate: '2027-03-01', count: 1 },
+    recordEndorsement: { memberId: pilot.id, aircraftType: 'Cessna 172', date: '2027-03-01' },
+    reportSquawk: { aircraftId, description: 'Landing light is out' },
+    joinStandby: { aircraftId, ...freeTime },
+  };
+  const ids = {};
+  for (const [operation, input] of Object.entries(setupInputs)) {
+    Object.assign(ids, await callAsAdmin(operation, input));
+  }
+  const bookingIds = await createBookings(scenario);
+  await rejectDelivery(school, bookingIds.completed);
+  const invitee = await school.addMember({ userId: null });
+  const otherAdmin = await school.addMember({ role: 'admin' });
+  await school.callOperation(otherAdmin, 'requestDeletion');
+  const { importJobId, rows } = await previewCsv(school, 'Name\nLena Wu');
+
+  return {
+    ...setupInputs,
+    createAircraft: {
+      registration: 'N734KT',
+      type: 'PA-28',
+      rateCode: 'PA28',
+      status: 'available',
+      requiresEndorsement: false,
+      hobbs: 0,
+      tach: 0,
+    },
+    updateAircraft: { aircraftId, changes: { rateCode: 'C172-DRY' } },
+    resetMeter: { aircraftId, meter: 'hobbs', reading: 0 },
+    returnToService: { aircraftId },
+    deleteInspection: { aircraftId, inspectionId: ids.inspectionId },
+    updateSquawk: { squawkId: ids.squawkId, state: 'resolved' },
+    closeForWeather: {
+      ...school.getInterval('08:00', '18:00'),
+      scope: 'all_flights',
+      shouldBlock: true,
+      affectedBookings: { bookingIds: [bookingIds.confirmed], shouldCancel: true },
+    },
+    deleteUnavailability: { unavailabilityId: ids.unavailabilityId },
+    skipOccurrence: { unavailabilityId: ids.unavailabilityId, date: school.getDate(3) },
+    getBillingLink: {},
+    retryBilling: { bookingId: bookingIds.completed },
+    createBooking: draft,
+    previewSeries: { ...draft, weekCount: 2 },
+    createSeries: { ...draft, weekIndexes: [0, 1] },
+    cancelBooking: { bookingId: bookingIds.confirmed, reason: 'other', note: 'Car trouble' },
+    rescheduleBooking: { bookingId: bookingIds.confirmed, ...freeTime },
+    reassignBooking: { bookingId: bookingIds.confirmed, instructorId: instructor.id },
+    applyReplacements: { replacements: [{ bookingId: bookingIds.confirmed, instructorId: instructor.id }] },
+    approveBooking: { bookingId: bookingIds.requested },
+    declineBooking: { bookingId: bookingIds.requested },
+    markNoShow: { bookingId: bookingIds.started },
+    checkOutBooking: { bookingId: bookingIds.confirmed, hobbsOut: 1200, tachOut: 980, isEarlyConfirmed: true },
+    undoCheckOut: { bookingId: bookingIds.checkedOut },
+    extendBooking: { bookingId: bookingIds.checkedOut, endAt: school.getInstant('13:00', 0) },
+    checkInBooking: { bookingId: bookingIds.checkedOut, instructorTime: 1 },
+    correctReadings: { bookingId: bookingIds.completed, instructorTime: 0.5 },
+    waiveLateCancel: { bookingId: bookingIds.cancelled },
+    leaveStandby: { standbyId: ids.standbyId },
+    deleteCurrencyDefinition: { definitionId: ids.definitionId },
+    deleteCurrencyItem: { itemId: ids.itemId },
+    verifyCurrencyItem: { itemId: ids.itemId },
+    revokeEndorsement: { endorsementId: ids.endorsementId },
+    createMember: { fullName: 'Sam Adler', role: 'pilot', email: 'sam@example.com' },
+    setAccountNo: { memberId: pilot.id, billingAccountNo: '00123' },
+    inviteMembers: { memberIds: [invitee.id] },
+    revokeInvite: { memberId: invitee.id },
+    requestDeletion: {},
+    completeDeletion: { memberId: otherAdmin.id },
+    previewImport: { fileName: 'people.csv', contentBase64: btoa('Name\nLena Wu') },
+    commitImport: { importJobId, rows },
+    exportMembers: {},
+    exportFlights: { firstDate: '2027-03-01', lastDate: '2027-03-31' },
+    getMonthlyReport: { month: '2027-03' },
+  };
+}
