@@ -61,6 +61,7 @@ export const ERROR_CODES = [
   'file_is_workbook',
   'file_not_utf8',
   'file_unclosed_quote',
+  'file_extra_cells',
   'name_column_missing',
   'import_too_large',
   'import_has_errors',

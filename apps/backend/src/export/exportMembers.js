@@ -12,6 +12,7 @@ const EXPORTED_FIELDS = Object.keys(IMPORT_FIELD_LABELS).filter((field) => field
 function buildCells(member, { currency }) {
   const [firstName, ...otherNames] = member.fullName.split(' ');
   const joinEndorsements = (field) => currency.endorsements.map((endorsement) => endorsement[field] ?? '').join('; ');
+  const endorsedTypes = joinEndorsements('aircraftType');
   return {
     ...member,
     firstName,
@@ -21,7 +22,8 @@ function buildCells(member, { currency }) {
     medicalClass: MEDICAL_CLASS_LABELS[currency.medicalClass],
     medicalExpiresAt: currency.medicalExpiresAt,
     flightReviewLastDate: currency.flightReviewDate,
-    endorsedTypes: joinEndorsements('aircraftType'),
+    // The importer splits a list at its commas unless it has a semicolon.
+    endorsedTypes: endorsedTypes.includes(',') ? `${endorsedTypes};` : endorsedTypes,
     endorsementDate: joinEndorsements('date'),
     endorsementExpiresAt: joinEndorsements('expiresAt'),
   };

@@ -36,14 +36,22 @@ const HEADER_PATTERNS = {
   endorsementExpiresAt: [/^(solo)?(endorsement|checkout)(exp|expires|expiry|expiration)(date)?$/],
 };
 
+const SIGNIFICANT_REMARK = /\b(exp|due|valid|next|class|exam\b|issue)/i;
+
 /** Reduces text to lower-case letters and digits: "E-MAIL " and "Email" both become "email". */
 export function normalizeWords(text) {
   return text.toLowerCase().replace(/[^a-z0-9]/g, '');
 }
 
-/** Returns the column index of each field that a header matches. A remark in parentheses is ignored. */
+/** Drops a remark in parentheses unless it changes what the column holds, as in "Flight review (due)". */
+function normalizeHeader(header) {
+  const [title, remark = ''] = header.split('(', 2);
+  return normalizeWords(SIGNIFICANT_REMARK.test(remark) ? header : title);
+}
+
+/** Returns the column index of each field that a header matches. */
 export function matchColumns(headers) {
-  const normalizedHeaders = headers.map((header) => normalizeWords(header.split('(')[0]));
+  const normalizedHeaders = headers.map(normalizeHeader);
   const columnMapping = {};
   for (const [field, patterns] of Object.entries(HEADER_PATTERNS)) {
     const indexes = patterns.map((pattern) => normalizedHeaders.findIndex((header) => pattern.test(header)));

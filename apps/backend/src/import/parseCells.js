@@ -1,3 +1,4 @@
+import { LIMITS } from '@ramplight/domain';
 import { normalizeWords } from './matchColumns.js';
 
 const ROLE_PATTERNS = [
@@ -27,11 +28,13 @@ const MEDICAL_CLASS_PATTERNS = [
 // After a comma these are part of the name, so "Ridge Survey, LLC" is not "Last, First".
 const NAME_SUFFIX = /^(jr|sr|ii|iii|iv|md|phd|dds|esq|cfii?|llc|llp|lp|inc|ltd|co|corp)$/;
 
-const EMPTY_VALUE_MARKER = /^(n\/a|#n\/a|none|null|[-–—]+)$/i;
+const EMPTY_VALUE_MARKER = /^(n\/a|#n\/a|none|[-–—]+)$/i;
+// Case matters here, because "Null" is a surname.
+const DATABASE_NULL_MARKER = /^(NULL|null)$/;
 
 /** Returns '' for the markers that people type in place of a missing value. */
 export function clearEmptyMarker(cell) {
-  return EMPTY_VALUE_MARKER.test(cell) ? '' : cell;
+  return EMPTY_VALUE_MARKER.test(cell) || DATABASE_NULL_MARKER.test(cell) ? '' : cell;
 }
 
 /** Returns the value whose pattern matches, `emptyValue` for an empty cell, or else the cell's own text. */
@@ -70,6 +73,10 @@ export function parseName({ fullName, firstName, lastName }) {
 
 /** Splits at semicolons, line breaks and the " ::: " of Google Contacts, and optionally at commas. */
 export function splitList(cell, { splitsAtCommas = false } = {}) {
+  // A cell that readTable truncated stays whole, so that it fails validation instead of losing entries.
+  if (cell.length >= LIMITS.noteLength) {
+    return [cell];
+  }
   return cell.split(splitsAtCommas ? /:::|[;\n,]/ : /:::|[;\n]/).map((entry) => entry.trim());
 }
 

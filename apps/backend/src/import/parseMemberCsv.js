@@ -17,12 +17,6 @@ const NAME_FIELDS = ['fullName', 'firstName', 'lastName'];
 const SAMPLE_COUNT = 2;
 const SAMPLE_SEARCH_ROW_COUNT = 200;
 
-/** Accounting reports end with a total, or with the time at which they were printed. */
-function isReportFooter({ cells }) {
-  const [firstValue, ...otherValues] = cells.filter(Boolean);
-  return /^(grand )?totals?:?$/i.test(firstValue) || (otherValues.length === 0 && /\d:\d\d/.test(firstValue));
-}
-
 function describeColumns({ headers, records }) {
   const sampleRecords = records.slice(0, SAMPLE_SEARCH_ROW_COUNT);
   return headers
@@ -59,6 +53,9 @@ function parseEndorsements(getCell, dateOrders) {
     return parseDateCell(dates.length === 1 ? dates[0] : dates[index], dateOrders[field]);
   };
   const typesCell = getCell('endorsedTypes');
+  if (parseBoolean(typesCell, false) === false) {
+    return [];
+  }
   const aircraftTypes = splitList(typesCell, { splitsAtCommas: !typesCell.includes(';') }).filter(Boolean);
   return aircraftTypes.map((aircraftType, index) => ({
     aircraftType,
@@ -111,15 +108,14 @@ export function parseMemberCsv(bytes, options = {}) {
     throw new DomainError('name_column_missing', 'No column is matched to a name field', { columns, columnMapping });
   }
 
-  const allRecords = table.records.filter((record) => !isReportFooter(record));
   // Each row needs more than one document, so the rest cannot fit and is not parsed.
-  const records = allRecords.slice(0, LIMITS.importDocumentCount);
+  const records = table.records.slice(0, LIMITS.importDocumentCount);
   const getCell = ({ cells }, field) => clearEmptyMarker(cells[columnMapping[field]] ?? '');
 
   const listDateCells = (field) => records.flatMap((record) => splitList(getCell(record, field)));
   const { dateOrders, dateQuestions } = resolveDateOrders(listDateCells, options.dateOrders);
 
   const rows = records.map((record) => parseRow(record.rowNumber, (field) => getCell(record, field), dateOrders));
-  assertRowsWithinLimit(rows, allRecords.length);
+  assertRowsWithinLimit(rows, table.records.length);
   return { rows: validateImportRows(rows, options), columns, columnMapping, dateQuestions };
 }

@@ -1,5 +1,5 @@
 import { ADMIN_ROLES, previewImportSchema } from '@ramplight/domain';
-import { readSaveTarget, runTransaction, setRecord } from '../firestore/records.js';
+import { findRecord, readRecord, runTransaction, setRecord } from '../firestore/records.js';
 import { readValidationOptions, summarizeRowErrors } from './importJobs.js';
 import { parseMemberCsv } from './parseMemberCsv.js';
 
@@ -12,7 +12,11 @@ export async function previewImport(context, { importJobId, fileName, contentBas
   const preview = parseMemberCsv(Buffer.from(contentBase64, 'base64'), options);
 
   return runTransaction(context, async (scope) => {
-    const existingJob = await readSaveTarget(scope, 'importJobs', importJobId);
+    // A repeated request must not reopen its job: a second commit would replace the members that the first one wrote.
+    if (await findRecord(scope, 'importJobs', scope.requestId)) {
+      return { ...preview, importJobId: scope.requestId };
+    }
+    const existingJob = await readRecord(scope, 'importJobs', importJobId);
     const id = existingJob && existingJob.state !== 'committed' ? existingJob.id : scope.requestId;
     setRecord(scope, 'importJobs', {
       id,

@@ -9,6 +9,8 @@ const REPLACEMENT_CHARACTER = '\uFFFD';
 
 // A spreadsheet shows a long number as 1.23457E+11 and saves that text, which has lost digits.
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d+$/i;
+// A column such as "Solo endorsed" may hold a flag, but an endorsement is for one aircraft type.
+const AFFIRMATIVE_FLAG = /^(yes|y|true|t|x|1)$/i;
 
 // Each check returns an error code or null.
 
@@ -65,8 +67,9 @@ const FIELD_CHECKS = {
 function checkEndorsement({ aircraftType, date, expiresAt }, role, today) {
   // A student's endorsement expires 90 days after its date, so the date cannot be omitted.
   const missingDateCode = role === 'student' && !date ? 'missing_endorsement_date' : null;
+  const missingTypeCode = AFFIRMATIVE_FLAG.test(aircraftType) ? 'missing_aircraft_type' : null;
   return [
-    { code: checkText(aircraftType) ?? missingDateCode, value: aircraftType },
+    { code: checkText(aircraftType) ?? missingTypeCode ?? missingDateCode, value: aircraftType },
     { code: checkDate(date, today), value: date },
     { code: checkDate(expiresAt), value: expiresAt },
   ].map((result) => ({ ...result, field: 'endorsements' }));
