@@ -4,6 +4,7 @@ export const LIMITS = {
   maxBookingHours: 168,
   maxDaysAhead: 365,
   cancelNoticeHours: 720,
+  meterHours: 99999,
   minPasswordLength: 8,
   inviteValidityDays: 14,
   invitesPerRequest: 25,

@@ -12,8 +12,11 @@ import { readRecord, runTransaction, updateRecord } from '../firestore/records.j
 export const inputSchema = saveInspectionSchema;
 export const allowedRoles = STAFF_ROLES;
 
-/** A new sign-off carries the old due time forward, so that hours flown past it shorten the next interval. */
-function getPreviousDueHours(existingStatus, { isNewSignOff, lastInspectionHours }) {
+/** A new 100-hour sign-off carries the old due time forward, so that hours flown past it shorten the next interval. */
+function getPreviousDueHours(existingStatus, { kind, isNewSignOff, lastInspectionHours }) {
+  if (kind !== 'hundred_hour') {
+    return null;
+  }
   const isAdvancing = isNewSignOff && lastInspectionHours !== existingStatus?.lastInspectionHours;
   return (isAdvancing ? existingStatus?.dueHours : existingStatus?.previousDueHours) ?? null;
 }
@@ -27,6 +30,9 @@ export function saveInspection(context, input) {
   return runTransaction(context, async (scope) => {
     const aircraft = await readRecord(scope, 'aircraft', aircraftId);
     const existingStatus = listInspectionStatuses(aircraft, today).find((status) => status.id === id);
+    if (input.inspectionId && !existingStatus) {
+      throw new DomainError('not_found', 'Inspection does not exist', { aircraftId, inspectionId: id });
+    }
     const basisFields =
       basis === 'calendar'
         ? { lastDate: input.lastDate, lastInspectionHours: null, previousDueHours: null }

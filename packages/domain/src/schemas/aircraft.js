@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { AIRCRAFT_STATUSES } from '../aircraft/identity.js';
 import { INSPECTION_PRESETS } from '../aircraft/inspections.js';
+import { LIMITS } from '../limits.js';
 import {
   affectedBookingsSchema,
+  buildDecimalSchema,
   buildIntegerSchema,
   buildLabelSchema,
   buildNoteSchema,
@@ -59,7 +61,8 @@ export const saveInspectionSchema = aircraftIdSchema
     basis: z.enum(['calendar', 'tach']),
     interval: buildIntegerSchema(1, 5000),
     lastDate: optionalDateSchema,
-    lastInspectionHours: meterSchema.nullable().default(null),
+    // An inspection done before the tach was replaced has a negative reading on the new tach.
+    lastInspectionHours: buildDecimalSchema(LIMITS.meterHours, -LIMITS.meterHours).nullable().default(null),
     isRequired: z.boolean(),
     isNewSignOff: flagSchema,
   })

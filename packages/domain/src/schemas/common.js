@@ -53,15 +53,15 @@ export function buildIntegerSchema(minimum, maximum) {
   return z.int(message).min(minimum, message).max(maximum, message);
 }
 
-export function buildDecimalSchema(maximum) {
+export function buildDecimalSchema(maximum, minimum = 0) {
   return z
     .number('Enter a number such as 12.5.')
-    .min(0, 'Enter 0 or more.')
+    .min(minimum, `Enter ${minimum.toLocaleString('en-US')} or more.`)
     .max(maximum, `Enter at most ${maximum.toLocaleString('en-US')}.`)
     .refine(hasAtMostTwoDecimals, 'Use at most two decimals.');
 }
 
-export const meterSchema = buildDecimalSchema(99999);
+export const meterSchema = buildDecimalSchema(LIMITS.meterHours);
 
 export const emptySchema = z.object({});
 
