@@ -43,7 +43,8 @@ async function assertAircraftReady(scope, booking, aircraft) {
 
 export function checkOutBooking(context, input) {
   return runBookingAction(context, 'checkOut', input, async (scope, booking) => {
-    const flight = await readFlight(scope, booking);
+    // A flight that leaves after its booked end cannot end on the booked date.
+    const flight = await readFlight(scope, { ...booking, endAt: Math.max(booking.endAt, scope.now) });
     const { aircraft, eligibility } = flight;
     assertValidInstructor(flight);
     const canOverride = Boolean(input.overrideReason) && isStaff(scope.member) && isOverridable(eligibility);

@@ -56,8 +56,12 @@ export const createSeriesSchema = bookingDraftSchema.extend({
   weekIndexes: z.array(z.int().min(0).lt(LIMITS.seriesWeekCount)).min(1).max(LIMITS.seriesWeekCount),
 });
 
+function hasDistinctBookingIds(replacements) {
+  return new Set(replacements.map(({ bookingId }) => bookingId)).size === replacements.length;
+}
+
 export const applyReplacementsSchema = z.object({
-  replacements: z.array(reassignBookingSchema).min(1).max(LIMITS.replacementsPerRequest),
+  replacements: z.array(reassignBookingSchema).min(1).max(LIMITS.replacementsPerRequest).refine(hasDistinctBookingIds),
 });
 
 export const joinStandbySchema = z.object({ ...intervalShape, aircraftId: idSchema, instructorId: optionalIdSchema });
