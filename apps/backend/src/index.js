@@ -14,7 +14,7 @@ import { getListValue, parameters } from './parameters.js';
 import { routeMemberRequest, routePublicRequest } from './requests/routeRequest.js';
 import { toHttpsError } from './requests/toHttpsError.js';
 import { createBillingServices, createMailServices, createServices } from './services.js';
-import { notifyStandbyMembers } from './standby/notifyStandbyMembers.js';
+import { notifyStandbyAfterBlockChange, notifyStandbyMembers } from './standby/notifyStandbyMembers.js';
 
 const secrets = [parameters.smtpPassword];
 
@@ -48,6 +48,11 @@ export const handleBookingUpdated = onDocumentUpdated(
   { document: 'organizations/{orgId}/bookings/{bookingId}', retry: true },
   ({ params, data }) =>
     notifyStandbyMembers(createServices(), { ...params, before: data.before.data(), after: data.after.data() }),
+);
+
+export const handleUnavailabilityWritten = onDocumentWritten(
+  { document: 'organizations/{orgId}/unavailabilities/{unavailabilityId}', retry: true },
+  ({ params, data }) => notifyStandbyAfterBlockChange(createServices(), { ...params, before: data.before.data() }),
 );
 
 export const handleDeliveryWritten = onDocumentWritten(

@@ -6,10 +6,16 @@ import {
   STAFF_ROLES,
 } from '@ramplight/domain';
 import { assertBookingsReviewed, cancelAffectedBookings } from '../bookings/affectedBookings.js';
-import { getCollection, queryRecords, runTransaction, setRecord } from '../firestore/records.js';
+import { findRecord, getCollection, queryRecords, runTransaction, setRecord } from '../firestore/records.js';
 
 export const inputSchema = closeForWeatherSchema;
 export const allowedRoles = STAFF_ROLES;
+
+/** Returns how many of the bookings an earlier attempt of this request cancelled. */
+async function countEarlierCancellations(scope, bookingIds) {
+  const events = await Promise.all(bookingIds.map((id) => findRecord(scope, `bookings/${id}/events`, scope.requestId)));
+  return events.filter(Boolean).length;
+}
 
 /** Cancels the flights in a time range with the late flag waived, and optionally blocks that range. */
 export function closeForWeather(context, input) {
@@ -29,6 +35,11 @@ export function closeForWeather(context, input) {
   const searchRange = getClosureSearchRange(closure);
 
   return runTransaction(context, async (scope) => {
+    const earlierCount = await countEarlierCancellations(scope, input.affectedBookings.bookingIds);
+    if (earlierCount > 0) {
+      return { cancelledCount: earlierCount };
+    }
+
     const query = getCollection(scope, 'bookings')
       .where('status', 'in', SCHEDULED_STATUSES)
       .where('startAt', '>=', searchRange.startAt)

@@ -1,4 +1,4 @@
-import { formatInterval, getEarliestStart, hasOverlap, isHoldingSlots } from '@ramplight/domain';
+import { formatInterval, getEarliestStart, hasOverlap, isBlockedBy, isHoldingSlots } from '@ramplight/domain';
 import { assertNotBlocked } from '../bookings/bookingChecks.js';
 import { assertSlotsFree } from '../bookings/slots.js';
 import {
@@ -65,6 +65,20 @@ export async function notifyStandbyMembers(services, { orgId, before, after }) {
     .where('endAt', '>', before.startAt);
   const standbyRequests = await queryRecords(context, query);
   for (const standby of standbyRequests.filter((request) => hasOverlap(request, before))) {
+    await runTransaction(context, (scope) => notifyIfFree(scope, standby.id));
+  }
+}
+
+/** Notifies the members who wait for time that an edited or deleted unavailability no longer blocks. */
+export async function notifyStandbyAfterBlockChange(services, { orgId, before }) {
+  if (!before) {
+    return;
+  }
+  const context = await loadOrganizationContext(services, orgId);
+  const query = getCollection(context, 'standbyRequests').where('endAt', '>', context.now);
+  const standbyRequests = await queryRecords(context, query);
+  const { timezone } = context.organization;
+  for (const standby of standbyRequests.filter((request) => isBlockedBy(request, before, timezone))) {
     await runTransaction(context, (scope) => notifyIfFree(scope, standby.id));
   }
 }
