@@ -23,7 +23,15 @@ async function createLogin({ auth }, { token, password, email, account }) {
   if (account) {
     await auth.deleteUser(account.userId);
   }
-  await auth.createUser({ uid: userId, email, password, emailVerified: true });
+  try {
+    await auth.createUser({ uid: userId, email, password, emailVerified: true });
+  } catch (error) {
+    // A simultaneous request with the same token may have created this user.
+    const { users } = await auth.getUsers([{ uid: userId }]);
+    if (users.length === 0) {
+      throw error;
+    }
+  }
   return userId;
 }
 
@@ -49,6 +57,9 @@ async function attachMembership(scope, tokenHash, userId) {
     getMembershipRef(scope, userId),
   );
   const invite = toRecord(inviteSnapshot);
+  if (invite.acceptedRequestId === scope.requestId) {
+    return;
+  }
   const invitee = await readRecord(scope, 'members', invite.memberId);
   assertInviteOpen(invite, invitee, scope.now);
   if (membershipSnapshot.exists) {

@@ -1,4 +1,4 @@
-import { ADMIN_ROLES, isAdmin, isInstructor, updateMemberSchema } from '@ramplight/domain';
+import { ADMIN_ROLES, DomainError, isAdmin, isInstructor, updateMemberSchema } from '@ramplight/domain';
 import { assertBookingsReviewed, cancelAffectedBookings, readUpcomingBookings } from '../bookings/affectedBookings.js';
 import { writeFreeBusyChanges } from '../bookings/freeBusy.js';
 import { readRecord, runTransaction, updateRecord } from '../firestore/records.js';
@@ -37,6 +37,9 @@ export function updateMember(context, { memberId, affectedBookings, ...fields })
       readRecord(scope, 'memberProfiles', memberId),
       readUpcomingBookings(scope, { memberId }),
     ]);
+    if (before.isDeleted) {
+      throw new DomainError('not_found', 'Member was deleted', { memberId });
+    }
     const after = {
       ...before,
       ...fields,

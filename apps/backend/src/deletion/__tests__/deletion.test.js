@@ -1,0 +1,168 @@
+import { readAllDocuments } from '../../../test/readAllDocuments.js';
+import { readLatestLink } from '../../../test/readLatestLink.js';
+import { createScenario, getErrorCode, listNotifications, NOW, setUpServices } from '../../../test/scenario.js';
+import { School } from '../../../test/School.js';
+import { hasAnyMembership } from '../../members/memberDocuments.js';
+
+const services = setUpServices();
+let school;
+let admin;
+let pilot;
+let instructor;
+let aircraftId;
+let member;
+
+beforeEach(async () => {
+  ({ school, admin, pilot, instructor, aircraftId } = await createScenario(services));
+  member = await school.addPilot({ fullName: 'Zelda Quist', phone: '555-0177', password: 'correct-horse' });
+  await school.callOperation(member, 'requestDeletion');
+});
+
+function completeDeletion() {
+  return school.callOperation(admin, 'completeDeletion', { memberId: member.id });
+}
+
+async function completeFlight() {
+  const bookingId = await school.addBooking(member, { aircraftId, instructorId: instructor.id });
+  await school.checkOut(bookingId);
+  await school.checkIn(bookingId, { dayLandingCount: 3 });
+  return bookingId;
+}
+
+/** Puts the member's details into each kind of free text. */
+async function addFreeText() {
+  const text = `Ask ${member.fullName.toUpperCase()}, ${member.phone} or ${member.email}`;
+  for (const author of [member, pilot]) {
+    const bookingId = await school.addBooking(author, { aircraftId, ...school.getInterval('14:00', '16:00') });
+    await school.callOperation(author, 'cancelBooking', { bookingId, reason: 'other', note: text });
+  }
+  const { squawkId } = await school.callOperation(member, 'reportSquawk', { aircraftId, description: text });
+  await school.callOperation(admin, 'updateSquawk', { squawkId, state: 'deferred', note: text });
+  await school.callOperation(admin, 'saveUnavailability', {
+    aircraftId,
+    label: text,
+    ...school.getInterval('18:00', '19:00'),
+  });
+  await school.callOperation(admin, 'previewImport', {
+    fileName: `${member.fullName}.csv`,
+    contentBase64: btoa(`Name,Email\n${member.fullName},${member.email}`),
+  });
+}
+
+async function listPathsWithPersonalData() {
+  const values = [member.fullName, member.email, member.phone].map((value) => value.toLowerCase());
+  return Object.entries(await readAllDocuments(school))
+    .filter(([, data]) => values.some((value) => JSON.stringify(data).toLowerCase().includes(value)))
+    .map(([path]) => path);
+}
+
+async function listOwnedRecords() {
+  const records = await Promise.all(['currencyItems', 'notifications'].map((name) => school.listRecords(name)));
+  return records.flat().filter(({ memberId }) => memberId === member.id);
+}
+
+describe('requestDeletion', () => {
+  it('opens a request and tells the admins', async () => {
+    expect(await school.readRecord('deletionRequests', member.id)).toMatchObject({ state: 'open' });
+    expect(await listNotifications(school, admin)).toMatchObject([{ title: 'Data deletion requested' }]);
+  });
+
+  it('refuses the last admin', async () => {
+    expect(await getErrorCode(school.callOperation(admin, 'requestDeletion'))).toBe('last_admin');
+  });
+});
+
+describe('completeDeletion', () => {
+  it('leaves the name, e-mail and phone in no document or invite', async () => {
+    await completeFlight();
+    await addFreeText();
+    await school.callOperation(admin, 'updateMember', { ...member, memberId: member.id, role: 'instructor' });
+    expect(await listPathsWithPersonalData()).toHaveLength(8);
+
+    await completeDeletion();
+
+    expect(await listPathsWithPersonalData()).toEqual([]);
+  });
+
+  it('removes the invite that the member accepted', async () => {
+    const { id, email } = await school.addMember({ userId: null });
+    await school.callOperation(admin, 'inviteMembers', { memberIds: [id] });
+    const { token } = await readLatestLink(email);
+    await school.callPublicOperation('acceptInvite', { token, password: 'correct-horse' });
+    member = await school.readRecord('members', id);
+    await school.callOperation(member, 'requestDeletion');
+
+    await completeDeletion();
+
+    expect(await getErrorCode(school.callPublicOperation('getInvite', { token }))).toBe('invite_invalid');
+  });
+
+  it('removes the login and the membership', async () => {
+    await completeDeletion();
+
+    await expect(services.auth.getUserByEmail(member.email)).rejects.toMatchObject({ code: 'auth/user-not-found' });
+    expect(await hasAnyMembership(services, member.userId)).toBe(false);
+  });
+
+  it('keeps the login of a member of another organization', async () => {
+    await School.create(services, { now: NOW, admin: { userId: member.userId } });
+
+    await completeDeletion();
+
+    expect((await services.auth.getUser(member.userId)).email).toBe(member.email);
+  });
+
+  it('keeps a completed booking whole', async () => {
+    const bookingId = await completeFlight();
+    const booking = await school.readRecord('bookings', bookingId);
+
+    await completeDeletion();
+
+    expect(await school.readRecord('bookings', bookingId)).toEqual(booking);
+  });
+
+  it('releases future bookings', async () => {
+    await school.addBooking(member, { aircraftId });
+
+    await completeDeletion();
+
+    expect(await school.listRecords('slots')).toEqual([]);
+  });
+
+  it('removes currency items and notifications', async () => {
+    await completeFlight();
+
+    await completeDeletion();
+
+    expect(await listOwnedRecords()).toEqual([]);
+  });
+
+  it('waits for a flight that is out', async () => {
+    await school.checkOut(await school.addBooking(member, { aircraftId }));
+
+    expect(await getErrorCode(completeDeletion())).toBe('member_checked_out');
+  });
+
+  it('finishes when it is repeated after an interruption', async () => {
+    await addFreeText();
+    school.services = { ...services, auth: { deleteUser: () => Promise.reject(new Error('Auth is unreachable')) } };
+    await expect(completeDeletion()).rejects.toThrow('Auth is unreachable');
+    school.services = services;
+
+    await completeDeletion();
+
+    expect(await listPathsWithPersonalData()).toEqual([]);
+    expect(await school.readRecord('deletionRequests', member.id)).toMatchObject({ state: 'done' });
+    await expect(services.auth.getUser(member.userId)).rejects.toMatchObject({ code: 'auth/user-not-found' });
+  });
+});
+
+describe('a deleted member', () => {
+  it('cannot be restored by an edit', async () => {
+    await completeDeletion();
+
+    expect(await getErrorCode(school.callOperation(admin, 'updateMember', { ...member, memberId: member.id }))).toBe(
+      'not_found',
+    );
+  });
+});
