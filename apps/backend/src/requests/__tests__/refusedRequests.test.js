@@ -1,0 +1,187 @@
+import { randomUUID } from 'node:crypto';
+import { ROLES } from '@ramplight/domain';
+import { difference } from 'es-toolkit';
+import { createOperationInputs } from '../../../test/createOperationInputs.js';
+import { readAllDocuments } from '../../../test/readAllDocuments.js';
+import { createScenario, getErrorCode, listErrorCodes, NOW, setUpServices } from '../../../test/scenario.js';
+import { MEMBER_OPERATIONS, PUBLIC_OPERATIONS } from '../operations.js';
+import { routeMemberRequest } from '../routeRequest.js';
+
+// The expected roles are stated here, not read from the operations. An operation that is not listed is for admins.
+const OPERATIONS_BY_ROLES = [
+  [
+    ROLES,
+    [
+      'createBooking',
+      'rescheduleBooking',
+      'cancelBooking',
+      'previewSeries',
+      'createSeries',
+      'joinStandby',
+      'leaveStandby',
+      'saveCurrencyItem',
+      'deleteCurrencyItem',
+      'reportSquawk',
+      'requestDeletion',
+    ],
+  ],
+  [
+    ['instructor', 'dispatcher', 'admin'],
+    [
+      'checkOutBooking',
+      'undoCheckOut',
+      'extendBooking',
+      'checkInBooking',
+      'saveUnavailability',
+      'skipOccurrence',
+      'deleteUnavailability',
+      'recordEndorsement',
+      'revokeEndorsement',
+      'verifyCurrencyItem',
+    ],
+  ],
+  [
+    ['dispatcher', 'admin'],
+    [
+      'approveBooking',
+      'declineBooking',
+      'reassignBooking',
+      'applyReplacements',
+      'markNoShow',
+      'correctReadings',
+      'waiveLateCancel',
+      'retryBilling',
+      'closeForWeather',
+      'saveInspection',
+      'deleteInspection',
+      'returnToService',
+      'updateSquawk',
+      'createMember',
+    ],
+  ],
+];
+const OVERSIZED_TEXT = 'x'.repeat(100_000);
+
+const services = setUpServices();
+let school;
+let otherSchool;
+let inputs;
+let membersByRole;
+let inactiveAdmin;
+let initialDocuments;
+
+// No test may write, so all of them share one organization.
+beforeAll(async () => {
+  const scenario = await createScenario(services);
+  ({ school } = scenario);
+  ({ school: otherSchool } = await createScenario(services));
+  inputs = await createOperationInputs(scenario);
+  membersByRole = new Map(await Promise.all(ROLES.map(async (role) => [role, await school.addMember({ role })])));
+  inactiveAdmin = await school.addMember({ role: 'admin', active: false });
+  initialDocuments = await readAllDocuments(school);
+});
+
+afterEach(async () => {
+  expect(await readAllDocuments(school)).toEqual(initialDocuments);
+});
+
+function listInvalidValues(field, validValue) {
+  if (typeof validValue === 'number') {
+    return [-1, 1e300, 0.001, '1'];
+  }
+  if (Array.isArray(validValue)) {
+    return [[], ['a/b'], Array(5001).fill(validValue[0])];
+  }
+  if (field.endsWith('Id')) {
+    return ['a/b', `${validValue}/events/a`, '..', '__name__', '', 1, OVERSIZED_TEXT];
+  }
+  // The size of a file has an error code of its own.
+  return field === 'contentBase64' ? [1] : [1, OVERSIZED_TEXT];
+}
+
+/** Returns inputs that are not objects, and copies of `validInput` with one invalid field each. */
+function listInvalidInputs(validInput) {
+  const changedInputs = Object.entries(validInput).flatMap(([field, validValue]) =>
+    listInvalidValues(field, validValue).map((value) => ({ ...validInput, [field]: value })),
+  );
+  return [null, 'a/b', [], ...changedInputs];
+}
+
+it('has an input for every operation', () => {
+  expect(Object.keys(inputs).sort()).toEqual(Object.keys(MEMBER_OPERATIONS).sort());
+});
+
+describe.each(Object.keys(MEMBER_OPERATIONS))('%s', (operation) => {
+  const [allowedRoles] = OPERATIONS_BY_ROLES.find(([, names]) => names.includes(operation)) ?? [['admin']];
+  const callAs = (member) => school.callOperation(member, operation, inputs[operation]);
+
+  it('refuses a signed-out caller', async () => {
+    expect(await getErrorCode(callAs(null))).toBe('unauthenticated');
+  });
+
+  it(`allows only an active member of the organization with a role in [${allowedRoles}]`, async () => {
+    const callers = [
+      otherSchool.admin,
+      inactiveAdmin,
+      ...difference(ROLES, allowedRoles).map((role) => membersByRole.get(role)),
+    ];
+
+    expect(await listErrorCodes(callers.map(callAs))).toEqual(callers.map(() => 'forbidden'));
+    expect(MEMBER_OPERATIONS[operation].allowedRoles).toEqual(allowedRoles);
+  });
+
+  it('refuses malformed, oversized and path-like input', async () => {
+    const requests = listInvalidInputs(inputs[operation]).map((input) =>
+      school.callOperation(school.admin, operation, input),
+    );
+
+    expect(await listErrorCodes(requests)).toEqual(requests.map(() => 'invalid_input'));
+  });
+});
+
+it.each([
+  'createBooking',
+  'cancelBooking',
+  'checkInBooking',
+  'updateAircraft',
+  'updateMember',
+  'saveCurrencyItem',
+  'saveUnavailability',
+  'updateSquawk',
+  'joinStandby',
+  'commitImport',
+  'completeDeletion',
+])("%s does not find another organization's ids", async (operation) => {
+  expect(await getErrorCode(otherSchool.callOperation(otherSchool.admin, operation, inputs[operation]))).toBe(
+    'not_found',
+  );
+});
+
+it.each(Object.keys(PUBLIC_OPERATIONS))('%s refuses malformed and oversized input', async (operation) => {
+  const requests = [null, {}, { email: 'a/b', token: 1 }, { email: OVERSIZED_TEXT, token: OVERSIZED_TEXT }].map(
+    (input) => school.callPublicOperation(operation, input),
+  );
+
+  expect(await listErrorCodes(requests)).toEqual(requests.map(() => 'invalid_input'));
+});
+
+it.each(['getInvite', 'acceptInvite'])('%s refuses a path-like token', async (operation) => {
+  expect(await getErrorCode(school.callPublicOperation(operation, { token: 'a/b' }))).toBe('invite_invalid');
+});
+
+it.each([[{ operation: 'constructor' }], [{ orgId: 'a/b' }], [{ requestId: 'a/b' }], [{ requestId: 'billing' }]])(
+  'refuses a request with %j',
+  async (fields) => {
+    const data = {
+      operation: 'createMember',
+      orgId: school.id,
+      requestId: randomUUID(),
+      input: inputs.createMember,
+      ...fields,
+    };
+
+    expect(
+      await getErrorCode(routeMemberRequest({ ...services, now: NOW }, { auth: { uid: school.admin.userId }, data })),
+    ).toBe('invalid_input');
+  },
+);
