@@ -14,9 +14,17 @@ import { getListValue, parameters } from './parameters.js';
 import { routeMemberRequest, routePublicRequest } from './requests/routeRequest.js';
 import { toHttpsError } from './requests/toHttpsError.js';
 import { createBillingServices, createMailServices, createServices } from './services.js';
-import { notifyStandbyAfterBlockChange, notifyStandbyMembers } from './standby/notifyStandbyMembers.js';
+import {
+  notifyStandbyAfterBlockChange,
+  notifyStandbyAfterReturnToService,
+  notifyStandbyMembers,
+} from './standby/notifyStandbyMembers.js';
 
 const secrets = [parameters.smtpPassword];
+
+function getDocumentChange({ params, data }) {
+  return { ...params, before: data.before.data(), after: data.after.data() };
+}
 
 export const handleMemberRequest = onCall({ secrets, memory: '1GiB', timeoutSeconds: 120 }, (request) =>
   routeMemberRequest(createMailServices(), request).catch((error) => Promise.reject(toHttpsError(error))),
@@ -46,19 +54,22 @@ export const handleNotificationCreated = onDocumentCreated(
 
 export const handleBookingUpdated = onDocumentUpdated(
   { document: 'organizations/{orgId}/bookings/{bookingId}', retry: true },
-  ({ params, data }) =>
-    notifyStandbyMembers(createServices(), { ...params, before: data.before.data(), after: data.after.data() }),
+  (event) => notifyStandbyMembers(createServices(), getDocumentChange(event)),
+);
+
+export const handleAircraftUpdated = onDocumentUpdated(
+  { document: 'organizations/{orgId}/aircraft/{aircraftId}', retry: true },
+  (event) => notifyStandbyAfterReturnToService(createServices(), getDocumentChange(event)),
 );
 
 export const handleUnavailabilityWritten = onDocumentWritten(
   { document: 'organizations/{orgId}/unavailabilities/{unavailabilityId}', retry: true },
-  ({ params, data }) => notifyStandbyAfterBlockChange(createServices(), { ...params, before: data.before.data() }),
+  (event) => notifyStandbyAfterBlockChange(createServices(), getDocumentChange(event)),
 );
 
 export const handleDeliveryWritten = onDocumentWritten(
   { document: 'organizations/{orgId}/billingDeliveries/{bookingId}', retry: true },
-  ({ params, data }) =>
-    enqueueDelivery(createBillingServices(), { ...params, before: data.before.data(), after: data.after.data() }),
+  (event) => enqueueDelivery(createBillingServices(), getDocumentChange(event)),
 );
 
 export const handleBillingTask = onTaskDispatched(

@@ -15,6 +15,11 @@ export function isInstructorOrStaff(member) {
   return INSTRUCTOR_AND_STAFF_ROLES.includes(member.role);
 }
 
+/** True for an active member who has an e-mail address and no login yet. */
+export function isInvitable({ active, email, userId }) {
+  return active && Boolean(email) && !userId;
+}
+
 /** True for an instructor, and for a dispatcher or admin who also teaches. */
 export function isInstructor(member) {
   return member.role === 'instructor' || (isStaff(member) && member.canInstruct);

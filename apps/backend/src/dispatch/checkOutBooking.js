@@ -4,6 +4,7 @@ import {
   checkOutSchema,
   DomainError,
   findAircraftDispatchError,
+  getDepartingFlight,
   getLocalDate,
   INSTRUCTOR_AND_STAFF_ROLES,
   isOverridable,
@@ -43,8 +44,7 @@ async function assertAircraftReady(scope, booking, aircraft) {
 
 export function checkOutBooking(context, input) {
   return runBookingAction(context, 'checkOut', input, async (scope, booking) => {
-    // A flight that leaves after its booked end cannot end on the booked date.
-    const flight = await readFlight(scope, { ...booking, endAt: Math.max(booking.endAt, scope.now) });
+    const flight = await readFlight(scope, getDepartingFlight(booking, scope.now));
     const { aircraft, eligibility } = flight;
     assertValidInstructor(flight);
     const canOverride = Boolean(input.overrideReason) && isStaff(scope.member) && isOverridable(eligibility);

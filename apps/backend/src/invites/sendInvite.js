@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { DAY_MS, DomainError, LIMITS } from '@ramplight/domain';
+import { DAY_MS, DomainError, isInvitable, LIMITS } from '@ramplight/domain';
 import * as logger from 'firebase-functions/logger';
 import { readRecord, runTransaction, updateRecord } from '../firestore/records.js';
 import { buildLinkUrl } from '../links/buildLinkUrl.js';
@@ -11,7 +11,7 @@ async function openInvite(scope, memberId, tokenHash) {
   if (invitee.invite?.requestId === scope.requestId) {
     return null;
   }
-  if (!invitee.email || !invitee.active || invitee.userId) {
+  if (!isInvitable(invitee)) {
     throw new DomainError('not_invitable', 'Member has no email, is inactive or has a login', { memberId });
   }
   const expiresAt = scope.now + LIMITS.inviteValidityDays * DAY_MS;

@@ -63,6 +63,8 @@ export function writeMember(scope, { before, after, currency = summarizeCurrency
   setRecord(scope, 'members', member);
   setRecord(scope, 'memberProfiles', {
     ...pick(member, ['id', 'fullName', 'role', 'canInstruct', 'active', 'soloEndorsed']),
+    // Instructors are warned at check-out that the number is missing, but may not read it.
+    hasAccountNo: member.billingAccountNo !== null,
     currency,
   });
   if (isBookableInstructor(member)) {

@@ -54,18 +54,29 @@ async function notifyIfFree(scope, standbyId) {
   });
 }
 
-/** Notifies the members who wait for aircraft time that a booking change released. Each request is answered once. */
-export async function notifyStandbyMembers(services, { orgId, before, after }) {
-  if (!hasReleasedAircraftTime(before, after)) {
-    return;
-  }
+/** `releasedTime` is { aircraftId, startAt, endAt }. */
+async function notifyForReleasedTime(services, orgId, releasedTime) {
   const context = await loadOrganizationContext(services, orgId);
   const query = getCollection(context, 'standbyRequests')
-    .where('aircraftId', '==', before.aircraftId)
-    .where('endAt', '>', before.startAt);
+    .where('aircraftId', '==', releasedTime.aircraftId)
+    .where('endAt', '>', releasedTime.startAt);
   const standbyRequests = await queryRecords(context, query);
-  for (const standby of standbyRequests.filter((request) => hasOverlap(request, before))) {
+  for (const standby of standbyRequests.filter((request) => hasOverlap(request, releasedTime))) {
     await runTransaction(context, (scope) => notifyIfFree(scope, standby.id));
+  }
+}
+
+/** Notifies the members who wait for aircraft time that a booking change released. Each request is answered once. */
+export async function notifyStandbyMembers(services, { orgId, before, after }) {
+  if (hasReleasedAircraftTime(before, after)) {
+    await notifyForReleasedTime(services, orgId, before);
+  }
+}
+
+/** Notifies the members whose time became free while the aircraft was out of service. */
+export async function notifyStandbyAfterReturnToService(services, { orgId, aircraftId, before, after }) {
+  if (before.status !== 'available' && after.status === 'available') {
+    await notifyForReleasedTime(services, orgId, { aircraftId, startAt: services.now, endAt: Infinity });
   }
 }
 

@@ -15,6 +15,11 @@ export function findAircraftDispatchError(aircraft, today) {
   return null;
 }
 
+/** Returns the booking as its eligibility is checked at `now`. A flight that leaves after its booked end cannot end on the booked date. */
+export function getDepartingFlight(booking, now) {
+  return { ...booking, endAt: Math.max(booking.endAt, now) };
+}
+
 /** An early check-in shortens the booking to the end of the current slot, and to one slot at least. */
 export function getEndAfterCheckIn({ startAt, endAt }, now, timeZone) {
   const currentSlotEnd = getSlotStart(now, timeZone) + SLOT_MS;

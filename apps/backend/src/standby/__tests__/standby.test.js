@@ -1,5 +1,9 @@
 import { createScenario, getErrorCode, listNotifications, setUpServices } from '../../../test/scenario.js';
-import { notifyStandbyAfterBlockChange, notifyStandbyMembers } from '../notifyStandbyMembers.js';
+import {
+  notifyStandbyAfterBlockChange,
+  notifyStandbyAfterReturnToService,
+  notifyStandbyMembers,
+} from '../notifyStandbyMembers.js';
 
 const services = setUpServices();
 let school;
@@ -103,6 +107,15 @@ describe('standby for a blocked time', () => {
     await changeBlock('skipOccurrence', { date: school.getDate(dayOffset) });
 
     expect(await listOffers()).toHaveLength(offerCount);
+  });
+
+  it('offers the time when the aircraft returns to service', async () => {
+    await school.callOperation(admin, 'updateAircraft', { aircraftId, changes: { status: 'maintenance' } });
+
+    const change = await changeDocument('aircraft', aircraftId, 'returnToService', { aircraftId });
+    await notifyStandbyAfterReturnToService(school.context, { ...change, aircraftId });
+
+    expect(await listOffers()).toHaveLength(1);
   });
 
   it('offers the time when a weather closure is lifted', async () => {
