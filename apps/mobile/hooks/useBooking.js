@@ -1,6 +1,12 @@
 import { ApiError } from '../lib/api/ApiError';
-import { getBookingQuery, getPastBookingsQuery, getUpcomingBookingsQuery } from '../lib/api/bookings';
+import {
+  getBookingQuery,
+  getCheckedOutBookingsQuery,
+  getPastBookingsQuery,
+  getUpcomingBookingsQuery,
+} from '../lib/api/bookings';
 import { PAGE_SIZE } from './usePagedSubscription';
+import { useIsOffline } from './useServices';
 import { useSession, useTodayStart } from './useSession';
 import { useSubscription } from './useSubscription';
 
@@ -9,10 +15,11 @@ export function useBooking(bookingId) {
   const { member } = useSession();
   const todayStart = useTodayStart();
   const live = useSubscription({ booking: getBookingQuery(bookingId) });
-  const shouldUseSchedule = !live.data && live.error?.code !== 'forbidden';
+  const isDisconnected = useIsOffline() || Boolean(live.error);
   const schedule = useSubscription({
-    upcoming: shouldUseSchedule ? getUpcomingBookingsQuery(member.id, todayStart) : null,
-    past: shouldUseSchedule ? getPastBookingsQuery(member.id, todayStart, PAGE_SIZE) : null,
+    upcoming: getUpcomingBookingsQuery(member.id, todayStart),
+    checkedOut: getCheckedOutBookingsQuery(member.id),
+    past: isDisconnected ? getPastBookingsQuery(member.id, todayStart, PAGE_SIZE) : null,
   });
 
   if (live.data?.booking === null) {

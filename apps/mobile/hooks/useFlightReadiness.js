@@ -1,8 +1,8 @@
-import { checkBookingEligibility, isStaff } from '@ramplight/domain';
+import { checkBookingEligibility, getDepartingFlight, isStaff } from '@ramplight/domain';
 import { useMemo } from 'react';
 import { getMemberQuery, getProfileQuery } from '../lib/api/members';
 import { useDirectory } from './useDirectory';
-import { useSession } from './useSession';
+import { useNow, useSession } from './useSession';
 import { useSubscription } from './useSubscription';
 
 /**
@@ -11,6 +11,7 @@ import { useSubscription } from './useSubscription';
  */
 export function useFlightReadiness(booking) {
   const { member } = useSession();
+  const now = useNow();
   const { data } = useSubscription({
     pilot: getProfileQuery(booking.memberId),
     instructor: booking.instructorId && getProfileQuery(booking.instructorId),
@@ -18,7 +19,7 @@ export function useFlightReadiness(booking) {
   });
   const directory = useDirectory(useMemo(() => data && [data.pilot, data.instructor].filter(Boolean), [data]));
   return {
-    eligibility: data && checkBookingEligibility(booking, directory),
+    eligibility: data && checkBookingEligibility(getDepartingFlight(booking, now), directory),
     pilot: data?.pilot,
     pilotMember: data?.pilotMember,
   };

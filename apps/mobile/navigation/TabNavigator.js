@@ -9,7 +9,7 @@ import { DispatchScreen } from '../screens/dispatch/DispatchScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { PeopleScreen } from '../screens/members/PeopleScreen';
 import { MoreScreen } from '../screens/settings/MoreScreen';
-import { NotificationEffects } from './NotificationEffects';
+import { SessionEffects } from './SessionEffects';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();
@@ -48,7 +48,7 @@ export function TabNavigator() {
           <Tabs.Screen key={name} name={name} component={component} />
         ))}
       </Tabs.Navigator>
-      <NotificationEffects />
+      <SessionEffects />
     </>
   );
 }

@@ -43,7 +43,7 @@ export function CancelSheet({ booking, onClose }) {
           tone="warning"
           icon="clock-alert-outline"
           title="This will be a late cancellation"
-          detail={`${organization.name} asks for ${formatCount(organization.cancelNoticeHours, 'hour')} of notice.`}
+          detail={`The notice period is ${formatCount(organization.cancelNoticeHours, 'hour')}.`}
         />
       )}
       <ChoiceField form={form} name="reason" label="Reason" options={toOptions(CANCEL_REASON_LABELS, CANCEL_REASONS)} />

@@ -8,6 +8,7 @@ import {
   getDayInterval,
 } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
+import { noop } from 'es-toolkit';
 import { useCallback, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -58,11 +59,13 @@ export function Board({ date, boardDay, rowKind, slotWidth, focusAt, onZoom, onA
     }));
   }, [rowKind, bookings, fleet, instructors, directory, navigation]);
 
-  const renderTrack = useCallback(
-    (row) => <BoardTrack row={row} scale={scale} busyIndex={busyIndex} directory={directory} onAction={onAction} />,
-    [scale, busyIndex, directory, onAction],
-  );
   const { gesture, previewStyle, drag, clearDrag } = useBlockDrag({ rows, scale, isEnabled: !isOffline });
+  // Releasing a dragged block must not also count as a tap on it.
+  const handleAction = drag ? noop : onAction;
+  const renderTrack = useCallback(
+    (row) => <BoardTrack row={row} scale={scale} busyIndex={busyIndex} directory={directory} onAction={handleAction} />,
+    [scale, busyIndex, directory, handleAction],
+  );
   const moveError = drag && findMoveError(drag, boardDay, ruleContext);
   const obstacle =
     moveError && describeKnownConflict(moveError, directory.profilesById.get(drag.booking.memberId).fullName).title;

@@ -13,7 +13,7 @@ import { TimelineBlock } from '../timeline/TimelineBlock';
 
 function describeProgress(booking, now, timeZone) {
   if (isOverdue(booking, now)) {
-    return `Overdue ${formatElapsed(now - booking.endAt)}`;
+    return `${formatElapsed(now - booking.endAt)} late`;
   }
   if (booking.status === 'checked_out') {
     return `Out · due ${formatTime(booking.endAt, timeZone)}`;

@@ -10,7 +10,7 @@ export function ReminderPrompt() {
         tone="primary"
         icon="bell-ring-outline"
         title="Want a reminder before you fly?"
-        detail="We'll also tell you before your currency runs out."
+        detail="And before your currency runs out."
       >
         <InlineActions>
           <TextButton label="Turn on reminders" onPress={requestPermission} />

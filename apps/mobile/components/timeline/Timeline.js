@@ -11,9 +11,9 @@ import { TimelineLabel } from './TimelineLabel';
 import { TimelineRuler } from './TimelineRuler';
 import { TimelineTrack } from './TimelineTrack';
 import { getOffsetX, LABEL_WIDTH, ROW_HEIGHT } from './timeScale';
+import { usePinchZoom } from './usePinchZoom';
 import { ScrollOffsetContext, useTimelineScroll } from './useTimelineScroll';
 import { useVisibleRows } from './useVisibleRows';
-import { usePinchZoom } from './usePinchZoom';
 
 const AnimatedScrollView = Animated.createAnimatedComponent(ScrollView);
 

@@ -1,4 +1,5 @@
 import { DOCUMENT_KINDS, getLandingWindowStart, LANDING_KINDS } from '@ramplight/domain';
+import { getProfileQuery } from './members';
 import { defineOperation } from './operations';
 
 /** The items that the organization tracks besides the standard ones. */
@@ -7,7 +8,7 @@ export function getCurrencyDefinitionsQuery() {
 }
 
 /** A member's medicals, flight reviews and custom items. */
-export function getCurrencyDocumentsQuery(memberId) {
+function getCurrencyDocumentsQuery(memberId) {
   return {
     collectionPath: 'currencyItems',
     filters: [
@@ -33,8 +34,18 @@ export function getRecentLandingsQuery(memberId, today) {
 }
 
 /** A member's endorsements, including revoked ones. */
-export function getEndorsementsQuery(memberId) {
+function getEndorsementsQuery(memberId) {
   return { collectionPath: 'endorsements', filters: [['memberId', '==', memberId]], storageKey: memberId };
+}
+
+/** The named queries behind a member's Currency screen. */
+export function getCurrencyRecordQueries(memberId, today) {
+  return {
+    profile: getProfileQuery(memberId),
+    documents: getCurrencyDocumentsQuery(memberId),
+    landings: getRecentLandingsQuery(memberId, today),
+    endorsements: getEndorsementsQuery(memberId),
+  };
 }
 
 /** Adds or edits a medical, flight review, landing entry or custom item. */

@@ -29,7 +29,9 @@ async function callFunction({ firebase }, functionName, request, timeout) {
   const requestKey = JSON.stringify([firebase.auth.currentUser?.uid, request]);
   const requestId = getRequestId(requestKey);
   try {
-    const { data } = await httpsCallable(firebase.functions, functionName, { timeout })({ ...request, requestId });
+    // The SDK sends undefined as null, which removes a resource where an omitted field keeps it.
+    const payload = JSON.parse(JSON.stringify({ ...request, requestId }));
+    const { data } = await httpsCallable(firebase.functions, functionName, { timeout })(payload);
     unansweredRequests.delete(requestKey);
     return data;
   } catch (error) {

@@ -133,6 +133,10 @@ export const ERROR_MESSAGES = {
     `Row ${rowNumber} has a stray quotation mark`,
     'Fix that cell and pick the file again.',
   ],
+  file_extra_cells: ({ rowNumber }) => [
+    `Row ${rowNumber} has more cells than the header`,
+    'A comma inside a name or note is the usual cause. Put that cell in quotation marks and pick the file again.',
+  ],
   name_column_missing: () => ["We couldn't find a name column", 'Choose the column that holds the names.'],
   import_too_large: ({ rowCount, fittingRowCount }) => [
     'Too many rows for one import',

@@ -5,10 +5,10 @@ import { BookingActionSheet } from '../../components/booking/BookingActionSheet'
 import { BookingActionTiles } from '../../components/booking/BookingActionTiles';
 import { BookingFacts } from '../../components/booking/BookingFacts';
 import { BookingHero } from '../../components/booking/BookingHero';
+import { BookingHistory } from '../../components/booking/BookingHistory';
+import { FlightRecord } from '../../components/booking/FlightRecord';
 import { PrimaryActionButton } from '../../components/booking/PrimaryActionButton';
 import { ReminderPrompt } from '../../components/notifications/ReminderPrompt';
-import { FlightRecord } from '../../components/booking/FlightRecord';
-import { BookingHistory } from '../../components/booking/BookingHistory';
 import { PendingScreen, Screen } from '../../components/ui';
 import { useBooking } from '../../hooks/useBooking';
 import { useBookingAction, usePrimaryAction } from '../../hooks/useBookingAction';

@@ -34,8 +34,10 @@ export function MyScheduleScreen() {
   const todayStart = useTodayStart();
   const [period, setPeriod] = useState('upcoming');
   const current = useUpcomingBookings(member.id);
-  const past = usePagedSubscription((maxCount) => getPastBookingsQuery(member.id, todayStart, maxCount));
   const isUpcoming = period === 'upcoming';
+  const past = usePagedSubscription((maxCount) =>
+    isUpcoming ? null : getPastBookingsQuery(member.id, todayStart, maxCount),
+  );
   const subscription = isUpcoming || !current.data ? current : past;
   const toolbar = <SegmentedControl options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />;
 

@@ -9,8 +9,7 @@ import { Button, EmptyState, IconButton, Notice, PendingScreen, Screen } from '.
 import { useSession, useToday } from '../../hooks/useSession';
 import { useSheets } from '../../hooks/useSheets';
 import { useSubscription } from '../../hooks/useSubscription';
-import { getCurrencyDocumentsQuery, getEndorsementsQuery, getRecentLandingsQuery } from '../../lib/api/currency';
-import { getProfileQuery } from '../../lib/api/members';
+import { getCurrencyRecordQueries } from '../../lib/api/currency';
 import { CURRENCY_ICONS, isLandingStatus } from '../../lib/text/currencyText';
 
 /** The member's own currency, or with `params.memberId` another member's for an instructor or staff. */
@@ -20,12 +19,7 @@ export function CurrencyScreen({ navigation, route }) {
   const memberId = route.params?.memberId ?? member.id;
   const isOwn = memberId === member.id;
   const { openSheet, isOpen, closeSheet, sheetValue } = useSheets();
-  const subscription = useSubscription({
-    profile: getProfileQuery(memberId),
-    documents: getCurrencyDocumentsQuery(memberId),
-    landings: getRecentLandingsQuery(memberId, today),
-    endorsements: getEndorsementsQuery(memberId),
-  });
+  const subscription = useSubscription(getCurrencyRecordQueries(memberId, today));
 
   if (!subscription.data) {
     return <PendingScreen title="Currency" source={subscription} />;

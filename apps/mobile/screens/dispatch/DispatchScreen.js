@@ -1,14 +1,14 @@
 import { addDaysToDate, formatDate, getInstant, getLocalDate, getSlotStart, isAdmin, SLOT_MS } from '@ramplight/domain';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { BookingActionSheet } from '../../components/booking/BookingActionSheet';
 import { AttentionPanel } from '../../components/dispatch/AttentionPanel';
 import { Board } from '../../components/dispatch/Board';
 import { BoardStats } from '../../components/dispatch/BoardStats';
+import { BoardTools } from '../../components/dispatch/BoardTools';
 import { SetupBanner } from '../../components/settings/SetupBanner';
 import { IconButton, Inset, PendingContent, Screen, SegmentedControl } from '../../components/ui';
 import { useAttention } from '../../hooks/useAttention';
-import { BoardTools } from '../../components/dispatch/BoardTools';
-import { BookingActionSheet } from '../../components/booking/BookingActionSheet';
 import { useBoardDay } from '../../hooks/useBoardDay';
 import { useBookingAction } from '../../hooks/useBookingAction';
 import { useNow, useSession, useToday } from '../../hooks/useSession';

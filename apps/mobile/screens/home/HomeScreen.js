@@ -8,11 +8,11 @@ import { IneligibleBookingWarning } from '../../components/home/IneligibleBookin
 import { NextFlightHero } from '../../components/home/NextFlightHero';
 import { Card, EmptyState, IconButton, PendingScreen, Screen, Section } from '../../components/ui';
 import { useOpenTarget } from '../../hooks/useOpenTarget';
-import { useNow, useSession } from '../../hooks/useSession';
-import { useUpcomingBookings } from '../../hooks/useUpcomingBookings';
-import { useSubscription } from '../../hooks/useSubscription';
-import { getNotificationsQuery } from '../../lib/api/notifications';
 import { PAGE_SIZE } from '../../hooks/usePagedSubscription';
+import { useNow, useSession } from '../../hooks/useSession';
+import { useSubscription } from '../../hooks/useSubscription';
+import { useUpcomingBookings } from '../../hooks/useUpcomingBookings';
+import { getNotificationsQuery } from '../../lib/api/notifications';
 import { getFirstName } from '../../lib/text/commonText';
 
 const NEXT_BOOKING_COUNT = 3;

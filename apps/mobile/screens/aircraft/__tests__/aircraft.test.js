@@ -1,0 +1,84 @@
+import { screen } from '@testing-library/react-native';
+import { createSchoolWithPilot, fillField, pressLabel, pressText, renderApp } from '../../../test/renderApp';
+
+let school, aircraft, pilot;
+
+beforeEach(async () => {
+  ({ school, aircraft, pilot } = await createSchoolWithPilot());
+});
+
+async function openAircraft() {
+  await renderApp(school.admin);
+  await pressText('Aircraft');
+  await pressText(/^(Available|Maintenance)$/);
+  await screen.findByText('Inspections');
+}
+
+it('refuses a registration that differs from another only in case and spacing', async () => {
+  await school.addAircraft({ registration: 'N1', status: 'retired' });
+  await openAircraft();
+  await pressLabel('Edit aircraft');
+
+  await fillField('Registration', 'n 1');
+  await pressLabel('Save aircraft');
+
+  expect(await screen.findByText('N1 is already in your fleet')).toBeOnTheScreen();
+});
+
+it('asks before leaving an edited form', async () => {
+  await openAircraft();
+  await pressLabel('Edit aircraft');
+  await fillField('Hourly rate code', 'C172-DRY');
+
+  await pressLabel('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('shows the hours left on a new 100-hour inspection', async () => {
+  await openAircraft();
+
+  await pressLabel('Add an inspection');
+  await pressText('100-hour');
+  await fillField('Done at tach', '888.5');
+  await pressLabel('Save');
+
+  expect(await screen.findByText('8.5 h left')).toBeOnTheScreen();
+});
+
+it('resets a replaced Hobbs meter', async () => {
+  await openAircraft();
+
+  await pressText('Reset a meter');
+  await pressLabel('Reset meter');
+
+  expect(await screen.findByText('0.0')).toBeOnTheScreen();
+});
+
+it('moves the bookings of an aircraft that a squawk grounds', async () => {
+  await school.addBooking(pilot, { aircraftId: aircraft.id });
+  await openAircraft();
+  await school.addAircraft({ registration: 'N734QD' });
+  await pressLabel('Report a squawk');
+  await fillField('What is wrong?', 'Nose strut is flat');
+  await pressText('Ground the aircraft');
+  await pressLabel('Save squawk');
+
+  await pressLabel('Move 1 booking');
+
+  expect(await screen.findByText('Maya Chen · N734QD')).toBeOnTheScreen();
+});
+
+it('returns an aircraft to service when its grounding squawk is resolved', async () => {
+  await school.callOperation(school.admin, 'reportSquawk', {
+    aircraftId: aircraft.id,
+    description: 'Flat tire',
+    isGrounding: true,
+  });
+  await openAircraft();
+
+  await pressText('Flat tire');
+  await pressLabel('Save');
+
+  expect(await screen.findByText('Available')).toBeOnTheScreen();
+});

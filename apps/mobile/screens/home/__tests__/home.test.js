@@ -1,0 +1,146 @@
+import { HOUR_MS } from '@ramplight/domain';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import {
+  addInstructor,
+  closeApp,
+  createSchoolWithPilot,
+  pressLabel,
+  pressText,
+  renderApp,
+} from '../../../test/renderApp';
+
+async function createSchoolWithBooking() {
+  const { school, aircraft, pilot } = await createSchoolWithPilot();
+  return {
+    school,
+    pilot,
+    bookingId: await school.addBooking(school.admin, { memberId: pilot.id, aircraftId: aircraft.id }),
+  };
+}
+
+describe('Home', () => {
+  it('offers an instructor for a booking that the pilot can no longer fly solo', async () => {
+    const { school, pilot } = await createSchoolWithBooking();
+    await addInstructor(school);
+    await school.callOperation(pilot, 'saveCurrencyItem', {
+      memberId: pilot.id,
+      kind: 'medical',
+      medicalClass: 'third',
+      expiresAt: school.getDate(),
+    });
+    await renderApp(pilot);
+
+    await pressText('Add an instructor or renew');
+    await pressLabel('Add Dana Ortiz, free at this time');
+    await pressLabel('Move booking');
+
+    expect(await screen.findByText('Rescheduled · Instructor added')).toBeOnTheScreen();
+  });
+});
+
+describe('Notifications', () => {
+  it('marks a notification as read when it is opened', async () => {
+    const { school, pilot } = await createSchoolWithBooking();
+    await renderApp(pilot);
+    await pressLabel('Notifications, 1 unread');
+
+    await pressText('New booking');
+
+    await waitFor(async () =>
+      expect(await school.listRecords('notifications')).toMatchObject([{ readAt: expect.any(Number) }]),
+    );
+  });
+
+  it('schedules a reminder two hours before a flight once permission is given', async () => {
+    const { school, pilot } = await createSchoolWithBooking();
+    const device = await renderApp(pilot);
+    await pressText(/^Next flight/);
+
+    await pressText('Turn on reminders');
+
+    const reminder = expect.objectContaining({ at: school.getInstant('10:00') - 2 * HOUR_MS });
+    await waitFor(() =>
+      expect(device.notifications.setReminders).toHaveBeenLastCalledWith(expect.arrayContaining([reminder])),
+    );
+  });
+
+  it('shows reminders on Home when permission is denied', async () => {
+    const { pilot } = await createSchoolWithBooking();
+    const device = await renderApp(pilot);
+    device.notifications.requestPermission.mockResolvedValue(false);
+    await pressText(/^Next flight/);
+
+    await pressText('Turn on reminders');
+    await pressLabel('Back');
+
+    expect(await screen.findByText('New booking')).toBeOnTheScreen();
+    expect(device.notifications.setReminders).not.toHaveBeenCalled();
+  });
+
+  it('opens the booking of a pressed local notification', async () => {
+    const { school, pilot, bookingId } = await createSchoolWithBooking();
+    const device = await renderApp(pilot);
+
+    act(() => device.emitNotificationPress({ type: 'booking', bookingId, orgId: school.id }));
+
+    expect(await screen.findByText('Booked and confirmed')).toBeOnTheScreen();
+  });
+
+  it('opens the next free times from the link of a weather cancellation', async () => {
+    const { school, pilot, bookingId } = await createSchoolWithBooking();
+    const device = await renderApp(pilot);
+
+    act(() => device.emitLink(`ramplight://open/notification?type=rebook&bookingId=${bookingId}&orgId=${school.id}`));
+
+    expect(await screen.findByText('Next free')).toBeOnTheScreen();
+  });
+});
+
+describe('Offline cold start', () => {
+  let device;
+
+  beforeEach(async () => {
+    const { pilot } = await createSchoolWithBooking();
+    await renderApp(pilot);
+    await waitFor(async () =>
+      expect(await AsyncStorage.getAllKeys()).toEqual(
+        expect.arrayContaining(
+          ['upcoming', 'checkedOut', 'documents', 'landings', 'endorsements'].map((name) =>
+            expect.stringContaining(name),
+          ),
+        ),
+      ),
+    );
+    await closeApp();
+    device = await renderApp(pilot, { isOffline: true });
+  });
+
+  it('opens My schedule from the stored copy, with its time', async () => {
+    await pressText('Schedule');
+
+    expect(await screen.findByText('N172SP · Solo')).toBeOnTheScreen();
+    expect(screen.getByText(/^Last updated today/)).toBeOnTheScreen();
+  });
+
+  it('opens Booking detail from Home with cancelling disabled', async () => {
+    await pressText(/^Next flight/);
+
+    await screen.findByText('Late cancellation after');
+    expect(screen.getByText('Cancel')).toBeDisabled();
+  });
+
+  it('opens Currency although it was never opened online', async () => {
+    await pressText('Currency');
+
+    expect(await screen.findByText('Third class medical')).toBeOnTheScreen();
+  });
+
+  it('enables booking when the connection returns', async () => {
+    expect(await screen.findByLabelText('You are offline')).toBeDisabled();
+
+    act(() => device.emitIsOffline(false));
+
+    expect(screen.getByLabelText('Book a flight')).toBeEnabled();
+  });
+});

@@ -1,0 +1,113 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import {
+  createSchoolWithPilot,
+  fillField,
+  openFromMore,
+  PASSWORD,
+  pressLabel,
+  pressText,
+  renderApp,
+} from '../../../test/renderApp';
+
+let school, aircraft, pilot;
+
+beforeEach(async () => {
+  ({ school, aircraft, pilot } = await createSchoolWithPilot());
+});
+
+describe('People', () => {
+  it('lets a dispatcher add a walk-in by name', async () => {
+    await renderApp(await school.addMember({ role: 'dispatcher', fullName: 'Noor Haddad', password: PASSWORD }));
+    await pressText('People');
+
+    await pressLabel('Add people');
+    await fillField('Name', 'Sam Adler');
+    await pressLabel('Add pilot');
+
+    expect(await screen.findByText('Sam Adler')).toBeOnTheScreen();
+  });
+
+  it('offers to cancel the future bookings of a member who is deactivated', async () => {
+    await school.addBooking(pilot, { aircraftId: aircraft.id });
+    await renderApp(school.admin);
+    await pressText('People');
+    await pressText('Maya Chen');
+    await pressLabel('Edit person');
+
+    await pressText('Active');
+    await pressLabel('Save person');
+    await pressLabel('Cancel 1 booking and save');
+
+    expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+  });
+
+  it('completes a deletion request', async () => {
+    await school.callOperation(pilot, 'requestDeletion');
+    await renderApp(school.admin);
+    await openFromMore('Deletion requests');
+
+    await pressLabel('Complete');
+    await pressLabel('Delete data');
+
+    expect(await screen.findByText('No open requests')).toBeOnTheScreen();
+  });
+});
+
+describe('Import and export', () => {
+  async function pickFile(text, size = text.length) {
+    const device = await renderApp(school.admin);
+    const file = {
+      name: 'people.csv',
+      size,
+      readBase64: jest.fn().mockResolvedValue(Buffer.from(text).toString('base64')),
+    };
+    device.files.pickFile.mockResolvedValue(file);
+    await openFromMore('Import people');
+    await pressLabel('Choose a CSV file');
+    return file;
+  }
+
+  it('imports the new people of a file and then invites them', async () => {
+    await pickFile(`Name,Email\nMaya Chen,${pilot.email}\nLee Kim,${school.id}@example.com`);
+    await pressLabel('Continue');
+
+    await pressText('Leave out everyone already here');
+    await pressLabel('Import 1 person');
+    await pressLabel('Invite everyone');
+    await pressLabel('Send 1 invite');
+
+    expect(await screen.findByText('1 invite sent')).toBeOnTheScreen();
+  });
+
+  it('lets the admin choose the name column when no header matches', async () => {
+    await pickFile('Aviator,Email\nLee Kim,lee@example.com');
+    await screen.findByText("We couldn't find a name column");
+
+    await pressText('Name');
+    await pressText('Aviator');
+    await screen.findByText('From “Aviator”');
+    await pressLabel('Continue');
+
+    expect(await screen.findByText('Row 2 · Lee Kim')).toBeOnTheScreen();
+  });
+
+  it('refuses a file past the limit without reading it', async () => {
+    const file = await pickFile('', 6 * 1024 * 1024);
+
+    await screen.findByText('This file is larger than 5 MB');
+    expect(file.readBase64).not.toHaveBeenCalled();
+  });
+
+  it('shares the people export', async () => {
+    const device = await renderApp(school.admin);
+    await openFromMore('Export');
+
+    await pressLabel('Share people as CSV');
+
+    await waitFor(() =>
+      expect(device.files.shareCsv).toHaveBeenCalledWith(
+        expect.objectContaining({ text: expect.stringContaining(pilot.email) }),
+      ),
+    );
+  });
+});

@@ -1,0 +1,22 @@
+const ReactNativeEnvironment = require(require('jest-expo/jest-preset').testEnvironment);
+
+/** Provides `globalThis.backend`. The Admin SDK does not load under React Native's resolver, so it runs out here. */
+module.exports = class EmulatorEnvironment extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    const { createEmulatorServices } = await import('../../backend/test/createServices.js');
+    const { createMorningSchool, ...schoolHelpers } = await import('../../../test/support/morningSchool.js');
+    const { listEmails } = await import('../../../test/fakes/clients.js');
+    this.services = createEmulatorServices();
+    this.global.backend = {
+      ...schoolHelpers,
+      listEmails,
+      createSchool: (fields) => createMorningSchool(this.services, fields),
+    };
+  }
+
+  async teardown() {
+    await this.services?.firestore.terminate();
+    await super.teardown();
+  }
+};
