@@ -1,0 +1,138 @@
+// A scene is a role and the steps that lead from its first screen. A sheet has no loading or error state of its own.
+
+const tapTab = (name) => (app) => app.tapTab(name);
+const tapButton = (name) => (app) => app.tapButton(name);
+const tapFirstButton = (name) => (app) => app.tapFirstButton(name);
+const openFromMore = (name) => [tapTab('More'), tapButton(name)];
+const chooseDay = (dayOffset) => (app) => app.getControl('radiogroup', 'Date').getByRole('radio').nth(dayOffset).tap();
+
+const IMPORT_FILE = [
+  'Customer,E-mail,Role,Account No.,Medical expires,Notes',
+  'Ingrid Solheim,ingrid@example.com,Renter,20231,03/31/2029,',
+  'Omar Farouk,omar@example.com,Student,20231,,',
+  'Beth Calloway,beth.calloway@,CFI,20233,11/30/2028,',
+  'Lee Kim,student@example.com,Student,20234,,',
+].join('\n');
+
+async function fillReadings(app) {
+  const [hobbsOut, tachOut] = (await app.getText(/out at Hobbs/).textContent()).match(/\d+\.\d/g).map(Number);
+  await app.fillField('Hobbs in', (hobbsOut + 1.5).toFixed(1));
+  await app.fillField('Tach in', (tachOut + 1.2).toFixed(1));
+}
+
+const GRID = [tapTab('Book'), chooseDay(3)];
+const CONFIRM = [...GRID, tapButton(/^Book N/)];
+const DETAIL = [tapButton(/^Next flight/)];
+const SETTINGS = openFromMore('Settings');
+const AIRCRAFT = [tapTab('Aircraft'), tapButton(/^N734QD/)];
+const PERSON = [tapTab('People'), tapButton(/^Alex Novak/)];
+const BOARD_BOOKING = [tapButton('Next day'), tapButton(/^Maya Chen, N172SP, 10:00/)];
+const OUT_BOOKING = [tapButton(/^Tom Brooks.*Checked out/)];
+const IMPORT_COLUMNS = [...openFromMore('Import people'), (app) => app.pickCsvFile(IMPORT_FILE)];
+
+/** `isMain` adds the 320-point size, and `hasEmptyState` repeats the scene in an organization without data. */
+export const SCREEN_SCENES = {
+  'sign-in': { role: null, steps: [], isMain: true },
+  'request-link': { role: null, steps: [tapButton('E-mail me a sign-in link')] },
+  'complete-sign-in': { role: null, steps: [(app) => app.openLink('/open/sign-in?oobCode=none')] },
+  'reset-password': { role: null, steps: [(app) => app.openLink('/open/reset-password?oobCode=none')] },
+  'invite-invalid': { role: null, steps: [(app) => app.openLink('/open/invite?token=none')] },
+  'organization-picker': { role: 'instructor', steps: openFromMore('Switch organization') },
+  home: { role: 'pilot', steps: [], isMain: true, hasEmptyState: true },
+  'home-instructor': { role: 'instructor', steps: [] },
+  notifications: { role: 'pilot', steps: [tapButton(/^Notifications/)], hasEmptyState: true },
+  book: { role: 'pilot', steps: [tapTab('Book')], hasEmptyState: true },
+  'book-with-instructor': {
+    role: 'pilot',
+    steps: [...GRID, tapButton(/^Instructor/), (app) => app.chooseOption(/Free$/)],
+    isMain: true,
+  },
+  confirm: { role: 'pilot', steps: CONFIRM, isMain: true },
+  'confirm-blocked': { role: 'student', steps: [...GRID, tapButton(/^N4521L free/)] },
+  'weekly-series': { role: 'pilot', steps: [...CONFIRM, tapButton('Repeat weekly')] },
+  'booking-detail': { role: 'pilot', steps: DETAIL, isMain: true },
+  reschedule: { role: 'pilot', steps: [...DETAIL, tapButton('Reschedule')] },
+  schedule: { role: 'pilot', steps: [tapTab('Schedule')], isMain: true, hasEmptyState: true },
+  'schedule-past': { role: 'instructor', steps: [tapTab('Schedule'), tapTab('Past')], hasEmptyState: true },
+  currency: { role: 'pilot', steps: [tapTab('Currency')], isMain: true, hasEmptyState: true },
+  landings: { role: 'pilot', steps: [tapTab('Currency'), tapButton(/^Day landings/)] },
+  more: { role: 'admin', steps: [tapTab('More')] },
+  settings: { role: 'pilot', steps: SETTINGS },
+  'notification-settings': { role: 'pilot', steps: [...SETTINGS, tapButton(/^Notifications/)] },
+  rules: { role: 'pilot', steps: [...SETTINGS, tapButton(/^Booking rules/)] },
+  'edit-rules': { role: 'admin', steps: [...SETTINGS, tapButton(/^Booking rules/), tapButton('Edit rules')] },
+  privacy: { role: 'pilot', steps: [...SETTINGS, tapButton(/^Privacy/)] },
+  students: { role: 'instructor', steps: openFromMore('Students and pilots') },
+  'student-currency': { role: 'instructor', steps: [...openFromMore('Students and pilots'), tapButton(/^Lee Kim/)] },
+  availability: { role: 'instructor', steps: openFromMore('My availability'), hasEmptyState: true },
+  'edit-unavailability': {
+    role: 'instructor',
+    steps: [
+      ...openFromMore('My availability'),
+      tapButton('Add unavailable time'),
+      (app) => app.toggleSwitch('Repeat every week'),
+    ],
+    isMain: true,
+  },
+  board: { role: 'dispatcher', steps: [], isMain: true, hasEmptyState: true, hasTabletSize: true },
+  'board-instructors': {
+    role: 'dispatcher',
+    steps: [tapTab('Instructors'), tapButton('Next day')],
+    hasTabletSize: true,
+  },
+  requests: { role: 'dispatcher', steps: openFromMore('Requests to approve'), hasEmptyState: true },
+  'weather-closure': {
+    role: 'dispatcher',
+    steps: [tapButton('Next day'), tapButton('Weather closure')],
+    hasEmptyState: true,
+  },
+  'aircraft-list': { role: 'admin', steps: [tapTab('Aircraft')], hasEmptyState: true },
+  'aircraft-detail': { role: 'admin', steps: AIRCRAFT, isMain: true },
+  'edit-aircraft': { role: 'admin', steps: [...AIRCRAFT, tapButton('Edit aircraft')] },
+  repair: { role: 'admin', steps: [...AIRCRAFT, tapButton('Move bookings')] },
+  people: { role: 'admin', steps: [tapTab('People')], isMain: true },
+  person: { role: 'admin', steps: PERSON },
+  'edit-person': { role: 'admin', steps: [...PERSON, tapButton('Edit person')] },
+  'invite-people': {
+    role: 'admin',
+    steps: [tapTab('People'), tapButton('Add people'), tapButton(/^Invite people/)],
+    hasEmptyState: true,
+  },
+  'deletion-requests': { role: 'admin', steps: openFromMore('Deletion requests'), hasEmptyState: true },
+  'currency-items': { role: 'admin', steps: openFromMore('Currency items'), hasEmptyState: true },
+  'billing-link': { role: 'admin', steps: openFromMore('Billing link'), hasEmptyState: true },
+  reports: { role: 'admin', steps: [...openFromMore('Reports'), tapButton('Previous month')], hasEmptyState: true },
+  export: { role: 'admin', steps: openFromMore('Export') },
+  import: { role: 'admin', steps: openFromMore('Import people') },
+  'import-columns': { role: 'admin', steps: IMPORT_COLUMNS },
+  'import-preview': { role: 'admin', steps: [...IMPORT_COLUMNS, tapButton('Continue')], isMain: true },
+};
+
+export const SHEET_SCENES = {
+  'sheet-date': { role: 'pilot', steps: [tapTab('Book'), tapButton('Choose a date')], isMain: true },
+  'sheet-time': { role: 'pilot', steps: [...GRID, tapButton(/^Time/)] },
+  'sheet-instructor': { role: 'pilot', steps: [...GRID, tapButton(/^Instructor/)] },
+  'sheet-standby': { role: 'pilot', steps: [...GRID, tapFirstButton(/ taken /)] },
+  'sheet-cancel': { role: 'pilot', steps: [...DETAIL, tapButton('Cancel')], isMain: true },
+  'sheet-medical': { role: 'pilot', steps: [tapTab('Currency'), tapButton(/^Third class medical/)] },
+  'sheet-add-medical': {
+    role: 'pilot',
+    steps: [tapTab('Currency'), tapButton('Add an item'), tapButton('Medical'), tapButton(/^Work it out/)],
+  },
+  'sheet-weekly-block': { role: 'instructor', steps: [...openFromMore('My availability'), tapButton(/^Tue, Thu/)] },
+  'sheet-pilot': { role: 'dispatcher', steps: [tapTab('Book'), tapButton(/^Pilot/)] },
+  'sheet-attention': { role: 'dispatcher', steps: [tapButton(/^\d+ Need attention/)] },
+  'sheet-booking': { role: 'dispatcher', steps: BOARD_BOOKING, hasTabletSize: true },
+  'sheet-check-out': { role: 'dispatcher', steps: [...BOARD_BOOKING, tapButton('Check out')] },
+  'sheet-override': {
+    role: 'dispatcher',
+    steps: [tapButton('Next day'), tapButton(/^Jo Weber/), tapButton('Check out')],
+  },
+  'sheet-reassign': { role: 'dispatcher', steps: [...BOARD_BOOKING, tapButton('Reassign')] },
+  'sheet-check-in': { role: 'dispatcher', steps: [...OUT_BOOKING, tapButton('Check in'), fillReadings], isMain: true },
+  'sheet-extend': { role: 'dispatcher', steps: [...OUT_BOOKING, tapButton('Extend')] },
+  'sheet-squawk': { role: 'admin', steps: [...AIRCRAFT, tapButton('Report a squawk')] },
+  'sheet-inspection': { role: 'admin', steps: [...AIRCRAFT, tapButton('Add an inspection')] },
+  'sheet-currency-item': { role: 'admin', steps: [...openFromMore('Currency items'), tapButton('Add an item')] },
+  'sheet-fix-row': { role: 'admin', steps: [...IMPORT_COLUMNS, tapButton('Continue'), tapFirstButton('Fix')] },
+};
