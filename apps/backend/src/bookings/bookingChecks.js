@@ -17,7 +17,8 @@ export async function readFlight(context, booking) {
     readRecord(context, 'memberProfiles', booking.memberId),
     readRecord(context, 'aircraft', booking.aircraftId),
     readRecord(context, 'memberProfiles', booking.instructorId),
-    queryRecords(context, getCollection(context, 'currencyDefinitions')),
+    // Like the organization's other rules, these need no lock, so the read does not wait for the transaction to begin.
+    queryRecords({ ...context, transaction: null }, getCollection(context, 'currencyDefinitions')),
   ]);
   const flightDate = getFlightDate(booking, context.organization.timezone);
   const eligibility = checkEligibility({ pilot, aircraft, instructor, currencyDefinitions, flightDate });
@@ -32,16 +33,18 @@ export function assertValidInstructor({ pilot, instructor }) {
   }
 }
 
-/** Fails when the booking overlaps a block on its aircraft or instructor, or a weather closure. */
-export async function assertNotBlocked(context, booking) {
+async function readUnavailabilities(context, booking) {
   const resourceIds = listBlockingResourceIds(booking);
   if (resourceIds.length === 0) {
-    return;
+    return [];
   }
   const query = getCollection(context, 'unavailabilities')
     .where('resourceId', 'in', resourceIds)
     .where('lastEndAt', '>', booking.startAt);
-  const unavailabilities = await queryRecords(context, query);
+  return queryRecords(context, query);
+}
+
+function assertNoBlockOverlap(context, booking, unavailabilities) {
   const busyIndex = buildBusyIndex({ unavailabilities, range: booking, timeZone: context.organization.timezone });
   const conflict = findConflict(busyIndex, booking);
   if (conflict) {
@@ -49,11 +52,19 @@ export async function assertNotBlocked(context, booking) {
   }
 }
 
+/** Fails when the booking overlaps a block on its aircraft or instructor, or a weather closure. */
+export async function assertNotBlocked(context, booking) {
+  assertNoBlockOverlap(context, booking, await readUnavailabilities(context, booking));
+}
+
 /** Runs every check on a booking's people, aircraft and blocks, and returns the records that it read. */
 export async function readBookableFlight(context, booking) {
-  const flight = await readFlight(context, booking);
+  const [flight, unavailabilities] = await Promise.all([
+    readFlight(context, booking),
+    readUnavailabilities(context, booking),
+  ]);
   assertValidInstructor(flight);
   assertEligible(flight.eligibility);
-  await assertNotBlocked(context, booking);
+  assertNoBlockOverlap(context, booking, unavailabilities);
   return flight;
 }

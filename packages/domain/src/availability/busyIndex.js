@@ -3,18 +3,18 @@ import { DomainError } from '../errors.js';
 import { hasOverlap } from '../time/slots.js';
 import { expandUnavailability, listClosureScopes } from './unavailability.js';
 
-// A busy index maps a resource id to its busy intervals. An interval has either `bookingId` or `unavailability`.
+// A busy index is { getIntervals(resourceId) }. Each interval has either `bookingId` or `unavailability`.
 
-export function addBusyInterval(busyIndex, resourceId, interval) {
-  if (!busyIndex.has(resourceId)) {
-    busyIndex.set(resourceId, []);
+function addToGroup(groups, key, value) {
+  if (!groups.has(key)) {
+    groups.set(key, []);
   }
-  busyIndex.get(resourceId).push(interval);
+  groups.get(key).push(value);
 }
 
 /** Returns the busy intervals of a resource that overlap `range`. */
 export function listBusyIntervals(busyIndex, resourceId, range) {
-  return (busyIndex.get(resourceId) ?? []).filter((interval) => hasOverlap(interval, range));
+  return busyIndex.getIntervals(resourceId).filter((interval) => hasOverlap(interval, range));
 }
 
 /**
@@ -33,18 +33,28 @@ export function buildBusyIndex({ freeBusyDays = [], knownBookings = [], unavaila
     entries.set(id, { startAt, endAt, resourceIds: [aircraftId, ...participantIds] });
   }
 
-  const busyIndex = new Map();
+  const bookedByResource = new Map();
   for (const [bookingId, { startAt, endAt, resourceIds }] of entries) {
     for (const resourceId of resourceIds.filter(Boolean)) {
-      addBusyInterval(busyIndex, resourceId, { bookingId, startAt, endAt });
+      addToGroup(bookedByResource, resourceId, { bookingId, startAt, endAt });
     }
   }
-  for (const unavailability of unavailabilities) {
-    for (const interval of expandUnavailability(unavailability, range, timeZone)) {
-      addBusyInterval(busyIndex, unavailability.resourceId, { ...interval, unavailability });
+
+  // Expanding a recurrence is the slow part, so it is done only for the resources that are asked for.
+  const intervalsByResource = new Map();
+  function getIntervals(resourceId) {
+    if (!intervalsByResource.has(resourceId)) {
+      const blockedIntervals = unavailabilities
+        .filter((unavailability) => unavailability.resourceId === resourceId)
+        .flatMap((unavailability) =>
+          expandUnavailability(unavailability, range, timeZone).map((interval) => ({ ...interval, unavailability })),
+        );
+      intervalsByResource.set(resourceId, [...(bookedByResource.get(resourceId) ?? []), ...blockedIntervals]);
     }
+    return intervalsByResource.get(resourceId);
   }
-  return busyIndex;
+
+  return { getIntervals };
 }
 
 /** A draft with an `id` moves an existing booking, which cannot conflict with itself. */
@@ -53,14 +63,14 @@ function isConflicting(interval, draft) {
 }
 
 function findResourceConflict(busyIndex, resource, resourceId, draft) {
-  const interval = busyIndex.get(resourceId)?.find((candidate) => isConflicting(candidate, draft));
+  const interval = busyIndex.getIntervals(resourceId).find((candidate) => isConflicting(candidate, draft));
   return interval ? { code: interval.bookingId ? 'slot_taken' : 'resource_unavailable', resource } : null;
 }
 
 function findPilotConflict(busyIndex, draft) {
   const isBusy = busyIndex
-    .get(draft.memberId)
-    ?.some((interval) => interval.bookingId && isConflicting(interval, draft));
+    .getIntervals(draft.memberId)
+    .some((interval) => interval.bookingId && isConflicting(interval, draft));
   return isBusy ? { code: 'pilot_busy', resource: 'pilot' } : null;
 }
 

@@ -2,7 +2,7 @@ import { checkEligibility } from '../booking/eligibility.js';
 import { getEarliestStart, getLastBookableDate } from '../booking/timeLimits.js';
 import { HOUR_MS, SLOT_MS } from '../time/duration.js';
 import { getInstant } from '../time/timeZone.js';
-import { findConflict } from './busyIndex.js';
+import { findConflict, listBusyIntervals } from './busyIndex.js';
 
 export const SUGGESTION_DAY_COUNT = 14;
 
@@ -34,13 +34,12 @@ function listFreeTimesOnDate(search, date, context) {
   let startAt = Math.max(getInstant(date, openingMinute, timezone), getEarliestStart(context));
   while (startAt + durationMs <= closingAt) {
     const draft = { memberId: pilot.id, instructorId: instructor?.id ?? null, startAt, endAt: startAt + durationMs };
-    const arePeopleFree = !findConflict(busyIndex, draft);
-    const aircraft =
-      arePeopleFree && eligibleAircraft.find(({ id }) => !findConflict(busyIndex, { ...draft, aircraftId: id }));
-    if (aircraft) {
+    const aircraft = eligibleAircraft.find(({ id }) => listBusyIntervals(busyIndex, id, draft).length === 0);
+    const isFree = aircraft && !findConflict(busyIndex, { ...draft, aircraftId: aircraft.id });
+    if (isFree) {
       drafts.push({ ...draft, aircraftId: aircraft.id });
     }
-    startAt += aircraft ? durationMs : SLOT_MS;
+    startAt += isFree ? durationMs : SLOT_MS;
   }
   return drafts;
 }

@@ -3,7 +3,7 @@ import { findBlockingInspection } from '../aircraft/inspections.js';
 import { checkBookingEligibility } from '../booking/directory.js';
 import { isInstructor } from '../roles.js';
 import { getFlightDate } from '../time/slots.js';
-import { addBusyInterval, findConflict } from './busyIndex.js';
+import { findConflict } from './busyIndex.js';
 
 // `field` is the booking field to replace: 'aircraftId' or 'instructorId'.
 
@@ -33,21 +33,15 @@ export function listReplacementIds({ booking, field, busyIndex, directory }) {
   return listCandidateIds(booking, field, directory).filter((id) => isValidReplacement(search, id));
 }
 
-function reserveReplacement(busyIndex, { booking, replacementId }) {
-  if (replacementId) {
-    addBusyInterval(busyIndex, replacementId, {
-      bookingId: booking.id,
-      startAt: booking.startAt,
-      endAt: booking.endAt,
-    });
-  }
-}
-
-/** Returns a copy of `busyIndex` in which each { booking, replacementId } occupies its replacement. */
+/** Returns a busy index in which each { booking, replacementId } of `proposals` also occupies its replacement. */
 export function reserveReplacements(busyIndex, proposals) {
-  const reservedIndex = new Map([...busyIndex].map(([resourceId, intervals]) => [resourceId, [...intervals]]));
-  proposals.forEach((proposal) => reserveReplacement(reservedIndex, proposal));
-  return reservedIndex;
+  const listReservedIntervals = (resourceId) =>
+    proposals
+      .filter(({ replacementId }) => replacementId && replacementId === resourceId)
+      .map(({ booking }) => ({ bookingId: booking.id, startAt: booking.startAt, endAt: booking.endAt }));
+  return {
+    getIntervals: (resourceId) => [...busyIndex.getIntervals(resourceId), ...listReservedIntervals(resourceId)],
+  };
 }
 
 /**
@@ -57,16 +51,14 @@ export function reserveReplacements(busyIndex, proposals) {
 export function proposeReplacements({ bookings, field, busyIndex, directory, overrides = {} }) {
   const getAircraftType = (aircraftId) => directory.aircraftById.get(aircraftId).type;
   const proposals = bookings.map((booking) => ({ booking, replacementId: overrides[booking.id] ?? null }));
-  const reservedIndex = reserveReplacements(busyIndex, proposals);
 
   for (const proposal of proposals.filter(({ booking }) => !(booking.id in overrides))) {
     const { booking } = proposal;
-    const search = { booking, field, busyIndex: reservedIndex, directory };
+    const search = { booking, field, busyIndex: reserveReplacements(busyIndex, proposals), directory };
     const equivalentIds = listCandidateIds(booking, field, directory).filter(
       (id) => field === 'instructorId' || isSameAircraftType(getAircraftType(id), getAircraftType(booking.aircraftId)),
     );
     proposal.replacementId = equivalentIds.find((id) => isValidReplacement(search, id)) ?? null;
-    reserveReplacement(reservedIndex, proposal);
   }
   return proposals;
 }

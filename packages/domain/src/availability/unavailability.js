@@ -4,6 +4,8 @@ import { expandRecurrence } from '../time/recurrence.js';
 import { hasOverlap } from '../time/slots.js';
 import { fromFloatingTime, getLocalDate, toFloatingTime } from '../time/timeZone.js';
 
+const WEEK_MS = 7 * DAY_MS;
+
 /** The resource ids of a weather closure. Every other block has an aircraft id or a member id as `resourceId`. */
 export const CLOSURE_SCOPES = ['all_flights', 'solo_flights'];
 
@@ -15,11 +17,14 @@ export function expandUnavailability(unavailability, range, timeZone) {
   }
   // The length is measured in wall time, so that the end of an occurrence also keeps its wall time.
   const wallDurationMs = toFloatingTime(endAt, timeZone) - toFloatingTime(startAt, timeZone);
+  const searchRange = { startAt: range.startAt - wallDurationMs - DAY_MS, endAt: range.endAt };
+  // Expansion takes time in proportion to the rule's age. A block's rule repeats each week, so it can start weeks later.
+  const skippedWeekCount = Math.max(0, Math.floor((searchRange.startAt - startAt) / WEEK_MS) - 1);
   const { occurrencesUtc } = expandRecurrence({
     rrule,
     timeZone,
-    localStart: new Date(toFloatingTime(startAt, timeZone)).toISOString().slice(0, 16),
-    range: { startAt: range.startAt - wallDurationMs - DAY_MS, endAt: range.endAt },
+    localStart: new Date(toFloatingTime(startAt, timeZone) + skippedWeekCount * WEEK_MS).toISOString().slice(0, 16),
+    range: searchRange,
   });
   return occurrencesUtc
     .map((occurrence) => ({
