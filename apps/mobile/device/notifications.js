@@ -1,6 +1,10 @@
 import notifee, { AlarmType, AuthorizationStatus, EventType, TriggerType } from '@notifee/react-native';
+import { sortBy } from 'es-toolkit';
 
-const CHANNEL = { id: 'reminders', name: 'Flight and currency reminders' };
+const CHANNEL = { id: 'reminders', name: 'Flight and currency reminders', sound: 'default' };
+
+// iOS keeps only this many pending notifications.
+const MAX_PENDING_COUNT = 64;
 
 function isGranted({ authorizationStatus }) {
   return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
@@ -13,6 +17,7 @@ function scheduleReminder({ id, title, body, at, target }) {
       title,
       body,
       data: target,
+      ios: { sound: 'default' },
       android: { channelId: CHANNEL.id, smallIcon: 'notification_icon', pressAction: { id: 'default' } },
     },
     // An inexact alarm needs no permission, and still fires while the phone is idle.
@@ -20,11 +25,25 @@ function scheduleReminder({ id, title, body, at, target }) {
   );
 }
 
-async function replaceReminders(reminders) {
+async function listPendingReminders() {
+  const pending = await notifee.getTriggerNotifications();
+  return pending.map(({ notification: { id, title, body, data }, trigger }) => ({
+    id,
+    title,
+    body,
+    target: data,
+    at: trigger.timestamp,
+  }));
+}
+
+/** Replaces the reminders of one organization and keeps the earliest of all. */
+async function replaceReminders(reminders, orgId) {
+  const otherReminders = (await listPendingReminders()).filter(({ target }) => target.orgId !== orgId);
   await notifee.cancelTriggerNotifications();
   await notifee.createChannel(CHANNEL);
   // Notifee rejects a timestamp that has passed.
-  await Promise.all(reminders.filter(({ at }) => at > Date.now()).map(scheduleReminder));
+  const futureReminders = [...otherReminders, ...reminders].filter(({ at }) => at > Date.now());
+  await Promise.all(sortBy(futureReminders, ['at']).slice(0, MAX_PENDING_COUNT).map(scheduleReminder));
 }
 
 /** The only module that uses Notifee, which is no longer maintained. Call it once, before the app is registered. */
@@ -55,7 +74,7 @@ export function createNotifications() {
   return {
     hasPermission: async () => isGranted(await notifee.getNotificationSettings()),
     requestPermission: async () => isGranted(await notifee.requestPermission()),
-    setReminders: (reminders) => enqueueUpdate(() => replaceReminders(reminders)),
+    setReminders: (reminders, orgId) => enqueueUpdate(() => replaceReminders(reminders, orgId)),
     clearAll: () => enqueueUpdate(() => notifee.cancelAllNotifications()),
     subscribeToPresses,
   };

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { getFreeBusyQueries, getUnavailabilitiesQuery } from '../lib/api/availability';
 import { getUpcomingBookingsQuery } from '../lib/api/bookings';
 import { getProfileQuery } from '../lib/api/members';
-import { useSession, useTodayStart } from './useSession';
+import { useSession, useSessionStart } from './useSession';
 import { useSubscription } from './useSubscription';
 
 /**
@@ -14,12 +14,12 @@ import { useSubscription } from './useSubscription';
  */
 export function useAvailability({ firstDate, dayCount, pilotId }) {
   const { member, timeZone } = useSession();
-  const todayStart = useTodayStart();
+  const sessionStart = useSessionStart();
   const canReadBookings = pilotId === member.id || (pilotId && isStaff(member));
   const base = useSubscription({
-    unavailabilities: getUnavailabilitiesQuery(todayStart),
+    unavailabilities: getUnavailabilitiesQuery(sessionStart),
     pilot: pilotId ? getProfileQuery(pilotId) : null,
-    pilotBookings: canReadBookings ? getUpcomingBookingsQuery(pilotId, todayStart) : null,
+    pilotBookings: canReadBookings ? getUpcomingBookingsQuery(pilotId, sessionStart) : null,
   });
   const days = useSubscription(getFreeBusyQueries(listDates(firstDate, dayCount)));
 

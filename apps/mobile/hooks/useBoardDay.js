@@ -1,10 +1,10 @@
-import { addDaysToDate, buildBusyIndex, getDayInterval } from '@ramplight/domain';
-import { useMemo } from 'react';
+import { addDaysToDate, buildBusyIndex, getDayInterval, listDates } from '@ramplight/domain';
+import { useDeferredValue, useMemo } from 'react';
 import { getUnavailabilitiesQuery } from '../lib/api/availability';
 import { getDayBookingsQuery } from '../lib/api/bookings';
 import { getProfilesQuery } from '../lib/api/members';
 import { useDirectory } from './useDirectory';
-import { useSession, useTodayStart } from './useSession';
+import { useSession, useSessionStart } from './useSession';
 import { usePrefetch, useSubscription } from './useSubscription';
 
 const EMPTY_LIST = [];
@@ -15,12 +15,15 @@ export function useBoardDay(date) {
   const subscription = useSubscription({
     bookings: getDayBookingsQuery(date),
     profiles: getProfilesQuery(),
-    unavailabilities: getUnavailabilitiesQuery(useTodayStart()),
+    unavailabilities: getUnavailabilitiesQuery(useSessionStart()),
   });
-  usePrefetch({
-    previous: getDayBookingsQuery(addDaysToDate(date, -1)),
-    next: getDayBookingsQuery(addDaysToDate(date, 1)),
-  });
+  // Deferred, so that the new day is drawn before the next one starts to load.
+  const drawnDate = useDeferredValue(date);
+  usePrefetch(
+    Object.fromEntries(
+      listDates(addDaysToDate(drawnDate, -1), 3).map((nearbyDate) => [nearbyDate, getDayBookingsQuery(nearbyDate)]),
+    ),
+  );
   const { bookings = EMPTY_LIST, profiles, unavailabilities = EMPTY_LIST } = subscription.partialData;
   const directory = useDirectory(profiles);
   const busyIndex = useMemo(

@@ -1,25 +1,19 @@
 import { ApiError } from '../lib/api/ApiError';
-import {
-  getBookingQuery,
-  getCheckedOutBookingsQuery,
-  getPastBookingsQuery,
-  getUpcomingBookingsQuery,
-} from '../lib/api/bookings';
+import { getBookingQuery, getPastBookingsQuery, getScheduleQueries } from '../lib/api/bookings';
 import { PAGE_SIZE } from './usePagedSubscription';
 import { useIsOffline } from './useServices';
-import { useSession, useTodayStart } from './useSession';
+import { useSession, useSessionStart } from './useSession';
 import { useSubscription } from './useSubscription';
 
 /** Subscribes to `data.booking`. Until the server answers, and offline, it comes from the member's stored schedule. */
 export function useBooking(bookingId) {
   const { member } = useSession();
-  const todayStart = useTodayStart();
+  const sessionStart = useSessionStart();
   const live = useSubscription({ booking: getBookingQuery(bookingId) });
   const isDisconnected = useIsOffline() || Boolean(live.error);
   const schedule = useSubscription({
-    upcoming: getUpcomingBookingsQuery(member.id, todayStart),
-    checkedOut: getCheckedOutBookingsQuery(member.id),
-    past: isDisconnected ? getPastBookingsQuery(member.id, todayStart, PAGE_SIZE) : null,
+    ...getScheduleQueries(member.id, sessionStart),
+    past: isDisconnected ? getPastBookingsQuery(member.id, sessionStart, PAGE_SIZE) : null,
   });
 
   if (live.data?.booking === null) {

@@ -1,21 +1,9 @@
-import { addDaysToDate, getEarliestStart, getInstant, getLocalDate, getLocalMinute, isStaff } from '@ramplight/domain';
+import { addDaysToDate, getEarliestStart, getInstant, isStaff } from '@ramplight/domain';
 import { useCallback, useState } from 'react';
-import { ANY_AIRCRAFT, getDefaultDuration, GROUND_LESSON } from '../lib/bookingDrafts';
+import { ANY_AIRCRAFT, getDefaultDuration } from '../lib/bookingDrafts';
 import { useRuleContext, useSession, useToday } from './useSession';
 
 const DEFAULT_START_MINUTE = 10 * 60;
-
-/** Returns the search for a booking that is moved or booked again. */
-export function buildSearchFromBooking(booking, timeZone) {
-  return {
-    date: getLocalDate(booking.startAt, timeZone),
-    startMinute: getLocalMinute(booking.startAt, timeZone),
-    durationMs: booking.endAt - booking.startAt,
-    aircraftFilter: booking.aircraftId ? ANY_AIRCRAFT : GROUND_LESSON,
-    instructorId: booking.instructorId,
-    memberId: booking.memberId,
-  };
-}
 
 /** Opens on today while a flight still fits before closing, and otherwise on tomorrow. */
 function buildDefaultSearch(ruleContext, today) {

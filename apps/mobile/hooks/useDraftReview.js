@@ -1,12 +1,6 @@
-import {
-  buildConflictError,
-  buildTimeViolationError,
-  checkBookingEligibility,
-  findTimeViolation,
-  getLocalDate,
-  SUGGESTION_DAY_COUNT,
-} from '@ramplight/domain';
-import { filterBookableAircraft } from '../lib/bookingDrafts';
+import { checkBookingEligibility, getLocalDate, SUGGESTION_DAY_COUNT } from '@ramplight/domain';
+import { filterBookableAircraft, findTimeError } from '../lib/bookingDrafts';
+import { indexById } from '../lib/indexById';
 import { useAvailability } from './useAvailability';
 import { useRuleContext, useSession } from './useSession';
 
@@ -27,7 +21,7 @@ function resolveAircraft(draft, fleet, findDraftConflict) {
  * is known, and `timeError`: the coded error for a broken limit or a conflict, or null.
  */
 export function useDraftReview(chosenDraft, { isFrozen }) {
-  const { organization, timeZone, fleet, aircraftById, currencyDefinitions } = useSession();
+  const { timeZone, fleet, aircraftById, currencyDefinitions } = useSession();
   const ruleContext = useRuleContext();
 
   const availability = useAvailability({
@@ -39,19 +33,18 @@ export function useDraftReview(chosenDraft, { isFrozen }) {
 
   // While a request is unanswered, the conflict that appears may be the caller's own new booking.
   const draft = isFrozen ? chosenDraft : resolveAircraft(chosenDraft, fleet, findDraftConflict);
-  const violationCode = isFrozen ? null : findTimeViolation(draft, ruleContext);
-  const conflict = isFrozen ? null : findDraftConflict(draft);
-  const conflictError = conflict && buildConflictError(conflict);
 
   return {
     draft,
     availability,
-    timeError: violationCode ? buildTimeViolationError(violationCode, draft, organization) : conflictError,
+    timeError: isFrozen
+      ? null
+      : findTimeError(draft, { conflict: findDraftConflict(draft), hasNewTime: true }, ruleContext),
     eligibility:
       pilot &&
       checkBookingEligibility(draft, {
         aircraftById,
-        profilesById: new Map([[pilot.id, pilot]]),
+        profilesById: indexById([pilot]),
         currencyDefinitions,
         timeZone,
       }),

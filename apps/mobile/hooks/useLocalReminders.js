@@ -26,7 +26,7 @@ export function useLocalReminders() {
 
   useEffect(() => {
     if (serializedReminders) {
-      device.notifications.setReminders(JSON.parse(serializedReminders));
+      device.notifications.setReminders(JSON.parse(serializedReminders), organization.id);
     }
-  }, [device, serializedReminders]);
+  }, [device, serializedReminders, organization.id]);
 }

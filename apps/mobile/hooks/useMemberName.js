@@ -1,13 +1,20 @@
 import { isInstructorOrStaff } from '@ramplight/domain';
 import { getProfileQuery } from '../lib/api/members';
+import { useIsOffline } from './useServices';
 import { useSession } from './useSession';
+import { useStudentProfilesQuery } from './useStudentProfilesQuery';
 import { useSubscription } from './useSubscription';
 
 /** Returns a member's name, or null while it loads and when the caller may not see it. */
 export function useMemberName(memberId) {
   const { member, instructors } = useSession();
-  const knownPerson = [member, ...instructors].find(({ id }) => id === memberId);
-  const shouldRead = memberId && !knownPerson && isInstructorOrStaff(member);
-  const { data } = useSubscription({ profile: shouldRead ? getProfileQuery(memberId) : null });
-  return (knownPerson ?? data?.profile)?.fullName ?? null;
+  const isOffline = useIsOffline();
+  const findMember = (people) => people?.find(({ id }) => id === memberId);
+  const knownPerson = findMember([member, ...instructors]);
+  const shouldRead = Boolean(memberId) && !knownPerson && isInstructorOrStaff(member);
+  const live = useSubscription({ profile: shouldRead ? getProfileQuery(memberId) : null });
+  const stored = useSubscription({
+    students: useStudentProfilesQuery(shouldRead && (isOffline || Boolean(live.error))),
+  });
+  return (knownPerson ?? live.data?.profile ?? findMember(stored.data?.students))?.fullName ?? null;
 }

@@ -1,9 +1,10 @@
 import { getCurrencyRecordQueries } from '../lib/api/currency';
-import { useSession, useToday } from './useSession';
+import { useSession } from './useSession';
+import { useStudentProfilesQuery } from './useStudentProfilesQuery';
 import { usePrefetch } from './useSubscription';
 
-/** Keeps the stored copy of the member's currency fresh, whether or not its screen has been opened. */
+/** Keeps the stored copies of the member's currency and students fresh, whether or not a screen shows them. */
 export function useOfflineCopies() {
-  const { member } = useSession();
-  usePrefetch(getCurrencyRecordQueries(member.id, useToday()));
+  const { member, sessionDate } = useSession();
+  usePrefetch({ ...getCurrencyRecordQueries(member.id, sessionDate), students: useStudentProfilesQuery(true) });
 }

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { getFreeBusyQueries, getUnavailabilitiesQuery } from '../lib/api/availability';
 import { getProfilesQuery } from '../lib/api/members';
 import { useDirectory } from './useDirectory';
-import { useSession, useTodayStart } from './useSession';
+import { useSession, useSessionStart } from './useSession';
 import { useSubscription } from './useSubscription';
 
 /** Subscribes to what the replacement rules need for `bookings`: `data` is { busyIndex, directory }. */
@@ -13,7 +13,7 @@ export function useReplacementData(bookings) {
   const dates = uniq(bookings.flatMap(({ localDates }) => localDates)).sort();
   const subscription = useSubscription({
     profiles: getProfilesQuery(),
-    unavailabilities: getUnavailabilitiesQuery(useTodayStart()),
+    unavailabilities: getUnavailabilitiesQuery(useSessionStart()),
     ...getFreeBusyQueries(dates),
   });
   const directory = useDirectory(subscription.data?.profiles);

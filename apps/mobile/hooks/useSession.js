@@ -1,4 +1,4 @@
-import { getDayInterval, getLocalDate } from '@ramplight/domain';
+import { getInstant, getLocalDate } from '@ramplight/domain';
 import { createContext, use, useMemo } from 'react';
 import { useStatusStore } from './useServices';
 
@@ -6,7 +6,8 @@ export const SessionContext = createContext(null);
 
 /**
  * Returns the live data that every signed-in screen can rely on:
- * { organization, timeZone, member, profile, memberships, fleet, aircraftById, instructors, currencyDefinitions }.
+ * organization, timeZone, sessionDate, member, profile, memberships, fleet, aircraftById, instructors,
+ * currencyDefinitions and definitionsById.
  */
 export function useSession() {
   return use(SessionContext);
@@ -22,9 +23,13 @@ export function useToday() {
   return useStatusStore((state) => getLocalDate(state.now, timeZone));
 }
 
-/** Returns the first instant of today. Queries use it in place of the clock, so that they stay the same all day. */
-export function useTodayStart() {
-  return getDayInterval(useToday(), useSession().timeZone).startAt;
+/**
+ * Returns the first instant of `sessionDate`, the date on which the app was opened. Queries use it in place of the
+ * clock, so that no listener restarts, and no open form is lost, at midnight.
+ */
+export function useSessionStart() {
+  const { sessionDate, timeZone } = useSession();
+  return getInstant(sessionDate, 0, timeZone);
 }
 
 /** Returns the { organization, member, now } that the domain's booking rules take. */

@@ -1,9 +1,11 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { formatErrorSentence } from '../lib/text/errorMessages';
 import { useClient, useShowMessage } from './useServices';
 
 /**
  * The one way to send a request from lib/api. Returns a submission: { submit(input), isSubmitting, error, clearError }.
- * `successMessage` is text or a function of the result. `onSuccess` gets (result, input).
+ * `successMessage` is text or a function of the result. `onSuccess` gets (result, input). If the user has left
+ * by the time of the reply, no callback runs and the snackbar reports the outcome.
  */
 export function useSubmit(sendRequest, { successMessage, onSuccess, onError } = {}) {
   const client = useClient();
@@ -11,13 +13,31 @@ export function useSubmit(sendRequest, { successMessage, onSuccess, onError } = 
   const [state, setState] = useState({ isSubmitting: false, error: null });
   // A second tap can arrive before the render that disables the button.
   const isInFlightRef = useRef(false);
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  function reportFailure(error, input) {
+    if (isMountedRef.current) {
+      onError?.(error, input);
+    } else {
+      showMessage(formatErrorSentence(error));
+    }
+  }
 
   function reportSuccess(result, input) {
     if (successMessage) {
       showMessage(typeof successMessage === 'function' ? successMessage(result) : successMessage);
       client.device.haptics.signalSuccess();
     }
-    onSuccess?.(result, input);
+    if (isMountedRef.current) {
+      onSuccess?.(result, input);
+    }
   }
 
   async function submitInput(input) {
@@ -31,7 +51,7 @@ export function useSubmit(sendRequest, { successMessage, onSuccess, onError } = 
       setState({ isSubmitting: false, error: null });
     } catch (error) {
       setState({ isSubmitting: false, error });
-      onError?.(error, input);
+      reportFailure(error, input);
     } finally {
       isInFlightRef.current = false;
     }

@@ -3,16 +3,21 @@ import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useServices, useSessionStore } from './useServices';
+import { useSession } from './useSession';
 
 const SKIPPED_ENTRY = { data: null, updatedAt: Infinity, isLive: true };
 
-function buildCacheKey(query, userId, orgId) {
+function buildCacheKey(query, { userId, orgId, memberId }) {
   if (!query) {
     return null;
   }
   const { collectionPath } = query;
   const absolutePath = collectionPath.startsWith('/') ? collectionPath : `/organizations/${orgId}/${collectionPath}`;
-  return JSON.stringify({ userId, query: { ...query, collectionPath: absolutePath } });
+  const isOtherMembers = memberId && query.ownerId && query.ownerId !== memberId;
+  return JSON.stringify({
+    userId,
+    query: { ...query, collectionPath: absolutePath, storageKey: isOtherMembers ? undefined : query.storageKey },
+  });
 }
 
 /** Keeps named queries loaded without rendering on their results. Returns their names and cache keys. */
@@ -21,15 +26,18 @@ export function usePrefetch(queries) {
   const userId = useSessionStore((state) => state.user?.id);
   const orgId = useSessionStore((state) => state.orgId);
 
+  // The session does not exist yet while its own queries load.
+  const memberId = useSession()?.member.id;
+
   // Callers build `queries` on each render, so it is compared by value.
   const serializedQueries = JSON.stringify(queries);
   const retained = useMemo(() => {
     const stableQueries = JSON.parse(serializedQueries);
     return {
       names: Object.keys(stableQueries),
-      keys: Object.values(stableQueries).map((query) => buildCacheKey(query, userId, orgId)),
+      keys: Object.values(stableQueries).map((query) => buildCacheKey(query, { userId, orgId, memberId })),
     };
-  }, [serializedQueries, userId, orgId]);
+  }, [serializedQueries, userId, orgId, memberId]);
 
   useEffect(() => {
     const releases = retained.keys.filter(Boolean).map(subscriptionCache.retainQuery);

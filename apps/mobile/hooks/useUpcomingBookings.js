@@ -1,7 +1,7 @@
 import { partition, sortBy, unionBy } from 'es-toolkit';
 import { useMemo } from 'react';
-import { getCheckedOutBookingsQuery, getUpcomingBookingsQuery } from '../lib/api/bookings';
-import { useNow, useTodayStart } from './useSession';
+import { getScheduleQueries } from '../lib/api/bookings';
+import { useNow, useSessionStart } from './useSession';
 import { useSubscription } from './useSubscription';
 
 /**
@@ -10,17 +10,14 @@ import { useSubscription } from './useSubscription';
  */
 export function useUpcomingBookings(memberId) {
   const now = useNow();
-  const subscription = useSubscription({
-    fromToday: getUpcomingBookingsQuery(memberId, useTodayStart()),
-    checkedOut: getCheckedOutBookingsQuery(memberId),
-  });
+  const subscription = useSubscription(getScheduleQueries(memberId, useSessionStart()));
 
   return useMemo(() => {
     if (!subscription.data) {
       return subscription;
     }
     const bookings = sortBy(
-      unionBy(subscription.data.fromToday, subscription.data.checkedOut, ({ id }) => id),
+      unionBy(subscription.data.upcoming, subscription.data.checkedOut, ({ id }) => id),
       ['startAt'],
     );
     const isUpcoming = ({ status, endAt }) => status === 'checked_out' || (status !== 'completed' && endAt > now);

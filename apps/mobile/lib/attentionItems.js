@@ -1,11 +1,6 @@
-import {
-  checkBookingEligibility,
-  findNotCurrentCheck,
-  forecastDueDate,
-  isOverdue,
-  listInspectionStatuses,
-} from '@ramplight/domain';
+import { checkBookingEligibility, findNotCurrentCheck, isOverdue } from '@ramplight/domain';
 import { groupBy } from 'es-toolkit';
+import { listInspectionForecasts } from './inspectionForecasts';
 
 // An attention item is { key, kind } and the records that its card shows.
 
@@ -53,17 +48,6 @@ export function groupUpcomingByAircraft(freeBusyDays, now) {
     Object.values(entriesByBookingId).filter(({ endAt }) => endAt > now),
     ({ aircraftId }) => aircraftId,
   );
-}
-
-/** Returns the aircraft's inspection statuses, with the date on which `bookings` use up each tach-based one. */
-export function listInspectionForecasts(aircraft, { bookings, today, timeZone }) {
-  return listInspectionStatuses(aircraft, today).map((inspection) => ({
-    ...inspection,
-    forecastDate:
-      inspection.remainingHours > 0
-        ? forecastDueDate({ remainingHours: inspection.remainingHours, bookings, timeZone })
-        : null,
-  }));
 }
 
 /** Returns what staff need to act on, most urgent kind first. */

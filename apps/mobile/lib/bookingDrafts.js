@@ -1,4 +1,13 @@
-import { HOUR_MS, isSameAircraftType, isStaff } from '@ramplight/domain';
+import {
+  buildConflictError,
+  buildTimeViolationError,
+  findTimeViolation,
+  getLocalDate,
+  getLocalMinute,
+  HOUR_MS,
+  isSameAircraftType,
+  isStaff,
+} from '@ramplight/domain';
 
 const DEFAULT_DURATION_HOURS = 2;
 
@@ -8,6 +17,18 @@ export const GROUND_LESSON = { isGroundLesson: true };
 
 export function getDefaultDuration({ maxBookingHours }) {
   return Math.min(DEFAULT_DURATION_HOURS, maxBookingHours) * HOUR_MS;
+}
+
+/** Returns the grid's search for the time and people of a booking or draft. */
+export function buildSearchFromBooking(booking, timeZone) {
+  return {
+    date: getLocalDate(booking.startAt, timeZone),
+    startMinute: getLocalMinute(booking.startAt, timeZone),
+    durationMs: booking.endAt - booking.startAt,
+    aircraftFilter: booking.aircraftId ? ANY_AIRCRAFT : GROUND_LESSON,
+    instructorId: booking.instructorId,
+    memberId: booking.memberId,
+  };
 }
 
 /** Aircraft in maintenance or retired are never offered. */
@@ -27,4 +48,13 @@ export function assignPilot({ instructorId }, memberId, caller) {
 
 export function canChangeInstructor({ memberId }, caller) {
   return isStaff(caller) || memberId === caller.id;
+}
+
+/** Returns the error that the server would give for a draft's time: a broken limit, then its `conflict`, or null. */
+export function findTimeError(draft, { conflict, hasNewTime }, ruleContext) {
+  const violationCode = hasNewTime && findTimeViolation(draft, ruleContext);
+  if (violationCode) {
+    return buildTimeViolationError(violationCode, draft, ruleContext.organization);
+  }
+  return conflict && buildConflictError(conflict);
 }

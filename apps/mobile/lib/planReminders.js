@@ -10,8 +10,6 @@ import {
 } from '@ramplight/domain';
 import { formatAircraftName } from './text/bookingText';
 
-// iOS keeps only this many pending notifications.
-const MAX_PENDING_COUNT = 64;
 const FLIGHT_REMINDER_LEAD_HOURS = 2;
 const EXPIRY_REMINDER_LOCAL_MINUTE = 9 * 60;
 
@@ -32,7 +30,7 @@ function listExpiryReminders({ currencyStatuses, organization }) {
     .filter(({ expiresAt }) => expiresAt !== null && expiresAt !== NO_EXPIRY)
     .flatMap((status) =>
       REMINDER_DAY_OFFSETS.map((dayOffset) => ({
-        id: `${status.key}:${dayOffset}`,
+        id: `${organization.id}:${status.key}:${dayOffset}`,
         at: getInstant(
           addDaysToDate(status.expiresAt, -dayOffset),
           EXPIRY_REMINDER_LOCAL_MINUTE,
@@ -44,13 +42,12 @@ function listExpiryReminders({ currencyStatuses, organization }) {
     );
 }
 
-/** Returns the local notifications that should be pending: the earliest ones that the preferences allow. */
+/** Returns the local notifications that should be pending for one organization, earliest first. */
 export function planReminders({ preferences, now, ...sources }) {
   return [
     ...(isChannelEnabled(preferences, 'flightReminder', 'Device') ? listFlightReminders(sources) : []),
     ...(isChannelEnabled(preferences, 'currency', 'Device') ? listExpiryReminders(sources) : []),
   ]
     .filter(({ at }) => at > now)
-    .sort((first, second) => first.at - second.at)
-    .slice(0, MAX_PENDING_COUNT);
+    .sort((first, second) => first.at - second.at);
 }

@@ -34,6 +34,7 @@ import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { RulesScreen } from '../screens/settings/RulesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SetupScreen } from '../screens/settings/SetupScreen';
+import { STACK_OPTIONS } from './stackOptions';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -94,7 +95,7 @@ export function MemberNavigator() {
     ...(isAdmin(member) && ADMIN_SCREENS),
   };
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
       {Object.entries(screens).map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component} />
       ))}

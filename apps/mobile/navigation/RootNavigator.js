@@ -1,3 +1,4 @@
+import { useBackPress } from '../hooks/useBackPress';
 import { useSessionStore } from '../hooks/useServices';
 import { AcceptInviteScreen } from '../screens/auth/AcceptInviteScreen';
 import { CompleteSignInScreen } from '../screens/auth/CompleteSignInScreen';
@@ -18,6 +19,7 @@ export function RootNavigator() {
   const pendingLink = useSessionStore((state) => state.pendingLink);
   const closeLink = useSessionStore((state) => state.closeLink);
   const LinkScreen = SCREEN_BY_LINK_NAME[pendingLink?.name];
+  useBackPress(closeLink, Boolean(LinkScreen));
 
   if (!isRestored) {
     return null;

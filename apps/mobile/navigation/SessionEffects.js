@@ -2,27 +2,29 @@ import { useEffect } from 'react';
 import { useLocalReminders } from '../hooks/useLocalReminders';
 import { useOfflineCopies } from '../hooks/useOfflineCopies';
 import { useOpenTarget } from '../hooks/useOpenTarget';
-import { useSessionStore } from '../hooks/useServices';
+import { useSessionStore, useStatusStore } from '../hooks/useServices';
 import { useSession } from '../hooks/useSession';
 
 /** The background work of a session. It is a component so that its updates do not render the tabs. */
 export function SessionEffects() {
   const pendingLink = useSessionStore((state) => state.pendingLink);
   const closeLink = useSessionStore((state) => state.closeLink);
+  const hasOpenSheet = useStatusStore((state) => state.openSheetCount > 0);
   const { organization } = useSession();
   const openTarget = useOpenTarget();
 
   useOfflineCopies();
   useLocalReminders();
   useEffect(() => {
-    if (pendingLink?.name !== 'notification') {
+    // A sheet would cover the target. One with unsaved changes stays open, and the target waits for it.
+    if (pendingLink?.name !== 'notification' || hasOpenSheet) {
       return;
     }
     closeLink();
     if (pendingLink.parameters.orgId === organization.id) {
       openTarget(pendingLink.parameters);
     }
-  }, [pendingLink, closeLink, openTarget, organization.id]);
+  }, [pendingLink, hasOpenSheet, closeLink, openTarget, organization.id]);
 
   return null;
 }

@@ -1,13 +1,27 @@
-import { useMemo } from 'react';
+import { getLocalDate } from '@ramplight/domain';
+import { useMemo, useState } from 'react';
 import { SessionContext } from '../hooks/useSession';
 import { useSubscription } from '../hooks/useSubscription';
 import { getFleetQuery } from '../lib/api/aircraft';
 import { getCurrencyDefinitionsQuery } from '../lib/api/currency';
 import { getInstructorsQuery, getOwnMemberQuery, getProfileQuery } from '../lib/api/members';
 import { getOrganizationQuery } from '../lib/api/organizations';
+import { indexById } from '../lib/indexById';
 import { StartupScreen } from '../screens/auth/StartupScreen';
 import { MemberNavigator } from './MemberNavigator';
 import { NavigationRoot } from './NavigationRoot';
+
+function buildSession(data, memberships, openedAt) {
+  const timeZone = data.organization.timezone;
+  return {
+    ...data,
+    memberships,
+    timeZone,
+    sessionDate: getLocalDate(openedAt, timeZone),
+    aircraftById: indexById(data.fleet),
+    definitionsById: indexById(data.currencyDefinitions),
+  };
+}
 
 /** Loads what useSession provides, from the stored copy first, and then shows the signed-in screens. */
 export function SessionGate({ membership, memberships }) {
@@ -20,16 +34,8 @@ export function SessionGate({ membership, memberships }) {
     currencyDefinitions: getCurrencyDefinitionsQuery(),
   });
   const { data } = subscription;
-  const session = useMemo(
-    () =>
-      data && {
-        ...data,
-        memberships,
-        timeZone: data.organization.timezone,
-        aircraftById: new Map(data.fleet.map((aircraft) => [aircraft.id, aircraft])),
-      },
-    [data, memberships],
-  );
+  const [openedAt] = useState(Date.now);
+  const session = useMemo(() => data && buildSession(data, memberships, openedAt), [data, memberships, openedAt]);
 
   if (!session) {
     return <StartupScreen source={subscription} />;

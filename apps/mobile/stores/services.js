@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 import { subscribeToUser } from '../lib/api/auth';
+import { resetConnection } from '../lib/api/connection';
 import { parseLink } from '../lib/parseLink';
 import { clearStoredCopies } from '../lib/storedCopies';
 import { createSessionStore } from './sessionStore';
@@ -18,6 +19,36 @@ export function createServices({ firebase, device }) {
   };
 }
 
+function trackConnection({ firebase, device, statusStore, subscriptionCache }) {
+  function reconnectListeners() {
+    subscriptionCache.listFailedKeys().forEach(subscriptionCache.retryQuery);
+    resetConnection(firebase);
+  }
+
+  function handleConnectivityChange(isOffline) {
+    if (statusStore.getState().isOffline && !isOffline) {
+      reconnectListeners();
+    }
+    statusStore.setState({ isOffline });
+  }
+
+  function handleForeground() {
+    if (!statusStore.getState().isOffline && subscriptionCache.listFailedKeys().length > 0) {
+      reconnectListeners();
+    }
+  }
+
+  return [
+    device.connectivity.subscribeToConnectivity(handleConnectivityChange),
+    subscribeToForeground(handleForeground),
+  ];
+}
+
+function subscribeToForeground(listener) {
+  const subscription = AppState.addEventListener('change', (state) => state === 'active' && listener());
+  return () => subscription.remove();
+}
+
 function trackStatus({ device, statusStore }) {
   const refreshClock = () => statusStore.setState({ now: Date.now() });
   // Timers stop in the background, where the date and the permission can both change.
@@ -28,12 +59,7 @@ function trackStatus({ device, statusStore }) {
 
   refreshAll();
   const clockTimer = setInterval(refreshClock, CLOCK_INTERVAL_MS);
-  const appStateSubscription = AppState.addEventListener('change', (state) => state === 'active' && refreshAll());
-  return [
-    () => clearInterval(clockTimer),
-    () => appStateSubscription.remove(),
-    device.connectivity.subscribeToConnectivity((isOffline) => statusStore.setState({ isOffline })),
-  ];
+  return [() => clearInterval(clockTimer), subscribeToForeground(refreshAll)];
 }
 
 function trackSession({ firebase, device, sessionStore }) {
@@ -61,7 +87,7 @@ function trackSession({ firebase, device, sessionStore }) {
 /** Connects the stores to Firebase Auth and the device. Returns the function that disconnects them. */
 export function startServices(services) {
   const runAll = (callbacks) => callbacks.forEach((callback) => callback());
-  const statusCleanups = trackStatus(services);
+  const statusCleanups = [...trackStatus(services), ...trackConnection(services)];
   const sessionCleanups = Promise.resolve(services.sessionStore.persist.rehydrate()).then(() => trackSession(services));
   return () => {
     runAll(statusCleanups);

@@ -1,12 +1,18 @@
 import { createStore } from 'zustand';
 
-/** The clock, the connection, the notification permission and the snackbar. */
+/** The clock, the connection, the notification permission, the snackbar and the open sheets. */
 export function createStatusStore() {
   return createStore((set) => ({
     now: Date.now(),
     isOffline: false,
     hasNotificationPermission: null,
     snackbarMessage: null,
+    openSheetCount: 0,
+    /** Counts a sheet as open until the returned function is called. */
+    trackOpenSheet() {
+      set((state) => ({ openSheetCount: state.openSheetCount + 1 }));
+      return () => set((state) => ({ openSheetCount: state.openSheetCount - 1 }));
+    },
     setNotificationPermission: (hasNotificationPermission) => set({ hasNotificationPermission }),
     showMessage: (snackbarMessage) => set({ snackbarMessage }),
     hideMessage: () => set({ snackbarMessage: null }),

@@ -72,5 +72,9 @@ export function createSubscriptionCache(firestore) {
     };
   }
 
-  return { store, retainQuery, retryQuery };
+  function listFailedKeys() {
+    return [...listeners.keys()].filter((key) => store.getState()[key]?.error);
+  }
+
+  return { store, retainQuery, retryQuery, listFailedKeys };
 }

@@ -17,11 +17,11 @@ export function BrandHero() {
   const runwayHeight = clamp((height - 500) * 0.36, 0, RUNWAY_HEIGHT);
 
   function renderLightPair(index) {
-    const nearness = ((index + 1) / LIGHT_PAIR_COUNT) ** 1.7;
-    const offsetX = 10 + nearness * 156;
-    const lightProps = { cy: 3 + nearness * 110, r: 1 + nearness * 4, fill: colors.action };
+    const perspectiveScale = ((index + 1) / LIGHT_PAIR_COUNT) ** 1.7;
+    const offsetX = 10 + perspectiveScale * 156;
+    const lightProps = { cy: 3 + perspectiveScale * 110, r: 1 + perspectiveScale * 4, fill: colors.action };
     return (
-      <G key={index} opacity={0.45 + nearness * 0.5}>
+      <G key={index} opacity={0.45 + perspectiveScale * 0.5}>
         <Circle cx={RUNWAY_WIDTH / 2 - offsetX} {...lightProps} />
         <Circle cx={RUNWAY_WIDTH / 2 + offsetX} {...lightProps} />
       </G>

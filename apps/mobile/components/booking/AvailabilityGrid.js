@@ -81,7 +81,7 @@ export function AvailabilityGrid({ search, availability, aircraftList, movedBook
     bookableRows.find((row) => eligibleAircraft.some(({ id }) => id === row.id) && isFree(row)) ??
     bookableRows.find(isFree);
 
-  function renderTrack(row) {
+  function renderTrack(row, renderedInterval) {
     const resourceIds = [row.id, ...listClosureScopes(row.resources ?? {})];
     const busyIntervals = row.isPilot ? pilotIntervals : resourceIds.flatMap(listIntervals);
     const canJoinStandby = ({ bookingId, endAt }) =>
@@ -93,6 +93,7 @@ export function AvailabilityGrid({ search, availability, aircraftList, movedBook
       <AvailabilityTrack
         row={row}
         scale={scale}
+        renderedInterval={renderedInterval}
         search={search}
         busyIntervals={busyIntervals}
         earliestStart={earliestStart}

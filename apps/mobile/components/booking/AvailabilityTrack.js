@@ -8,6 +8,7 @@ import { UnavailableBlock } from '../timeline/UnavailableBlock';
 export function AvailabilityTrack({
   row,
   scale,
+  renderedInterval,
   search,
   busyIntervals,
   earliestStart,
@@ -41,13 +42,14 @@ export function AvailabilityTrack({
     <>
       <BookableTime
         scale={scale}
+        renderedInterval={renderedInterval}
         busyIntervals={row.resources ? busyIntervals : [scale.day]}
         earliestStart={earliestStart}
         durationMs={durationMs}
         rowTitle={row.title}
         onSelect={(tappedInterval) => onSelect({ ...row.resources, ...tappedInterval })}
       />
-      {busyIntervals.map(renderBusyInterval)}
+      {busyIntervals.filter((busyInterval) => hasOverlap(busyInterval, renderedInterval)).map(renderBusyInterval)}
       {isOffered && (
         <TimelineBlock
           scale={scale}

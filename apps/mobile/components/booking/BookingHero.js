@@ -1,5 +1,5 @@
 import { formatTimeRange } from '@ramplight/domain';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useNow, useSession } from '../../hooks/useSession';
 import { formatAircraftName, getStatusAppearance } from '../../lib/text/bookingText';
@@ -13,10 +13,9 @@ export function BookingHero({ booking, caption, footnote, onPress }) {
   const { timeZone, aircraftById } = useSession();
   const { label, icon } = getStatusAppearance(booking, useNow());
   const { width } = useWindowDimensions();
-  const Container = onPress ? Touchable : View;
 
   return (
-    <Container onPress={onPress} style={[styles.hero, { backgroundColor: colors.heroStart }]}>
+    <Touchable onPress={onPress} style={[styles.hero, { backgroundColor: colors.heroStart }]}>
       <GradientFill from="heroStart" to="heroEnd" isDiagonal />
       <Icon
         name={booking.aircraftId ? 'airplane' : 'school'}
@@ -41,7 +40,7 @@ export function BookingHero({ booking, caption, footnote, onPress }) {
           {footnote}
         </Text>
       )}
-    </Container>
+    </Touchable>
   );
 }
 

@@ -13,7 +13,7 @@ const RESULT_ORDER = ['failed', 'warning', 'covered', 'passed'];
 
 /** Lists every check of a draft, problems first, each with the remedy that applies. */
 export function EligibilityChecks({ eligibility, draft, availability, onChange }) {
-  const { member, instructors, currencyDefinitions } = useSession();
+  const { member, instructors, definitionsById } = useSession();
   const [checkToRecord, setCheckToRecord] = useState(null);
   const checks = sortBy(eligibility.checks, [({ result }) => RESULT_ORDER.indexOf(result)]);
   const firstCheckForInstructor = checks.find(
@@ -39,7 +39,7 @@ export function EligibilityChecks({ eligibility, draft, availability, onChange }
   }
 
   function renderRemedies(check) {
-    const definition = currencyDefinitions.find(({ id }) => id === check.definitionId);
+    const definition = definitionsById.get(check.definitionId);
     const isUnmet = check.result === 'failed' || check.result === 'warning';
     const canRecord =
       isUnmet && check.kind && check.kind !== 'endorsement' && canEnterCurrencyItem(member, draft, definition);

@@ -1,6 +1,6 @@
 import { addDaysToDate, SUGGESTION_DAY_COUNT } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useDeferredValue, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAvailability } from '../../hooks/useAvailability';
 import { useBookingSearch } from '../../hooks/useBookingSearch';
@@ -24,7 +24,7 @@ export function FlightSearch({ title, initialSearch, movedBooking }) {
   const { date, memberId, instructorId, durationMs, aircraftFilter } = search;
   // The day before and the days that "Next free" searches stay loaded, so changing the date draws at once.
   const availability = useAvailability({
-    firstDate: addDaysToDate(date, -1),
+    firstDate: addDaysToDate(useDeferredValue(date), -1),
     dayCount: SUGGESTION_DAY_COUNT + 1,
     pilotId: memberId,
   });
@@ -35,7 +35,11 @@ export function FlightSearch({ title, initialSearch, movedBooking }) {
 
   function handleSelect(selection) {
     const draft = { id: movedBooking?.id, memberId, instructorId, ...selection };
-    navigation.navigate('ConfirmBooking', { draft, hadConflict: Boolean(availability.findDraftConflict(draft)) });
+    navigation.navigate('ConfirmBooking', {
+      draft,
+      isFromGrid: true,
+      hadConflict: Boolean(availability.findDraftConflict(draft)),
+    });
   }
 
   if (fleet.every(({ status }) => status === 'retired') && !aircraftFilter.isGroundLesson) {

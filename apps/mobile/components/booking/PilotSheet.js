@@ -1,72 +1,15 @@
-import { isStaff } from '@ramplight/domain';
-import { sortBy } from 'es-toolkit';
-import { useMemo } from 'react';
-import { usePeopleSearch } from '../../hooks/usePeopleSearch';
-import { useSession } from '../../hooks/useSession';
-import { useSubmit } from '../../hooks/useSubmit';
-import { useSubscription } from '../../hooks/useSubscription';
-import { createMember, getProfilesQuery } from '../../lib/api/members';
-import { ROLE_LABELS } from '../../lib/text/commonText';
-import {
-  Avatar,
-  EmptyState,
-  ErrorNotice,
-  Hint,
-  OptionList,
-  PendingContent,
-  SearchField,
-  Sheet,
-  SubmitButton,
-} from '../ui';
+import { Sheet } from '../ui';
+import { PilotSearch } from './PilotSearch';
 
-const MAX_OPTION_COUNT = 30;
-
-/** Chooses whom a booking is for. Staff can also add the typed name as a walk-in. */
 export function PilotSheet({ value, onSelect, onClose }) {
-  const { member } = useSession();
-  const subscription = useSubscription({ profiles: getProfilesQuery() });
-  const profiles = subscription.data?.profiles;
-  const activeProfiles = useMemo(() => profiles?.filter(({ active }) => active) ?? [], [profiles]);
-  const { searchText, setSearchText, matches } = usePeopleSearch(activeProfiles);
-  const typedName = searchText.trim();
-
   function handleSelect(memberId) {
     onClose();
     onSelect(memberId);
   }
 
-  const walkIn = useSubmit(createMember, {
-    successMessage: 'Walk-in added',
-    onSuccess: ({ memberId }) => handleSelect(memberId),
-  });
-  const options = sortBy(matches, [({ id }) => (id === member.id ? 0 : 1)])
-    .slice(0, MAX_OPTION_COUNT)
-    .map(({ id, fullName, role }) => ({
-      value: id,
-      label: fullName,
-      detail: id === member.id ? 'You' : ROLE_LABELS[role],
-      leading: <Avatar fullName={fullName} />,
-    }));
-
   return (
     <Sheet title="Who is flying?" isFullHeight onClose={onClose}>
-      <SearchField label="Search by name" value={searchText} onChange={setSearchText} />
-      {!profiles && <PendingContent source={subscription} isCompact />}
-      {options.length > 0 && <OptionList options={options} value={value} onSelect={handleSelect} />}
-      {matches.length > MAX_OPTION_COUNT && <Hint isCentered>Type a name to see the others.</Hint>}
-      {profiles && matches.length === 0 && (
-        <EmptyState isCompact icon="account-search-outline" title="Nobody by that name" />
-      )}
-      <ErrorNotice error={walkIn.error} />
-      {isStaff(member) && typedName !== '' && (
-        <SubmitButton
-          submission={walkIn}
-          variant="outlined"
-          icon="account-plus-outline"
-          label={`Add “${typedName}” as a walk-in`}
-          onPress={() => walkIn.submit({ fullName: typedName, role: 'pilot' })}
-        />
-      )}
+      <PilotSearch value={value} onSelect={handleSelect} />
     </Sheet>
   );
 }

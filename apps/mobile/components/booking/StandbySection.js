@@ -1,5 +1,5 @@
 import { formatTimeRange, getLocalDate } from '@ramplight/domain';
-import { useNow, useSession, useTodayStart } from '../../hooks/useSession';
+import { useNow, useSession, useSessionStart } from '../../hooks/useSession';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getStandbyRequestsQuery, leaveStandby } from '../../lib/api/bookings';
 import { formatAircraftName } from '../../lib/text/bookingText';
@@ -9,7 +9,7 @@ import { Card, DateTile, ListRow, RequestButton, Section } from '../ui';
 export function StandbySection() {
   const { member, timeZone, aircraftById } = useSession();
   const now = useNow();
-  const { data } = useSubscription({ requests: getStandbyRequestsQuery(member.id, useTodayStart()) });
+  const { data } = useSubscription({ requests: getStandbyRequestsQuery(member.id, useSessionStart()) });
   const requests = data?.requests.filter(({ endAt }) => endAt > now) ?? [];
 
   if (requests.length === 0) {

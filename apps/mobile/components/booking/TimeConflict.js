@@ -1,13 +1,13 @@
 import { getLocalDate } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useSession } from '../../hooks/useSession';
-import { filterBookableAircraft } from '../../lib/bookingDrafts';
+import { buildSearchFromBooking, filterBookableAircraft } from '../../lib/bookingDrafts';
 import { describeError, describeKnownConflict } from '../../lib/text/errorMessages';
 import { InlineActions, Notice, TextButton } from '../ui';
 import { NextFreeTimes } from './NextFreeTimes';
 
 /** Says why a draft's time does not work, and offers the grid and the next free times. */
-export function TimeConflict({ error, draft, availability, wasFree, onChange }) {
+export function TimeConflict({ error, draft, availability, wasFree, isFromGrid, onChange }) {
   const navigation = useNavigation();
   const { member, timeZone, fleet, aircraftById } = useSession();
   const aircraft = aircraftById.get(draft.aircraftId);
@@ -16,11 +16,20 @@ export function TimeConflict({ error, draft, availability, wasFree, onChange }) 
   const message =
     wasFree && error.code === 'slot_taken' ? describeError(error) : describeKnownConflict(error, otherPilotName);
 
+  /** A draft from Home or a notification has no grid behind it, so one opens in its place. */
+  function openGrid() {
+    if (isFromGrid) {
+      navigation.goBack();
+    } else {
+      navigation.replace('ChooseTime', { booking: draft.id && draft, search: buildSearchFromBooking(draft, timeZone) });
+    }
+  }
+
   return (
     <>
       <Notice role="alert" tone="error" {...message}>
         <InlineActions>
-          <TextButton label="Back to the grid" color="error" onPress={navigation.goBack} />
+          <TextButton label="Back to the grid" color="error" onPress={openGrid} />
         </InlineActions>
       </Notice>
       {aircraft && (

@@ -27,10 +27,10 @@ const MISSING_FIELD_MESSAGES = {
 
 /** Adds an entry for `requirement`, { kind, label, definitionId }, or edits `item`. */
 export function CurrencyItemSheet({ memberId, requirement, item, onClose }) {
-  const { member, currencyDefinitions } = useSession();
+  const { member, definitionsById } = useSession();
   const today = useToday();
   const { kind, definitionId = null } = requirement;
-  const definition = currencyDefinitions.find(({ id }) => id === definitionId);
+  const definition = definitionsById.get(definitionId);
   const newValues = { medicalClass: 'third', lastDate: today, expiresAt: null, count: REQUIRED_LANDING_COUNT };
 
   function findMissingFields(values) {

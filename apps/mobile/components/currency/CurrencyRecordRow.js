@@ -49,8 +49,10 @@ export function CurrencyRecordRow({ record, isReplaced = false }) {
                 successMessage="Verified"
               />
             )}
-            {canEdit && <TextButton label="Edit" onPress={() => openSheet('edit')} />}
-            {canEdit && <TextButton label="Delete" color="error" onPress={() => openSheet('delete')} />}
+            {canEdit && <TextButton requiresConnection label="Edit" onPress={() => openSheet('edit')} />}
+            {canEdit && (
+              <TextButton requiresConnection label="Delete" color="error" onPress={() => openSheet('delete')} />
+            )}
           </InlineActions>
         )}
       </ListRow>

@@ -5,14 +5,9 @@ import { Card, MenuRow, Sheet } from '../ui';
 
 /** Offers the kinds of item that the user may add for `profile`. */
 export function ItemKindSheet({ profile, onSelect, onClose }) {
-  const { member, currencyDefinitions } = useSession();
+  const { member, currencyDefinitions, definitionsById } = useSession();
   const requirements = listGeneralStatuses({ profile, currencyDefinitions, today: useToday() }).filter(
-    ({ definitionId }) =>
-      canEnterCurrencyItem(
-        member,
-        { memberId: profile.id },
-        currencyDefinitions.find(({ id }) => id === definitionId),
-      ),
+    ({ definitionId }) => canEnterCurrencyItem(member, { memberId: profile.id }, definitionsById.get(definitionId)),
   );
 
   return (

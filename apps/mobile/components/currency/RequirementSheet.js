@@ -11,13 +11,13 @@ import { EndorsementSheet } from './EndorsementSheet';
 
 /** The records behind one currency status, with the actions that the user may take on them. */
 export function RequirementSheet({ status, records, onClose }) {
-  const { member, currencyDefinitions } = useSession();
+  const { member, definitionsById } = useSession();
   const today = useToday();
   const { openSheet, isOpen } = useSheets();
   const { profile } = records;
   const statusRecords = listStatusRecords(status, records);
   const isEndorsement = status.kind === 'endorsement';
-  const definition = currencyDefinitions.find(({ id }) => id === status.definitionId);
+  const definition = definitionsById.get(status.definitionId);
   const canAdd = isEndorsement
     ? isInstructor(member) && profile.id !== member.id
     : canEnterCurrencyItem(member, { memberId: profile.id }, definition);

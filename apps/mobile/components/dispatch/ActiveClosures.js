@@ -1,5 +1,5 @@
 import { CLOSURE_SCOPES, formatInterval } from '@ramplight/domain';
-import { useNow, useSession, useTodayStart } from '../../hooks/useSession';
+import { useNow, useSession, useSessionStart } from '../../hooks/useSession';
 import { useSubscription } from '../../hooks/useSubscription';
 import { deleteUnavailability, getUnavailabilitiesQuery } from '../../lib/api/availability';
 import { getBlockTitle } from '../../lib/text/bookingText';
@@ -9,7 +9,7 @@ import { InlineActions, Notice, RequestButton } from '../ui';
 export function ActiveClosures() {
   const { timeZone } = useSession();
   const now = useNow();
-  const { data } = useSubscription({ blocks: getUnavailabilitiesQuery(useTodayStart()) });
+  const { data } = useSubscription({ blocks: getUnavailabilitiesQuery(useSessionStart()) });
   const closures =
     data?.blocks.filter(({ resourceId, endAt }) => CLOSURE_SCOPES.includes(resourceId) && endAt > now) ?? [];
 

@@ -1,12 +1,4 @@
-import {
-  buildConflictError,
-  buildTimeViolationError,
-  checkBookingEligibility,
-  findConflict,
-  findTimeViolation,
-  formatTime,
-  getDayInterval,
-} from '@ramplight/domain';
+import { checkBookingEligibility, findConflict, formatTime, getDayInterval } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
 import { noop } from 'es-toolkit';
 import { useCallback, useMemo } from 'react';
@@ -15,6 +7,7 @@ import Animated from 'react-native-reanimated';
 import { useIsOffline } from '../../hooks/useServices';
 import { useRuleContext, useSession } from '../../hooks/useSession';
 import { buildBoardRows } from '../../lib/boardRows';
+import { findTimeError } from '../../lib/bookingDrafts';
 import { describeKnownConflict } from '../../lib/text/errorMessages';
 import { NoAircraftState } from '../aircraft/NoAircraftState';
 import { Timeline } from '../timeline/Timeline';
@@ -27,16 +20,13 @@ import { useBlockDrag } from './useBlockDrag';
 
 /** Returns the coded error that the server would give for a dragged booking, or null. */
 function findMoveError({ booking, draft }, { busyIndex, directory }, ruleContext) {
-  const violationCode = draft.startAt !== booking.startAt && findTimeViolation(draft, ruleContext);
-  if (violationCode) {
-    return buildTimeViolationError(violationCode, draft, ruleContext.organization);
-  }
-  const conflict = findConflict(busyIndex, draft);
-  if (conflict) {
-    return buildConflictError(conflict);
-  }
+  const timeError = findTimeError(
+    draft,
+    { conflict: findConflict(busyIndex, draft), hasNewTime: draft.startAt !== booking.startAt },
+    ruleContext,
+  );
   const { isEligible, failureCodes } = checkBookingEligibility(draft, directory);
-  return isEligible ? null : { code: 'not_eligible', details: { failureCodes } };
+  return timeError ?? (isEligible ? null : { code: 'not_eligible', details: { failureCodes } });
 }
 
 /** The day's timeline with its drag gesture. `boardDay` is the data of useBoardDay. */
@@ -63,11 +53,20 @@ export function Board({ date, boardDay, rowKind, slotWidth, focusAt, onZoom, onA
   // Releasing a dragged block must not also count as a tap on it.
   const handleAction = drag ? noop : onAction;
   const renderTrack = useCallback(
-    (row) => <BoardTrack row={row} scale={scale} busyIndex={busyIndex} directory={directory} onAction={handleAction} />,
+    (row, renderedInterval) => (
+      <BoardTrack
+        row={row}
+        scale={scale}
+        renderedInterval={renderedInterval}
+        busyIndex={busyIndex}
+        directory={directory}
+        onAction={handleAction}
+      />
+    ),
     [scale, busyIndex, directory, handleAction],
   );
   const moveError = drag && findMoveError(drag, boardDay, ruleContext);
-  const obstacle =
+  const moveErrorTitle =
     moveError && describeKnownConflict(moveError, directory.profilesById.get(drag.booking.memberId).fullName).title;
 
   if (rows.length === 0) {
@@ -82,9 +81,9 @@ export function Board({ date, boardDay, rowKind, slotWidth, focusAt, onZoom, onA
       <TimelineBlock
         scale={scale}
         interval={drag.booking}
-        tone={obstacle ? 'solidError' : 'solidSuccess'}
+        tone={moveErrorTitle ? 'solidError' : 'solidSuccess'}
         title={formatTime(drag.draft.startAt, timeZone)}
-        detail={obstacle ? 'Not possible' : 'Free'}
+        detail={moveErrorTitle ? 'Not possible' : 'Free'}
       />
     </Animated.View>
   );
@@ -100,7 +99,7 @@ export function Board({ date, boardDay, rowKind, slotWidth, focusAt, onZoom, onA
         onZoom={onZoom}
       />
       {drag?.isDropped && (
-        <MoveSheet booking={drag.booking} draft={drag.draft} obstacle={obstacle} onClose={clearDrag} />
+        <MoveSheet booking={drag.booking} draft={drag.draft} moveErrorTitle={moveErrorTitle} onClose={clearDrag} />
       )}
     </>
   );

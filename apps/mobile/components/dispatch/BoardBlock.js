@@ -1,14 +1,14 @@
 import {
   checkBookingEligibility,
-  findNotCurrentCheck,
   formatTime,
   formatTimeRange,
   getHobbsTime,
   isOverdue,
   OPEN_STATUSES,
 } from '@ramplight/domain';
+import { listCurrencyAlerts } from '../../lib/currencyAlerts';
 import { formatAircraftName, getStatusAppearance } from '../../lib/text/bookingText';
-import { abbreviateName, formatElapsed, formatHours } from '../../lib/text/commonText';
+import { abbreviateName, formatElapsed, formatHours, joinParts } from '../../lib/text/commonText';
 import { TimelineBlock } from '../timeline/TimelineBlock';
 
 function describeProgress(booking, now, timeZone) {
@@ -32,8 +32,10 @@ export function BoardBlock({ booking, rowTitle, showsAircraft, scale, directory,
     ? abbreviateName(profilesById.get(booking.instructorId).fullName)
     : 'Solo';
   const assignment = showsAircraft ? formatAircraftName(booking, aircraftById) : instructorText;
-  const isNotCurrent =
-    OPEN_STATUSES.includes(booking.status) && Boolean(findNotCurrentCheck(checkBookingEligibility(booking, directory)));
+  const [alert] = OPEN_STATUSES.includes(booking.status)
+    ? listCurrencyAlerts(checkBookingEligibility(booking, directory))
+    : [];
+  const progress = describeProgress(booking, now, timeZone);
 
   return (
     <TimelineBlock
@@ -41,16 +43,9 @@ export function BoardBlock({ booking, rowTitle, showsAircraft, scale, directory,
       interval={booking}
       tone={tone}
       title={abbreviateName(pilotName)}
-      detail={describeProgress(booking, now, timeZone) ?? assignment}
-      hasAlert={isNotCurrent}
-      label={[
-        pilotName,
-        rowTitle,
-        formatTimeRange(booking, timeZone),
-        assignment,
-        statusLabel,
-        isNotCurrent && 'Not current',
-      ]
+      detail={progress ? joinParts(progress, booking.instructorId && assignment) : assignment}
+      alertColor={alert?.tone}
+      label={[pilotName, rowTitle, formatTimeRange(booking, timeZone), assignment, statusLabel, alert?.label]
         .filter(Boolean)
         .join(', ')}
       onPress={() => onAction('view', booking)}

@@ -7,14 +7,18 @@ import { BookingListSheet } from './BookingListSheet';
 /** The three counts above the board. Each opens the list behind it. */
 export function BoardStats({ bookings, attention, hasSidePanel, onAction, style }) {
   const { openSheet, isOpen, closeSheet } = useSheets();
-  const toGo = bookings?.filter(({ status }) => SCHEDULED_STATUSES.includes(status));
+  const scheduledBookings = bookings?.filter(({ status }) => SCHEDULED_STATUSES.includes(status));
   const { checkedOut, items } = attention.data ?? {};
 
   return (
     <>
       <Row isEven style={style}>
         <StatTile value={checkedOut?.length ?? '–'} label="Out now" onPress={checkedOut && (() => openSheet('out'))} />
-        <StatTile value={toGo?.length ?? '–'} label="To go" onPress={toGo && (() => openSheet('toGo'))} />
+        <StatTile
+          value={scheduledBookings?.length ?? '–'}
+          label="To go"
+          onPress={scheduledBookings && (() => openSheet('scheduled'))}
+        />
         <StatTile
           value={items?.length ?? '–'}
           label="Need attention"
@@ -26,16 +30,16 @@ export function BoardStats({ bookings, attention, hasSidePanel, onAction, style 
         <BookingListSheet
           title="Out now"
           emptyTitle="Everything is on the ground"
-          bookings={checkedOut}
+          bookings={checkedOut ?? []}
           onAction={onAction}
           onClose={closeSheet}
         />
       )}
-      {isOpen('toGo') && (
+      {isOpen('scheduled') && (
         <BookingListSheet
           title="To go"
           emptyTitle="No more departures this day"
-          bookings={toGo ?? []}
+          bookings={scheduledBookings ?? []}
           onAction={onAction}
           onClose={closeSheet}
         />

@@ -1,6 +1,6 @@
-import { CLOSURE_SCOPES, getEarliestStart, listBusyIntervals } from '@ramplight/domain';
+import { CLOSURE_SCOPES, getEarliestStart, hasOverlap, listBusyIntervals } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
-import { pick } from 'es-toolkit';
+import { pick, sortBy } from 'es-toolkit';
 import { buildSearchFromBooking } from '../../hooks/useBookingSearch';
 import { useRuleContext } from '../../hooks/useSession';
 import { ANY_AIRCRAFT, getDefaultDuration } from '../../lib/bookingDrafts';
@@ -10,13 +10,15 @@ import { UnavailableBlock } from '../timeline/UnavailableBlock';
 import { BoardBlock } from './BoardBlock';
 
 /** One row of the board: free time to book, blocks and closures, and the bookings on top. */
-export function BoardTrack({ row, scale, busyIndex, directory, onAction }) {
+export function BoardTrack({ row, scale, renderedInterval, busyIndex, directory, onAction }) {
   const navigation = useNavigation();
   const ruleContext = useRuleContext();
   const { aircraftId, instructorId = null } = row.resources;
   const listBlocks = (resourceId) =>
     listBusyIntervals(busyIndex, resourceId, scale.day).filter(({ unavailability }) => unavailability);
   const blocks = [...listBlocks(row.id), ...(aircraftId ? listBlocks('all_flights') : [])];
+  // Lessons can still be booked during these, so they lie under the free time.
+  const soloClosures = aircraftId ? listBlocks('solo_flights') : [];
 
   /** An instructor's row says nothing of the aircraft, so it leads to the grid instead of straight to Confirm. */
   function handleFreeTime(interval) {
@@ -26,7 +28,7 @@ export function BoardTrack({ row, scale, busyIndex, directory, onAction }) {
         search: { ...buildSearchFromBooking(draft, directory.timeZone), aircraftFilter: ANY_AIRCRAFT },
       });
     } else {
-      navigation.navigate('ConfirmBooking', { draft });
+      navigation.navigate('ConfirmBooking', { draft, isFromGrid: true });
     }
   }
 
@@ -40,6 +42,9 @@ export function BoardTrack({ row, scale, busyIndex, directory, onAction }) {
 
   return (
     <>
+      {soloClosures.map((interval, index) => (
+        <UnavailableBlock key={index} scale={scale} interval={interval} />
+      ))}
       {row.isOutOfService && scale.day.endAt > ruleContext.now ? (
         <TimelineBlock
           scale={scale}
@@ -52,6 +57,7 @@ export function BoardTrack({ row, scale, busyIndex, directory, onAction }) {
       ) : (
         <BookableTime
           scale={scale}
+          renderedInterval={renderedInterval}
           isPastShaded={false}
           busyIntervals={[...blocks, ...row.bookings]}
           earliestStart={getEarliestStart(ruleContext)}
@@ -63,18 +69,20 @@ export function BoardTrack({ row, scale, busyIndex, directory, onAction }) {
       {blocks.map((interval, index) => (
         <UnavailableBlock key={index} scale={scale} interval={interval} onPress={() => handleBlockPress(interval)} />
       ))}
-      {row.bookings.map((booking, index) => (
-        <BoardBlock
-          key={index}
-          booking={booking}
-          rowTitle={row.title}
-          showsAircraft={aircraftId === undefined}
-          scale={scale}
-          directory={directory}
-          now={ruleContext.now}
-          onAction={onAction}
-        />
-      ))}
+      {sortBy(row.bookings, ['startAt'])
+        .filter((booking) => hasOverlap(booking, renderedInterval))
+        .map((booking, index) => (
+          <BoardBlock
+            key={index}
+            booking={booking}
+            rowTitle={row.title}
+            showsAircraft={aircraftId === undefined}
+            scale={scale}
+            directory={directory}
+            now={ruleContext.now}
+            onAction={onAction}
+          />
+        ))}
     </>
   );
 }

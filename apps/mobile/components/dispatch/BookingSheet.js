@@ -1,4 +1,4 @@
-import { findNotCurrentCheck, formatInterval, OPEN_STATUSES } from '@ramplight/domain';
+import { formatInterval, OPEN_STATUSES } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
 import { usePrimaryAction } from '../../hooks/useBookingAction';
 import { useCallPhone } from '../../hooks/useCallPhone';
@@ -7,11 +7,11 @@ import { useMemberName } from '../../hooks/useMemberName';
 import { useNow, useSession } from '../../hooks/useSession';
 import { formatAircraftName, getStatusAppearance } from '../../lib/text/bookingText';
 import { joinParts } from '../../lib/text/commonText';
-import { getCheckTitle } from '../../lib/text/eligibilityText';
 import { BillingSection } from '../billing/BillingSection';
 import { BookingActionTiles } from '../booking/BookingActionTiles';
 import { PrimaryActionButton } from '../booking/PrimaryActionButton';
 import { Card, MenuRow, Row, Sheet, StatusChip } from '../ui';
+import { CurrencyAlertChips } from './CurrencyAlertChips';
 
 /** What opens on a block of the board: the booking at a glance, with the actions that its state allows. */
 export function BookingSheet({ booking, onAction, onClose }) {
@@ -23,7 +23,7 @@ export function BookingSheet({ booking, onAction, onClose }) {
   const primaryAction = usePrimaryAction(booking);
   const { eligibility, pilotMember } = useFlightReadiness(booking);
   const { label, tone } = getStatusAppearance(booking, useNow());
-  const notCurrentCheck = eligibility && OPEN_STATUSES.includes(booking.status) && findNotCurrentCheck(eligibility);
+
   const handleAction = (action) => onAction(action, booking);
 
   function openScreen(routeName, params) {
@@ -40,7 +40,7 @@ export function BookingSheet({ booking, onAction, onClose }) {
       <Row>
         <StatusChip label={label} tone={tone} />
         <StatusChip tone="neutral" icon="account-outline" label={instructorName ?? 'Solo'} />
-        {notCurrentCheck && <StatusChip tone="error" icon="alert-circle" label={getCheckTitle(notCurrentCheck)} />}
+        {eligibility && OPEN_STATUSES.includes(booking.status) && <CurrencyAlertChips eligibility={eligibility} />}
       </Row>
       <BookingActionTiles booking={booking} onAction={handleAction} />
       {booking.billingSyncState === 'failed' && <BillingSection booking={booking} />}

@@ -8,8 +8,8 @@ import { reassignBooking } from '../../lib/api/dispatch';
 import { formatAircraftName, formatInstructorName } from '../../lib/text/bookingText';
 import { Card, ConfirmSheet, Hint, ValueRow } from '../ui';
 
-/** Confirms a block that was dragged to another time or row. `obstacle` says why it cannot go there. */
-export function MoveSheet({ booking, draft, obstacle, onClose }) {
+/** Confirms a block that was dragged to another time or row. `moveErrorTitle` says why it cannot go there. */
+export function MoveSheet({ booking, draft, moveErrorTitle, onClose }) {
   const { timeZone, aircraftById } = useSession();
   const summary = useBookingSummary(booking);
   const instructorName = useMemberName(draft.instructorId);
@@ -20,7 +20,7 @@ export function MoveSheet({ booking, draft, obstacle, onClose }) {
       title="Move this booking?"
       subtitle={summary}
       confirmLabel="Move booking"
-      disabledReason={obstacle}
+      disabledReason={moveErrorTitle}
       request={draft.startAt === booking.startAt ? reassignBooking : rescheduleBooking}
       input={input}
       successMessage="Booking moved"

@@ -21,9 +21,9 @@ export function NotCurrentCard({ item: { booking, check }, onAction, onNavigate 
       {booking.instructorId ? (
         <TextButton label="See currency" onPress={() => onNavigate('MemberCurrency', { memberId: booking.memberId })} />
       ) : (
-        <TextButton label="Add instructor" onPress={() => onAction('addInstructor', booking)} />
+        <TextButton requiresConnection label="Add instructor" onPress={() => onAction('addInstructor', booking)} />
       )}
-      <TextButton label="Cancel" onPress={() => onAction('cancel', booking)} />
+      <TextButton requiresConnection label="Cancel" onPress={() => onAction('cancel', booking)} />
     </AttentionCard>
   );
 }

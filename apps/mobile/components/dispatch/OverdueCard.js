@@ -22,8 +22,8 @@ export function OverdueCard({ item: { booking }, onAction }) {
       detail={joinParts(pilot?.fullName, `due back ${formatTime(booking.endAt, timeZone)}`)}
     >
       {pilot?.phone && <TextButton label="Call" onPress={() => callPhone(pilot.phone)} />}
-      <TextButton label="Extend" onPress={() => onAction('extend', booking)} />
-      <TextButton label="Check in" onPress={() => onAction('checkIn', booking)} />
+      <TextButton requiresConnection label="Extend" onPress={() => onAction('extend', booking)} />
+      <TextButton requiresConnection label="Check in" onPress={() => onAction('checkIn', booking)} />
     </AttentionCard>
   );
 }

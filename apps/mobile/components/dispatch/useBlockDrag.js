@@ -5,16 +5,23 @@ import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useServices } from '../../hooks/useServices';
-import { getInstantAtOffset, ROW_HEIGHT } from '../timeline/timeScale';
+import { getOffsetX, ROW_HEIGHT } from '../timeline/timeScale';
 
 const LONG_PRESS_MS = 350;
 const NO_OFFSET = { slotCount: 0, rowCount: 0 };
 
-function findGrabbedBooking(rows, scale, { x, y }) {
+/** Returns, for each row and booking, its [left, right] offsets, or null when it cannot be dragged. */
+function listDraggableSpans(rows, scale) {
+  const getSpan = ({ status, startAt, endAt }) =>
+    SCHEDULED_STATUSES.includes(status) ? [getOffsetX(scale, startAt), getOffsetX(scale, endAt)] : null;
+  return rows.map(({ bookings }) => bookings.map(getSpan));
+}
+
+function findSpanAt(spans, { x, y }) {
+  'worklet';
   const rowIndex = Math.floor(y / ROW_HEIGHT);
-  const instant = getInstantAtOffset(scale, x);
-  const booking = rows[rowIndex]?.bookings.find(({ startAt, endAt }) => startAt <= instant && instant < endAt);
-  return booking && SCHEDULED_STATUSES.includes(booking.status) ? { booking, rowIndex } : null;
+  const bookingIndex = (spans[rowIndex] ?? []).findIndex((span) => span !== null && span[0] <= x && x < span[1]);
+  return bookingIndex >= 0 ? { rowIndex, bookingIndex } : null;
 }
 
 function buildDraft(rows, { booking, rowIndex }, { slotCount, rowCount }) {
@@ -42,12 +49,11 @@ export function useBlockDrag({ rows, scale, isEnabled }) {
   const gesture = useMemo(() => {
     const lastRowIndex = rows.length - 1;
 
-    function handleStart(point) {
-      const grabbed = findGrabbedBooking(rows, scale, point);
-      setState(grabbed && { ...grabbed, offset: NO_OFFSET, isDropped: false });
-      if (grabbed) {
-        device.haptics.signalSelection();
-      }
+    const spans = listDraggableSpans(rows, scale);
+
+    function handleStart({ rowIndex, bookingIndex }) {
+      setState({ booking: rows[rowIndex].bookings[bookingIndex], rowIndex, offset: NO_OFFSET, isDropped: false });
+      device.haptics.signalSelection();
     }
     const handleSnap = (snappedOffset) => setState((current) => current && { ...current, offset: snappedOffset });
     const handleEnd = (isCompleted) =>
@@ -59,10 +65,20 @@ export function useBlockDrag({ rows, scale, isEnabled }) {
       .withTestId('board-drag')
       .enabled(isEnabled)
       .activateAfterLongPress(LONG_PRESS_MS)
-      .onStart(({ x, y }) => {
-        offset.set({ slotCount: 0, rowCount: 0 });
-        startRowIndex.set(Math.floor(y / ROW_HEIGHT));
-        scheduleOnRN(handleStart, { x, y });
+      .maxPointers(1)
+      .onTouchesDown(({ allTouches }, stateManager) => {
+        // Elsewhere, a finger that rests must remain free to tap or scroll.
+        if (!findSpanAt(spans, allTouches[0])) {
+          stateManager.fail();
+        }
+      })
+      .onStart((event) => {
+        const position = findSpanAt(spans, event);
+        if (position) {
+          offset.set({ slotCount: 0, rowCount: 0 });
+          startRowIndex.set(position.rowIndex);
+          scheduleOnRN(handleStart, position);
+        }
       })
       .onUpdate(({ translationX, translationY }) => {
         const rowIndex = Math.min(

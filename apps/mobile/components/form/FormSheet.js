@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { ErrorNotice, Sheet, SubmitButton } from '../ui';
@@ -20,12 +21,13 @@ export function FormSheet({
 }) {
   const { isDirty } = useFormState({ control: form.control });
   const [isAskingToDiscard, setIsAskingToDiscard] = useState(false);
+  const handleClose = isDirty ? () => setIsAskingToDiscard(true) : onClose;
 
   return (
     <>
       <Sheet
         isLocked={isDirty || submission.isSubmitting}
-        onClose={isDirty ? () => setIsAskingToDiscard(true) : onClose}
+        onClose={submission.isSubmitting ? noop : handleClose}
         {...sheetProps}
       >
         {children}

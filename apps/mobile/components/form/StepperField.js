@@ -19,7 +19,7 @@ export function StepperField({ form, name, label, minimum = 0, maximum = 99 }) {
           isDisabled={value <= minimum}
           onPress={() => onChange(value - 1)}
         />
-        <Text variant="reading" aria-live="polite">
+        <Text variant="reading" accessibilityLiveRegion="polite">
           {value}
         </Text>
         <IconButton

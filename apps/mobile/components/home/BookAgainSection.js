@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useIsOffline } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
 import { useSubscription } from '../../hooks/useSubscription';
@@ -8,6 +9,8 @@ import { BookAgainOffer } from './BookAgainOffer';
 export function BookAgainSection() {
   const { member } = useSession();
   const isOffline = useIsOffline();
+  // The offer listens to 14 days of free/busy data, which is wasted while Home is out of view.
+  const isFocused = useIsFocused();
   const lastFlight = useSubscription({ flights: getLastFlightQuery(member.id) }).data?.flights[0];
-  return lastFlight?.aircraftId && !isOffline ? <BookAgainOffer lastFlight={lastFlight} /> : null;
+  return lastFlight?.aircraftId && isFocused && !isOffline ? <BookAgainOffer lastFlight={lastFlight} /> : null;
 }

@@ -1,4 +1,5 @@
 import { IMPORT_FIELD_LABELS } from '@ramplight/domain';
+import { useNavigation } from '@react-navigation/native';
 import { omit, partition } from 'es-toolkit';
 import { useState } from 'react';
 import { useSubmit } from '../../hooks/useSubmit';
@@ -20,6 +21,7 @@ function buildColumnOption({ index, header, samples }) {
 /** Shows which column feeds each field. A change, or an answer about a date order, reads the file again. */
 export function ImportColumns({ preview, onPreview, onContinue }) {
   const { source, columns, columnMapping, dateQuestions, mappingError } = preview;
+  const navigation = useNavigation();
   const [editedField, setEditedField] = useState(null);
   const submission = useSubmit(previewSource, { onSuccess: (nextPreview) => onPreview(nextPreview) });
   const columnOptions = columns.map(buildColumnOption);
@@ -86,6 +88,12 @@ export function ImportColumns({ preview, onPreview, onContinue }) {
           <Card isList>{otherFields.map(renderField)}</Card>
         </Section>
       )}
+      <Button
+        variant="outlined"
+        icon="file-replace-outline"
+        label="Choose another file"
+        onPress={() => navigation.replace('Import')}
+      />
       {editedField && (
         <OptionSheet
           title={IMPORT_FIELD_LABELS[editedField]}

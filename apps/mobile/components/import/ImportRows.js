@@ -36,14 +36,14 @@ function getDisabledReason({ toFix, ready }) {
   return ready.length === 0 ? 'Nobody to import' : null;
 }
 
-/** The preview: rows to fix first, and the confirmation. `importRows` comes from useImportRows. */
-export function ImportRows({ title, preview, importRows, submission, onEditColumns }) {
+/** The preview: rows to fix first, and the confirmation. `rowEditor` comes from useImportRows. */
+export function ImportRows({ title, preview, rowEditor, submission, onEditColumns }) {
   const [chosenTab, setChosenTab] = useState(null);
   const [editedRow, setEditedRow] = useState(null);
-  const groups = importRows.data;
+  const groups = rowEditor.data;
 
   if (!groups) {
-    return <PendingScreen title={title} source={importRows} />;
+    return <PendingScreen title={title} source={rowEditor} />;
   }
   const tab = chosenTab ?? (groups.toFix.length > 0 ? 'toFix' : 'ready');
   const tabs = Object.keys(TAB_LABELS).filter(
@@ -81,7 +81,7 @@ export function ImportRows({ title, preview, importRows, submission, onEditColum
           title={`${formatCount(existingRows.length, 'row matches', 'rows match')} people you already have`}
         >
           <InlineActions>
-            <TextButton label="Leave out everyone already here" onPress={() => importRows.leaveOutRows(existingRows)} />
+            <TextButton label="Leave out everyone already here" onPress={() => rowEditor.leaveOutRows(existingRows)} />
           </InlineActions>
         </Notice>
       )}
@@ -111,8 +111,8 @@ export function ImportRows({ title, preview, importRows, submission, onEditColum
             row={row}
             group={tab}
             onEdit={() => setEditedRow(row)}
-            onLeaveOut={() => importRows.leaveOutRows([row])}
-            onRestore={() => importRows.restoreRow(row)}
+            onLeaveOut={() => rowEditor.leaveOutRows([row])}
+            onRestore={() => rowEditor.restoreRow(row)}
           />
         )}
         emptyState={<EmptyState isCompact {...EMPTY_STATES[tab]} />}
@@ -121,7 +121,7 @@ export function ImportRows({ title, preview, importRows, submission, onEditColum
       {editedRow && (
         <FixRowSheet
           row={editedRow}
-          onSave={(changes) => importRows.fixRow(editedRow.rowNumber, changes)}
+          onSave={(changes) => rowEditor.fixRow(editedRow.rowNumber, changes)}
           onClose={() => setEditedRow(null)}
         />
       )}

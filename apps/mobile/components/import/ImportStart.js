@@ -18,7 +18,7 @@ export function ImportStart({ title, onPreview }) {
   const today = useToday();
   const jobs = useSubscription({ jobs: getImportJobsQuery() }).data?.jobs ?? [];
   const submission = useSubmit(pickAndPreviewFile, { onSuccess: (preview) => onPreview(preview) });
-  const template = useSubmit(shareFile);
+  const templateSubmission = useSubmit(shareFile);
 
   function renderJob({ id, fileName, state, rows, importedCount, createdAt }) {
     const countText = state === 'committed' ? formatCount(importedCount, 'person', 'people') : formatCount(rows, 'row');
@@ -34,7 +34,7 @@ export function ImportStart({ title, onPreview }) {
 
   const footer = (
     <>
-      <ErrorNotice error={submission.error ?? template.error} />
+      <ErrorNotice error={submission.error ?? templateSubmission.error} />
       <SubmitButton
         submission={submission}
         icon="file-upload-outline"
@@ -57,7 +57,7 @@ export function ImportStart({ title, onPreview }) {
             variant="outlined"
             icon="share-variant-outline"
             label="Share a template"
-            onPress={() => template.submit(IMPORT_TEMPLATE)}
+            onPress={() => templateSubmission.submit(IMPORT_TEMPLATE)}
           />
         </EmptyState>
       </Card>

@@ -17,7 +17,9 @@ export function DeletionRequestRow({ request: { memberId, requestedAt } }) {
         leading={<Avatar fullName={name} />}
         title={name}
         detail={`Asked ${formatRelativeTime(requestedAt, today, timeZone)}`}
-        trailing={<TextButton label="Complete" color="error" onPress={() => setIsConfirming(true)} />}
+        trailing={
+          <TextButton requiresConnection label="Complete" color="error" onPress={() => setIsConfirming(true)} />
+        }
       />
       {isConfirming && (
         <ConfirmSheet

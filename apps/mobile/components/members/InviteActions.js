@@ -24,7 +24,7 @@ export function InviteActions({ person }) {
         >
           <InlineActions>
             <TextButton requiresConnection label="Resend" onPress={() => submission.submit(input)} />
-            <TextButton label="Revoke" onPress={() => setIsRevoking(true)} />
+            <TextButton requiresConnection label="Revoke" onPress={() => setIsRevoking(true)} />
           </InlineActions>
         </Notice>
       ) : (

@@ -1,4 +1,4 @@
-import { listFreeIntervals, SLOT_MS } from '@ramplight/domain';
+import { hasOverlap, listFreeIntervals, SLOT_MS } from '@ramplight/domain';
 import { clamp } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -11,6 +11,7 @@ import { getIntervalFrame } from './timeScale';
  */
 export function BookableTime({
   scale,
+  renderedInterval,
   busyIntervals,
   earliestStart,
   durationMs,
@@ -21,7 +22,9 @@ export function BookableTime({
   const { colors } = useTheme();
   const { day } = scale;
   const firstStart = clamp(earliestStart, day.startAt, day.endAt);
-  const freeIntervals = listFreeIntervals({ startAt: firstStart, endAt: day.endAt }, busyIntervals);
+  const freeIntervals = listFreeIntervals({ startAt: firstStart, endAt: day.endAt }, busyIntervals).filter((interval) =>
+    hasOverlap(interval, renderedInterval),
+  );
 
   function handleSelect(freeInterval, tappedStart) {
     const startAt = clamp(tappedStart ?? freeInterval.startAt, freeInterval.startAt, freeInterval.endAt - SLOT_MS);

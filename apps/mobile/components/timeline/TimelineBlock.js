@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { getToneStyle, RADIUS, TONES } from '../../theme/tokens';
 import { Icon, Text, Touchable } from '../ui';
@@ -10,20 +10,9 @@ import { getBlockFrame } from './timeScale';
 const MIN_STICKY_TEXT_WIDTH = 170;
 
 /** One interval on a track. Without `tone` it is anonymous busy time. */
-export function TimelineBlock({
-  scale,
-  interval,
-  tone,
-  title,
-  detail,
-  isHatched = false,
-  hasAlert = false,
-  label,
-  onPress,
-}) {
+export function TimelineBlock({ scale, interval, tone, title, detail, isHatched = false, alertColor, label, onPress }) {
   const { colors } = useTheme();
   const frame = getBlockFrame(scale, interval);
-  const Container = onPress ? Touchable : View;
   const textProps = { color: tone && TONES[tone].foreground, numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
   const text = title && (
     <>
@@ -37,13 +26,13 @@ export function TimelineBlock({
   );
 
   return (
-    <Container
+    <Touchable
       aria-label={onPress && label}
       onPress={onPress}
       style={[
         styles.block,
         frame,
-        hasAlert && styles.withAlert,
+        alertColor && styles.withAlert,
         tone ? getToneStyle(colors, tone) : { backgroundColor: colors.busySlot },
       ]}
     >
@@ -55,8 +44,15 @@ export function TimelineBlock({
       ) : (
         text
       )}
-      {hasAlert && <Icon name="alert-circle" size={19} color="error" style={styles.alert} />}
-    </Container>
+      {alertColor && (
+        <Icon
+          name={alertColor === 'error' ? 'alert-circle' : 'alert'}
+          size={19}
+          color={alertColor}
+          style={styles.alert}
+        />
+      )}
+    </Touchable>
   );
 }
 

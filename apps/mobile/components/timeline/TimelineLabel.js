@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { SCREEN_PADDING } from '../../theme/tokens';
 import { Text, Touchable } from '../ui';
@@ -13,16 +13,15 @@ export const TimelineLabel = memo(function TimelineLabel({
   onPress,
 }) {
   const { colors } = useTheme();
-  const Container = onPress ? Touchable : View;
   return (
-    <Container accessible onPress={onPress} style={[styles.label, { top, borderColor: colors.outlineVariant }]}>
+    <Touchable accessible onPress={onPress} style={[styles.label, { top, borderColor: colors.outlineVariant }]}>
       <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.title}>
         {title}
       </Text>
       <Text variant="caption" color={subtitleColor} numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {subtitle}
       </Text>
-    </Container>
+    </Touchable>
   );
 });
 

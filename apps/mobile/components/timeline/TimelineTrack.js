@@ -3,9 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { ROW_HEIGHT } from './timeScale';
 
-export const TimelineTrack = memo(function TimelineTrack({ row, top, scale, renderTrack }) {
+export const TimelineTrack = memo(function TimelineTrack({ row, top, renderedInterval, renderTrack }) {
   const { colors } = useTheme();
-  return <View style={[styles.track, { top, borderColor: colors.outlineVariant }]}>{renderTrack(row, scale)}</View>;
+  return (
+    <View style={[styles.track, { top, borderColor: colors.outlineVariant }]}>
+      {renderTrack(row, renderedInterval)}
+    </View>
+  );
 });
 
 const styles = StyleSheet.create({

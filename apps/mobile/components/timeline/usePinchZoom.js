@@ -7,7 +7,7 @@ export const MIN_SLOT_WIDTH = 14;
 export const MAX_SLOT_WIDTH = 90;
 
 /** Stretches the timeline about its centre on the UI thread during a pinch, then reports the new slot width once. */
-export function usePinchZoom({ slotWidth, contentWidth, viewportWidth, scrollX, onZoom }) {
+export function usePinchZoom({ slotWidth, contentWidth, viewportWidth, scrollX, horizontalRef, verticalRef, onZoom }) {
   const pinchScale = useSharedValue(1);
 
   useLayoutEffect(() => pinchScale.set(1), [slotWidth, pinchScale]);
@@ -17,11 +17,12 @@ export function usePinchZoom({ slotWidth, contentWidth, viewportWidth, scrollX, 
       Gesture.Pinch()
         .withTestId('timeline-pinch')
         .enabled(Boolean(onZoom))
+        .simultaneousWithExternalGesture(horizontalRef, verticalRef)
         .onUpdate(({ scale }) =>
           pinchScale.set(Math.min(Math.max(scale, MIN_SLOT_WIDTH / slotWidth), MAX_SLOT_WIDTH / slotWidth)),
         )
         .onEnd(() => scheduleOnRN(onZoom, slotWidth * pinchScale.get())),
-    [onZoom, slotWidth, pinchScale],
+    [onZoom, slotWidth, pinchScale, horizontalRef, verticalRef],
   );
 
   const zoomStyle = useAnimatedStyle(() => {

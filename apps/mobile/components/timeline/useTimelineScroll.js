@@ -1,13 +1,17 @@
-import { createContext, useLayoutEffect, useRef } from 'react';
+import { createContext, useLayoutEffect, useRef, useState } from 'react';
 import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 
 /** Gives blocks the horizontal scroll offset, as a shared value. */
 export const ScrollOffsetContext = createContext(null);
 
-/** Scrolls to `focusSlotIndex` when that changes, and keeps the centre in place when `slotWidth` changes. */
+/**
+ * Scrolls to `focusSlotIndex` when that changes, and keeps the centre in place when `slotWidth` changes.
+ * `firstSlotIndex` is where the view last came to rest.
+ */
 export function useTimelineScroll({ focusSlotIndex, slotWidth, viewportWidth }) {
   const scrollRef = useRef(null);
   const previousRef = useRef(null);
+  const [restPosition, setRestPosition] = useState(null);
   const pendingOffsetRef = useRef(null);
   const scrollX = useSharedValue(focusSlotIndex * slotWidth);
   const handleScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
@@ -34,8 +38,18 @@ export function useTimelineScroll({ focusSlotIndex, slotWidth, viewportWidth }) 
     }
   }
 
+  const handleScrollEnd = ({ nativeEvent }) =>
+    setRestPosition({ focusSlotIndex, slotIndex: nativeEvent.contentOffset.x / slotWidth });
+
   return {
     scrollX,
-    scrollViewProps: { ref: scrollRef, onScroll: handleScroll, onContentSizeChange: handleContentSizeChange },
+    firstSlotIndex: restPosition?.focusSlotIndex === focusSlotIndex ? restPosition.slotIndex : focusSlotIndex,
+    scrollViewProps: {
+      ref: scrollRef,
+      onScrollEndDrag: handleScrollEnd,
+      onMomentumScrollEnd: handleScrollEnd,
+      onScroll: handleScroll,
+      onContentSizeChange: handleContentSizeChange,
+    },
   };
 }

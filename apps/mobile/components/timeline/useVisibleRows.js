@@ -6,14 +6,15 @@ const OVERSCAN_ROW_COUNT = 3;
 const INITIAL_ROW_COUNT = 6;
 
 /** Windows rows of a fixed height. Labels and tracks scroll apart horizontally, so one list component cannot hold both. */
-export function useVisibleRows(rows) {
+export function useVisibleRows(rows, { hasOverscan }) {
   const [firstIndex, setFirstIndex] = useState(0);
   const [viewport, setViewport] = useState({ width: 0, height: INITIAL_ROW_COUNT * ROW_HEIGHT });
   const rowCount = Math.ceil(viewport.height / ROW_HEIGHT);
   const topIndex = clamp(firstIndex, 0, Math.max(0, rows.length - rowCount));
+  const overscanCount = hasOverscan ? OVERSCAN_ROW_COUNT : 0;
   const indexes = range(
-    Math.max(0, topIndex - OVERSCAN_ROW_COUNT),
-    Math.min(rows.length, topIndex + rowCount + OVERSCAN_ROW_COUNT),
+    Math.max(0, topIndex - overscanCount),
+    Math.min(rows.length, topIndex + rowCount + 1 + overscanCount),
   );
 
   return {

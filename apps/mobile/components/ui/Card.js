@@ -1,5 +1,5 @@
 import { Children, Fragment } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Divider, useTheme } from 'react-native-paper';
 import { RADIUS } from '../../theme/tokens';
 import { Touchable } from './Touchable';
@@ -7,7 +7,6 @@ import { Touchable } from './Touchable';
 /** With `isList`, the children are rows and get dividers between them. */
 export function Card({ isList = false, onPress, style, children, ...viewProps }) {
   const { colors } = useTheme();
-  const Container = onPress ? Touchable : View;
   const addDivider = (row, index) => (
     <Fragment key={row.key}>
       {index > 0 && <Divider bold />}
@@ -16,7 +15,7 @@ export function Card({ isList = false, onPress, style, children, ...viewProps })
   );
 
   return (
-    <Container
+    <Touchable
       onPress={onPress}
       style={[
         styles.card,
@@ -27,7 +26,7 @@ export function Card({ isList = false, onPress, style, children, ...viewProps })
       {...viewProps}
     >
       {isList ? Children.toArray(children).map(addDivider) : children}
-    </Container>
+    </Touchable>
   );
 }
 

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { useSubmit } from '../../hooks/useSubmit';
 import { ErrorNotice } from './ErrorNotice';
 import { Sheet } from './Sheet';
@@ -20,7 +21,12 @@ export function ConfirmSheet({
 }) {
   const submission = useSubmit(request, { successMessage, onSuccess: onClose });
   return (
-    <Sheet title={title} subtitle={subtitle} isLocked={submission.isSubmitting} onClose={onClose}>
+    <Sheet
+      title={title}
+      subtitle={subtitle}
+      isLocked={submission.isSubmitting}
+      onClose={submission.isSubmitting ? noop : onClose}
+    >
       {message && <Text>{message}</Text>}
       {children}
       <ErrorNotice error={submission.error} />

@@ -1,5 +1,4 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { describeError } from '../../lib/text/errorMessages';
 import { Notice } from './Notice';
 
@@ -7,11 +6,7 @@ import { Notice } from './Notice';
 export function ErrorNotice({ error, children }) {
   const { title, detail } = error ? describeError(error) : {};
 
-  useEffect(() => {
-    if (title) {
-      AccessibilityInfo.announceForAccessibility(title);
-    }
-  }, [title]);
+  useAnnouncement(title);
 
   return error ? (
     <Notice role="alert" tone="error" title={title} detail={detail}>

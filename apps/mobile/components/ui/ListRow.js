@@ -19,10 +19,9 @@ export function ListRow({
 }) {
   const { width, fontScale } = useWindowDimensions();
   const isStacked = width / fontScale < NARROW_SCREEN_WIDTH;
-  const Container = onPress ? Touchable : View;
 
   return (
-    <Container
+    <Touchable
       onPress={onPress && (() => onPress())}
       style={[styles.row, children && styles.topAligned]}
       {...containerProps}
@@ -42,7 +41,7 @@ export function ListRow({
       </View>
       {!isStacked && status}
       {trailing}
-    </Container>
+    </Touchable>
   );
 }
 

@@ -17,9 +17,8 @@ const DEFAULT_ICONS = {
 export function Notice({ tone, icon = DEFAULT_ICONS[tone], title, detail, onPress, children, ...containerProps }) {
   const { colors } = useTheme();
   const { foreground } = TONES[tone];
-  const Container = onPress ? Touchable : View;
   return (
-    <Container
+    <Touchable
       onPress={onPress && (() => onPress())}
       style={[styles.notice, children && styles.topAligned, getToneStyle(colors, tone)]}
       {...containerProps}
@@ -36,7 +35,7 @@ export function Notice({ tone, icon = DEFAULT_ICONS[tone], title, detail, onPres
         )}
         {children}
       </View>
-    </Container>
+    </Touchable>
   );
 }
 

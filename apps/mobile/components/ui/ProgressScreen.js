@@ -10,7 +10,7 @@ export function ProgressScreen({ message, fraction, ...screenProps }) {
     <Screen {...screenProps}>
       <View style={styles.content}>
         <ActivityIndicator aria-label="Working" size="large" />
-        <Text variant="heading" isCentered aria-live="polite">
+        <Text variant="heading" isCentered accessibilityLiveRegion="polite">
           {message}
         </Text>
         {fraction !== undefined && <ProgressBar fraction={fraction} tone="primary" />}

@@ -1,16 +1,13 @@
 import { useShowMessage } from '../../hooks/useServices';
 import { useSubmit } from '../../hooks/useSubmit';
-import { describeError } from '../../lib/text/errorMessages';
+import { formatErrorSentence } from '../../lib/text/errorMessages';
 import { TextButton } from './TextButton';
 
 /** A text button that sends one request with one tap. It has no room for an error, so the snackbar shows it. */
 export function RequestButton({ request, input, successMessage, onSuccess, ...buttonProps }) {
   const showMessage = useShowMessage();
 
-  function handleError(error) {
-    const { title, detail } = describeError(error);
-    showMessage(`${title}. ${detail}`);
-  }
+  const handleError = (error) => showMessage(formatErrorSentence(error));
 
   const submission = useSubmit(request, { successMessage, onSuccess, onError: handleError });
   return (

@@ -75,7 +75,7 @@ export function Screen({
           </View>
         </KeyboardAwareScrollView>
       ) : (
-        <View style={[styles.fill, columnStyle]}>{children}</View>
+        <View style={[styles.fill, columnStyle, { paddingBottom: footer ? 0 : bottomInset }]}>{children}</View>
       )}
       {footer && (
         <KeyboardStickyView

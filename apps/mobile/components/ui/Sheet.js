@@ -1,40 +1,35 @@
-import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, useCallback, useEffect, useEffectEvent, useRef } from 'react';
-import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { BottomSheetBackdrop, BottomSheetModal } from '@gorhom/bottom-sheet';
+import { createContext, useCallback } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackPress } from '../../hooks/useBackPress';
 import { SCREEN_PADDING } from '../../theme/tokens';
 import { Hint } from './Hint';
 import { IconButton } from './IconButton';
 import { SheetBackground } from './SheetBackground';
+import { SheetContainer } from './SheetContainer';
 import { SheetHandle } from './SheetHandle';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
+import { useSheetPresence } from './useSheetPresence';
 
 const MAX_SHEET_WIDTH = 560;
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
 export const IsInSheetContext = createContext(false);
 
 /**
  * A bottom sheet that is open while it is mounted. `onClose` must unmount it, unless `isLocked`, which turns off
- * closing by swipe so that `onClose` can ask first.
+ * closing by swipe so that `onClose` can ask first. Its children render through a portal, one update late, so the state
+ * of a text input must live inside them.
  */
-export function Sheet({ title, subtitle, isLocked = false, isFullHeight = false, scrollRef, onClose, children }) {
+export function Sheet({ title, subtitle, isLocked = false, isFullHeight = false, onClose, children }) {
   const { dark } = useTheme();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const modalRef = useRef(null);
-
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
-
-  useEffect(() => {
-    Keyboard.dismiss();
-    modalRef.current.present();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
-    return () => subscription.remove();
-  }, []);
+  const modalRef = useSheetPresence({ isLocked, onClose });
+  useBackPress(onClose);
 
   // The library also reports the dismissal that follows an unmount, by which time another sheet may be open.
   const handleDismiss = () => modalRef.current && onClose();
@@ -62,35 +57,34 @@ export function Sheet({ title, subtitle, isLocked = false, isFullHeight = false,
       stackBehavior="push"
       topInset={insets.top + 12}
       enableDynamicSizing={!isFullHeight}
-      snapPoints={isFullHeight ? ['100%'] : undefined}
+      snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       enablePanDownToClose={!isLocked}
       keyboardBlurBehavior="restore"
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
+      containerComponent={SheetContainer}
       handleComponent={SheetHandle}
       style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          style={[styles.content, { paddingBottom: insets.bottom + 20 }]}
-        >
-          <View style={styles.header}>
-            <View style={styles.titles}>
-              <Text role="heading" variant="subtitle">
-                {title}
-              </Text>
-              {Boolean(subtitle) && <Hint>{subtitle}</Hint>}
-            </View>
-            <IconButton icon="close" label="Close" onPress={onClose} />
+      <SheetScrollView
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={[styles.content, { paddingBottom: insets.bottom + 20 }]}
+      >
+        <View style={styles.header}>
+          <View style={styles.titles}>
+            <Text role="heading" variant="subtitle">
+              {title}
+            </Text>
+            {Boolean(subtitle) && <Hint>{subtitle}</Hint>}
           </View>
-          <IsInSheetContext value={true}>{children}</IsInSheetContext>
+          <IconButton icon="close" label="Close" onPress={onClose} />
         </View>
-      </BottomSheetScrollView>
+        <IsInSheetContext value={true}>{children}</IsInSheetContext>
+      </SheetScrollView>
     </BottomSheetModal>
   );
 }

@@ -1,12 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** A label with its value. With `onPress`, the value is shown as changeable. */
 export function ValueRow({ label, value, valueColor = 'onSurface', onPress }) {
-  const Container = onPress ? Touchable : View;
   return (
-    <Container
+    <Touchable
       accessible
       aria-label={onPress && `${label}: ${value}`}
       onPress={onPress && (() => onPress())}
@@ -16,7 +15,7 @@ export function ValueRow({ label, value, valueColor = 'onSurface', onPress }) {
       <Text variant="bodyStrong" color={onPress ? 'primary' : valueColor} style={styles.value}>
         {value}
       </Text>
-    </Container>
+    </Touchable>
   );
 }
 

@@ -1,5 +1,6 @@
 import notifee, { AlarmType, AuthorizationStatus, EventType } from '@notifee/react-native';
 import NetInfo from '@react-native-community/netinfo';
+import { range } from 'es-toolkit';
 import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
@@ -138,6 +139,30 @@ describe('notifications', () => {
     at: Date.now() + 3_600_000,
     target: { type: 'currency', orgId: 'o1' },
   };
+
+  const listScheduledIds = () => notifee.createTriggerNotification.mock.calls.map(([{ id }]) => id);
+
+  beforeEach(() => notifee.getTriggerNotifications.mockResolvedValue([]));
+
+  it('schedules only the earliest 64 reminders', async () => {
+    const reminders = range(100, 0, -1).map((index) => ({ ...reminder, id: `r${index}`, at: reminder.at + index }));
+
+    await notifications.setReminders(reminders, 'o1');
+
+    expect(listScheduledIds()).toEqual(range(1, 65).map((index) => `r${index}`));
+  });
+
+  it("replaces one organization's reminders and keeps another's", async () => {
+    const buildPending = (orgId) => ({
+      notification: { id: orgId, data: { orgId } },
+      trigger: { timestamp: reminder.at },
+    });
+    notifee.getTriggerNotifications.mockResolvedValue([buildPending('o1'), buildPending('o2')]);
+
+    await notifications.setReminders([], 'o1');
+
+    expect(listScheduledIds()).toEqual(['o2']);
+  });
 
   it("schedules a reminder that passes Notifee's own validation, with an inexact alarm", async () => {
     const validateNotification = jest.requireActual(

@@ -20,7 +20,8 @@ export function getUpcomingBookingsQuery(memberId, fromAt) {
       ['endAt', '>', fromAt],
     ],
     order: ['endAt'],
-    storageKey: `upcoming:${memberId}`,
+    ownerId: memberId,
+    storageKey: 'upcoming',
   };
 }
 
@@ -34,20 +35,27 @@ export function getPastBookingsQuery(memberId, untilAt, maxCount) {
     ],
     order: ['endAt', 'desc'],
     maxCount,
-    storageKey: `past:${memberId}`,
+    ownerId: memberId,
+    storageKey: 'past',
   };
 }
 
 /** A member's flights that are checked out, however long ago they were due back. */
-export function getCheckedOutBookingsQuery(memberId) {
+function getCheckedOutBookingsQuery(memberId) {
   return {
     collectionPath: 'bookings',
     filters: [
       ['participantIds', 'array-contains', memberId],
       ['status', '==', 'checked_out'],
     ],
-    storageKey: `checkedOut:${memberId}`,
+    ownerId: memberId,
+    storageKey: 'checkedOut',
   };
+}
+
+/** The named queries behind a member's current schedule. */
+export function getScheduleQueries(memberId, fromAt) {
+  return { upcoming: getUpcomingBookingsQuery(memberId, fromAt), checkedOut: getCheckedOutBookingsQuery(memberId) };
 }
 
 /** A list with the last flight that a member completed as the pilot. */

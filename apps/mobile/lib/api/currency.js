@@ -15,7 +15,8 @@ function getCurrencyDocumentsQuery(memberId) {
       ['memberId', '==', memberId],
       ['kind', 'in', DOCUMENT_KINDS],
     ],
-    storageKey: `documents:${memberId}`,
+    ownerId: memberId,
+    storageKey: 'documents',
   };
 }
 
@@ -29,13 +30,19 @@ export function getRecentLandingsQuery(memberId, today) {
       ['lastDate', '>=', getLandingWindowStart(today)],
     ],
     order: ['lastDate', 'desc'],
-    storageKey: `landings:${memberId}`,
+    ownerId: memberId,
+    storageKey: 'landings',
   };
 }
 
 /** A member's endorsements, including revoked ones. */
 function getEndorsementsQuery(memberId) {
-  return { collectionPath: 'endorsements', filters: [['memberId', '==', memberId]], storageKey: memberId };
+  return {
+    collectionPath: 'endorsements',
+    filters: [['memberId', '==', memberId]],
+    ownerId: memberId,
+    storageKey: 'own',
+  };
 }
 
 /** The named queries behind a member's Currency screen. */

@@ -2,7 +2,7 @@ import { collection, doc, limit, onSnapshot, orderBy, query, where } from 'fireb
 import { ApiError } from './ApiError';
 
 // A query is plain data: { collectionPath, id } for one document, or { collectionPath, filters, order, maxCount } for a
-// list. With `storageKey`, its result is also kept on the phone.
+// list. With `storageKey`, its result is also kept on the phone, unless its `ownerId` names another member.
 
 // A snapshot is also marked as cached for a moment while Firestore confirms that a document left the result.
 const DISCONNECT_DELAY_MS = 2500;

@@ -1,5 +1,7 @@
 import { defineOperation } from './operations';
 
+const MAX_IN_FILTER_SIZE = 30;
+
 /** The caller's own member document. */
 export function getOwnMemberQuery(memberId) {
   return { collectionPath: 'members', id: memberId, storageKey: 'own' };
@@ -17,7 +19,16 @@ export function getMembersQuery() {
 
 /** One member's name, role and currency summary. */
 export function getProfileQuery(memberId) {
-  return { collectionPath: 'memberProfiles', id: memberId, storageKey: memberId };
+  return { collectionPath: 'memberProfiles', id: memberId, ownerId: memberId, storageKey: 'own' };
+}
+
+/** The profiles of an instructor's next students, stored so that lessons show their names offline. */
+export function getStudentProfilesQuery(memberIds) {
+  return {
+    collectionPath: 'memberProfiles',
+    filters: [['__name__', 'in', memberIds.slice(0, MAX_IN_FILTER_SIZE)]],
+    storageKey: 'students',
+  };
 }
 
 /** Every profile by name. Instructors and staff only. */

@@ -32,7 +32,8 @@ async function callFunction({ firebase }, functionName, request, timeout) {
     // The SDK sends undefined as null, which removes a resource where an omitted field keeps it.
     const payload = JSON.parse(JSON.stringify({ ...request, requestId }));
     const { data } = await httpsCallable(firebase.functions, functionName, { timeout })(payload);
-    unansweredRequests.delete(requestKey);
+    // After another change, such as cancelling the booking whose reply was lost, the same input is a new request.
+    unansweredRequests.clear();
     return data;
   } catch (error) {
     const apiError = toApiError(error);

@@ -158,6 +158,11 @@ export function describeError({ code, details = {} }) {
   return { title, detail };
 }
 
+export function formatErrorSentence(error) {
+  const { title, detail } = describeError(error);
+  return `${title}. ${detail}`;
+}
+
 /** As describeError, for a time that was already taken when it was chosen. `pilotName` names a pilot other than the user. */
 export function describeKnownConflict(error, pilotName) {
   if (error.code === 'slot_taken') {

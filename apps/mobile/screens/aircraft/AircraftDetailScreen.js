@@ -19,7 +19,7 @@ import {
   StatTile,
   StatusChip,
 } from '../../components/ui';
-import { useNow, useSession, useTodayStart } from '../../hooks/useSession';
+import { useNow, useSession, useSessionStart } from '../../hooks/useSession';
 import { useSheets } from '../../hooks/useSheets';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getResolvedSquawksQuery, returnToService } from '../../lib/api/aircraft';
@@ -35,7 +35,7 @@ export function AircraftDetailScreen({ navigation, route }) {
   const now = useNow();
   const { openSheet, isOpen, closeSheet } = useSheets();
   const subscription = useSubscription({
-    bookings: getAircraftBookingsQuery(aircraftId, useTodayStart()),
+    bookings: getAircraftBookingsQuery(aircraftId, useSessionStart()),
     resolvedSquawks: getResolvedSquawksQuery(aircraftId),
   });
   const aircraft = aircraftById.get(aircraftId);

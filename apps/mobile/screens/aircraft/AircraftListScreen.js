@@ -8,7 +8,7 @@ import { getUnresolvedSquawksQuery } from '../../lib/api/aircraft';
 import { formatInspectionRemaining, getAircraftChip } from '../../lib/text/aircraftText';
 import { formatCount, joinParts } from '../../lib/text/commonText';
 
-function describeConcerns(aircraft, squawks, today) {
+function describeWarnings(aircraft, squawks, today) {
   const squawkCount = squawks.filter(({ aircraftId }) => aircraftId === aircraft.id).length;
   const inspections = listInspectionStatuses(aircraft, today).filter(({ status }) => status !== 'current');
   return joinParts(
@@ -24,8 +24,8 @@ export function AircraftListScreen({ navigation }) {
   const [retired, active] = partition(fleet, ({ status }) => status === 'retired');
 
   function renderAircraft(aircraft) {
-    const concerns =
-      aircraft.status !== 'retired' && describeConcerns(aircraft, subscription.data?.squawks ?? [], today);
+    const warningText =
+      aircraft.status !== 'retired' && describeWarnings(aircraft, subscription.data?.squawks ?? [], today);
     return (
       <ListRow
         leading={<IconTile icon="airplane" tone={aircraft.status === 'available' ? 'primary' : 'neutral'} />}
@@ -34,9 +34,9 @@ export function AircraftListScreen({ navigation }) {
         status={<StatusChip {...getAircraftChip(aircraft)} />}
         onPress={() => navigation.navigate('AircraftDetail', { aircraftId: aircraft.id })}
       >
-        {concerns ? (
+        {warningText ? (
           <Text variant="detail" color="warning">
-            {concerns}
+            {warningText}
           </Text>
         ) : null}
       </ListRow>

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { BlockSheet } from '../../components/availability/BlockSheet';
 import { Button, CardList, EmptyState, Icon, IconTile, ListRow, PendingScreen, Screen } from '../../components/ui';
 import { useMemberName } from '../../hooks/useMemberName';
-import { useNow, useSession, useTodayStart } from '../../hooks/useSession';
+import { useNow, useSession, useSessionStart } from '../../hooks/useSession';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getUnavailabilitiesQuery } from '../../lib/api/availability';
 import { describeBlock } from '../../lib/text/availabilityText';
@@ -17,7 +17,7 @@ export function AvailabilityScreen({ navigation, route }) {
   const now = useNow();
   const memberName = useMemberName(memberId);
   const [selectedId, setSelectedId] = useState(null);
-  const subscription = useSubscription({ blocks: getUnavailabilitiesQuery(useTodayStart()) });
+  const subscription = useSubscription({ blocks: getUnavailabilitiesQuery(useSessionStart()) });
   const ownerName = aircraftId ? formatAircraftName({ aircraftId }, aircraftById) : memberName;
   const title = memberId === member.id ? 'My availability' : joinParts('Availability', ownerName);
   const openForm = (block) => navigation.navigate('EditUnavailability', { memberId, aircraftId, block });

@@ -27,7 +27,7 @@ function getDisabledReason({ draft, timeError, eligibility }) {
 
 /** Reviews and submits `params.draft`. A draft with an `id` reschedules that booking. */
 export function ConfirmBookingScreen({ navigation, route }) {
-  const { draft: chosenDraft, hadConflict = false } = route.params;
+  const { draft: chosenDraft, hadConflict = false, isFromGrid = false } = route.params;
   const isReschedule = Boolean(chosenDraft.id);
   const ruleContext = useRuleContext();
   const isRequest = getInitialStatus(ruleContext) === 'requested';
@@ -79,6 +79,7 @@ export function ConfirmBookingScreen({ navigation, route }) {
           draft={draft}
           availability={availability}
           wasFree={!hadConflict}
+          isFromGrid={isFromGrid}
           onChange={handleChange}
         />
       )}

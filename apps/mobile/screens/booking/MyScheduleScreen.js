@@ -6,7 +6,7 @@ import { BookingRow } from '../../components/booking/BookingRow';
 import { StandbySection } from '../../components/booking/StandbySection';
 import { CardList, EmptyState, Inset, PendingContent, Screen, SegmentedControl } from '../../components/ui';
 import { usePagedSubscription } from '../../hooks/usePagedSubscription';
-import { useSession, useToday, useTodayStart } from '../../hooks/useSession';
+import { useSession, useToday, useSessionStart } from '../../hooks/useSession';
 import { useUpcomingBookings } from '../../hooks/useUpcomingBookings';
 import { getPastBookingsQuery } from '../../lib/api/bookings';
 import { toOptions } from '../../lib/text/commonText';
@@ -31,12 +31,12 @@ function getSectionTitle(date, today, period) {
 export function MyScheduleScreen() {
   const { member, timeZone } = useSession();
   const today = useToday();
-  const todayStart = useTodayStart();
+  const sessionStart = useSessionStart();
   const [period, setPeriod] = useState('upcoming');
   const current = useUpcomingBookings(member.id);
   const isUpcoming = period === 'upcoming';
   const past = usePagedSubscription((maxCount) =>
-    isUpcoming ? null : getPastBookingsQuery(member.id, todayStart, maxCount),
+    isUpcoming ? null : getPastBookingsQuery(member.id, sessionStart, maxCount),
   );
   const subscription = isUpcoming || !current.data ? current : past;
   const toolbar = <SegmentedControl options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />;

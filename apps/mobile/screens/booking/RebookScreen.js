@@ -1,16 +1,15 @@
 import { FlightSearch } from '../../components/booking/FlightSearch';
 import { PendingScreen } from '../../components/ui';
+import { useBooking } from '../../hooks/useBooking';
 import { buildSearchFromBooking } from '../../hooks/useBookingSearch';
 import { useSession } from '../../hooks/useSession';
-import { useSubscription } from '../../hooks/useSubscription';
-import { getBookingQuery } from '../../lib/api/bookings';
 
 const TITLE = 'Find a new time';
 
 /** Opens the next free times for the aircraft type and instructor of a cancelled booking. */
 export function RebookScreen({ route }) {
   const { timeZone, aircraftById } = useSession();
-  const subscription = useSubscription({ booking: getBookingQuery(route.params.bookingId) });
+  const subscription = useBooking(route.params.bookingId);
 
   if (!subscription.data) {
     return <PendingScreen title={TITLE} source={subscription} shape="timeline" />;

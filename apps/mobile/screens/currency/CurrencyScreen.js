@@ -14,12 +14,12 @@ import { CURRENCY_ICONS, isLandingStatus } from '../../lib/text/currencyText';
 
 /** The member's own currency, or with `params.memberId` another member's for an instructor or staff. */
 export function CurrencyScreen({ navigation, route }) {
-  const { member, currencyDefinitions } = useSession();
+  const { member, sessionDate, currencyDefinitions } = useSession();
   const today = useToday();
   const memberId = route.params?.memberId ?? member.id;
   const isOwn = memberId === member.id;
   const { openSheet, isOpen, closeSheet, sheetValue } = useSheets();
-  const subscription = useSubscription(getCurrencyRecordQueries(memberId, today));
+  const subscription = useSubscription(getCurrencyRecordQueries(memberId, sessionDate));
 
   if (!subscription.data) {
     return <PendingScreen title="Currency" source={subscription} />;

@@ -1,9 +1,14 @@
-import { CURRENCY_KIND_LABELS, LANDING_WINDOW_DAYS, REQUIRED_LANDING_COUNT } from '@ramplight/domain';
+import {
+  CURRENCY_KIND_LABELS,
+  getLandingWindowStart,
+  LANDING_WINDOW_DAYS,
+  REQUIRED_LANDING_COUNT,
+} from '@ramplight/domain';
 import { useState } from 'react';
 import { CurrencyItemSheet } from '../../components/currency/CurrencyItemSheet';
 import { CurrencyRecordRow } from '../../components/currency/CurrencyRecordRow';
 import { Button, Card, EmptyState, ExpandableList, Notice, PendingScreen, Screen } from '../../components/ui';
-import { useToday } from '../../hooks/useSession';
+import { useSession, useToday } from '../../hooks/useSession';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getRecentLandingsQuery } from '../../lib/api/currency';
 import { getLandingStatus } from '../../lib/currencyRecords';
@@ -12,9 +17,10 @@ import { CURRENCY_ICONS, describeRemedy, describeValidity, TONE_BY_STATUS } from
 /** The dated entries that count towards day or night currency. */
 export function LandingsScreen({ route }) {
   const { memberId, kind } = route.params;
+  const { sessionDate } = useSession();
   const today = useToday();
   const [isAdding, setIsAdding] = useState(false);
-  const subscription = useSubscription({ landings: getRecentLandingsQuery(memberId, today) });
+  const subscription = useSubscription({ landings: getRecentLandingsQuery(memberId, sessionDate) });
   const label = CURRENCY_KIND_LABELS[kind];
 
   if (!subscription.data) {
@@ -22,7 +28,9 @@ export function LandingsScreen({ route }) {
   }
   const { landings } = subscription.data;
   const status = getLandingStatus(kind, landings, today);
-  const entries = kind === 'day_landings' ? landings : landings.filter((entry) => entry.kind === kind);
+  const entries = landings.filter(
+    (entry) => entry.lastDate >= getLandingWindowStart(today) && (kind === 'day_landings' || entry.kind === kind),
+  );
   const rule = kind === 'day_landings' ? 'Night landings count too.' : 'Only full-stop landings count.';
 
   return (

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { RepairOutcomes } from '../../components/dispatch/RepairOutcomes';
 import { RepairProposals } from '../../components/dispatch/RepairProposals';
 import { Button, EmptyState, PendingScreen, ProgressScreen, Screen } from '../../components/ui';
-import { useNow, useTodayStart } from '../../hooks/useSession';
+import { useNow, useSessionStart } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getAircraftBookingsQuery, getBookingReference, getUpcomingBookingsQuery } from '../../lib/api/bookings';
@@ -18,12 +18,12 @@ const TITLE = 'Repair the schedule';
 export function RepairScheduleScreen({ navigation, route }) {
   const { aircraftId, instructorId, bookingIds } = route.params;
   const now = useNow();
-  const todayStart = useTodayStart();
+  const sessionStart = useSessionStart();
   const field = aircraftId ? 'aircraftId' : 'instructorId';
   const subscription = useSubscription({
     bookings: aircraftId
-      ? getAircraftBookingsQuery(aircraftId, todayStart)
-      : getUpcomingBookingsQuery(instructorId, todayStart),
+      ? getAircraftBookingsQuery(aircraftId, sessionStart)
+      : getUpcomingBookingsQuery(instructorId, sessionStart),
   });
   const [outcomes, setOutcomes] = useState(null);
 

@@ -27,7 +27,12 @@ export function RequestsScreen() {
             input={getBookingReference(booking)}
             successMessage="Approved"
           />
-          <TextButton label="Decline" color="error" onPress={() => startAction('decline', booking)} />
+          <TextButton
+            requiresConnection
+            label="Decline"
+            color="error"
+            onPress={() => startAction('decline', booking)}
+          />
         </Row>
       </>
     );

@@ -25,8 +25,8 @@ export function ExportScreen() {
   const today = useToday();
   const showMessage = useShowMessage();
   const form = useSchemaForm(exportFlightsSchema, { firstDate: `${today.slice(0, 7)}-01`, lastDate: today });
-  const people = useSubmit(shareMembers);
-  const flights = useSubmit(shareFlights, {
+  const peopleSubmission = useSubmit(shareMembers);
+  const flightsSubmission = useSubmit(shareFlights, {
     onSuccess: (rowCount) => rowCount === 0 && showMessage('No flights were completed in that range.'),
   });
 
@@ -36,23 +36,23 @@ export function ExportScreen() {
         <Hint>One row a flight, with the account number, rate code, readings and billing state.</Hint>
         <DateField form={form} name="firstDate" label="From" maxDate={today} />
         <DateField form={form} name="lastDate" label="Through" />
-        <ErrorNotice error={flights.error} />
+        <ErrorNotice error={flightsSubmission.error} />
         <SubmitButton
-          submission={flights}
+          submission={flightsSubmission}
           icon="share-variant-outline"
           label="Share flights as CSV"
-          onPress={form.handleSubmit(flights.submit)}
+          onPress={form.handleSubmit(flightsSubmission.submit)}
         />
       </Section>
       <Section title="People">
         <Hint>Everyone, with contact details, account numbers, medicals, flight reviews and endorsements.</Hint>
-        <ErrorNotice error={people.error} />
+        <ErrorNotice error={peopleSubmission.error} />
         <SubmitButton
-          submission={people}
+          submission={peopleSubmission}
           variant="outlined"
           icon="share-variant-outline"
           label="Share people as CSV"
-          onPress={people.submit}
+          onPress={peopleSubmission.submit}
         />
       </Section>
     </Screen>

@@ -16,7 +16,7 @@ export function ImportScreen({ navigation }) {
   const [preview, setPreview] = useState(null);
   const [isCheckingColumns, setIsCheckingColumns] = useState(true);
   const [result, setResult] = useState(null);
-  const importRows = useImportRows(preview);
+  const rowEditor = useImportRows(preview);
   const commit = useSubmit(commitImport, { successMessage: 'Import complete', onSuccess: setResult });
 
   if (result) {
@@ -53,15 +53,12 @@ export function ImportScreen({ navigation }) {
         <ImportRows
           title={TITLE}
           preview={preview}
-          importRows={importRows}
+          rowEditor={rowEditor}
           submission={commit}
           onEditColumns={() => setIsCheckingColumns(true)}
         />
       )}
-      <DiscardGuard
-        isActive={importRows.hasChanges}
-        message="Nothing has been imported, and your fixes will be lost."
-      />
+      <DiscardGuard isActive={rowEditor.hasChanges} message="Nothing has been imported, and your fixes will be lost." />
     </>
   );
 }

@@ -19,7 +19,7 @@ import {
 } from '../../components/ui';
 import { useCallPhone } from '../../hooks/useCallPhone';
 import { PAGE_SIZE } from '../../hooks/usePagedSubscription';
-import { useNow, useSession, useTodayStart } from '../../hooks/useSession';
+import { useNow, useSession, useSessionStart } from '../../hooks/useSession';
 import { useSubscription } from '../../hooks/useSubscription';
 import { useUpcomingBookings } from '../../hooks/useUpcomingBookings';
 import { getPastBookingsQuery } from '../../lib/api/bookings';
@@ -37,7 +37,7 @@ export function MemberDetailScreen({ navigation, route }) {
   const subscription = useSubscription({
     person: getMemberQuery(memberId),
     profile: getProfileQuery(memberId),
-    past: getPastBookingsQuery(memberId, useTodayStart(), PAGE_SIZE),
+    past: getPastBookingsQuery(memberId, useSessionStart(), PAGE_SIZE),
   });
   const { upcoming = [], ended = [] } = useUpcomingBookings(memberId).data ?? {};
 

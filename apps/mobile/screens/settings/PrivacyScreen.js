@@ -24,7 +24,7 @@ const TOPICS = [
     icon: 'lock-outline',
     title: 'How it is protected',
     detail:
-      'Everything is encrypted in transit. This phone keeps a copy of your schedule and currency for offline use, until you sign out.',
+      'Everything is encrypted in transit. This phone keeps a copy of your schedule and currency for offline use, until you sign out. For an instructor that includes the names and currency of their next students.',
   },
   {
     icon: 'trash-can-outline',

@@ -61,7 +61,7 @@ describe('Notifications', () => {
 
     const reminder = expect.objectContaining({ at: school.getInstant('10:00') - 2 * HOUR_MS });
     await waitFor(() =>
-      expect(device.notifications.setReminders).toHaveBeenLastCalledWith(expect.arrayContaining([reminder])),
+      expect(device.notifications.setReminders).toHaveBeenLastCalledWith(expect.arrayContaining([reminder]), school.id),
     );
   });
 
@@ -97,21 +97,48 @@ describe('Notifications', () => {
   });
 });
 
+function waitForStoredCopies(names) {
+  const expectedKeys = names.map((name) => expect.stringContaining(name));
+  return waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual(expect.arrayContaining(expectedKeys)));
+}
+
+describe('Stored copy', () => {
+  async function readStoredText() {
+    return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  }
+
+  it("shows an instructor the student's name offline", async () => {
+    const { school, aircraft, pilot } = await createSchoolWithPilot();
+    const instructor = await addInstructor(school);
+    await school.addBooking(pilot, { aircraftId: aircraft.id, instructorId: instructor.id });
+    await renderApp(instructor);
+    await waitFor(async () => expect(await readStoredText()).toContain('Maya Chen'));
+    await closeApp();
+
+    await renderApp(instructor, { isOffline: true });
+
+    expect(await screen.findByText('With Maya Chen')).toBeOnTheScreen();
+  });
+
+  it('keeps nothing of a member whose page an admin opens', async () => {
+    const { school, pilot } = await createSchoolWithBooking();
+    await renderApp(school.admin);
+    await pressText('People');
+    await pressText('Maya Chen');
+
+    await screen.findByText('N172SP · Solo');
+
+    expect(await readStoredText()).not.toContain(pilot.id);
+  });
+});
+
 describe('Offline cold start', () => {
   let device;
 
   beforeEach(async () => {
     const { pilot } = await createSchoolWithBooking();
     await renderApp(pilot);
-    await waitFor(async () =>
-      expect(await AsyncStorage.getAllKeys()).toEqual(
-        expect.arrayContaining(
-          ['upcoming', 'checkedOut', 'documents', 'landings', 'endorsements'].map((name) =>
-            expect.stringContaining(name),
-          ),
-        ),
-      ),
-    );
+    await waitForStoredCopies(['upcoming', 'checkedOut', 'documents', 'landings', 'endorsements']);
     await closeApp();
     device = await renderApp(pilot, { isOffline: true });
   });

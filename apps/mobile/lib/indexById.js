@@ -1,0 +1,3 @@
+export function indexById(records) {
+  return new Map(records.map((record) => [record.id, record]));
+}
