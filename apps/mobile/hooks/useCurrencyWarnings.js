@@ -2,14 +2,15 @@ import { isCurrencyWarning, isStaff, listCurrencyStatuses } from '@ramplight/dom
 import { useMemo } from 'react';
 import { useSession, useToday } from './useSession';
 
-/** Returns the most urgent currency warning of each profile, by member id. Staff who do not fly have none. */
+/** Returns, by member id, the most urgent warning that affects solo flight. Staff who do not fly have none. */
 export function useCurrencyWarnings(profiles) {
   const { currencyDefinitions } = useSession();
   const today = useToday();
 
   return useMemo(() => {
     function findWarning(profile) {
-      const isRelevant = (status) => isCurrencyWarning(status) && (status.expiresAt !== null || !isStaff(profile));
+      const isRelevant = (status) =>
+        status.blocksSolo && isCurrencyWarning(status) && (status.expiresAt !== null || !isStaff(profile));
       return listCurrencyStatuses({ profile, currencyDefinitions, today }).find(isRelevant);
     }
     return new Map(profiles?.map((profile) => [profile.id, findWarning(profile)]));

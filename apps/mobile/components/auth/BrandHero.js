@@ -1,4 +1,4 @@
-import { clamp, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,13 +8,14 @@ import { GradientFill, Icon, Text } from '../ui';
 const RUNWAY_WIDTH = 390;
 const RUNWAY_HEIGHT = 130;
 const LIGHT_PAIR_COUNT = 7;
+const MIN_SCREEN_HEIGHT_WITH_RUNWAY = 720;
 
 /** The name above a runway at night. Its height follows the screen's, so the form stays in view on a small phone. */
 export function BrandHero() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const runwayHeight = clamp((height - 500) * 0.36, 0, RUNWAY_HEIGHT);
+  const runwayHeight = height < MIN_SCREEN_HEIGHT_WITH_RUNWAY ? 0 : RUNWAY_HEIGHT;
 
   function renderLightPair(index) {
     const perspectiveScale = ((index + 1) / LIGHT_PAIR_COUNT) ** 1.7;

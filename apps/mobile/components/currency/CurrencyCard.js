@@ -6,7 +6,7 @@ import {
 } from '@ramplight/domain';
 import { StyleSheet, View } from 'react-native';
 import { useRecordSource } from '../../hooks/useRecordSource';
-import { useToday } from '../../hooks/useSession';
+import { useSession, useToday } from '../../hooks/useSession';
 import { getLandingStatus, listStatusRecords } from '../../lib/currencyRecords';
 import { formatCount } from '../../lib/text/commonText';
 import {
@@ -31,6 +31,7 @@ const FULL_BAR_DAYS = {
 
 export function CurrencyCard({ status, records, onPress }) {
   const today = useToday();
+  const isOwn = useSession().member.id === records.profile.id;
   const isLanding = isLandingStatus(status);
   const isExpired = status.status === 'expired';
   const source = useRecordSource(isLanding ? null : listStatusRecords(status, records)[0]);
@@ -60,7 +61,7 @@ export function CurrencyCard({ status, records, onPress }) {
         }
       />
       <View style={styles.footnotes}>
-        {status.status === 'due_soon' && <Hint>{buildReminderText(status).body}</Hint>}
+        {isOwn && status.status === 'due_soon' && <Hint>{buildReminderText(status).body}</Hint>}
         <Hint>{isExpired ? describeRemedy(status) : currentFootnote}</Hint>
       </View>
     </Card>

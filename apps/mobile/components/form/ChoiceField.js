@@ -1,10 +1,11 @@
 import { xor } from 'es-toolkit';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 import { ChoiceChip, Row, Text } from '../ui';
 import { FieldError } from './FieldError';
 
-/** A few options as chips. With `isMultiple`, the value is an array. */
+/** A few options as chips. With `isMultiple`, the value is an array and the chips are compact. */
 export function ChoiceField({ form, name, label, options, isMultiple = false, onValueChange }) {
   const {
     field: { value, onChange },
@@ -21,7 +22,7 @@ export function ChoiceField({ form, name, label, options, isMultiple = false, on
       <Text variant="detailStrong" color="onSurfaceVariant">
         {label}
       </Text>
-      <Row role={isMultiple ? 'group' : 'radiogroup'} aria-label={label}>
+      <Row gap={isMultiple ? 4 : 8} role={isMultiple ? 'group' : 'radiogroup'} aria-label={label}>
         {options.map((option) => (
           <ChoiceChip
             key={option.label}
@@ -29,6 +30,7 @@ export function ChoiceField({ form, name, label, options, isMultiple = false, on
             label={option.label}
             isSelected={isMultiple ? value.includes(option.value) : value === option.value}
             onPress={() => handlePress(option.value)}
+            style={isMultiple && styles.compactChip}
           />
         ))}
       </Row>
@@ -39,4 +41,5 @@ export function ChoiceField({ form, name, label, options, isMultiple = false, on
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
+  compactChip: { flexGrow: 1, flexBasis: MIN_TOUCH_SIZE, maxWidth: 56, paddingHorizontal: 0 },
 });

@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { NARROW_SCREEN_WIDTH } from '../../theme/tokens';
 import { Icon, Text } from '../ui';
 import { FieldFrame } from './FieldFrame';
 
@@ -12,12 +14,13 @@ export function PickerField({
   ...frameProps
 }) {
   const [isOpen, setIsOpen] = useState(false);
+  const { width } = useWindowDimensions();
   return (
     <>
       <FieldFrame
         label={label}
         accessibilityLabel={`${label}: ${text ?? placeholder}`}
-        trailing={<Icon name={icon} size={20} />}
+        trailing={width >= NARROW_SCREEN_WIDTH && <Icon name={icon} size={20} />}
         onPress={() => setIsOpen(true)}
         {...frameProps}
       >

@@ -2,7 +2,7 @@ import { use } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { ScrollOffsetContext } from './useTimelineScroll';
 
-const RESERVED_TEXT_WIDTH = 110;
+const RESERVED_TEXT_WIDTH = 64;
 
 /** Keeps a block's text at the left edge of the viewport while the block is partly scrolled out of it. */
 export function StickyText({ left, width, children }) {

@@ -7,7 +7,7 @@ import { StickyText } from './StickyText';
 import { getBlockFrame } from './timeScale';
 
 // The text of a block at least this wide follows the scroll, so that it stays readable when the block's start is out of view.
-const MIN_STICKY_TEXT_WIDTH = 170;
+const MIN_STICKY_TEXT_WIDTH = 90;
 
 /** One interval on a track. Without `tone` it is anonymous busy time. */
 export function TimelineBlock({ scale, interval, tone, title, detail, isHatched = false, alertColor, label, onPress }) {
