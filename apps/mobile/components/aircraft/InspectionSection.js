@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { useSession, useToday } from '../../hooks/useSession';
 import { useSheets } from '../../hooks/useSheets';
 import { deleteInspection } from '../../lib/api/aircraft';
-import { listInspectionForecasts } from '../../lib/attentionItems';
+import { listInspectionForecasts } from '../../lib/inspectionForecasts';
 import { describeInspectionDue, formatInspectionRemaining } from '../../lib/text/aircraftText';
 import { joinParts } from '../../lib/text/commonText';
 import { TONE_BY_STATUS } from '../../lib/text/currencyText';

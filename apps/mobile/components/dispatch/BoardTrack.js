@@ -1,9 +1,8 @@
 import { CLOSURE_SCOPES, getEarliestStart, hasOverlap, listBusyIntervals } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
 import { pick, sortBy } from 'es-toolkit';
-import { buildSearchFromBooking } from '../../hooks/useBookingSearch';
 import { useRuleContext } from '../../hooks/useSession';
-import { ANY_AIRCRAFT, getDefaultDuration } from '../../lib/bookingDrafts';
+import { ANY_AIRCRAFT, buildSearchFromBooking, getDefaultDuration } from '../../lib/bookingDrafts';
 import { BookableTime } from '../timeline/BookableTime';
 import { TimelineBlock } from '../timeline/TimelineBlock';
 import { UnavailableBlock } from '../timeline/UnavailableBlock';

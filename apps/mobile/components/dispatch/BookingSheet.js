@@ -1,9 +1,9 @@
 import { formatInterval, OPEN_STATUSES } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
-import { usePrimaryAction } from '../../hooks/useBookingAction';
 import { useCallPhone } from '../../hooks/useCallPhone';
 import { useFlightReadiness } from '../../hooks/useFlightReadiness';
 import { useMemberName } from '../../hooks/useMemberName';
+import { usePrimaryAction } from '../../hooks/usePrimaryAction';
 import { useNow, useSession } from '../../hooks/useSession';
 import { formatAircraftName, getStatusAppearance } from '../../lib/text/bookingText';
 import { joinParts } from '../../lib/text/commonText';

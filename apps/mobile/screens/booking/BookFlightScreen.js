@@ -1,6 +1,6 @@
 import { FlightSearch } from '../../components/booking/FlightSearch';
-import { buildSearchFromBooking } from '../../hooks/useBookingSearch';
 import { useSession } from '../../hooks/useSession';
+import { buildSearchFromBooking } from '../../lib/bookingDrafts';
 
 /** The Book tab, and the same grid as a pushed screen. `params.booking` is a booking to reschedule. */
 export function BookFlightScreen({ route }) {

@@ -11,7 +11,8 @@ import { PrimaryActionButton } from '../../components/booking/PrimaryActionButto
 import { ReminderPrompt } from '../../components/notifications/ReminderPrompt';
 import { PendingScreen, Screen } from '../../components/ui';
 import { useBooking } from '../../hooks/useBooking';
-import { useBookingAction, usePrimaryAction } from '../../hooks/useBookingAction';
+import { useBookingAction } from '../../hooks/useBookingAction';
+import { usePrimaryAction } from '../../hooks/usePrimaryAction';
 import { useSession } from '../../hooks/useSession';
 
 export function BookingDetailScreen({ route }) {

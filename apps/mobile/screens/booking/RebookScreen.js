@@ -1,8 +1,8 @@
 import { FlightSearch } from '../../components/booking/FlightSearch';
 import { PendingScreen } from '../../components/ui';
 import { useBooking } from '../../hooks/useBooking';
-import { buildSearchFromBooking } from '../../hooks/useBookingSearch';
 import { useSession } from '../../hooks/useSession';
+import { buildSearchFromBooking } from '../../lib/bookingDrafts';
 
 const TITLE = 'Find a new time';
 
