@@ -4,13 +4,10 @@ import { joinParts } from '../lib/text/commonText';
 import { useMemberName } from './useMemberName';
 import { useSession } from './useSession';
 
-/** Returns one line that identifies a booking: its pilot, unless that is the user, its aircraft and its time. */
+/** Returns two lines that identify a booking: its pilot, unless that is the user, and aircraft, then its time. */
 export function useBookingSummary(booking) {
   const { member, timeZone, aircraftById } = useSession();
   const pilotName = useMemberName(booking.memberId);
-  return joinParts(
-    booking.memberId !== member.id && pilotName,
-    formatAircraftName(booking, aircraftById),
-    formatInterval(booking, timeZone),
-  );
+  const names = joinParts(booking.memberId !== member.id && pilotName, formatAircraftName(booking, aircraftById));
+  return `${names}\n${formatInterval(booking, timeZone)}`;
 }

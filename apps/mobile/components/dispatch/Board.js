@@ -13,7 +13,7 @@ import { NoAircraftState } from '../aircraft/NoAircraftState';
 import { Timeline } from '../timeline/Timeline';
 import { TimelineBlock } from '../timeline/TimelineBlock';
 import { ROW_HEIGHT } from '../timeline/timeScale';
-import { EmptyState } from '../ui';
+import { EmptyState, Inset } from '../ui';
 import { BoardTrack } from './BoardTrack';
 import { MoveSheet } from './MoveSheet';
 import { useBlockDrag } from './useBlockDrag';
@@ -70,10 +70,18 @@ export function Board({ date, boardDay, rowKind, slotWidth, focusAt, onZoom, onA
     moveError && describeKnownConflict(moveError, directory.profilesById.get(drag.booking.memberId).fullName).title;
 
   if (rows.length === 0) {
-    return rowKind === 'aircraft' ? (
-      <NoAircraftState />
-    ) : (
-      <EmptyState icon="account-tie-hat-outline" title="No instructors yet" detail="An admin adds them under People." />
+    return (
+      <Inset>
+        {rowKind === 'aircraft' ? (
+          <NoAircraftState />
+        ) : (
+          <EmptyState
+            icon="account-tie-hat-outline"
+            title="No instructors yet"
+            detail="An admin adds them under People."
+          />
+        )}
+      </Inset>
     );
   }
   const preview = drag && (

@@ -1,6 +1,6 @@
 import { SCHEDULED_STATUSES } from '@ramplight/domain';
 import { useSheets } from '../../hooks/useSheets';
-import { Row, Sheet, StatTile } from '../ui';
+import { OfflineBanner, Row, Sheet, StatTile } from '../ui';
 import { AttentionList } from './AttentionList';
 import { BookingListSheet } from './BookingListSheet';
 
@@ -46,6 +46,7 @@ export function BoardStats({ bookings, attention, hasSidePanel, onAction, style 
       )}
       {isOpen('attention') && (
         <Sheet title="Need attention" onClose={closeSheet}>
+          <OfflineBanner subscription={attention} />
           <AttentionList attention={attention} onAction={onAction} onLeave={closeSheet} />
         </Sheet>
       )}

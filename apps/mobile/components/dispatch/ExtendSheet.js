@@ -1,6 +1,7 @@
 import { findLengthViolation, formatTime, getFlightDate, getSlotStart, SLOT_MS } from '@ramplight/domain';
 import { range, takeWhile } from 'es-toolkit';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAvailability } from '../../hooks/useAvailability';
 import { useBookingSummary } from '../../hooks/useBookingSummary';
 import { useNow, useSession } from '../../hooks/useSession';
@@ -49,6 +50,7 @@ export function ExtendSheet({ booking, onClose }) {
               label={formatTime(end, timeZone)}
               isSelected={end === endAt}
               onPress={() => setChosenEnd(end)}
+              style={styles.chip}
             />
           ))}
         </Row>
@@ -61,3 +63,7 @@ export function ExtendSheet({ booking, onClose }) {
     </ConfirmSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: { flexGrow: 1, minWidth: '23%', paddingHorizontal: 4 },
+});

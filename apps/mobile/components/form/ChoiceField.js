@@ -1,7 +1,7 @@
 import { xor } from 'es-toolkit';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_SIZE } from '../../theme/tokens';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { MIN_TOUCH_SIZE, NARROW_SCREEN_WIDTH } from '../../theme/tokens';
 import { ChoiceChip, Row, Text } from '../ui';
 import { FieldError } from './FieldError';
 
@@ -11,6 +11,8 @@ export function ChoiceField({ form, name, label, options, isMultiple = false, on
     field: { value, onChange },
     fieldState,
   } = useController({ control: form.control, name });
+  const { width, fontScale } = useWindowDimensions();
+  const compactChipStyle = width / fontScale < NARROW_SCREEN_WIDTH ? styles.quarterWidthChip : styles.compactChip;
 
   function handlePress(optionValue) {
     onChange(isMultiple ? xor(value, [optionValue]).sort() : optionValue);
@@ -30,7 +32,7 @@ export function ChoiceField({ form, name, label, options, isMultiple = false, on
             label={option.label}
             isSelected={isMultiple ? value.includes(option.value) : value === option.value}
             onPress={() => handlePress(option.value)}
-            style={isMultiple && styles.compactChip}
+            style={isMultiple && compactChipStyle}
           />
         ))}
       </Row>
@@ -42,4 +44,5 @@ export function ChoiceField({ form, name, label, options, isMultiple = false, on
 const styles = StyleSheet.create({
   field: { gap: 6 },
   compactChip: { flexGrow: 1, flexBasis: MIN_TOUCH_SIZE, maxWidth: 56, paddingHorizontal: 0 },
+  quarterWidthChip: { width: '23.5%', paddingHorizontal: 0 },
 });

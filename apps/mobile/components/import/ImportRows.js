@@ -77,7 +77,7 @@ export function ImportRows({ title, preview, rowEditor, submission, onEditColumn
       />
       {tab === 'toFix' && existingRows.length > 0 && (
         <Notice
-          tone="primary"
+          tone="neutral"
           title={`${formatCount(existingRows.length, 'row matches', 'rows match')} people you already have`}
         >
           <InlineActions>

@@ -2,7 +2,7 @@ import { SLOT_MS } from '@ramplight/domain';
 import { clamp } from 'es-toolkit';
 
 export const ROW_HEIGHT = 58;
-export const LABEL_WIDTH = 92;
+export const LABEL_WIDTH = 96;
 
 const BLOCK_INSET = { horizontal: 2, vertical: 6 };
 

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider, useTheme } from 'react-native-paper';
 import { RADIUS, SCREEN_PADDING } from '../../theme/tokens';
+import { Inset } from './Inset';
 import { Text } from './Text';
 
 // By default FlashList holds the visible rows in place, which hides rows that a search or a listener adds above them.
@@ -55,6 +56,16 @@ export function CardList({ sections, renderRow, getKey = getId, header, footer, 
     );
   }
 
+  // FlashList's empty component does not fill the list's height, so it cannot be centred.
+  if (entries.length === 0) {
+    return (
+      <Inset>
+        {header}
+        {emptyState}
+        {footer}
+      </Inset>
+    );
+  }
   return (
     <FlashList
       data={entries}
@@ -63,7 +74,6 @@ export function CardList({ sections, renderRow, getKey = getId, header, footer, 
       getItemType={(entry) => entry.type}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListFooterComponent={footer ? <View style={styles.header}>{footer}</View> : null}
-      ListEmptyComponent={emptyState}
       onEndReached={onEndReached}
       maintainVisibleContentPosition={CONTENT_POSITION}
       keyboardShouldPersistTaps="handled"

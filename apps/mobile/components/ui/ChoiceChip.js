@@ -46,6 +46,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.field,
   },
-  dropdown: { paddingLeft: 10, paddingRight: 6 },
+  dropdown: { flexGrow: 1, justifyContent: 'space-between', paddingLeft: 10, paddingRight: 6 },
   label: { flexShrink: 1, fontSize: 14 },
 });

@@ -18,5 +18,5 @@ export function HorizontalScroller({ children }) {
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_PADDING },
-  content: { gap: 8, paddingHorizontal: SCREEN_PADDING },
+  content: { flexGrow: 1, gap: 8, paddingHorizontal: SCREEN_PADDING },
 });

@@ -14,13 +14,22 @@ const DEFAULT_ICONS = {
 };
 
 /** A tinted message. `children` go below its text. */
-export function Notice({ tone, icon = DEFAULT_ICONS[tone], title, detail, onPress, children, ...containerProps }) {
+export function Notice({
+  tone,
+  icon = DEFAULT_ICONS[tone],
+  title,
+  detail,
+  onPress,
+  style,
+  children,
+  ...containerProps
+}) {
   const { colors } = useTheme();
   const { foreground } = TONES[tone];
   return (
     <Touchable
       onPress={onPress && (() => onPress())}
-      style={[styles.notice, children && styles.topAligned, getToneStyle(colors, tone)]}
+      style={[styles.notice, children && styles.topAligned, getToneStyle(colors, tone), style]}
       {...containerProps}
     >
       <Icon name={icon} color={foreground} />

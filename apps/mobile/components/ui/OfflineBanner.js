@@ -6,7 +6,7 @@ import { Notice } from './Notice';
 import { TextButton } from './TextButton';
 
 /** Says how old the data of `subscription` is while the phone is offline or its listener has failed. */
-export function OfflineBanner({ subscription }) {
+export function OfflineBanner({ subscription, style }) {
   const isOffline = useIsOffline();
   const today = useToday();
   const { timeZone } = useSession();
@@ -20,6 +20,7 @@ export function OfflineBanner({ subscription }) {
       icon="cloud-off-outline"
       title={isOffline ? OFFLINE_MESSAGE : "Can't update right now"}
       detail={`Last updated ${formatRelativeTime(subscription.updatedAt, today, timeZone)}`}
+      style={style}
     >
       {!isOffline && (
         <InlineActions>

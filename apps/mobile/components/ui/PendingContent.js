@@ -13,7 +13,7 @@ export function PendingContent({ source, shape, isCompact }) {
       <EmptyState
         icon="cloud-off-outline"
         title={OFFLINE_MESSAGE}
-        detail="This loads as soon as you're connected again."
+        detail="This loads when you reconnect."
         isCompact={isCompact}
       />
     );

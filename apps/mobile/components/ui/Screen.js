@@ -33,7 +33,9 @@ export function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = isTab ? 0 : insets.bottom;
   const columnStyle = !isWide && styles.column;
-  const banner = subscription && <OfflineBanner subscription={subscription} />;
+  const banner = subscription && (
+    <OfflineBanner subscription={subscription} style={!isScrollable && !toolbar && styles.bannerAboveList} />
+  );
 
   return (
     <View
@@ -98,6 +100,7 @@ const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   content: { gap: 12, paddingHorizontal: SCREEN_PADDING },
   toolbar: { paddingBottom: 12 },
+  bannerAboveList: { marginBottom: 12 },
   scrollContent: { flexGrow: 1 },
   footer: { paddingTop: 12, borderTopWidth: 1 },
 });

@@ -22,6 +22,7 @@ export { Inset } from './Inset';
 export { ListRow } from './ListRow';
 export { MenuRow } from './MenuRow';
 export { Notice } from './Notice';
+export { OfflineBanner } from './OfflineBanner';
 export { OptionList } from './OptionList';
 export { OptionSheet } from './OptionSheet';
 export { PendingContent } from './PendingContent';

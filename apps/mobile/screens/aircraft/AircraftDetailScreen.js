@@ -103,7 +103,9 @@ export function AircraftDetailScreen({ navigation, route }) {
         {bookings.length > 0 ? (
           <BookingList bookings={bookings.slice(0, NEXT_BOOKING_COUNT)} />
         ) : (
-          <Hint>Nothing is booked.</Hint>
+          <Card>
+            <Hint>Nothing is booked.</Hint>
+          </Card>
         )}
       </Section>
       {resolvedSquawks.length > 0 && (

@@ -1,20 +1,20 @@
 import { isAdmin, listInspectionStatuses } from '@ramplight/domain';
-import { partition } from 'es-toolkit';
+import { compact, partition } from 'es-toolkit';
 import { NoAircraftState } from '../../components/aircraft/NoAircraftState';
 import { CardList, IconButton, IconTile, ListRow, Screen, StatusChip, Text } from '../../components/ui';
 import { useSession, useToday } from '../../hooks/useSession';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getUnresolvedSquawksQuery } from '../../lib/api/aircraft';
 import { formatInspectionRemaining, getAircraftChip } from '../../lib/text/aircraftText';
-import { formatCount, joinParts } from '../../lib/text/commonText';
+import { formatCount } from '../../lib/text/commonText';
 
-function describeWarnings(aircraft, squawks, today) {
+function listWarnings(aircraft, squawks, today) {
   const squawkCount = squawks.filter(({ aircraftId }) => aircraftId === aircraft.id).length;
   const inspections = listInspectionStatuses(aircraft, today).filter(({ status }) => status !== 'current');
-  return joinParts(
+  return compact([
     ...inspections.map((inspection) => `${inspection.label}: ${formatInspectionRemaining(inspection).toLowerCase()}`),
     squawkCount > 0 && formatCount(squawkCount, 'squawk'),
-  );
+  ]);
 }
 
 export function AircraftListScreen({ navigation }) {
@@ -25,7 +25,7 @@ export function AircraftListScreen({ navigation }) {
 
   function renderAircraft(aircraft) {
     const warningText =
-      aircraft.status !== 'retired' && describeWarnings(aircraft, subscription.data?.squawks ?? [], today);
+      aircraft.status !== 'retired' && listWarnings(aircraft, subscription.data?.squawks ?? [], today).join('\n');
     return (
       <ListRow
         leading={<IconTile icon="airplane" tone={aircraft.status === 'available' ? 'primary' : 'neutral'} />}

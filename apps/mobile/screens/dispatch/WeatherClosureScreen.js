@@ -47,6 +47,7 @@ export function WeatherClosureScreen({ navigation, route }) {
     onSuccess: () => navigation.goBack(),
   });
   const hasNoEffect = bookings?.length === 0 && !shouldBlock;
+  const pendingReason = subscription.error ? "The flights didn't load" : 'Finding the flights…';
 
   return (
     <FormScreen
@@ -55,7 +56,7 @@ export function WeatherClosureScreen({ navigation, route }) {
       submission={submission}
       submitVariant="destructive"
       submitLabel={bookings?.length > 0 ? `Cancel ${formatCount(bookings.length, 'flight')}` : 'Block this time'}
-      disabledReason={(!bookings && 'Finding the flights…') || (hasNoEffect && 'No flights to cancel') || null}
+      disabledReason={(!bookings && pendingReason) || (hasNoEffect && 'No flights to cancel') || null}
       onSubmit={(values) =>
         submission.submit({
           ...values,

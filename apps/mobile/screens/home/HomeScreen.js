@@ -60,7 +60,7 @@ export function HomeScreen({ navigation }) {
             isCompact
             icon="airplane-takeoff"
             title="No flights booked"
-            detail="Pick a time and an aircraft, and it's yours."
+            detail="Pick a time and an aircraft."
           />
         </Card>
       )}

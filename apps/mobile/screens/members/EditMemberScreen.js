@@ -29,7 +29,7 @@ export function EditMemberScreen({ navigation, route }) {
     onSuccess: ({ memberId }) => (person ? navigation.goBack() : navigation.replace('MemberDetail', { memberId })),
   });
   const emailHint =
-    (person?.userId && "Changing this doesn't change the address they sign in with.") ||
+    (person?.userId && 'Their sign-in address stays the same.') ||
     (person?.invite && 'Changing this withdraws their invite.') ||
     'Needed for an invite.';
 

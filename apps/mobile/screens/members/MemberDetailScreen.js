@@ -122,7 +122,9 @@ export function MemberDetailScreen({ navigation, route }) {
         {upcoming.length > 0 ? (
           <BookingList bookings={upcoming} viewerId={memberId} />
         ) : (
-          <Hint>Nothing is booked.</Hint>
+          <Card>
+            <Hint>Nothing is booked.</Hint>
+          </Card>
         )}
       </Section>
       {recentBookings.length > 0 && (

@@ -47,7 +47,7 @@ export function NotificationSettingsScreen() {
           {isAdmin(member) && renderSwitch('organizationEmail', 'Deletion requests')}
         </Card>
       </Section>
-      <Hint isCentered>Changes and reminders always appear behind the bell on Home.</Hint>
+      <Hint isCentered>The bell on Home always shows these.</Hint>
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { DeletionRow } from '../../components/settings/DeletionRow';
-import { Card, IconTile, ListRow, Screen, Text } from '../../components/ui';
+import { Card, Icon, Row, Screen, Text } from '../../components/ui';
 
 const TOPICS = [
   {
@@ -37,13 +37,17 @@ const TOPICS = [
 export function PrivacyScreen() {
   return (
     <Screen title="Privacy">
-      <Card isList>
-        {TOPICS.map(({ icon, title, detail }) => (
-          <ListRow key={title} leading={<IconTile icon={icon} />} title={title}>
-            <Text color="onSurfaceVariant">{detail}</Text>
-          </ListRow>
-        ))}
-      </Card>
+      {TOPICS.map(({ icon, title, detail }) => (
+        <Card key={title}>
+          <Row>
+            <Icon name={icon} color="primary" />
+            <Text role="heading" variant="bodyStrong">
+              {title}
+            </Text>
+          </Row>
+          <Text color="onSurfaceVariant">{detail}</Text>
+        </Card>
+      ))}
       <Card isList>
         <DeletionRow />
       </Card>
