@@ -1,4 +1,4 @@
-// A scene is a role and the steps that lead from its first screen. A sheet has no loading or error state of its own.
+// A scene is a role and the steps that lead from its first screen.
 
 const tapTab = (name) => (app) => app.tapTab(name);
 const tapButton = (name) => (app) => app.tapButton(name);
@@ -107,6 +107,37 @@ export const SCREEN_SCENES = {
   'import-columns': { role: 'admin', steps: IMPORT_COLUMNS },
   'import-preview': { role: 'admin', steps: [...IMPORT_COLUMNS, tapButton('Continue')], isMain: true },
 };
+
+/** The scenes whose last step requests their data. */
+export const ON_DEMAND_SCENE_NAMES = [
+  'invite-invalid',
+  'book',
+  'weekly-series',
+  'booking-detail',
+  'reschedule',
+  'schedule-past',
+  'students',
+  'student-currency',
+  'availability',
+  'weather-closure',
+  'aircraft-detail',
+  'people',
+  'person',
+  'billing-link',
+  'reports',
+];
+
+/** The scenes whose data is requested when the app starts. */
+export const PREFETCHED_SCENE_NAMES = [
+  'home',
+  'notifications',
+  'schedule',
+  'currency',
+  'notification-settings',
+  'board',
+  'requests',
+  'deletion-requests',
+];
 
 export const SHEET_SCENES = {
   'sheet-date': { role: 'pilot', steps: [tapTab('Book'), tapButton('Choose a date')], isMain: true },

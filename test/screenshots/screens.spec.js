@@ -7,21 +7,21 @@ import { listEmails } from '../fakes/clients.js';
 import { listSeriousViolations } from '../support/accessibility.js';
 import { AppPage } from '../support/AppPage.js';
 import { PHONE_CONTEXT } from '../support/browser.js';
-import { SCREEN_SCENES, SHEET_SCENES } from './scenes.js';
+import { ON_DEMAND_SCENE_NAMES, PREFETCHED_SCENE_NAMES, SCREEN_SCENES, SHEET_SCENES } from './scenes.js';
 
 const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../screenshots');
 const SMALL_VIEWPORT = { width: 320, height: 568 };
 const TABLET_VIEWPORT = { width: 1180, height: 740 };
 const BACKEND_REQUESTS = /google\.firestore|handle(Member|Public)Request/;
+const LOAD_TIMEOUT_MS = 60_000;
+const COLOR_SCHEMES = ['light', 'dark'];
+const PREFETCHED_COLLECTIONS = ['bookings', 'currencyItems', 'notifications', 'preferences'];
 
-/** Saves the page once two consecutive frames are equal, which waits out animations and late data. */
-async function saveStableFrame(page, name) {
+/** Waits until two consecutive frames are equal, which waits out animations and late data. */
+async function waitForStableFrame(page, outputPath) {
   let previousFrame = Buffer.alloc(0);
   async function isStable() {
-    const frame = await page.screenshot({
-      path: path.join(OUTPUT_DIRECTORY, `${name}.png`),
-      style: '[aria-label="Working"] { visibility: hidden }',
-    });
+    const frame = await page.screenshot({ path: outputPath, style: '[aria-label="Working"] { visibility: hidden }' });
     const isSame = frame.equals(previousFrame);
     previousFrame = frame;
     return isSame;
@@ -29,8 +29,12 @@ async function saveStableFrame(page, name) {
   await expect.poll(isStable, { intervals: [300] }).toBe(true);
 }
 
+function saveStableFrame(page, name) {
+  return waitForStableFrame(page, path.join(OUTPUT_DIRECTORY, `${name}.png`));
+}
+
 async function captureState(page, name) {
-  for (const colorScheme of ['light', 'dark']) {
+  for (const colorScheme of COLOR_SCHEMES) {
     await page.emulateMedia({ colorScheme });
     await saveStableFrame(page, `${name}.${colorScheme}`);
     expect.soft(await listSeriousViolations(page), `${name}.${colorScheme}`).toEqual([]);
@@ -45,29 +49,71 @@ async function captureSize(page, name, viewport) {
 }
 
 function waitUntilLoaded(page) {
-  return expect(page.getByRole('progressbar')).toHaveCount(0, { timeout: 60_000 });
+  return expect(page.getByRole('progressbar')).toHaveCount(0, { timeout: LOAD_TIMEOUT_MS });
 }
 
-/** Runs the steps of a scene. `beforeLastStep` can intercept the requests that its last step causes. */
-async function openScene(page, { role, steps }, { credentials, beforeLastStep } = {}) {
-  const app = new AppPage(page);
+async function openFirstScreen(app, role, credentials) {
   await (role
     ? app.signIn(credentials ?? { email: DEMO_LOGINS[role].email, password: DEMO_PASSWORD })
-    : page.goto('/'));
+    : app.page.goto('/'));
   if (role === 'instructor' && !credentials) {
     await app.tapButton('Cedar Ridge Aviation');
   }
   await expect(role ? app.getControl('tab', 'More') : app.getButton('Sign in')).toBeVisible();
+}
 
-  const reloadStep = () => beforeLastStep && page.reload();
-  const allSteps = steps.length > 0 ? steps : [reloadStep];
-  for (const runStep of allSteps) {
+async function openScene(page, { role, steps }, { credentials } = {}) {
+  const app = new AppPage(page);
+  await openFirstScreen(app, role, credentials);
+  for (const runStep of steps) {
     await waitUntilLoaded(page);
-    if (runStep === allSteps.at(-1)) {
-      await beforeLastStep?.();
-    }
+    // A tap misses its target while a sheet slides in.
+    await waitForStableFrame(page);
     await runStep(app);
   }
+  await waitUntilLoaded(page);
+  return app;
+}
+
+/** Leaves backend requests unanswered. Returns the function that fails them and all later ones. */
+async function suspendRequests(page) {
+  let failRequests;
+  const failureSignal = new Promise((resolve) => {
+    failRequests = resolve;
+  });
+  await page.route(BACKEND_REQUESTS, async (route) => {
+    await failureSignal;
+    await route.fulfill({
+      status: 400,
+      headers: { 'Access-Control-Allow-Origin': process.env.APP_URL, 'Access-Control-Allow-Credentials': 'true' },
+    });
+  });
+  return failRequests;
+}
+
+function removeStoredCopies(page, collectionNames) {
+  return page.evaluate((names) => {
+    const { localStorage } = globalThis;
+    Object.keys(localStorage)
+      .filter((key) => names.some((name) => key.includes(`/${name}/`)))
+      .forEach((key) => localStorage.removeItem(key));
+  }, collectionNames);
+}
+
+async function captureLoadingAndError(app, name, failRequests) {
+  const { page } = app;
+  // Firestore times out after 10 seconds, so both loading frames are saved before the slow accessibility check.
+  for (const colorScheme of COLOR_SCHEMES) {
+    await page.emulateMedia({ colorScheme });
+    await expect(app.getControl('progressbar', 'Loading')).toBeVisible();
+    await saveStableFrame(page, `${name}.loading.${colorScheme}`);
+  }
+  expect.soft(await listSeriousViolations(page), `${name}.loading`).toEqual([]);
+
+  failRequests();
+  await expect(app.getButton('Retry')).toBeVisible({ timeout: LOAD_TIMEOUT_MS });
+  await waitUntilLoaded(page);
+  await captureState(page, `${name}.error`);
 }
 
 async function createEmptySchool(role) {
@@ -83,7 +129,6 @@ async function createEmptySchool(role) {
 for (const [name, scene] of Object.entries({ ...SCREEN_SCENES, ...SHEET_SCENES })) {
   test(`${name}: content and offline`, async ({ page, context }) => {
     await openScene(page, scene);
-    await waitUntilLoaded(page);
     await captureState(page, `${name}.content`);
     await expect(page.getByText('Something went wrong')).toBeHidden();
     if (scene.isMain) {
@@ -97,32 +142,38 @@ for (const [name, scene] of Object.entries({ ...SCREEN_SCENES, ...SHEET_SCENES }
   });
 }
 
-for (const [name, scene] of Object.entries(SCREEN_SCENES)) {
+for (const name of PREFETCHED_SCENE_NAMES) {
   test(`${name}: loading and error`, async ({ page }) => {
-    const heldRoutes = [];
-    await openScene(page, scene, {
-      beforeLastStep: () => page.route(BACKEND_REQUESTS, (route) => heldRoutes.push(route)),
-    });
-    await captureState(page, `${name}.loading`);
-
-    const failRoute = (route) =>
-      route.fulfill({
-        status: 400,
-        headers: { 'Access-Control-Allow-Origin': process.env.APP_URL, 'Access-Control-Allow-Credentials': 'true' },
-      });
-    await page.route(BACKEND_REQUESTS, failRoute);
-    await Promise.allSettled(heldRoutes.map(failRoute));
-    await waitUntilLoaded(page);
-    await captureState(page, `${name}.error`);
+    const { role, steps } = SCREEN_SCENES[name];
+    const app = await openScene(page, { role, steps: [] });
+    // A document without the app, which would otherwise store the copies again.
+    await page.goto('/metadata.json');
+    await removeStoredCopies(page, PREFETCHED_COLLECTIONS);
+    const failRequests = await suspendRequests(page);
+    await page.goto('/');
+    for (const runStep of steps) {
+      await runStep(app);
+    }
+    await captureLoadingAndError(app, name, failRequests);
   });
+}
 
-  if (scene.hasEmptyState) {
-    test(`${name}: empty`, async ({ page }) => {
-      await openScene(page, scene, await createEmptySchool(scene.role));
-      await waitUntilLoaded(page);
-      await captureState(page, `${name}.empty`);
-    });
-  }
+for (const name of ON_DEMAND_SCENE_NAMES) {
+  test(`${name}: loading and error`, async ({ page }) => {
+    const { role, steps } = SCREEN_SCENES[name];
+    const runLastStep = steps.at(-1);
+    const app = await openScene(page, { role, steps: steps.slice(0, -1) });
+    const failRequests = await suspendRequests(page);
+    await runLastStep(app);
+    await captureLoadingAndError(app, name, failRequests);
+  });
+}
+
+for (const [name, scene] of Object.entries(SCREEN_SCENES).filter(([, { hasEmptyState }]) => hasEmptyState)) {
+  test(`${name}: empty`, async ({ page }) => {
+    await openScene(page, scene, await createEmptySchool(scene.role));
+    await captureState(page, `${name}.empty`);
+  });
 }
 
 test('setup: content', async ({ page }) => {
@@ -132,6 +183,13 @@ test('setup: content', async ({ page }) => {
     await createEmptySchool('admin'),
   );
   await captureState(page, 'setup.content');
+});
+
+test('deletion-requests-open: content', async ({ page }) => {
+  const { school, credentials } = await createEmptySchool('admin');
+  await school.callOperation(await school.addMember(), 'requestDeletion', {});
+  await openScene(page, SCREEN_SCENES['deletion-requests'], { credentials });
+  await captureState(page, 'deletion-requests-open.content');
 });
 
 test('accept-invite: content', async ({ page }) => {
