@@ -1,6 +1,7 @@
 import { DomainError, idSchema } from '@ramplight/domain';
 import { z } from 'zod';
-import { toRecord } from '../firestore/records.js';
+import { findRecord, getOrganizationRef, toRecord } from '../firestore/records.js';
+import { getMembershipRef } from '../members/memberDocuments.js';
 import { MEMBER_OPERATIONS, PUBLIC_OPERATIONS } from './operations.js';
 
 const MAX_REPORTED_ISSUE_COUNT = 10;
@@ -29,16 +30,14 @@ function parseInput(schema, value) {
 }
 
 async function loadCaller(firestore, orgId, userId) {
-  const organizationRef = firestore.collection('organizations').doc(orgId);
-  const [organizationSnapshot, memberSnapshots] = await Promise.all([
-    organizationRef.get(),
-    organizationRef.collection('members').where('userId', '==', userId).limit(1).get(),
-  ]);
-  const [member] = memberSnapshots.docs.map(toRecord);
+  const context = { firestore, organization: { id: orgId } };
+  const snapshots = await firestore.getAll(getOrganizationRef(context), getMembershipRef(context, userId));
+  const [organization, membership] = snapshots.map(toRecord);
+  const member = membership && (await findRecord(context, 'members', membership.memberId));
   if (!member?.active) {
     throw new DomainError('forbidden', 'Caller is not an active member', { orgId });
   }
-  return { organization: toRecord(organizationSnapshot), member };
+  return { organization, member };
 }
 
 /** Authenticates, authorizes and validates a callable request, then runs its operation. */
