@@ -1,7 +1,6 @@
 import { phoneDevice } from '@ramplight/mobile/device/phoneDevice';
 import { getPhonePersistence } from '@ramplight/mobile/firebase/getPhonePersistence';
-import Constants from 'expo-constants';
 
 export const device = phoneDevice;
 export const persistence = getPhonePersistence();
-export const bundleHost = Constants.expoConfig.hostUri;
+export const bundleHost = process.env.EXPO_PUBLIC_BUNDLE_HOST;

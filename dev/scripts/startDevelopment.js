@@ -25,7 +25,7 @@ function printAddresses(ports, directory) {
 Ramplight is running. Ctrl-C stops everything.
 
   Browser preview    ${process.env.APP_URL}
-  Development build  http://${host}:${ports.app}
+  Metro, for phones  http://${host}:${ports.app}
   Emulators          Auth ${ports.auth}, Firestore ${ports.firestore}, Functions ${ports.functions} (log: ${path.relative('.', directory)}/emulators.log)
   Billing fake       ${process.env.BILLING_FAKE_URL}/demo
 
@@ -42,6 +42,7 @@ function startMetro(port, signal) {
       cwd: path.resolve(import.meta.dirname, '..'),
       env: {
         REACT_NATIVE_PACKAGER_HOSTNAME: host,
+        EXPO_PUBLIC_BUNDLE_HOST: `${host}:${port}`,
         // Makes "localhost" the IPv4 loopback address that the emulators use.
         NODE_OPTIONS: '--dns-result-order=ipv4first',
         ...(!process.stdout.isTTY && { EXPO_UNSTABLE_HEADLESS: '1' }),

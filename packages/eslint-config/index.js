@@ -32,6 +32,7 @@ export default [
     rules: {
       curly: 'error',
       eqeqeq: 'error',
+      'import/named': 'error',
       'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true }, 'newlines-between': 'never' }],
       'no-nested-ternary': 'error',
       'no-unused-vars': ['error', { args: 'after-used', ignoreRestSiblings: true }],
