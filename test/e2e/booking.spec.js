@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { addBookingFromNow } from '../support/morningSchool.js';
 import { expect, expectAccessible, openConfirmForTomorrow, PASSWORD, test } from './fixtures.js';
 
@@ -141,6 +142,22 @@ test('tapping free time starts the booking at the touched slot', async ({ app, s
   await app.getButton('N172SP free 12:00 PM – 12:00 AM').tap({ position: { x: 100, y: 20 } });
 
   await expect(app.getButton('Start: 1:00 PM')).toBeVisible();
+});
+
+test('the past schedule loads older bookings on scrolling', async ({ app, school, aircraft, pilot, instructor }) => {
+  for (const dayCount of range(1, 21)) {
+    await addBookingFromNow(school, pilot, { aircraftId: aircraft.id, hourOffset: -24 * dayCount });
+  }
+  await addBookingFromNow(school, pilot, { instructorId: instructor.id, hourOffset: -24 * 21 });
+  await app.signIn(pilot);
+  await app.tapTab('Schedule');
+  await app.tapTab('Past');
+
+  await expect(async () => {
+    await app.page.mouse.move(200, 400);
+    await app.page.mouse.wheel(0, 1000);
+    await expect(app.getText('Ground lesson · Dana Ortiz')).toBeVisible({ timeout: 500 });
+  }).toPass();
 });
 
 test('trying again after a lost reply shows the first booking and makes no second', async ({

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from '@playwright/test';
+import { difference } from 'es-toolkit';
 import { reconcileDeliveries } from '../../apps/backend/src/billing/reconcileDeliveries.js';
 import { createEmulatorServices } from '../../apps/backend/test/createServices.js';
 
@@ -7,7 +8,7 @@ import { createEmulatorServices } from '../../apps/backend/test/createServices.j
 // have run the queries of the app and its operations by now, and the test adds the one that only a scheduled job runs.
 
 /** No query sorts or ranges on these fields. A shape that ends in one is equality-only and needs no composite index. */
-const EQUALITY_ONLY_FIELDS = ['active', 'kind', 'orgId', 'role', 'state', 'status'];
+const EQUALITY_ONLY_FIELDS = ['active', 'kind', 'memberId', 'orgId', 'role', 'state', 'status'];
 
 const configuration = JSON.parse(
   await readFile(new URL('../../apps/backend/firestore.indexes.json', import.meta.url), 'utf8'),
@@ -38,5 +39,5 @@ test('every query that needs a composite index has one', async () => {
   );
 
   expect(requiredIndexes).not.toEqual([]);
-  expect(configuration.indexes.map(describeIndex)).toEqual(expect.arrayContaining(requiredIndexes.map(describeIndex)));
+  expect(difference(requiredIndexes.map(describeIndex), configuration.indexes.map(describeIndex))).toEqual([]);
 });

@@ -5,5 +5,5 @@ export function useCompanionName(booking, viewerId) {
   const isPilot = booking.memberId === viewerId;
   const companionId = isPilot ? booking.instructorId : booking.memberId;
   const name = useMemberName(companionId);
-  return companionId && (name ?? (isPilot ? 'Instructor' : 'Pilot'));
+  return companionId && (name ?? (isPilot ? 'Instructor' : '…'));
 }

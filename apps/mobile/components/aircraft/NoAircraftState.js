@@ -10,7 +10,11 @@ export function NoAircraftState() {
     <EmptyState
       icon="warehouse"
       title="Your operator hasn't added aircraft yet."
-      detail="They appear here as soon as they are ready to book."
+      detail={
+        isAdmin(member)
+          ? 'Add your first one, and pilots can book it at once.'
+          : 'They appear here as soon as they are ready to book.'
+      }
     >
       {isAdmin(member) && (
         <Button

@@ -20,6 +20,11 @@ export function AffectedBookingsSheet({ submission, canKeep = false, repairParam
 
   function handleRepair() {
     closeReview();
+    // The change is not saved yet, so it is sent again on return from the repair.
+    const removeListener = navigation.addListener('focus', () => {
+      removeListener();
+      submission.submit(input);
+    });
     navigation.navigate('RepairSchedule', { ...repairParams, bookingIds });
   }
 

@@ -29,7 +29,9 @@ export function BookingRow({ booking, viewerId, onSelect }) {
       title={formatTimeRange(booking, timeZone)}
       detail={joinParts(
         formatAircraftName(booking, aircraftById),
-        CANCEL_REASON_LABELS[booking.cancelReason] ?? companionName ?? 'Solo',
+        companionName ?? (!booking.cancelReason && 'Solo'),
+        CANCEL_REASON_LABELS[booking.cancelReason],
+        booking.lateCancel && !booking.lateCancelWaived && 'Late',
       )}
       status={<StatusChip label={label} tone={tone} />}
       onPress={onSelect === null ? undefined : handlePress}

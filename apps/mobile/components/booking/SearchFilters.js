@@ -13,10 +13,13 @@ import { TimeRangeSheet } from './TimeRangeSheet';
 
 /** Returns "10:00–12:00", with AM or PM unless the flight starts in the usual morning hours. */
 function formatCompactRange({ startAt, endAt }, timeZone) {
-  const [startClock] = formatTime(startAt, timeZone).split(' ');
+  const [startClock, startMeridiem] = formatTime(startAt, timeZone).split(' ');
   const [endClock, endMeridiem] = formatTime(endAt, timeZone).split(' ');
   const isMorningStart = inRange(getLocalMinute(startAt, timeZone), 7 * 60, 12 * 60);
-  return `${startClock}–${endClock}${isMorningStart ? '' : ` ${endMeridiem}`}`;
+  if (isMorningStart) {
+    return `${startClock}–${endClock}`;
+  }
+  return `${startClock}${startMeridiem === endMeridiem ? '' : ` ${startMeridiem}`}–${endClock} ${endMeridiem}`;
 }
 
 export function SearchFilters({ search, canChangePilot, onChange }) {
@@ -24,6 +27,7 @@ export function SearchFilters({ search, canChangePilot, onChange }) {
   const { openSheet, isOpen, closeSheet } = useSheets();
   const pilotName = useMemberName(search.memberId);
   const instructorName = useMemberName(search.instructorId);
+  const noInstructorText = search.aircraftFilter.isGroundLesson ? 'Any instructor' : 'Solo';
 
   function renderChip(name, text) {
     return <ChoiceChip isDropdown label={text} aria-label={`${name}: ${text}`} onPress={() => openSheet(name)} />;
@@ -42,7 +46,7 @@ export function SearchFilters({ search, canChangePilot, onChange }) {
         {renderChip('Time', formatCompactRange(search.interval, timeZone))}
         {renderChip('Aircraft', getAircraftFilterLabel(search.aircraftFilter, aircraftById))}
         {canChangeInstructor(search, member) &&
-          renderChip('Instructor', instructorName ? abbreviateName(instructorName) : 'Solo')}
+          renderChip('Instructor', instructorName ? abbreviateName(instructorName) : noInstructorText)}
       </HorizontalScroller>
       {isOpen('Pilot') && (
         <PilotSheet

@@ -17,6 +17,7 @@ import {
   SubmitButton,
 } from '../ui';
 import { ProposalSheet } from './ProposalSheet';
+import { UnmovedBookings } from './UnmovedBookings';
 
 export function RepairProposals({ title, bookings, field, submission }) {
   const { timeZone } = useSession();
@@ -76,6 +77,10 @@ export function RepairProposals({ title, bookings, field, submission }) {
           </Card>
         )}
       </ExpandableList>
+      <UnmovedBookings
+        bookings={proposals.filter(({ replacementId }) => !replacementId).map(({ booking }) => booking)}
+        field={field}
+      />
       {editedProposal && (
         <ProposalSheet
           proposal={editedProposal}

@@ -11,6 +11,6 @@ export function BookAgainSection() {
   const isOffline = useIsOffline();
   // The offer listens to 14 days of free/busy data, which is wasted while Home is out of view.
   const isFocused = useIsFocused();
-  const lastFlight = useSubscription({ flights: getLastFlightQuery(member.id) }).data?.flights[0];
-  return lastFlight?.aircraftId && isFocused && !isOffline ? <BookAgainOffer lastFlight={lastFlight} /> : null;
+  const lastFlight = useSubscription({ flights: isFocused ? getLastFlightQuery(member.id) : null }).data?.flights?.[0];
+  return lastFlight?.aircraftId && !isOffline ? <BookAgainOffer lastFlight={lastFlight} /> : null;
 }

@@ -25,7 +25,11 @@ const TAB_LABELS = { toFix: 'To fix', ready: 'Ready', leftOut: 'Left out' };
 
 const EMPTY_STATES = {
   toFix: { icon: 'check', tone: 'success', title: 'Nothing to fix' },
-  ready: { icon: 'account-off-outline', title: 'No rows are ready' },
+  ready: {
+    icon: 'account-off-outline',
+    title: 'Nobody new to import',
+    detail: 'Every row is left out or still needs a fix.',
+  },
   leftOut: { icon: 'check', title: 'Nothing is left out' },
 };
 

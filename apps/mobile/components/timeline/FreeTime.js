@@ -1,4 +1,5 @@
 import { formatTimeRange } from '@ramplight/domain';
+import { isEqual } from 'es-toolkit';
 import { useRef } from 'react';
 import { Pressable } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -25,7 +26,7 @@ export function FreeTime({ scale, interval, rowTitle, onSelect }) {
   return (
     <Pressable
       role="button"
-      aria-label={`${rowTitle} free ${formatTimeRange(interval, timeZone)}`}
+      aria-label={`${rowTitle} free ${isEqual(interval, scale.day) ? 'all day' : formatTimeRange(interval, timeZone)}`}
       onPressIn={handlePressIn}
       onPress={handlePress}
       style={({ pressed }) => [frame, pressed && { backgroundColor: colors.primaryContainer }]}

@@ -134,6 +134,13 @@ export const rescheduleBooking = defineOperation('rescheduleBooking');
 /** Cancels a booking, and optionally the rest of its series. */
 export const cancelBooking = defineOperation('cancelBooking');
 
+/** Cancels bookings one after another on the operator's behalf, so late flags are waived. */
+export async function cancelBookings(client, { bookings, reason }) {
+  for (const booking of bookings) {
+    await cancelBooking(client, { ...getBookingReference(booking), reason, shouldWaive: true });
+  }
+}
+
 /** Returns { occurrences } with the error, if any, that each week would give. */
 export const previewSeries = defineOperation('previewSeries');
 

@@ -69,6 +69,30 @@ it('moves the bookings of an aircraft that a squawk grounds', async () => {
   expect(await screen.findByText('Maya Chen · N734QD')).toBeOnTheScreen();
 });
 
+it('lets staff choose an aircraft of another type for one booking', async () => {
+  await school.addBooking(pilot, { aircraftId: aircraft.id });
+  await openAircraft();
+  await school.addAircraft({ registration: 'N812DA', type: 'DA40' });
+  await pressText('Move bookings');
+
+  await pressText('Not moved');
+  await pressText('N812DA');
+  await pressLabel('Move 1 booking');
+
+  expect(await screen.findByText('Maya Chen · N812DA')).toBeOnTheScreen();
+});
+
+it('cancels the bookings that have no replacement', async () => {
+  await school.addBooking(pilot, { aircraftId: aircraft.id });
+  await openAircraft();
+  await pressText('Move bookings');
+
+  await pressLabel('Cancel the 1 not moved');
+  await pressLabel('Cancel 1 booking');
+
+  expect(await screen.findByText('No bookings are affected')).toBeOnTheScreen();
+});
+
 it('returns an aircraft to service when its grounding squawk is resolved', async () => {
   await school.callOperation(school.admin, 'reportSquawk', {
     aircraftId: aircraft.id,

@@ -76,6 +76,45 @@ describe('Currency', () => {
     );
   });
 
+  it('lets an instructor revoke an endorsement', async () => {
+    const { school, aircraft, pilot } = await createSchoolWithPilot();
+    const instructor = await addInstructor(school);
+    await school.callOperation(instructor, 'recordEndorsement', {
+      memberId: pilot.id,
+      aircraftType: aircraft.type,
+      date: school.getDate(),
+    });
+    await renderApp(instructor);
+    await openFromMore('Students and pilots');
+    await pressText('Maya Chen');
+    await pressText('Cessna 172 endorsement');
+
+    await pressLabel('Revoke');
+    await pressLabel('Revoke endorsement');
+
+    await screen.findByText('Endorsement revoked');
+    expect(await school.readRecord('members', pilot.id)).toMatchObject({ soloEndorsed: false });
+  });
+
+  it("lets a pilot enter one of the organization's own items", async () => {
+    const { school, pilot } = await createSchoolWithPilot();
+    await school.callOperation(school.admin, 'saveCurrencyDefinition', {
+      label: 'Safety briefing',
+      validity: 'days',
+      validityLength: 10,
+      entryRole: 'member',
+      blocksSolo: true,
+    });
+    await renderApp(pilot);
+    await pressText('Currency');
+    await pressText('Safety briefing');
+
+    await pressLabel('Add Safety briefing');
+    await pressLabel('Save');
+
+    expect(await screen.findByText('10 days')).toBeOnTheScreen();
+  });
+
   it('lets an admin define an item that blocks solo', async () => {
     const school = await createSchool();
     await renderApp(school.admin);
@@ -104,6 +143,24 @@ describe('Availability', () => {
     expect(await school.listRecords('unavailabilities')).toMatchObject([
       { rrule: expect.stringMatching(/^FREQ=WEEKLY;BYDAY=\w\w$/) },
     ]);
+  });
+
+  it('saves the block of an instructor who drops out once their lesson has moved', async () => {
+    const { school, aircraft, pilot } = await createSchoolWithPilot();
+    await school.addBooking(pilot, { aircraftId: aircraft.id, instructorId: (await addInstructor(school)).id });
+    await school.addMember({ role: 'instructor', fullName: 'Kai Moore' });
+    await renderApp(school.admin);
+    await pressText('People');
+    await pressText('Dana Ortiz');
+    await pressText('Availability');
+    await pressLabel('Add unavailable time');
+    await pressLabel('Save');
+
+    await pressLabel('Find replacements');
+    await pressLabel('Move 1 booking');
+    await pressLabel('Done');
+
+    expect(await screen.findByText('One-off')).toBeOnTheScreen();
   });
 
   it('lists a lesson under a new block and cancels it in the same step', async () => {

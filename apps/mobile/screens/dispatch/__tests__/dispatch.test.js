@@ -104,7 +104,7 @@ describe('Board', () => {
     await addInstructor(school);
     await renderApp(school.admin);
     await pressLabel('Next day');
-    await pressLabel('N172SP free 12:00 AM – 12:00 AM');
+    await pressLabel('N172SP free all day');
 
     await pressLabel('Pilot: Choose');
     await fillField('Search by name', 'Sam Adler');
@@ -113,6 +113,37 @@ describe('Board', () => {
     await pressLabel('Book flight');
 
     expect(await screen.findByText('Booked and confirmed')).toBeOnTheScreen();
+  });
+
+  it("books a lesson from an instructor's row", async () => {
+    const instructor = await addInstructor(school);
+    await renderApp(school.admin);
+    await pressLabel('Next day');
+    await pressText('Instructors');
+    await pressLabel('D. Ortiz free all day');
+
+    await pressLabel('Pilot: Choose pilot');
+    await pressText('Maya Chen');
+    await pressText('Tap to confirm');
+    await pressLabel('Book flight');
+
+    await screen.findByText('Booked and confirmed');
+    expect(await school.listRecords('bookings')).toMatchObject([{ memberId: pilot.id, instructorId: instructor.id }]);
+  });
+
+  it('says what changed when another dispatcher acts first', async () => {
+    const bookingId = await school.addBooking(pilot, { aircraftId: aircraft.id });
+    await openBoardForTomorrow();
+    await pressText('M. Chen');
+    await pressLabel('Check out');
+
+    await school.callOperation(await school.addMember({ role: 'dispatcher' }), 'cancelBooking', {
+      bookingId,
+      reason: 'other',
+    });
+    await pressLabel('Check out early');
+
+    expect(await screen.findByText(/^This booking (was just|is already) cancelled$/)).toBeOnTheScreen();
   });
 
   it('reassigns a booking to a free aircraft', async () => {
@@ -202,6 +233,21 @@ describe('Check-out and check-in', () => {
     await pressLabel('Check in');
 
     await waitForBooking(bookingId, { status: 'completed', hobbsIn: 1201.5, instructorTime: 1.5 });
+  });
+
+  it('completes a ground lesson with its booked time and no readings', async () => {
+    const bookingId = await addBookingFromNow(school, pilot, { instructorId: (await addInstructor(school)).id });
+    await renderApp(school.admin);
+
+    await pressText('M. Chen');
+    await pressLabel('Check out');
+    await pressLabel('Check out');
+    await screen.findByText('Checked out');
+    await pressLabel(/^Maya Chen.*Checked out$/);
+    await pressLabel('Check in');
+    await pressLabel('Check in');
+
+    await waitForBooking(bookingId, { status: 'completed', hobbsIn: null, instructorTime: 2 });
   });
 
   it('shows an error under a Hobbs reading that is below the out reading', async () => {

@@ -120,6 +120,21 @@ describe('Stored copy', () => {
     expect(await screen.findByText('With Maya Chen')).toBeOnTheScreen();
   });
 
+  it('offers a way back when a copy of the wrong shape breaks the first render', async () => {
+    const { pilot } = await createSchoolWithBooking();
+    await renderApp(pilot);
+    await closeApp();
+    const fleetKey = (await AsyncStorage.getAllKeys()).find((key) => key.includes('/aircraft/'));
+    await AsyncStorage.setItem(fleetKey, JSON.stringify({ version: 1, data: 'not a list', updatedAt: 1 }));
+    const errorLog = jest.spyOn(console, 'error').mockImplementation(() => {});
+    await renderApp(pilot);
+
+    await pressLabel('Back to start');
+
+    errorLog.mockRestore();
+    expect(await screen.findByText('Good morning, Maya')).toBeOnTheScreen();
+  });
+
   it('keeps nothing of a member whose page an admin opens', async () => {
     const { school, pilot } = await createSchoolWithBooking();
     await renderApp(school.admin);

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { cancelBookings } from '../../lib/api/bookings';
+import { formatCount } from '../../lib/text/commonText';
+import { BookingList } from '../booking/BookingList';
+import { Button, ConfirmSheet, Hint } from '../ui';
+
+const TEXT_BY_FIELD = {
+  aircraftId: {
+    reason: 'maintenance',
+    hint: 'A booking is not moved when no other aircraft of its type is free and suits the pilot.',
+  },
+  instructorId: { reason: 'schedule_change', hint: 'A booking is not moved when no other instructor is free.' },
+};
+
+/** Explains the bookings of a repair that have no replacement, and offers to cancel them together. */
+export function UnmovedBookings({ bookings, field }) {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { reason, hint } = TEXT_BY_FIELD[field];
+  const confirmLabel = `Cancel ${formatCount(bookings.length, 'booking')}`;
+
+  if (bookings.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <Hint>{hint}</Hint>
+      <Button
+        requiresConnection
+        variant="outlinedDestructive"
+        label={`Cancel the ${bookings.length} not moved`}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          title={`${confirmLabel}?`}
+          message="Late flags are waived, and everyone on them is told."
+          confirmLabel={confirmLabel}
+          isDestructive
+          request={cancelBookings}
+          input={{ bookings, reason }}
+          successMessage="Bookings cancelled"
+          onClose={() => setIsConfirming(false)}
+        >
+          <BookingList bookings={bookings} onSelect={null} />
+        </ConfirmSheet>
+      )}
+    </>
+  );
+}
