@@ -24,7 +24,7 @@ function buildProject(platform) {
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['./test/setup.js'],
     transform: { '\\.mjs$': 'babel-jest' },
-    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`, '\\.cjs\\.js$'],
     // Firestore's React Native build needs XMLHttpRequest, which Node lacks.
     moduleNameMapper: { '^@firebase/firestore$': require.resolve('@firebase/firestore') },
   };

@@ -35,23 +35,20 @@ ${logins.join('\n')}
 }
 
 function startMetro(port, signal) {
-  return execa(
-    'expo',
-    ['start', '--dev-client', '--port', String(port), host === LOOPBACK_HOST ? '--localhost' : '--lan'],
-    {
-      cwd: path.resolve(import.meta.dirname, '..'),
-      env: {
-        REACT_NATIVE_PACKAGER_HOSTNAME: host,
-        EXPO_PUBLIC_BUNDLE_HOST: `${host}:${port}`,
-        // Makes "localhost" the IPv4 loopback address that the emulators use.
-        NODE_OPTIONS: '--dns-result-order=ipv4first',
-        ...(!process.stdout.isTTY && { EXPO_UNSTABLE_HEADLESS: '1' }),
-      },
-      preferLocal: true,
-      stdio: 'inherit',
-      cancelSignal: signal,
+  const hostFlag = host === LOOPBACK_HOST ? '--localhost' : '--lan';
+  return execa('expo', ['start', '--dev-client', '--scheme', 'ramplight', '--port', String(port), hostFlag], {
+    cwd: path.resolve(import.meta.dirname, '..'),
+    env: {
+      REACT_NATIVE_PACKAGER_HOSTNAME: host,
+      EXPO_PUBLIC_BUNDLE_HOST: `${host}:${port}`,
+      // Makes "localhost" the IPv4 loopback address that the emulators use.
+      NODE_OPTIONS: '--dns-result-order=ipv4first',
+      ...(!process.stdout.isTTY && { EXPO_UNSTABLE_HEADLESS: '1' }),
     },
-  );
+    preferLocal: true,
+    stdio: 'inherit',
+    cancelSignal: signal,
+  });
 }
 
 console.log('Starting the emulators…');

@@ -5,9 +5,9 @@ import { execa } from 'execa';
 import sirv from 'sirv';
 import { LOOPBACK_HOST } from '../../dev/stack/ports.js';
 
-/** Builds the dev entry for the browser in production mode. */
+/** Builds the dev entry for the browser in production mode. Minifying would only make the build slower. */
 export function buildPreview({ directory, signal }) {
-  return execa('expo', ['export', '--platform', 'web', '--output-dir', getPreviewDirectory(directory)], {
+  return execa('expo', ['export', '--platform', 'web', '--no-minify', '--output-dir', getPreviewDirectory(directory)], {
     cwd: path.resolve(import.meta.dirname, '../../dev'),
     preferLocal: true,
     stderr: 'inherit',
