@@ -99,3 +99,7 @@ export async function openFromMore(title) {
 export function waitForEmailLink(address) {
   return waitFor(async () => (await listEmails(address)).at(-1).link);
 }
+
+export function waitForBooking(school, bookingId, expectedFields) {
+  return waitFor(async () => expect(await school.readRecord('bookings', bookingId)).toMatchObject(expectedFields));
+}

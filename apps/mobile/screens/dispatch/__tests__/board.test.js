@@ -10,6 +10,7 @@ import {
   pressLabel,
   pressText,
   renderApp,
+  waitForBooking,
 } from '../../../test/renderApp';
 
 const SLOT_WIDTH = 34;
@@ -25,10 +26,6 @@ async function openBoardForTomorrow() {
   await renderApp(school.admin);
   await pressLabel('Next day');
   return screen.findByLabelText(/^Maya Chen, N172SP/);
-}
-
-function waitForBooking(bookingId, expectedFields) {
-  return waitFor(async () => expect(await school.readRecord('bookings', bookingId)).toMatchObject(expectedFields));
 }
 
 describe('Board gestures', () => {
@@ -52,7 +49,7 @@ describe('Board gestures', () => {
     await dragBlock({ translationX: 3.3 * SLOT_WIDTH, translationY: 0.8 * ROW_HEIGHT });
     await pressLabel('Move booking');
 
-    await waitForBooking(bookingId, { aircraftId: secondAircraft.id, ...school.getInterval('11:30', '13:30') });
+    await waitForBooking(school, bookingId, { aircraftId: secondAircraft.id, ...school.getInterval('11:30', '13:30') });
   });
 
   it('refuses a drop on taken time', async () => {
@@ -157,7 +154,7 @@ describe('Board', () => {
     await pressText('N734QD');
     await pressLabel('Reassign');
 
-    await waitForBooking(bookingId, { aircraftId: secondAircraft.id });
+    await waitForBooking(school, bookingId, { aircraftId: secondAircraft.id });
   });
 
   it('extends an overdue flight from "Need attention"', async () => {
@@ -179,7 +176,7 @@ describe('Board', () => {
 
     await pressLabel('Approve');
 
-    await waitForBooking(bookingId, { status: 'confirmed' });
+    await waitForBooking(school, bookingId, { status: 'confirmed' });
   });
 
   it('cancels the flights of a weather closure', async () => {
@@ -189,99 +186,6 @@ describe('Board', () => {
 
     await pressLabel('Cancel 1 flight');
 
-    await waitForBooking(bookingId, { status: 'cancelled', cancelReason: 'weather' });
-  });
-});
-
-describe('Check-out and check-in', () => {
-  async function openCheckIn() {
-    const instructor = await addInstructor(school);
-    const bookingId = await addBookingFromNow(school, pilot, { aircraftId: aircraft.id, instructorId: instructor.id });
-    await school.checkOut(bookingId);
-    await renderApp(instructor);
-    await pressText('With Maya Chen');
-    await pressLabel('Check in');
-    await fillField('Tach in', '981.2');
-    return bookingId;
-  }
-
-  it('records the reason when staff override a failed currency check', async () => {
-    const bookingId = await addBookingFromNow(school, pilot, { aircraftId: aircraft.id });
-    await school.callOperation(pilot, 'saveCurrencyItem', {
-      memberId: pilot.id,
-      kind: 'medical',
-      medicalClass: 'third',
-      expiresAt: school.getDate(-1),
-    });
-    await renderApp(school.admin);
-    await pressText('M. Chen');
-    await pressLabel('Check out');
-
-    await fillField('Reason for the override', 'Saw the new certificate');
-    await pressLabel('Override and check out');
-
-    await waitForBooking(bookingId, { status: 'checked_out' });
-    expect(await school.listRecords(`bookings/${bookingId}/events`)).toContainEqual(
-      expect.objectContaining({ note: 'Saw the new certificate' }),
-    );
-  });
-
-  it('defaults the instructor time to the Hobbs time when the instructor checks in', async () => {
-    const bookingId = await openCheckIn();
-
-    await fillField('Hobbs in', '1201,5');
-    await pressLabel('Check in');
-
-    await waitForBooking(bookingId, { status: 'completed', hobbsIn: 1201.5, instructorTime: 1.5 });
-  });
-
-  it('completes a ground lesson with its booked time and no readings', async () => {
-    const bookingId = await addBookingFromNow(school, pilot, { instructorId: (await addInstructor(school)).id });
-    await renderApp(school.admin);
-
-    await pressText('M. Chen');
-    await pressLabel('Check out');
-    await pressLabel('Check out');
-    await screen.findByText('Checked out');
-    await pressLabel(/^Maya Chen.*Checked out$/);
-    await pressLabel('Check in');
-    await pressLabel('Check in');
-
-    await waitForBooking(bookingId, { status: 'completed', hobbsIn: null, instructorTime: 2 });
-  });
-
-  it('shows an error under a Hobbs reading that is below the out reading', async () => {
-    await openCheckIn();
-
-    await fillField('Hobbs in', '1199');
-    await pressLabel('Check in');
-
-    expect(await screen.findByText('Enter 1200.0 or more.')).toBeOnTheScreen();
-  });
-
-  it('asks for confirmation of a Hobbs time that is longer than the booking', async () => {
-    await openCheckIn();
-
-    await fillField('Hobbs in', '12015');
-
-    expect(screen.getByLabelText('Confirm the readings first')).toBeDisabled();
-  });
-
-  it('shows the difference to adjust in billing after a correction', async () => {
-    await school.callOperation(school.admin, 'saveBillingLink', {
-      isEnabled: true,
-      url: `${process.env.BILLING_FAKE_URL}/${school.id}`,
-    });
-    const bookingId = await addBookingFromNow(school, pilot, { aircraftId: aircraft.id, hourOffset: -2 });
-    await school.checkOut(bookingId);
-    await school.checkIn(bookingId);
-    await renderApp(school.admin);
-    await pressText('M. Chen');
-
-    await pressText('Correct readings');
-    await fillField('Hobbs in', '1201.7');
-    await pressLabel('Save correction');
-
-    expect(await screen.findByText(`+0.2 h flight for account ${pilot.billingAccountNo}`)).toBeOnTheScreen();
+    await waitForBooking(school, bookingId, { status: 'cancelled', cancelReason: 'weather' });
   });
 });
