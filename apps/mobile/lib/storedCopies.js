@@ -42,10 +42,12 @@ export function getStoredCopyKey(userId, { collectionPath, storageKey }) {
   return `${userId}${collectionPath}/${storageKey}/`;
 }
 
+export function isOtherOrganizationKey(key, orgIds) {
+  const [, rootCollection, orgId] = key.split('/');
+  return rootCollection === 'organizations' && !orgIds.includes(orgId);
+}
+
 /** Removes the user's copies of every organization that is not in `orgIds`. */
 export function clearOtherOrganizationCopies(userId, orgIds) {
-  return clearStoredCopies((key) => {
-    const [keyUserId, rootCollection, orgId] = key.split('/');
-    return keyUserId === userId && rootCollection === 'organizations' && !orgIds.includes(orgId);
-  });
+  return clearStoredCopies((key) => key.startsWith(`${userId}/`) && isOtherOrganizationKey(key, orgIds));
 }

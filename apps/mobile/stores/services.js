@@ -10,12 +10,13 @@ import { createSubscriptionCache } from './subscriptionCache';
 const CLOCK_INTERVAL_MS = 20_000;
 
 export function createServices({ firebase, device }) {
+  const sessionStore = createSessionStore();
   return {
     firebase,
     device,
-    sessionStore: createSessionStore(),
+    sessionStore,
     statusStore: createStatusStore(),
-    subscriptionCache: createSubscriptionCache(firebase.firestore),
+    subscriptionCache: createSubscriptionCache(firebase.firestore, sessionStore),
   };
 }
 

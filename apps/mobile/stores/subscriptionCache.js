@@ -1,13 +1,13 @@
 import { omit } from 'es-toolkit';
 import { createStore } from 'zustand';
 import { listenToQuery } from '../lib/api/listenToQuery';
-import { getStoredCopyKey, readStoredCopy, writeStoredCopy } from '../lib/storedCopies';
+import { getStoredCopyKey, isOtherOrganizationKey, readStoredCopy, writeStoredCopy } from '../lib/storedCopies';
 
 /**
  * Shares one Firestore listener among all users of a query. A key is the JSON of { userId, query }, and `store` maps
  * it to { data, updatedAt, isLive, error }.
  */
-export function createSubscriptionCache(firestore) {
+export function createSubscriptionCache(firestore, sessionStore) {
   const store = createStore(() => ({}));
   const listeners = new Map();
 
@@ -32,7 +32,9 @@ export function createSubscriptionCache(firestore) {
       onData(data) {
         const copy = { data, updatedAt: Date.now() };
         updateEntry(key, { ...copy, isLive: true, error: null });
-        if (storedCopyKey) {
+        // A snapshot can arrive after sign-out or loss of membership has cleared the copies, before its listener stops.
+        const { user, orgId } = sessionStore.getState();
+        if (storedCopyKey && user?.id === userId && !isOtherOrganizationKey(storedCopyKey, [orgId])) {
           writeStoredCopy(storedCopyKey, copy);
         }
       },
