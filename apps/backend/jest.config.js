@@ -1,6 +1,10 @@
+const SHARED_OPTIONS = { transform: {}, modulePathIgnorePatterns: ['<rootDir>/dist'] };
+
 export default {
-  transform: {},
-  modulePathIgnorePatterns: ['<rootDir>/dist'],
+  projects: [
+    { ...SHARED_OPTIONS, displayName: 'unit', testMatch: ['**/*.unit.test.js'] },
+    { ...SHARED_OPTIONS, displayName: 'emulator', testMatch: ['**/*.test.js', '!**/*.unit.test.js'] },
+  ],
   // Transactions that contend on the emulator wait for a lock timeout and then retry with backoff.
   testTimeout: 60_000,
   maxWorkers: 2,

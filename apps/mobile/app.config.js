@@ -23,7 +23,7 @@ module.exports = {
   },
   android: {
     package: appIdentifier,
-    // The stored copy holds personal data and the session, which must not move to another phone.
+    // The query cache holds personal data and the session, which must not move to another phone.
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: require.resolve('./assets/adaptive-icon.png'),

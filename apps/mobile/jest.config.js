@@ -15,23 +15,32 @@ const UNTRANSPILED_PACKAGES = [
 // Makes Expo keep Node's fetch, which the tests need to reach the emulators.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
-function buildProject(platform) {
+const SHARED_OPTIONS = {
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['./test/setup.js'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`, '\\.cjs\\.js$'],
+};
+
+function buildUnitProject(platform, testMatch) {
+  return { ...SHARED_OPTIONS, displayName: `${platform}-unit`, preset: `jest-expo/${platform}`, testMatch };
+}
+
+function buildScreenProject(platform, testMatch) {
   return {
+    ...buildUnitProject(platform, testMatch),
     displayName: platform,
-    preset: `jest-expo/${platform}`,
     testEnvironment: './test/EmulatorEnvironment.cjs',
-    testMatch: ['**/__tests__/*.test.js'],
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['./test/setup.js'],
-    transform: { '\\.mjs$': 'babel-jest' },
-    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`, '\\.cjs\\.js$'],
-    // Firestore's React Native build needs XMLHttpRequest, which Node lacks.
-    moduleNameMapper: { '^@firebase/firestore$': require.resolve('@firebase/firestore') },
   };
 }
 
 module.exports = {
-  projects: ['ios', 'android'].map(buildProject),
+  projects: [
+    buildUnitProject('ios', ['<rootDir>/{device,lib,stores}/**/*.test.js']),
+    buildUnitProject('android', ['<rootDir>/device/**/*.test.js']),
+    buildScreenProject('ios', ['<rootDir>/screens/**/*.test.js']),
+    buildScreenProject('android', ['<rootDir>/screens/__tests__/*.test.js']),
+  ],
   testTimeout: 90_000,
   maxWorkers: 2,
   workerIdleMemoryLimit: '2GB',

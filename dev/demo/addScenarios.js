@@ -3,18 +3,19 @@ import { getOrganizationRef } from '../../apps/backend/src/firestore/records.js'
 import { completeFlight, runAt } from './flyBooking.js';
 import { FLEET } from './roster.js';
 
-// The hand-placed records that make the demo school show each feature.
+// The fixed records that make the demo school show each feature.
 
-export async function addBlocks(school, { instructors, dispatcher, aircraftByRegistration }) {
+export async function addUnavailabilities(school, { instructors, dispatcher, aircraftByRegistration }) {
   const [dana, kai] = instructors;
-  const saveBlock = (member, block) => school.callOperation(member, 'saveUnavailability', block);
-  await saveBlock(dana, {
+  const saveUnavailability = (member, unavailability) =>
+    school.callOperation(member, 'saveUnavailability', unavailability);
+  await saveUnavailability(dana, {
     memberId: dana.id,
     ...school.getInterval('18:00', '21:00', -7),
     recurrence: { weekdays: [1, 3] },
   });
-  await saveBlock(kai, { memberId: kai.id, ...school.getInterval('07:00', '12:00', 2) });
-  await saveBlock(dispatcher, {
+  await saveUnavailability(kai, { memberId: kai.id, ...school.getInterval('07:00', '12:00', 2) });
+  await saveUnavailability(dispatcher, {
     aircraftId: aircraftByRegistration.N551AR.id,
     label: 'Oil change',
     ...school.getInterval('08:00', '11:30', 1),

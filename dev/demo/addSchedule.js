@@ -15,11 +15,11 @@ function listDrafts(school, { fleet, pilots, students, instructors }, dayOffset)
       const variation = dayNumber * 5 + aircraftIndex * 3 + timeIndex * 7;
       const startAt = school.getInstant(startTime, dayOffset) + ((aircraftIndex % 3) * HOUR_MS) / 2;
       const isLesson = aircraft.requiresEndorsement || (aircraftIndex + timeIndex + dayNumber) % 3 !== 0;
-      const people = isLesson ? students : pilots;
+      const members = isLesson ? students : pilots;
       return {
         variation,
         isBooked: (variation + dayNumber * 2) % 10 < bookedTenths,
-        member: people[variation % people.length],
+        member: members[variation % members.length],
         input: {
           aircraftId: aircraft.id,
           instructorId: isLesson ? instructors[(aircraftIndex + dayNumber) % instructors.length].id : null,
@@ -31,7 +31,7 @@ function listDrafts(school, { fleet, pilots, students, instructors }, dayOffset)
   ).filter(({ isBooked }) => isBooked);
 }
 
-/** Books a draft a few days ahead of its time. Returns null when a hand-placed booking or a block is in the way. */
+/** Books a draft a few days ahead of its time. Returns null when a fixed booking or an unavailability conflicts. */
 async function bookIfFree(school, { member, input, variation }) {
   try {
     const bookedAt = Math.min(Date.now(), input.startAt) - (2 + (variation % 4)) * DAY_MS;

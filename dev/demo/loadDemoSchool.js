@@ -1,11 +1,11 @@
 import { sumHours } from '@ramplight/domain';
+import { getBillingEndpoint } from '@ramplight/fakes/clients';
 import { attemptDelivery } from '../../apps/backend/src/billing/attemptDelivery.js';
 import { refreshOrganizationCurrency } from '../../apps/backend/src/currency/refreshOrganizationCurrency.js';
 import { createEmulatorServices } from '../../apps/backend/test/createServices.js';
 import { School } from '../../apps/backend/test/School.js';
-import { getBillingEndpoint } from '../../test/fakes/clients.js';
-import { addPeople } from './addPeople.js';
-import { addAirworthiness, addBlocks, addFlightsInProgress, addPersonalBookings } from './addScenarios.js';
+import { addMembers } from './addMembers.js';
+import { addAirworthiness, addFlightsInProgress, addPersonalBookings, addUnavailabilities } from './addScenarios.js';
 import { addSchedule } from './addSchedule.js';
 import { checkOutAtStart } from './flyBooking.js';
 import { DEMO_LOGINS, DEMO_PASSWORD, FLEET } from './roster.js';
@@ -66,9 +66,9 @@ export async function loadDemoSchool() {
   const fleet = Object.values(aircraftByRegistration).filter(
     ({ registration }) => registration !== GROUNDED_REGISTRATION,
   );
-  const resources = { ...(await addPeople(school)), aircraftByRegistration, fleet };
+  const resources = { ...(await addMembers(school)), aircraftByRegistration, fleet };
 
-  await addBlocks(school, resources);
+  await addUnavailabilities(school, resources);
   await addPersonalBookings(school, resources);
   const inProgressBookingIds = await addFlightsInProgress(school, resources);
   await addSchedule(school, resources);

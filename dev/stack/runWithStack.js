@@ -1,8 +1,8 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { startBillingServer } from '../../test/fakes/billingServer.js';
-import { generateCertificate } from '../../test/fakes/certificate.js';
-import { startSmtpServer } from '../../test/fakes/smtpServer.js';
+import { startBillingServer } from '@ramplight/fakes/billingServer';
+import { generateCertificate } from '@ramplight/fakes/certificate';
+import { startSmtpServer } from '@ramplight/fakes/smtpServer';
 import { FUNCTION_SECRETS, getFunctionParameters } from './functionParameters.js';
 import { getPorts, LOOPBACK_HOST, PROJECT_ID } from './ports.js';
 import { assertCommandsInstalled, assertPortsFree } from './prerequisites.js';

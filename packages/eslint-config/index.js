@@ -1,3 +1,4 @@
+import path from 'node:path';
 import js from '@eslint/js';
 import expoConfig from 'eslint-config-expo/flat.js';
 import prettierConfig from 'eslint-config-prettier';
@@ -11,6 +12,19 @@ const SCREEN_IMPORTS = { group: ['**/screens/**', '**/navigation/**'], message: 
 const VIEW_IMPORTS = { group: ['**/components/**'], message: 'Imports run from components down.' };
 const HOOK_IMPORTS = { group: ['**/hooks/**', '**/stores/**'], message: 'Imports run from hooks down.' };
 const FRAMEWORK_IMPORTS = { group: ['firebase*', 'react*', 'node:*', '**/apps/**'], message: 'The domain is pure.' };
+
+/** Each entry is [importing directory, directory that it must not import from], relative to the repository root. */
+const FORBIDDEN_DIRECTIONS = [
+  ['dev', 'test', { except: ['fakes'] }],
+  ['test/fakes', 'dev'],
+  ['test/fakes', 'test', { except: ['fakes'] }],
+  ['apps/mobile/components/booking', 'apps/mobile/components/dispatch'],
+];
+
+const DIRECTION_OPTIONS = {
+  basePath: path.resolve(import.meta.dirname, '../..'),
+  zones: FORBIDDEN_DIRECTIONS.map(([target, from, options]) => ({ target, from, ...options })),
+};
 
 function restrictImports(files, patterns) {
   return {
@@ -33,6 +47,7 @@ export default [
       curly: 'error',
       eqeqeq: 'error',
       'import/named': 'error',
+      'import/no-restricted-paths': ['error', DIRECTION_OPTIONS],
       'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true }, 'newlines-between': 'never' }],
       'no-nested-ternary': 'error',
       'no-unused-vars': ['error', { args: 'after-used', ignoreRestSiblings: true }],

@@ -1,4 +1,4 @@
-import { getBillingEndpoint } from '../fakes/clients.js';
+import { getBillingEndpoint } from '@ramplight/fakes/clients';
 import { addBookingFromNow } from '../support/morningSchool.js';
 import { expect, expectAccessible, test } from './fixtures.js';
 

@@ -1,6 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
+import { listEmails } from '@ramplight/fakes/clients';
 import { createEmulatorServices } from '../../apps/backend/test/createServices.js';
-import { listEmails } from '../fakes/clients.js';
 import { listSeriousViolations } from '../support/accessibility.js';
 import { AppPage } from '../support/AppPage.js';
 import { createMorningSchool, PASSWORD } from '../support/morningSchool.js';

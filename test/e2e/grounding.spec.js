@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { expect, test, waitForEmail } from './fixtures.js';
 
-test('one tap after the grounding squawk moves 6 bookings and tells their pilots', async ({
+test('one tap after the grounding squawk moves 6 bookings and notifies their pilots', async ({
   app,
   school,
   aircraft,

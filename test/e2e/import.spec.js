@@ -37,7 +37,7 @@ test('the import asks when day and month cannot be told apart', async ({ app, sc
   await expect(app.getText('Pilot · Medical through Apr 5, 2040')).toBeVisible();
 });
 
-test('the people export keeps a formula as text', async ({ app, school }) => {
+test('the member export keeps a formula as text', async ({ app, school }) => {
   await school.addMember({ fullName: '=SUM(A1)' });
   await app.signIn(school.admin);
   await app.openFromMore('Export');

@@ -34,7 +34,7 @@ test('the grid loads by itself when the connection returns', async ({ app, conte
   await expect(app.getButton(new RegExp(`^Book ${aircraft.registration}`))).toBeVisible();
 });
 
-test('a restart with the backend unreachable opens Home from the stored copy', async ({
+test('a restart with the backend unreachable opens Home from the query cache', async ({
   app,
   baseURL,
   school,

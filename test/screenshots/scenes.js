@@ -25,7 +25,7 @@ const CONFIRM = [...GRID, tapButton(/^Book N/)];
 const DETAIL = [tapButton(/^Next flight/)];
 const SETTINGS = openFromMore('Settings');
 const AIRCRAFT = [tapTab('Aircraft'), tapButton(/^N734QD/)];
-const PERSON = [tapTab('People'), tapButton(/^Alex Novak/)];
+const MEMBER = [tapTab('People'), tapButton(/^Alex Novak/)];
 const BOARD_BOOKING = [tapButton('Next day'), tapButton(/^Maya Chen, N172SP, 10:00/)];
 const OUT_BOOKING = [tapButton(/^Tom Brooks.*Checked out/)];
 const IMPORT_COLUMNS = [...openFromMore('Import people'), (app) => app.pickCsvFile(IMPORT_FILE)];
@@ -91,8 +91,8 @@ export const SCREEN_SCENES = {
   'edit-aircraft': { role: 'admin', steps: [...AIRCRAFT, tapButton('Edit aircraft')] },
   repair: { role: 'admin', steps: [...AIRCRAFT, tapButton('Move bookings')] },
   people: { role: 'admin', steps: [tapTab('People')], isMain: true },
-  person: { role: 'admin', steps: PERSON },
-  'edit-person': { role: 'admin', steps: [...PERSON, tapButton('Edit person')] },
+  person: { role: 'admin', steps: MEMBER },
+  'edit-person': { role: 'admin', steps: [...MEMBER, tapButton('Edit person')] },
   'invite-people': {
     role: 'admin',
     steps: [tapTab('People'), tapButton('Add people'), tapButton(/^Invite people/)],

@@ -1,9 +1,9 @@
 import path from 'node:path';
 import { expect, test } from '@playwright/test';
+import { listEmails } from '@ramplight/fakes/clients';
 import { createEmulatorServices } from '../../apps/backend/test/createServices.js';
 import { School } from '../../apps/backend/test/School.js';
 import { DEMO_LOGINS, DEMO_PASSWORD } from '../../dev/demo/roster.js';
-import { listEmails } from '../fakes/clients.js';
 import { listSeriousViolations } from '../support/accessibility.js';
 import { AppPage } from '../support/AppPage.js';
 import { PHONE_CONTEXT } from '../support/browser.js';
@@ -91,7 +91,7 @@ async function suspendRequests(page) {
   return failRequests;
 }
 
-function removeStoredCopies(page, collectionNames) {
+function removeCacheEntries(page, collectionNames) {
   return page.evaluate((names) => {
     const { localStorage } = globalThis;
     Object.keys(localStorage)
@@ -146,9 +146,9 @@ for (const name of PREFETCHED_SCENE_NAMES) {
   test(`${name}: loading and error`, async ({ page }) => {
     const { role, steps } = SCREEN_SCENES[name];
     const app = await openScene(page, { role, steps: [] });
-    // A document without the app, which would otherwise store the copies again.
+    // A document without the app, which would otherwise write the cache entries again.
     await page.goto('/metadata.json');
-    await removeStoredCopies(page, PREFETCHED_COLLECTIONS);
+    await removeCacheEntries(page, PREFETCHED_COLLECTIONS);
     const failRequests = await suspendRequests(page);
     await page.goto('/');
     for (const runStep of steps) {

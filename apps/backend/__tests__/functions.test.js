@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getBillingEndpoint, listEmails } from '../../../test/fakes/clients.js';
+import { getBillingEndpoint, listEmails } from '@ramplight/fakes/clients';
 import { getCollection } from '../src/firestore/records.js';
 import { createScenario, listNotifications, setUpServices } from '../test/scenario.js';
 

@@ -15,8 +15,8 @@ import { routeMemberRequest, routePublicRequest } from './requests/routeRequest.
 import { toHttpsError } from './requests/toHttpsError.js';
 import { createBillingServices, createMailServices, createServices } from './services.js';
 import {
-  notifyStandbyAfterBlockChange,
   notifyStandbyAfterReturnToService,
+  notifyStandbyAfterUnavailabilityChange,
   notifyStandbyMembers,
 } from './standby/notifyStandbyMembers.js';
 
@@ -64,7 +64,7 @@ export const handleAircraftUpdated = onDocumentUpdated(
 
 export const handleUnavailabilityWritten = onDocumentWritten(
   { document: 'organizations/{orgId}/unavailabilities/{unavailabilityId}', retry: true },
-  (event) => notifyStandbyAfterBlockChange(createServices(), getDocumentChange(event)),
+  (event) => notifyStandbyAfterUnavailabilityChange(createServices(), getDocumentChange(event)),
 );
 
 export const handleDeliveryWritten = onDocumentWritten(

@@ -94,7 +94,9 @@ export class School {
     if (password) {
       await this.services.auth.createUser({ uid: userId, email: member.email, password });
     }
-    await runTransaction(this.context, async (scope) => writeMember(scope, { before: null, after: member }));
+    await runTransaction(this.context, async (transactionContext) =>
+      writeMember(transactionContext, { before: null, after: member }),
+    );
     return { ...member, password };
   }
 

@@ -1,4 +1,4 @@
-import { getBillingEndpoint } from '../../../test/fakes/clients.js';
+import { getBillingEndpoint } from '@ramplight/fakes/clients';
 import { attemptDelivery } from '../src/billing/attemptDelivery.js';
 import { previewCsv } from './importCsv.js';
 

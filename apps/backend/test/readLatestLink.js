@@ -1,4 +1,4 @@
-import { listEmails } from '../../../test/fakes/clients.js';
+import { listEmails } from '@ramplight/fakes/clients';
 
 /** Returns the query parameters of the link in the latest e-mail to `address`. */
 export async function readLatestLink(address) {

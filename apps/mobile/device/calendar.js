@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 
 const FIRST_IOS_VERSION_WITHOUT_PERMISSION = 17;
 
-/** Opens the system's new event dialog. Returns saved, canceled, denied, or done when Android does not tell. */
+/** Opens the system's new event dialog. Returns saved, canceled, denied, or done when Android does not report it. */
 export async function addEvent({ title, location, startAt, endAt, timeZone }) {
   const requiresPermission =
     Platform.OS === 'ios' && parseInt(Platform.Version, 10) < FIRST_IOS_VERSION_WITHOUT_PERMISSION;

@@ -6,7 +6,7 @@ import { getStoppedDeliveriesQuery } from '../lib/api/billing';
 import { getBookingsByStatusQuery, getScheduledBookingsQuery } from '../lib/api/bookings';
 import { getProfilesQuery } from '../lib/api/members';
 import { groupUpcomingByAircraft, listAttentionItems } from '../lib/attentionItems';
-import { useDirectory } from './useDirectory';
+import { useRecordLookup } from './useRecordLookup';
 import { useNow, useSession, useToday } from './useSession';
 import { useSubscription } from './useSubscription';
 
@@ -31,7 +31,7 @@ export function useAttention() {
     profiles: getProfilesQuery(),
   });
   const freeBusyByDate = useSubscription(getFreeBusyQueries(listDates(today, SUGGESTION_DAY_COUNT))).partialData;
-  const directory = useDirectory(subscription.data?.profiles);
+  const recordLookup = useRecordLookup(subscription.data?.profiles);
 
   const data = useMemo(() => {
     if (!subscription.data) {
@@ -40,9 +40,9 @@ export function useAttention() {
     const upcomingByAircraft = groupUpcomingByAircraft(Object.values(freeBusyByDate), now);
     return {
       checkedOut: subscription.data.checkedOut,
-      items: listAttentionItems({ ...subscription.data, upcomingByAircraft, fleet, directory, now, today }),
+      items: listAttentionItems({ ...subscription.data, upcomingByAircraft, fleet, recordLookup, now, today }),
     };
-  }, [subscription.data, freeBusyByDate, fleet, directory, now, today]);
+  }, [subscription.data, freeBusyByDate, fleet, recordLookup, now, today]);
 
   return { ...subscription, data };
 }

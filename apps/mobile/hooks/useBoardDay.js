@@ -3,13 +3,13 @@ import { useDeferredValue, useMemo } from 'react';
 import { getUnavailabilitiesQuery } from '../lib/api/availability';
 import { getDayBookingsQuery } from '../lib/api/bookings';
 import { getProfilesQuery } from '../lib/api/members';
-import { useDirectory } from './useDirectory';
+import { useRecordLookup } from './useRecordLookup';
 import { useSession, useSessionStart } from './useSession';
 import { usePrefetch, useSubscription } from './useSubscription';
 
 const EMPTY_LIST = [];
 
-/** Subscribes to one day of the board: `data` is { bookings, directory, busyIndex }. The adjacent days are prefetched. */
+/** Subscribes to one day of the board: `data` is { bookings, record lookup, busyIndex }. The adjacent days are prefetched. */
 export function useBoardDay(date) {
   const { timeZone } = useSession();
   const subscription = useSubscription({
@@ -25,12 +25,12 @@ export function useBoardDay(date) {
     ),
   );
   const { bookings = EMPTY_LIST, profiles, unavailabilities = EMPTY_LIST } = subscription.partialData;
-  const directory = useDirectory(profiles);
+  const recordLookup = useRecordLookup(profiles);
   const busyIndex = useMemo(
     () =>
       buildBusyIndex({ knownBookings: bookings, unavailabilities, range: getDayInterval(date, timeZone), timeZone }),
     [bookings, unavailabilities, date, timeZone],
   );
 
-  return { ...subscription, data: subscription.data && { bookings, directory, busyIndex } };
+  return { ...subscription, data: subscription.data && { bookings, recordLookup, busyIndex } };
 }

@@ -1,7 +1,7 @@
 import { checkBookingEligibility, getDepartingFlight, isStaff } from '@ramplight/domain';
 import { useMemo } from 'react';
 import { getMemberQuery, getProfileQuery } from '../lib/api/members';
-import { useDirectory } from './useDirectory';
+import { useRecordLookup } from './useRecordLookup';
 import { useNow, useSession } from './useSession';
 import { useSubscription } from './useSubscription';
 
@@ -17,9 +17,9 @@ export function useFlightReadiness(booking) {
     instructor: booking.instructorId && getProfileQuery(booking.instructorId),
     pilotMember: isStaff(member) ? getMemberQuery(booking.memberId) : null,
   });
-  const directory = useDirectory(useMemo(() => data && [data.pilot, data.instructor].filter(Boolean), [data]));
+  const recordLookup = useRecordLookup(useMemo(() => data && [data.pilot, data.instructor].filter(Boolean), [data]));
   return {
-    eligibility: data && checkBookingEligibility(getDepartingFlight(booking, now), directory),
+    eligibility: data && checkBookingEligibility(getDepartingFlight(booking, now), recordLookup),
     pilot: data?.pilot,
     pilotMember: data?.pilotMember,
   };

@@ -6,37 +6,37 @@ import { useToday } from './useSession';
 import { useSubscription } from './useSubscription';
 
 /**
- * Applies the user's fixes to a preview's rows and validates them against the live members. `data` is
- * { toFix, ready, leftOut }. A fix holds only the changed fields, so it survives a change of columns.
+ * Applies the user's edits to a preview's rows and validates them against the live members. `data` is
+ * { invalidRows, validRows, excludedRows }. An edit holds only the changed fields, so it survives a change of columns.
  */
 export function useImportRows(preview) {
   const today = useToday();
   const subscription = useSubscription({ members: getMembersQuery() });
-  const [fixesByRowNumber, setFixesByRowNumber] = useState({});
-  const [leftOutRowNumbers, setLeftOutRowNumbers] = useState([]);
+  const [editsByRowNumber, setEditsByRowNumber] = useState({});
+  const [excludedRowNumbers, setExcludedRowNumbers] = useState([]);
   const existingMembers = subscription.data?.members;
 
   const data = useMemo(() => {
     if (!preview || !existingMembers) {
       return undefined;
     }
-    const leftOutSet = new Set(leftOutRowNumbers);
-    const rows = preview.rows.map((row) => ({ ...row, ...fixesByRowNumber[row.rowNumber] }));
-    const [leftOut, included] = partition(rows, ({ rowNumber }) => leftOutSet.has(rowNumber));
-    const [toFix, ready] = partition(
-      validateImportRows(included, { existingMembers, today }),
+    const excludedSet = new Set(excludedRowNumbers);
+    const rows = preview.rows.map((row) => ({ ...row, ...editsByRowNumber[row.rowNumber] }));
+    const [excludedRows, includedRows] = partition(rows, ({ rowNumber }) => excludedSet.has(rowNumber));
+    const [invalidRows, validRows] = partition(
+      validateImportRows(includedRows, { existingMembers, today }),
       ({ errors }) => errors.length > 0,
     );
-    return { toFix, ready, leftOut, included };
-  }, [preview, existingMembers, today, fixesByRowNumber, leftOutRowNumbers]);
+    return { invalidRows, validRows, excludedRows, includedRows };
+  }, [preview, existingMembers, today, editsByRowNumber, excludedRowNumbers]);
 
   return {
     ...subscription,
     data,
-    hasChanges: leftOutRowNumbers.length > 0 || Object.keys(fixesByRowNumber).length > 0,
-    fixRow: (rowNumber, changes) =>
-      setFixesByRowNumber({ ...fixesByRowNumber, [rowNumber]: { ...fixesByRowNumber[rowNumber], ...changes } }),
-    leaveOutRows: (rows) => setLeftOutRowNumbers([...leftOutRowNumbers, ...rows.map(({ rowNumber }) => rowNumber)]),
-    restoreRow: (row) => setLeftOutRowNumbers(leftOutRowNumbers.filter((rowNumber) => rowNumber !== row.rowNumber)),
+    hasChanges: excludedRowNumbers.length > 0 || Object.keys(editsByRowNumber).length > 0,
+    editRow: (rowNumber, changes) =>
+      setEditsByRowNumber({ ...editsByRowNumber, [rowNumber]: { ...editsByRowNumber[rowNumber], ...changes } }),
+    excludeRows: (rows) => setExcludedRowNumbers([...excludedRowNumbers, ...rows.map(({ rowNumber }) => rowNumber)]),
+    restoreRow: (row) => setExcludedRowNumbers(excludedRowNumbers.filter((rowNumber) => rowNumber !== row.rowNumber)),
   };
 }

@@ -4,6 +4,7 @@ import { getPreferencesQuery } from '../lib/api/notifications';
 import { planReminders } from '../lib/planReminders';
 import { useServices, useStatusStore } from './useServices';
 import { useNow, useSession, useToday } from './useSession';
+import { useStableValue } from './useStableValue';
 import { useSubscription } from './useSubscription';
 import { useUpcomingBookings } from './useUpcomingBookings';
 
@@ -19,14 +20,13 @@ export function useLocalReminders() {
 
   const currencyStatuses = listCurrencyStatuses({ profile, currencyDefinitions, today });
   const isReady = hasPermission && bookings && data;
-  // Compared by value, so the phone is asked to reschedule only when a reminder changes.
-  const serializedReminders = isReady
-    ? JSON.stringify(planReminders({ ...data, bookings, currencyStatuses, aircraftById, organization, now }))
-    : null;
+  const reminders = useStableValue(
+    isReady ? planReminders({ ...data, bookings, currencyStatuses, aircraftById, organization, now }) : null,
+  );
 
   useEffect(() => {
-    if (serializedReminders) {
-      device.notifications.setReminders(JSON.parse(serializedReminders), organization.id);
+    if (reminders) {
+      device.notifications.setReminders(reminders, organization.id);
     }
-  }, [device, serializedReminders, organization.id]);
+  }, [device, reminders, organization.id]);
 }

@@ -9,12 +9,12 @@ import { useSubscription } from './useSubscription';
 export function useMemberName(memberId) {
   const { member, instructors } = useSession();
   const isOffline = useIsOffline();
-  const findMember = (people) => people?.find(({ id }) => id === memberId);
-  const knownPerson = findMember([member, ...instructors]);
-  const shouldRead = Boolean(memberId) && !knownPerson && isInstructorOrStaff(member);
+  const findMember = (members) => members?.find(({ id }) => id === memberId);
+  const knownMember = findMember([member, ...instructors]);
+  const shouldRead = Boolean(memberId) && !knownMember && isInstructorOrStaff(member);
   const live = useSubscription({ profile: shouldRead ? getProfileQuery(memberId) : null });
   const stored = useSubscription({
     students: useStudentProfilesQuery(shouldRead && (isOffline || Boolean(live.error))),
   });
-  return (knownPerson ?? live.data?.profile ?? findMember(stored.data?.students))?.fullName ?? null;
+  return (knownMember ?? live.data?.profile ?? findMember(stored.data?.students))?.fullName ?? null;
 }

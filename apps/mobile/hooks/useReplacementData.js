@@ -3,11 +3,11 @@ import { uniq } from 'es-toolkit';
 import { useMemo } from 'react';
 import { getFreeBusyQueries, getUnavailabilitiesQuery } from '../lib/api/availability';
 import { getProfilesQuery } from '../lib/api/members';
-import { useDirectory } from './useDirectory';
+import { useRecordLookup } from './useRecordLookup';
 import { useSession, useSessionStart } from './useSession';
 import { useSubscription } from './useSubscription';
 
-/** Subscribes to what the replacement rules need for `bookings`: `data` is { busyIndex, directory }. */
+/** Subscribes to what the replacement rules need for `bookings`: `data` is { busyIndex, record lookup }. */
 export function useReplacementData(bookings) {
   const { timeZone } = useSession();
   const dates = uniq(bookings.flatMap(({ localDates }) => localDates)).sort();
@@ -16,7 +16,7 @@ export function useReplacementData(bookings) {
     unavailabilities: getUnavailabilitiesQuery(useSessionStart()),
     ...getFreeBusyQueries(dates),
   });
-  const directory = useDirectory(subscription.data?.profiles);
+  const recordLookup = useRecordLookup(subscription.data?.profiles);
 
   const data = useMemo(() => {
     if (!subscription.data) {
@@ -26,7 +26,7 @@ export function useReplacementData(bookings) {
     const loadedDates = Object.keys(freeBusyByDate);
     const range = getDateRangeInterval(loadedDates[0], loadedDates.at(-1), timeZone);
     return {
-      directory,
+      recordLookup,
       busyIndex: buildBusyIndex({
         freeBusyDays: Object.values(freeBusyByDate).filter(Boolean),
         unavailabilities,
@@ -34,7 +34,7 @@ export function useReplacementData(bookings) {
         timeZone,
       }),
     };
-  }, [subscription.data, directory, timeZone]);
+  }, [subscription.data, recordLookup, timeZone]);
 
   return { ...subscription, data };
 }

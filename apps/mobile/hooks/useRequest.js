@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useClient, useIsOffline } from './useServices';
+import { useStableValue } from './useStableValue';
 
 /** Sends a read-only request, and again when its input changes or the connection returns. Returns { data, error, retry }. */
 export function useRequest(sendRequest, input = {}) {
@@ -7,8 +8,8 @@ export function useRequest(sendRequest, input = {}) {
   const isOffline = useIsOffline();
   const [attemptCount, setAttemptCount] = useState(0);
   const [outcome, setOutcome] = useState(null);
-  const serializedInput = JSON.stringify(input);
-  const isCurrent = outcome?.serializedInput === serializedInput && outcome.attemptCount === attemptCount;
+  const stableInput = useStableValue(input);
+  const isCurrent = outcome?.input === stableInput && outcome.attemptCount === attemptCount;
   const hasData = isCurrent && outcome.data !== undefined;
 
   useEffect(() => {
@@ -16,15 +17,15 @@ export function useRequest(sendRequest, input = {}) {
       return undefined;
     }
     let isCancelled = false;
-    const storeOutcome = (fields) => !isCancelled && setOutcome({ serializedInput, attemptCount, ...fields });
-    sendRequest(client, JSON.parse(serializedInput)).then(
+    const storeOutcome = (fields) => !isCancelled && setOutcome({ input: stableInput, attemptCount, ...fields });
+    sendRequest(client, stableInput).then(
       (data) => storeOutcome({ data }),
       (error) => storeOutcome({ error }),
     );
     return () => {
       isCancelled = true;
     };
-  }, [sendRequest, client, serializedInput, attemptCount, isOffline, hasData]);
+  }, [sendRequest, client, stableInput, attemptCount, isOffline, hasData]);
 
   return {
     data: isCurrent ? outcome.data : undefined,

@@ -2,7 +2,7 @@ import { getProfilesQuery } from '../lib/api/members';
 import { useSession } from './useSession';
 import { useSubscription } from './useSubscription';
 
-/** Returns the first admin's checklist. The people step counts as done while the members load, so it never flashes. */
+/** Returns the first admin's checklist. The member step counts as done while the members load, so it never flashes. */
 export function useSetupSteps() {
   const { organization, fleet } = useSession();
   const profiles = useSubscription({ profiles: getProfilesQuery() }).data?.profiles;

@@ -3,7 +3,7 @@ import { formatErrorSentence } from '../lib/text/errorMessages';
 import { useClient, useShowMessage } from './useServices';
 
 /**
- * The one way to send a request from lib/api. Returns a submission: { submit(input), isSubmitting, error, clearError }.
+ * Sends a request from lib/api. Returns a submission: { submit(input), isSubmitting, error, clearError }.
  * `successMessage` is text or a function of the result. `onSuccess` gets (result, input). If the user has left
  * by the time of the reply, no callback runs and the snackbar reports the outcome.
  */

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useServices, useSessionStore } from './useServices';
 import { useSession } from './useSession';
+import { useStableValue } from './useStableValue';
 
 const SKIPPED_ENTRY = { data: null, updatedAt: Infinity, isLive: true };
 
@@ -29,15 +30,14 @@ export function usePrefetch(queries) {
   // The session does not exist yet while its own queries load.
   const memberId = useSession()?.member.id;
 
-  // Callers build `queries` on each render, so it is compared by value.
-  const serializedQueries = JSON.stringify(queries);
-  const retained = useMemo(() => {
-    const stableQueries = JSON.parse(serializedQueries);
-    return {
+  const stableQueries = useStableValue(queries);
+  const retained = useMemo(
+    () => ({
       names: Object.keys(stableQueries),
       keys: Object.values(stableQueries).map((query) => buildCacheKey(query, { userId, orgId, memberId })),
-    };
-  }, [serializedQueries, userId, orgId, memberId]);
+    }),
+    [stableQueries, userId, orgId, memberId],
+  );
 
   useEffect(() => {
     const releases = retained.keys.filter(Boolean).map(subscriptionCache.retainQuery);
@@ -48,7 +48,7 @@ export function usePrefetch(queries) {
 }
 
 /**
- * The one way to read live data. Takes named queries from lib/api; a null query is skipped and yields null. Returns:
+ * Reads live data. Takes named queries from lib/api; a null query is skipped and yields null. Returns:
  *   data         the results by name, or undefined until every query has one
  *   partialData  the results that have arrived
  *   error        the first failure; `data` then holds the last known results, if any

@@ -4,19 +4,19 @@ import { listInspectionForecasts } from './inspectionForecasts';
 
 // An attention item is { key, kind } and the records that its card shows.
 
-function listNotCurrentItems({ scheduled, directory, now }) {
+function listNotCurrentItems({ scheduled, recordLookup, now }) {
   return scheduled
-    .filter((booking) => booking.endAt > now && directory.profilesById.has(booking.memberId))
+    .filter((booking) => booking.endAt > now && recordLookup.profilesById.has(booking.memberId))
     .map((booking) => ({
       key: `notCurrent:${booking.id}`,
       kind: 'notCurrent',
       booking,
-      check: findNotCurrentCheck(checkBookingEligibility(booking, directory)),
+      check: findNotCurrentCheck(checkBookingEligibility(booking, recordLookup)),
     }))
     .filter(({ check }) => check);
 }
 
-function listAircraftItems(aircraft, { upcomingByAircraft, squawks, today, directory }) {
+function listAircraftItems(aircraft, { upcomingByAircraft, squawks, today, recordLookup }) {
   const bookings = upcomingByAircraft[aircraft.id] ?? [];
   const openSquawkCount = squawks.filter(
     ({ aircraftId, state }) => aircraftId === aircraft.id && state === 'open',
@@ -24,7 +24,7 @@ function listAircraftItems(aircraft, { upcomingByAircraft, squawks, today, direc
   const inspections =
     aircraft.status === 'retired'
       ? []
-      : listInspectionForecasts(aircraft, { bookings, today, timeZone: directory.timeZone });
+      : listInspectionForecasts(aircraft, { bookings, today, timeZone: recordLookup.timeZone });
   return [
     aircraft.status !== 'available' &&
       bookings.length > 0 && {

@@ -19,7 +19,7 @@ export function getDefaultDuration({ maxBookingHours }) {
   return Math.min(DEFAULT_DURATION_HOURS, maxBookingHours) * HOUR_MS;
 }
 
-/** Returns the grid's search for the time and people of a booking or draft. */
+/** Returns the grid's search for the time and participants of a booking or draft. */
 export function buildSearchFromBooking(booking, timeZone) {
   return {
     date: getLocalDate(booking.startAt, timeZone),
@@ -38,7 +38,7 @@ export function filterBookableAircraft(fleet, { type, aircraftId, isGroundLesson
   return isGroundLesson ? [] : fleet.filter((aircraft) => aircraft.status === 'available' && isMatch(aircraft));
 }
 
-/** Returns the people of a draft once `memberId` is its pilot. An instructor who books for someone else teaches them. */
+/** Returns the participants of a draft once `memberId` is its pilot. An instructor who books for someone else teaches them. */
 export function assignPilot({ instructorId }, memberId, caller) {
   if (!isStaff(caller) && memberId !== caller.id) {
     return { memberId, instructorId: caller.id };

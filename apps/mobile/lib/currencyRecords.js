@@ -1,7 +1,7 @@
 import { getLandingCurrency, isSameAircraftType, listItemsOfKind, NO_EXPIRY, toLandingEntry } from '@ramplight/domain';
 import { orderBy } from 'es-toolkit';
 
-/** Returns the items or endorsements behind a currency status that is not about landings. The first one counts. */
+/** Returns the items or endorsements that determine a currency status that is not about landings. The first one counts. */
 export function listStatusRecords(status, { documents, endorsements }) {
   if (status.kind !== 'endorsement') {
     return listItemsOfKind(documents, status);

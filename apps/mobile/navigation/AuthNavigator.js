@@ -1,7 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { RequestLinkScreen } from '../screens/auth/RequestLinkScreen';
-import { SignInScreen } from '../screens/auth/SignInScreen';
 import { NavigationRoot } from './NavigationRoot';
+import { AUTH_ROUTES } from './routes';
 import { STACK_OPTIONS } from './stackOptions';
 
 const Stack = createNativeStackNavigator();
@@ -10,8 +9,9 @@ export function AuthNavigator() {
   return (
     <NavigationRoot>
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
-        <Stack.Screen name="SignIn" component={SignInScreen} />
-        <Stack.Screen name="RequestLink" component={RequestLinkScreen} />
+        {Object.entries(AUTH_ROUTES).map(([name, { component }]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
       </Stack.Navigator>
     </NavigationRoot>
   );

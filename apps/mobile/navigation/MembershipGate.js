@@ -2,7 +2,7 @@ import { useEffect, useMemo } from 'react';
 import { useServices, useSessionStore } from '../hooks/useServices';
 import { useSubscription } from '../hooks/useSubscription';
 import { getMembershipsQuery } from '../lib/api/organizations';
-import { clearOtherOrganizationCopies } from '../lib/storedCopies';
+import { clearOtherOrganizationEntries } from '../lib/queryCache';
 import { OrganizationPickerScreen } from '../screens/auth/OrganizationPickerScreen';
 import { StartupScreen } from '../screens/auth/StartupScreen';
 import { SessionGate } from './SessionGate';
@@ -21,7 +21,7 @@ function useLostMembershipCleanup(userId, activeOrgIds) {
     if (!activeOrgIds) {
       return;
     }
-    clearOtherOrganizationCopies(userId, activeOrgIds);
+    clearOtherOrganizationEntries(userId, activeOrgIds);
     const { orgId, selectOrganization } = sessionStore.getState();
     if (orgId && !activeOrgIds.includes(orgId)) {
       device.notifications.clearAll();

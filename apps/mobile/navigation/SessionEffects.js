@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useLocalReminders } from '../hooks/useLocalReminders';
-import { useOfflineCopies } from '../hooks/useOfflineCopies';
+import { useOfflinePrefetch } from '../hooks/useOfflinePrefetch';
 import { useOpenTarget } from '../hooks/useOpenTarget';
 import { useSessionStore, useStatusStore } from '../hooks/useServices';
 import { useSession } from '../hooks/useSession';
@@ -13,7 +13,7 @@ export function SessionEffects() {
   const { organization } = useSession();
   const openTarget = useOpenTarget();
 
-  useOfflineCopies();
+  useOfflinePrefetch();
   useLocalReminders();
   useEffect(() => {
     // A sheet would cover the target. One with unsaved changes stays open, and the target waits for it.

@@ -23,7 +23,7 @@ function buildSession(data, memberships, openedAt) {
   };
 }
 
-/** Loads what useSession provides, from the stored copy first, and then shows the signed-in screens. */
+/** Loads what useSession provides, from the query cache first, and then shows the signed-in screens. */
 export function SessionGate({ membership, memberships }) {
   const subscription = useSubscription({
     organization: getOrganizationQuery(membership.id),

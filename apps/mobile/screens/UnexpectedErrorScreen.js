@@ -1,16 +1,16 @@
 import { Button, EmptyState, Screen } from '../components/ui';
 import { useIsOffline, useSessionStore } from '../hooks/useServices';
-import { clearStoredCopies } from '../lib/storedCopies';
+import { clearQueryCache } from '../lib/queryCache';
 
 export function UnexpectedErrorScreen({ resetErrorBoundary }) {
-  // A stored copy with an unexpected shape would fail again, so it is dropped, unless it is all there is to show.
+  // A query cache with an unexpected shape would fail again, so it is dropped, unless it is all there is to show.
   const isOffline = useIsOffline();
   const closeLink = useSessionStore((state) => state.closeLink);
 
   async function handleRestart() {
     closeLink();
     if (!isOffline) {
-      await clearStoredCopies();
+      await clearQueryCache();
     }
     resetErrorBoundary();
   }

@@ -2,7 +2,7 @@ import { AppState } from 'react-native';
 import { subscribeToUser } from '../lib/api/auth';
 import { resetConnection } from '../lib/api/connection';
 import { parseLink } from '../lib/parseLink';
-import { clearStoredCopies } from '../lib/storedCopies';
+import { clearQueryCache } from '../lib/queryCache';
 import { createSessionStore } from './sessionStore';
 import { createStatusStore } from './statusStore';
 import { createSubscriptionCache } from './subscriptionCache';
@@ -68,7 +68,7 @@ function trackSession({ firebase, device, sessionStore }) {
     const previousUser = sessionStore.getState().user;
     if (previousUser && previousUser.id !== user?.id) {
       sessionStore.setState({ user, orgId: null });
-      clearStoredCopies();
+      clearQueryCache();
       device.notifications.clearAll();
     } else {
       sessionStore.setState({ user });

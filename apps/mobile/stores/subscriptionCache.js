@@ -1,7 +1,7 @@
 import { omit } from 'es-toolkit';
 import { createStore } from 'zustand';
 import { listenToQuery } from '../lib/api/listenToQuery';
-import { getStoredCopyKey, isOtherOrganizationKey, readStoredCopy, writeStoredCopy } from '../lib/storedCopies';
+import { getCacheEntryKey, isOtherOrganizationKey, readCacheEntry, writeCacheEntry } from '../lib/queryCache';
 
 /**
  * Shares one Firestore listener among all users of a query. A key is the JSON of { userId, query }, and `store` maps
@@ -15,27 +15,27 @@ export function createSubscriptionCache(firestore, sessionStore) {
     store.setState((entries) => ({ [key]: { ...entries[key], ...fields } }));
   }
 
-  async function restoreCopy(key, storedCopyKey) {
-    const copy = await readStoredCopy(storedCopyKey);
-    if (copy && listeners.has(key) && store.getState()[key]?.data === undefined) {
-      updateEntry(key, copy);
+  async function restoreCacheEntry(key, cacheEntryKey) {
+    const cacheEntry = await readCacheEntry(cacheEntryKey);
+    if (cacheEntry && listeners.has(key) && store.getState()[key]?.data === undefined) {
+      updateEntry(key, cacheEntry);
     }
   }
 
   function startListener(key) {
     const { userId, query } = JSON.parse(key);
-    const storedCopyKey = query.storageKey && getStoredCopyKey(userId, query);
-    if (storedCopyKey) {
-      restoreCopy(key, storedCopyKey);
+    const cacheEntryKey = query.storageKey && getCacheEntryKey(userId, query);
+    if (cacheEntryKey) {
+      restoreCacheEntry(key, cacheEntryKey);
     }
     return listenToQuery(firestore, query, {
       onData(data) {
-        const copy = { data, updatedAt: Date.now() };
-        updateEntry(key, { ...copy, isLive: true, error: null });
-        // A snapshot can arrive after sign-out or loss of membership has cleared the copies, before its listener stops.
+        const cacheEntry = { data, updatedAt: Date.now() };
+        updateEntry(key, { ...cacheEntry, isLive: true, error: null });
+        // A snapshot can arrive after sign-out or loss of membership has cleared the cache entries, before its listener stops.
         const { user, orgId } = sessionStore.getState();
-        if (storedCopyKey && user?.id === userId && !isOtherOrganizationKey(storedCopyKey, [orgId])) {
-          writeStoredCopy(storedCopyKey, copy);
+        if (cacheEntryKey && user?.id === userId && !isOtherOrganizationKey(cacheEntryKey, [orgId])) {
+          writeCacheEntry(cacheEntryKey, cacheEntry);
         }
       },
       onError: (error) => updateEntry(key, { isLive: false, error }),

@@ -8,7 +8,7 @@ export * from './availability/unavailability.js';
 export * from './billing/delivery.js';
 export * from './booking/actions.js';
 export * from './booking/cancellation.js';
-export * from './booking/directory.js';
+export * from './booking/recordLookup.js';
 export * from './booking/dispatch.js';
 export * from './booking/eligibility.js';
 export * from './booking/series.js';

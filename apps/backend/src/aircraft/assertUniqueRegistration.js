@@ -2,10 +2,10 @@ import { DomainError } from '@ramplight/domain';
 import { getCollection, queryRecords } from '../firestore/records.js';
 
 /** The query is part of the transaction, so two admins cannot save one registration at the same time. */
-export async function assertUniqueRegistration(scope, { id, registrationKey }) {
+export async function assertUniqueRegistration(transactionContext, { id, registrationKey }) {
   const matches = await queryRecords(
-    scope,
-    getCollection(scope, 'aircraft').where('registrationKey', '==', registrationKey),
+    transactionContext,
+    getCollection(transactionContext, 'aircraft').where('registrationKey', '==', registrationKey),
   );
   const duplicate = matches.find((aircraft) => aircraft.id !== id);
   if (duplicate) {

@@ -16,10 +16,10 @@ export function createAircraft(context, input) {
     hobbsBookingId: null,
     tachBookingId: null,
   };
-  return runTransaction(context, async (scope) => {
-    if (!(await findRecord(scope, 'aircraft', aircraft.id))) {
-      await assertUniqueRegistration(scope, aircraft);
-      createRecord(scope, 'aircraft', aircraft);
+  return runTransaction(context, async (transactionContext) => {
+    if (!(await findRecord(transactionContext, 'aircraft', aircraft.id))) {
+      await assertUniqueRegistration(transactionContext, aircraft);
+      createRecord(transactionContext, 'aircraft', aircraft);
     }
     return { aircraftId: aircraft.id };
   });

@@ -5,9 +5,9 @@ export const inputSchema = inspectionIdSchema;
 export const allowedRoles = STAFF_ROLES;
 
 export function deleteInspection(context, { aircraftId, inspectionId }) {
-  return runTransaction(context, async (scope) => {
-    const { inspections } = await readRecord(scope, 'aircraft', aircraftId);
-    updateRecord(scope, 'aircraft', {
+  return runTransaction(context, async (transactionContext) => {
+    const { inspections } = await readRecord(transactionContext, 'aircraft', aircraftId);
+    updateRecord(transactionContext, 'aircraft', {
       id: aircraftId,
       inspections: inspections.filter(({ id }) => id !== inspectionId),
     });

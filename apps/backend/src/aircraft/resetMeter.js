@@ -17,8 +17,8 @@ function rebaseInspections({ inspections, tach }, newTach) {
 
 /** Records that the Hobbs meter or the tach was replaced by one that shows `reading`. */
 export function resetMeter(context, { aircraftId, meter, reading }) {
-  return runTransaction(context, async (scope) => {
-    const aircraft = await readRecord(scope, 'aircraft', aircraftId);
+  return runTransaction(context, async (transactionContext) => {
+    const aircraft = await readRecord(transactionContext, 'aircraft', aircraftId);
     if (aircraft.openBookingId) {
       throw new DomainError('aircraft_checked_out', 'Meter cannot be reset during a check-out', { aircraftId });
     }
@@ -26,7 +26,7 @@ export function resetMeter(context, { aircraftId, meter, reading }) {
       meter === 'hobbs'
         ? { hobbs: reading, hobbsBookingId: null }
         : { tach: reading, tachBookingId: null, inspections: rebaseInspections(aircraft, reading) };
-    updateRecord(scope, 'aircraft', { id: aircraftId, ...fields });
+    updateRecord(transactionContext, 'aircraft', { id: aircraftId, ...fields });
     return { aircraftId };
   });
 }

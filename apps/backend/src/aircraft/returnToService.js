@@ -6,6 +6,6 @@ export const inputSchema = aircraftIdSchema;
 export const allowedRoles = STAFF_ROLES;
 
 export async function returnToService(context, { aircraftId }) {
-  await runTransaction(context, (scope) => writeReturnToService(scope, aircraftId));
+  await runTransaction(context, (transactionContext) => writeReturnToService(transactionContext, aircraftId));
   return { aircraftId };
 }

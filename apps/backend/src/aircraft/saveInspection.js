@@ -27,8 +27,8 @@ export function saveInspection(context, input) {
   const today = getLocalDate(context.now, context.organization.timezone);
   assertDateNotInFuture(input.lastDate, today);
 
-  return runTransaction(context, async (scope) => {
-    const aircraft = await readRecord(scope, 'aircraft', aircraftId);
+  return runTransaction(context, async (transactionContext) => {
+    const aircraft = await readRecord(transactionContext, 'aircraft', aircraftId);
     const existingStatus = listInspectionStatuses(aircraft, today).find((status) => status.id === id);
     if (input.inspectionId && !existingStatus) {
       throw new DomainError('not_found', 'Inspection does not exist', { aircraftId, inspectionId: id });
@@ -51,7 +51,7 @@ export function saveInspection(context, input) {
         limit: LIMITS.inspectionsPerAircraft,
       });
     }
-    updateRecord(scope, 'aircraft', { id: aircraftId, inspections });
+    updateRecord(transactionContext, 'aircraft', { id: aircraftId, inspections });
     return { inspectionId: id };
   });
 }

@@ -8,8 +8,8 @@ export const inputSchema = updateAircraftSchema;
 export const allowedRoles = ADMIN_ROLES;
 
 export function updateAircraft(context, { aircraftId, changes, affectedBookings }) {
-  return runTransaction(context, async (scope) => {
-    const before = await readRecord(scope, 'aircraft', aircraftId);
+  return runTransaction(context, async (transactionContext) => {
+    const before = await readRecord(transactionContext, 'aircraft', aircraftId);
     const after = {
       ...before,
       ...changes,
@@ -18,18 +18,20 @@ export function updateAircraft(context, { aircraftId, changes, affectedBookings 
       hobbsBookingId: 'hobbs' in changes ? null : before.hobbsBookingId,
       tachBookingId: 'tach' in changes ? null : before.tachBookingId,
     };
-    await assertUniqueRegistration(scope, after);
+    await assertUniqueRegistration(transactionContext, after);
 
     const hasStatusChanged = after.status !== before.status;
     if (hasStatusChanged && after.status === 'available') {
-      await assertNoGroundingSquawk(scope, aircraftId);
+      await assertNoGroundingSquawk(transactionContext, aircraftId);
     }
     if (hasStatusChanged && after.status === 'retired') {
-      const bookings = await readUpcomingBookings(scope, { aircraftId });
+      const bookings = await readUpcomingBookings(transactionContext, { aircraftId });
       assertBookingsReviewed(bookings, affectedBookings.bookingIds);
-      cancelAffectedBookings(scope, affectedBookings.shouldCancel ? bookings : [], { reason: 'maintenance' });
+      cancelAffectedBookings(transactionContext, affectedBookings.shouldCancel ? bookings : [], {
+        reason: 'maintenance',
+      });
     }
-    setRecord(scope, 'aircraft', after);
+    setRecord(transactionContext, 'aircraft', after);
     return { aircraftId };
   });
 }

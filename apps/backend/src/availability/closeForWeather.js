@@ -12,8 +12,10 @@ export const inputSchema = closeForWeatherSchema;
 export const allowedRoles = STAFF_ROLES;
 
 /** Returns how many of the bookings an earlier attempt of this request cancelled. */
-async function countEarlierCancellations(scope, bookingIds) {
-  const events = await Promise.all(bookingIds.map((id) => findRecord(scope, `bookings/${id}/events`, scope.requestId)));
+async function countEarlierCancellations(transactionContext, bookingIds) {
+  const events = await Promise.all(
+    bookingIds.map((id) => findRecord(transactionContext, `bookings/${id}/events`, transactionContext.requestId)),
+  );
   return events.filter(Boolean).length;
 }
 
@@ -34,23 +36,25 @@ export function closeForWeather(context, input) {
   };
   const searchRange = getClosureSearchRange(closure);
 
-  return runTransaction(context, async (scope) => {
-    const earlierCount = await countEarlierCancellations(scope, input.affectedBookings.bookingIds);
+  return runTransaction(context, async (transactionContext) => {
+    const earlierCount = await countEarlierCancellations(transactionContext, input.affectedBookings.bookingIds);
     if (earlierCount > 0) {
       return { cancelledCount: earlierCount };
     }
 
-    const query = getCollection(scope, 'bookings')
+    const query = getCollection(transactionContext, 'bookings')
       .where('status', 'in', SCHEDULED_STATUSES)
       .where('startAt', '>=', searchRange.startAt)
       .where('startAt', '<', searchRange.endAt);
-    const candidates = await queryRecords(scope, query);
-    const bookings = candidates.filter((booking) => isBlockedBy(booking, closure, scope.organization.timezone));
+    const candidates = await queryRecords(transactionContext, query);
+    const bookings = candidates.filter((booking) =>
+      isBlockedBy(booking, closure, transactionContext.organization.timezone),
+    );
     assertBookingsReviewed(bookings, input.affectedBookings.bookingIds);
 
-    cancelAffectedBookings(scope, bookings, { reason: 'weather', note: input.note });
+    cancelAffectedBookings(transactionContext, bookings, { reason: 'weather', note: input.note });
     if (input.shouldBlock) {
-      setRecord(scope, 'unavailabilities', closure);
+      setRecord(transactionContext, 'unavailabilities', closure);
     }
     return { cancelledCount: bookings.length };
   });

@@ -1,16 +1,16 @@
 import { INSTRUCTOR_AND_STAFF_ROLES, unavailabilityIdSchema } from '@ramplight/domain';
 import { deleteRecord, findRecord, runTransaction } from '../firestore/records.js';
-import { assertCanManageBlock } from './assertCanManageBlock.js';
+import { assertCanManageUnavailability } from './assertCanManageUnavailability.js';
 
 export const inputSchema = unavailabilityIdSchema;
 export const allowedRoles = INSTRUCTOR_AND_STAFF_ROLES;
 
 export function deleteUnavailability(context, { unavailabilityId }) {
-  return runTransaction(context, async (scope) => {
-    const block = await findRecord(scope, 'unavailabilities', unavailabilityId);
-    if (block) {
-      assertCanManageBlock(scope.member, block);
-      deleteRecord(scope, 'unavailabilities', unavailabilityId);
+  return runTransaction(context, async (transactionContext) => {
+    const unavailability = await findRecord(transactionContext, 'unavailabilities', unavailabilityId);
+    if (unavailability) {
+      assertCanManageUnavailability(transactionContext.member, unavailability);
+      deleteRecord(transactionContext, 'unavailabilities', unavailabilityId);
     }
     return { unavailabilityId };
   });

@@ -8,12 +8,12 @@ import {
 } from '@ramplight/domain';
 import { assertBookingsReviewed, cancelAffectedBookings, readUpcomingBookings } from '../bookings/affectedBookings.js';
 import { readRecord, readSaveTarget, runTransaction, setRecord } from '../firestore/records.js';
-import { assertCanManageBlock } from './assertCanManageBlock.js';
+import { assertCanManageUnavailability } from './assertCanManageUnavailability.js';
 
 export const inputSchema = saveUnavailabilitySchema;
 export const allowedRoles = INSTRUCTOR_AND_STAFF_ROLES;
 
-/** Returns an instant after which no occurrence remains. Queries use it to skip finished blocks. */
+/** Returns an instant after which no occurrence remains. Queries use it to skip finished unavailabilities. */
 function getLastEndAt({ startAt, endAt, recurrence }, timeZone) {
   if (!recurrence) {
     return endAt;
@@ -31,45 +31,49 @@ function getLastEndAt({ startAt, endAt, recurrence }, timeZone) {
   return untilAt + (endAt - startAt);
 }
 
-function buildUnavailability({ organization, requestId }, input, existingBlock) {
+function buildUnavailability({ organization, requestId }, input, existingUnavailability) {
   const { memberId, aircraftId, startAt, endAt, recurrence } = input;
   return {
-    id: existingBlock?.id ?? requestId,
+    id: existingUnavailability?.id ?? requestId,
     resourceId: memberId ?? aircraftId,
     memberId,
     aircraftId,
-    // Every member can read a block, so an instructor's block carries no text.
+    // Every member can read an unavailability, so an instructor's unavailability carries no text.
     label: aircraftId ? input.label : null,
     startAt,
     endAt,
     rrule: recurrence ? buildWeeklyRule(recurrence, organization.timezone) : null,
-    skippedDates: existingBlock?.skippedDates ?? [],
+    skippedDates: existingUnavailability?.skippedDates ?? [],
     lastEndAt: getLastEndAt(input, organization.timezone),
   };
 }
 
-/** Adds or edits a block. It is saved over bookings only by cancelling them, so never over a flight that is out. */
+/** Adds or edits an unavailability. It is saved over bookings only by cancelling them, so never over a flight that is out. */
 export function saveUnavailability(context, input) {
-  assertCanManageBlock(context.member, input);
-  return runTransaction(context, async (scope) => {
-    const [existingBlock, upcomingBookings] = await Promise.all([
-      readSaveTarget(scope, 'unavailabilities', input.unavailabilityId),
-      readUpcomingBookings(scope, input),
-      readRecord(scope, 'instructors', input.memberId),
-      readRecord(scope, 'aircraft', input.aircraftId),
+  assertCanManageUnavailability(context.member, input);
+  return runTransaction(context, async (transactionContext) => {
+    const [existingUnavailability, upcomingBookings] = await Promise.all([
+      readSaveTarget(transactionContext, 'unavailabilities', input.unavailabilityId),
+      readUpcomingBookings(transactionContext, input),
+      readRecord(transactionContext, 'instructors', input.memberId),
+      readRecord(transactionContext, 'aircraft', input.aircraftId),
     ]);
-    if (existingBlock) {
-      assertCanManageBlock(scope.member, existingBlock);
+    if (existingUnavailability) {
+      assertCanManageUnavailability(transactionContext.member, existingUnavailability);
     }
 
-    const block = buildUnavailability(scope, input, existingBlock);
-    const conflicts = upcomingBookings.filter((booking) => isBlockedBy(booking, block, scope.organization.timezone));
+    const unavailability = buildUnavailability(transactionContext, input, existingUnavailability);
+    const conflicts = upcomingBookings.filter((booking) =>
+      isBlockedBy(booking, unavailability, transactionContext.organization.timezone),
+    );
     const { bookingIds, shouldCancel } = input.affectedBookings;
     const canCancelAll = shouldCancel && conflicts.every(({ status }) => status !== 'checked_out');
     assertBookingsReviewed(conflicts, canCancelAll ? bookingIds : []);
 
-    cancelAffectedBookings(scope, conflicts, { reason: input.aircraftId ? 'maintenance' : 'schedule_change' });
-    setRecord(scope, 'unavailabilities', block);
-    return { unavailabilityId: block.id };
+    cancelAffectedBookings(transactionContext, conflicts, {
+      reason: input.aircraftId ? 'maintenance' : 'schedule_change',
+    });
+    setRecord(transactionContext, 'unavailabilities', unavailability);
+    return { unavailabilityId: unavailability.id };
   });
 }

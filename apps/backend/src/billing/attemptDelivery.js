@@ -13,14 +13,21 @@ async function postDelivery(context, delivery) {
 }
 
 /** Returns true when another attempt remains. A duplicate task can report a success, but cannot undo one. */
-async function recordAttempt(scope, { bookingId, taskId }, result) {
-  const delivery = await readRecord(scope, 'billingDeliveries', bookingId);
+async function recordAttempt(transactionContext, { bookingId, taskId }, result) {
+  const delivery = await readRecord(transactionContext, 'billingDeliveries', bookingId);
   if (result.outcome !== 'accepted' && !isAwaitingTask(delivery, taskId)) {
     return false;
   }
   const fields = applyAttemptResult(delivery, result);
-  updateRecord(scope, 'billingDeliveries', { id: bookingId, ...fields, updatedAt: scope.now });
-  updateRecord(scope, 'bookings', { id: bookingId, billingSyncState: fields.state === 'sent' ? 'sent' : 'failed' });
+  updateRecord(transactionContext, 'billingDeliveries', {
+    id: bookingId,
+    ...fields,
+    updatedAt: transactionContext.now,
+  });
+  updateRecord(transactionContext, 'bookings', {
+    id: bookingId,
+    billingSyncState: fields.state === 'sent' ? 'sent' : 'failed',
+  });
   return fields.state === 'queued';
 }
 
@@ -32,7 +39,9 @@ export async function attemptDelivery(services, task) {
     return;
   }
   const result = await postDelivery(context, delivery);
-  const shouldRetry = await runTransaction(context, (scope) => recordAttempt(scope, task, result));
+  const shouldRetry = await runTransaction(context, (transactionContext) =>
+    recordAttempt(transactionContext, task, result),
+  );
   if (shouldRetry) {
     throw new Error(
       `Billing attempt failed: bookingId=${task.bookingId}, outcome=${result.outcome}, httpStatus=${result.httpStatus}`,

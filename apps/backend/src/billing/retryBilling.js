@@ -7,15 +7,15 @@ import { buildDelivery } from './buildDelivery.js';
 export const inputSchema = bookingIdSchema;
 export const allowedRoles = STAFF_ROLES;
 
-async function rebuildDelivery(scope, booking) {
+async function rebuildDelivery(transactionContext, booking) {
   const [member, aircraft] = await Promise.all([
-    readRecord(scope, 'members', booking.memberId),
-    readRecord(scope, 'aircraft', booking.aircraftId),
+    readRecord(transactionContext, 'members', booking.memberId),
+    readRecord(transactionContext, 'aircraft', booking.aircraftId),
   ]);
   if (!member.billingAccountNo) {
     throw new DomainError('account_no_missing', 'Member has no billingAccountNo', { memberId: member.id });
   }
-  return buildDelivery(scope, booking, buildBillingBody({ booking, member, aircraft }));
+  return buildDelivery(transactionContext, booking, buildBillingBody({ booking, member, aircraft }));
 }
 
 /** Queues a stopped delivery again with a full set of attempts. */
@@ -23,11 +23,11 @@ export function retryBilling(context, { bookingId }) {
   if (!context.organization.billingLinkEnabled) {
     throw new DomainError('billing_link_disabled', 'billingLinkEnabled is false', { orgId: context.organization.id });
   }
-  return runTransaction(context, async (scope) => {
+  return runTransaction(context, async (transactionContext) => {
     const [booking, delivery, earlierEvent] = await Promise.all([
-      readRecord(scope, 'bookings', bookingId),
-      readRecord(scope, 'billingDeliveries', bookingId),
-      findRecord(scope, `bookings/${bookingId}/events`, scope.requestId),
+      readRecord(transactionContext, 'bookings', bookingId),
+      readRecord(transactionContext, 'billingDeliveries', bookingId),
+      findRecord(transactionContext, `bookings/${bookingId}/events`, transactionContext.requestId),
     ]);
     if (earlierEvent) {
       return { bookingId };
@@ -40,10 +40,10 @@ export function retryBilling(context, { bookingId }) {
     }
 
     const queuedDelivery = shouldRebuildDelivery(delivery)
-      ? await rebuildDelivery(scope, booking)
-      : { ...delivery, state: 'queued', attemptCount: 0, taskId: randomUUID(), updatedAt: scope.now };
-    setRecord(scope, 'billingDeliveries', queuedDelivery);
-    writeBookingChange(scope, {
+      ? await rebuildDelivery(transactionContext, booking)
+      : { ...delivery, state: 'queued', attemptCount: 0, taskId: randomUUID(), updatedAt: transactionContext.now };
+    setRecord(transactionContext, 'billingDeliveries', queuedDelivery);
+    writeBookingChange(transactionContext, {
       before: booking,
       after: { ...booking, billingSyncState: 'pending' },
       event: { kind: 'billing_retried' },

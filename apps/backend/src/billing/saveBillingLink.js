@@ -11,10 +11,10 @@ function getRetainedToken(storedLink, { url, shouldRemoveToken }) {
 }
 
 export function saveBillingLink(context, input) {
-  return runTransaction(context, async (scope) => {
-    const token = input.token ?? getRetainedToken(await findRecord(scope, 'private', 'billing'), input);
-    setRecord(scope, 'private', { id: 'billing', url: input.url, token });
-    scope.transaction.update(getOrganizationRef(scope), {
+  return runTransaction(context, async (transactionContext) => {
+    const token = input.token ?? getRetainedToken(await findRecord(transactionContext, 'private', 'billing'), input);
+    setRecord(transactionContext, 'private', { id: 'billing', url: input.url, token });
+    transactionContext.transaction.update(getOrganizationRef(transactionContext), {
       billingLinkEnabled: input.isEnabled,
       isBillingReviewed: true,
     });

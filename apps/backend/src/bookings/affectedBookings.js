@@ -4,12 +4,15 @@ import { getCollection, queryRecords } from '../firestore/records.js';
 import { writeCancellation } from './writeBookingChange.js';
 
 /** Reads the open bookings of an aircraft or a member that have not ended, earliest first. */
-export function readUpcomingBookings(scope, { aircraftId, memberId }) {
-  const bookings = getCollection(scope, 'bookings');
+export function readUpcomingBookings(transactionContext, { aircraftId, memberId }) {
+  const bookings = getCollection(transactionContext, 'bookings');
   const query = aircraftId
     ? bookings.where('aircraftId', '==', aircraftId)
     : bookings.where('participantIds', 'array-contains', memberId);
-  return queryRecords(scope, query.where('status', 'in', OPEN_STATUSES).where('endAt', '>', scope.now));
+  return queryRecords(
+    transactionContext,
+    query.where('status', 'in', OPEN_STATUSES).where('endAt', '>', transactionContext.now),
+  );
 }
 
 /** Fails with the list of `bookings` unless `reviewedIds` shows that the caller has seen every one. */
@@ -24,7 +27,9 @@ export function assertBookingsReviewed(bookings, reviewedIds) {
 }
 
 /** Cancels on the operator's behalf, so a late flag is waived. A flight that is checked out is left to finish. */
-export function cancelAffectedBookings(scope, bookings, { reason, note }) {
+export function cancelAffectedBookings(transactionContext, bookings, { reason, note }) {
   const scheduledBookings = bookings.filter((booking) => SCHEDULED_STATUSES.includes(booking.status));
-  scheduledBookings.forEach((booking) => writeCancellation(scope, booking, { reason, note, shouldWaive: true }));
+  scheduledBookings.forEach((booking) =>
+    writeCancellation(transactionContext, booking, { reason, note, shouldWaive: true }),
+  );
 }

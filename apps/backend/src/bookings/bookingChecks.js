@@ -52,12 +52,12 @@ function assertNoBlockOverlap(context, booking, unavailabilities) {
   }
 }
 
-/** Fails when the booking overlaps a block on its aircraft or instructor, or a weather closure. */
+/** Fails when the booking overlaps an unavailability on its aircraft or instructor, or a weather closure. */
 export async function assertNotBlocked(context, booking) {
   assertNoBlockOverlap(context, booking, await readUnavailabilities(context, booking));
 }
 
-/** Runs every check on a booking's people, aircraft and blocks, and returns the records that it read. */
+/** Runs every check on a booking's participants, aircraft and unavailabilities, and returns the records that it read. */
 export async function readBookableFlight(context, booking) {
   const [flight, unavailabilities] = await Promise.all([
     readFlight(context, booking),

@@ -6,9 +6,14 @@ import { writeCancellation } from './writeBookingChange.js';
 export const inputSchema = cancelBookingSchema;
 export const allowedRoles = ROLES;
 
-async function readFollowingBookings(scope, { seriesId, startAt }) {
-  const series = await queryRecords(scope, getCollection(scope, 'bookings').where('seriesId', '==', seriesId));
-  return series.filter((booking) => booking.startAt > startAt && !findActionViolation('cancel', booking, scope));
+async function readFollowingBookings(transactionContext, { seriesId, startAt }) {
+  const series = await queryRecords(
+    transactionContext,
+    getCollection(transactionContext, 'bookings').where('seriesId', '==', seriesId),
+  );
+  return series.filter(
+    (booking) => booking.startAt > startAt && !findActionViolation('cancel', booking, transactionContext),
+  );
 }
 
 /** Cancels a booking and, with `includesFollowing`, the later bookings of its weekly series. */
@@ -16,9 +21,9 @@ export function cancelBooking(context, input) {
   if (input.shouldWaive && !isStaff(context.member)) {
     throw new DomainError('forbidden', 'Only staff can set shouldWaive', { role: context.member.role });
   }
-  return runBookingAction(context, 'cancel', input, async (scope, booking) => {
+  return runBookingAction(context, 'cancel', input, async (transactionContext, booking) => {
     const followingBookings =
-      input.includesFollowing && booking.seriesId ? await readFollowingBookings(scope, booking) : [];
-    [booking, ...followingBookings].forEach((target) => writeCancellation(scope, target, input));
+      input.includesFollowing && booking.seriesId ? await readFollowingBookings(transactionContext, booking) : [];
+    [booking, ...followingBookings].forEach((target) => writeCancellation(transactionContext, target, input));
   });
 }

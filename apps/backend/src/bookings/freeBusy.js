@@ -13,12 +13,16 @@ function buildEntry(booking, localDate) {
 }
 
 /** Merges without reading, because a transactional read would make all bookings of one day contend. */
-export function writeFreeBusyChanges(scope, { before, after }) {
+export function writeFreeBusyChanges(transactionContext, { before, after }) {
   for (const localDate of union(before?.localDates ?? [], after.localDates)) {
     const entry = buildEntry(after, localDate);
     if (!isEqual(entry, buildEntry(before, localDate))) {
       const bookings = { [after.id]: entry ?? FieldValue.delete() };
-      scope.transaction.set(getCollection(scope, 'freeBusy').doc(localDate), { bookings }, { merge: true });
+      transactionContext.transaction.set(
+        getCollection(transactionContext, 'freeBusy').doc(localDate),
+        { bookings },
+        { merge: true },
+      );
     }
   }
 }

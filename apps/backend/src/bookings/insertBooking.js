@@ -7,9 +7,9 @@ import { writeBookingChange } from './writeBookingChange.js';
 async function attemptInsert(context, booking) {
   assertBookableTime(booking, context);
   await assertSlotsFree(context, { before: null, after: booking });
-  await runTransaction(context, async (scope) => {
-    const { pilot, aircraft } = await readBookableFlight(scope, booking);
-    writeBookingChange(scope, {
+  await runTransaction(context, async (transactionContext) => {
+    const { pilot, aircraft } = await readBookableFlight(transactionContext, booking);
+    writeBookingChange(transactionContext, {
       before: null,
       after: { ...booking, isPilotInstructor: isInstructor(pilot) },
       event: {

@@ -10,9 +10,9 @@ export function applyResources(booking, { aircraftId = booking.aircraftId, instr
 }
 
 /** Checks and writes a change of times or resources. The event records the values before and after it. */
-export async function moveBooking(scope, { before, after, kind, isLate = false }) {
-  await assertSlotsFree(scope, { before, after });
-  const { pilot, aircraft } = await readBookableFlight(scope, after);
+export async function moveBooking(transactionContext, { before, after, kind, isLate = false }) {
+  await assertSlotsFree(transactionContext, { before, after });
+  const { pilot, aircraft } = await readBookableFlight(transactionContext, after);
   const recordedFields = ['startAt', 'endAt', 'aircraftId', 'instructorId'];
   const details = {
     from: pick(before, recordedFields),
@@ -20,7 +20,7 @@ export async function moveBooking(scope, { before, after, kind, isLate = false }
     registration: aircraft?.registration ?? null,
     isLate,
   };
-  writeBookingChange(scope, {
+  writeBookingChange(transactionContext, {
     before,
     after: { ...after, isPilotInstructor: isInstructor(pilot) },
     event: { kind, details },

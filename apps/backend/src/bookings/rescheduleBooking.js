@@ -15,20 +15,20 @@ export const allowedRoles = ROLES;
 
 /** Moves a booking under the same id. When staff move a request, it stays a request. */
 export function rescheduleBooking(context, input) {
-  return runBookingAction(context, 'reschedule', input, (scope, booking) => {
+  return runBookingAction(context, 'reschedule', input, (transactionContext, booking) => {
     const after = {
       ...applyResources(booking, input),
       startAt: input.startAt,
       endAt: input.endAt,
-      status: isStaff(scope.member) ? booking.status : getInitialStatus(scope),
+      status: isStaff(transactionContext.member) ? booking.status : getInitialStatus(transactionContext),
     };
-    assertCanBookFor(scope.member, after);
-    assertBookableTime(after, scope);
-    return moveBooking(scope, {
+    assertCanBookFor(transactionContext.member, after);
+    assertBookableTime(after, transactionContext);
+    return moveBooking(transactionContext, {
       before: booking,
       after,
       kind: 'rescheduled',
-      isLate: isInsideNoticePeriod(booking, scope),
+      isLate: isInsideNoticePeriod(booking, transactionContext),
     });
   });
 }

@@ -2,8 +2,8 @@ import { DomainError, findActionViolation } from '@ramplight/domain';
 import { findRecord, readRecord, runTransaction } from '../firestore/records.js';
 import { retryOnSlotConflict } from './slots.js';
 
-function assertActionAllowed(scope, action, booking, expectedRevision) {
-  const code = findActionViolation(action, booking, scope);
+function assertActionAllowed(transactionContext, action, booking, expectedRevision) {
+  const code = findActionViolation(action, booking, transactionContext);
   if (code === 'forbidden') {
     throw new DomainError(code, 'Caller cannot act on the booking', { bookingId: booking.id, action });
   }
@@ -17,19 +17,19 @@ function assertActionAllowed(scope, action, booking, expectedRevision) {
 }
 
 /**
- * Runs `applyAction(scope, booking)` in a transaction once the caller, the status and the revision allow `action`.
+ * Runs `applyAction(transactionContext, booking)` in a transaction once the caller, the status and the revision allow `action`.
  * A repeated request finds its own event and changes nothing.
  */
 export async function runBookingAction(context, action, { bookingId, expectedRevision }, applyAction) {
   await retryOnSlotConflict(() =>
-    runTransaction(context, async (scope) => {
+    runTransaction(context, async (transactionContext) => {
       const [booking, earlierEvent] = await Promise.all([
-        readRecord(scope, 'bookings', bookingId),
-        findRecord(scope, `bookings/${bookingId}/events`, scope.requestId),
+        readRecord(transactionContext, 'bookings', bookingId),
+        findRecord(transactionContext, `bookings/${bookingId}/events`, transactionContext.requestId),
       ]);
-      if (earlierEvent?.actorId !== scope.member.id) {
-        assertActionAllowed(scope, action, booking, expectedRevision);
-        await applyAction(scope, booking);
+      if (earlierEvent?.actorId !== transactionContext.member.id) {
+        assertActionAllowed(transactionContext, action, booking, expectedRevision);
+        await applyAction(transactionContext, booking);
       }
     }),
   );

@@ -2,7 +2,7 @@ import { buildConflictError, isHoldingSlots, listSlotStarts } from '@ramplight/d
 import { differenceBy } from 'es-toolkit';
 import { createRecord, deleteRecord, getCollection, isAlreadyExistsError } from '../firestore/records.js';
 
-// A slot document exists while a booking holds one aircraft or person for 30 minutes. Creating one that exists fails
+// A slot document exists while a booking holds one aircraft or member for 30 minutes. Creating one that exists fails
 // the whole commit, which is what makes a double booking impossible.
 
 const MAX_COMMIT_ATTEMPT_COUNT = 3;
@@ -44,9 +44,11 @@ export async function assertSlotsFree(context, { before, after }) {
   }
 }
 
-export function writeSlotChanges(scope, { before, after }) {
-  subtractSlots(before, after).forEach(({ id }) => deleteRecord(scope, 'slots', id));
-  subtractSlots(after, before).forEach(({ id }) => createRecord(scope, 'slots', { id, bookingId: after.id }));
+export function writeSlotChanges(transactionContext, { before, after }) {
+  subtractSlots(before, after).forEach(({ id }) => deleteRecord(transactionContext, 'slots', id));
+  subtractSlots(after, before).forEach(({ id }) =>
+    createRecord(transactionContext, 'slots', { id, bookingId: after.id }),
+  );
 }
 
 /** Runs `attemptChange` again when its commit loses a slot, so that its assertSlotsFree names the resource. */

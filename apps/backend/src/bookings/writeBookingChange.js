@@ -38,37 +38,37 @@ export function buildNewBooking(context, { id, memberId, aircraftId, instructorI
  * Writes a booking together with its event, slots, free/busy entries and notifications. `before` is null for a new
  * booking. `event` is { kind, note, details }.
  */
-export function writeBookingChange(scope, { before, after, event }) {
+export function writeBookingChange(transactionContext, { before, after, event }) {
   const booking = {
     ...after,
     participantIds: [after.memberId, after.instructorId].filter(Boolean),
-    localDates: listLocalDates(after, scope.organization.timezone),
+    localDates: listLocalDates(after, transactionContext.organization.timezone),
     revision: after.revision + 1,
     lastEventKind: event.kind,
-    updatedAt: scope.now,
+    updatedAt: transactionContext.now,
   };
   const writeRecord = before ? setRecord : createRecord;
-  writeRecord(scope, 'bookings', booking);
-  createRecord(scope, `bookings/${booking.id}/events`, {
-    id: scope.requestId,
-    orgId: scope.organization.id,
+  writeRecord(transactionContext, 'bookings', booking);
+  createRecord(transactionContext, `bookings/${booking.id}/events`, {
+    id: transactionContext.requestId,
+    orgId: transactionContext.organization.id,
     bookingId: booking.id,
-    actorId: scope.member.id,
-    at: scope.now,
+    actorId: transactionContext.member.id,
+    at: transactionContext.now,
     revision: booking.revision,
     kind: event.kind,
     note: event.note ?? null,
     details: event.details ?? {},
   });
-  writeSlotChanges(scope, { before, after: booking });
-  writeFreeBusyChanges(scope, { before, after: booking });
-  notifyParticipants(scope, { before, after: booking, event });
+  writeSlotChanges(transactionContext, { before, after: booking });
+  writeFreeBusyChanges(transactionContext, { before, after: booking });
+  notifyParticipants(transactionContext, { before, after: booking, event });
 }
 
-export function writeCancellation(scope, booking, { reason, note = null, shouldWaive }) {
-  const cancellation = buildCancellation(booking, { reason, shouldWaive }, scope);
+export function writeCancellation(transactionContext, booking, { reason, note = null, shouldWaive }) {
+  const cancellation = buildCancellation(booking, { reason, shouldWaive }, transactionContext);
   const details = { reason, isLate: cancellation.lateCancel, isWaived: cancellation.lateCancelWaived };
-  writeBookingChange(scope, {
+  writeBookingChange(transactionContext, {
     before: booking,
     after: { ...booking, ...cancellation },
     event: { kind: 'cancelled', note, details },

@@ -7,15 +7,18 @@ import { writeMemberCurrency } from '../members/memberDocuments.js';
 const LANDING_ENTRY_READ_COUNT = REQUIRED_LANDING_COUNT + 1;
 
 /** Reads what writeCurrencyChanges needs. The read count does not grow with the member's flights. */
-export async function readCurrencyRecords(scope, memberId) {
-  const itemsQuery = getCollection(scope, 'currencyItems').where('memberId', '==', memberId);
+export async function readCurrencyRecords(transactionContext, memberId) {
+  const itemsQuery = getCollection(transactionContext, 'currencyItems').where('memberId', '==', memberId);
   const [profile, endorsements, ...itemLists] = await Promise.all([
-    readRecord(scope, 'memberProfiles', memberId),
-    queryRecords(scope, getCollection(scope, 'endorsements').where('memberId', '==', memberId)),
-    queryRecords(scope, itemsQuery.where('kind', 'in', DOCUMENT_KINDS)),
+    readRecord(transactionContext, 'memberProfiles', memberId),
+    queryRecords(
+      transactionContext,
+      getCollection(transactionContext, 'endorsements').where('memberId', '==', memberId),
+    ),
+    queryRecords(transactionContext, itemsQuery.where('kind', 'in', DOCUMENT_KINDS)),
     ...LANDING_KINDS.map((kind) =>
       queryRecords(
-        scope,
+        transactionContext,
         itemsQuery.where('kind', '==', kind).orderBy('lastDate', 'desc').limit(LANDING_ENTRY_READ_COUNT),
       ),
     ),
@@ -24,12 +27,16 @@ export async function readCurrencyRecords(scope, memberId) {
 }
 
 /** Writes items and endorsements together with the member's currency summary. */
-export function writeCurrencyChanges(scope, records, { savedItems = [], deletedItemIds = [], savedEndorsements = [] }) {
-  savedItems.forEach((item) => setRecord(scope, 'currencyItems', item));
-  deletedItemIds.forEach((itemId) => deleteRecord(scope, 'currencyItems', itemId));
-  savedEndorsements.forEach((endorsement) => setRecord(scope, 'endorsements', endorsement));
+export function writeCurrencyChanges(
+  transactionContext,
+  records,
+  { savedItems = [], deletedItemIds = [], savedEndorsements = [] },
+) {
+  savedItems.forEach((item) => setRecord(transactionContext, 'currencyItems', item));
+  deletedItemIds.forEach((itemId) => deleteRecord(transactionContext, 'currencyItems', itemId));
+  savedEndorsements.forEach((endorsement) => setRecord(transactionContext, 'endorsements', endorsement));
 
   const items = unionBy(savedItems, records.items, ({ id }) => id).filter(({ id }) => !deletedItemIds.includes(id));
   const endorsements = unionBy(savedEndorsements, records.endorsements, ({ id }) => id);
-  writeMemberCurrency(scope, records.profile, summarizeCurrency({ items, endorsements }));
+  writeMemberCurrency(transactionContext, records.profile, summarizeCurrency({ items, endorsements }));
 }

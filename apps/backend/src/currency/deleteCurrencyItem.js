@@ -7,11 +7,13 @@ export const inputSchema = itemIdSchema;
 export const allowedRoles = ROLES;
 
 export function deleteCurrencyItem(context, { itemId }) {
-  return runTransaction(context, async (scope) => {
-    const item = await findRecord(scope, 'currencyItems', itemId);
+  return runTransaction(context, async (transactionContext) => {
+    const item = await findRecord(transactionContext, 'currencyItems', itemId);
     if (item) {
-      assertItemEditable(scope.member, item);
-      writeCurrencyChanges(scope, await readCurrencyRecords(scope, item.memberId), { deletedItemIds: [itemId] });
+      assertItemEditable(transactionContext.member, item);
+      writeCurrencyChanges(transactionContext, await readCurrencyRecords(transactionContext, item.memberId), {
+        deletedItemIds: [itemId],
+      });
     }
     return { itemId };
   });

@@ -23,14 +23,14 @@ export function recordEndorsement(context, input) {
   }
   assertDateNotInFuture(input.date, getLocalDate(now, organization.timezone));
 
-  return runTransaction(context, async (scope) => {
-    if (await findRecord(scope, 'endorsements', endorsementId)) {
+  return runTransaction(context, async (transactionContext) => {
+    if (await findRecord(transactionContext, 'endorsements', endorsementId)) {
       return { endorsementId };
     }
-    const records = await readCurrencyRecords(scope, input.memberId);
+    const records = await readCurrencyRecords(transactionContext, input.memberId);
     const expiresAt = getEndorsementExpiry(input, records.profile.role);
     const endorsement = { ...input, id: endorsementId, expiresAt, enteredBy: member.id, revokedAt: null };
-    writeCurrencyChanges(scope, records, { savedEndorsements: [endorsement] });
+    writeCurrencyChanges(transactionContext, records, { savedEndorsements: [endorsement] });
     return { endorsementId };
   });
 }

@@ -24,15 +24,17 @@ function listDueReminders(profile, currencyDefinitions, today) {
     }));
 }
 
-async function writeNewReminders(scope, reminders) {
-  const refs = reminders.map(({ id }) => getCollection(scope, 'notifications').doc(id));
-  const snapshots = await scope.transaction.getAll(...refs);
-  reminders.filter((_, index) => !snapshots[index].exists).forEach((reminder) => writeNotification(scope, reminder));
+async function writeNewReminders(transactionContext, reminders) {
+  const refs = reminders.map(({ id }) => getCollection(transactionContext, 'notifications').doc(id));
+  const snapshots = await transactionContext.transaction.getAll(...refs);
+  reminders
+    .filter((_, index) => !snapshots[index].exists)
+    .forEach((reminder) => writeNotification(transactionContext, reminder));
 }
 
-async function refreshSoloEndorsed(scope, memberId) {
-  const profile = await readRecord(scope, 'memberProfiles', memberId);
-  writeMemberCurrency(scope, profile, profile.currency);
+async function refreshSoloEndorsed(transactionContext, memberId) {
+  const profile = await readRecord(transactionContext, 'memberProfiles', memberId);
+  writeMemberCurrency(transactionContext, profile, profile.currency);
 }
 
 /** Recomputes `soloEndorsed` and creates the reminders that are due on the organization's local date. */
@@ -42,11 +44,11 @@ export async function refreshOrganizationCurrency(context) {
 
   for await (const profiles of iteratePages(getCollection(context, 'memberProfiles').where('active', '==', true))) {
     for (const { id } of profiles.filter((profile) => profile.soloEndorsed !== isSoloEndorsed(profile, today))) {
-      await runTransaction(context, (scope) => refreshSoloEndorsed(scope, id));
+      await runTransaction(context, (transactionContext) => refreshSoloEndorsed(transactionContext, id));
     }
     const reminders = profiles.flatMap((profile) => listDueReminders(profile, currencyDefinitions, today));
     if (reminders.length > 0) {
-      await runTransaction(context, (scope) => writeNewReminders(scope, reminders));
+      await runTransaction(context, (transactionContext) => writeNewReminders(transactionContext, reminders));
     }
   }
 }

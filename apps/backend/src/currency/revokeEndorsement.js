@@ -7,14 +7,14 @@ export const allowedRoles = INSTRUCTOR_AND_STAFF_ROLES;
 
 /** Also revokes the member's other endorsements for that type, since an earlier one may still be valid. */
 export function revokeEndorsement(context, { endorsementId }) {
-  return runTransaction(context, async (scope) => {
-    const { memberId, aircraftType, revokedAt } = await readRecord(scope, 'endorsements', endorsementId);
+  return runTransaction(context, async (transactionContext) => {
+    const { memberId, aircraftType, revokedAt } = await readRecord(transactionContext, 'endorsements', endorsementId);
     if (!revokedAt) {
-      const records = await readCurrencyRecords(scope, memberId);
+      const records = await readCurrencyRecords(transactionContext, memberId);
       const savedEndorsements = records.endorsements
         .filter((endorsement) => !endorsement.revokedAt && isSameAircraftType(endorsement.aircraftType, aircraftType))
-        .map((endorsement) => ({ ...endorsement, revokedAt: scope.now }));
-      writeCurrencyChanges(scope, records, { savedEndorsements });
+        .map((endorsement) => ({ ...endorsement, revokedAt: transactionContext.now }));
+      writeCurrencyChanges(transactionContext, records, { savedEndorsements });
     }
     return { endorsementId };
   });

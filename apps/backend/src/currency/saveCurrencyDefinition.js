@@ -6,10 +6,10 @@ export const allowedRoles = ADMIN_ROLES;
 
 /** Adds or edits one of the organization's own items. Entries that exist keep their expiry dates. */
 export function saveCurrencyDefinition(context, { definitionId, ...fields }) {
-  return runTransaction(context, async (scope) => {
-    const existingDefinition = await readSaveTarget(scope, 'currencyDefinitions', definitionId);
-    const id = existingDefinition?.id ?? scope.requestId;
-    setRecord(scope, 'currencyDefinitions', { id, ...fields });
+  return runTransaction(context, async (transactionContext) => {
+    const existingDefinition = await readSaveTarget(transactionContext, 'currencyDefinitions', definitionId);
+    const id = existingDefinition?.id ?? transactionContext.requestId;
+    setRecord(transactionContext, 'currencyDefinitions', { id, ...fields });
     return { definitionId: id };
   });
 }

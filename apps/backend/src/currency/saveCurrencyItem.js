@@ -28,31 +28,36 @@ function assertValidItem(input, definition, existingItem) {
 
 /** Adds or edits an item. It is verified exactly when an instructor or staff member saves it for someone else. */
 export function saveCurrencyItem(context, input) {
-  return runTransaction(context, async (scope) => {
-    const definition = await readRecord(scope, 'currencyDefinitions', input.definitionId);
-    if (!canEnterCurrencyItem(scope.member, input, definition)) {
+  return runTransaction(context, async (transactionContext) => {
+    const definition = await readRecord(transactionContext, 'currencyDefinitions', input.definitionId);
+    if (!canEnterCurrencyItem(transactionContext.member, input, definition)) {
       throw new DomainError('forbidden', 'Caller cannot enter the currency item', {
         memberId: input.memberId,
         kind: input.kind,
       });
     }
-    const existingItem = await readSaveTarget(scope, 'currencyItems', input.itemId);
+    const existingItem = await readSaveTarget(transactionContext, 'currencyItems', input.itemId);
     if (existingItem) {
-      assertItemEditable(scope.member, existingItem);
+      assertItemEditable(transactionContext.member, existingItem);
     }
     assertValidItem(input, definition, existingItem);
 
     const item = {
       ...buildCurrencyItemFields(input, definition),
-      id: input.itemId ?? scope.requestId,
+      id: input.itemId ?? transactionContext.requestId,
       memberId: input.memberId,
       bookingId: null,
-      enteredBy: scope.member.id,
-      verified: canVerifyCurrencyItem(scope.member, input),
-      createdAt: existingItem?.createdAt ?? scope.now,
+      enteredBy: transactionContext.member.id,
+      verified: canVerifyCurrencyItem(transactionContext.member, input),
+      createdAt: existingItem?.createdAt ?? transactionContext.now,
     };
-    assertDateNotInFuture(item.lastDate, getLocalDate(scope.now, scope.organization.timezone));
-    writeCurrencyChanges(scope, await readCurrencyRecords(scope, input.memberId), { savedItems: [item] });
+    assertDateNotInFuture(
+      item.lastDate,
+      getLocalDate(transactionContext.now, transactionContext.organization.timezone),
+    );
+    writeCurrencyChanges(transactionContext, await readCurrencyRecords(transactionContext, input.memberId), {
+      savedItems: [item],
+    });
     return { itemId: item.id };
   });
 }

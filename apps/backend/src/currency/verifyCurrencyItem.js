@@ -5,11 +5,13 @@ export const inputSchema = itemIdSchema;
 export const allowedRoles = INSTRUCTOR_AND_STAFF_ROLES;
 
 export function verifyCurrencyItem(context, { itemId }) {
-  return runTransaction(context, async (scope) => {
-    if (!canVerifyCurrencyItem(scope.member, await readRecord(scope, 'currencyItems', itemId))) {
+  return runTransaction(context, async (transactionContext) => {
+    if (
+      !canVerifyCurrencyItem(transactionContext.member, await readRecord(transactionContext, 'currencyItems', itemId))
+    ) {
       throw new DomainError('self_attestation', 'Caller cannot verify their own item', { itemId });
     }
-    updateRecord(scope, 'currencyItems', { id: itemId, verified: true });
+    updateRecord(transactionContext, 'currencyItems', { id: itemId, verified: true });
     return { itemId };
   });
 }

@@ -11,22 +11,22 @@ export const allowedRoles = ADMIN_ROLES;
 const ANONYMIZED_FIELDS = { fullName: 'Former member', email: null, phone: null, userId: null, isDeleted: true };
 
 /** Deactivates first, so that the member can add nothing while their data is being erased. */
-async function deactivateMember(scope, memberId) {
-  const openFlightsQuery = getCollection(scope, 'bookings')
+async function deactivateMember(transactionContext, memberId) {
+  const openFlightsQuery = getCollection(transactionContext, 'bookings')
     .where('participantIds', 'array-contains', memberId)
     .where('status', '==', 'checked_out');
   const [before, openFlights, upcomingBookings] = await Promise.all([
-    readRecord(scope, 'members', memberId),
-    queryRecords(scope, openFlightsQuery),
-    readUpcomingBookings(scope, { memberId }),
+    readRecord(transactionContext, 'members', memberId),
+    queryRecords(transactionContext, openFlightsQuery),
+    readUpcomingBookings(transactionContext, { memberId }),
   ]);
-  await assertNotLastAdmin(scope, before);
+  await assertNotLastAdmin(transactionContext, before);
   if (openFlights.length > 0) {
     throw new DomainError('member_checked_out', 'Member is on a flight that is checked out', { memberId });
   }
-  cancelAffectedBookings(scope, upcomingBookings, { reason: 'other' });
+  cancelAffectedBookings(transactionContext, upcomingBookings, { reason: 'other' });
   const after = { ...before, active: false, invite: null };
-  writeMember(scope, { before, after });
+  writeMember(transactionContext, { before, after });
   return after;
 }
 
@@ -50,14 +50,14 @@ export async function completeDeletion(context, { memberId }) {
   if (request.state === 'done') {
     return { memberId };
   }
-  const member = await runTransaction(context, (scope) => deactivateMember(scope, memberId));
+  const member = await runTransaction(context, (transactionContext) => deactivateMember(transactionContext, memberId));
   await erasePersonalData(context, member);
   if (member.userId) {
     await removeLogin(context, member.userId);
   }
-  await runTransaction(context, async (scope) => {
-    writeMember(scope, { before: member, after: { ...member, ...ANONYMIZED_FIELDS } });
-    updateRecord(scope, 'deletionRequests', { id: memberId, state: 'done' });
+  await runTransaction(context, async (transactionContext) => {
+    writeMember(transactionContext, { before: member, after: { ...member, ...ANONYMIZED_FIELDS } });
+    updateRecord(transactionContext, 'deletionRequests', { id: memberId, state: 'done' });
   });
   return { memberId };
 }

@@ -6,19 +6,27 @@ import { writeNotification } from '../notifications/writeNotification.js';
 export const inputSchema = emptySchema;
 export const allowedRoles = ROLES;
 
-/** Opens the caller's deletion request, whose id is their member id, and tells the admins. */
+/** Opens the caller's deletion request, whose id is their member id, and notifies the admins. */
 export function requestDeletion(context) {
   const memberId = context.member.id;
-  return runTransaction(context, async (scope) => {
-    if (await findRecord(scope, 'deletionRequests', memberId)) {
+  return runTransaction(context, async (transactionContext) => {
+    if (await findRecord(transactionContext, 'deletionRequests', memberId)) {
       return { memberId };
     }
-    await assertNotLastAdmin(scope, scope.member);
-    const admins = await queryRecords(scope, getCollection(scope, 'members').where('role', '==', 'admin'));
+    await assertNotLastAdmin(transactionContext, transactionContext.member);
+    const admins = await queryRecords(
+      transactionContext,
+      getCollection(transactionContext, 'members').where('role', '==', 'admin'),
+    );
 
-    createRecord(scope, 'deletionRequests', { id: memberId, memberId, requestedAt: scope.now, state: 'open' });
+    createRecord(transactionContext, 'deletionRequests', {
+      id: memberId,
+      memberId,
+      requestedAt: transactionContext.now,
+      state: 'open',
+    });
     for (const admin of admins.filter(({ id, active }) => active && id !== memberId)) {
-      writeNotification(scope, {
+      writeNotification(transactionContext, {
         memberId: admin.id,
         category: 'organization',
         title: 'Data deletion requested',

@@ -7,9 +7,9 @@ export const inputSchema = bookingActionSchema;
 export const allowedRoles = STAFF_ROLES;
 
 export function approveBooking(context, input) {
-  return runBookingAction(context, 'approve', input, async (scope, booking) => {
-    await readBookableFlight(scope, booking);
-    writeBookingChange(scope, {
+  return runBookingAction(context, 'approve', input, async (transactionContext, booking) => {
+    await readBookableFlight(transactionContext, booking);
+    writeBookingChange(transactionContext, {
       before: booking,
       after: { ...booking, status: 'confirmed' },
       event: { kind: 'approved' },

@@ -19,26 +19,26 @@ export const allowedRoles = INSTRUCTOR_AND_STAFF_ROLES;
 
 /** Completes the booking, updates the meters, records the landings and queues the billing delivery in one commit. */
 export function checkInBooking(context, input) {
-  return runBookingAction(context, 'checkIn', input, async (scope, booking) => {
-    const { billingLinkEnabled, timezone } = scope.organization;
+  return runBookingAction(context, 'checkIn', input, async (transactionContext, booking) => {
+    const { billingLinkEnabled, timezone } = transactionContext.organization;
     const after = {
       ...applyReadings(booking, input),
       status: 'completed',
-      endAt: getEndAfterCheckIn(booking, scope.now, timezone),
-      completedAt: scope.now,
+      endAt: getEndAfterCheckIn(booking, transactionContext.now, timezone),
+      completedAt: transactionContext.now,
       billingSyncState: billingLinkEnabled ? 'pending' : 'none',
     };
     const [member, aircraft, currencyRecords] = await Promise.all([
-      readRecord(scope, 'members', booking.memberId),
-      readRecord(scope, 'aircraft', booking.aircraftId),
-      readCurrencyRecords(scope, booking.memberId),
+      readRecord(transactionContext, 'members', booking.memberId),
+      readRecord(transactionContext, 'aircraft', booking.aircraftId),
+      readCurrencyRecords(transactionContext, booking.memberId),
     ]);
     if (!member.billingAccountNo) {
       throw new DomainError('account_no_missing', 'Member has no billingAccountNo', { memberId: member.id });
     }
 
     if (aircraft) {
-      updateRecord(scope, 'aircraft', {
+      updateRecord(transactionContext, 'aircraft', {
         id: aircraft.id,
         hobbs: after.hobbsIn,
         tach: after.tachIn,
@@ -46,15 +46,15 @@ export function checkInBooking(context, input) {
         tachBookingId: booking.id,
         openBookingId: null,
       });
-      writeFlightLandings(scope, currencyRecords, after);
+      writeFlightLandings(transactionContext, currencyRecords, after);
     }
     if (aircraft && input.squawk) {
-      writeNewSquawk(scope, aircraft, input.squawk);
+      writeNewSquawk(transactionContext, aircraft, input.squawk);
     }
     if (billingLinkEnabled) {
       const body = buildBillingBody({ booking: after, member, aircraft });
-      createRecord(scope, 'billingDeliveries', buildDelivery(scope, after, body));
+      createRecord(transactionContext, 'billingDeliveries', buildDelivery(transactionContext, after, body));
     }
-    writeBookingChange(scope, { before: booking, after, event: { kind: 'checked_in' } });
+    writeBookingChange(transactionContext, { before: booking, after, event: { kind: 'checked_in' } });
   });
 }

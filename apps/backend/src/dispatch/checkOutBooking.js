@@ -19,35 +19,39 @@ import { getCollection, queryRecords, updateRecord } from '../firestore/records.
 export const inputSchema = checkOutSchema;
 export const allowedRoles = INSTRUCTOR_AND_STAFF_ROLES;
 
-async function assertNoEarlierBooking(scope, { aircraftId, startAt }) {
-  const query = getCollection(scope, 'bookings')
+async function assertNoEarlierBooking(transactionContext, { aircraftId, startAt }) {
+  const query = getCollection(transactionContext, 'bookings')
     .where('aircraftId', '==', aircraftId)
     .where('status', 'in', OPEN_STATUSES)
-    .where('endAt', '>', scope.now)
+    .where('endAt', '>', transactionContext.now)
     .where('endAt', '<=', startAt)
     .limit(1);
-  const [earlierBooking] = await queryRecords(scope, query);
+  const [earlierBooking] = await queryRecords(transactionContext, query);
   if (earlierBooking) {
     throw new DomainError('earlier_booking_open', 'Another booking holds the aircraft first', { aircraftId });
   }
 }
 
-async function assertAircraftReady(scope, booking, aircraft) {
-  const dispatchError = findAircraftDispatchError(aircraft, getLocalDate(scope.now, scope.organization.timezone));
+async function assertAircraftReady(transactionContext, booking, aircraft) {
+  const dispatchError = findAircraftDispatchError(
+    aircraft,
+    getLocalDate(transactionContext.now, transactionContext.organization.timezone),
+  );
   if (dispatchError) {
     throw dispatchError;
   }
-  if (scope.now < booking.startAt) {
-    await assertNoEarlierBooking(scope, booking);
+  if (transactionContext.now < booking.startAt) {
+    await assertNoEarlierBooking(transactionContext, booking);
   }
 }
 
 export function checkOutBooking(context, input) {
-  return runBookingAction(context, 'checkOut', input, async (scope, booking) => {
-    const flight = await readFlight(scope, getDepartingFlight(booking, scope.now));
+  return runBookingAction(context, 'checkOut', input, async (transactionContext, booking) => {
+    const flight = await readFlight(transactionContext, getDepartingFlight(booking, transactionContext.now));
     const { aircraft, eligibility } = flight;
     assertValidInstructor(flight);
-    const canOverride = Boolean(input.overrideReason) && isStaff(scope.member) && isOverridable(eligibility);
+    const canOverride =
+      Boolean(input.overrideReason) && isStaff(transactionContext.member) && isOverridable(eligibility);
     if (!canOverride) {
       assertEligible(eligibility);
     }
@@ -55,16 +59,16 @@ export function checkOutBooking(context, input) {
     const readings = aircraft ? { hobbsOut: input.hobbsOut, tachOut: input.tachOut } : {};
     assertReadingsPresent(readings);
     if (aircraft) {
-      await assertAircraftReady(scope, booking, aircraft);
-      updateRecord(scope, 'aircraft', { id: aircraft.id, openBookingId: booking.id });
+      await assertAircraftReady(transactionContext, booking, aircraft);
+      updateRecord(transactionContext, 'aircraft', { id: aircraft.id, openBookingId: booking.id });
     }
-    if (scope.now < booking.startAt && !input.isEarlyConfirmed) {
+    if (transactionContext.now < booking.startAt && !input.isEarlyConfirmed) {
       throw new DomainError('early_check_out_unconfirmed', 'Check-out before startAt requires isEarlyConfirmed', {
         startAt: booking.startAt,
       });
     }
 
-    writeBookingChange(scope, {
+    writeBookingChange(transactionContext, {
       before: booking,
       after: { ...booking, ...readings, status: 'checked_out' },
       event: {

@@ -11,21 +11,21 @@ export const allowedRoles = STAFF_ROLES;
 
 /** Corrects a completed flight and posts nothing to billing. A meter changes only if this flight set it last. */
 export function correctReadings(context, input) {
-  return runBookingAction(context, 'correctReadings', input, async (scope, booking) => {
+  return runBookingAction(context, 'correctReadings', input, async (transactionContext, booking) => {
     const after = applyReadings(booking, input);
     if (booking.aircraftId) {
       const [aircraft, currencyRecords] = await Promise.all([
-        readRecord(scope, 'aircraft', booking.aircraftId),
-        readCurrencyRecords(scope, booking.memberId),
+        readRecord(transactionContext, 'aircraft', booking.aircraftId),
+        readCurrencyRecords(transactionContext, booking.memberId),
       ]);
-      updateRecord(scope, 'aircraft', {
+      updateRecord(transactionContext, 'aircraft', {
         id: aircraft.id,
         hobbs: aircraft.hobbsBookingId === booking.id ? after.hobbsIn : aircraft.hobbs,
         tach: aircraft.tachBookingId === booking.id ? after.tachIn : aircraft.tach,
       });
-      writeFlightLandings(scope, currencyRecords, after);
+      writeFlightLandings(transactionContext, currencyRecords, after);
     }
     const details = { previousHobbsTime: getHobbsTime(booking), hobbsTime: getHobbsTime(after) };
-    writeBookingChange(scope, { before: booking, after, event: { kind: 'corrected', details } });
+    writeBookingChange(transactionContext, { before: booking, after, event: { kind: 'corrected', details } });
   });
 }

@@ -7,8 +7,8 @@ export const allowedRoles = STAFF_ROLES;
 
 /** A declined request is cancelled and is never late. */
 export function declineBooking(context, input) {
-  return runBookingAction(context, 'decline', input, (scope, booking) => {
+  return runBookingAction(context, 'decline', input, (transactionContext, booking) => {
     const after = { ...booking, status: 'cancelled', cancelReason: 'declined' };
-    writeBookingChange(scope, { before: booking, after, event: { kind: 'declined', note: input.note } });
+    writeBookingChange(transactionContext, { before: booking, after, event: { kind: 'declined', note: input.note } });
   });
 }

@@ -14,15 +14,21 @@ export const allowedRoles = INSTRUCTOR_AND_STAFF_ROLES;
 
 /** Moves the end of a flight that is out. The flight has left, so eligibility is not checked again. */
 export function extendBooking(context, input) {
-  return runBookingAction(context, 'extend', input, async (scope, booking) => {
+  return runBookingAction(context, 'extend', input, async (transactionContext, booking) => {
     const after = { ...booking, endAt: input.endAt };
     const extension = { ...after, startAt: booking.endAt };
-    const code = findLengthViolation(extension, scope.organization) ?? findLengthViolation(after, scope.organization);
+    const code =
+      findLengthViolation(extension, transactionContext.organization) ??
+      findLengthViolation(after, transactionContext.organization);
     if (code) {
-      throw buildTimeViolationError(code, after, scope.organization);
+      throw buildTimeViolationError(code, after, transactionContext.organization);
     }
-    await assertSlotsFree(scope, { before: booking, after });
-    await assertNotBlocked(scope, extension);
-    writeBookingChange(scope, { before: booking, after, event: { kind: 'extended', details: { endAt: input.endAt } } });
+    await assertSlotsFree(transactionContext, { before: booking, after });
+    await assertNotBlocked(transactionContext, extension);
+    writeBookingChange(transactionContext, {
+      before: booking,
+      after,
+      event: { kind: 'extended', details: { endAt: input.endAt } },
+    });
   });
 }

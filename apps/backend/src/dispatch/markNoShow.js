@@ -6,8 +6,8 @@ export const inputSchema = bookingActionSchema;
 export const allowedRoles = STAFF_ROLES;
 
 export function markNoShow(context, input) {
-  return runBookingAction(context, 'markNoShow', input, (scope, booking) => {
-    writeBookingChange(scope, {
+  return runBookingAction(context, 'markNoShow', input, (transactionContext, booking) => {
+    writeBookingChange(transactionContext, {
       before: booking,
       after: { ...booking, status: 'no_show' },
       event: { kind: 'no_show' },

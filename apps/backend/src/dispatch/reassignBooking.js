@@ -7,7 +7,7 @@ export const allowedRoles = STAFF_ROLES;
 
 /** Changes the aircraft or instructor. The times stay, so the time limits are not checked again. */
 export function reassignBooking(context, input) {
-  return runBookingAction(context, 'reassign', input, (scope, booking) =>
-    moveBooking(scope, { before: booking, after: applyResources(booking, input), kind: 'reassigned' }),
+  return runBookingAction(context, 'reassign', input, (transactionContext, booking) =>
+    moveBooking(transactionContext, { before: booking, after: applyResources(booking, input), kind: 'reassigned' }),
   );
 }

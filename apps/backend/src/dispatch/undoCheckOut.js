@@ -7,11 +7,11 @@ export const inputSchema = bookingActionSchema;
 export const allowedRoles = INSTRUCTOR_AND_STAFF_ROLES;
 
 export function undoCheckOut(context, input) {
-  return runBookingAction(context, 'undoCheckOut', input, (scope, booking) => {
+  return runBookingAction(context, 'undoCheckOut', input, (transactionContext, booking) => {
     if (booking.aircraftId) {
-      updateRecord(scope, 'aircraft', { id: booking.aircraftId, openBookingId: null });
+      updateRecord(transactionContext, 'aircraft', { id: booking.aircraftId, openBookingId: null });
     }
     const after = { ...booking, status: 'confirmed', hobbsOut: null, tachOut: null };
-    writeBookingChange(scope, { before: booking, after, event: { kind: 'check_out_undone' } });
+    writeBookingChange(transactionContext, { before: booking, after, event: { kind: 'check_out_undone' } });
   });
 }

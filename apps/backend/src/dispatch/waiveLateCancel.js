@@ -6,8 +6,8 @@ export const inputSchema = bookingActionSchema;
 export const allowedRoles = STAFF_ROLES;
 
 export function waiveLateCancel(context, input) {
-  return runBookingAction(context, 'waiveLateCancel', input, (scope, booking) => {
+  return runBookingAction(context, 'waiveLateCancel', input, (transactionContext, booking) => {
     const after = { ...booking, lateCancelWaived: true };
-    writeBookingChange(scope, { before: booking, after, event: { kind: 'late_cancel_waived' } });
+    writeBookingChange(transactionContext, { before: booking, after, event: { kind: 'late_cancel_waived' } });
   });
 }

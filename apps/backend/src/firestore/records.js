@@ -1,12 +1,12 @@
 import { DomainError } from '@ramplight/domain';
 
 // A record is a document's data with its `id`. Collection paths are relative to the organization of the context.
-// A scope is a context with a `transaction`: reads through it take part in that transaction, and writes require it.
+// A transactionContext is a context with a `transaction`: reads through it take part in that transaction, and writes require it.
 
 const ALREADY_EXISTS_STATUS = 6;
 
-export function runTransaction(context, runScope) {
-  return context.firestore.runTransaction((transaction) => runScope({ ...context, transaction }));
+export function runTransaction(context, runInTransaction) {
+  return context.firestore.runTransaction((transaction) => runInTransaction({ ...context, transaction }));
 }
 
 /** True when a commit failed because a created document exists. */
@@ -51,8 +51,10 @@ export async function readRecord(context, collectionPath, id) {
  * Returns the record that a save operation replaces: the one with `id` for an edit, or, when `id` is null, the one that
  * an earlier attempt of this request created. Returns null for a first attempt to create.
  */
-export function readSaveTarget(scope, collectionPath, id) {
-  return id === null ? findRecord(scope, collectionPath, scope.requestId) : readRecord(scope, collectionPath, id);
+export function readSaveTarget(transactionContext, collectionPath, id) {
+  return id === null
+    ? findRecord(transactionContext, collectionPath, transactionContext.requestId)
+    : readRecord(transactionContext, collectionPath, id);
 }
 
 export async function queryRecords(context, query) {
@@ -60,20 +62,20 @@ export async function queryRecords(context, query) {
 }
 
 /** Fails the commit when the document exists. */
-export function createRecord(scope, collectionPath, { id, ...data }) {
-  scope.transaction.create(getCollection(scope, collectionPath).doc(id), data);
+export function createRecord(transactionContext, collectionPath, { id, ...data }) {
+  transactionContext.transaction.create(getCollection(transactionContext, collectionPath).doc(id), data);
 }
 
-export function setRecord(scope, collectionPath, { id, ...data }) {
-  scope.transaction.set(getCollection(scope, collectionPath).doc(id), data);
+export function setRecord(transactionContext, collectionPath, { id, ...data }) {
+  transactionContext.transaction.set(getCollection(transactionContext, collectionPath).doc(id), data);
 }
 
-export function updateRecord(scope, collectionPath, { id, ...fields }) {
-  scope.transaction.update(getCollection(scope, collectionPath).doc(id), fields);
+export function updateRecord(transactionContext, collectionPath, { id, ...fields }) {
+  transactionContext.transaction.update(getCollection(transactionContext, collectionPath).doc(id), fields);
 }
 
-export function deleteRecord(scope, collectionPath, id) {
-  scope.transaction.delete(getCollection(scope, collectionPath).doc(id));
+export function deleteRecord(transactionContext, collectionPath, id) {
+  transactionContext.transaction.delete(getCollection(transactionContext, collectionPath).doc(id));
 }
 
 /** Returns the context for work that no member requested, such as a trigger or a job. */

@@ -14,18 +14,18 @@ function listMemberIds(importJobId, memberCount) {
 }
 
 /** Returns the fields of the job after the attempt. A row error writes those fields and nothing else. */
-async function attemptCommit(scope, { importJobId, rows }) {
-  const job = await readRecord(scope, 'importJobs', importJobId);
+async function attemptCommit(transactionContext, { importJobId, rows }) {
+  const job = await readRecord(transactionContext, 'importJobs', importJobId);
   if (job.state === 'committed') {
     return job;
   }
-  const options = await readValidationOptions(scope);
+  const options = await readValidationOptions(transactionContext);
   const errors = summarizeRowErrors(validateImportRows(rows, options));
   const importedRows = errors.length === 0 ? rows : [];
 
   const memberIds = listMemberIds(importJobId, importedRows.length);
   importedRows.forEach((row, index) =>
-    writeImportedMember(scope, { memberId: memberIds[index], row, today: options.today }),
+    writeImportedMember(transactionContext, { memberId: memberIds[index], row, today: options.today }),
   );
   const result = {
     id: importJobId,
@@ -33,14 +33,16 @@ async function attemptCommit(scope, { importJobId, rows }) {
     errors,
     importedCount: importedRows.length,
   };
-  updateRecord(scope, 'importJobs', result);
+  updateRecord(transactionContext, 'importJobs', result);
   return result;
 }
 
 /** Validates the rows again and writes all of them in one commit, or none. A job imports once. */
 export async function commitImport(context, input) {
   assertRowsWithinLimit(input.rows);
-  const { state, errors, importedCount } = await runTransaction(context, (scope) => attemptCommit(scope, input));
+  const { state, errors, importedCount } = await runTransaction(context, (transactionContext) =>
+    attemptCommit(transactionContext, input),
+  );
   if (state === 'failed') {
     throw new DomainError('import_has_errors', 'Rows failed validation', {
       errorRowCount: errors.length,

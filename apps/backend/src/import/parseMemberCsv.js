@@ -97,7 +97,7 @@ export function assertRowsWithinLimit(rows, rowCount = rows.length) {
 }
 
 /**
- * Reads a people file. Returns its validated `rows`, its `columns` with samples, the `columnMapping` used, and a
+ * Reads a member file. Returns its validated `rows`, its `columns` with samples, the `columnMapping` used, and a
  * `dateQuestions` entry for each date column whose order neither the file nor `options.dateOrders` decides.
  */
 export function parseMemberCsv(bytes, options = {}) {

@@ -11,22 +11,22 @@ export async function previewImport(context, { importJobId, fileName, contentBas
   const options = { ...(await readValidationOptions(context)), columnMapping, dateOrders };
   const preview = parseMemberCsv(Buffer.from(contentBase64, 'base64'), options);
 
-  return runTransaction(context, async (scope) => {
+  return runTransaction(context, async (transactionContext) => {
     // A repeated request must not reopen its job: a second commit would replace the members that the first one wrote.
-    if (await findRecord(scope, 'importJobs', scope.requestId)) {
-      return { ...preview, importJobId: scope.requestId };
+    if (await findRecord(transactionContext, 'importJobs', transactionContext.requestId)) {
+      return { ...preview, importJobId: transactionContext.requestId };
     }
-    const existingJob = await readRecord(scope, 'importJobs', importJobId);
-    const id = existingJob && existingJob.state !== 'committed' ? existingJob.id : scope.requestId;
-    setRecord(scope, 'importJobs', {
+    const existingJob = await readRecord(transactionContext, 'importJobs', importJobId);
+    const id = existingJob && existingJob.state !== 'committed' ? existingJob.id : transactionContext.requestId;
+    setRecord(transactionContext, 'importJobs', {
       id,
-      orgId: scope.organization.id,
+      orgId: transactionContext.organization.id,
       fileName,
       rows: preview.rows.length,
       errors: summarizeRowErrors(preview.rows),
       importedCount: 0,
       state: 'previewed',
-      createdAt: scope.now,
+      createdAt: transactionContext.now,
     });
     return { ...preview, importJobId: id };
   });

@@ -7,7 +7,7 @@ import {
 import { setRecord } from '../firestore/records.js';
 import { buildNewMember, writeMember } from '../members/memberDocuments.js';
 
-function buildItems(scope, memberId, row) {
+function buildItems(transactionContext, memberId, row) {
   const inputs = [
     hasImportedMedical(row) && { kind: 'medical', medicalClass: row.medicalClass, expiresAt: row.medicalExpiresAt },
     row.flightReviewLastDate && { kind: 'flight_review', lastDate: row.flightReviewLastDate },
@@ -18,30 +18,30 @@ function buildItems(scope, memberId, row) {
     id: `${memberId}_${input.kind}`,
     memberId,
     bookingId: null,
-    enteredBy: scope.member.id,
+    enteredBy: transactionContext.member.id,
     verified: false,
-    createdAt: scope.now,
+    createdAt: transactionContext.now,
   }));
 }
 
 /** Writes the member of a valid import row with their medical, flight review and endorsements. */
-export function writeImportedMember(scope, { memberId, row, today }) {
-  const items = buildItems(scope, memberId, row);
+export function writeImportedMember(transactionContext, { memberId, row, today }) {
+  const items = buildItems(transactionContext, memberId, row);
   const endorsements = row.endorsements.map((endorsement, index) => ({
     id: `${memberId}_${index}`,
     memberId,
     aircraftType: endorsement.aircraftType,
     date: endorsement.date ?? today,
     expiresAt: getEndorsementExpiry(endorsement, row.role),
-    enteredBy: scope.member.id,
+    enteredBy: transactionContext.member.id,
     revokedAt: null,
   }));
 
-  items.forEach((item) => setRecord(scope, 'currencyItems', item));
-  endorsements.forEach((endorsement) => setRecord(scope, 'endorsements', endorsement));
-  writeMember(scope, {
+  items.forEach((item) => setRecord(transactionContext, 'currencyItems', item));
+  endorsements.forEach((endorsement) => setRecord(transactionContext, 'endorsements', endorsement));
+  writeMember(transactionContext, {
     before: null,
-    after: buildNewMember(scope, { ...row, id: memberId }),
+    after: buildNewMember(transactionContext, { ...row, id: memberId }),
     currency: summarizeCurrency({ items, endorsements }),
   });
 }

@@ -50,26 +50,26 @@ async function resolveUserId(context, { email }, input) {
   return user.id;
 }
 
-async function attachMembership(scope, tokenHash, userId) {
-  const inviteRef = getInviteRef(scope, tokenHash);
-  const [inviteSnapshot, membershipSnapshot] = await scope.transaction.getAll(
+async function attachMembership(transactionContext, tokenHash, userId) {
+  const inviteRef = getInviteRef(transactionContext, tokenHash);
+  const [inviteSnapshot, membershipSnapshot] = await transactionContext.transaction.getAll(
     inviteRef,
-    getMembershipRef(scope, userId),
+    getMembershipRef(transactionContext, userId),
   );
   const invite = toRecord(inviteSnapshot);
-  if (invite.acceptedRequestId === scope.requestId) {
+  if (invite.acceptedRequestId === transactionContext.requestId) {
     return;
   }
-  const invitee = await readRecord(scope, 'members', invite.memberId);
-  assertInviteOpen(invite, invitee, scope.now);
+  const invitee = await readRecord(transactionContext, 'members', invite.memberId);
+  assertInviteOpen(invite, invitee, transactionContext.now);
   if (membershipSnapshot.exists) {
     throw new DomainError('already_member', 'User already belongs to the organization', {
-      orgId: scope.organization.id,
+      orgId: transactionContext.organization.id,
     });
   }
-  scope.transaction.update(inviteRef, { acceptedRequestId: scope.requestId });
-  updateRecord(scope, 'members', { id: invitee.id, userId, invite: null });
-  writeMembership(scope, { ...invitee, userId });
+  transactionContext.transaction.update(inviteRef, { acceptedRequestId: transactionContext.requestId });
+  updateRecord(transactionContext, 'members', { id: invitee.id, userId, invite: null });
+  writeMembership(transactionContext, { ...invitee, userId });
 }
 
 /** Attaches the invited member to a new login, or to the signed-in caller whose address matches. */
@@ -78,7 +78,7 @@ export async function acceptInvite(publicContext, input) {
   if (invite.acceptedRequestId !== context.requestId) {
     assertInviteOpen(invite, invitee, context.now);
     const userId = await resolveUserId(context, invitee, input);
-    await runTransaction(context, (scope) => attachMembership(scope, invite.id, userId));
+    await runTransaction(context, (transactionContext) => attachMembership(transactionContext, invite.id, userId));
   }
   return { orgId: invite.orgId, email: invitee.email };
 }

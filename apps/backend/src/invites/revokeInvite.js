@@ -5,9 +5,9 @@ export const inputSchema = memberIdSchema;
 export const allowedRoles = ADMIN_ROLES;
 
 export function revokeInvite(context, { memberId }) {
-  return runTransaction(context, async (scope) => {
-    const { id } = await readRecord(scope, 'members', memberId);
-    updateRecord(scope, 'members', { id, invite: null });
+  return runTransaction(context, async (transactionContext) => {
+    const { id } = await readRecord(transactionContext, 'members', memberId);
+    updateRecord(transactionContext, 'members', { id, invite: null });
     return { memberId };
   });
 }

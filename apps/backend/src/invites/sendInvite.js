@@ -6,37 +6,42 @@ import { buildLinkUrl } from '../links/buildLinkUrl.js';
 import { getInviteRef, hashToken } from './inviteTokens.js';
 
 /** Stores the invite and returns the member as it was, or null when this request has already invited them. */
-async function openInvite(scope, memberId, tokenHash) {
-  const invitee = await readRecord(scope, 'members', memberId);
-  if (invitee.invite?.requestId === scope.requestId) {
+async function openInvite(transactionContext, memberId, tokenHash) {
+  const invitee = await readRecord(transactionContext, 'members', memberId);
+  if (invitee.invite?.requestId === transactionContext.requestId) {
     return null;
   }
   if (!isInvitable(invitee)) {
     throw new DomainError('not_invitable', 'Member has no email, is inactive or has a login', { memberId });
   }
-  const expiresAt = scope.now + LIMITS.inviteValidityDays * DAY_MS;
-  scope.transaction.create(getInviteRef(scope, tokenHash), {
-    orgId: scope.organization.id,
+  const expiresAt = transactionContext.now + LIMITS.inviteValidityDays * DAY_MS;
+  transactionContext.transaction.create(getInviteRef(transactionContext, tokenHash), {
+    orgId: transactionContext.organization.id,
     memberId,
     acceptedRequestId: null,
   });
-  updateRecord(scope, 'members', { id: memberId, invite: { tokenHash, expiresAt, requestId: scope.requestId } });
+  updateRecord(transactionContext, 'members', {
+    id: memberId,
+    invite: { tokenHash, expiresAt, requestId: transactionContext.requestId },
+  });
   return invitee;
 }
 
-async function restorePreviousInvite(scope, invitee, tokenHash) {
-  const member = await readRecord(scope, 'members', invitee.id);
+async function restorePreviousInvite(transactionContext, invitee, tokenHash) {
+  const member = await readRecord(transactionContext, 'members', invitee.id);
   if (member.invite?.tokenHash === tokenHash) {
-    updateRecord(scope, 'members', { id: invitee.id, invite: invitee.invite });
+    updateRecord(transactionContext, 'members', { id: invitee.id, invite: invitee.invite });
   }
-  scope.transaction.delete(getInviteRef(scope, tokenHash));
+  transactionContext.transaction.delete(getInviteRef(transactionContext, tokenHash));
 }
 
 /** E-mails a new invite, which replaces the open one. When the e-mail fails, the previous invite stays valid. */
 export async function sendInvite(context, memberId) {
   const token = randomBytes(32).toString('base64url');
   const tokenHash = hashToken(token);
-  const invitee = await runTransaction(context, (scope) => openInvite(scope, memberId, tokenHash));
+  const invitee = await runTransaction(context, (transactionContext) =>
+    openInvite(transactionContext, memberId, tokenHash),
+  );
   if (!invitee) {
     return;
   }
@@ -50,7 +55,9 @@ export async function sendInvite(context, memberId) {
     });
   } catch (error) {
     logger.error(`Invite e-mail failed: memberId=${memberId}, reason=${error.message}`);
-    await runTransaction(context, (scope) => restorePreviousInvite(scope, invitee, tokenHash));
+    await runTransaction(context, (transactionContext) =>
+      restorePreviousInvite(transactionContext, invitee, tokenHash),
+    );
     throw new DomainError('email_not_sent', 'SMTP server did not accept the invite', { memberId });
   }
 }

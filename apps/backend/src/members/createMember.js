@@ -15,10 +15,10 @@ export function createMember(context, input) {
     });
   }
   const member = buildNewMember(context, { ...input, id: context.requestId });
-  return runTransaction(context, async (scope) => {
-    if (!(await findRecord(scope, 'members', member.id))) {
-      await assertUniqueMember(scope, member);
-      writeMember(scope, { before: null, after: member });
+  return runTransaction(context, async (transactionContext) => {
+    if (!(await findRecord(transactionContext, 'members', member.id))) {
+      await assertUniqueMember(transactionContext, member);
+      writeMember(transactionContext, { before: null, after: member });
     }
     return { memberId: member.id };
   });

@@ -4,9 +4,12 @@ import { getCollection, queryRecords } from '../firestore/records.js';
 const DUPLICATE_CODE_BY_FIELD = { email: 'duplicate_email', billingAccountNo: 'duplicate_account_no' };
 
 /** The queries are part of the transaction, so two admins cannot save one value at the same time. */
-export async function assertUniqueMember(scope, member) {
+export async function assertUniqueMember(transactionContext, member) {
   for (const [field, code] of Object.entries(DUPLICATE_CODE_BY_FIELD).filter(([name]) => member[name])) {
-    const matches = await queryRecords(scope, getCollection(scope, 'members').where(field, '==', member[field]));
+    const matches = await queryRecords(
+      transactionContext,
+      getCollection(transactionContext, 'members').where(field, '==', member[field]),
+    );
     const duplicate = matches.find(({ id }) => id !== member.id);
     if (duplicate) {
       throw new DomainError(code, 'Value belongs to another member', { field, otherMemberName: duplicate.fullName });
@@ -15,13 +18,13 @@ export async function assertUniqueMember(scope, member) {
 }
 
 /** Fails when `member` is the only active admin. */
-export async function assertNotLastAdmin(scope, member) {
+export async function assertNotLastAdmin(transactionContext, member) {
   if (!isAdmin(member) || !member.active) {
     return;
   }
   const admins = await queryRecords(
-    scope,
-    getCollection(scope, 'members').where('role', '==', 'admin').where('active', '==', true),
+    transactionContext,
+    getCollection(transactionContext, 'members').where('role', '==', 'admin').where('active', '==', true),
   );
   // An admin who has not accepted their invite cannot sign in, so they do not count.
   if (!admins.some(({ id, userId }) => id !== member.id && userId)) {

@@ -45,42 +45,42 @@ function getSoloEndorsed({ now, organization }, { role }, currency) {
 }
 
 /** `active` is copied because an inactive member can read only this document. The rules do not rely on the copy. */
-export function writeMembership(scope, { id, userId, active }) {
-  scope.transaction.set(getMembershipRef(scope, userId), {
+export function writeMembership(transactionContext, { id, userId, active }) {
+  transactionContext.transaction.set(getMembershipRef(transactionContext, userId), {
     memberId: id,
-    organizationName: scope.organization.name,
+    organizationName: transactionContext.organization.name,
     active,
   });
 }
 
 /** Writes a member with its derived documents. `before` is null for a new member. */
-export function writeMember(scope, { before, after, currency = summarizeCurrency() }) {
+export function writeMember(transactionContext, { before, after, currency = summarizeCurrency() }) {
   const member = {
     ...after,
     canInstruct: isStaff(after) && after.canInstruct,
-    soloEndorsed: getSoloEndorsed(scope, after, currency),
+    soloEndorsed: getSoloEndorsed(transactionContext, after, currency),
   };
-  setRecord(scope, 'members', member);
-  setRecord(scope, 'memberProfiles', {
+  setRecord(transactionContext, 'members', member);
+  setRecord(transactionContext, 'memberProfiles', {
     ...pick(member, ['id', 'fullName', 'role', 'canInstruct', 'active', 'soloEndorsed']),
     // Instructors are warned at check-out that the number is missing, but may not read it.
     hasAccountNo: member.billingAccountNo !== null,
     currency,
   });
   if (isBookableInstructor(member)) {
-    setRecord(scope, 'instructors', pick(member, ['id', 'fullName']));
+    setRecord(transactionContext, 'instructors', pick(member, ['id', 'fullName']));
   } else if (isBookableInstructor(before)) {
-    deleteRecord(scope, 'instructors', member.id);
+    deleteRecord(transactionContext, 'instructors', member.id);
   }
   if (member.userId) {
-    writeMembership(scope, member);
+    writeMembership(transactionContext, member);
   }
 }
 
-export function writeMemberCurrency(scope, profile, currency) {
-  const soloEndorsed = getSoloEndorsed(scope, profile, currency);
-  updateRecord(scope, 'memberProfiles', { id: profile.id, currency, soloEndorsed });
+export function writeMemberCurrency(transactionContext, profile, currency) {
+  const soloEndorsed = getSoloEndorsed(transactionContext, profile, currency);
+  updateRecord(transactionContext, 'memberProfiles', { id: profile.id, currency, soloEndorsed });
   if (soloEndorsed !== profile.soloEndorsed) {
-    updateRecord(scope, 'members', { id: profile.id, soloEndorsed });
+    updateRecord(transactionContext, 'members', { id: profile.id, soloEndorsed });
   }
 }

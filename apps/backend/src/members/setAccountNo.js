@@ -7,13 +7,13 @@ export const inputSchema = setAccountNoSchema;
 export const allowedRoles = ADMIN_ROLES;
 
 export function setAccountNo(context, { memberId, billingAccountNo }) {
-  return runTransaction(context, async (scope) => {
+  return runTransaction(context, async (transactionContext) => {
     const [before, profile] = await Promise.all([
-      readRecord(scope, 'members', memberId),
-      readRecord(scope, 'memberProfiles', memberId),
+      readRecord(transactionContext, 'members', memberId),
+      readRecord(transactionContext, 'memberProfiles', memberId),
     ]);
-    await assertUniqueMember(scope, { id: memberId, billingAccountNo });
-    writeMember(scope, { before, after: { ...before, billingAccountNo }, currency: profile.currency });
+    await assertUniqueMember(transactionContext, { id: memberId, billingAccountNo });
+    writeMember(transactionContext, { before, after: { ...before, billingAccountNo }, currency: profile.currency });
     return { memberId };
   });
 }

@@ -18,24 +18,24 @@ function listAffectedBookings(bookings, before, after) {
 }
 
 /** Free/busy entries name a pilot only while that pilot is an instructor. */
-function syncPilotInstructorFlags(scope, bookings, member) {
+function syncPilotInstructorFlags(transactionContext, bookings, member) {
   const isPilotInstructor = isInstructor(member);
   const staleBookings = bookings.filter(
     (booking) => booking.memberId === member.id && booking.isPilotInstructor !== isPilotInstructor,
   );
   for (const booking of staleBookings) {
-    updateRecord(scope, 'bookings', { id: booking.id, isPilotInstructor });
-    writeFreeBusyChanges(scope, { before: booking, after: { ...booking, isPilotInstructor } });
+    updateRecord(transactionContext, 'bookings', { id: booking.id, isPilotInstructor });
+    writeFreeBusyChanges(transactionContext, { before: booking, after: { ...booking, isPilotInstructor } });
   }
 }
 
 /** Edits a member. A new e-mail address or a deactivation revokes the open invite; the Auth user never changes. */
 export function updateMember(context, { memberId, affectedBookings, ...fields }) {
-  return runTransaction(context, async (scope) => {
+  return runTransaction(context, async (transactionContext) => {
     const [before, profile, upcomingBookings] = await Promise.all([
-      readRecord(scope, 'members', memberId),
-      readRecord(scope, 'memberProfiles', memberId),
-      readUpcomingBookings(scope, { memberId }),
+      readRecord(transactionContext, 'members', memberId),
+      readRecord(transactionContext, 'memberProfiles', memberId),
+      readUpcomingBookings(transactionContext, { memberId }),
     ]);
     if (before.isDeleted) {
       throw new DomainError('not_found', 'Member was deleted', { memberId });
@@ -45,16 +45,16 @@ export function updateMember(context, { memberId, affectedBookings, ...fields })
       ...fields,
       invite: fields.email === before.email && fields.active ? before.invite : null,
     };
-    await assertUniqueMember(scope, after);
+    await assertUniqueMember(transactionContext, after);
     if (!isAdmin(after) || !after.active) {
-      await assertNotLastAdmin(scope, before);
+      await assertNotLastAdmin(transactionContext, before);
     }
     const bookings = listAffectedBookings(upcomingBookings, before, after);
     assertBookingsReviewed(bookings, affectedBookings.bookingIds);
 
-    syncPilotInstructorFlags(scope, upcomingBookings, after);
-    cancelAffectedBookings(scope, affectedBookings.shouldCancel ? bookings : [], { reason: 'other' });
-    writeMember(scope, { before, after, currency: profile.currency });
+    syncPilotInstructorFlags(transactionContext, upcomingBookings, after);
+    cancelAffectedBookings(transactionContext, affectedBookings.shouldCancel ? bookings : [], { reason: 'other' });
+    writeMember(transactionContext, { before, after, currency: profile.currency });
     return { memberId };
   });
 }

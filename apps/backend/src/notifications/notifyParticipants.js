@@ -32,21 +32,21 @@ function buildContent({ before, after, event }, timeZone) {
   return { title, body, target: { type: 'booking', bookingId: after.id } };
 }
 
-/** Tells everyone on a booking, except the member who made the change. Billing events concern only staff. */
-export function notifyParticipants(scope, change) {
+/** Notifies everyone on a booking, except the member who made the change. Billing events concern only staff. */
+export function notifyParticipants(transactionContext, change) {
   const { before, after, event } = change;
   if (!(event.kind in TITLE_BY_EVENT_KIND)) {
     return;
   }
-  const { timezone } = scope.organization;
-  const isOtherMember = (memberId) => memberId !== scope.member.id;
+  const { timezone } = transactionContext.organization;
+  const isOtherMember = (memberId) => memberId !== transactionContext.member.id;
 
   for (const memberId of after.participantIds.filter(isOtherMember)) {
-    writeNotification(scope, { memberId, category: 'bookingChange', ...buildContent(change, timezone) });
+    writeNotification(transactionContext, { memberId, category: 'bookingChange', ...buildContent(change, timezone) });
   }
   const removedIds = before?.participantIds.filter((memberId) => !after.participantIds.includes(memberId)) ?? [];
   for (const memberId of removedIds.filter(isOtherMember)) {
-    writeNotification(scope, {
+    writeNotification(transactionContext, {
       memberId,
       category: 'bookingChange',
       title: 'You are no longer on a lesson',

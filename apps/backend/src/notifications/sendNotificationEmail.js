@@ -3,7 +3,7 @@ import { findRecord, getCollection, loadOrganizationContext, readRecord } from '
 import { buildLinkUrl } from '../links/buildLinkUrl.js';
 
 function shouldSendEmail({ category }, member, preferences) {
-  // Imported people have no login until they are invited, and a currency reminder must not be the first they hear.
+  // Imported members have no login until they are invited, and a currency reminder must not be their first e-mail.
   const isReachable = member.active && Boolean(member.email) && (category !== 'currency' || Boolean(member.userId));
   return isReachable && isChannelEnabled(preferences, category, 'Email');
 }

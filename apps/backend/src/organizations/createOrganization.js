@@ -10,9 +10,9 @@ export async function createOrganization(services, { name, timezone, email, admi
   const context = { ...services, organization: { ...organizationData, id: randomUUID() }, requestId: randomUUID() };
   const admin = buildNewMember(context, { id: randomUUID(), fullName: adminName, role: 'admin', email });
 
-  await runTransaction(context, async (scope) => {
-    scope.transaction.create(getOrganizationRef(scope), organizationData);
-    writeMember(scope, { before: null, after: admin });
+  await runTransaction(context, async (transactionContext) => {
+    transactionContext.transaction.create(getOrganizationRef(transactionContext), organizationData);
+    writeMember(transactionContext, { before: null, after: admin });
   });
   try {
     await sendInvite(context, admin.id);

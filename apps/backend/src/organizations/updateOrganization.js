@@ -8,12 +8,15 @@ export const allowedRoles = ADMIN_ROLES;
 /** Changes the name and rules. Existing bookings are left alone. */
 export function updateOrganization(context, input) {
   const organization = { ...context.organization, ...input };
-  return runTransaction({ ...context, organization }, async (scope) => {
+  return runTransaction({ ...context, organization }, async (transactionContext) => {
     if (input.name !== context.organization.name) {
-      const members = await queryRecords(scope, getCollection(scope, 'members').where('userId', '!=', null));
-      members.forEach((member) => writeMembership(scope, member));
+      const members = await queryRecords(
+        transactionContext,
+        getCollection(transactionContext, 'members').where('userId', '!=', null),
+      );
+      members.forEach((member) => writeMembership(transactionContext, member));
     }
-    scope.transaction.update(getOrganizationRef(scope), { ...input, areRulesReviewed: true });
+    transactionContext.transaction.update(getOrganizationRef(transactionContext), { ...input, areRulesReviewed: true });
     return { orgId: organization.id };
   });
 }

@@ -9,10 +9,10 @@ export function reportSquawk(context, input) {
   if (input.isGrounding && !isInstructorOrStaff(context.member)) {
     throw new DomainError('forbidden', 'Only instructors and staff can set isGrounding', { role: context.member.role });
   }
-  return runTransaction(context, async (scope) => {
-    if (!(await findRecord(scope, 'squawks', scope.requestId))) {
-      writeNewSquawk(scope, await readRecord(scope, 'aircraft', input.aircraftId), input);
+  return runTransaction(context, async (transactionContext) => {
+    if (!(await findRecord(transactionContext, 'squawks', transactionContext.requestId))) {
+      writeNewSquawk(transactionContext, await readRecord(transactionContext, 'aircraft', input.aircraftId), input);
     }
-    return { squawkId: scope.requestId };
+    return { squawkId: transactionContext.requestId };
   });
 }

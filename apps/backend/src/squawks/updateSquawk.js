@@ -7,12 +7,12 @@ export const allowedRoles = STAFF_ROLES;
 
 /** Defers or resolves a squawk, and optionally returns its aircraft to service. */
 export function updateSquawk(context, { squawkId, state, note, shouldReturnToService }) {
-  return runTransaction(context, async (scope) => {
-    const squawk = await readRecord(scope, 'squawks', squawkId);
+  return runTransaction(context, async (transactionContext) => {
+    const squawk = await readRecord(transactionContext, 'squawks', squawkId);
     if (shouldReturnToService) {
-      await writeReturnToService(scope, squawk.aircraftId, squawkId);
+      await writeReturnToService(transactionContext, squawk.aircraftId, squawkId);
     }
-    updateRecord(scope, 'squawks', { id: squawkId, state, note, updatedAt: scope.now });
+    updateRecord(transactionContext, 'squawks', { id: squawkId, state, note, updatedAt: transactionContext.now });
     return { squawkId };
   });
 }

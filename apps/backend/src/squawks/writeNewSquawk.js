@@ -1,19 +1,19 @@
 import { createRecord, updateRecord } from '../firestore/records.js';
 
 /** Writes a squawk under the request id. A grounding squawk also puts an available aircraft in maintenance. */
-export function writeNewSquawk(scope, aircraft, { description, isGrounding }) {
-  createRecord(scope, 'squawks', {
-    id: scope.requestId,
+export function writeNewSquawk(transactionContext, aircraft, { description, isGrounding }) {
+  createRecord(transactionContext, 'squawks', {
+    id: transactionContext.requestId,
     aircraftId: aircraft.id,
     description,
     isGrounding,
     state: 'open',
     note: null,
-    reportedBy: scope.member.id,
-    reportedAt: scope.now,
-    updatedAt: scope.now,
+    reportedBy: transactionContext.member.id,
+    reportedAt: transactionContext.now,
+    updatedAt: transactionContext.now,
   });
   if (isGrounding && aircraft.status === 'available') {
-    updateRecord(scope, 'aircraft', { id: aircraft.id, status: 'maintenance' });
+    updateRecord(transactionContext, 'aircraft', { id: aircraft.id, status: 'maintenance' });
   }
 }

@@ -7,13 +7,17 @@ export const allowedRoles = ROLES;
 /** Asks for a notification when the aircraft becomes free for the interval. Asking twice keeps one request. */
 export function joinStandby(context, input) {
   assertBookableTime(input, context);
-  return runTransaction(context, async (scope) => {
+  return runTransaction(context, async (transactionContext) => {
     await Promise.all([
-      readRecord(scope, 'aircraft', input.aircraftId),
-      readRecord(scope, 'instructors', input.instructorId),
+      readRecord(transactionContext, 'aircraft', input.aircraftId),
+      readRecord(transactionContext, 'instructors', input.instructorId),
     ]);
-    const standbyId = `${scope.member.id}_${input.aircraftId}_${input.startAt}`;
-    setRecord(scope, 'standbyRequests', { ...input, id: standbyId, memberId: scope.member.id });
+    const standbyId = `${transactionContext.member.id}_${input.aircraftId}_${input.startAt}`;
+    setRecord(transactionContext, 'standbyRequests', {
+      ...input,
+      id: standbyId,
+      memberId: transactionContext.member.id,
+    });
     return { standbyId };
   });
 }

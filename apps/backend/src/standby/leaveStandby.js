@@ -5,12 +5,12 @@ export const inputSchema = standbyIdSchema;
 export const allowedRoles = ROLES;
 
 export function leaveStandby(context, { standbyId }) {
-  return runTransaction(context, async (scope) => {
-    const standby = await findRecord(scope, 'standbyRequests', standbyId);
-    if (standby && standby.memberId !== scope.member.id) {
+  return runTransaction(context, async (transactionContext) => {
+    const standby = await findRecord(transactionContext, 'standbyRequests', standbyId);
+    if (standby && standby.memberId !== transactionContext.member.id) {
       throw new DomainError('forbidden', 'Standby request belongs to another member', { standbyId });
     }
-    deleteRecord(scope, 'standbyRequests', standbyId);
+    deleteRecord(transactionContext, 'standbyRequests', standbyId);
     return { standbyId };
   });
 }

@@ -19,37 +19,37 @@ function hasReleasedAircraftTime(before, after) {
   return Boolean(before.aircraftId) && isHoldingSlots(before) && !(isHoldingSlots(after) && coversSameTime);
 }
 
-async function assertAircraftFree(scope, draft) {
-  await assertSlotsFree(scope, { before: null, after: { ...draft, instructorId: null } });
-  await assertNotBlocked(scope, draft);
+async function assertAircraftFree(transactionContext, draft) {
+  await assertSlotsFree(transactionContext, { before: null, after: { ...draft, instructorId: null } });
+  await assertNotBlocked(transactionContext, draft);
 }
 
-async function notifyIfFree(scope, standbyId) {
-  const standby = await findRecord(scope, 'standbyRequests', standbyId);
+async function notifyIfFree(transactionContext, standbyId) {
+  const standby = await findRecord(transactionContext, 'standbyRequests', standbyId);
   if (!standby) {
     return;
   }
   const { memberId, aircraftId, instructorId, endAt } = standby;
   const [aircraft, member] = await Promise.all([
-    readRecord(scope, 'aircraft', aircraftId),
-    readRecord(scope, 'members', memberId),
+    readRecord(transactionContext, 'aircraft', aircraftId),
+    readRecord(transactionContext, 'members', memberId),
   ]);
   // A no-show or an early check-in frees an interval that has begun. Its remainder is still worth offering.
-  const startAt = Math.max(standby.startAt, getEarliestStart({ ...scope, member }));
+  const startAt = Math.max(standby.startAt, getEarliestStart({ ...transactionContext, member }));
   const draft = { aircraftId, instructorId, startAt, endAt };
   if (
     startAt >= endAt ||
     aircraft.status !== 'available' ||
-    (await captureDomainError(assertAircraftFree(scope, draft)))
+    (await captureDomainError(assertAircraftFree(transactionContext, draft)))
   ) {
     return;
   }
-  deleteRecord(scope, 'standbyRequests', standbyId);
-  writeNotification(scope, {
+  deleteRecord(transactionContext, 'standbyRequests', standbyId);
+  writeNotification(transactionContext, {
     memberId,
     category: 'standby',
     title: `${aircraft.registration} is free`,
-    body: `${formatInterval(draft, scope.organization.timezone)}. The first to book it gets it.`,
+    body: `${formatInterval(draft, transactionContext.organization.timezone)}. The first to book it gets it.`,
     target: { type: 'confirm', ...draft },
   });
 }
@@ -62,7 +62,7 @@ async function notifyForReleasedTime(services, orgId, releasedTime) {
     .where('endAt', '>', releasedTime.startAt);
   const standbyRequests = await queryRecords(context, query);
   for (const standby of standbyRequests.filter((request) => hasOverlap(request, releasedTime))) {
-    await runTransaction(context, (scope) => notifyIfFree(scope, standby.id));
+    await runTransaction(context, (transactionContext) => notifyIfFree(transactionContext, standby.id));
   }
 }
 
@@ -81,7 +81,7 @@ export async function notifyStandbyAfterReturnToService(services, { orgId, aircr
 }
 
 /** Notifies the members who wait for time that an edited or deleted unavailability no longer blocks. */
-export async function notifyStandbyAfterBlockChange(services, { orgId, before }) {
+export async function notifyStandbyAfterUnavailabilityChange(services, { orgId, before }) {
   if (!before) {
     return;
   }
@@ -90,6 +90,6 @@ export async function notifyStandbyAfterBlockChange(services, { orgId, before })
   const standbyRequests = await queryRecords(context, query);
   const { timezone } = context.organization;
   for (const standby of standbyRequests.filter((request) => isBlockedBy(request, before, timezone))) {
-    await runTransaction(context, (scope) => notifyIfFree(scope, standby.id));
+    await runTransaction(context, (transactionContext) => notifyIfFree(transactionContext, standby.id));
   }
 }

@@ -1,5 +1,5 @@
 import { reportSquawkSchema } from '@ramplight/domain';
-import { useOfferRepair } from '../../hooks/useOfferRepair';
+import { useOfferReplacements } from '../../hooks/useOfferReplacements';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSession } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
@@ -10,13 +10,13 @@ import { SquawkFields } from './SquawkFields';
 
 export function ReportSquawkSheet({ aircraftId, onClose }) {
   const { aircraftById } = useSession();
-  const offerRepair = useOfferRepair();
+  const offerReplacements = useOfferReplacements();
   const form = useSchemaForm(reportSquawkSchema, { aircraftId, description: '', isGrounding: false });
   const submission = useSubmit(reportSquawk, {
     successMessage: 'Squawk reported',
     onSuccess(result, squawk) {
       onClose();
-      offerRepair(squawk);
+      offerReplacements(squawk);
     },
   });
 

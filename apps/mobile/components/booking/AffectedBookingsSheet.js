@@ -5,9 +5,9 @@ import { BookingList } from './BookingList';
 
 /**
  * Lists the bookings that a change affects, and sends it again with the decision. `canKeep` allows saving without
- * cancelling them, and `repairParams` offers to move them instead.
+ * cancelling them, and `replacementParams` offers to move them instead.
  */
-export function AffectedBookingsSheet({ submission, canKeep = false, repairParams }) {
+export function AffectedBookingsSheet({ submission, canKeep = false, replacementParams }) {
   const navigation = useNavigation();
   const {
     review: { bookings, input },
@@ -18,14 +18,14 @@ export function AffectedBookingsSheet({ submission, canKeep = false, repairParam
   const submitDecision = (shouldCancel) =>
     submission.submit({ ...input, affectedBookings: { bookingIds, shouldCancel } });
 
-  function handleRepair() {
+  function handleFindReplacements() {
     closeReview();
-    // The change is not saved yet, so it is sent again on return from the repair.
+    // The change is not saved yet, so it is sent again on return from the replacement screen.
     const removeListener = navigation.addListener('focus', () => {
       removeListener();
       submission.submit(input);
     });
-    navigation.navigate('RepairSchedule', { ...repairParams, bookingIds });
+    navigation.navigate('ReplaceResource', { ...replacementParams, bookingIds });
   }
 
   return (
@@ -35,7 +35,9 @@ export function AffectedBookingsSheet({ submission, canKeep = false, repairParam
       onClose={closeReview}
     >
       <BookingList bookings={bookings} onSelect={null} />
-      {repairParams && <Button icon="swap-horizontal" label="Find replacements" onPress={handleRepair} />}
+      {replacementParams && (
+        <Button icon="swap-horizontal" label="Find replacements" onPress={handleFindReplacements} />
+      )}
       <SubmitButton
         submission={submission}
         variant="destructive"

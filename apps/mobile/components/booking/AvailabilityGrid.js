@@ -40,7 +40,7 @@ function listBookableRows({ search, aircraftList, instructors }) {
     }));
 }
 
-function listPeopleRows({ search, instructors, pilotRowTitle, hasPilotBookings }) {
+function listParticipantRows({ search, instructors, pilotRowTitle, hasPilotBookings }) {
   const instructor = !search.aircraftFilter.isGroundLesson && instructors.find(({ id }) => id === search.instructorId);
   return [
     hasPilotBookings && { id: search.memberId, title: pilotRowTitle, subtitle: 'Booked', isPilot: true },
@@ -66,7 +66,7 @@ export function AvailabilityGrid({ search, availability, aircraftList, movedBook
   const pilotRowTitle = !pilot || pilot.id === member.id ? 'You' : abbreviateName(pilot.fullName);
   const bookableRows = listBookableRows({ search, aircraftList, instructors });
   const rows = [
-    ...listPeopleRows({ search, instructors, pilotRowTitle, hasPilotBookings: pilotIntervals.length > 0 }),
+    ...listParticipantRows({ search, instructors, pilotRowTitle, hasPilotBookings: pilotIntervals.length > 0 }),
     ...bookableRows,
   ];
 

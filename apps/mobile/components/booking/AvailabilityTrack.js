@@ -20,11 +20,11 @@ export function AvailabilityTrack({
   const { timeZone } = useSession();
   const { interval, durationMs, aircraftFilter } = search;
 
-  /** Waits for the searched time if this block is in its way, and otherwise for the block's own time. */
+  /** Waits for the searched time if this block overlaps it, and otherwise for the block's own time. */
   function handleTakenPress(takenInterval) {
     const startAt = Math.max(takenInterval.startAt, earliestStart);
-    const blockInterval = { startAt, endAt: Math.min(takenInterval.endAt, startAt + durationMs) };
-    onStandby({ ...row.resources, ...(hasOverlap(interval, takenInterval) ? interval : blockInterval) });
+    const busyTime = { startAt, endAt: Math.min(takenInterval.endAt, startAt + durationMs) };
+    onStandby({ ...row.resources, ...(hasOverlap(interval, takenInterval) ? interval : busyTime) });
   }
 
   function renderBusyInterval(busyInterval, index) {

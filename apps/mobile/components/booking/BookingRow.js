@@ -1,20 +1,20 @@
 import { CANCEL_REASON_LABELS, formatTimeRange, getLocalDate, isHoldingSlots } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useCompanionName } from '../../hooks/useCompanionName';
+import { useOtherParticipantName } from '../../hooks/useOtherParticipantName';
 import { useNow, useSession } from '../../hooks/useSession';
 import { formatAircraftName, getStatusAppearance } from '../../lib/text/bookingText';
 import { joinParts } from '../../lib/text/commonText';
 import { DateTile, ListRow, StatusChip } from '../ui';
 
 /**
- * A booking in a list. With `viewerId`, it names that member's companion, and otherwise the pilot. It opens the
+ * A booking in a list. With `viewerId`, it names that booking's other participant, and otherwise the pilot. It opens the
  * booking unless `onSelect` replaces that or is null.
  */
 export function BookingRow({ booking, viewerId, onSelect }) {
   const navigation = useNavigation();
   const { timeZone, aircraftById } = useSession();
   const { label, tone } = getStatusAppearance(booking, useNow());
-  const companionName = useCompanionName(booking, viewerId);
+  const otherParticipantName = useOtherParticipantName(booking, viewerId);
   const handlePress = () =>
     onSelect ? onSelect(booking) : navigation.navigate('BookingDetail', { bookingId: booking.id });
 
@@ -29,7 +29,7 @@ export function BookingRow({ booking, viewerId, onSelect }) {
       title={formatTimeRange(booking, timeZone)}
       detail={joinParts(
         formatAircraftName(booking, aircraftById),
-        companionName ?? (!booking.cancelReason && 'Solo'),
+        otherParticipantName ?? (!booking.cancelReason && 'Solo'),
         CANCEL_REASON_LABELS[booking.cancelReason],
         booking.lateCancel && !booking.lateCancelWaived && 'Late',
       )}

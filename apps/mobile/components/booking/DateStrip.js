@@ -22,7 +22,7 @@ export function DateStrip({ value, onChange }) {
   const dates = useMemo(() => listDates(today, organization.maxDaysAhead + 1), [today, organization.maxDaysAhead]);
   const selectedOffset = countDaysBetween(today, value) * DAY_WIDTH;
 
-  // A date from the calendar can be out of view. A tapped one is in view, and the strip stays still under the finger.
+  // A date from the calendar can be out of view. A tapped one is in view, and the strip stays still during the touch.
   const revealSelection = useCallback(() => {
     const offsetInView = selectedOffset - scrollOffsetRef.current;
     if (offsetInView < 0 || offsetInView > width - DAY_WIDTH - EDGE_PADDING) {

@@ -19,7 +19,7 @@ import { InstructorSheet } from './InstructorSheet';
 import { PilotSheet } from './PilotSheet';
 import { TimeRangeSheet } from './TimeRangeSheet';
 
-/** The aircraft, people and times of a draft. Each changeable value opens its picker. */
+/** The aircraft, participants and times of a draft. Each changeable value opens its picker. */
 export function DraftCard({ draft, onChange }) {
   const { member, timeZone, aircraftById } = useSession();
   const { openSheet, isOpen, closeSheet } = useSheets();

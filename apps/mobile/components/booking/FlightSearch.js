@@ -1,6 +1,6 @@
 import { addDaysToDate, SUGGESTION_DAY_COUNT } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useMemo } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAvailability } from '../../hooks/useAvailability';
 import { useBookingSearch } from '../../hooks/useBookingSearch';
@@ -9,9 +9,9 @@ import { useSession } from '../../hooks/useSession';
 import { filterBookableAircraft } from '../../lib/bookingDrafts';
 import { SCREEN_PADDING } from '../../theme/tokens';
 import { NoAircraftState } from '../aircraft/NoAircraftState';
-import { Button, Inset, PendingContent, Screen } from '../ui';
+import { Button, IconButton, Inset, PendingContent, Screen } from '../ui';
 import { AvailabilityGrid } from './AvailabilityGrid';
-import { CalendarButton } from './CalendarButton';
+import { BookableDateSheet } from './BookableDateSheet';
 import { DateStrip } from './DateStrip';
 import { NextFreeTimes } from './NextFreeTimes';
 import { SearchFilters } from './SearchFilters';
@@ -29,6 +29,7 @@ export function FlightSearch({ title, initialSearch, movedBooking }) {
     pilotId: memberId,
   });
   const aircraftList = useMemo(() => filterBookableAircraft(fleet, aircraftFilter), [fleet, aircraftFilter]);
+  const [isChoosingDate, setIsChoosingDate] = useState(false);
   const isOffline = useIsOffline();
   const isReady = !isOffline && Boolean(availability.getBusyIndex(date));
   const handleDateChange = useCallback((nextDate) => updateSearch({ date: nextDate }), [updateSearch]);
@@ -61,7 +62,9 @@ export function FlightSearch({ title, initialSearch, movedBooking }) {
       isWide
       isScrollable={false}
       subscription={isReady ? availability : undefined}
-      actions={<CalendarButton value={date} onChange={handleDateChange} />}
+      actions={
+        <IconButton icon="calendar-month-outline" label="Choose a date" onPress={() => setIsChoosingDate(true)} />
+      }
       toolbar={toolbar}
     >
       {isReady ? (
@@ -90,6 +93,9 @@ export function FlightSearch({ title, initialSearch, movedBooking }) {
           <PendingContent source={availability} shape="grid" isCompact />
           {isOffline && <Button requiresConnection label="Book flight" />}
         </Inset>
+      )}
+      {isChoosingDate && (
+        <BookableDateSheet value={date} onSelect={handleDateChange} onClose={() => setIsChoosingDate(false)} />
       )}
     </Screen>
   );

@@ -9,7 +9,7 @@ import { CurrencyItemSheet } from './CurrencyItemSheet';
 import { CurrencyRecordRow } from './CurrencyRecordRow';
 import { EndorsementSheet } from './EndorsementSheet';
 
-/** The records behind one currency status, with the actions that the user may take on them. */
+/** The records that determine one currency status, with the actions that the user may take on them. */
 export function RequirementSheet({ status, records, onClose }) {
   const { member, definitionsById } = useSession();
   const today = useToday();

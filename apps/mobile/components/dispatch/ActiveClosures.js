@@ -2,23 +2,23 @@ import { CLOSURE_SCOPES, formatInterval } from '@ramplight/domain';
 import { useNow, useSession, useSessionStart } from '../../hooks/useSession';
 import { useSubscription } from '../../hooks/useSubscription';
 import { deleteUnavailability, getUnavailabilitiesQuery } from '../../lib/api/availability';
-import { getBlockTitle } from '../../lib/text/bookingText';
+import { getUnavailabilityTitle } from '../../lib/text/bookingText';
 import { InlineActions, Notice, RequestButton } from '../ui';
 
 /** The closures that still block bookings, each of which can be lifted. */
 export function ActiveClosures() {
   const { timeZone } = useSession();
   const now = useNow();
-  const { data } = useSubscription({ blocks: getUnavailabilitiesQuery(useSessionStart()) });
+  const { data } = useSubscription({ unavailabilities: getUnavailabilitiesQuery(useSessionStart()) });
   const closures =
-    data?.blocks.filter(({ resourceId, endAt }) => CLOSURE_SCOPES.includes(resourceId) && endAt > now) ?? [];
+    data?.unavailabilities.filter(({ resourceId, endAt }) => CLOSURE_SCOPES.includes(resourceId) && endAt > now) ?? [];
 
   return closures.map((closure) => (
     <Notice
       key={closure.id}
       tone="warning"
       icon="weather-pouring"
-      title={getBlockTitle(closure)}
+      title={getUnavailabilityTitle(closure)}
       detail={formatInterval(closure, timeZone)}
     >
       <InlineActions>

@@ -37,7 +37,7 @@ export function AircraftAttentionCard({ item, onNavigate }) {
   return (
     <AttentionCard {...describeItem(item, today)}>
       {item.kind === 'grounded' && (
-        <TextButton label="Move bookings" onPress={() => onNavigate('RepairSchedule', params)} />
+        <TextButton label="Move bookings" onPress={() => onNavigate('ReplaceResource', params)} />
       )}
       <TextButton label="Open aircraft" onPress={() => onNavigate('AircraftDetail', params)} />
     </AttentionCard>

@@ -16,16 +16,16 @@ import { ROW_HEIGHT } from '../timeline/timeScale';
 import { EmptyState, Inset } from '../ui';
 import { BoardTrack } from './BoardTrack';
 import { MoveSheet } from './MoveSheet';
-import { useBlockDrag } from './useBlockDrag';
+import { useBookingDrag } from './useBookingDrag';
 
 /** Returns the coded error that the server would give for a dragged booking, or null. */
-function findMoveError({ booking, draft }, { busyIndex, directory }, ruleContext) {
+function findMoveError({ booking, draft }, { busyIndex, recordLookup }, ruleContext) {
   const timeError = findTimeError(
     draft,
     { conflict: findConflict(busyIndex, draft), hasNewTime: draft.startAt !== booking.startAt },
     ruleContext,
   );
-  const { isEligible, failureCodes } = checkBookingEligibility(draft, directory);
+  const { isEligible, failureCodes } = checkBookingEligibility(draft, recordLookup);
   return timeError ?? (isEligible ? null : { code: 'not_eligible', details: { failureCodes } });
 }
 
@@ -35,7 +35,7 @@ export function Board({ date, boardDay, rowKind, slotWidth, focusAt, onZoom, onA
   const { timeZone, fleet, instructors } = useSession();
   const ruleContext = useRuleContext();
   const isOffline = useIsOffline();
-  const { bookings, directory, busyIndex } = boardDay;
+  const { bookings, recordLookup, busyIndex } = boardDay;
   const scale = useMemo(() => ({ day: getDayInterval(date, timeZone), slotWidth }), [date, timeZone, slotWidth]);
 
   const rows = useMemo(() => {
@@ -43,13 +43,13 @@ export function Board({ date, boardDay, rowKind, slotWidth, focusAt, onZoom, onA
       aircraftId
         ? navigation.navigate('AircraftDetail', { aircraftId })
         : navigation.navigate('MemberDetail', { memberId: instructorId });
-    return buildBoardRows(rowKind, bookings, { fleet, instructors, ...directory }).map((row) => ({
+    return buildBoardRows(rowKind, bookings, { fleet, instructors, ...recordLookup }).map((row) => ({
       ...row,
       onPress: () => openResource(row.resources),
     }));
-  }, [rowKind, bookings, fleet, instructors, directory, navigation]);
+  }, [rowKind, bookings, fleet, instructors, recordLookup, navigation]);
 
-  const { gesture, previewStyle, drag, clearDrag } = useBlockDrag({ rows, scale, isEnabled: !isOffline });
+  const { gesture, previewStyle, drag, clearDrag } = useBookingDrag({ rows, scale, isEnabled: !isOffline });
   // Releasing a dragged block must not also count as a tap on it.
   const handleAction = drag ? noop : onAction;
   const renderTrack = useCallback(
@@ -59,15 +59,15 @@ export function Board({ date, boardDay, rowKind, slotWidth, focusAt, onZoom, onA
         scale={scale}
         renderedInterval={renderedInterval}
         busyIndex={busyIndex}
-        directory={directory}
+        recordLookup={recordLookup}
         onAction={handleAction}
       />
     ),
-    [scale, busyIndex, directory, handleAction],
+    [scale, busyIndex, recordLookup, handleAction],
   );
   const moveError = drag && findMoveError(drag, boardDay, ruleContext);
   const moveErrorTitle =
-    moveError && describeKnownConflict(moveError, directory.profilesById.get(drag.booking.memberId).fullName).title;
+    moveError && describeKnownConflict(moveError, recordLookup.profilesById.get(drag.booking.memberId).fullName).title;
 
   if (rows.length === 0) {
     return (

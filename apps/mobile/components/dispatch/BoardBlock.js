@@ -24,8 +24,8 @@ function describeProgress(booking, now, timeZone) {
   return booking.status === 'requested' ? 'Requested' : null;
 }
 
-export function BoardBlock({ booking, rowTitle, showsAircraft, scale, directory, now, onAction }) {
-  const { profilesById, aircraftById, timeZone } = directory;
+export function BoardBlock({ booking, rowTitle, showsAircraft, scale, recordLookup, now, onAction }) {
+  const { profilesById, aircraftById, timeZone } = recordLookup;
   const { label: statusLabel, tone } = getStatusAppearance(booking, now);
   const pilotName = profilesById.get(booking.memberId).fullName;
   const instructorText = booking.instructorId
@@ -33,7 +33,7 @@ export function BoardBlock({ booking, rowTitle, showsAircraft, scale, directory,
     : 'Solo';
   const assignment = showsAircraft ? formatAircraftName(booking, aircraftById) : instructorText;
   const [alert] = OPEN_STATUSES.includes(booking.status)
-    ? listCurrencyAlerts(checkBookingEligibility(booking, directory))
+    ? listCurrencyAlerts(checkBookingEligibility(booking, recordLookup))
     : [];
   const progress = describeProgress(booking, now, timeZone);
 

@@ -4,7 +4,7 @@ import { OfflineBanner, Row, Sheet, StatTile } from '../ui';
 import { AttentionList } from './AttentionList';
 import { BookingListSheet } from './BookingListSheet';
 
-/** The three counts above the board. Each opens the list behind it. */
+/** The three counts above the board. Each opens the list that it counts. */
 export function BoardStats({ bookings, attention, hasSidePanel, onAction, style }) {
   const { openSheet, isOpen, closeSheet } = useSheets();
   const scheduledBookings = bookings?.filter(({ status }) => SCHEDULED_STATUSES.includes(status));

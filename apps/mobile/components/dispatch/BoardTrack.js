@@ -9,29 +9,29 @@ import { UnavailableBlock } from '../timeline/UnavailableBlock';
 import { BoardBlock } from './BoardBlock';
 
 /** One row of the board: free time to book, blocks and closures, and the bookings on top. */
-export function BoardTrack({ row, scale, renderedInterval, busyIndex, directory, onAction }) {
+export function BoardTrack({ row, scale, renderedInterval, busyIndex, recordLookup, onAction }) {
   const navigation = useNavigation();
   const ruleContext = useRuleContext();
   const { aircraftId, instructorId = null } = row.resources;
-  const listBlocks = (resourceId) =>
+  const listUnavailableIntervals = (resourceId) =>
     listBusyIntervals(busyIndex, resourceId, scale.day).filter(({ unavailability }) => unavailability);
-  const blocks = [...listBlocks(row.id), ...(aircraftId ? listBlocks('all_flights') : [])];
+  const blocks = [...listUnavailableIntervals(row.id), ...(aircraftId ? listUnavailableIntervals('all_flights') : [])];
   // Lessons can still be booked during these, so they lie under the free time.
-  const soloClosures = aircraftId ? listBlocks('solo_flights') : [];
+  const soloClosures = aircraftId ? listUnavailableIntervals('solo_flights') : [];
 
   /** An instructor's row says nothing of the aircraft, so it leads to the grid instead of straight to Confirm. */
   function handleFreeTime(interval) {
     const draft = { memberId: null, aircraftId, instructorId, ...interval };
     if (aircraftId === undefined) {
       navigation.navigate('ChooseTime', {
-        search: { ...buildSearchFromBooking(draft, directory.timeZone), aircraftFilter: ANY_AIRCRAFT },
+        search: { ...buildSearchFromBooking(draft, recordLookup.timeZone), aircraftFilter: ANY_AIRCRAFT },
       });
     } else {
       navigation.navigate('ConfirmBooking', { draft, isFromGrid: true });
     }
   }
 
-  function handleBlockPress({ unavailability }) {
+  function handleUnavailabilityPress({ unavailability }) {
     const isClosure = CLOSURE_SCOPES.includes(unavailability.resourceId);
     navigation.navigate(
       isClosure ? 'WeatherClosure' : 'Availability',
@@ -66,7 +66,12 @@ export function BoardTrack({ row, scale, renderedInterval, busyIndex, directory,
         />
       )}
       {blocks.map((interval, index) => (
-        <UnavailableBlock key={index} scale={scale} interval={interval} onPress={() => handleBlockPress(interval)} />
+        <UnavailableBlock
+          key={index}
+          scale={scale}
+          interval={interval}
+          onPress={() => handleUnavailabilityPress(interval)}
+        />
       ))}
       {sortBy(row.bookings, ['startAt'])
         .filter((booking) => hasOverlap(booking, renderedInterval))
@@ -77,7 +82,7 @@ export function BoardTrack({ row, scale, renderedInterval, busyIndex, directory,
             rowTitle={row.title}
             showsAircraft={aircraftId === undefined}
             scale={scale}
-            directory={directory}
+            recordLookup={recordLookup}
             now={ruleContext.now}
             onAction={onAction}
           />

@@ -5,15 +5,16 @@ import { useFlightReadiness } from '../../hooks/useFlightReadiness';
 import { useMemberName } from '../../hooks/useMemberName';
 import { usePrimaryAction } from '../../hooks/usePrimaryAction';
 import { useNow, useSession } from '../../hooks/useSession';
+import { listCurrencyAlerts } from '../../lib/currencyAlerts';
 import { formatAircraftName, getStatusAppearance } from '../../lib/text/bookingText';
 import { joinParts } from '../../lib/text/commonText';
+import { getCheckTitle } from '../../lib/text/eligibilityText';
 import { BillingSection } from '../billing/BillingSection';
 import { BookingActionTiles } from '../booking/BookingActionTiles';
 import { PrimaryActionButton } from '../booking/PrimaryActionButton';
 import { Card, MenuRow, Row, Sheet, StatusChip } from '../ui';
-import { CurrencyAlertChips } from './CurrencyAlertChips';
 
-/** What opens on a block of the board: the booking at a glance, with the actions that its state allows. */
+/** What opens on a block of the board: a summary of the booking, with the actions that its state allows. */
 export function BookingSheet({ booking, onAction, onClose }) {
   const navigation = useNavigation();
   const { timeZone, aircraftById } = useSession();
@@ -24,6 +25,7 @@ export function BookingSheet({ booking, onAction, onClose }) {
   const { eligibility, pilotMember } = useFlightReadiness(booking);
   const { label, tone } = getStatusAppearance(booking, useNow());
 
+  const alerts = eligibility && OPEN_STATUSES.includes(booking.status) ? listCurrencyAlerts(eligibility) : [];
   const handleAction = (action) => onAction(action, booking);
 
   function openScreen(routeName, params) {
@@ -40,7 +42,9 @@ export function BookingSheet({ booking, onAction, onClose }) {
       <Row>
         <StatusChip label={label} tone={tone} />
         <StatusChip tone="neutral" icon="account-outline" label={instructorName ?? 'Solo'} />
-        {eligibility && OPEN_STATUSES.includes(booking.status) && <CurrencyAlertChips eligibility={eligibility} />}
+        {alerts.map(({ tone: alertTone, check }) => (
+          <StatusChip key={check.key} tone={alertTone} icon="alert-circle" label={getCheckTitle(check)} />
+        ))}
       </Row>
       <BookingActionTiles booking={booking} onAction={handleAction} />
       {booking.billingSyncState === 'failed' && <BillingSection booking={booking} />}

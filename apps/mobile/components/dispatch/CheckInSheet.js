@@ -1,6 +1,6 @@
 import { checkInFormSchema, formatDecimal, getDefaultInstructorTime, getHobbsTime } from '@ramplight/domain';
 import { useFlightReadiness } from '../../hooks/useFlightReadiness';
-import { useOfferRepair } from '../../hooks/useOfferRepair';
+import { useOfferReplacements } from '../../hooks/useOfferReplacements';
 import { useReadingsForm } from '../../hooks/useReadingsForm';
 import { useSession } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
@@ -24,7 +24,7 @@ function describeCharge(flight) {
 export function CheckInSheet({ booking, onClose }) {
   const { organization, aircraftById } = useSession();
   const { pilot, pilotMember } = useFlightReadiness(booking);
-  const offerRepair = useOfferRepair();
+  const offerReplacements = useOfferReplacements();
   const aircraft = aircraftById.get(booking.aircraftId);
   const { form, flight, disabledReason } = useReadingsForm(checkInFormSchema, booking, {
     hobbsIn: null,
@@ -39,7 +39,7 @@ export function CheckInSheet({ booking, onClose }) {
     successMessage: 'Checked in',
     onSuccess(result, { squawk }) {
       onClose();
-      offerRepair({ ...squawk, aircraftId: booking.aircraftId });
+      offerReplacements({ ...squawk, aircraftId: booking.aircraftId });
     },
   });
   const hasHobbsTime = !aircraft || (Number.isFinite(flight.hobbsIn) && flight.hobbsIn >= flight.hobbsOut);

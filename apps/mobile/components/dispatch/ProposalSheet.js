@@ -6,9 +6,9 @@ import { Button, OptionSheet } from '../ui';
 /** Changes one proposal to any replacement that the other proposals leave free. */
 export function ProposalSheet({ proposal: { booking, pilotName, replacementId }, search, onSelect, onClose }) {
   const navigation = useNavigation();
-  const { field, directory } = search;
+  const { field, recordLookup } = search;
   const options = [
-    ...listReplacementIds({ ...search, booking }).map((id) => buildReplacementOption(field, id, directory)),
+    ...listReplacementIds({ ...search, booking }).map((id) => buildReplacementOption(field, id, recordLookup)),
     { value: null, label: "Don't move it" },
   ];
 
@@ -20,7 +20,7 @@ export function ProposalSheet({ proposal: { booking, pilotName, replacementId },
   return (
     <OptionSheet
       title={pilotName}
-      subtitle={formatInterval(booking, directory.timeZone)}
+      subtitle={formatInterval(booking, recordLookup.timeZone)}
       options={options}
       value={replacementId}
       onSelect={onSelect}

@@ -10,15 +10,15 @@ import { ConfirmSheet, EmptyState, OptionList, PendingContent, SegmentedControl 
 
 const FIELD_OPTIONS = toOptions({ aircraftId: 'Aircraft', instructorId: 'Instructor' });
 
-function listOptions(booking, field, { busyIndex, directory }) {
-  const options = listReplacementIds({ booking, field, busyIndex, directory }).map((id) =>
-    buildReplacementOption(field, id, directory),
+function listOptions(booking, field, { busyIndex, recordLookup }) {
+  const options = listReplacementIds({ booking, field, busyIndex, recordLookup }).map((id) =>
+    buildReplacementOption(field, id, recordLookup),
   );
   const soloDraft = { ...booking, instructorId: null };
   const canGoSolo =
     field === 'instructorId' &&
     booking.instructorId &&
-    checkBookingEligibility(soloDraft, directory).isEligible &&
+    checkBookingEligibility(soloDraft, recordLookup).isEligible &&
     !findConflict(busyIndex, soloDraft);
   return canGoSolo ? [...options, { value: null, label: 'None (solo)' }] : options;
 }

@@ -12,7 +12,7 @@ const TEXT_BY_FIELD = {
   instructorId: { reason: 'schedule_change', hint: 'A booking is not moved when no other instructor is free.' },
 };
 
-/** Explains the bookings of a repair that have no replacement, and offers to cancel them together. */
+/** Explains the bookings that have no replacement, and offers to cancel them together. */
 export function UnmovedBookings({ bookings, field }) {
   const [isConfirming, setIsConfirming] = useState(false);
   const { reason, hint } = TEXT_BY_FIELD[field];

@@ -1,9 +1,65 @@
-import { useIsFocused } from '@react-navigation/native';
+import {
+  formatDateTime,
+  formatInterval,
+  getHobbsTime,
+  HOUR_MS,
+  SLOT_MS,
+  SUGGESTION_DAY_COUNT,
+} from '@ramplight/domain';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useAvailability } from '../../hooks/useAvailability';
+import { useNextFreeTimes } from '../../hooks/useNextFreeTimes';
 import { useIsOffline } from '../../hooks/useServices';
-import { useSession } from '../../hooks/useSession';
+import { useSession, useToday } from '../../hooks/useSession';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getLastFlightQuery } from '../../lib/api/bookings';
-import { BookAgainOffer } from './BookAgainOffer';
+import { filterBookableAircraft } from '../../lib/bookingDrafts';
+import { formatAircraftName } from '../../lib/text/bookingText';
+import { formatLength, joinParts } from '../../lib/text/commonText';
+import { Card, Icon, IconTile, ListRow, Section } from '../ui';
+
+/** The next time at which the aircraft, instructor and length of `lastFlight` are all possible. */
+function BookAgainOffer({ lastFlight }) {
+  const navigation = useNavigation();
+  const { member, timeZone, fleet, instructors, aircraftById } = useSession();
+  const today = useToday();
+  const instructor = instructors.find(({ id }) => id === lastFlight.instructorId);
+  // An early check-in shortens a booking, so the length is at least the time that was flown.
+  const flownMs = Math.ceil((getHobbsTime(lastFlight) * HOUR_MS) / SLOT_MS) * SLOT_MS;
+  const durationMs = Math.max(lastFlight.endAt - lastFlight.startAt, flownMs);
+  const availability = useAvailability({ firstDate: today, dayCount: SUGGESTION_DAY_COUNT, pilotId: member.id });
+  const aircraftList = filterBookableAircraft(fleet, { aircraftId: lastFlight.aircraftId });
+  const draft = useNextFreeTimes({
+    availability,
+    firstDate: today,
+    durationMs,
+    aircraftList,
+    instructorId: instructor?.id,
+    maxCount: 1,
+  })?.[0];
+
+  if (!draft) {
+    return null;
+  }
+  return (
+    <Section title="Book again">
+      <Card isList>
+        <ListRow
+          aria-label={`Book again: ${formatInterval(draft, timeZone)}`}
+          leading={<IconTile icon="repeat" />}
+          title={formatDateTime(draft.startAt, timeZone)}
+          detail={joinParts(
+            formatAircraftName(draft, aircraftById),
+            instructor?.fullName ?? 'Solo',
+            formatLength(durationMs),
+          )}
+          trailing={<Icon name="chevron-right" />}
+          onPress={() => navigation.navigate('ConfirmBooking', { draft })}
+        />
+      </Card>
+    </Section>
+  );
+}
 
 /** Offers to repeat the member's last flight, once there is one. */
 export function BookAgainSection() {

@@ -2,7 +2,7 @@ import { checkBookingEligibility, formatDate, getLocalDate, SCHEDULED_STATUSES }
 import { useNavigation } from '@react-navigation/native';
 import { pick } from 'es-toolkit';
 import { useMemo } from 'react';
-import { useDirectory } from '../../hooks/useDirectory';
+import { useRecordLookup } from '../../hooks/useRecordLookup';
 import { useSession } from '../../hooks/useSession';
 import { getCheckTitle } from '../../lib/text/eligibilityText';
 import { InlineActions, Notice, TextButton } from '../ui';
@@ -11,12 +11,12 @@ import { InlineActions, Notice, TextButton } from '../ui';
 export function IneligibleBookingWarning({ bookings }) {
   const navigation = useNavigation();
   const { member, profile, timeZone } = useSession();
-  const directory = useDirectory(useMemo(() => [profile], [profile]));
+  const recordLookup = useRecordLookup(useMemo(() => [profile], [profile]));
   const failures = bookings
     .filter(({ memberId, status }) => memberId === member.id && SCHEDULED_STATUSES.includes(status))
     .map((booking) => ({
       booking,
-      check: checkBookingEligibility(booking, directory).checks.find(({ result }) => result === 'failed'),
+      check: checkBookingEligibility(booking, recordLookup).checks.find(({ result }) => result === 'failed'),
     }))
     .filter(({ check }) => check);
 

@@ -1,6 +1,6 @@
 import { getLocalDate } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useCompanionName } from '../../hooks/useCompanionName';
+import { useOtherParticipantName } from '../../hooks/useOtherParticipantName';
 import { useSession, useToday } from '../../hooks/useSession';
 import { formatRelativeDate, joinParts } from '../../lib/text/commonText';
 import { BookingHero } from '../booking/BookingHero';
@@ -9,7 +9,7 @@ export function NextFlightHero({ booking }) {
   const navigation = useNavigation();
   const { member, timeZone } = useSession();
   const today = useToday();
-  const companionName = useCompanionName(booking, member.id);
+  const otherParticipantName = useOtherParticipantName(booking, member.id);
   const relativeDate = formatRelativeDate(getLocalDate(booking.startAt, timeZone), today);
   const caption =
     booking.status === 'checked_out'
@@ -20,7 +20,7 @@ export function NextFlightHero({ booking }) {
     <BookingHero
       booking={booking}
       caption={caption}
-      footnote={companionName ? `With ${companionName}` : 'Solo'}
+      footnote={otherParticipantName ? `With ${otherParticipantName}` : 'Solo'}
       onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
     />
   );

@@ -4,12 +4,12 @@ import { describeRowError } from '../../lib/text/importText';
 import { Icon, InlineActions, ListRow, TextButton } from '../ui';
 
 const GROUP_ICONS = {
-  toFix: { name: 'alert-circle', color: 'error' },
-  ready: { name: 'check-circle', color: 'success' },
-  leftOut: { name: 'minus-circle-outline' },
+  invalidRows: { name: 'alert-circle', color: 'error' },
+  validRows: { name: 'check-circle', color: 'success' },
+  excludedRows: { name: 'minus-circle-outline' },
 };
 
-function describeReadyRow({
+function describeValidRow({
   role,
   active,
   email,
@@ -30,12 +30,12 @@ function describeReadyRow({
   );
 }
 
-/** `group` is toFix, ready or leftOut. */
-export function ImportRow({ row, group, onEdit, onLeaveOut, onRestore }) {
+/** `group` is invalidRows, validRows or excludedRows. */
+export function ImportRow({ row, group, onEdit, onExclude, onRestore }) {
   const details = {
-    toFix: () => row.errors.map(describeRowError).join('\n'),
-    ready: () => describeReadyRow(row),
-    leftOut: () => row.email,
+    invalidRows: () => row.errors.map(describeRowError).join('\n'),
+    validRows: () => describeValidRow(row),
+    excludedRows: () => row.email,
   };
   return (
     <ListRow
@@ -44,11 +44,11 @@ export function ImportRow({ row, group, onEdit, onLeaveOut, onRestore }) {
       detail={details[group]()}
     >
       <InlineActions>
-        {group !== 'leftOut' && <TextButton label={group === 'toFix' ? 'Fix' : 'Edit'} onPress={onEdit} />}
-        {group === 'leftOut' ? (
+        {group !== 'excludedRows' && <TextButton label={group === 'invalidRows' ? 'Fix' : 'Edit'} onPress={onEdit} />}
+        {group === 'excludedRows' ? (
           <TextButton label="Put back" onPress={onRestore} />
         ) : (
-          <TextButton label="Leave out" onPress={onLeaveOut} />
+          <TextButton label="Leave out" onPress={onExclude} />
         )}
       </InlineActions>
     </ListRow>

@@ -18,26 +18,26 @@ import {
   SubmitButton,
   TextButton,
 } from '../ui';
-import { FixRowSheet } from './FixRowSheet';
+import { EditRowSheet } from './EditRowSheet';
 import { ImportRow } from './ImportRow';
 
-const TAB_LABELS = { toFix: 'To fix', ready: 'Ready', leftOut: 'Left out' };
+const TAB_LABELS = { invalidRows: 'To fix', validRows: 'Ready', excludedRows: 'Left out' };
 
 const EMPTY_STATES = {
-  toFix: { icon: 'check', tone: 'success', title: 'Nothing to fix' },
-  ready: {
+  invalidRows: { icon: 'check', tone: 'success', title: 'Nothing to fix' },
+  validRows: {
     icon: 'account-off-outline',
     title: 'Nobody new to import',
     detail: 'Every row is left out or still needs a fix.',
   },
-  leftOut: { icon: 'check', title: 'Nothing is left out' },
+  excludedRows: { icon: 'check', title: 'Nothing is left out' },
 };
 
-function getDisabledReason({ toFix, ready }) {
-  if (toFix.length > 0) {
-    return `Fix ${formatCount(toFix.length, 'row')} to import`;
+function getDisabledReason({ invalidRows, validRows }) {
+  if (invalidRows.length > 0) {
+    return `Fix ${formatCount(invalidRows.length, 'row')} to import`;
   }
-  return ready.length === 0 ? 'Nobody to import' : null;
+  return validRows.length === 0 ? 'Nobody to import' : null;
 }
 
 /** The preview: rows to fix first, and the confirmation. `rowEditor` comes from useImportRows. */
@@ -49,16 +49,16 @@ export function ImportRows({ title, preview, rowEditor, submission, onEditColumn
   if (!groups) {
     return <PendingScreen title={title} source={rowEditor} />;
   }
-  const tab = chosenTab ?? (groups.toFix.length > 0 ? 'toFix' : 'ready');
+  const tab = chosenTab ?? (groups.invalidRows.length > 0 ? 'invalidRows' : 'validRows');
   const tabs = Object.keys(TAB_LABELS).filter(
-    (name) => name !== 'leftOut' || name === tab || groups.leftOut.length > 0,
+    (name) => name !== 'excludedRows' || name === tab || groups.excludedRows.length > 0,
   );
-  const existingRows = groups.toFix.filter(({ errors }) => errors.some(({ otherMemberName }) => otherMemberName));
+  const existingRows = groups.invalidRows.filter(({ errors }) => errors.some(({ otherMemberName }) => otherMemberName));
   const matchedCount = new Set(Object.values(preview.columnMapping)).size;
   const handleConfirm = () =>
     submission.submit({
       importJobId: preview.importJobId,
-      rows: groups.included.map((row) => omit(row, ['errors', 'errorCodes'])),
+      rows: groups.includedRows.map((row) => omit(row, ['errors', 'errorCodes'])),
     });
 
   const header = (
@@ -79,13 +79,13 @@ export function ImportRows({ title, preview, rowEditor, submission, onEditColumn
         value={tab}
         onChange={setChosenTab}
       />
-      {tab === 'toFix' && existingRows.length > 0 && (
+      {tab === 'invalidRows' && existingRows.length > 0 && (
         <Notice
           tone="neutral"
           title={`${formatCount(existingRows.length, 'row matches', 'rows match')} people you already have`}
         >
           <InlineActions>
-            <TextButton label="Leave out everyone already here" onPress={() => rowEditor.leaveOutRows(existingRows)} />
+            <TextButton label="Leave out everyone already here" onPress={() => rowEditor.excludeRows(existingRows)} />
           </InlineActions>
         </Notice>
       )}
@@ -97,7 +97,7 @@ export function ImportRows({ title, preview, rowEditor, submission, onEditColumn
       {/* After a lost reply the rows may collide with their own import, and repeating the request is how to find out. */}
       <SubmitButton
         submission={submission}
-        label={`Import ${formatCount(groups.ready.length, 'person', 'people')}`}
+        label={`Import ${formatCount(groups.validRows.length, 'person', 'people')}`}
         disabledReason={isConnectionError(submission.error) ? null : getDisabledReason(groups)}
         onPress={handleConfirm}
       />
@@ -115,7 +115,7 @@ export function ImportRows({ title, preview, rowEditor, submission, onEditColumn
             row={row}
             group={tab}
             onEdit={() => setEditedRow(row)}
-            onLeaveOut={() => rowEditor.leaveOutRows([row])}
+            onExclude={() => rowEditor.excludeRows([row])}
             onRestore={() => rowEditor.restoreRow(row)}
           />
         )}
@@ -123,9 +123,9 @@ export function ImportRows({ title, preview, rowEditor, submission, onEditColumn
         footer={<Hint isCentered>Nothing is saved until you confirm.</Hint>}
       />
       {editedRow && (
-        <FixRowSheet
+        <EditRowSheet
           row={editedRow}
-          onSave={(changes) => rowEditor.fixRow(editedRow.rowNumber, changes)}
+          onSave={(changes) => rowEditor.editRow(editedRow.rowNumber, changes)}
           onClose={() => setEditedRow(null)}
         />
       )}

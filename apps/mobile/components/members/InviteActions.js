@@ -6,12 +6,12 @@ import { inviteMember, revokeInvite } from '../../lib/api/invites';
 import { ConfirmSheet, ErrorNotice, InlineActions, Notice, SubmitButton, TextButton } from '../ui';
 
 /** Sends, resends or withdraws the invite of a member who has no login yet. */
-export function InviteActions({ person }) {
+export function InviteActions({ member }) {
   const { timeZone } = useSession();
   const [isRevoking, setIsRevoking] = useState(false);
-  const input = { memberId: person.id };
-  const submission = useSubmit(inviteMember, { successMessage: `Invite sent to ${person.email}` });
-  const hasOpenInvite = person.invite?.expiresAt > useNow();
+  const input = { memberId: member.id };
+  const submission = useSubmit(inviteMember, { successMessage: `Invite sent to ${member.email}` });
+  const hasOpenInvite = member.invite?.expiresAt > useNow();
 
   return (
     <>
@@ -20,7 +20,7 @@ export function InviteActions({ person }) {
           tone="primary"
           icon="email-check-outline"
           title="Waiting for them to accept"
-          detail={`The invite is valid until ${formatDate(getLocalDate(person.invite.expiresAt, timeZone))}.`}
+          detail={`The invite is valid until ${formatDate(getLocalDate(member.invite.expiresAt, timeZone))}.`}
         >
           <InlineActions>
             <TextButton requiresConnection label="Resend" onPress={() => submission.submit(input)} />
@@ -39,7 +39,7 @@ export function InviteActions({ person }) {
       {isRevoking && (
         <ConfirmSheet
           title="Revoke this invite?"
-          subtitle={person.email}
+          subtitle={member.email}
           message="The link in their e-mail stops working."
           confirmLabel="Revoke invite"
           isDestructive

@@ -1,12 +1,12 @@
 import { formatDateTime, formatTime } from '@ramplight/domain';
 import { useSession } from '../../hooks/useSession';
-import { getBlockTitle } from '../../lib/text/bookingText';
+import { getUnavailabilityTitle } from '../../lib/text/bookingText';
 import { TimelineBlock } from './TimelineBlock';
 
 /** An occurrence from a busy index that has `unavailability`. */
 export function UnavailableBlock({ scale, interval, onPress }) {
   const { timeZone } = useSession();
-  const title = getBlockTitle(interval.unavailability);
+  const title = getUnavailabilityTitle(interval.unavailability);
   const formatEnd = interval.endAt > scale.day.endAt ? formatDateTime : formatTime;
   const detail = `Until ${formatEnd(interval.endAt, timeZone)}`;
   return (

@@ -6,11 +6,26 @@ import { useTheme } from 'react-native-paper';
 import { useToday } from '../../hooks/useSession';
 import { Button } from './Button';
 import { CalendarDay } from './CalendarDay';
-import { CalendarWeekdays } from './CalendarWeekdays';
 import { Card } from './Card';
 import { IconButton } from './IconButton';
+import { Row } from './Row';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
+
+const COLUMN_LABELS = ['SUN', 'MON', 'TUE', 'WED', 'THU', 'FRI', 'SAT'];
+
+/** The `customHeader` of react-native-calendars. */
+function CalendarWeekdays() {
+  return (
+    <Row aria-hidden isEven gap={0} style={styles.weekdays}>
+      {COLUMN_LABELS.map((label) => (
+        <Text key={label} variant="overline" color="onSurfaceVariant" isCentered maxFontSizeMultiplier={1.2}>
+          {label}
+        </Text>
+      ))}
+    </Row>
+  );
+}
 
 /** Picks a calendar date. With `clearLabel`, it also offers null. */
 export function DateSheet({ title, value, minDate, maxDate, clearLabel, onSelect, onClose }) {
@@ -76,6 +91,7 @@ const styles = StyleSheet.create({
   card: { gap: 0, paddingHorizontal: 4, paddingVertical: 8 },
   header: { flexDirection: 'row', alignItems: 'center' },
   month: { flex: 1 },
-  // Six weeks tall, so the month buttons stay under the thumb while paging.
+  weekdays: { paddingVertical: 8 },
+  // Six weeks tall, so the month buttons keep their position while paging.
   calendar: { minHeight: 296, paddingLeft: 0, paddingRight: 0 },
 });

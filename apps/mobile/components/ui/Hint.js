@@ -1,6 +1,6 @@
 import { Text } from './Text';
 
-/** A quiet line of explanation. */
+/** A line of secondary text. */
 export function Hint(textProps) {
   return <Text variant="detail" color="onSurfaceVariant" {...textProps} />;
 }

@@ -13,7 +13,7 @@ export function useSheetPresence({ isLocked, onClose }) {
     const modal = modalRef.current;
     Keyboard.dismiss();
     modal.present();
-    // Left to itself, the library keeps a modal that is unmounted before its first animation, or dragged while it closes.
+    // Without this call, the library keeps a modal that is unmounted before its first animation, or dragged while it closes.
     return () => modal.dismiss();
   }, []);
 

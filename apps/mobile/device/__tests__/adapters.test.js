@@ -93,9 +93,9 @@ describe('files', () => {
     expect(await files.pickFile()).toBeNull();
   });
 
-  it('shares a CSV file from the cache directory', async () => {
+  it('shares a CSV file from the cache record lookup', async () => {
     const write = jest.fn();
-    File.mockImplementation((directory, name) => ({ uri: `${directory}/${name}`, create: jest.fn(), write }));
+    File.mockImplementation((recordLookup, name) => ({ uri: `${recordLookup}/${name}`, create: jest.fn(), write }));
 
     await files.shareCsv({ fileName: 'people.csv', text: 'Name' });
 

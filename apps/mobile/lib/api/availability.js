@@ -5,18 +5,18 @@ export function getFreeBusyQueries(dates) {
   return Object.fromEntries(dates.map((date) => [date, { collectionPath: 'freeBusy', id: date }]));
 }
 
-/** The blocks and closures that have an occurrence after `fromAt`. */
+/** The unavailabilities, including closures, that have an occurrence after `fromAt`. */
 export function getUnavailabilitiesQuery(fromAt) {
   return { collectionPath: 'unavailabilities', filters: [['lastEndAt', '>', fromAt]] };
 }
 
-/** Adds or edits a block. Can fail with `bookings_affected`. */
+/** Adds or edits an unavailability. Can fail with `bookings_affected`. */
 export const saveUnavailability = defineOperation('saveUnavailability');
 
-/** Deletes a block or a closure. */
+/** Deletes an unavailability or a closure. */
 export const deleteUnavailability = defineOperation('deleteUnavailability');
 
-/** Frees one date of a weekly block. */
+/** Frees one date of a weekly unavailability. */
 export const skipOccurrence = defineOperation('skipOccurrence');
 
 /** Cancels the flights in a range. Returns { cancelledCount }. */

@@ -53,7 +53,7 @@ function getCheckedOutBookingsQuery(memberId) {
   };
 }
 
-/** The named queries behind a member's current schedule. */
+/** The named queries of a member's current schedule. */
 export function getScheduleQueries(memberId, fromAt) {
   return { upcoming: getUpcomingBookingsQuery(memberId, fromAt), checkedOut: getCheckedOutBookingsQuery(memberId) };
 }

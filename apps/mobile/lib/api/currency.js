@@ -45,7 +45,7 @@ function getEndorsementsQuery(memberId) {
   };
 }
 
-/** The named queries behind a member's Currency screen. */
+/** The named queries of a member's Currency screen. */
 export function getCurrencyRecordQueries(memberId, today) {
   return {
     profile: getProfileQuery(memberId),

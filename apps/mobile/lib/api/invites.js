@@ -1,6 +1,6 @@
 import { LIMITS } from '@ramplight/domain';
 import { chunk } from 'es-toolkit';
-import { clearStoredCopies } from '../storedCopies';
+import { clearQueryCache } from '../queryCache';
 import { signInWithPassword } from './auth';
 import { defineOperation, definePublicOperation } from './operations';
 
@@ -27,7 +27,7 @@ export async function inviteMember(client, { memberId }) {
 /** Makes the member's open invite unusable. */
 export const revokeInvite = defineOperation('revokeInvite');
 
-/** Returns the organization and person that an open invite is for. */
+/** Returns the organization and member that an open invite is for. */
 export const getInvite = definePublicOperation('getInvite');
 
 const acceptInviteToken = definePublicOperation('acceptInvite');
@@ -42,6 +42,6 @@ export async function acceptInvite(client, { token, email, password, hasAccount 
     await signInWithPassword(client, { email, password });
   }
   // The stored list of memberships lacks the new one, and would open another organization.
-  await clearStoredCopies((key) => key.includes('/memberships/'));
+  await clearQueryCache((key) => key.includes('/memberships/'));
   return result;
 }

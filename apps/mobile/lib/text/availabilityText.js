@@ -4,17 +4,17 @@ import { joinParts } from './commonText';
 export const WEEKDAY_LABELS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
 /** Returns the { title, detail } of an unavailability in a list. */
-export function describeBlock(block, timeZone) {
-  const timeRange = formatTimeRange(block, timeZone);
-  if (!block.rrule) {
+export function describeUnavailability(unavailability, timeZone) {
+  const timeRange = formatTimeRange(unavailability, timeZone);
+  if (!unavailability.rrule) {
     return {
-      title: formatDate(getLocalDate(block.startAt, timeZone), 'EEEE, MMM d'),
-      detail: joinParts(timeRange, block.label),
+      title: formatDate(getLocalDate(unavailability.startAt, timeZone), 'EEEE, MMM d'),
+      detail: joinParts(timeRange, unavailability.label),
     };
   }
-  const { weekdays, untilDate } = parseWeeklyRule(block.rrule, timeZone);
+  const { weekdays, untilDate } = parseWeeklyRule(unavailability.rrule, timeZone);
   return {
     title: weekdays.map((weekday) => WEEKDAY_LABELS[weekday]).join(', '),
-    detail: joinParts(timeRange, untilDate && `until ${formatDate(untilDate, 'MMM d')}`, block.label),
+    detail: joinParts(timeRange, untilDate && `until ${formatDate(untilDate, 'MMM d')}`, unavailability.label),
   };
 }

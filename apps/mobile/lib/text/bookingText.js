@@ -40,7 +40,7 @@ export const ACTION_APPEARANCES = {
 };
 
 /** Returns the title of an unavailability on a timeline or in a list. */
-export function getBlockTitle({ resourceId, aircraftId, label }) {
+export function getUnavailabilityTitle({ resourceId, aircraftId, label }) {
   const closureTitles = { all_flights: 'Closed for weather', solo_flights: 'No solo flights: weather' };
   return closureTitles[resourceId] ?? (aircraftId && label ? label : 'Unavailable');
 }

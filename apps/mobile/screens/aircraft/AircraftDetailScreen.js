@@ -85,7 +85,7 @@ export function AircraftDetailScreen({ navigation, route }) {
           <ActionTile
             icon="swap-horizontal"
             label="Move bookings"
-            onPress={() => navigation.navigate('RepairSchedule', { aircraftId })}
+            onPress={() => navigation.navigate('ReplaceResource', { aircraftId })}
           />
         )}
         <ActionTile

@@ -31,7 +31,7 @@ export function EditAircraftScreen({ navigation, route }) {
 
   function handleSuccess({ aircraftId }, { changes }) {
     if (changes?.status === 'maintenance') {
-      navigation.replace('RepairSchedule', { aircraftId });
+      navigation.replace('ReplaceResource', { aircraftId });
     } else {
       navigation.goBack();
     }

@@ -1,35 +1,36 @@
 import { partition } from 'es-toolkit';
 import { useState } from 'react';
-import { BlockSheet } from '../../components/availability/BlockSheet';
+import { UnavailabilitySheet } from '../../components/availability/UnavailabilitySheet';
 import { Button, CardList, EmptyState, Icon, IconTile, ListRow, PendingScreen, Screen } from '../../components/ui';
 import { useMemberName } from '../../hooks/useMemberName';
 import { useNow, useSession, useSessionStart } from '../../hooks/useSession';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getUnavailabilitiesQuery } from '../../lib/api/availability';
-import { describeBlock } from '../../lib/text/availabilityText';
+import { describeUnavailability } from '../../lib/text/availabilityText';
 import { formatAircraftName } from '../../lib/text/bookingText';
 import { joinParts } from '../../lib/text/commonText';
 
-/** The unavailable blocks of `params.memberId` or `params.aircraftId`. */
+/** The unavailabilities of `params.memberId` or `params.aircraftId`. */
 export function AvailabilityScreen({ navigation, route }) {
   const { memberId = null, aircraftId = null } = route.params;
   const { member, timeZone, aircraftById } = useSession();
   const now = useNow();
   const memberName = useMemberName(memberId);
   const [selectedId, setSelectedId] = useState(null);
-  const subscription = useSubscription({ blocks: getUnavailabilitiesQuery(useSessionStart()) });
+  const subscription = useSubscription({ unavailabilities: getUnavailabilitiesQuery(useSessionStart()) });
   const ownerName = aircraftId ? formatAircraftName({ aircraftId }, aircraftById) : memberName;
   const title = memberId === member.id ? 'My availability' : joinParts('Availability', ownerName);
-  const openForm = (block) => navigation.navigate('EditUnavailability', { memberId, aircraftId, block });
+  const openForm = (unavailability) =>
+    navigation.navigate('EditUnavailability', { memberId, aircraftId, unavailability });
 
   if (!subscription.data) {
     return <PendingScreen title={title} source={subscription} />;
   }
-  const blocks = subscription.data.blocks.filter(
+  const unavailabilities = subscription.data.unavailabilities.filter(
     ({ resourceId, lastEndAt }) => resourceId === (memberId ?? aircraftId) && lastEndAt > now,
   );
-  const [weekly, oneOff] = partition(blocks, ({ rrule }) => Boolean(rrule));
-  const selectedBlock = blocks.find(({ id }) => id === selectedId);
+  const [weekly, oneOff] = partition(unavailabilities, ({ rrule }) => Boolean(rrule));
+  const selectedUnavailability = unavailabilities.find(({ id }) => id === selectedId);
 
   return (
     <Screen
@@ -43,12 +44,12 @@ export function AvailabilityScreen({ navigation, route }) {
           { title: 'Every week', items: weekly },
           { title: 'One-off', items: oneOff },
         ]}
-        renderRow={(block) => (
+        renderRow={(unavailability) => (
           <ListRow
-            leading={<IconTile icon={block.rrule ? 'repeat' : 'calendar-remove-outline'} tone="neutral" />}
-            {...describeBlock(block, timeZone)}
+            leading={<IconTile icon={unavailability.rrule ? 'repeat' : 'calendar-remove-outline'} tone="neutral" />}
+            {...describeUnavailability(unavailability, timeZone)}
             trailing={<Icon name="chevron-right" />}
-            onPress={() => setSelectedId(block.id)}
+            onPress={() => setSelectedId(unavailability.id)}
           />
         )}
         emptyState={
@@ -59,7 +60,13 @@ export function AvailabilityScreen({ navigation, route }) {
           />
         }
       />
-      {selectedBlock && <BlockSheet block={selectedBlock} onEdit={openForm} onClose={() => setSelectedId(null)} />}
+      {selectedUnavailability && (
+        <UnavailabilitySheet
+          unavailability={selectedUnavailability}
+          onEdit={openForm}
+          onClose={() => setSelectedId(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -20,16 +20,16 @@ import { WEEKDAY_LABELS } from '../../lib/text/availabilityText';
 const WEEKDAY_OPTIONS = WEEKDAY_LABELS.map((label, value) => ({ value, label }));
 const DEFAULT_MINUTES = { start: 9 * 60, end: 17 * 60 };
 
-function getDefaultValues({ memberId, aircraftId, block }, today, timeZone) {
+function getDefaultValues({ memberId, aircraftId, unavailability }, today, timeZone) {
   const tomorrow = addDaysToDate(today, 1);
   return {
     memberId,
     aircraftId,
-    unavailabilityId: block?.id ?? null,
-    label: block?.label ?? '',
-    startAt: block?.startAt ?? getInstant(tomorrow, DEFAULT_MINUTES.start, timeZone),
-    endAt: block?.endAt ?? getInstant(tomorrow, DEFAULT_MINUTES.end, timeZone),
-    recurrence: block?.rrule ? parseWeeklyRule(block.rrule, timeZone) : null,
+    unavailabilityId: unavailability?.id ?? null,
+    label: unavailability?.label ?? '',
+    startAt: unavailability?.startAt ?? getInstant(tomorrow, DEFAULT_MINUTES.start, timeZone),
+    endAt: unavailability?.endAt ?? getInstant(tomorrow, DEFAULT_MINUTES.end, timeZone),
+    recurrence: unavailability?.rrule ? parseWeeklyRule(unavailability.rrule, timeZone) : null,
   };
 }
 
@@ -74,7 +74,7 @@ export function EditUnavailabilityScreen({ navigation, route }) {
       {submission.review && (
         <AffectedBookingsSheet
           submission={submission}
-          repairParams={isStaff(member) && { aircraftId, instructorId: memberId }}
+          replacementParams={isStaff(member) && { aircraftId, instructorId: memberId }}
         />
       )}
     </FormScreen>

@@ -1,13 +1,13 @@
 import { formatDate, getLocalDate, isHoldingSlots, isStaff, OPEN_STATUSES } from '@ramplight/domain';
 import { SquawkSection } from '../../components/aircraft/SquawkSection';
 import { BillingSection } from '../../components/billing/BillingSection';
-import { BookingActionSheet } from '../../components/booking/BookingActionSheet';
 import { BookingActionTiles } from '../../components/booking/BookingActionTiles';
 import { BookingFacts } from '../../components/booking/BookingFacts';
 import { BookingHero } from '../../components/booking/BookingHero';
 import { BookingHistory } from '../../components/booking/BookingHistory';
 import { FlightRecord } from '../../components/booking/FlightRecord';
 import { PrimaryActionButton } from '../../components/booking/PrimaryActionButton';
+import { BookingActionSheet } from '../../components/dispatch/BookingActionSheet';
 import { ReminderPrompt } from '../../components/notifications/ReminderPrompt';
 import { PendingScreen, Screen } from '../../components/ui';
 import { useBooking } from '../../hooks/useBooking';

@@ -1,9 +1,9 @@
 import { groupBy, sortBy } from 'es-toolkit';
 import { useCallback, useMemo } from 'react';
-import { PersonRow } from '../../components/members/PersonRow';
+import { MemberRow } from '../../components/members/MemberRow';
 import { CardList, EmptyState, PendingScreen, Screen, SearchField } from '../../components/ui';
 import { useCurrencyWarnings } from '../../hooks/useCurrencyWarnings';
-import { usePeopleSearch } from '../../hooks/usePeopleSearch';
+import { useMemberSearch } from '../../hooks/useMemberSearch';
 import { useSession } from '../../hooks/useSession';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getProfilesQuery } from '../../lib/api/members';
@@ -14,12 +14,12 @@ export function StudentsScreen({ navigation }) {
   const { member } = useSession();
   const subscription = useSubscription({ profiles: getProfilesQuery() });
   const profiles = subscription.data?.profiles;
-  const people = useMemo(
+  const members = useMemo(
     () => profiles?.filter(({ id, active }) => active && id !== member.id) ?? [],
     [profiles, member.id],
   );
-  const warnings = useCurrencyWarnings(people);
-  const { searchText, setSearchText, matches } = usePeopleSearch(people);
+  const warnings = useCurrencyWarnings(members);
+  const { searchText, setSearchText, matches } = useMemberSearch(members);
   const handleSelect = useCallback((memberId) => navigation.navigate('MemberCurrency', { memberId }), [navigation]);
 
   if (!subscription.data) {
@@ -45,7 +45,9 @@ export function StudentsScreen({ navigation }) {
     >
       <CardList
         sections={sections}
-        renderRow={(person) => <PersonRow person={person} warning={warnings.get(person.id)} onSelect={handleSelect} />}
+        renderRow={(profile) => (
+          <MemberRow member={profile} warning={warnings.get(profile.id)} onSelect={handleSelect} />
+        )}
         emptyState={
           <EmptyState
             icon="account-search-outline"

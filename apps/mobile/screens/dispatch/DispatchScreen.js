@@ -1,11 +1,11 @@
 import { addDaysToDate, formatDate, getInstant, getLocalDate, getSlotStart, isAdmin, SLOT_MS } from '@ramplight/domain';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { BookingActionSheet } from '../../components/booking/BookingActionSheet';
 import { AttentionPanel } from '../../components/dispatch/AttentionPanel';
 import { Board } from '../../components/dispatch/Board';
 import { BoardStats } from '../../components/dispatch/BoardStats';
 import { BoardTools } from '../../components/dispatch/BoardTools';
+import { BookingActionSheet } from '../../components/dispatch/BookingActionSheet';
 import { SetupBanner } from '../../components/settings/SetupBanner';
 import { IconButton, Inset, PendingContent, Screen, SegmentedControl } from '../../components/ui';
 import { useAttention } from '../../hooks/useAttention';

@@ -1,8 +1,8 @@
 import { formatDate } from '@ramplight/domain';
 import { groupBy } from 'es-toolkit';
 import { StyleSheet } from 'react-native';
-import { BookingActionSheet } from '../../components/booking/BookingActionSheet';
 import { BookingRow } from '../../components/booking/BookingRow';
+import { BookingActionSheet } from '../../components/dispatch/BookingActionSheet';
 import { CardList, EmptyState, PendingScreen, RequestButton, Row, Screen, TextButton } from '../../components/ui';
 import { useBookingAction } from '../../hooks/useBookingAction';
 import { useSubscription } from '../../hooks/useSubscription';

@@ -25,7 +25,7 @@ export function ExportScreen() {
   const today = useToday();
   const showMessage = useShowMessage();
   const form = useSchemaForm(exportFlightsSchema, { firstDate: `${today.slice(0, 7)}-01`, lastDate: today });
-  const peopleSubmission = useSubmit(shareMembers);
+  const membersSubmission = useSubmit(shareMembers);
   const flightsSubmission = useSubmit(shareFlights, {
     onSuccess: (rowCount) => rowCount === 0 && showMessage('No flights were completed in that range.'),
   });
@@ -46,13 +46,13 @@ export function ExportScreen() {
       </Section>
       <Section title="People">
         <Hint>Everyone, with contact details, account numbers, medicals, flight reviews and endorsements.</Hint>
-        <ErrorNotice error={peopleSubmission.error} />
+        <ErrorNotice error={membersSubmission.error} />
         <SubmitButton
-          submission={peopleSubmission}
+          submission={membersSubmission}
           variant="outlined"
           icon="share-variant-outline"
           label="Share people as CSV"
-          onPress={peopleSubmission.submit}
+          onPress={membersSubmission.submit}
         />
       </Section>
     </Screen>

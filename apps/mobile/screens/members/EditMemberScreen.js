@@ -19,27 +19,28 @@ const NEW_MEMBER = {
   canInstruct: false,
 };
 
-/** Adds a person, or edits `params.person`. A new person's page opens next, where they can be invited. */
+/** Adds a member, or edits `params.member`. A new member's page opens next, where they can be invited. */
 export function EditMemberScreen({ navigation, route }) {
-  const person = route.params?.person;
-  const form = useSchemaForm(memberFormSchema, person ? pick(person, Object.keys(NEW_MEMBER)) : NEW_MEMBER);
+  const editedMember = route.params?.member;
+  const form = useSchemaForm(memberFormSchema, editedMember ? pick(editedMember, Object.keys(NEW_MEMBER)) : NEW_MEMBER);
   const role = useWatch({ control: form.control, name: 'role' });
-  const submission = useSubmitWithReview(person ? updateMember : createMember, {
+  const submission = useSubmitWithReview(editedMember ? updateMember : createMember, {
     successMessage: 'Person saved',
-    onSuccess: ({ memberId }) => (person ? navigation.goBack() : navigation.replace('MemberDetail', { memberId })),
+    onSuccess: ({ memberId }) =>
+      editedMember ? navigation.goBack() : navigation.replace('MemberDetail', { memberId }),
   });
   const emailHint =
-    (person?.userId && 'Their sign-in address stays the same.') ||
-    (person?.invite && 'Changing this withdraws their invite.') ||
+    (editedMember?.userId && 'Their sign-in address stays the same.') ||
+    (editedMember?.invite && 'Changing this withdraws their invite.') ||
     'Needed for an invite.';
 
   return (
     <FormScreen
-      title={person ? 'Edit person' : 'Add a person'}
+      title={editedMember ? 'Edit person' : 'Add a person'}
       form={form}
       submission={submission}
       submitLabel="Save person"
-      onSubmit={(values) => submission.submit({ ...values, memberId: person?.id })}
+      onSubmit={(values) => submission.submit({ ...values, memberId: editedMember?.id })}
     >
       <TextField form={form} name="fullName" label="Name" autoCapitalize="words" autoCorrect={false} nextName="email" />
       <EmailField form={form} autoComplete="off" hint={emailHint} nextName="phone" />
@@ -73,7 +74,7 @@ export function EditMemberScreen({ navigation, route }) {
         <AffectedBookingsSheet
           submission={submission}
           canKeep
-          repairParams={isInstructor(person) && { instructorId: person.id }}
+          replacementParams={isInstructor(editedMember) && { instructorId: editedMember.id }}
         />
       )}
     </FormScreen>

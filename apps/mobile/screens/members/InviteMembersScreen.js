@@ -51,9 +51,9 @@ export function InviteMembersScreen({ navigation, route }) {
       />
     );
   }
-  const scopeIds = route.params && new Set(route.params.memberIds);
+  const requestedIds = route.params && new Set(route.params.memberIds);
   const candidates = subscription.data.members.filter(
-    (person) => isInvitable(person) && (!scopeIds || scopeIds.has(person.id)),
+    (member) => isInvitable(member) && (!requestedIds || requestedIds.has(member.id)),
   );
   const isSelected = ({ id, invite }) => isSelectedById[id] ?? !(invite?.expiresAt > now);
   const memberIds = candidates.filter(isSelected).map(({ id }) => id);
@@ -67,17 +67,17 @@ export function InviteMembersScreen({ navigation, route }) {
     submission.submit({ memberIds, onProgress: reportProgress });
   }
 
-  function renderCandidate(person) {
-    const isChecked = isSelected(person);
+  function renderCandidate(member) {
+    const isChecked = isSelected(member);
     return (
       <ListRow
         role="checkbox"
         aria-checked={isChecked}
         leading={<Icon name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'} size={24} color="primary" />}
-        title={person.fullName}
-        detail={person.email}
-        status={person.invite && <StatusChip {...getAccessChip(person, now)} />}
-        onPress={() => setIsSelectedById({ ...isSelectedById, [person.id]: !isChecked })}
+        title={member.fullName}
+        detail={member.email}
+        status={member.invite && <StatusChip {...getAccessChip(member, now)} />}
+        onPress={() => setIsSelectedById({ ...isSelectedById, [member.id]: !isChecked })}
       />
     );
   }

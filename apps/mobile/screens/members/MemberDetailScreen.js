@@ -35,7 +35,7 @@ export function MemberDetailScreen({ navigation, route }) {
   const callPhone = useCallPhone();
   const now = useNow();
   const subscription = useSubscription({
-    person: getMemberQuery(memberId),
+    viewedMember: getMemberQuery(memberId),
     profile: getProfileQuery(memberId),
     past: getPastBookingsQuery(memberId, useSessionStart(), PAGE_SIZE),
   });
@@ -44,10 +44,10 @@ export function MemberDetailScreen({ navigation, route }) {
   if (!subscription.data) {
     return <PendingScreen title="Person" source={subscription} shape="hero" />;
   }
-  const { person, profile, past } = subscription.data;
-  const accessChip = getAccessChip(person, now);
+  const { viewedMember, profile, past } = subscription.data;
+  const accessChip = getAccessChip(viewedMember, now);
   const recentBookings = unionBy(ended, past, ({ id }) => id).slice(0, RECENT_BOOKING_COUNT);
-  const canEdit = isAdmin(member) && !person.isDeleted;
+  const canEdit = isAdmin(member) && !viewedMember.isDeleted;
 
   return (
     <Screen
@@ -58,33 +58,33 @@ export function MemberDetailScreen({ navigation, route }) {
           <IconButton
             icon="pencil-outline"
             label="Edit person"
-            onPress={() => navigation.navigate('EditMember', { person })}
+            onPress={() => navigation.navigate('EditMember', { member: viewedMember })}
           />
         )
       }
     >
       <Card isList>
         <ListRow
-          leading={<Avatar fullName={person.fullName} size={52} />}
-          title={person.fullName}
+          leading={<Avatar fullName={viewedMember.fullName} size={52} />}
+          title={viewedMember.fullName}
           titleVariant="heading"
-          detail={joinParts(ROLE_LABELS[person.role], person.canInstruct && 'also instructs')}
+          detail={joinParts(ROLE_LABELS[viewedMember.role], viewedMember.canInstruct && 'also instructs')}
           status={accessChip && <StatusChip {...accessChip} />}
         />
-        <ValueRow label="E-mail" value={person.email ?? 'None'} />
+        <ValueRow label="E-mail" value={viewedMember.email ?? 'None'} />
         <ValueRow
           label="Phone"
-          value={person.phone ?? 'None'}
-          onPress={person.phone ? () => callPhone(person.phone) : undefined}
+          value={viewedMember.phone ?? 'None'}
+          onPress={viewedMember.phone ? () => callPhone(viewedMember.phone) : undefined}
         />
         <ValueRow
           label="Account number"
-          value={person.billingAccountNo ?? 'None'}
-          valueColor={person.billingAccountNo ? 'onSurface' : 'warning'}
+          value={viewedMember.billingAccountNo ?? 'None'}
+          valueColor={viewedMember.billingAccountNo ? 'onSurface' : 'warning'}
         />
       </Card>
-      {isAdmin(member) && isInvitable(person) && <InviteActions person={person} />}
-      {person.active && (
+      {isAdmin(member) && isInvitable(viewedMember) && <InviteActions member={viewedMember} />}
+      {viewedMember.active && (
         <Row>
           <ActionTile
             requiresConnection
@@ -92,18 +92,18 @@ export function MemberDetailScreen({ navigation, route }) {
             label="Book a flight"
             onPress={() => navigation.navigate('ChooseTime', { search: { memberId } })}
           />
-          {isInstructor(person) && (
+          {isInstructor(viewedMember) && (
             <ActionTile
               icon="calendar-remove-outline"
               label="Availability"
               onPress={() => navigation.navigate('Availability', { memberId })}
             />
           )}
-          {isInstructor(person) && (
+          {isInstructor(viewedMember) && (
             <ActionTile
               icon="swap-horizontal"
               label="Move lessons"
-              onPress={() => navigation.navigate('RepairSchedule', { instructorId: memberId })}
+              onPress={() => navigation.navigate('ReplaceResource', { instructorId: memberId })}
             />
           )}
         </Row>

@@ -15,7 +15,7 @@ it.each([
   ['during the session', 1, { user: { id: 'u1' }, orgId: 'o1' }],
   ['after sign-out', 0, { user: null, orgId: null }],
   ['after loss of membership', 0, { user: { id: 'u1' }, orgId: null }],
-])('a snapshot that arrives %s leaves %i stored copies', async (description, expectedCount, session) => {
+])('a snapshot that arrives %s leaves %i cache entries', async (description, expectedCount, session) => {
   createSubscriptionCache(null, { getState: () => session }).retainQuery(CACHE_KEY);
 
   listenToQuery.mock.lastCall[2].onData([]);

@@ -18,7 +18,7 @@ export function listBusyIntervals(busyIndex, resourceId, range) {
 }
 
 /**
- * Builds the busy index for `range`. Free/busy documents do not name pilots, so `knownBookings` adds the people on the
+ * Builds the busy index for `range`. Free/busy documents do not name pilots, so `knownBookings` adds the participants of the
  * bookings that the caller can read.
  */
 export function buildBusyIndex({ freeBusyDays = [], knownBookings = [], unavailabilities, range, timeZone }) {
@@ -44,12 +44,12 @@ export function buildBusyIndex({ freeBusyDays = [], knownBookings = [], unavaila
   const intervalsByResource = new Map();
   function getIntervals(resourceId) {
     if (!intervalsByResource.has(resourceId)) {
-      const blockedIntervals = unavailabilities
+      const unavailableIntervals = unavailabilities
         .filter((unavailability) => unavailability.resourceId === resourceId)
         .flatMap((unavailability) =>
           expandUnavailability(unavailability, range, timeZone).map((interval) => ({ ...interval, unavailability })),
         );
-      intervalsByResource.set(resourceId, [...(bookedByResource.get(resourceId) ?? []), ...blockedIntervals]);
+      intervalsByResource.set(resourceId, [...(bookedByResource.get(resourceId) ?? []), ...unavailableIntervals]);
     }
     return intervalsByResource.get(resourceId);
   }

@@ -6,7 +6,7 @@ import { fromFloatingTime, getLocalDate, toFloatingTime } from '../time/timeZone
 
 const WEEK_MS = 7 * DAY_MS;
 
-/** The resource ids of a weather closure. Every other block has an aircraft id or a member id as `resourceId`. */
+/** The resource ids of a weather closure. Every other unavailability has an aircraft id or a member id as `resourceId`. */
 export const CLOSURE_SCOPES = ['all_flights', 'solo_flights'];
 
 /** Returns the intervals of an unavailability that overlap `range`, without its skipped occurrences. */
@@ -18,7 +18,7 @@ export function expandUnavailability(unavailability, range, timeZone) {
   // The length is measured in wall time, so that the end of an occurrence also keeps its wall time.
   const wallDurationMs = toFloatingTime(endAt, timeZone) - toFloatingTime(startAt, timeZone);
   const searchRange = { startAt: range.startAt - wallDurationMs - DAY_MS, endAt: range.endAt };
-  // Expansion takes time in proportion to the rule's age. A block's rule repeats each week, so it can start weeks later.
+  // Expansion takes time in proportion to the rule's age. An unavailability's rule repeats each week, so it can start weeks later.
   const skippedWeekCount = Math.max(0, Math.floor((searchRange.startAt - startAt) / WEEK_MS) - 1);
   const { occurrencesUtc } = expandRecurrence({
     rrule,

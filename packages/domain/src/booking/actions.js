@@ -24,7 +24,7 @@ const ACTION_RULES = {
   waiveLateCancel: { statuses: ['cancelled'], participants: [] },
 };
 
-/** True while the booking occupies its aircraft and people. */
+/** True while the booking occupies its aircraft and participants. */
 export function isHoldingSlots(booking) {
   return booking.status !== 'cancelled' && booking.status !== 'no_show';
 }

@@ -96,7 +96,7 @@ export function assertEligible({ isEligible, failureCodes }) {
   }
 }
 
-/** Returns the check behind the board's red badge, or undefined when the pilot is current. */
+/** Returns the check that causes the board's red badge, or undefined when the pilot is current. */
 export function findNotCurrentCheck({ checks }) {
   const pilotChecks = checks.filter((check) => check.subject === 'pilot');
   return (

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@ramplight/domain';
-import { listEmails, setMailboxDown } from '../../../../../test/fakes/clients.js';
+import { listEmails, setMailboxDown } from '@ramplight/fakes/clients';
 import { readLatestLink } from '../../../test/readLatestLink.js';
 import { createScenario, getErrorCode, NOW, setUpServices } from '../../../test/scenario.js';
 import { sendAccountEmail } from '../sendAccountEmail.js';

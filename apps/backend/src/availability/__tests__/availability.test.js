@@ -17,7 +17,7 @@ beforeEach(async () => {
   ({ school, admin, pilot, instructor, aircraftId } = await createScenario(services));
 });
 
-function saveBlock(member, input, requestId) {
+function saveUnavailability(member, input, requestId) {
   return school.callOperation(
     member,
     'saveUnavailability',
@@ -31,12 +31,12 @@ function bookLesson(interval) {
 }
 
 describe('unavailability', () => {
-  it('reports the lesson when a block is edited over it', async () => {
+  it('reports the lesson when an unavailability is edited over it', async () => {
     const bookingId = await bookLesson();
-    const { unavailabilityId } = await saveBlock(instructor);
+    const { unavailabilityId } = await saveUnavailability(instructor);
 
     await expect(
-      saveBlock(instructor, { unavailabilityId, ...school.getInterval('11:00', '15:00') }),
+      saveUnavailability(instructor, { unavailabilityId, ...school.getInterval('11:00', '15:00') }),
     ).rejects.toMatchObject({ code: 'bookings_affected', details: { bookings: [{ id: bookingId }] } });
   });
 
@@ -44,7 +44,10 @@ describe('unavailability', () => {
     const interval = school.getInterval('13:00', '15:00', 0);
     const bookingId = await bookLesson(interval);
 
-    await saveBlock(instructor, { ...interval, affectedBookings: { bookingIds: [bookingId], shouldCancel: true } });
+    await saveUnavailability(instructor, {
+      ...interval,
+      affectedBookings: { bookingIds: [bookingId], shouldCancel: true },
+    });
 
     expect(await school.readRecord('bookings', bookingId)).toMatchObject({
       status: 'cancelled',
@@ -57,12 +60,14 @@ describe('unavailability', () => {
     await school.checkOut(bookingId);
 
     expect(
-      await getErrorCode(saveBlock(admin, { affectedBookings: { bookingIds: [bookingId], shouldCancel: true } })),
+      await getErrorCode(
+        saveUnavailability(admin, { affectedBookings: { bookingIds: [bookingId], shouldCancel: true } }),
+      ),
     ).toBe('bookings_affected');
   });
 
   it('blocks the same wall time each week except a skipped one', async () => {
-    const { unavailabilityId } = await saveBlock(instructor, {
+    const { unavailabilityId } = await saveUnavailability(instructor, {
       recurrence: { weekdays: [3], untilDate: school.getDate(15) },
     });
     await school.callOperation(instructor, 'skipOccurrence', { unavailabilityId, date: school.getDate(8) });
@@ -75,7 +80,7 @@ describe('unavailability', () => {
   });
 
   it('blocks an aircraft for several days until its end time', async () => {
-    await saveBlock(admin, {
+    await saveUnavailability(admin, {
       memberId: null,
       aircraftId,
       startAt: school.getInstant('00:30', 22),
@@ -86,14 +91,14 @@ describe('unavailability', () => {
     expect(await getErrorCode(bookLesson(school.getInterval('12:00', '14:00', 33)))).toBeNull();
   });
 
-  it("keeps an instructor from changing another's block", async () => {
+  it("keeps an instructor from changing another's unavailability", async () => {
     const other = await school.addMember({ role: 'instructor' });
-    const { unavailabilityId } = await saveBlock(instructor);
+    const { unavailabilityId } = await saveUnavailability(instructor);
 
     const errorCodes = await listErrorCodes([
-      saveBlock(other),
-      saveBlock(other, { unavailabilityId, memberId: other.id }),
-      saveBlock(other, { memberId: other.id }, unavailabilityId),
+      saveUnavailability(other),
+      saveUnavailability(other, { unavailabilityId, memberId: other.id }),
+      saveUnavailability(other, { memberId: other.id }, unavailabilityId),
       school.callOperation(other, 'skipOccurrence', { unavailabilityId, date: school.getDate(1) }),
       school.callOperation(other, 'deleteUnavailability', { unavailabilityId }),
     ]);
@@ -101,8 +106,8 @@ describe('unavailability', () => {
     expect(errorCodes).toEqual(Array(5).fill('forbidden'));
   });
 
-  it("stores no text on an instructor's block", async () => {
-    await saveBlock(instructor, { label: 'Dentist' });
+  it("stores no text on an instructor's unavailability", async () => {
+    await saveUnavailability(instructor, { label: 'Dentist' });
 
     expect(await school.listRecords('unavailabilities')).toMatchObject([{ label: null }]);
   });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_BILLING_ATTEMPT_COUNT, MINUTE_MS } from '@ramplight/domain';
+import { getBillingEndpoint } from '@ramplight/fakes/clients';
 import { attemptAsync } from 'es-toolkit';
-import { getBillingEndpoint } from '../../../../../test/fakes/clients.js';
 import { createScenario, getErrorCode, NOW, setUpServices } from '../../../test/scenario.js';
 import { attemptDelivery } from '../attemptDelivery.js';
 import { createBillingClient } from '../billingClient.js';

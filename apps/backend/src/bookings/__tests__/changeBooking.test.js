@@ -162,7 +162,7 @@ describe('staff actions', () => {
     expect(await school.listRecords('slots')).toEqual([]);
   });
 
-  it('lets one of two simultaneous dispatchers win and tells the other', async () => {
+  it('lets one of two concurrent dispatchers succeed and refuses the other', async () => {
     const dispatcher = await school.addMember({ role: 'dispatcher' });
 
     const errorCodes = await listErrorCodes([

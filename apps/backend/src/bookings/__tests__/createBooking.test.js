@@ -93,7 +93,7 @@ describe('conflicts', () => {
     expect(Object.keys((await school.readRecord('freeBusy', '2027-03-11')).bookings)).toHaveLength(20);
   });
 
-  it('leaves no slot of the loser of two partly overlapping requests', async () => {
+  it('leaves no slot of the refused one of two partly overlapping requests', async () => {
     const otherPilot = await school.addPilot();
 
     const errorCodes = await listErrorCodes([

@@ -101,7 +101,7 @@ async function expectFreeBusyToMatch({ school, instructorIds }, bookings) {
       startAt,
       endAt,
       aircraftId,
-      instructorIds: [instructorId, memberId].filter((personId) => personId && instructorIds.includes(personId)),
+      instructorIds: [instructorId, memberId].filter((memberId) => memberId && instructorIds.includes(memberId)),
     };
     return listLocalDates(entry, school.organization.timezone).map((date) => [`${date}:${id}`, entry]);
   });

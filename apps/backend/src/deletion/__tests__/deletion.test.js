@@ -62,7 +62,7 @@ async function listOwnedRecords() {
 }
 
 describe('requestDeletion', () => {
-  it('opens a request and tells the admins', async () => {
+  it('opens a request and notifies the admins', async () => {
     expect(await school.readRecord('deletionRequests', member.id)).toMatchObject({ state: 'open' });
     expect(await listNotifications(school, admin)).toMatchObject([{ title: 'Data deletion requested' }]);
   });

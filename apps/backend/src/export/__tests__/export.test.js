@@ -32,7 +32,7 @@ async function exportRows(operation, input) {
 }
 
 /** Returns the members of `source` other than admins, with their currency and without ids. */
-async function listPeople(source) {
+async function listMembers(source) {
   const members = (await source.listRecords('members')).filter(({ role }) => role !== 'admin');
   return Promise.all(
     sortBy(members, ['fullName']).map(async (member) => {
@@ -67,7 +67,7 @@ describe('exportMembers', () => {
   ])('imports %j back unchanged', async (fields) => {
     await school.addPilot(fields);
 
-    expect(await listPeople(await importIntoEmptySchool())).toEqual(await listPeople(school));
+    expect(await listMembers(await importIntoEmptySchool())).toEqual(await listMembers(school));
   });
 
   it.each([
@@ -78,7 +78,7 @@ describe('exportMembers', () => {
       await recordEndorsement(endorsement);
     }
 
-    expect(await listPeople(await importIntoEmptySchool())).toEqual(await listPeople(school));
+    expect(await listMembers(await importIntoEmptySchool())).toEqual(await listMembers(school));
   });
 
   it.each(['=1+1', '+1', '-1', '@SUM(A1)'])('keeps %s as text', async (phone) => {

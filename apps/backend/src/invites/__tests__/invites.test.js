@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@ramplight/domain';
-import { setMailboxDown } from '../../../../../test/fakes/clients.js';
+import { setMailboxDown } from '@ramplight/fakes/clients';
 import { readAllDocuments } from '../../../test/readAllDocuments.js';
 import { readLatestLink } from '../../../test/readLatestLink.js';
 import { createScenario, getErrorCode, listErrorCodes, NOW, setUpServices } from '../../../test/scenario.js';

@@ -56,7 +56,7 @@ describe('roles', () => {
     },
   );
 
-  it('keeps one of two admins who step down at once', async () => {
+  it('keeps one of two admins who demote themselves concurrently', async () => {
     const admins = [admin, await school.addMember({ role: 'admin' })];
 
     expect(await listErrorCodes(admins.map((member) => updateMember(member, member, { role: 'pilot' })))).toEqual([

@@ -1,4 +1,4 @@
-import { listEmails, setMailboxDown } from '../../../../../test/fakes/clients.js';
+import { listEmails, setMailboxDown } from '@ramplight/fakes/clients';
 import { createScenario, listNotifications, setUpServices } from '../../../test/scenario.js';
 import { getCollection } from '../../firestore/records.js';
 import { sendNotificationEmail } from '../sendNotificationEmail.js';
@@ -24,7 +24,7 @@ async function runEmailTrigger() {
 }
 
 describe('in-app notifications', () => {
-  it('tells everyone on a booking except the member who changed it', async () => {
+  it('notifies everyone on a booking except the member who changed it', async () => {
     const bookingId = await school.addBooking(pilot, { aircraftId, instructorId: instructor.id });
 
     expect(await school.listRecords('notifications')).toMatchObject([
@@ -37,7 +37,7 @@ describe('in-app notifications', () => {
     ]);
   });
 
-  it('tells an instructor who is taken off a lesson', async () => {
+  it('notifies an instructor who is taken off a lesson', async () => {
     const bookingId = await school.addBooking(instructor, {
       memberId: pilot.id,
       aircraftId,

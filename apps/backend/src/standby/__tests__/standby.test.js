@@ -1,7 +1,7 @@
 import { createScenario, getErrorCode, listNotifications, setUpServices } from '../../../test/scenario.js';
 import {
-  notifyStandbyAfterBlockChange,
   notifyStandbyAfterReturnToService,
+  notifyStandbyAfterUnavailabilityChange,
   notifyStandbyMembers,
 } from '../notifyStandbyMembers.js';
 
@@ -86,9 +86,9 @@ describe('standby for a booked time', () => {
 });
 
 describe('standby for a blocked time', () => {
-  async function changeBlock(operation, input) {
+  async function changeUnavailability(operation, input) {
     const [{ id }] = await school.listRecords('unavailabilities');
-    await notifyStandbyAfterBlockChange(
+    await notifyStandbyAfterUnavailabilityChange(
       school.context,
       await changeDocument('unavailabilities', id, operation, { unavailabilityId: id, ...input }),
     );
@@ -104,7 +104,7 @@ describe('standby for a blocked time', () => {
       recurrence: { weekdays: [3] },
     });
 
-    await changeBlock('skipOccurrence', { date: school.getDate(dayOffset) });
+    await changeUnavailability('skipOccurrence', { date: school.getDate(dayOffset) });
 
     expect(await listOffers()).toHaveLength(offerCount);
   });
@@ -125,7 +125,7 @@ describe('standby for a blocked time', () => {
       shouldBlock: true,
     });
 
-    await changeBlock('deleteUnavailability');
+    await changeUnavailability('deleteUnavailability');
 
     expect(await listOffers()).toHaveLength(1);
   });

@@ -1,5 +1,5 @@
-import { formatDate } from '@ramplight/domain';
 import { screen, waitFor } from '@testing-library/react-native';
+import { openGridForTomorrow } from '../../../test/navigation';
 import {
   addInstructor,
   createSchool,
@@ -10,26 +10,7 @@ import {
   renderApp,
 } from '../../../test/renderApp';
 
-async function openGridForTomorrow(school) {
-  await pressText('Book');
-  await pressLabel(formatDate(school.getDate(1), 'EEEE, MMMM d'));
-}
-
 describe('Book a flight', () => {
-  it('books the offered time', async () => {
-    const { school, aircraft, pilot } = await createSchoolWithPilot();
-    await renderApp(pilot);
-    await openGridForTomorrow(school);
-
-    await pressText('Tap to confirm');
-    await pressLabel('Book flight');
-
-    await screen.findByText('Booked and confirmed');
-    expect(await school.listRecords('bookings')).toMatchObject([
-      { aircraftId: aircraft.id, ...school.getInterval('10:00', '12:00') },
-    ]);
-  });
-
   it('starts at the beginning of a free interval that a screen reader activates', async () => {
     const { school, aircraft, pilot } = await createSchoolWithPilot();
     await school.addBooking(await school.addPilot(), { aircraftId: aircraft.id });

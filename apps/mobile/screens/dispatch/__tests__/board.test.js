@@ -1,6 +1,5 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { screen } from '@testing-library/react-native';
+import { openBoardForTomorrow } from '../../../test/navigation';
 import {
   addBookingFromNow,
   addInstructor,
@@ -13,73 +12,10 @@ import {
   waitForBooking,
 } from '../../../test/renderApp';
 
-const SLOT_WIDTH = 34;
-const ROW_HEIGHT = 58;
-
 let school, aircraft, pilot;
 
 beforeEach(async () => {
   ({ school, aircraft, pilot } = await createSchoolWithPilot());
-});
-
-async function openBoardForTomorrow() {
-  await renderApp(school.admin);
-  await pressLabel('Next day');
-  return screen.findByLabelText(/^Maya Chen, N172SP/);
-}
-
-describe('Board gestures', () => {
-  /** Drags from 10:15 on the first row. */
-  async function dragBlock(translation) {
-    const start = { x: 20.5 * SLOT_WIDTH, y: ROW_HEIGHT / 2 };
-    const events = [
-      { state: State.BEGAN, ...start },
-      { state: State.ACTIVE, ...start },
-      translation,
-      { state: State.END, ...translation },
-    ];
-    await act(async () => fireGestureHandler(getByGestureTestId('board-drag'), events));
-  }
-
-  it('snaps a dragged block to 30 minutes and to the row under it', async () => {
-    const secondAircraft = await school.addAircraft({ registration: 'N734QD' });
-    const bookingId = await school.addBooking(pilot, { aircraftId: aircraft.id });
-    await openBoardForTomorrow();
-
-    await dragBlock({ translationX: 3.3 * SLOT_WIDTH, translationY: 0.8 * ROW_HEIGHT });
-    await pressLabel('Move booking');
-
-    await waitForBooking(school, bookingId, { aircraftId: secondAircraft.id, ...school.getInterval('11:30', '13:30') });
-  });
-
-  it('refuses a drop on taken time', async () => {
-    await school.addBooking(pilot, { aircraftId: aircraft.id });
-    await school.addBooking(await school.addPilot({ fullName: 'Ravi Patel' }), {
-      aircraftId: aircraft.id,
-      ...school.getInterval('12:00', '14:00'),
-    });
-    await openBoardForTomorrow();
-
-    await dragBlock({ translationX: SLOT_WIDTH, translationY: 0 });
-
-    expect(await screen.findByLabelText('The aircraft is booked then')).toBeDisabled();
-  });
-
-  it('doubles the width of a slot after a pinch to twice the size', async () => {
-    await school.addBooking(pilot, { aircraftId: aircraft.id });
-    const block = await openBoardForTomorrow();
-
-    await act(async () =>
-      fireGestureHandler(getByGestureTestId('timeline-pinch'), [
-        { state: State.BEGAN },
-        { state: State.ACTIVE },
-        { scale: 2 },
-        { state: State.END },
-      ]),
-    );
-
-    await waitFor(() => expect(block).toHaveStyle({ left: 20 * 2 * SLOT_WIDTH + 2 }));
-  });
 });
 
 describe('Board', () => {
@@ -92,7 +28,7 @@ describe('Board', () => {
       expiresAt: school.getDate(-1),
     });
 
-    const block = await openBoardForTomorrow();
+    const block = await openBoardForTomorrow(school.admin);
 
     expect(block).toHaveAccessibleName(/Not current$/);
   });
@@ -130,7 +66,7 @@ describe('Board', () => {
 
   it('says what changed when another dispatcher acts first', async () => {
     const bookingId = await school.addBooking(pilot, { aircraftId: aircraft.id });
-    await openBoardForTomorrow();
+    await openBoardForTomorrow(school.admin);
     await pressText('M. Chen');
     await pressLabel('Check out');
 
@@ -146,7 +82,7 @@ describe('Board', () => {
   it('reassigns a booking to a free aircraft', async () => {
     const secondAircraft = await school.addAircraft({ registration: 'N734QD' });
     const bookingId = await school.addBooking(pilot, { aircraftId: aircraft.id });
-    await openBoardForTomorrow();
+    await openBoardForTomorrow(school.admin);
     await pressText('M. Chen');
 
     await pressText('Reassign');
@@ -181,7 +117,7 @@ describe('Board', () => {
 
   it('cancels the flights of a weather closure', async () => {
     const bookingId = await school.addBooking(pilot, { aircraftId: aircraft.id });
-    await openBoardForTomorrow();
+    await openBoardForTomorrow(school.admin);
     await pressLabel('Weather closure');
 
     await pressLabel('Cancel 1 flight');

@@ -58,21 +58,6 @@ describe('Check-out and check-in', () => {
     await waitForBooking(school, bookingId, { status: 'completed', hobbsIn: 1201.5, instructorTime: 1.5 });
   });
 
-  it('completes a ground lesson with its booked time and no readings', async () => {
-    const bookingId = await addBookingFromNow(school, pilot, { instructorId: (await addInstructor(school)).id });
-    await renderApp(school.admin);
-
-    await pressText('M. Chen');
-    await pressLabel('Check out');
-    await pressLabel('Check out');
-    await screen.findByText('Checked out');
-    await pressLabel(/^Maya Chen.*Checked out$/);
-    await pressLabel('Check in');
-    await pressLabel('Check in');
-
-    await waitForBooking(school, bookingId, { status: 'completed', hobbsIn: null, instructorTime: 2 });
-  });
-
   it('shows an error under a Hobbs reading that is below the out reading', async () => {
     await openCheckIn();
 

@@ -11,7 +11,7 @@ import {
   TIME_ZONE,
   TOMORROW,
 } from '../../../test/builders.js';
-import { checkBookingEligibility } from '../../booking/directory.js';
+import { checkBookingEligibility } from '../../booking/recordLookup.js';
 import { findTimeViolation } from '../../booking/timeLimits.js';
 import { HOUR_MS, MINUTE_MS, SLOT_MS } from '../../time/duration.js';
 import { getDateRangeInterval, hasOverlap } from '../../time/slots.js';
@@ -63,7 +63,7 @@ const scheduleArbitrary = fc
       }),
       { minLength: 10, maxLength: 30 },
     ),
-    blocks: fc.array(
+    unavailableTimes: fc.array(
       fc.record({
         interval: intervalArbitrary,
         resourceId: fc.constantFrom(...AIRCRAFT_IDS, ...INSTRUCTOR_IDS, 'all_flights', 'solo_flights'),
@@ -84,7 +84,7 @@ function listConflicts(draft, bookings) {
     .filter((booking) => listResourceIds(booking).some((id) => listResourceIds(draft).includes(id)));
 }
 
-function buildSchedule({ aircraftList, pilots, drafts, blocks }) {
+function buildSchedule({ aircraftList, pilots, drafts, unavailableTimes }) {
   const bookings = [];
   for (const { interval, ...resources } of drafts) {
     const booking = buildBooking({ id: `booking${bookings.length}`, ...interval, ...resources });
@@ -92,7 +92,9 @@ function buildSchedule({ aircraftList, pilots, drafts, blocks }) {
       bookings.push(booking);
     }
   }
-  const unavailabilities = blocks.map(({ interval, resourceId }) => buildUnavailability({ ...interval, resourceId }));
+  const unavailabilities = unavailableTimes.map(({ interval, resourceId }) =>
+    buildUnavailability({ ...interval, resourceId }),
+  );
   const profiles = [...pilots, ...INSTRUCTOR_IDS.map((id) => buildPilot({ id, role: 'instructor' }))];
   const indexById = (records) => new Map(records.map((record) => [record.id, record]));
   const range = getDateRangeInterval(DATES[0], DATES.at(-1), TIME_ZONE);
@@ -101,7 +103,7 @@ function buildSchedule({ aircraftList, pilots, drafts, blocks }) {
     bookings,
     unavailabilities,
     busyIndex: buildBusyIndex({ knownBookings: bookings, unavailabilities, range, timeZone: TIME_ZONE }),
-    directory: {
+    recordLookup: {
       aircraftById: indexById(aircraftList),
       profilesById: indexById(profiles),
       currencyDefinitions: [],
@@ -110,10 +112,10 @@ function buildSchedule({ aircraftList, pilots, drafts, blocks }) {
   };
 }
 
-function expectBookable(draft, { bookings, unavailabilities, directory }) {
+function expectBookable(draft, { bookings, unavailabilities, recordLookup }) {
   expect(listConflicts(draft, bookings)).toEqual([]);
-  expect(unavailabilities.filter((block) => isBlockedBy(draft, block, TIME_ZONE))).toEqual([]);
-  expect(checkBookingEligibility(draft, directory).failureCodes).toEqual([]);
+  expect(unavailabilities.filter((unavailability) => isBlockedBy(draft, unavailability, TIME_ZONE))).toEqual([]);
+  expect(checkBookingEligibility(draft, recordLookup).failureCodes).toEqual([]);
   expect(draft.instructorId).not.toBe(draft.memberId);
 }
 
@@ -149,7 +151,7 @@ describe('proposeReplacements', () => {
     expect.hasAssertions();
     fc.assert(
       fc.property(scheduleArbitrary, (schedule) => {
-        const getType = (aircraftId) => schedule.directory.aircraftById.get(aircraftId).type;
+        const getType = (aircraftId) => schedule.recordLookup.aircraftById.get(aircraftId).type;
         const proposals = proposeReplacements({ ...schedule, field: 'aircraftId' });
 
         for (const { booking, replacementId } of proposals.filter((proposal) => proposal.replacementId)) {
@@ -172,7 +174,7 @@ describe('findNextFreeTimes', () => {
     expect.hasAssertions();
     fc.assert(
       fc.property(scheduleArbitrary, requestArbitrary, (schedule, { slotCount, elapsedMinutes, instructorId }) => {
-        const { profilesById } = schedule.directory;
+        const { profilesById } = schedule.recordLookup;
         const organization = buildOrganization({ maxDaysAhead: 1 });
         const context = buildContext({ organization, now: FIRST_INSTANT + elapsedMinutes * MINUTE_MS });
         const search = {

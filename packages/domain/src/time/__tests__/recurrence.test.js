@@ -31,30 +31,32 @@ describe('expandUnavailability', () => {
   const range = getDateRangeInterval('2027-03-11', '2027-03-18', TIME_ZONE);
 
   it('keeps the wall time across a daylight saving change', () => {
-    const block = buildUnavailability({ rrule: 'FREQ=WEEKLY;BYDAY=TH' });
+    const unavailability = buildUnavailability({ rrule: 'FREQ=WEEKLY;BYDAY=TH' });
 
-    expect(expandUnavailability(block, range, TIME_ZONE)).toEqual([
+    expect(expandUnavailability(unavailability, range, TIME_ZONE)).toEqual([
       buildInterval('13:00', '15:00', '2027-03-11'),
       buildInterval('13:00', '15:00', '2027-03-18'),
     ]);
   });
 
   it('omits a skipped occurrence', () => {
-    const block = buildUnavailability({ rrule: 'FREQ=WEEKLY;BYDAY=TH', skippedDates: ['2027-03-11'] });
+    const unavailability = buildUnavailability({ rrule: 'FREQ=WEEKLY;BYDAY=TH', skippedDates: ['2027-03-11'] });
 
-    expect(expandUnavailability(block, range, TIME_ZONE)).toEqual([buildInterval('13:00', '15:00', '2027-03-18')]);
+    expect(expandUnavailability(unavailability, range, TIME_ZONE)).toEqual([
+      buildInterval('13:00', '15:00', '2027-03-18'),
+    ]);
   });
 
   it.each([
     ['2027-04-05', []],
     ['2027-04-12', [buildInterval('12:00', '24:00', '2027-04-12')]],
   ])('gives the free time on %s under a block from April 1 00:30 to April 12 12:00', (date, expected) => {
-    const block = buildUnavailability({
+    const unavailability = buildUnavailability({
       startAt: buildInstant('00:30', '2027-04-01'),
       endAt: buildInstant('12:00', '2027-04-12'),
     });
     const day = getDayInterval(date, TIME_ZONE);
 
-    expect(listFreeIntervals(day, expandUnavailability(block, day, TIME_ZONE))).toEqual(expected);
+    expect(listFreeIntervals(day, expandUnavailability(unavailability, day, TIME_ZONE))).toEqual(expected);
   });
 });

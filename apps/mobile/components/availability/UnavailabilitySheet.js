@@ -2,25 +2,25 @@ import { DAY_MS, expandUnavailability, formatDate, getLocalDate, LIMITS } from '
 import { useState } from 'react';
 import { useNow, useSession } from '../../hooks/useSession';
 import { deleteUnavailability, skipOccurrence } from '../../lib/api/availability';
-import { describeBlock } from '../../lib/text/availabilityText';
+import { describeUnavailability } from '../../lib/text/availabilityText';
 import { joinParts } from '../../lib/text/commonText';
 import { ActionTile, Card, ConfirmSheet, ExpandableList, ListRow, RequestButton, Row, Section, Sheet } from '../ui';
 
 const OCCURRENCE_LOOKAHEAD_MS = LIMITS.maxDaysAhead * DAY_MS;
 
-/** Edits or deletes a block, or skips one date of a weekly one. */
-export function BlockSheet({ block, onEdit, onClose }) {
+/** Edits or deletes an unavailability, or skips one date of a weekly one. */
+export function UnavailabilitySheet({ unavailability, onEdit, onClose }) {
   const { timeZone } = useSession();
   const now = useNow();
   const [isDeleting, setIsDeleting] = useState(false);
-  const { title, detail } = describeBlock(block, timeZone);
-  const occurrences = block.rrule
-    ? expandUnavailability(block, { startAt: now, endAt: now + OCCURRENCE_LOOKAHEAD_MS }, timeZone)
+  const { title, detail } = describeUnavailability(unavailability, timeZone);
+  const occurrences = unavailability.rrule
+    ? expandUnavailability(unavailability, { startAt: now, endAt: now + OCCURRENCE_LOOKAHEAD_MS }, timeZone)
     : [];
 
   function handleEdit() {
     onClose();
-    onEdit(block);
+    onEdit(unavailability);
   }
 
   function renderOccurrence({ startAt }) {
@@ -30,7 +30,7 @@ export function BlockSheet({ block, onEdit, onClose }) {
         label="Skip"
         accessibilityLabel={`Skip ${formatDate(date)}`}
         request={skipOccurrence}
-        input={{ unavailabilityId: block.id, date }}
+        input={{ unavailabilityId: unavailability.id, date }}
         successMessage={`${formatDate(date)} is free to book`}
       />
     );
@@ -46,7 +46,7 @@ export function BlockSheet({ block, onEdit, onClose }) {
         confirmLabel="Delete block"
         isDestructive
         request={deleteUnavailability}
-        input={{ unavailabilityId: block.id }}
+        input={{ unavailabilityId: unavailability.id }}
         successMessage="Block deleted"
         onClose={onClose}
       />

@@ -3,12 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useSession } from './useSession';
 
 /** Returns the function that takes staff to the affected bookings after a squawk that grounds its aircraft. */
-export function useOfferRepair() {
+export function useOfferReplacements() {
   const navigation = useNavigation();
   const { member } = useSession();
   return ({ aircraftId, isGrounding }) => {
     if (isGrounding && isStaff(member)) {
-      navigation.navigate('RepairSchedule', { aircraftId });
+      navigation.navigate('ReplaceResource', { aircraftId });
     }
   };
 }

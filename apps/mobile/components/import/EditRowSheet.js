@@ -16,7 +16,7 @@ const MEDICAL_CLASS_OPTIONS = [...toOptions(MEDICAL_CLASS_LABELS), { value: null
 const BASIC_FIELDS = ['fullName', 'email', 'billingAccountNo', 'role'];
 
 /** Edits the basic fields of an import row, and each other field that has an error. */
-export function FixRowSheet({ row, onSave, onClose }) {
+export function EditRowSheet({ row, onSave, onClose }) {
   const today = useToday();
   const form = useSchemaForm(importRowSchema, omit(row, ['errors', 'errorCodes']));
   const errorFields = row.errors.flatMap(({ field }) =>

@@ -1,14 +1,14 @@
 import { useSubscription } from '../../hooks/useSubscription';
 import { getBookingQuery } from '../../lib/api/bookings';
-import { BookingSheet } from '../dispatch/BookingSheet';
-import { CheckInSheet } from '../dispatch/CheckInSheet';
-import { CheckOutSheet } from '../dispatch/CheckOutSheet';
-import { CorrectionSheet } from '../dispatch/CorrectionSheet';
-import { DeclineSheet } from '../dispatch/DeclineSheet';
-import { ExtendSheet } from '../dispatch/ExtendSheet';
-import { ReassignSheet } from '../dispatch/ReassignSheet';
-import { SimpleActionSheet } from '../dispatch/SimpleActionSheet';
-import { CancelSheet } from './CancelSheet';
+import { CancelSheet } from '../booking/CancelSheet';
+import { BookingSheet } from './BookingSheet';
+import { CheckInSheet } from './CheckInSheet';
+import { CheckOutSheet } from './CheckOutSheet';
+import { CorrectionSheet } from './CorrectionSheet';
+import { DeclineSheet } from './DeclineSheet';
+import { ExtendSheet } from './ExtendSheet';
+import { ReassignSheet } from './ReassignSheet';
+import { SimpleActionSheet } from './SimpleActionSheet';
 
 const SHEET_BY_ACTION = {
   view: BookingSheet,

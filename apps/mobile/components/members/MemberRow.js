@@ -4,14 +4,14 @@ import { getWarningTitle, TONE_BY_STATUS } from '../../lib/text/currencyText';
 import { Avatar, ListRow, StatusChip, Text } from '../ui';
 
 /** A member or profile in a list, with their most urgent currency `warning`. */
-export const PersonRow = memo(function PersonRow({ person, warning, chipLabel, chipTone, onSelect }) {
+export const MemberRow = memo(function MemberRow({ member, warning, chipLabel, chipTone, onSelect }) {
   return (
     <ListRow
-      leading={<Avatar fullName={person.fullName} />}
-      title={person.fullName}
-      detail={joinParts(ROLE_LABELS[person.role], person.billingAccountNo)}
+      leading={<Avatar fullName={member.fullName} />}
+      title={member.fullName}
+      detail={joinParts(ROLE_LABELS[member.role], member.billingAccountNo)}
       status={chipLabel && <StatusChip label={chipLabel} tone={chipTone} />}
-      onPress={() => onSelect(person.id)}
+      onPress={() => onSelect(member.id)}
     >
       {warning && (
         <Text variant="detailStrong" color={TONE_BY_STATUS[warning.status]}>

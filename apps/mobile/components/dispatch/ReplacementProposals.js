@@ -19,7 +19,7 @@ import {
 import { ProposalSheet } from './ProposalSheet';
 import { UnmovedBookings } from './UnmovedBookings';
 
-export function RepairProposals({ title, bookings, field, submission }) {
+export function ReplacementProposals({ title, bookings, field, submission }) {
   const { timeZone } = useSession();
   const subscription = useReplacementData(bookings);
   const [overrides, setOverrides] = useState({});
@@ -28,11 +28,12 @@ export function RepairProposals({ title, bookings, field, submission }) {
   if (!subscription.data) {
     return <PendingScreen title={title} source={subscription} />;
   }
-  const { busyIndex, directory } = subscription.data;
-  const proposals = proposeReplacements({ bookings, field, busyIndex, directory, overrides }).map((proposal) => ({
+  const { busyIndex, recordLookup } = subscription.data;
+  const proposals = proposeReplacements({ bookings, field, busyIndex, recordLookup, overrides }).map((proposal) => ({
     ...proposal,
-    pilotName: directory.profilesById.get(proposal.booking.memberId).fullName,
-    replacementName: proposal.replacementId && buildReplacementOption(field, proposal.replacementId, directory).label,
+    pilotName: recordLookup.profilesById.get(proposal.booking.memberId).fullName,
+    replacementName:
+      proposal.replacementId && buildReplacementOption(field, proposal.replacementId, recordLookup).label,
   }));
   const moves = proposals.filter(({ replacementId }) => replacementId);
   const editedProposal = proposals.find(({ booking }) => booking.id === editedBookingId);
@@ -84,7 +85,7 @@ export function RepairProposals({ title, bookings, field, submission }) {
       {editedProposal && (
         <ProposalSheet
           proposal={editedProposal}
-          search={{ field, directory, busyIndex: reserveReplacements(busyIndex, proposals) }}
+          search={{ field, recordLookup, busyIndex: reserveReplacements(busyIndex, proposals) }}
           onSelect={(replacementId) => setOverrides({ ...overrides, [editedBookingId]: replacementId })}
           onClose={() => setEditedBookingId(null)}
         />

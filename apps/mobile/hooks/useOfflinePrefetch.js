@@ -3,8 +3,8 @@ import { useSession } from './useSession';
 import { useStudentProfilesQuery } from './useStudentProfilesQuery';
 import { usePrefetch } from './useSubscription';
 
-/** Keeps the stored copies of the member's currency and students fresh, whether or not a screen shows them. */
-export function useOfflineCopies() {
+/** Keeps the cache entries of the member's currency and students current, whether or not a screen shows them. */
+export function useOfflinePrefetch() {
   const { member, sessionDate } = useSession();
   usePrefetch({ ...getCurrencyRecordQueries(member.id, sessionDate), students: useStudentProfilesQuery(true) });
 }

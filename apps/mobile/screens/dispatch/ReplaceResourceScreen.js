@@ -1,7 +1,7 @@
 import { SCHEDULED_STATUSES } from '@ramplight/domain';
 import { useState } from 'react';
-import { RepairOutcomes } from '../../components/dispatch/RepairOutcomes';
-import { RepairProposals } from '../../components/dispatch/RepairProposals';
+import { ReplacementProposals } from '../../components/dispatch/ReplacementProposals';
+import { ReplacementResults } from '../../components/dispatch/ReplacementResults';
 import { Button, EmptyState, PendingScreen, ProgressScreen, Screen } from '../../components/ui';
 import { useNow, useSessionStart } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
@@ -15,7 +15,7 @@ const TITLE = 'Repair the schedule';
  * Proposes a replacement for each booking of `params.aircraftId` or `params.instructorId`, optionally only those in
  * `params.bookingIds`.
  */
-export function RepairScheduleScreen({ navigation, route }) {
+export function ReplaceResourceScreen({ navigation, route }) {
   const { aircraftId, instructorId, bookingIds } = route.params;
   const now = useNow();
   const sessionStart = useSessionStart();
@@ -53,7 +53,7 @@ export function RepairScheduleScreen({ navigation, route }) {
   }
   if (outcomes) {
     return (
-      <RepairOutcomes
+      <ReplacementResults
         title={TITLE}
         outcomes={outcomes}
         remainingCount={bookings.length}
@@ -74,5 +74,5 @@ export function RepairScheduleScreen({ navigation, route }) {
       </Screen>
     );
   }
-  return <RepairProposals title={TITLE} bookings={bookings} field={field} submission={submission} />;
+  return <ReplacementProposals title={TITLE} bookings={bookings} field={field} submission={submission} />;
 }

@@ -5,8 +5,8 @@ import { useSession } from '../../hooks/useSession';
 import { Card, IconButton, MenuRow, Sheet } from '../ui';
 import { WalkInSheet } from './WalkInSheet';
 
-/** An admin adds, invites or imports people. A dispatcher adds a walk-in. */
-export function AddPeopleButton() {
+/** An admin adds, invites or imports members. A dispatcher adds a walk-in. */
+export function AddMembersButton() {
   const navigation = useNavigation();
   const { member } = useSession();
   const [isOpen, setIsOpen] = useState(false);

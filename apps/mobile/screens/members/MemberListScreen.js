@@ -1,7 +1,7 @@
 import { ROLES, STAFF_ROLES } from '@ramplight/domain';
 import { useCallback, useMemo, useState } from 'react';
-import { AddPeopleButton } from '../../components/members/AddPeopleButton';
-import { PersonRow } from '../../components/members/PersonRow';
+import { AddMembersButton } from '../../components/members/AddMembersButton';
+import { MemberRow } from '../../components/members/MemberRow';
 import {
   CardList,
   ChoiceChip,
@@ -12,7 +12,7 @@ import {
   SearchField,
 } from '../../components/ui';
 import { useCurrencyWarnings } from '../../hooks/useCurrencyWarnings';
-import { usePeopleSearch } from '../../hooks/usePeopleSearch';
+import { useMemberSearch } from '../../hooks/useMemberSearch';
 import { useNow } from '../../hooks/useSession';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getMembersQuery, getProfilesQuery } from '../../lib/api/members';
@@ -27,25 +27,25 @@ const ROLE_FILTERS = [
   { label: 'Staff', roles: STAFF_ROLES },
 ];
 
-export function PeopleScreen({ navigation }) {
+export function MemberListScreen({ navigation }) {
   const now = useNow();
   const [roleFilter, setRoleFilter] = useState(ROLE_FILTERS[0]);
   const subscription = useSubscription({ members: getMembersQuery(), profiles: getProfilesQuery() });
   const { members, profiles } = subscription.data ?? {};
-  const people = useMemo(
+  const listedMembers = useMemo(
     () => members?.filter(({ role, isDeleted }) => !isDeleted && roleFilter.roles.includes(role)) ?? [],
     [members, roleFilter],
   );
   const warnings = useCurrencyWarnings(profiles);
-  const { searchText, setSearchText, matches } = usePeopleSearch(people);
+  const { searchText, setSearchText, matches } = useMemberSearch(listedMembers);
   const handleSelect = useCallback((memberId) => navigation.navigate('MemberDetail', { memberId }), [navigation]);
 
-  function renderPerson(person) {
-    const chip = getAccessChip(person, now);
+  function renderMember(member) {
+    const chip = getAccessChip(member, now);
     return (
-      <PersonRow
-        person={person}
-        warning={person.active ? warnings.get(person.id) : undefined}
+      <MemberRow
+        member={member}
+        warning={member.active ? warnings.get(member.id) : undefined}
         chipLabel={chip?.label}
         chipTone={chip?.tone}
         onSelect={handleSelect}
@@ -77,12 +77,12 @@ export function PeopleScreen({ navigation }) {
       title="People"
       isScrollable={false}
       subscription={subscription}
-      actions={<AddPeopleButton />}
+      actions={<AddMembersButton />}
       toolbar={toolbar}
     >
       <CardList
         sections={[{ items: matches }]}
-        renderRow={renderPerson}
+        renderRow={renderMember}
         emptyState={
           <EmptyState
             icon="account-search-outline"

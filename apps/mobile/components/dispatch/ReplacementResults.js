@@ -4,7 +4,7 @@ import { formatCount, joinParts } from '../../lib/text/commonText';
 import { describeKnownConflict } from '../../lib/text/errorMessages';
 import { Button, Card, Icon, ListRow, Notice, Screen } from '../ui';
 
-export function RepairOutcomes({ title, outcomes, remainingCount, onReview, onDone }) {
+export function ReplacementResults({ title, outcomes, remainingCount, onReview, onDone }) {
   const { timeZone } = useSession();
   const movedCount = outcomes.filter(({ error }) => !error).length;
 

@@ -11,19 +11,19 @@ import {
 const FIRST_ACCOUNT_NO = 10401;
 
 function createGroupAdder(school) {
-  let personCount = 0;
+  let memberCount = 0;
   const toDate = (dayOffset) => (dayOffset === null ? null : school.getDate(dayOffset));
 
-  return async function addGroup(role, people) {
+  return async function addGroup(role, entries) {
     const members = [];
-    for (const person of people) {
-      personCount += 1;
-      const { medicalDays = 120 + personCount * 23, reviewDays = -30 - personCount * 11, ...fields } = person;
+    for (const entry of entries) {
+      memberCount += 1;
+      const { medicalDays = 120 + memberCount * 23, reviewDays = -30 - memberCount * 11, ...fields } = entry;
       const member = await school.addPilot({
         role,
-        email: `${person.fullName.split(' ')[0].toLowerCase()}@example.com`,
-        phone: `303-555-01${String(personCount).padStart(2, '0')}`,
-        billingAccountNo: String(FIRST_ACCOUNT_NO + personCount),
+        email: `${entry.fullName.split(' ')[0].toLowerCase()}@example.com`,
+        phone: `303-555-01${String(memberCount).padStart(2, '0')}`,
+        billingAccountNo: String(FIRST_ACCOUNT_NO + memberCount),
         password: DEMO_PASSWORD,
         medicalExpiresAt: toDate(medicalDays),
         flightReviewDate: role === 'student' ? null : toDate(reviewDays),
@@ -63,19 +63,19 @@ async function addCurrencyRecords(school, { pilots, students, instructors }) {
 }
 
 /** Adds the members of the demo school. The first member of each group has that role's printed login. */
-export async function addPeople(school) {
+export async function addMembers(school) {
   const addGroup = createGroupAdder(school);
-  const toPeople = (names, fields) => names.map((fullName) => ({ fullName, ...fields }));
+  const toMembers = (names, fields) => names.map((fullName) => ({ fullName, ...fields }));
 
   const [dispatcher] = await addGroup('dispatcher', [DEMO_LOGINS.dispatcher]);
-  const people = {
+  const members = {
     dispatcher,
-    instructors: await addGroup('instructor', [DEMO_LOGINS.instructor, ...toPeople(OTHER_INSTRUCTORS)]),
-    pilots: await addGroup('pilot', [DEMO_LOGINS.pilot, ...toPeople(CURRENT_PILOTS)]),
-    students: await addGroup('student', [DEMO_LOGINS.student, ...toPeople(OTHER_STUDENTS)]),
+    instructors: await addGroup('instructor', [DEMO_LOGINS.instructor, ...toMembers(OTHER_INSTRUCTORS)]),
+    pilots: await addGroup('pilot', [DEMO_LOGINS.pilot, ...toMembers(CURRENT_PILOTS)]),
+    students: await addGroup('student', [DEMO_LOGINS.student, ...toMembers(OTHER_STUDENTS)]),
     pilotsWithWarnings: await addGroup('pilot', PILOTS_WITH_WARNINGS),
   };
-  await addGroup('pilot', toPeople(UNINVITED_PILOTS, { userId: null, password: null, billingAccountNo: null }));
-  await addCurrencyRecords(school, people);
-  return people;
+  await addGroup('pilot', toMembers(UNINVITED_PILOTS, { userId: null, password: null, billingAccountNo: null }));
+  await addCurrencyRecords(school, members);
+  return members;
 }

@@ -6,19 +6,19 @@ function normalizeText(text) {
 }
 
 /** Filters members or profiles by name, e-mail and account number, ignoring case, accents and word order. */
-export function usePeopleSearch(people) {
+export function useMemberSearch(members) {
   const [searchText, setSearchText] = useState('');
   const searchIndex = useMemo(
     () =>
-      people.map((person) => ({
-        person,
-        text: normalizeText([person.fullName, person.email, person.billingAccountNo].join(' ')),
+      members.map((member) => ({
+        member,
+        text: normalizeText([member.fullName, member.email, member.billingAccountNo].join(' ')),
       })),
-    [people],
+    [members],
   );
   const matches = useMemo(() => {
     const words = normalizeText(searchText).split(/[\s,]+/);
-    return searchIndex.filter(({ text }) => words.every((word) => text.includes(word))).map(({ person }) => person);
+    return searchIndex.filter(({ text }) => words.every((word) => text.includes(word))).map(({ member }) => member);
   }, [searchIndex, searchText]);
   return { searchText, setSearchText, matches };
 }

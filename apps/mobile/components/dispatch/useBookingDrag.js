@@ -36,10 +36,10 @@ function buildDraft(rows, { booking, rowIndex }, { slotCount, rowCount }) {
 
 /**
  * Long-press and drag for the whole board with one gesture. The UI thread snaps the offset to slots and rows and moves
- * the preview through `previewStyle`; React hears only of each new snapped offset. `drag` is
+ * the preview through `previewStyle`; React receives only each new snapped offset. `drag` is
  * { booking, rowIndex, draft, isDropped }, and a dropped one stays until `clearDrag`.
  */
-export function useBlockDrag({ rows, scale, isEnabled }) {
+export function useBookingDrag({ rows, scale, isEnabled }) {
   const { device } = useServices();
   const [state, setState] = useState(null);
   const offset = useSharedValue(NO_OFFSET);

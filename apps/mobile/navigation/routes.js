@@ -1,0 +1,145 @@
+import { isAdmin, isInstructorOrStaff, isStaff } from '@ramplight/domain';
+import { AircraftDetailScreen } from '../screens/aircraft/AircraftDetailScreen';
+import { AircraftListScreen } from '../screens/aircraft/AircraftListScreen';
+import { EditAircraftScreen } from '../screens/aircraft/EditAircraftScreen';
+import { AcceptInviteScreen } from '../screens/auth/AcceptInviteScreen';
+import { CompleteSignInScreen } from '../screens/auth/CompleteSignInScreen';
+import { RequestLinkScreen } from '../screens/auth/RequestLinkScreen';
+import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { AvailabilityScreen } from '../screens/availability/AvailabilityScreen';
+import { EditUnavailabilityScreen } from '../screens/availability/EditUnavailabilityScreen';
+import { BookFlightScreen } from '../screens/booking/BookFlightScreen';
+import { BookingDetailScreen } from '../screens/booking/BookingDetailScreen';
+import { ConfirmBookingScreen } from '../screens/booking/ConfirmBookingScreen';
+import { MyScheduleScreen } from '../screens/booking/MyScheduleScreen';
+import { RebookScreen } from '../screens/booking/RebookScreen';
+import { WeeklySeriesScreen } from '../screens/booking/WeeklySeriesScreen';
+import { CurrencyDefinitionsScreen } from '../screens/currency/CurrencyDefinitionsScreen';
+import { CurrencyScreen } from '../screens/currency/CurrencyScreen';
+import { LandingsScreen } from '../screens/currency/LandingsScreen';
+import { StudentsScreen } from '../screens/currency/StudentsScreen';
+import { DispatchScreen } from '../screens/dispatch/DispatchScreen';
+import { ReplaceResourceScreen } from '../screens/dispatch/ReplaceResourceScreen';
+import { RequestsScreen } from '../screens/dispatch/RequestsScreen';
+import { WeatherClosureScreen } from '../screens/dispatch/WeatherClosureScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { MoreScreen } from '../screens/settings/MoreScreen';
+import { MemberListScreen } from '../screens/members/MemberListScreen';
+import { NotificationsScreen } from '../screens/home/NotificationsScreen';
+import { NotificationSettingsScreen } from '../screens/settings/NotificationSettingsScreen';
+import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
+import { RulesScreen } from '../screens/settings/RulesScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { MemberDetailScreen } from '../screens/members/MemberDetailScreen';
+import { SetupScreen } from '../screens/settings/SetupScreen';
+import { EditMemberScreen } from '../screens/members/EditMemberScreen';
+import { InviteMembersScreen } from '../screens/members/InviteMembersScreen';
+import { DeletionRequestsScreen } from '../screens/members/DeletionRequestsScreen';
+import { EditRulesScreen } from '../screens/settings/EditRulesScreen';
+import { BillingLinkScreen } from '../screens/settings/BillingLinkScreen';
+import { ImportScreen } from '../screens/import/ImportScreen';
+import { ExportScreen } from '../screens/import/ExportScreen';
+import { ReportsScreen } from '../screens/reports/ReportsScreen';
+
+// Every route of the app. `params` describes each parameter as a JSDoc type; a trailing "=" marks an optional one.
+
+export const AUTH_ROUTES = {
+  SignIn: { component: SignInScreen },
+  RequestLink: { component: RequestLinkScreen, params: { kind: "'signIn'|'passwordReset'", email: 'string' } },
+};
+
+/** The screens that an e-mailed link opens, by link name. They get `params` as `link.parameters`. */
+export const LINK_ROUTES = {
+  invite: { component: AcceptInviteScreen, params: { token: 'string' } },
+  'sign-in': { component: CompleteSignInScreen, params: { oobCode: 'string' } },
+  'reset-password': { component: ResetPasswordScreen, params: { oobCode: 'string' } },
+};
+
+const BOOK_TAB = { name: 'Book', icon: 'airplane-plus', component: BookFlightScreen };
+const MORE_TAB = { name: 'More', icon: 'dots-horizontal', component: MoreScreen };
+
+const PILOT_TABS = [
+  { name: 'Home', icon: 'home-variant', component: HomeScreen },
+  BOOK_TAB,
+  { name: 'Schedule', icon: 'calendar-month-outline', component: MyScheduleScreen },
+  { name: 'Currency', icon: 'shield-check', component: CurrencyScreen },
+  MORE_TAB,
+];
+
+const STAFF_TABS = [
+  { name: 'Dispatch', icon: 'chart-gantt', component: DispatchScreen },
+  BOOK_TAB,
+  { name: 'Aircraft', icon: 'airplane', component: AircraftListScreen },
+  { name: 'People', icon: 'account-group', component: MemberListScreen },
+  MORE_TAB,
+];
+
+const MEMBER_ROUTES = {
+  ChooseTime: { component: BookFlightScreen, params: { movedBooking: 'Booking=', search: 'object=' } },
+  Rebook: { component: RebookScreen, params: { bookingId: 'string' } },
+  ConfirmBooking: {
+    component: ConfirmBookingScreen,
+    params: { draft: 'BookingDraft', movedBooking: 'Booking=', isFromGrid: 'boolean=', hadConflict: 'boolean=' },
+  },
+  WeeklySeries: { component: WeeklySeriesScreen, params: { draft: 'BookingDraft' } },
+  BookingDetail: { component: BookingDetailScreen, params: { bookingId: 'string' } },
+  Landings: { component: LandingsScreen, params: { memberId: 'string', kind: "'day_landings'|'night_landings'" } },
+  Notifications: { component: NotificationsScreen },
+  Settings: { component: SettingsScreen },
+  NotificationSettings: { component: NotificationSettingsScreen },
+  Rules: { component: RulesScreen },
+  Privacy: { component: PrivacyScreen },
+};
+
+const INSTRUCTOR_AND_STAFF_ROUTES = {
+  Students: { component: StudentsScreen },
+  MemberCurrency: { component: CurrencyScreen, params: { memberId: 'string' } },
+  Availability: { component: AvailabilityScreen, params: { memberId: 'string=', aircraftId: 'string=' } },
+  EditUnavailability: {
+    component: EditUnavailabilityScreen,
+    params: { memberId: '?string', aircraftId: '?string', unavailability: 'Unavailability=' },
+  },
+};
+
+const STAFF_ROUTES = {
+  Home: { component: HomeScreen },
+  Schedule: { component: MyScheduleScreen },
+  Currency: { component: CurrencyScreen },
+  AircraftDetail: { component: AircraftDetailScreen, params: { aircraftId: 'string' } },
+  MemberDetail: { component: MemberDetailScreen, params: { memberId: 'string' } },
+  Requests: { component: RequestsScreen },
+  ReplaceResource: {
+    component: ReplaceResourceScreen,
+    params: { aircraftId: 'string=', instructorId: 'string=', bookingIds: 'string[]=' },
+  },
+  WeatherClosure: { component: WeatherClosureScreen, params: { date: 'string=' } },
+};
+
+const ADMIN_ROUTES = {
+  Setup: { component: SetupScreen },
+  EditAircraft: { component: EditAircraftScreen, params: { aircraftId: 'string=' } },
+  EditMember: { component: EditMemberScreen, params: { member: 'Member=' } },
+  InviteMembers: { component: InviteMembersScreen, params: { memberIds: 'string[]=' } },
+  DeletionRequests: { component: DeletionRequestsScreen },
+  CurrencyDefinitions: { component: CurrencyDefinitionsScreen },
+  EditRules: { component: EditRulesScreen },
+  BillingLink: { component: BillingLinkScreen },
+  Import: { component: ImportScreen },
+  Export: { component: ExportScreen },
+  Reports: { component: ReportsScreen },
+};
+
+export function listTabs(member) {
+  return isStaff(member) ? STAFF_TABS : PILOT_TABS;
+}
+
+/** Returns the routes that `member` can open above the route `Tabs`. */
+export function getStackRoutes(member) {
+  return {
+    ...MEMBER_ROUTES,
+    ...(isInstructorOrStaff(member) && INSTRUCTOR_AND_STAFF_ROUTES),
+    ...(isStaff(member) && STAFF_ROUTES),
+    ...(isAdmin(member) && ADMIN_ROUTES),
+  };
+}

@@ -1,0 +1,68 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { openBoardForTomorrow } from '../../test/navigation';
+import { createSchoolWithPilot, pressLabel, waitForBooking } from '../../test/renderApp';
+
+const SLOT_WIDTH = 34;
+const ROW_HEIGHT = 58;
+
+let school, aircraft, pilot;
+
+beforeEach(async () => {
+  ({ school, aircraft, pilot } = await createSchoolWithPilot());
+});
+
+describe('Board gestures', () => {
+  /** Drags from 10:15 on the first row. */
+  async function dragBooking(translation) {
+    const start = { x: 20.5 * SLOT_WIDTH, y: ROW_HEIGHT / 2 };
+    const events = [
+      { state: State.BEGAN, ...start },
+      { state: State.ACTIVE, ...start },
+      translation,
+      { state: State.END, ...translation },
+    ];
+    await act(async () => fireGestureHandler(getByGestureTestId('board-drag'), events));
+  }
+
+  it('snaps a dragged block to 30 minutes and to the row under it', async () => {
+    const secondAircraft = await school.addAircraft({ registration: 'N734QD' });
+    const bookingId = await school.addBooking(pilot, { aircraftId: aircraft.id });
+    await openBoardForTomorrow(school.admin);
+
+    await dragBooking({ translationX: 3.3 * SLOT_WIDTH, translationY: 0.8 * ROW_HEIGHT });
+    await pressLabel('Move booking');
+
+    await waitForBooking(school, bookingId, { aircraftId: secondAircraft.id, ...school.getInterval('11:30', '13:30') });
+  });
+
+  it('refuses a drop on taken time', async () => {
+    await school.addBooking(pilot, { aircraftId: aircraft.id });
+    await school.addBooking(await school.addPilot({ fullName: 'Ravi Patel' }), {
+      aircraftId: aircraft.id,
+      ...school.getInterval('12:00', '14:00'),
+    });
+    await openBoardForTomorrow(school.admin);
+
+    await dragBooking({ translationX: SLOT_WIDTH, translationY: 0 });
+
+    expect(await screen.findByLabelText('The aircraft is booked then')).toBeDisabled();
+  });
+
+  it('doubles the width of a slot after a pinch to twice the size', async () => {
+    await school.addBooking(pilot, { aircraftId: aircraft.id });
+    const block = await openBoardForTomorrow(school.admin);
+
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId('timeline-pinch'), [
+        { state: State.BEGAN },
+        { state: State.ACTIVE },
+        { scale: 2 },
+        { state: State.END },
+      ]),
+    );
+
+    await waitFor(() => expect(block).toHaveStyle({ left: 20 * 2 * SLOT_WIDTH + 2 }));
+  });
+});
