@@ -2,7 +2,7 @@ rules_version = '2';
 
 // A client writes only what it owns: its preferences, and `readAt` on its notifications. No rule grants a write because
 // of a role; staff act through the callables. A path without a rule (slots, private, invites, accountEmails,
-// emailRateLimits) is for the server alone.
+// emailRateLimits, users) is for the server alone.
 service cloud.firestore {
   match /databases/{database}/documents {
     match /users/{userId}/memberships/{orgId} {
@@ -25,6 +25,12 @@ service cloud.firestore {
 
       function isOwner(memberId) {
         return isActiveMember() && getMemberId() == memberId;
+      }
+
+      // An ID token stays valid for up to an hour after a password change has revoked it.
+      function isTokenCurrent() {
+        let userPath = /databases/$(database)/documents/users/$(request.auth.uid);
+        return !exists(userPath) || request.auth.token.auth_time * 1000 >= get(userPath).data.tokensValidFrom;
       }
 
       function hasRole(roles) {
@@ -81,7 +87,7 @@ service cloud.firestore {
 
       match /preferences/{memberId} {
         allow get: if isOwner(memberId);
-        allow create, update: if isOwner(memberId)
+        allow create, update: if isOwner(memberId) && isTokenCurrent()
           && request.resource.data.keys().hasOnly([
             'bookingChangeEmail', 'currencyEmail', 'currencyDevice', 'flightReminderDevice', 'standbyEmail',
             'organizationEmail'
@@ -91,9 +97,14 @@ service cloud.firestore {
 
       match /notifications/{notificationId} {
         allow read: if isOwner(resource.data.memberId);
-        allow update: if isOwner(resource.data.memberId)
+        allow update: if isOwner(resource.data.memberId) && isTokenCurrent()
           && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['readAt'])
           && request.resource.data.readAt is int;
+      }
+
+      // A member can listen for the receipt of a request that got no reply, before it exists.
+      match /requestReceipts/{requestId} {
+        allow get: if isActiveMember() && (resource == null || isOwner(resource.data.memberId));
       }
 
       match /billingDeliveries/{bookingId} {

@@ -1,4 +1,8 @@
-const SHARED_OPTIONS = { transform: {}, modulePathIgnorePatterns: ['<rootDir>/dist'] };
+const SHARED_OPTIONS = {
+  transform: {},
+  setupFilesAfterEnv: ['./test/errorLog.js'],
+  modulePathIgnorePatterns: ['<rootDir>/dist'],
+};
 
 export default {
   projects: [

@@ -8,6 +8,7 @@ const TEST_FILES = ['**/__tests__/**', 'apps/*/test/**', 'packages/*/test/**'];
 
 const DEV_IMPORTS = { group: ['**/dev/**', '@ramplight/dev'], message: 'Production code cannot import from dev/.' };
 const FIREBASE_IMPORTS = { group: ['firebase/*'], message: 'Only lib/api/ and firebase/ use the Firebase SDK.' };
+const NODE_IMPORTS = { group: ['node:*'], message: 'Node modules exist under Jest, but not on a phone.' };
 const SCREEN_IMPORTS = { group: ['**/screens/**', '**/navigation/**'], message: 'Imports run from screens down.' };
 const VIEW_IMPORTS = { group: ['**/components/**'], message: 'Imports run from components down.' };
 const HOOK_IMPORTS = { group: ['**/hooks/**', '**/stores/**'], message: 'Imports run from hooks down.' };
@@ -58,8 +59,8 @@ export default [
   { files: TEST_FILES, languageOptions: { globals: globals.jest } },
   restrictImports(['apps/**', 'packages/**'], []),
   restrictImports(['packages/domain/**'], [FRAMEWORK_IMPORTS]),
-  restrictImports(['apps/mobile/{screens,navigation}/**'], [FIREBASE_IMPORTS]),
-  restrictImports(['apps/mobile/components/**'], [FIREBASE_IMPORTS, SCREEN_IMPORTS]),
-  restrictImports(['apps/mobile/{hooks,stores}/**'], [FIREBASE_IMPORTS, SCREEN_IMPORTS, VIEW_IMPORTS]),
-  restrictImports(['apps/mobile/lib/**'], [SCREEN_IMPORTS, VIEW_IMPORTS, HOOK_IMPORTS]),
+  restrictImports(['apps/mobile/{screens,navigation}/**'], [NODE_IMPORTS, FIREBASE_IMPORTS]),
+  restrictImports(['apps/mobile/components/**'], [NODE_IMPORTS, FIREBASE_IMPORTS, SCREEN_IMPORTS]),
+  restrictImports(['apps/mobile/{hooks,stores}/**'], [NODE_IMPORTS, FIREBASE_IMPORTS, SCREEN_IMPORTS, VIEW_IMPORTS]),
+  restrictImports(['apps/mobile/lib/**'], [NODE_IMPORTS, SCREEN_IMPORTS, VIEW_IMPORTS, HOOK_IMPORTS]),
 ];

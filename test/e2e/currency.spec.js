@@ -11,6 +11,9 @@ test('acceptance 9: a flight review from 23 months and 10 days ago is amber unti
   const school = await School.create(services, { now });
   const pilot = await school.addPilot({ flightReviewDate: '2025-04-20', password: PASSWORD });
   await app.page.clock.setSystemTime(now);
+  await app.page.route(/handlePublicRequest/, (route) =>
+    route.fulfill({ json: { result: { now } }, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
   await app.signIn(pilot);
 
   await app.tapTab('Currency');

@@ -11,6 +11,7 @@ const CALLERS = [...MEMBERS, 'inactive', 'outsider', 'uninvited', 'signedOut'];
 const STAFF = ['dispatcher', 'admin'];
 const INSTRUCTORS_AND_STAFF = ['assigned', 'instructor', ...STAFF];
 const ORGANIZATION = 'organizations/school';
+const PASSWORD_CHANGED_AT = Date.parse('2027-01-01');
 const OWNER_FILTER = ['memberId', '==', 'owner'];
 
 /** For one document of each collection, who can get it and who can list the whole collection. */
@@ -33,7 +34,9 @@ const READ_ACCESS = [
   [`${ORGANIZATION}/billingDeliveries/record`, STAFF, STAFF],
   [`${ORGANIZATION}/importJobs/record`, ['admin'], ['admin']],
   [`${ORGANIZATION}/deletionRequests/owner`, ['owner', 'admin'], ['admin']],
+  [`${ORGANIZATION}/requestReceipts/record`, ['owner'], []],
   [`${ORGANIZATION}/slots/record`, [], []],
+  ['users/record', [], []],
   [`${ORGANIZATION}/private/billing`, [], []],
   ['invites/record', [], []],
   ['accountEmails/record', [], []],
@@ -52,6 +55,7 @@ async function seedDocuments(firestore) {
   const members = [
     ...ROLES.map((role) => ({ caller: role, role })),
     { caller: 'owner', role: 'pilot' },
+    { caller: 'revoked', role: 'pilot' },
     { caller: 'assigned', role: 'instructor' },
     { caller: 'inactive', role: 'admin', active: false },
     { caller: 'outsider', role: 'admin', orgId: 'other', memberId: 'owner' },
@@ -60,6 +64,8 @@ async function seedDocuments(firestore) {
     batch.set(firestore.doc(`users/${caller}-user/memberships/${orgId}`), { memberId, active: true });
     batch.set(firestore.doc(`organizations/${orgId}/members/${memberId}`), { role, active });
   }
+  batch.set(firestore.doc('users/revoked-user'), { tokensValidFrom: PASSWORD_CHANGED_AT });
+  batch.set(firestore.doc(`${ORGANIZATION}/notifications/revoked`), { memberId: 'revoked' });
   await batch.commit();
 }
 
@@ -145,6 +151,26 @@ describe("queries for one member's documents", () => {
       ).toEqual([]);
     },
   );
+});
+
+describe.each([
+  ['preferences/revoked', { currencyEmail: false }],
+  ['notifications/revoked', { readAt: 1 }],
+])('a write to %s after a password change', (path, data) => {
+  const writeAs = (signedInAt) =>
+    environment
+      .authenticatedContext('revoked-user', { auth_time: signedInAt / 1000 })
+      .firestore()
+      .doc(`${ORGANIZATION}/${path}`)
+      .set(data, { merge: true });
+
+  it('is refused with an earlier token', async () => {
+    expect(await isAllowed(writeAs(PASSWORD_CHANGED_AT - 1000))).toBe(false);
+  });
+
+  it('is allowed with a later token', async () => {
+    expect(await isAllowed(writeAs(PASSWORD_CHANGED_AT))).toBe(true);
+  });
 });
 
 describe('writes by the owner', () => {

@@ -1,30 +1,73 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as delay } from 'node:timers/promises';
 import { getBillingEndpoint, listEmails } from '@ramplight/fakes/clients';
 import { getCollection } from '../src/firestore/records.js';
 import { createScenario, listNotifications, setUpServices } from '../test/scenario.js';
 
+const POLL_INTERVAL_MS = 100;
+
 // This file uses the project that the Functions emulator serves, so the deployed triggers and tasks run.
 const services = setUpServices(process.env.GCLOUD_PROJECT);
 
-async function callFunction(functionName, data) {
+async function callFunction(functionName, data, idToken) {
   const response = await fetch(`${process.env.FUNCTIONS_URL}/${functionName}`, {
     method: 'POST',
-    headers: { 'Content-Type': 'application/json' },
+    headers: { 'Content-Type': 'application/json', ...(idToken && { Authorization: `Bearer ${idToken}` }) },
     body: JSON.stringify({ data }),
   });
   return response.json();
 }
 
-function waitForMatch(query) {
-  return new Promise((resolve, reject) => {
-    const unsubscribe = query.onSnapshot((snapshot) => {
-      if (!snapshot.empty) {
-        unsubscribe();
-        resolve();
-      }
-    }, reject);
-  });
+/** Polls, because the emulator can corrupt a gRPC listen stream. */
+async function waitForMatch(query) {
+  while ((await query.get()).empty) {
+    await delay(POLL_INTERVAL_MS);
+  }
 }
+
+async function signInForToken({ email, password }) {
+  const url = `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}/identitytoolkit.googleapis.com/v1/accounts:signInWithPassword?key=test`;
+  const response = await fetch(url, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: JSON.stringify({ email, password, returnSecureToken: true }),
+  });
+  return (await response.json()).idToken;
+}
+
+describe('after a password change', () => {
+  let school, pilot, bookingId, oldToken;
+
+  beforeEach(async () => {
+    const scenario = await createScenario(services, { now: Date.now() });
+    ({ school } = scenario);
+    pilot = await school.addPilot({ password: 'old-password' });
+    bookingId = await school.addBooking(pilot, { aircraftId: scenario.aircraftId });
+    oldToken = await signInForToken(pilot);
+    // Revocation has a resolution of one second.
+    await delay(1000);
+    await services.auth.updateUser(pilot.userId, { password: 'new-password' });
+  });
+
+  function cancelBooking(idToken) {
+    const input = { bookingId, reason: 'other' };
+    return callFunction(
+      'handleMemberRequest',
+      { operation: 'cancelBooking', orgId: school.id, requestId: randomUUID(), input },
+      idToken,
+    );
+  }
+
+  it('refuses a token from before it', async () => {
+    expect(await cancelBooking(oldToken)).toMatchObject({ error: { details: { code: 'unauthenticated' } } });
+  });
+
+  it('accepts a token from after it', async () => {
+    expect(await cancelBooking(await signInForToken({ ...pilot, password: 'new-password' }))).toEqual({
+      result: { bookingId },
+    });
+  });
+});
 
 describe('callables', () => {
   it('gives a signed-out caller a coded error', async () => {

@@ -1,9 +1,19 @@
-import { buildBusyIndex, findConflict, getDayInterval, isStaff, listDates, listLocalDates } from '@ramplight/domain';
-import { memoize } from 'es-toolkit';
+import {
+  buildBusyIndex,
+  findBookingViolation,
+  findConflict,
+  getDayInterval,
+  isStaff,
+  listDates,
+  listLocalDates,
+  mergeBusyIndexes,
+} from '@ramplight/domain';
+import { compact, memoize } from 'es-toolkit';
 import { useMemo } from 'react';
 import { getFreeBusyQueries, getUnavailabilitiesQuery } from '../lib/api/availability';
 import { getUpcomingBookingsQuery } from '../lib/api/bookings';
 import { getProfileQuery } from '../lib/api/members';
+import { useRecordLookup } from './useRecordLookup';
 import { useSession, useSessionStart } from './useSession';
 import { useSubscription } from './useSubscription';
 
@@ -23,6 +33,9 @@ export function useAvailability({ firstDate, dayCount, pilotId }) {
   });
   const days = useSubscription(getFreeBusyQueries(listDates(firstDate, dayCount)));
 
+  const pilot = base.data?.pilot;
+  const recordLookup = useRecordLookup(useMemo(() => compact([pilot]), [pilot]));
+
   return useMemo(() => {
     const isDateLoaded = (date) => Boolean(base.data) && days.partialData[date] !== undefined;
     const getBusyIndex = memoize((date) => {
@@ -39,10 +52,9 @@ export function useAvailability({ firstDate, dayCount, pilotId }) {
       });
     });
 
-    /** Returns the first conflict of a draft on the dates that have loaded, or null. */
-    function findDraftConflict(draft) {
-      const busyIndexes = listLocalDates(draft, timeZone).map((date) => getBusyIndex(date));
-      return busyIndexes.map((busyIndex) => busyIndex && findConflict(busyIndex, draft)).find(Boolean) ?? null;
+    /** Returns the busy index of the dates of `interval` that have loaded. */
+    function getIntervalBusyIndex(interval) {
+      return mergeBusyIndexes(compact(listLocalDates(interval, timeZone).map((date) => getBusyIndex(date))));
     }
 
     return {
@@ -53,7 +65,14 @@ export function useAvailability({ firstDate, dayCount, pilotId }) {
       pilot: base.data?.pilot,
       isDateLoaded,
       getBusyIndex,
-      findDraftConflict,
+      recordLookup,
+      findDraftConflict: (draft) => findConflict(getIntervalBusyIndex(draft), draft),
+      findViolation: (draft, storedBooking, ruleContext) =>
+        findBookingViolation(
+          draft,
+          { recordLookup, busyIndex: getIntervalBusyIndex(draft), storedBooking },
+          ruleContext,
+        ),
     };
-  }, [base, days, timeZone]);
+  }, [base, days, recordLookup, timeZone]);
 }

@@ -20,7 +20,7 @@ export function useBooking(bookingId) {
     return { ...live, data: undefined, error: new ApiError('not_found') };
   }
   if (live.error?.code === 'forbidden') {
-    return { ...live, data: undefined };
+    return live;
   }
   const storedBooking = Object.values(schedule.partialData)
     .flat()

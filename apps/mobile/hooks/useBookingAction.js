@@ -10,7 +10,7 @@ export function useBookingAction() {
     (action, booking) => {
       setCurrent(action === 'reschedule' ? null : { action, booking });
       if (action === 'reschedule') {
-        navigation.navigate('ChooseTime', { booking });
+        navigation.navigate('ChooseTime', { movedBooking: booking });
       }
     },
     [navigation],

@@ -1,52 +1,40 @@
 import { checkBookingEligibility, getLocalDate, SUGGESTION_DAY_COUNT } from '@ramplight/domain';
-import { filterBookableAircraft, findTimeError } from '../lib/bookingDrafts';
-import { indexById } from '../lib/indexById';
+import { filterBookableAircraft } from '../lib/bookingDrafts';
 import { useAvailability } from './useAvailability';
 import { useRuleContext, useSession } from './useSession';
 
 /** With `aircraftType`, moves the draft to another aircraft of that type when its own is busy. */
-function resolveAircraft(draft, fleet, findDraftConflict) {
-  if (!draft.aircraftType || findDraftConflict(draft)?.resource !== 'aircraft') {
+function resolveAircraft(draft, fleet, findViolation) {
+  if (!draft.aircraftType || findViolation(draft)?.details.resource !== 'aircraft') {
     return draft;
   }
   const candidates = filterBookableAircraft(fleet, { type: draft.aircraftType }).map(({ id }) => ({
     ...draft,
     aircraftId: id,
   }));
-  return candidates.find((candidate) => !findDraftConflict(candidate)) ?? draft;
+  return candidates.find((candidate) => !findViolation(candidate)) ?? draft;
 }
 
 /**
- * Runs the server's checks on a draft with live data. Returns the `draft` to submit, its `eligibility` once the pilot
- * is known, and `timeError`: the coded error for a broken limit or a conflict, or null.
+ * Runs the server's checks on a draft with live data. Returns the `draft` to submit, its `violation` or null, and its
+ * `eligibility` once the pilot is known.
  */
-export function useDraftReview(chosenDraft, { isFrozen }) {
-  const { timeZone, fleet, aircraftById, currencyDefinitions } = useSession();
+export function useDraftReview(chosenDraft, { movedBooking, isFrozen }) {
+  const { timeZone, fleet } = useSession();
   const ruleContext = useRuleContext();
-
   const availability = useAvailability({
     firstDate: getLocalDate(chosenDraft.startAt, timeZone),
     dayCount: SUGGESTION_DAY_COUNT,
     pilotId: chosenDraft.memberId,
   });
-  const { pilot, findDraftConflict } = availability;
-
   // While a request is unanswered, the conflict that appears may be the caller's own new booking.
-  const draft = isFrozen ? chosenDraft : resolveAircraft(chosenDraft, fleet, findDraftConflict);
+  const findViolation = (draft) => (isFrozen ? null : availability.findViolation(draft, movedBooking, ruleContext));
+  const draft = resolveAircraft(chosenDraft, fleet, findViolation);
 
   return {
     draft,
     availability,
-    timeError: isFrozen
-      ? null
-      : findTimeError(draft, { conflict: findDraftConflict(draft), hasNewTime: true }, ruleContext),
-    eligibility:
-      pilot &&
-      checkBookingEligibility(draft, {
-        aircraftById,
-        profilesById: indexById([pilot]),
-        currencyDefinitions,
-        timeZone,
-      }),
+    violation: findViolation(draft),
+    eligibility: availability.pilot && checkBookingEligibility(draft, availability.recordLookup),
   };
 }

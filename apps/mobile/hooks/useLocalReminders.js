@@ -2,7 +2,7 @@ import { listCurrencyStatuses } from '@ramplight/domain';
 import { useEffect } from 'react';
 import { getPreferencesQuery } from '../lib/api/notifications';
 import { planReminders } from '../lib/planReminders';
-import { useServices, useStatusStore } from './useServices';
+import { useServices, useSessionStore, useStatusStore } from './useServices';
 import { useNow, useSession, useToday } from './useSession';
 import { useStableValue } from './useStableValue';
 import { useSubscription } from './useSubscription';
@@ -15,6 +15,7 @@ export function useLocalReminders() {
   const now = useNow();
   const today = useToday();
   const hasPermission = useStatusStore((state) => state.hasNotificationPermission);
+  const clockOffsetMs = useSessionStore((state) => state.clockOffsetMs);
   const bookings = useUpcomingBookings(member.id).data?.upcoming;
   const { data } = useSubscription({ preferences: getPreferencesQuery(member.id) });
 
@@ -26,7 +27,9 @@ export function useLocalReminders() {
 
   useEffect(() => {
     if (reminders) {
-      device.notifications.setReminders(reminders, organization.id);
+      // The phone fires a reminder by its own clock.
+      const phoneReminders = reminders.map((reminder) => ({ ...reminder, at: reminder.at - clockOffsetMs }));
+      device.notifications.setReminders(phoneReminders, organization.id);
     }
-  }, [device, reminders, organization.id]);
+  }, [device, reminders, clockOffsetMs, organization.id]);
 }

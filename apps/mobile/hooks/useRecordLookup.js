@@ -1,13 +1,13 @@
+import { buildRecordLookup } from '@ramplight/domain';
 import { useMemo } from 'react';
-import { indexById } from '../lib/indexById';
 import { useSession } from './useSession';
 
 /** Returns the record lookup that resolves a booking's ids for the domain's rules. `profiles` can be undefined while it loads. */
 export function useRecordLookup(profiles) {
-  const { aircraftById, currencyDefinitions, timeZone } = useSession();
-  const profilesById = useMemo(() => indexById(profiles ?? []), [profiles]);
+  const { fleet, instructors, currencyDefinitions, timeZone } = useSession();
   return useMemo(
-    () => ({ aircraftById, profilesById, currencyDefinitions, timeZone }),
-    [aircraftById, profilesById, currencyDefinitions, timeZone],
+    () =>
+      buildRecordLookup({ aircraftList: fleet, profiles: profiles ?? [], instructors, currencyDefinitions, timeZone }),
+    [fleet, profiles, instructors, currencyDefinitions, timeZone],
   );
 }

@@ -1,4 +1,4 @@
-import { zipObject } from 'es-toolkit';
+import { compact, zipObject } from 'es-toolkit';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -51,7 +51,7 @@ export function usePrefetch(queries) {
  * Reads live data. Takes named queries from lib/api; a null query is skipped and yields null. Returns:
  *   data         the results by name, or undefined until every query has one
  *   partialData  the results that have arrived
- *   error        the first failure; `data` then holds the last known results, if any
+ *   error        the first of `errors`; `data` then holds the last known results, unless the rules refused them
  *   isLive       whether the server has confirmed every result
  *   updatedAt    when it last did so
  *   retry        starts the failed queries again
@@ -67,10 +67,12 @@ export function useSubscription(queries) {
   return useMemo(() => {
     const results = entries.map((entry) => entry?.data);
     const partialData = zipObject(names, results);
+    const errors = compact(entries.map((entry) => entry?.error));
     return {
       data: results.includes(undefined) ? undefined : partialData,
       partialData,
-      error: entries.find((entry) => entry?.error)?.error ?? null,
+      errors,
+      error: errors[0] ?? null,
       isLive: entries.every((entry) => entry?.isLive),
       updatedAt: Math.min(...entries.map((entry) => entry?.updatedAt ?? Infinity)),
       retry: () => keys.filter(Boolean).forEach(subscriptionCache.retryQuery),

@@ -1,13 +1,5 @@
-import {
-  buildConflictError,
-  buildTimeViolationError,
-  findTimeViolation,
-  getLocalDate,
-  getLocalMinute,
-  HOUR_MS,
-  isSameAircraftType,
-  isStaff,
-} from '@ramplight/domain';
+import { getLocalDate, getLocalMinute, HOUR_MS, isSameAircraftType, isStaff } from '@ramplight/domain';
+import { pick } from 'es-toolkit';
 
 const DEFAULT_DURATION_HOURS = 2;
 
@@ -50,11 +42,16 @@ export function canChangeInstructor({ memberId }, caller) {
   return isStaff(caller) || memberId === caller.id;
 }
 
-/** Returns the error that the server would give for a draft's time: a broken limit, then its `conflict`, or null. */
-export function findTimeError(draft, { conflict, hasNewTime }, ruleContext) {
-  const violationCode = hasNewTime && findTimeViolation(draft, ruleContext);
-  if (violationCode) {
-    return buildTimeViolationError(violationCode, draft, ruleContext.organization);
-  }
-  return conflict && buildConflictError(conflict);
+const MOVABLE_FIELDS = ['aircraftId', 'instructorId', 'startAt', 'endAt'];
+
+/** Returns the draft that moves `booking`, without a change yet. */
+export function buildDraftFromBooking(booking) {
+  return pick(booking, ['id', 'memberId', ...MOVABLE_FIELDS]);
+}
+
+/** Applies to the current version of a booking the changes that `draft` makes to the opened one. */
+export function rebaseDraft(draft, openedBooking, currentBooking) {
+  const hasNewTimes = draft.startAt !== openedBooking.startAt || draft.endAt !== openedBooking.endAt;
+  const unchangedFields = MOVABLE_FIELDS.filter((field) => draft[field] === openedBooking[field]);
+  return { ...draft, ...pick(currentBooking, unchangedFields), ...(hasNewTimes && pick(draft, ['startAt', 'endAt'])) };
 }

@@ -1,12 +1,13 @@
 import { LIMITS } from '@ramplight/domain';
-import { pick } from 'es-toolkit';
+import { omit, pick } from 'es-toolkit';
 import { ApiError } from './api/ApiError';
 import { previewImport } from './api/imports';
 
 /** Previews `source`, { fileName, contentBase64, … }. A missing name column is a result, because the user can choose one. */
 export async function previewSource(client, source) {
   try {
-    const preview = await previewImport(client, source);
+    // A preview imports nothing, so one whose reply was lost need not be found again.
+    const preview = await previewImport(omit(client, ['requestIds']), source);
     return { ...preview, source: { ...source, importJobId: preview.importJobId } };
   } catch (error) {
     if (error.code !== 'name_column_missing') {

@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useServices, useSessionStore } from '../hooks/useServices';
 import { useSubscription } from '../hooks/useSubscription';
 import { getMembershipsQuery } from '../lib/api/organizations';
@@ -36,11 +36,16 @@ export function MembershipGate({ userId }) {
   const selectOrganization = useSessionStore((state) => state.selectOrganization);
   const subscription = useSubscription({ memberships: getMembershipsQuery(userId) });
   const memberships = subscription.data?.memberships;
-  const activeMemberships = useMemo(() => memberships?.filter(({ active }) => active), [memberships]);
+  // The rules can refuse a member before the membership shows it. A record that changes afterwards is tried again.
+  const [refusedMembership, setRefusedMembership] = useState(null);
+  const activeMemberships = useMemo(
+    () => memberships?.filter((candidate) => candidate.active && candidate !== refusedMembership),
+    [memberships, refusedMembership],
+  );
   const activeOrgIds = useMemo(() => activeMemberships?.map(({ id }) => id), [activeMemberships]);
   const membership = activeMemberships && chooseMembership(activeMemberships, linkedOrgId, selectedOrgId);
 
-  useLostMembershipCleanup(userId, subscription.isLive ? activeOrgIds : undefined);
+  useLostMembershipCleanup(userId, subscription.isLive || refusedMembership ? activeOrgIds : undefined);
   useEffect(() => {
     if (membership && membership.id !== selectedOrgId) {
       selectOrganization(membership.id);
@@ -53,5 +58,12 @@ export function MembershipGate({ userId }) {
   if (!membership || membership.id !== selectedOrgId) {
     return <StartupScreen source={subscription} />;
   }
-  return <SessionGate key={membership.id} membership={membership} memberships={activeMemberships} />;
+  return (
+    <SessionGate
+      key={membership.id}
+      membership={membership}
+      memberships={activeMemberships}
+      onRefused={setRefusedMembership}
+    />
+  );
 }

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useLateReceipts } from '../hooks/useLateReceipts';
 import { useLocalReminders } from '../hooks/useLocalReminders';
 import { useOfflinePrefetch } from '../hooks/useOfflinePrefetch';
 import { useOpenTarget } from '../hooks/useOpenTarget';
@@ -15,6 +16,7 @@ export function SessionEffects() {
 
   useOfflinePrefetch();
   useLocalReminders();
+  useLateReceipts();
   useEffect(() => {
     // A sheet would cover the target. One with unsaved changes stays open, and the target waits for it.
     if (pendingLink?.name !== 'notification' || hasOpenSheet) {

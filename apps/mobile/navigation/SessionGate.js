@@ -1,30 +1,40 @@
-import { getLocalDate } from '@ramplight/domain';
-import { useMemo, useState } from 'react';
+import { getLocalDate, indexById } from '@ramplight/domain';
+import { useEffect, useMemo, useState } from 'react';
+import { useStatusStore } from '../hooks/useServices';
 import { SessionContext } from '../hooks/useSession';
 import { useSubscription } from '../hooks/useSubscription';
 import { getFleetQuery } from '../lib/api/aircraft';
 import { getCurrencyDefinitionsQuery } from '../lib/api/currency';
 import { getInstructorsQuery, getOwnMemberQuery, getProfileQuery } from '../lib/api/members';
 import { getOrganizationQuery } from '../lib/api/organizations';
-import { indexById } from '../lib/indexById';
 import { StartupScreen } from '../screens/auth/StartupScreen';
 import { MemberNavigator } from './MemberNavigator';
 import { NavigationRoot } from './NavigationRoot';
 
-function buildSession(data, memberships, openedAt) {
+/** Returns the earliest local date since the session opened. It moves back when the phone's clock turns out to be fast. */
+function useSessionDate(timeZone) {
+  const today = useStatusStore(({ now }) => timeZone && getLocalDate(now, timeZone));
+  const [sessionDate, setSessionDate] = useState(today);
+  if (today && (!sessionDate || today < sessionDate)) {
+    setSessionDate(today);
+  }
+  return sessionDate;
+}
+
+function buildSession(data, memberships, sessionDate) {
   const timeZone = data.organization.timezone;
   return {
     ...data,
     memberships,
     timeZone,
-    sessionDate: getLocalDate(openedAt, timeZone),
+    sessionDate,
     aircraftById: indexById(data.fleet),
     definitionsById: indexById(data.currencyDefinitions),
   };
 }
 
 /** Loads what useSession provides, from the query cache first, and then shows the signed-in screens. */
-export function SessionGate({ membership, memberships }) {
+export function SessionGate({ membership, memberships, onRefused }) {
   const subscription = useSubscription({
     organization: getOrganizationQuery(membership.id),
     member: getOwnMemberQuery(membership.memberId),
@@ -34,8 +44,19 @@ export function SessionGate({ membership, memberships }) {
     currencyDefinitions: getCurrencyDefinitionsQuery(),
   });
   const { data } = subscription;
-  const [openedAt] = useState(Date.now);
-  const session = useMemo(() => data && buildSession(data, memberships, openedAt), [data, memberships, openedAt]);
+  const sessionDate = useSessionDate(data?.organization.timezone);
+  const session = useMemo(
+    () => data && sessionDate && buildSession(data, memberships, sessionDate),
+    [data, memberships, sessionDate],
+  );
+
+  // Every active member may read all of the above.
+  const isRefused = subscription.errors.some(({ code }) => code === 'forbidden');
+  useEffect(() => {
+    if (isRefused) {
+      onRefused(membership);
+    }
+  }, [isRefused, membership, onRefused]);
 
   if (!session) {
     return <StartupScreen source={subscription} />;

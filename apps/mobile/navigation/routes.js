@@ -24,23 +24,23 @@ import { ReplaceResourceScreen } from '../screens/dispatch/ReplaceResourceScreen
 import { RequestsScreen } from '../screens/dispatch/RequestsScreen';
 import { WeatherClosureScreen } from '../screens/dispatch/WeatherClosureScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
-import { MoreScreen } from '../screens/settings/MoreScreen';
-import { MemberListScreen } from '../screens/members/MemberListScreen';
 import { NotificationsScreen } from '../screens/home/NotificationsScreen';
+import { ExportScreen } from '../screens/import/ExportScreen';
+import { ImportScreen } from '../screens/import/ImportScreen';
+import { DeletionRequestsScreen } from '../screens/members/DeletionRequestsScreen';
+import { EditMemberScreen } from '../screens/members/EditMemberScreen';
+import { InviteMembersScreen } from '../screens/members/InviteMembersScreen';
+import { MemberDetailScreen } from '../screens/members/MemberDetailScreen';
+import { MemberListScreen } from '../screens/members/MemberListScreen';
+import { ReportsScreen } from '../screens/reports/ReportsScreen';
+import { BillingLinkScreen } from '../screens/settings/BillingLinkScreen';
+import { EditRulesScreen } from '../screens/settings/EditRulesScreen';
+import { MoreScreen } from '../screens/settings/MoreScreen';
 import { NotificationSettingsScreen } from '../screens/settings/NotificationSettingsScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { RulesScreen } from '../screens/settings/RulesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
-import { MemberDetailScreen } from '../screens/members/MemberDetailScreen';
 import { SetupScreen } from '../screens/settings/SetupScreen';
-import { EditMemberScreen } from '../screens/members/EditMemberScreen';
-import { InviteMembersScreen } from '../screens/members/InviteMembersScreen';
-import { DeletionRequestsScreen } from '../screens/members/DeletionRequestsScreen';
-import { EditRulesScreen } from '../screens/settings/EditRulesScreen';
-import { BillingLinkScreen } from '../screens/settings/BillingLinkScreen';
-import { ImportScreen } from '../screens/import/ImportScreen';
-import { ExportScreen } from '../screens/import/ExportScreen';
-import { ReportsScreen } from '../screens/reports/ReportsScreen';
 
 // Every route of the app. `params` describes each parameter as a JSDoc type; a trailing "=" marks an optional one.
 

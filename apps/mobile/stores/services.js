@@ -1,13 +1,16 @@
+import { noop } from 'es-toolkit';
 import { AppState } from 'react-native';
 import { subscribeToUser } from '../lib/api/auth';
-import { resetConnection } from '../lib/api/connection';
+import { measureClockOffset, resetConnection } from '../lib/api/connection';
 import { parseLink } from '../lib/parseLink';
 import { clearQueryCache } from '../lib/queryCache';
-import { createSessionStore } from './sessionStore';
+import { createSessionStore, readClock } from './sessionStore';
 import { createStatusStore } from './statusStore';
 import { createSubscriptionCache } from './subscriptionCache';
 
 const CLOCK_INTERVAL_MS = 20_000;
+// A smaller difference can be the reply's own latency.
+const CLOCK_TOLERANCE_MS = 5000;
 
 export function createServices({ firebase, device }) {
   const sessionStore = createSessionStore();
@@ -50,17 +53,36 @@ function subscribeToForeground(listener) {
   return () => subscription.remove();
 }
 
-function trackStatus({ device, statusStore }) {
-  const refreshClock = () => statusStore.setState({ now: Date.now() });
-  // Timers stop in the background, where the date and the permission can both change.
-  function refreshAll() {
-    refreshClock();
+function trackNotificationPermission({ device, statusStore }) {
+  const refreshPermission = () =>
     device.notifications.hasPermission().then(statusStore.getState().setNotificationPermission);
+  refreshPermission();
+  return [subscribeToForeground(refreshPermission)];
+}
+
+function trackClock({ firebase, sessionStore, statusStore }) {
+  const refreshClock = () => statusStore.setState({ now: readClock(sessionStore) });
+
+  function storeOffset(clockOffsetMs) {
+    if (Math.abs(clockOffsetMs - sessionStore.getState().clockOffsetMs) > CLOCK_TOLERANCE_MS) {
+      sessionStore.setState({ clockOffsetMs });
+      refreshClock();
+    }
   }
 
-  refreshAll();
+  // Without an answer, the stored offset stays in use.
+  function synchronizeClock() {
+    refreshClock();
+    measureClockOffset({ firebase }).then(storeOffset, noop);
+  }
+
+  synchronizeClock();
   const clockTimer = setInterval(refreshClock, CLOCK_INTERVAL_MS);
-  return [() => clearInterval(clockTimer), subscribeToForeground(refreshAll)];
+  return [
+    () => clearInterval(clockTimer),
+    subscribeToForeground(synchronizeClock),
+    statusStore.subscribe((state, previous) => previous.isOffline && !state.isOffline && synchronizeClock()),
+  ];
 }
 
 function trackSession({ firebase, device, sessionStore }) {
@@ -88,8 +110,11 @@ function trackSession({ firebase, device, sessionStore }) {
 /** Connects the stores to Firebase Auth and the device. Returns the function that disconnects them. */
 export function startServices(services) {
   const runAll = (callbacks) => callbacks.forEach((callback) => callback());
-  const statusCleanups = [...trackStatus(services), ...trackConnection(services)];
-  const sessionCleanups = Promise.resolve(services.sessionStore.persist.rehydrate()).then(() => trackSession(services));
+  const statusCleanups = [...trackNotificationPermission(services), ...trackConnection(services)];
+  const sessionCleanups = Promise.resolve(services.sessionStore.persist.rehydrate()).then(() => [
+    ...trackClock(services),
+    ...trackSession(services),
+  ]);
   return () => {
     runAll(statusCleanups);
     sessionCleanups.then(runAll);

@@ -3,6 +3,11 @@ import { pick } from 'es-toolkit';
 import { createStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
+/** Returns the current instant by the server's clock. */
+export function readClock(sessionStore) {
+  return Date.now() + sessionStore.getState().clockOffsetMs;
+}
+
 /**
  * Who is signed in and which organization is open. It is persisted, because Firebase Auth asks the server before it
  * reports a restored user, and Home must open without waiting for that.
@@ -16,6 +21,8 @@ export function createSessionStore() {
         orgId: null,
         signInLinkEmail: null,
         hasAskedForNotifications: false,
+        /** The server's clock minus the phone's. */
+        clockOffsetMs: 0,
         pendingLink: null,
         selectOrganization: (orgId) => set({ orgId }),
         rememberSignInLinkEmail: (signInLinkEmail) => set({ signInLinkEmail }),
@@ -26,7 +33,8 @@ export function createSessionStore() {
         name: 'ramplight:session',
         version: 1,
         storage: createJSONStorage(() => AsyncStorage),
-        partialize: (state) => pick(state, ['user', 'orgId', 'signInLinkEmail', 'hasAskedForNotifications']),
+        partialize: (state) =>
+          pick(state, ['user', 'orgId', 'signInLinkEmail', 'hasAskedForNotifications', 'clockOffsetMs']),
         skipHydration: true,
       },
     ),

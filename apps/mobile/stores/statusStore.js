@@ -8,6 +8,9 @@ export function createStatusStore() {
     hasNotificationPermission: null,
     snackbarMessage: null,
     openSheetCount: 0,
+    /** The last request whose form was closed without a reply: { requestId, successMessage }. */
+    watchedRequest: null,
+    watchReceipt: (watchedRequest) => set({ watchedRequest }),
     /** Counts a sheet as open until the returned function is called. */
     trackOpenSheet() {
       set((state) => ({ openSheetCount: state.openSheetCount + 1 }));

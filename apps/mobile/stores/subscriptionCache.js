@@ -1,7 +1,15 @@
+import { applyRecordDefaults } from '@ramplight/domain';
 import { omit } from 'es-toolkit';
 import { createStore } from 'zustand';
 import { listenToQuery } from '../lib/api/listenToQuery';
 import { getCacheEntryKey, isOtherOrganizationKey, readCacheEntry, writeCacheEntry } from '../lib/queryCache';
+import { readClock } from './sessionStore';
+
+/** An earlier release of the app may have cached the result. */
+function applyResultDefaults({ collectionPath }, result) {
+  const applyDefaults = (record) => record && applyRecordDefaults(collectionPath, record);
+  return Array.isArray(result) ? result.map(applyDefaults) : applyDefaults(result);
+}
 
 /**
  * Shares one Firestore listener among all users of a query. A key is the JSON of { userId, query }, and `store` maps
@@ -15,10 +23,11 @@ export function createSubscriptionCache(firestore, sessionStore) {
     store.setState((entries) => ({ [key]: { ...entries[key], ...fields } }));
   }
 
-  async function restoreCacheEntry(key, cacheEntryKey) {
+  async function restoreCacheEntry(key, cacheEntryKey, query) {
     const cacheEntry = await readCacheEntry(cacheEntryKey);
-    if (cacheEntry && listeners.has(key) && store.getState()[key]?.data === undefined) {
-      updateEntry(key, cacheEntry);
+    const { data, error } = store.getState()[key] ?? {};
+    if (cacheEntry && listeners.has(key) && data === undefined && error?.code !== 'forbidden') {
+      updateEntry(key, { ...cacheEntry, data: applyResultDefaults(query, cacheEntry.data) });
     }
   }
 
@@ -26,11 +35,11 @@ export function createSubscriptionCache(firestore, sessionStore) {
     const { userId, query } = JSON.parse(key);
     const cacheEntryKey = query.storageKey && getCacheEntryKey(userId, query);
     if (cacheEntryKey) {
-      restoreCacheEntry(key, cacheEntryKey);
+      restoreCacheEntry(key, cacheEntryKey, query);
     }
     return listenToQuery(firestore, query, {
       onData(data) {
-        const cacheEntry = { data, updatedAt: Date.now() };
+        const cacheEntry = { data, updatedAt: readClock(sessionStore) };
         updateEntry(key, { ...cacheEntry, isLive: true, error: null });
         // A snapshot can arrive after sign-out or loss of membership has cleared the cache entries, before its listener stops.
         const { user, orgId } = sessionStore.getState();
@@ -38,7 +47,8 @@ export function createSubscriptionCache(firestore, sessionStore) {
           writeCacheEntry(cacheEntryKey, cacheEntry);
         }
       },
-      onError: (error) => updateEntry(key, { isLive: false, error }),
+      onError: (error) =>
+        updateEntry(key, { isLive: false, error, ...(error.code === 'forbidden' && { data: undefined }) }),
     });
   }
 

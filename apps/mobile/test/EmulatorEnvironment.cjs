@@ -1,6 +1,28 @@
+const { Agent } = require('node:http');
+const NodeXMLHttpRequest = require('xhr2');
 const ReactNativeEnvironment = require(require('jest-expo/jest-preset').testEnvironment);
 
-const XMLHttpRequest = require('xhr2');
+function createXMLHttpRequestClass(httpAgent) {
+  return class XMLHttpRequest extends NodeXMLHttpRequest {
+    nodejsHttpAgent = httpAgent;
+
+    // WebChannel sends '' with a GET request, about which xhr2 warns.
+    send(body) {
+      super.send(body || null);
+    }
+  };
+}
+
+/** Returns the function that clears the timers of `sandbox`. A closed WebChannel leaves one running for 45 seconds. */
+function trackTimers(sandbox) {
+  const timers = [];
+  const { setTimeout } = sandbox;
+  sandbox.setTimeout = (...timerArguments) => {
+    timers.push(setTimeout(...timerArguments));
+    return timers.at(-1);
+  };
+  return () => timers.forEach(clearTimeout);
+}
 
 /** Provides `globalThis.backend`. The Admin SDK does not load under React Native's resolver, so it runs out here. */
 module.exports = class EmulatorEnvironment extends ReactNativeEnvironment {
@@ -9,8 +31,10 @@ module.exports = class EmulatorEnvironment extends ReactNativeEnvironment {
     const { createEmulatorServices } = await import('../../backend/test/createServices.js');
     const { createMorningSchool, ...schoolHelpers } = await import('../../../test/support/morningSchool.js');
     const { listEmails } = await import('@ramplight/fakes/clients');
+    this.clearTimers = trackTimers(this.global);
+this.httpAgent = new Agent({ keepAlive: true });
     // With this, Firestore uses WebChannel as on a phone. The emulator can corrupt a gRPC listen stream.
-    this.global.XMLHttpRequest = XMLHttpRequest;
+    this.global.XMLHttpRequest = createXMLHttpRequestClass(this.httpAgent);
     this.services = createEmulatorServices();
     this.global.backend = {
       ...schoolHelpers,
@@ -20,6 +44,8 @@ module.exports = class EmulatorEnvironment extends ReactNativeEnvironment {
   }
 
   async teardown() {
+    this.clearTimers?.();
+this.httpAgent?.destroy();
     await this.services?.firestore.terminate();
     await super.teardown();
   }

@@ -6,6 +6,8 @@ export const ERROR_CODES = [
   'invalid_input',
   'not_found',
   'internal',
+  'request_id_reused',
+  'record_changed',
   // Booking
   'slot_taken',
   'pilot_busy',

@@ -20,6 +20,10 @@ export function isInvitable({ active, email, userId }) {
   return active && Boolean(email) && !userId;
 }
 
+export function isBookableInstructor(member) {
+  return Boolean(member?.active) && isInstructor(member);
+}
+
 /** True for an instructor, and for a dispatcher or admin who also teaches. */
 export function isInstructor(member) {
   return member.role === 'instructor' || (isStaff(member) && member.canInstruct);

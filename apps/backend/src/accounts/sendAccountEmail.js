@@ -1,21 +1,16 @@
 import { pick } from 'es-toolkit';
 import { buildLinkUrl } from '../links/buildLinkUrl.js';
+import { ACCOUNT_EMAIL_TEXTS } from '../text/userText.js';
 import { findAccount } from './findAccount.js';
 
 const EMAIL_KINDS = {
   sign_in: {
     linkName: 'sign-in',
-    subject: 'Sign in to Ramplight',
-    body: 'Open this link on your phone to sign in.',
-    actionLabel: 'Sign in',
     generateLink: ({ auth, linkBaseUrl }, email) =>
       auth.generateSignInWithEmailLink(email, { url: linkBaseUrl, handleCodeInApp: true }),
   },
   password_reset: {
     linkName: 'reset-password',
-    subject: 'Reset your Ramplight password',
-    body: 'Open this link on your phone to choose a new password.',
-    actionLabel: 'Choose a new password',
     generateLink: ({ auth }, email) => auth.generatePasswordResetLink(email),
   },
 };
@@ -38,10 +33,9 @@ export async function sendAccountEmail(services, { emailId }) {
   const { kind, email, deleteAt } = snapshot.data();
   const account = await findAccount(services, email);
   if (account?.isMember && services.now < deleteAt.toMillis()) {
-    const { linkName, subject, body, actionLabel, generateLink } = EMAIL_KINDS[kind];
+    const { linkName, generateLink } = EMAIL_KINDS[kind];
     const url = buildLinkUrl(services, linkName, getActionParameters(await generateLink(services, email)));
-    const footer = "The link works once. If you didn't ask for it, you can ignore this e-mail.";
-    await services.mailer.sendEmail({ to: email, subject, body, action: { label: actionLabel, url }, footer });
+    await services.mailer.sendEmail({ ...ACCOUNT_EMAIL_TEXTS[kind], to: email, url });
   }
   await snapshot.ref.delete();
 }

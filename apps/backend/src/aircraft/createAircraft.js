@@ -1,5 +1,6 @@
-import { ADMIN_ROLES, aircraftFormSchema, getRegistrationKey } from '@ramplight/domain';
-import { createRecord, findRecord, runTransaction } from '../firestore/records.js';
+import { ADMIN_ROLES, AIRCRAFT_DEFAULTS, aircraftFormSchema, getRegistrationKey } from '@ramplight/domain';
+import { createRecord } from '../firestore/records.js';
+import { commitRequest } from '../requests/receipts.js';
 import { assertUniqueRegistration } from './assertUniqueRegistration.js';
 
 export const inputSchema = aircraftFormSchema;
@@ -7,20 +8,15 @@ export const allowedRoles = ADMIN_ROLES;
 
 export function createAircraft(context, input) {
   const aircraft = {
+    ...AIRCRAFT_DEFAULTS,
     ...input,
     id: context.requestId,
     orgId: context.organization.id,
     registrationKey: getRegistrationKey(input.registration),
-    inspections: [],
-    openBookingId: null,
-    hobbsBookingId: null,
-    tachBookingId: null,
   };
-  return runTransaction(context, async (transactionContext) => {
-    if (!(await findRecord(transactionContext, 'aircraft', aircraft.id))) {
-      await assertUniqueRegistration(transactionContext, aircraft);
-      createRecord(transactionContext, 'aircraft', aircraft);
-    }
+  return commitRequest(context, async (transactionContext) => {
+    await assertUniqueRegistration(transactionContext, aircraft);
+    createRecord(transactionContext, 'aircraft', aircraft);
     return { aircraftId: aircraft.id };
   });
 }

@@ -1,5 +1,6 @@
 import { ADMIN_ROLES, DomainError, resetMeterSchema, subtractHours } from '@ramplight/domain';
-import { readRecord, runTransaction, updateRecord } from '../firestore/records.js';
+import { readRecord, updateRecord } from '../firestore/records.js';
+import { commitRequest } from '../requests/receipts.js';
 
 export const inputSchema = resetMeterSchema;
 export const allowedRoles = ADMIN_ROLES;
@@ -17,7 +18,7 @@ function rebaseInspections({ inspections, tach }, newTach) {
 
 /** Records that the Hobbs meter or the tach was replaced by one that shows `reading`. */
 export function resetMeter(context, { aircraftId, meter, reading }) {
-  return runTransaction(context, async (transactionContext) => {
+  return commitRequest(context, async (transactionContext) => {
     const aircraft = await readRecord(transactionContext, 'aircraft', aircraftId);
     if (aircraft.openBookingId) {
       throw new DomainError('aircraft_checked_out', 'Meter cannot be reset during a check-out', { aircraftId });

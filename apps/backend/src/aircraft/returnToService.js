@@ -1,11 +1,13 @@
 import { aircraftIdSchema, STAFF_ROLES } from '@ramplight/domain';
-import { runTransaction } from '../firestore/records.js';
+import { commitRequest } from '../requests/receipts.js';
 import { writeReturnToService } from './writeReturnToService.js';
 
 export const inputSchema = aircraftIdSchema;
 export const allowedRoles = STAFF_ROLES;
 
-export async function returnToService(context, { aircraftId }) {
-  await runTransaction(context, (transactionContext) => writeReturnToService(transactionContext, aircraftId));
-  return { aircraftId };
+export function returnToService(context, { aircraftId }) {
+  return commitRequest(context, async (transactionContext) => {
+    await writeReturnToService(transactionContext, aircraftId);
+    return { aircraftId };
+  });
 }

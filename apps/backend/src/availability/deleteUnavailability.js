@@ -1,12 +1,13 @@
 import { INSTRUCTOR_AND_STAFF_ROLES, unavailabilityIdSchema } from '@ramplight/domain';
-import { deleteRecord, findRecord, runTransaction } from '../firestore/records.js';
+import { deleteRecord, findRecord } from '../firestore/records.js';
+import { commitRequest } from '../requests/receipts.js';
 import { assertCanManageUnavailability } from './assertCanManageUnavailability.js';
 
 export const inputSchema = unavailabilityIdSchema;
 export const allowedRoles = INSTRUCTOR_AND_STAFF_ROLES;
 
 export function deleteUnavailability(context, { unavailabilityId }) {
-  return runTransaction(context, async (transactionContext) => {
+  return commitRequest(context, async (transactionContext) => {
     const unavailability = await findRecord(transactionContext, 'unavailabilities', unavailabilityId);
     if (unavailability) {
       assertCanManageUnavailability(transactionContext.member, unavailability);

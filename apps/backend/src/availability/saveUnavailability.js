@@ -2,12 +2,15 @@ import {
   buildWeeklyRule,
   DomainError,
   getDayInterval,
+  getUnavailabilityFormValues,
   INSTRUCTOR_AND_STAFF_ROLES,
   isBlockedBy,
+  mergeEdit,
   saveUnavailabilitySchema,
 } from '@ramplight/domain';
 import { assertBookingsReviewed, cancelAffectedBookings, readUpcomingBookings } from '../bookings/affectedBookings.js';
-import { readRecord, readSaveTarget, runTransaction, setRecord } from '../firestore/records.js';
+import { readRecord, saveRecord } from '../firestore/records.js';
+import { commitRequest } from '../requests/receipts.js';
 import { assertCanManageUnavailability } from './assertCanManageUnavailability.js';
 
 export const inputSchema = saveUnavailabilitySchema;
@@ -51,9 +54,9 @@ function buildUnavailability({ organization, requestId }, input, existingUnavail
 /** Adds or edits an unavailability. It is saved over bookings only by cancelling them, so never over a flight that is out. */
 export function saveUnavailability(context, input) {
   assertCanManageUnavailability(context.member, input);
-  return runTransaction(context, async (transactionContext) => {
+  return commitRequest(context, async (transactionContext) => {
     const [existingUnavailability, upcomingBookings] = await Promise.all([
-      readSaveTarget(transactionContext, 'unavailabilities', input.unavailabilityId),
+      readRecord(transactionContext, 'unavailabilities', input.unavailabilityId),
       readUpcomingBookings(transactionContext, input),
       readRecord(transactionContext, 'instructors', input.memberId),
       readRecord(transactionContext, 'aircraft', input.aircraftId),
@@ -62,7 +65,11 @@ export function saveUnavailability(context, input) {
       assertCanManageUnavailability(transactionContext.member, existingUnavailability);
     }
 
-    const unavailability = buildUnavailability(transactionContext, input, existingUnavailability);
+    const storedValues = existingUnavailability
+      ? getUnavailabilityFormValues(existingUnavailability, context.organization.timezone)
+      : {};
+    const values = mergeEdit(input, storedValues, inputSchema);
+    const unavailability = buildUnavailability(transactionContext, values, existingUnavailability);
     const conflicts = upcomingBookings.filter((booking) =>
       isBlockedBy(booking, unavailability, transactionContext.organization.timezone),
     );
@@ -73,7 +80,7 @@ export function saveUnavailability(context, input) {
     cancelAffectedBookings(transactionContext, conflicts, {
       reason: input.aircraftId ? 'maintenance' : 'schedule_change',
     });
-    setRecord(transactionContext, 'unavailabilities', unavailability);
+    saveRecord(transactionContext, 'unavailabilities', unavailability, existingUnavailability);
     return { unavailabilityId: unavailability.id };
   });
 }

@@ -1,6 +1,7 @@
 import { INSTRUCTOR_AND_STAFF_ROLES, skipOccurrenceSchema } from '@ramplight/domain';
 import { union } from 'es-toolkit';
-import { readRecord, runTransaction, updateRecord } from '../firestore/records.js';
+import { readRecord, updateRecord } from '../firestore/records.js';
+import { commitRequest } from '../requests/receipts.js';
 import { assertCanManageUnavailability } from './assertCanManageUnavailability.js';
 
 export const inputSchema = skipOccurrenceSchema;
@@ -8,7 +9,7 @@ export const allowedRoles = INSTRUCTOR_AND_STAFF_ROLES;
 
 /** Frees the occurrence of a weekly unavailability that starts on the local `date`. */
 export function skipOccurrence(context, { unavailabilityId, date }) {
-  return runTransaction(context, async (transactionContext) => {
+  return commitRequest(context, async (transactionContext) => {
     const unavailability = await readRecord(transactionContext, 'unavailabilities', unavailabilityId);
     assertCanManageUnavailability(transactionContext.member, unavailability);
     updateRecord(transactionContext, 'unavailabilities', {

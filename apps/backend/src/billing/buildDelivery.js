@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { BILLING_DELIVERY_DEFAULTS } from '@ramplight/domain';
 
 /** Returns a queued delivery under a new idempotency key. Each change of `taskId` enqueues one task. */
 export function buildDelivery({ organization, now }, booking, body) {
   return {
+    ...BILLING_DELIVERY_DEFAULTS,
     id: booking.id,
     orgId: organization.id,
     memberId: booking.memberId,
@@ -11,9 +13,6 @@ export function buildDelivery({ organization, now }, booking, body) {
     idempotencyKey: randomUUID(),
     taskId: randomUUID(),
     state: 'queued',
-    attemptCount: 0,
-    lastResult: null,
-    hasUnansweredAttempt: false,
     updatedAt: now,
   };
 }

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { bookingIdSchema, buildBillingBody, DomainError, shouldRebuildDelivery, STAFF_ROLES } from '@ramplight/domain';
 import { writeBookingChange } from '../bookings/writeBookingChange.js';
-import { findRecord, readRecord, runTransaction, setRecord } from '../firestore/records.js';
+import { readRecord, setRecord } from '../firestore/records.js';
+import { commitRequest } from '../requests/receipts.js';
 import { buildDelivery } from './buildDelivery.js';
 
 export const inputSchema = bookingIdSchema;
@@ -23,15 +24,11 @@ export function retryBilling(context, { bookingId }) {
   if (!context.organization.billingLinkEnabled) {
     throw new DomainError('billing_link_disabled', 'billingLinkEnabled is false', { orgId: context.organization.id });
   }
-  return runTransaction(context, async (transactionContext) => {
-    const [booking, delivery, earlierEvent] = await Promise.all([
+  return commitRequest(context, async (transactionContext) => {
+    const [booking, delivery] = await Promise.all([
       readRecord(transactionContext, 'bookings', bookingId),
       readRecord(transactionContext, 'billingDeliveries', bookingId),
-      findRecord(transactionContext, `bookings/${bookingId}/events`, transactionContext.requestId),
     ]);
-    if (earlierEvent) {
-      return { bookingId };
-    }
     if (delivery.state !== 'stopped') {
       throw new DomainError('billing_retry_unavailable', 'Delivery is not stopped', {
         bookingId,

@@ -1,5 +1,6 @@
-import { ADMIN_ROLES, saveBillingLinkSchema } from '@ramplight/domain';
-import { findRecord, getOrganizationRef, runTransaction, setRecord } from '../firestore/records.js';
+import { ADMIN_ROLES, DomainError, mergeEdit, saveBillingLinkSchema } from '@ramplight/domain';
+import { findRecord, getOrganizationRef, readOrganization, setRecord } from '../firestore/records.js';
+import { commitRequest } from '../requests/receipts.js';
 
 export const inputSchema = saveBillingLinkSchema;
 export const allowedRoles = ADMIN_ROLES;
@@ -11,13 +12,27 @@ function getRetainedToken(storedLink, { url, shouldRemoveToken }) {
 }
 
 export function saveBillingLink(context, input) {
-  return runTransaction(context, async (transactionContext) => {
-    const token = input.token ?? getRetainedToken(await findRecord(transactionContext, 'private', 'billing'), input);
-    setRecord(transactionContext, 'private', { id: 'billing', url: input.url, token });
-    transactionContext.transaction.update(getOrganizationRef(transactionContext), {
-      billingLinkEnabled: input.isEnabled,
+  return commitRequest(context, async (transactionContext) => {
+    const [organization, storedLink] = await Promise.all([
+      readOrganization(transactionContext),
+      findRecord(transactionContext, 'private', 'billing'),
+    ]);
+    const values = mergeEdit(
+      input,
+      { isEnabled: organization.billingLinkEnabled, url: storedLink?.url ?? null },
+      inputSchema,
+    );
+    const { isEnabled, url } = values;
+    // A token is typed for the address that the form shows, so it must not go to one that someone else saved.
+    if (values.token && url !== input.url) {
+      throw new DomainError('record_changed', 'url changed while the form was open', { storedValues: { url } });
+    }
+    const token = values.token ?? getRetainedToken(storedLink, values);
+    setRecord(transactionContext, 'private', { id: 'billing', url, token });
+    transactionContext.transaction.update(getOrganizationRef(context), {
+      billingLinkEnabled: isEnabled,
       isBillingReviewed: true,
     });
-    return { isEnabled: input.isEnabled, url: input.url, hasToken: token !== null };
+    return { isEnabled, url, hasToken: token !== null };
   });
 }

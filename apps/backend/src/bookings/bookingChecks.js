@@ -1,70 +1,65 @@
 import {
-  assertEligible,
+  assertNoViolation,
   buildBusyIndex,
-  buildConflictError,
-  checkEligibility,
-  DomainError,
-  findConflict,
-  getFlightDate,
-  isInstructor,
+  buildRecordLookup,
+  findBookingViolation,
+  indexBusyIntervals,
+  isBookableInstructor,
   listBlockingResourceIds,
+  mergeBusyIndexes,
 } from '@ramplight/domain';
+import { compact } from 'es-toolkit';
 import { getCollection, queryRecords, readRecord } from '../firestore/records.js';
+import { readTakenSlots } from './slots.js';
 
-/** Reads the pilot, aircraft and instructor of a booking, and evaluates eligibility for its date. */
-export async function readFlight(context, booking) {
+/** Reads the pilot, aircraft and instructor of a draft. Returns them together with their `recordLookup`. */
+export async function readBookingRecords(context, { memberId, aircraftId, instructorId }) {
   const [pilot, aircraft, instructor, currencyDefinitions] = await Promise.all([
-    readRecord(context, 'memberProfiles', booking.memberId),
-    readRecord(context, 'aircraft', booking.aircraftId),
-    readRecord(context, 'memberProfiles', booking.instructorId),
+    readRecord(context, 'memberProfiles', memberId),
+    readRecord(context, 'aircraft', aircraftId),
+    readRecord(context, 'memberProfiles', instructorId),
     // Like the organization's other rules, these need no lock, so the read does not wait for the transaction to begin.
     queryRecords({ ...context, transaction: null }, getCollection(context, 'currencyDefinitions')),
   ]);
-  const flightDate = getFlightDate(booking, context.organization.timezone);
-  const eligibility = checkEligibility({ pilot, aircraft, instructor, currencyDefinitions, flightDate });
-  return { pilot, aircraft, instructor, eligibility };
+  const recordLookup = buildRecordLookup({
+    aircraftList: compact([aircraft]),
+    profiles: compact([pilot, instructor]),
+    instructors: [instructor].filter(isBookableInstructor),
+    currencyDefinitions,
+    timeZone: context.organization.timezone,
+  });
+  return { pilot, aircraft, recordLookup };
 }
 
-export function assertValidInstructor({ pilot, instructor }) {
-  if (instructor && (!instructor.active || !isInstructor(instructor) || instructor.id === pilot.id)) {
-    throw new DomainError('invalid_instructor', 'Member cannot instruct on this booking', {
-      instructorId: instructor.id,
-    });
-  }
-}
-
-async function readUnavailabilities(context, booking) {
-  const resourceIds = listBlockingResourceIds(booking);
+async function readUnavailabilities(context, draft) {
+  const resourceIds = listBlockingResourceIds(draft);
   if (resourceIds.length === 0) {
     return [];
   }
   const query = getCollection(context, 'unavailabilities')
     .where('resourceId', 'in', resourceIds)
-    .where('lastEndAt', '>', booking.startAt);
+    .where('lastEndAt', '>', draft.startAt);
   return queryRecords(context, query);
 }
 
-function assertNoBlockOverlap(context, booking, unavailabilities) {
-  const busyIndex = buildBusyIndex({ unavailabilities, range: booking, timeZone: context.organization.timezone });
-  const conflict = findConflict(busyIndex, booking);
-  if (conflict) {
-    throw buildConflictError(conflict);
-  }
-}
-
-/** Fails when the booking overlaps an unavailability on its aircraft or instructor, or a weather closure. */
-export async function assertNotBlocked(context, booking) {
-  assertNoBlockOverlap(context, booking, await readUnavailabilities(context, booking));
-}
-
-/** Runs every check on a booking's participants, aircraft and unavailabilities, and returns the records that it read. */
-export async function readBookableFlight(context, booking) {
-  const [flight, unavailabilities] = await Promise.all([
-    readFlight(context, booking),
-    readUnavailabilities(context, booking),
+/** Reads the facts that findBookingViolation needs for `drafts`, which differ only in their times and are in order. */
+export async function readBookingFacts(context, drafts, storedBooking = null) {
+  const [records, unavailabilities, takenSlots] = await Promise.all([
+    readBookingRecords(context, drafts[0]),
+    readUnavailabilities(context, drafts[0]),
+    readTakenSlots(context, drafts, storedBooking),
   ]);
-  assertValidInstructor(flight);
-  assertEligible(flight.eligibility);
-  assertNoBlockOverlap(context, booking, unavailabilities);
-  return flight;
+  const range = { startAt: drafts[0].startAt, endAt: drafts.at(-1).endAt };
+  const busyIndex = mergeBusyIndexes([
+    indexBusyIntervals(takenSlots),
+    buildBusyIndex({ unavailabilities, range, timeZone: context.organization.timezone }),
+  ]);
+  return { ...records, busyIndex, storedBooking };
+}
+
+/** Fails when `draft` breaks a booking rule, and otherwise returns the facts that it read. */
+export async function readValidBookingFacts(context, draft, storedBooking) {
+  const facts = await readBookingFacts(context, [draft], storedBooking);
+  assertNoViolation(findBookingViolation(draft, facts, context));
+  return facts;
 }

@@ -6,13 +6,16 @@ import { writeCancellation } from './writeBookingChange.js';
 export const inputSchema = cancelBookingSchema;
 export const allowedRoles = ROLES;
 
-async function readFollowingBookings(transactionContext, { seriesId, startAt }) {
+async function readFollowingBookings(transactionContext, { seriesId, memberId, startAt }) {
   const series = await queryRecords(
     transactionContext,
     getCollection(transactionContext, 'bookings').where('seriesId', '==', seriesId),
   );
   return series.filter(
-    (booking) => booking.startAt > startAt && !findActionViolation('cancel', booking, transactionContext),
+    (booking) =>
+      booking.memberId === memberId &&
+      booking.startAt > startAt &&
+      !findActionViolation('cancel', booking, transactionContext),
   );
 }
 

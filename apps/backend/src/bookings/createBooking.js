@@ -31,8 +31,7 @@ export async function createBooking(context, input) {
   let firstError;
   for (const aircraftId of await listCandidateAircraftIds(context, input)) {
     try {
-      await insertBooking(context, buildNewBooking(context, { ...draft, aircraftId }));
-      return { bookingId: draft.id };
+      return await insertBooking(context, buildNewBooking(context, { ...draft, aircraftId }));
     } catch (error) {
       if (!canOtherAircraftSucceed(error)) {
         throw error;

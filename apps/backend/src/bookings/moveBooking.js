@@ -1,7 +1,6 @@
 import { isInstructor } from '@ramplight/domain';
 import { pick } from 'es-toolkit';
-import { readBookableFlight } from './bookingChecks.js';
-import { assertSlotsFree } from './slots.js';
+import { readValidBookingFacts } from './bookingChecks.js';
 import { writeBookingChange } from './writeBookingChange.js';
 
 /** Returns the booking with the resources of `input`. An omitted resource stays, and null removes it. */
@@ -11,8 +10,7 @@ export function applyResources(booking, { aircraftId = booking.aircraftId, instr
 
 /** Checks and writes a change of times or resources. The event records the values before and after it. */
 export async function moveBooking(transactionContext, { before, after, kind, isLate = false }) {
-  await assertSlotsFree(transactionContext, { before, after });
-  const { pilot, aircraft } = await readBookableFlight(transactionContext, after);
+  const { pilot, aircraft } = await readValidBookingFacts(transactionContext, after, before);
   const recordedFields = ['startAt', 'endAt', 'aircraftId', 'instructorId'];
   const details = {
     from: pick(before, recordedFields),

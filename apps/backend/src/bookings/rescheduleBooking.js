@@ -1,5 +1,4 @@
 import {
-  assertBookableTime,
   assertCanBookFor,
   getInitialStatus,
   isInsideNoticePeriod,
@@ -23,7 +22,6 @@ export function rescheduleBooking(context, input) {
       status: isStaff(transactionContext.member) ? booking.status : getInitialStatus(transactionContext),
     };
     assertCanBookFor(transactionContext.member, after);
-    assertBookableTime(after, transactionContext);
     return moveBooking(transactionContext, {
       before: booking,
       after,

@@ -1,6 +1,6 @@
 import { DomainError, findActionViolation } from '@ramplight/domain';
-import { findRecord, readRecord, runTransaction } from '../firestore/records.js';
-import { retryOnSlotConflict } from './slots.js';
+import { readRecord } from '../firestore/records.js';
+import { commitSlotChange } from './slots.js';
 
 function assertActionAllowed(transactionContext, action, booking, expectedRevision) {
   const code = findActionViolation(action, booking, transactionContext);
@@ -16,22 +16,12 @@ function assertActionAllowed(transactionContext, action, booking, expectedRevisi
   }
 }
 
-/**
- * Runs `applyAction(transactionContext, booking)` in a transaction once the caller, the status and the revision allow `action`.
- * A repeated request finds its own event and changes nothing.
- */
-export async function runBookingAction(context, action, { bookingId, expectedRevision }, applyAction) {
-  await retryOnSlotConflict(() =>
-    runTransaction(context, async (transactionContext) => {
-      const [booking, earlierEvent] = await Promise.all([
-        readRecord(transactionContext, 'bookings', bookingId),
-        findRecord(transactionContext, `bookings/${bookingId}/events`, transactionContext.requestId),
-      ]);
-      if (earlierEvent?.actorId !== transactionContext.member.id) {
-        assertActionAllowed(transactionContext, action, booking, expectedRevision);
-        await applyAction(transactionContext, booking);
-      }
-    }),
-  );
-  return { bookingId };
+/** Runs `applyAction(transactionContext, booking)` once the caller, the status and the revision allow `action`. */
+export function runBookingAction(context, action, { bookingId, expectedRevision }, applyAction) {
+  return commitSlotChange(context, async (transactionContext) => {
+    const booking = await readRecord(transactionContext, 'bookings', bookingId);
+    assertActionAllowed(transactionContext, action, booking, expectedRevision);
+    await applyAction(transactionContext, booking);
+    return { bookingId };
+  });
 }

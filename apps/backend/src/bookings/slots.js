@@ -1,25 +1,27 @@
-import { buildConflictError, isHoldingSlots, listSlotStarts } from '@ramplight/domain';
+import { HOUR_MS, isHoldingSlots, LIMITS, listSlotStarts, SLOT_MS } from '@ramplight/domain';
 import { differenceBy } from 'es-toolkit';
 import { createRecord, deleteRecord, getCollection, isAlreadyExistsError } from '../firestore/records.js';
+import { commitRequest } from '../requests/receipts.js';
 
 // A slot document exists while a booking holds one aircraft or member for 30 minutes. Creating one that exists fails
 // the whole commit, which is what makes a double booking impossible.
 
 const MAX_COMMIT_ATTEMPT_COUNT = 3;
+const MAX_READ_DURATION_MS = LIMITS.maxBookingHours * HOUR_MS;
 
 function listSlots(booking) {
   if (!booking || !isHoldingSlots(booking)) {
     return [];
   }
   const resources = [
-    { resource: 'pilot', prefix: 'member', resourceId: booking.memberId },
-    { resource: 'aircraft', prefix: 'aircraft', resourceId: booking.aircraftId },
-    { resource: 'instructor', prefix: 'member', resourceId: booking.instructorId },
+    { prefix: 'member', resourceId: booking.memberId },
+    { prefix: 'aircraft', resourceId: booking.aircraftId },
+    { prefix: 'member', resourceId: booking.instructorId },
   ];
   return resources
     .filter(({ resourceId }) => resourceId)
-    .flatMap(({ resource, prefix, resourceId }) =>
-      listSlotStarts(booking).map((startAt) => ({ id: `${prefix}_${resourceId}_${startAt}`, resource })),
+    .flatMap(({ prefix, resourceId }) =>
+      listSlotStarts(booking).map((startAt) => ({ id: `${prefix}_${resourceId}_${startAt}`, resourceId, startAt })),
     );
 }
 
@@ -28,20 +30,20 @@ function subtractSlots(booking, otherBooking) {
 }
 
 /**
- * Fails with the conflict when a slot that the change needs is taken. The read is outside any transaction: locking the
- * slots would make competing callers wait for each other.
+ * Returns, as busy intervals, the taken slots among those that `drafts` need and `storedBooking` does not hold. The
+ * read is outside any transaction: locking the slots would make competing callers wait for each other.
  */
-export async function assertSlotsFree(context, { before, after }) {
-  const slots = subtractSlots(after, before);
+export async function readTakenSlots(context, drafts, storedBooking) {
+  // A draft of any other length breaks a time limit, and could name millions of slots.
+  const isWithinLimit = ({ startAt, endAt }) => endAt > startAt && endAt - startAt <= MAX_READ_DURATION_MS;
+  const slots = drafts.filter(isWithinLimit).flatMap((draft) => subtractSlots(draft, storedBooking));
   if (slots.length === 0) {
-    return;
+    return [];
   }
   const snapshots = await context.firestore.getAll(...slots.map(({ id }) => getCollection(context, 'slots').doc(id)));
-  const takenSlot = slots.find((_, index) => snapshots[index].exists);
-  if (takenSlot) {
-    const { resource } = takenSlot;
-    throw buildConflictError({ code: resource === 'pilot' ? 'pilot_busy' : 'slot_taken', resource });
-  }
+  return slots
+    .map((slot, index) => ({ ...slot, endAt: slot.startAt + SLOT_MS, bookingId: snapshots[index].get('bookingId') }))
+    .filter(({ bookingId }) => bookingId);
 }
 
 export function writeSlotChanges(transactionContext, { before, after }) {
@@ -51,16 +53,14 @@ export function writeSlotChanges(transactionContext, { before, after }) {
   );
 }
 
-/** Runs `attemptChange` again when its commit loses a slot, so that its assertSlotsFree names the resource. */
-export async function retryOnSlotConflict(attemptChange) {
-  for (let attemptCount = 0; attemptCount < MAX_COMMIT_ATTEMPT_COUNT; attemptCount += 1) {
-    try {
-      return await attemptChange();
-    } catch (error) {
-      if (!isAlreadyExistsError(error)) {
-        throw error;
-      }
+/** commitRequest for a change of slots. When its commit finds a slot taken, it runs again, so that its checks say why. */
+export async function commitSlotChange(context, runInTransaction, attemptCount = 1) {
+  try {
+    return await commitRequest(context, runInTransaction);
+  } catch (error) {
+    if (!isAlreadyExistsError(error) || attemptCount === MAX_COMMIT_ATTEMPT_COUNT) {
+      throw error;
     }
+    return commitSlotChange(context, runInTransaction, attemptCount + 1);
   }
-  throw buildConflictError({ code: 'slot_taken', resource: 'aircraft' });
 }

@@ -1,11 +1,12 @@
-import { buildCancellation, getInitialStatus, listLocalDates } from '@ramplight/domain';
-import { createRecord, setRecord } from '../firestore/records.js';
+import { BOOKING_DEFAULTS, buildCancellation, getInitialStatus, listLocalDates } from '@ramplight/domain';
+import { createRecord, saveRecord } from '../firestore/records.js';
 import { notifyParticipants } from '../notifications/notifyParticipants.js';
 import { writeFreeBusyChanges } from './freeBusy.js';
 import { writeSlotChanges } from './slots.js';
 
 export function buildNewBooking(context, { id, memberId, aircraftId, instructorId, startAt, endAt, seriesId = null }) {
   return {
+    ...BOOKING_DEFAULTS,
     id,
     orgId: context.organization.id,
     memberId,
@@ -15,22 +16,7 @@ export function buildNewBooking(context, { id, memberId, aircraftId, instructorI
     endAt,
     seriesId,
     status: getInitialStatus(context),
-    isPilotInstructor: false,
-    cancelReason: null,
-    lateCancel: false,
-    lateCancelWaived: false,
-    hobbsOut: null,
-    hobbsIn: null,
-    tachOut: null,
-    tachIn: null,
-    fuelGal: null,
-    instructorTime: null,
-    dayLandingCount: 0,
-    nightLandingCount: 0,
-    completedAt: null,
-    billingSyncState: 'none',
     createdBy: context.member.id,
-    revision: 0,
   };
 }
 
@@ -47,8 +33,7 @@ export function writeBookingChange(transactionContext, { before, after, event })
     lastEventKind: event.kind,
     updatedAt: transactionContext.now,
   };
-  const writeRecord = before ? setRecord : createRecord;
-  writeRecord(transactionContext, 'bookings', booking);
+  saveRecord(transactionContext, 'bookings', booking, before);
   createRecord(transactionContext, `bookings/${booking.id}/events`, {
     id: transactionContext.requestId,
     orgId: transactionContext.organization.id,

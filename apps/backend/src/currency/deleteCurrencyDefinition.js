@@ -1,11 +1,14 @@
 import { ADMIN_ROLES, definitionIdSchema } from '@ramplight/domain';
-import { getCollection } from '../firestore/records.js';
+import { deleteRecord } from '../firestore/records.js';
+import { commitRequest } from '../requests/receipts.js';
 
 export const inputSchema = definitionIdSchema;
 export const allowedRoles = ADMIN_ROLES;
 
 /** Stops tracking an item. Members' entries stay stored, and no status or check refers to them. */
-export async function deleteCurrencyDefinition(context, { definitionId }) {
-  await getCollection(context, 'currencyDefinitions').doc(definitionId).delete();
-  return { definitionId };
+export function deleteCurrencyDefinition(context, { definitionId }) {
+  return commitRequest(context, (transactionContext) => {
+    deleteRecord(transactionContext, 'currencyDefinitions', definitionId);
+    return { definitionId };
+  });
 }

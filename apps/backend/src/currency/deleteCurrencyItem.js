@@ -1,5 +1,6 @@
 import { itemIdSchema, ROLES } from '@ramplight/domain';
-import { findRecord, runTransaction } from '../firestore/records.js';
+import { findRecord } from '../firestore/records.js';
+import { commitRequest } from '../requests/receipts.js';
 import { assertItemEditable } from './assertItemEditable.js';
 import { readCurrencyRecords, writeCurrencyChanges } from './currencyRecords.js';
 
@@ -7,7 +8,7 @@ export const inputSchema = itemIdSchema;
 export const allowedRoles = ROLES;
 
 export function deleteCurrencyItem(context, { itemId }) {
-  return runTransaction(context, async (transactionContext) => {
+  return commitRequest(context, async (transactionContext) => {
     const item = await findRecord(transactionContext, 'currencyItems', itemId);
     if (item) {
       assertItemEditable(transactionContext.member, item);

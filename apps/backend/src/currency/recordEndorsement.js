@@ -7,7 +7,7 @@ import {
   isInstructor,
   recordEndorsementSchema,
 } from '@ramplight/domain';
-import { findRecord, runTransaction } from '../firestore/records.js';
+import { assertRequestIdUnused, commitRequest } from '../requests/receipts.js';
 import { readCurrencyRecords, writeCurrencyChanges } from './currencyRecords.js';
 
 export const inputSchema = recordEndorsementSchema;
@@ -23,10 +23,8 @@ export function recordEndorsement(context, input) {
   }
   assertDateNotInFuture(input.date, getLocalDate(now, organization.timezone));
 
-  return runTransaction(context, async (transactionContext) => {
-    if (await findRecord(transactionContext, 'endorsements', endorsementId)) {
-      return { endorsementId };
-    }
+  return commitRequest(context, async (transactionContext) => {
+    await assertRequestIdUnused(transactionContext, 'endorsements');
     const records = await readCurrencyRecords(transactionContext, input.memberId);
     const expiresAt = getEndorsementExpiry(input, records.profile.role);
     const endorsement = { ...input, id: endorsementId, expiresAt, enteredBy: member.id, revokedAt: null };

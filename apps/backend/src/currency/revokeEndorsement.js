@@ -1,5 +1,6 @@
 import { endorsementIdSchema, INSTRUCTOR_AND_STAFF_ROLES, isSameAircraftType } from '@ramplight/domain';
-import { readRecord, runTransaction } from '../firestore/records.js';
+import { readRecord } from '../firestore/records.js';
+import { commitRequest } from '../requests/receipts.js';
 import { readCurrencyRecords, writeCurrencyChanges } from './currencyRecords.js';
 
 export const inputSchema = endorsementIdSchema;
@@ -7,7 +8,7 @@ export const allowedRoles = INSTRUCTOR_AND_STAFF_ROLES;
 
 /** Also revokes the member's other endorsements for that type, since an earlier one may still be valid. */
 export function revokeEndorsement(context, { endorsementId }) {
-  return runTransaction(context, async (transactionContext) => {
+  return commitRequest(context, async (transactionContext) => {
     const { memberId, aircraftType, revokedAt } = await readRecord(transactionContext, 'endorsements', endorsementId);
     if (!revokedAt) {
       const records = await readCurrencyRecords(transactionContext, memberId);

@@ -3,13 +3,17 @@ import {
   buildCurrencyItemFields,
   canEnterCurrencyItem,
   canVerifyCurrencyItem,
+  CURRENCY_ITEM_VALUE_FIELDS,
   DomainError,
   getLocalDate,
   listRequiredItemFields,
+  mergeEdit,
   ROLES,
   saveCurrencyItemSchema,
 } from '@ramplight/domain';
-import { readRecord, readSaveTarget, runTransaction } from '../firestore/records.js';
+import { pick } from 'es-toolkit';
+import { readRecord } from '../firestore/records.js';
+import { assertRequestIdUnused, commitRequest } from '../requests/receipts.js';
 import { assertItemEditable } from './assertItemEditable.js';
 import { readCurrencyRecords, writeCurrencyChanges } from './currencyRecords.js';
 
@@ -27,18 +31,23 @@ function assertValidItem(input, definition, existingItem) {
 }
 
 /** Adds or edits an item. It is verified exactly when an instructor or staff member saves it for someone else. */
-export function saveCurrencyItem(context, input) {
-  return runTransaction(context, async (transactionContext) => {
-    const definition = await readRecord(transactionContext, 'currencyDefinitions', input.definitionId);
-    if (!canEnterCurrencyItem(transactionContext.member, input, definition)) {
+export function saveCurrencyItem(context, formInput) {
+  return commitRequest(context, async (transactionContext) => {
+    const [definition, existingItem] = await Promise.all([
+      readRecord(transactionContext, 'currencyDefinitions', formInput.definitionId),
+      readRecord(transactionContext, 'currencyItems', formInput.itemId),
+    ]);
+    if (existingItem) {
+      assertItemEditable(context.member, existingItem);
+    } else {
+      await assertRequestIdUnused(transactionContext, 'currencyItems');
+    }
+    const input = mergeEdit(formInput, pick(existingItem ?? {}, CURRENCY_ITEM_VALUE_FIELDS), inputSchema);
+    if (!canEnterCurrencyItem(context.member, input, definition)) {
       throw new DomainError('forbidden', 'Caller cannot enter the currency item', {
         memberId: input.memberId,
         kind: input.kind,
       });
-    }
-    const existingItem = await readSaveTarget(transactionContext, 'currencyItems', input.itemId);
-    if (existingItem) {
-      assertItemEditable(transactionContext.member, existingItem);
     }
     assertValidItem(input, definition, existingItem);
 

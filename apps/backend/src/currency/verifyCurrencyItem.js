@@ -1,11 +1,12 @@
 import { canVerifyCurrencyItem, DomainError, INSTRUCTOR_AND_STAFF_ROLES, itemIdSchema } from '@ramplight/domain';
-import { readRecord, runTransaction, updateRecord } from '../firestore/records.js';
+import { readRecord, updateRecord } from '../firestore/records.js';
+import { commitRequest } from '../requests/receipts.js';
 
 export const inputSchema = itemIdSchema;
 export const allowedRoles = INSTRUCTOR_AND_STAFF_ROLES;
 
 export function verifyCurrencyItem(context, { itemId }) {
-  return runTransaction(context, async (transactionContext) => {
+  return commitRequest(context, async (transactionContext) => {
     if (
       !canVerifyCurrencyItem(transactionContext.member, await readRecord(transactionContext, 'currencyItems', itemId))
     ) {

@@ -3,12 +3,14 @@ import { cancelAffectedBookings, readUpcomingBookings } from '../bookings/affect
 import { getCollection, queryRecords, readRecord, runTransaction, updateRecord } from '../firestore/records.js';
 import { assertNotLastAdmin } from '../members/memberChecks.js';
 import { getMembershipRef, hasAnyMembership, writeMember } from '../members/memberDocuments.js';
+import { commitRequest } from '../requests/receipts.js';
+import { DELETED_MEMBER_NAME } from '../text/userText.js';
 import { erasePersonalData } from './erasePersonalData.js';
 
 export const inputSchema = memberIdSchema;
 export const allowedRoles = ADMIN_ROLES;
 
-const ANONYMIZED_FIELDS = { fullName: 'Former member', email: null, phone: null, userId: null, isDeleted: true };
+const ANONYMIZED_FIELDS = { fullName: DELETED_MEMBER_NAME, email: null, phone: null, userId: null, isDeleted: true };
 
 /** Deactivates first, so that the member can add nothing while their data is being erased. */
 async function deactivateMember(transactionContext, memberId) {
@@ -55,9 +57,9 @@ export async function completeDeletion(context, { memberId }) {
   if (member.userId) {
     await removeLogin(context, member.userId);
   }
-  await runTransaction(context, async (transactionContext) => {
+  return commitRequest(context, (transactionContext) => {
     writeMember(transactionContext, { before: member, after: { ...member, ...ANONYMIZED_FIELDS } });
     updateRecord(transactionContext, 'deletionRequests', { id: memberId, state: 'done' });
+    return { memberId };
   });
-  return { memberId };
 }

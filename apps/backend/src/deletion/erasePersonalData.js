@@ -1,5 +1,6 @@
 import { escapeRegExp } from 'es-toolkit';
 import { getCollection } from '../firestore/records.js';
+import { REDACTED_TEXT } from '../text/userText.js';
 
 const OWNED_COLLECTIONS = ['currencyItems', 'endorsements', 'notifications', 'standbyRequests', 'unavailabilities'];
 
@@ -14,7 +15,7 @@ const SHARED_TEXT_FIELDS = [
 function createRedactor({ fullName, email, phone }) {
   const alternatives = [email, fullName, phone].filter(Boolean).map(escapeRegExp).join('|');
   const pattern = new RegExp(`(?<![\\p{L}\\p{N}])(?:${alternatives})(?![\\p{L}\\p{N}])`, 'giu');
-  return (text) => text?.replace(pattern, '[removed]') ?? null;
+  return (text) => text?.replace(pattern, REDACTED_TEXT) ?? null;
 }
 
 async function deleteMatches(query) {

@@ -1,7 +1,9 @@
 import { emptySchema, ROLES } from '@ramplight/domain';
-import { createRecord, findRecord, getCollection, queryRecords, runTransaction } from '../firestore/records.js';
+import { createRecord, findRecord, getCollection, queryRecords } from '../firestore/records.js';
 import { assertNotLastAdmin } from '../members/memberChecks.js';
 import { writeNotification } from '../notifications/writeNotification.js';
+import { commitRequest } from '../requests/receipts.js';
+import { DELETION_REQUEST_TEXT } from '../text/userText.js';
 
 export const inputSchema = emptySchema;
 export const allowedRoles = ROLES;
@@ -9,7 +11,7 @@ export const allowedRoles = ROLES;
 /** Opens the caller's deletion request, whose id is their member id, and notifies the admins. */
 export function requestDeletion(context) {
   const memberId = context.member.id;
-  return runTransaction(context, async (transactionContext) => {
+  return commitRequest(context, async (transactionContext) => {
     if (await findRecord(transactionContext, 'deletionRequests', memberId)) {
       return { memberId };
     }
@@ -29,8 +31,7 @@ export function requestDeletion(context) {
       writeNotification(transactionContext, {
         memberId: admin.id,
         category: 'organization',
-        title: 'Data deletion requested',
-        body: 'A member has asked for their data to be deleted.',
+        ...DELETION_REQUEST_TEXT,
         target: { type: 'deletionRequests' },
       });
     }

@@ -4,11 +4,11 @@ import {
   getDefaultInstructorTime,
   isLongerThanBooking,
   listDecreasedMeters,
+  READING_FIELDS,
 } from '@ramplight/domain';
 import { pick } from 'es-toolkit';
 
 const METER_FIELDS = ['hobbsOut', 'hobbsIn', 'tachOut', 'tachIn'];
-const AIRCRAFT_FIELDS = [...METER_FIELDS, 'fuelGal', 'dayLandingCount', 'nightLandingCount'];
 
 function assertPlausibleMeters(booking, { isLongFlightConfirmed }) {
   const meters = pick(booking, METER_FIELDS);
@@ -28,7 +28,7 @@ function assertPlausibleMeters(booking, { isLongFlightConfirmed }) {
 
 /** Returns the booking with the validated readings of `input`. A ground lesson takes only the instructor time. */
 export function applyReadings(booking, input) {
-  const after = booking.aircraftId ? { ...booking, ...pick(input, AIRCRAFT_FIELDS) } : booking;
+  const after = booking.aircraftId ? { ...booking, ...pick(input, READING_FIELDS) } : booking;
   if (booking.aircraftId) {
     assertPlausibleMeters(after, input);
   }

@@ -1,5 +1,5 @@
 import { bookingActionSchema, STAFF_ROLES } from '@ramplight/domain';
-import { readBookableFlight } from '../bookings/bookingChecks.js';
+import { readValidBookingFacts } from '../bookings/bookingChecks.js';
 import { runBookingAction } from '../bookings/runBookingAction.js';
 import { writeBookingChange } from '../bookings/writeBookingChange.js';
 
@@ -8,7 +8,7 @@ export const allowedRoles = STAFF_ROLES;
 
 export function approveBooking(context, input) {
   return runBookingAction(context, 'approve', input, async (transactionContext, booking) => {
-    await readBookableFlight(transactionContext, booking);
+    await readValidBookingFacts(transactionContext, booking, booking);
     writeBookingChange(transactionContext, {
       before: booking,
       after: { ...booking, status: 'confirmed' },

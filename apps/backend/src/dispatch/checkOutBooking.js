@@ -1,9 +1,12 @@
 import {
   assertEligible,
+  assertNoViolation,
   assertReadingsPresent,
+  checkBookingEligibility,
   checkOutSchema,
   DomainError,
   findAircraftDispatchError,
+  findInstructorViolation,
   getDepartingFlight,
   getLocalDate,
   INSTRUCTOR_AND_STAFF_ROLES,
@@ -11,7 +14,7 @@ import {
   isStaff,
   OPEN_STATUSES,
 } from '@ramplight/domain';
-import { assertValidInstructor, readFlight } from '../bookings/bookingChecks.js';
+import { readBookingRecords } from '../bookings/bookingChecks.js';
 import { runBookingAction } from '../bookings/runBookingAction.js';
 import { writeBookingChange } from '../bookings/writeBookingChange.js';
 import { getCollection, queryRecords, updateRecord } from '../firestore/records.js';
@@ -47,9 +50,9 @@ async function assertAircraftReady(transactionContext, booking, aircraft) {
 
 export function checkOutBooking(context, input) {
   return runBookingAction(context, 'checkOut', input, async (transactionContext, booking) => {
-    const flight = await readFlight(transactionContext, getDepartingFlight(booking, transactionContext.now));
-    const { aircraft, eligibility } = flight;
-    assertValidInstructor(flight);
+    const { aircraft, recordLookup } = await readBookingRecords(transactionContext, booking);
+    assertNoViolation(findInstructorViolation(booking, recordLookup));
+    const eligibility = checkBookingEligibility(getDepartingFlight(booking, context.now), recordLookup);
     const canOverride =
       Boolean(input.overrideReason) && isStaff(transactionContext.member) && isOverridable(eligibility);
     if (!canOverride) {

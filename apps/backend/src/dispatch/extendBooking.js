@@ -1,12 +1,6 @@
-import {
-  buildTimeViolationError,
-  extendBookingSchema,
-  findLengthViolation,
-  INSTRUCTOR_AND_STAFF_ROLES,
-} from '@ramplight/domain';
-import { assertNotBlocked } from '../bookings/bookingChecks.js';
+import { extendBookingSchema, INSTRUCTOR_AND_STAFF_ROLES } from '@ramplight/domain';
+import { readValidBookingFacts } from '../bookings/bookingChecks.js';
 import { runBookingAction } from '../bookings/runBookingAction.js';
-import { assertSlotsFree } from '../bookings/slots.js';
 import { writeBookingChange } from '../bookings/writeBookingChange.js';
 
 export const inputSchema = extendBookingSchema;
@@ -16,15 +10,7 @@ export const allowedRoles = INSTRUCTOR_AND_STAFF_ROLES;
 export function extendBooking(context, input) {
   return runBookingAction(context, 'extend', input, async (transactionContext, booking) => {
     const after = { ...booking, endAt: input.endAt };
-    const extension = { ...after, startAt: booking.endAt };
-    const code =
-      findLengthViolation(extension, transactionContext.organization) ??
-      findLengthViolation(after, transactionContext.organization);
-    if (code) {
-      throw buildTimeViolationError(code, after, transactionContext.organization);
-    }
-    await assertSlotsFree(transactionContext, { before: booking, after });
-    await assertNotBlocked(transactionContext, extension);
+    await readValidBookingFacts(transactionContext, after, booking);
     writeBookingChange(transactionContext, {
       before: booking,
       after,

@@ -1,4 +1,4 @@
-import { DomainError } from '@ramplight/domain';
+import { applyRecordDefaults, DomainError } from '@ramplight/domain';
 
 // A record is a document's data with its `id`. Collection paths are relative to the organization of the context.
 // A transactionContext is a context with a `transaction`: reads through it take part in that transaction, and writes require it.
@@ -15,7 +15,9 @@ export function isAlreadyExistsError(error) {
 }
 
 export function toRecord(snapshot) {
-  return snapshot.exists ? { ...snapshot.data(), id: snapshot.id } : null;
+  return snapshot.exists
+    ? applyRecordDefaults(snapshot.ref.parent.path, { ...snapshot.data(), id: snapshot.id })
+    : null;
 }
 
 export function getOrganizationRef({ firestore, organization }) {
@@ -28,6 +30,11 @@ export function getCollection(context, collectionPath) {
 
 function readSnapshot({ transaction }, refOrQuery) {
   return transaction ? transaction.get(refOrQuery) : refOrQuery.get();
+}
+
+/** Returns the organization as it is stored now. In a transaction context, that is the version being changed. */
+export async function readOrganization(context) {
+  return toRecord(await readSnapshot(context, getOrganizationRef(context)));
 }
 
 /** Returns the record, or null when it does not exist. */
@@ -47,16 +54,6 @@ export async function readRecord(context, collectionPath, id) {
   return record;
 }
 
-/**
- * Returns the record that a save operation replaces: the one with `id` for an edit, or, when `id` is null, the one that
- * an earlier attempt of this request created. Returns null for a first attempt to create.
- */
-export function readSaveTarget(transactionContext, collectionPath, id) {
-  return id === null
-    ? findRecord(transactionContext, collectionPath, transactionContext.requestId)
-    : readRecord(transactionContext, collectionPath, id);
-}
-
 export async function queryRecords(context, query) {
   return (await readSnapshot(context, query)).docs.map(toRecord);
 }
@@ -70,6 +67,12 @@ export function setRecord(transactionContext, collectionPath, { id, ...data }) {
   transactionContext.transaction.set(getCollection(transactionContext, collectionPath).doc(id), data);
 }
 
+/** Replaces `storedRecord`, or creates the record when that is null. A new record never replaces another. */
+export function saveRecord(transactionContext, collectionPath, record, storedRecord) {
+  const writeRecord = storedRecord ? setRecord : createRecord;
+  writeRecord(transactionContext, collectionPath, record);
+}
+
 export function updateRecord(transactionContext, collectionPath, { id, ...fields }) {
   transactionContext.transaction.update(getCollection(transactionContext, collectionPath).doc(id), fields);
 }
@@ -80,6 +83,5 @@ export function deleteRecord(transactionContext, collectionPath, id) {
 
 /** Returns the context for work that no member requested, such as a trigger or a job. */
 export async function loadOrganizationContext(services, orgId) {
-  const snapshot = await services.firestore.collection('organizations').doc(orgId).get();
-  return { ...services, organization: toRecord(snapshot) };
+  return { ...services, organization: await readOrganization({ ...services, organization: { id: orgId } }) };
 }

@@ -1,6 +1,7 @@
 import { ADMIN_ROLES, inviteMembersSchema } from '@ramplight/domain';
 import { chunk, uniq } from 'es-toolkit';
 import { captureDomainError } from '../requests/captureDomainError.js';
+import { runStep } from '../requests/receipts.js';
 import { sendInvite } from './sendInvite.js';
 
 export const inputSchema = inviteMembersSchema;
@@ -12,7 +13,7 @@ const CONCURRENT_SMTP_CONNECTION_COUNT = 3;
 export async function inviteMembers(context, { memberIds }) {
   const inviteMember = async (memberId) => ({
     memberId,
-    error: await captureDomainError(sendInvite(context, memberId)),
+    error: await captureDomainError(runStep(context, memberId, (stepContext) => sendInvite(stepContext, memberId))),
   });
   const results = [];
   for (const batch of chunk(uniq(memberIds), CONCURRENT_SMTP_CONNECTION_COUNT)) {

@@ -1,11 +1,12 @@
 import { ADMIN_ROLES, memberIdSchema } from '@ramplight/domain';
-import { readRecord, runTransaction, updateRecord } from '../firestore/records.js';
+import { readRecord, updateRecord } from '../firestore/records.js';
+import { commitRequest } from '../requests/receipts.js';
 
 export const inputSchema = memberIdSchema;
 export const allowedRoles = ADMIN_ROLES;
 
 export function revokeInvite(context, { memberId }) {
-  return runTransaction(context, async (transactionContext) => {
+  return commitRequest(context, async (transactionContext) => {
     const { id } = await readRecord(transactionContext, 'members', memberId);
     updateRecord(transactionContext, 'members', { id, invite: null });
     return { memberId };

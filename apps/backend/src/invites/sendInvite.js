@@ -3,14 +3,13 @@ import { DAY_MS, DomainError, isInvitable, LIMITS } from '@ramplight/domain';
 import * as logger from 'firebase-functions/logger';
 import { readRecord, runTransaction, updateRecord } from '../firestore/records.js';
 import { buildLinkUrl } from '../links/buildLinkUrl.js';
+import { getReceiptRef, writeReceipt } from '../requests/receipts.js';
+import { buildInviteText } from '../text/userText.js';
 import { getInviteRef, hashToken } from './inviteTokens.js';
 
-/** Stores the invite and returns the member as it was, or null when this request has already invited them. */
+/** Stores the invite and returns the member as it was. */
 async function openInvite(transactionContext, memberId, tokenHash) {
   const invitee = await readRecord(transactionContext, 'members', memberId);
-  if (invitee.invite?.requestId === transactionContext.requestId) {
-    return null;
-  }
   if (!isInvitable(invitee)) {
     throw new DomainError('not_invitable', 'Member has no email, is inactive or has a login', { memberId });
   }
@@ -22,8 +21,9 @@ async function openInvite(transactionContext, memberId, tokenHash) {
   });
   updateRecord(transactionContext, 'members', {
     id: memberId,
-    invite: { tokenHash, expiresAt, requestId: transactionContext.requestId },
+    invite: { tokenHash, expiresAt },
   });
+  writeReceipt(transactionContext, { memberId });
   return invitee;
 }
 
@@ -33,6 +33,7 @@ async function restorePreviousInvite(transactionContext, invitee, tokenHash) {
     updateRecord(transactionContext, 'members', { id: invitee.id, invite: invitee.invite });
   }
   transactionContext.transaction.delete(getInviteRef(transactionContext, tokenHash));
+  transactionContext.transaction.delete(getReceiptRef(transactionContext));
 }
 
 /** E-mails a new invite, which replaces the open one. When the e-mail fails, the previous invite stays valid. */
@@ -42,17 +43,9 @@ export async function sendInvite(context, memberId) {
   const invitee = await runTransaction(context, (transactionContext) =>
     openInvite(transactionContext, memberId, tokenHash),
   );
-  if (!invitee) {
-    return;
-  }
   try {
-    await context.mailer.sendEmail({
-      to: invitee.email,
-      subject: `Join ${context.organization.name} on Ramplight`,
-      body: `Hello ${invitee.fullName}. ${context.organization.name} uses Ramplight to book flights and keep track of currency. Open this invite on your phone to get started.`,
-      action: { label: 'Accept invite', url: buildLinkUrl(context, 'invite', { token }) },
-      footer: `This link works once and is valid for ${LIMITS.inviteValidityDays} days.`,
-    });
+    const text = buildInviteText(context.organization, invitee);
+    await context.mailer.sendEmail({ ...text, to: invitee.email, url: buildLinkUrl(context, 'invite', { token }) });
   } catch (error) {
     logger.error(`Invite e-mail failed: memberId=${memberId}, reason=${error.message}`);
     await runTransaction(context, (transactionContext) =>

@@ -1,4 +1,5 @@
 import { renderMessagePage } from '../mail/renderMessagePage.js';
+import { LINK_PAGE_TEXT } from '../text/userText.js';
 
 const LINK_PATHS = ['/open/invite', '/open/sign-in', '/open/reset-password', '/open/notification'];
 
@@ -39,10 +40,8 @@ export function serveLink(request, response, appConfiguration) {
   });
   response.send(
     renderMessagePage({
-      title: 'Continue in the app',
-      body: "If Ramplight doesn't open by itself, tap the button.",
-      action: { label: 'Open Ramplight', url: `ramplight:/${request.path}?${new URLSearchParams(request.query)}` },
-      footer: 'This link works on a phone or tablet that has Ramplight installed.',
+      ...LINK_PAGE_TEXT,
+      url: `ramplight:/${request.path}?${new URLSearchParams(request.query)}`,
       shouldRedirect: true,
     }),
   );

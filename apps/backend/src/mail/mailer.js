@@ -5,8 +5,9 @@ const IMPLICIT_TLS_PORT = 465;
 const SMTP_TIMEOUT_MS = 10_000;
 
 export function createMailer({ host, port, user, password, from }) {
-  /** `action` is the { label, url } of the message's one button. */
-  async function sendEmail({ to, subject, body, action, footer }) {
+  /** `url` is the target of the message's one button. */
+  async function sendEmail({ to, ...message }) {
+    const { subject, body, actionLabel, url, footer } = message;
     const transport = createTransport({
       host,
       port,
@@ -21,8 +22,8 @@ export function createMailer({ host, port, user, password, from }) {
       from,
       to,
       subject,
-      text: [body, `${action.label}: ${action.url}`, footer].join('\n\n'),
-      html: renderMessagePage({ title: subject, body, action, footer }),
+      text: [body, `${actionLabel}: ${url}`, footer].join('\n\n'),
+      html: renderMessagePage(message),
     });
   }
 

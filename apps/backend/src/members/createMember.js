@@ -1,5 +1,5 @@
 import { DomainError, isAdmin, memberFormSchema, STAFF_ROLES } from '@ramplight/domain';
-import { findRecord, runTransaction } from '../firestore/records.js';
+import { commitRequest } from '../requests/receipts.js';
 import { assertUniqueMember } from './memberChecks.js';
 import { buildNewMember, writeMember } from './memberDocuments.js';
 
@@ -15,11 +15,9 @@ export function createMember(context, input) {
     });
   }
   const member = buildNewMember(context, { ...input, id: context.requestId });
-  return runTransaction(context, async (transactionContext) => {
-    if (!(await findRecord(transactionContext, 'members', member.id))) {
-      await assertUniqueMember(transactionContext, member);
-      writeMember(transactionContext, { before: null, after: member });
-    }
+  return commitRequest(context, async (transactionContext) => {
+    await assertUniqueMember(transactionContext, member);
+    writeMember(transactionContext, { before: null, after: member });
     return { memberId: member.id };
   });
 }

@@ -1,6 +1,14 @@
-import { getLocalDate, isInstructor, isSoloEndorsed, isStaff, summarizeCurrency } from '@ramplight/domain';
+import {
+  getLocalDate,
+  isBookableInstructor,
+  isSoloEndorsed,
+  isStaff,
+  MEMBER_DEFAULTS,
+  memberFormSchema,
+  summarizeCurrency,
+} from '@ramplight/domain';
 import { pick } from 'es-toolkit';
-import { deleteRecord, setRecord, updateRecord } from '../firestore/records.js';
+import { deleteRecord, saveRecord, setRecord, updateRecord } from '../firestore/records.js';
 
 // The only writer of the documents that derive from a member: memberProfiles, instructors and the user's membership.
 
@@ -16,28 +24,9 @@ export async function hasAnyMembership(context, userId) {
   return !(await getMembershipsCollection(context, userId).limit(1).get()).empty;
 }
 
-export function buildNewMember(
-  { organization },
-  { id, fullName, role, email = null, phone = null, billingAccountNo = null, active = true, canInstruct = false },
-) {
-  return {
-    id,
-    orgId: organization.id,
-    userId: null,
-    fullName,
-    role,
-    email,
-    phone,
-    billingAccountNo,
-    active,
-    canInstruct,
-    invite: null,
-    isDeleted: false,
-  };
-}
-
-function isBookableInstructor(member) {
-  return Boolean(member?.active) && isInstructor(member);
+export function buildNewMember({ organization }, { id, ...values }) {
+  const formValues = pick(values, Object.keys(memberFormSchema.shape));
+  return { ...MEMBER_DEFAULTS, active: true, ...formValues, id, orgId: organization.id };
 }
 
 function getSoloEndorsed({ now, organization }, { role }, currency) {
@@ -60,7 +49,7 @@ export function writeMember(transactionContext, { before, after, currency = summ
     canInstruct: isStaff(after) && after.canInstruct,
     soloEndorsed: getSoloEndorsed(transactionContext, after, currency),
   };
-  setRecord(transactionContext, 'members', member);
+  saveRecord(transactionContext, 'members', member, before);
   setRecord(transactionContext, 'memberProfiles', {
     ...pick(member, ['id', 'fullName', 'role', 'canInstruct', 'active', 'soloEndorsed']),
     // Instructors are warned at check-out that the number is missing, but may not read it.

@@ -1,7 +1,16 @@
-import { ADMIN_ROLES, DomainError, isAdmin, isInstructor, updateMemberSchema } from '@ramplight/domain';
+import {
+  ADMIN_ROLES,
+  DomainError,
+  isAdmin,
+  isInstructor,
+  memberFormSchema,
+  mergeEdit,
+  updateMemberSchema,
+} from '@ramplight/domain';
 import { assertBookingsReviewed, cancelAffectedBookings, readUpcomingBookings } from '../bookings/affectedBookings.js';
 import { writeFreeBusyChanges } from '../bookings/freeBusy.js';
-import { readRecord, runTransaction, updateRecord } from '../firestore/records.js';
+import { readRecord, updateRecord } from '../firestore/records.js';
+import { commitRequest } from '../requests/receipts.js';
 import { assertNotLastAdmin, assertUniqueMember } from './memberChecks.js';
 import { writeMember } from './memberDocuments.js';
 
@@ -30,8 +39,8 @@ function syncPilotInstructorFlags(transactionContext, bookings, member) {
 }
 
 /** Edits a member. A new e-mail address or a deactivation revokes the open invite; the Auth user never changes. */
-export function updateMember(context, { memberId, affectedBookings, ...fields }) {
-  return runTransaction(context, async (transactionContext) => {
+export function updateMember(context, { memberId, affectedBookings, ...input }) {
+  return commitRequest(context, async (transactionContext) => {
     const [before, profile, upcomingBookings] = await Promise.all([
       readRecord(transactionContext, 'members', memberId),
       readRecord(transactionContext, 'memberProfiles', memberId),
@@ -40,6 +49,7 @@ export function updateMember(context, { memberId, affectedBookings, ...fields })
     if (before.isDeleted) {
       throw new DomainError('not_found', 'Member was deleted', { memberId });
     }
+    const fields = mergeEdit(input, before, memberFormSchema);
     const after = {
       ...before,
       ...fields,

@@ -1,6 +1,7 @@
 import { isChannelEnabled } from '@ramplight/domain';
 import { findRecord, getCollection, loadOrganizationContext, readRecord } from '../firestore/records.js';
 import { buildLinkUrl } from '../links/buildLinkUrl.js';
+import { buildNotificationEmailText } from '../text/userText.js';
 
 function shouldSendEmail({ category }, member, preferences) {
   // Imported members have no login until they are invited, and a currency reminder must not be their first e-mail.
@@ -23,14 +24,9 @@ export async function sendNotificationEmail(services, { orgId, notificationId })
     return;
   }
   await context.mailer.sendEmail({
+    ...buildNotificationEmailText(context.organization, notification),
     to: member.email,
-    subject: notification.title,
-    body: notification.body,
-    action: {
-      label: 'Open in Ramplight',
-      url: buildLinkUrl(context, 'notification', { ...notification.target, orgId }),
-    },
-    footer: `Sent for ${context.organization.name}. You can turn these e-mails off in the app's Settings.`,
+    url: buildLinkUrl(context, 'notification', { ...notification.target, orgId }),
   });
   await getCollection(context, 'notifications').doc(notificationId).update({ emailedAt: context.now });
 }

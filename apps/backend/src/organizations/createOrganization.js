@@ -7,7 +7,12 @@ import { buildNewOrganization } from './buildNewOrganization.js';
 /** Creates an organization and invites its first admin. Nothing remains when the invite cannot be sent. */
 export async function createOrganization(services, { name, timezone, email, adminName }) {
   const organizationData = buildNewOrganization({ name, timezone });
-  const context = { ...services, organization: { ...organizationData, id: randomUUID() }, requestId: randomUUID() };
+  const context = {
+    ...services,
+    organization: { ...organizationData, id: randomUUID() },
+    requestId: randomUUID(),
+    requestHash: '',
+  };
   const admin = buildNewMember(context, { id: randomUUID(), fullName: adminName, role: 'admin', email });
 
   await runTransaction(context, async (transactionContext) => {

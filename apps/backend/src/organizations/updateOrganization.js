@@ -1,22 +1,25 @@
-import { ADMIN_ROLES, updateOrganizationSchema } from '@ramplight/domain';
-import { getCollection, getOrganizationRef, queryRecords, runTransaction } from '../firestore/records.js';
+import { ADMIN_ROLES, mergeEdit, updateOrganizationSchema } from '@ramplight/domain';
+import { getCollection, getOrganizationRef, queryRecords, readOrganization } from '../firestore/records.js';
 import { writeMembership } from '../members/memberDocuments.js';
+import { commitRequest } from '../requests/receipts.js';
 
 export const inputSchema = updateOrganizationSchema;
 export const allowedRoles = ADMIN_ROLES;
 
 /** Changes the name and rules. Existing bookings are left alone. */
 export function updateOrganization(context, input) {
-  const organization = { ...context.organization, ...input };
-  return runTransaction({ ...context, organization }, async (transactionContext) => {
-    if (input.name !== context.organization.name) {
+  return commitRequest(context, async (transactionContext) => {
+    const before = await readOrganization(transactionContext);
+    const values = mergeEdit(input, before, inputSchema);
+    if (values.name !== before.name) {
       const members = await queryRecords(
         transactionContext,
-        getCollection(transactionContext, 'members').where('userId', '!=', null),
+        getCollection(context, 'members').where('userId', '!=', null),
       );
-      members.forEach((member) => writeMembership(transactionContext, member));
+      const renamedContext = { ...transactionContext, organization: { ...before, ...values } };
+      members.forEach((member) => writeMembership(renamedContext, member));
     }
-    transactionContext.transaction.update(getOrganizationRef(transactionContext), { ...input, areRulesReviewed: true });
-    return { orgId: organization.id };
+    transactionContext.transaction.update(getOrganizationRef(context), { ...values, areRulesReviewed: true });
+    return { orgId: before.id };
   });
 }

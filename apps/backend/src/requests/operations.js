@@ -1,3 +1,4 @@
+import * as recordTokenRevocation from '../accounts/recordTokenRevocation.js';
 import * as sendPasswordResetEmail from '../accounts/sendPasswordResetEmail.js';
 import * as sendSignInLinkToEmail from '../accounts/sendSignInLinkToEmail.js';
 import * as createAircraft from '../aircraft/createAircraft.js';
@@ -55,6 +56,7 @@ import * as reportSquawk from '../squawks/reportSquawk.js';
 import * as updateSquawk from '../squawks/updateSquawk.js';
 import * as joinStandby from '../standby/joinStandby.js';
 import * as leaveStandby from '../standby/leaveStandby.js';
+import * as getServerTime from './getServerTime.js';
 
 // An operation is a module that exports `inputSchema`, a handler under the operation's name and, for members,
 // `allowedRoles`.
@@ -115,4 +117,11 @@ export const MEMBER_OPERATIONS = {
   leaveStandby,
 };
 
-export const PUBLIC_OPERATIONS = { sendPasswordResetEmail, sendSignInLinkToEmail, acceptInvite, getInvite };
+export const PUBLIC_OPERATIONS = {
+  sendPasswordResetEmail,
+  sendSignInLinkToEmail,
+  recordTokenRevocation,
+  acceptInvite,
+  getInvite,
+  getServerTime,
+};

@@ -1,13 +1,13 @@
 import { DomainError, idSchema } from '@ramplight/domain';
 import { z } from 'zod';
+import { assertTokenNotRevoked } from '../accounts/assertTokenNotRevoked.js';
 import { findRecord, getOrganizationRef, toRecord } from '../firestore/records.js';
 import { getMembershipRef } from '../members/memberDocuments.js';
 import { MEMBER_OPERATIONS, PUBLIC_OPERATIONS } from './operations.js';
+import { getReceiptRef, getRecordedResult, getRequestHash, runOnce } from './receipts.js';
 
 const MAX_REPORTED_ISSUE_COUNT = 10;
 
-// The client repeats `requestId` when it retries. Whatever an operation creates takes it as its id, so a retry after a
-// lost reply finds the first result.
 const publicRequestSchema = z.object({
   operation: z.enum(Object.keys(PUBLIC_OPERATIONS)),
   requestId: z.uuid(),
@@ -29,15 +29,20 @@ function parseInput(schema, value) {
   return data;
 }
 
-async function loadCaller(firestore, orgId, userId) {
-  const context = { firestore, organization: { id: orgId } };
-  const snapshots = await firestore.getAll(getOrganizationRef(context), getMembershipRef(context, userId));
-  const [organization, membership] = snapshots.map(toRecord);
+/** Reads the caller and, in the same round trip as the organization, the receipt of an earlier attempt. */
+async function loadRequestRecords(firestore, { orgId, requestId }, userId) {
+  const context = { firestore, organization: { id: orgId }, requestId };
+  const snapshots = await firestore.getAll(
+    getOrganizationRef(context),
+    getMembershipRef(context, userId),
+    getReceiptRef(context),
+  );
+  const [organization, membership, receipt] = snapshots.map(toRecord);
   const member = membership && (await findRecord(context, 'members', membership.memberId));
   if (!member?.active) {
     throw new DomainError('forbidden', 'Caller is not an active member', { orgId });
   }
-  return { organization, member };
+  return { organization, member, receipt };
 }
 
 /** Authenticates, authorizes and validates a callable request, then runs its operation. */
@@ -45,13 +50,23 @@ export async function routeMemberRequest(services, { auth, data }) {
   if (!auth) {
     throw new DomainError('unauthenticated', 'Request has no signed-in user');
   }
-  const { operation: name, requestId, orgId, input } = parseInput(memberRequestSchema, data);
+  const request = parseInput(memberRequestSchema, data);
+  const { operation: name, requestId, input } = request;
   const operation = MEMBER_OPERATIONS[name];
-  const { organization, member } = await loadCaller(services.firestore, orgId, auth.uid);
+  const [{ organization, member, receipt }] = await Promise.all([
+    loadRequestRecords(services.firestore, request, auth.uid),
+    assertTokenNotRevoked(services, auth),
+  ]);
+  const context = { ...services, organization, member, requestId, requestHash: getRequestHash(member, name, input) };
+  const recordedResult = getRecordedResult(context, receipt);
+  if (recordedResult) {
+    return recordedResult;
+  }
   if (!operation.allowedRoles.includes(member.role)) {
     throw new DomainError('forbidden', 'Role cannot call the operation', { operation: name, role: member.role });
   }
-  return operation[name]({ ...services, organization, member, requestId }, parseInput(operation.inputSchema, input));
+  const parsedInput = parseInput(operation.inputSchema, input);
+  return runOnce(context, () => operation[name](context, parsedInput));
 }
 
 /** Runs an operation that needs no membership. `context.user` is the signed-in caller, or null. */

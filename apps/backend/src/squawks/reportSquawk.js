@@ -1,5 +1,6 @@
 import { DomainError, isInstructorOrStaff, reportSquawkSchema, ROLES } from '@ramplight/domain';
-import { findRecord, readRecord, runTransaction } from '../firestore/records.js';
+import { readRecord } from '../firestore/records.js';
+import { commitRequest } from '../requests/receipts.js';
 import { writeNewSquawk } from './writeNewSquawk.js';
 
 export const inputSchema = reportSquawkSchema;
@@ -9,10 +10,8 @@ export function reportSquawk(context, input) {
   if (input.isGrounding && !isInstructorOrStaff(context.member)) {
     throw new DomainError('forbidden', 'Only instructors and staff can set isGrounding', { role: context.member.role });
   }
-  return runTransaction(context, async (transactionContext) => {
-    if (!(await findRecord(transactionContext, 'squawks', transactionContext.requestId))) {
-      writeNewSquawk(transactionContext, await readRecord(transactionContext, 'aircraft', input.aircraftId), input);
-    }
+  return commitRequest(context, async (transactionContext) => {
+    writeNewSquawk(transactionContext, await readRecord(transactionContext, 'aircraft', input.aircraftId), input);
     return { squawkId: transactionContext.requestId };
   });
 }

@@ -1,13 +1,14 @@
-import { assertBookableTime, joinStandbySchema, ROLES } from '@ramplight/domain';
-import { readRecord, runTransaction, setRecord } from '../firestore/records.js';
+import { assertNoViolation, findTimeLimitViolation, joinStandbySchema, ROLES } from '@ramplight/domain';
+import { readRecord, setRecord } from '../firestore/records.js';
+import { commitRequest } from '../requests/receipts.js';
 
 export const inputSchema = joinStandbySchema;
 export const allowedRoles = ROLES;
 
 /** Asks for a notification when the aircraft becomes free for the interval. Asking twice keeps one request. */
 export function joinStandby(context, input) {
-  assertBookableTime(input, context);
-  return runTransaction(context, async (transactionContext) => {
+  assertNoViolation(findTimeLimitViolation(input, {}, context));
+  return commitRequest(context, async (transactionContext) => {
     await Promise.all([
       readRecord(transactionContext, 'aircraft', input.aircraftId),
       readRecord(transactionContext, 'instructors', input.instructorId),

@@ -1,11 +1,12 @@
 import { DomainError, ROLES, standbyIdSchema } from '@ramplight/domain';
-import { deleteRecord, findRecord, runTransaction } from '../firestore/records.js';
+import { deleteRecord, findRecord } from '../firestore/records.js';
+import { commitRequest } from '../requests/receipts.js';
 
 export const inputSchema = standbyIdSchema;
 export const allowedRoles = ROLES;
 
 export function leaveStandby(context, { standbyId }) {
-  return runTransaction(context, async (transactionContext) => {
+  return commitRequest(context, async (transactionContext) => {
     const standby = await findRecord(transactionContext, 'standbyRequests', standbyId);
     if (standby && standby.memberId !== transactionContext.member.id) {
       throw new DomainError('forbidden', 'Standby request belongs to another member', { standbyId });

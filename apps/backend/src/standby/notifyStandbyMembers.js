@@ -1,6 +1,5 @@
-import { formatInterval, getEarliestStart, hasOverlap, isBlockedBy, isHoldingSlots } from '@ramplight/domain';
-import { assertNotBlocked } from '../bookings/bookingChecks.js';
-import { assertSlotsFree } from '../bookings/slots.js';
+import { findBookingViolation, getEarliestStart, hasOverlap, isBlockedBy, isHoldingSlots } from '@ramplight/domain';
+import { readBookingFacts } from '../bookings/bookingChecks.js';
 import {
   deleteRecord,
   findRecord,
@@ -11,17 +10,12 @@ import {
   runTransaction,
 } from '../firestore/records.js';
 import { writeNotification } from '../notifications/writeNotification.js';
-import { captureDomainError } from '../requests/captureDomainError.js';
+import { buildStandbyText } from '../text/userText.js';
 
 function hasReleasedAircraftTime(before, after) {
   const coversSameTime =
     after.aircraftId === before.aircraftId && after.startAt <= before.startAt && after.endAt >= before.endAt;
   return Boolean(before.aircraftId) && isHoldingSlots(before) && !(isHoldingSlots(after) && coversSameTime);
-}
-
-async function assertAircraftFree(transactionContext, draft) {
-  await assertSlotsFree(transactionContext, { before: null, after: { ...draft, instructorId: null } });
-  await assertNotBlocked(transactionContext, draft);
 }
 
 async function notifyIfFree(transactionContext, standbyId) {
@@ -30,26 +24,19 @@ async function notifyIfFree(transactionContext, standbyId) {
     return;
   }
   const { memberId, aircraftId, instructorId, endAt } = standby;
-  const [aircraft, member] = await Promise.all([
-    readRecord(transactionContext, 'aircraft', aircraftId),
-    readRecord(transactionContext, 'members', memberId),
-  ]);
+  const member = await readRecord(transactionContext, 'members', memberId);
   // A no-show or an early check-in frees an interval that has begun. Its remainder is still worth offering.
   const startAt = Math.max(standby.startAt, getEarliestStart({ ...transactionContext, member }));
   const draft = { aircraftId, instructorId, startAt, endAt };
-  if (
-    startAt >= endAt ||
-    aircraft.status !== 'available' ||
-    (await captureDomainError(assertAircraftFree(transactionContext, draft)))
-  ) {
+  const facts = await readBookingFacts(transactionContext, [{ ...draft, memberId }]);
+  if (findBookingViolation({ ...draft, memberId }, facts, { ...transactionContext, member })) {
     return;
   }
   deleteRecord(transactionContext, 'standbyRequests', standbyId);
   writeNotification(transactionContext, {
     memberId,
     category: 'standby',
-    title: `${aircraft.registration} is free`,
-    body: `${formatInterval(draft, transactionContext.organization.timezone)}. The first to book it gets it.`,
+    ...buildStandbyText(facts.aircraft, draft, transactionContext.organization.timezone),
     target: { type: 'confirm', ...draft },
   });
 }

@@ -1,7 +1,7 @@
 import { formatDecimal, INSPECTION_PRESETS, saveInspectionSchema } from '@ramplight/domain';
 import { mapValues, pick } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useEditForm } from '../../hooks/useEditForm';
 import { useToday } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
 import { saveInspection } from '../../lib/api/aircraft';
@@ -23,8 +23,8 @@ const NEW_INSPECTION = {
 /** Adds an inspection, edits one, or with `isNewSignOff` records that it was done again. */
 export function InspectionSheet({ aircraft, inspection, isNewSignOff, onClose }) {
   const today = useToday();
-  const form = useSchemaForm(saveInspectionSchema, {
-    ...(inspection ? pick(inspection, Object.keys(NEW_INSPECTION)) : NEW_INSPECTION),
+  const form = useEditForm(saveInspectionSchema, inspection && pick(inspection, Object.keys(NEW_INSPECTION)), {
+    ...(!inspection && NEW_INSPECTION),
     ...(isNewSignOff && { lastDate: today, lastInspectionHours: aircraft.tach }),
     aircraftId: aircraft.id,
     inspectionId: inspection?.id ?? null,

@@ -1,5 +1,6 @@
 import { updateSquawkSchema } from '@ramplight/domain';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { pick } from 'es-toolkit';
+import { useEditForm } from '../../hooks/useEditForm';
 import { useSession } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
 import { updateSquawk } from '../../lib/api/aircraft';
@@ -12,10 +13,9 @@ const STATE_OPTIONS = toOptions({ resolved: 'Resolved', deferred: 'Deferred' });
 export function UpdateSquawkSheet({ squawk, onClose }) {
   const aircraft = useSession().aircraftById.get(squawk.aircraftId);
   const isInMaintenance = aircraft.status === 'maintenance';
-  const form = useSchemaForm(updateSquawkSchema, {
+  const form = useEditForm(updateSquawkSchema, pick(squawk, ['state', 'note']), {
     squawkId: squawk.id,
     state: 'resolved',
-    note: squawk.note ?? '',
     shouldReturnToService: isInMaintenance && squawk.isGrounding,
   });
   const submission = useSubmit(updateSquawk, { successMessage: 'Squawk updated', onSuccess: onClose });

@@ -1,6 +1,7 @@
 import { saveBillingLinkSchema } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { pick } from 'es-toolkit';
+import { useEditForm } from '../../hooks/useEditForm';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getRecentDeliveriesQuery, saveBillingLink } from '../../lib/api/billing';
@@ -12,9 +13,7 @@ export function BillingLinkForm({ savedLink }) {
   const navigation = useNavigation();
   const subscription = useSubscription({ deliveries: getRecentDeliveriesQuery() });
   const deliveries = subscription.data?.deliveries;
-  const form = useSchemaForm(saveBillingLinkSchema, {
-    isEnabled: savedLink.isEnabled,
-    url: savedLink.url ?? '',
+  const form = useEditForm(saveBillingLinkSchema, pick(savedLink, ['isEnabled', 'url']), {
     token: '',
     shouldRemoveToken: false,
   });

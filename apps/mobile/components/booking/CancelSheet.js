@@ -14,7 +14,7 @@ import { formatCount, toOptions } from '../../lib/text/commonText';
 import { ChoiceField, FormSheet, SwitchField, TextField } from '../form';
 import { Card, Notice } from '../ui';
 
-export function CancelSheet({ booking, onClose }) {
+export function CancelSheet({ booking, change, onClose }) {
   const { organization, member } = useSession();
   const isLate = isInsideNoticePeriod(booking, useRuleContext());
   const summary = useBookingSummary(booking);
@@ -36,6 +36,7 @@ export function CancelSheet({ booking, onClose }) {
       submitLabel="Cancel booking"
       submitVariant="destructive"
       onSubmit={(values) => submission.submit({ ...getBookingReference(booking), ...values })}
+      change={change}
       onClose={onClose}
     >
       {isLate && (

@@ -38,6 +38,7 @@ export function FlightSearch({ title, initialSearch, movedBooking }) {
     const draft = { id: movedBooking?.id, memberId, instructorId, ...selection };
     navigation.navigate('ConfirmBooking', {
       draft,
+      movedBooking,
       isFromGrid: true,
       hadConflict: Boolean(availability.findDraftConflict(draft)),
     });

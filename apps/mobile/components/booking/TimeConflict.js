@@ -7,7 +7,7 @@ import { InlineActions, Notice, TextButton } from '../ui';
 import { NextFreeTimes } from './NextFreeTimes';
 
 /** Says why a draft's time does not work, and offers the grid and the next free times. */
-export function TimeConflict({ error, draft, availability, wasFree, isFromGrid, onChange }) {
+export function TimeConflict({ error, draft, movedBooking, availability, wasFree, isFromGrid, onChange }) {
   const navigation = useNavigation();
   const { member, timeZone, fleet, aircraftById } = useSession();
   const aircraft = aircraftById.get(draft.aircraftId);
@@ -21,7 +21,7 @@ export function TimeConflict({ error, draft, availability, wasFree, isFromGrid, 
     if (isFromGrid) {
       navigation.goBack();
     } else {
-      navigation.replace('ChooseTime', { booking: draft.id && draft, search: buildSearchFromBooking(draft, timeZone) });
+      navigation.replace('ChooseTime', { movedBooking, search: buildSearchFromBooking(draft, timeZone) });
     }
   }
 

@@ -1,5 +1,6 @@
 import {
   canEnterCurrencyItem,
+  CURRENCY_ITEM_VALUE_FIELDS,
   listRequiredItemFields,
   MEDICAL_CLASS_LABELS,
   MEDICAL_CLASSES,
@@ -8,7 +9,7 @@ import {
 } from '@ramplight/domain';
 import { pick } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useEditForm } from '../../hooks/useEditForm';
 import { useSession, useToday } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
 import { saveCurrencyItem } from '../../lib/api/currency';
@@ -40,14 +41,15 @@ export function CurrencyItemSheet({ memberId, requirement, item, onClose }) {
     );
   }
 
-  const form = useSchemaForm(
+  const form = useEditForm(
     saveCurrencyItemSchema,
+    item && pick(item, CURRENCY_ITEM_VALUE_FIELDS),
     {
       itemId: item?.id ?? null,
       memberId,
       kind,
       definitionId,
-      ...(item ? pick(item, Object.keys(newValues)) : newValues),
+      ...(!item && newValues),
     },
     findMissingFields,
   );

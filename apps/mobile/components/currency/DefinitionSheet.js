@@ -1,6 +1,7 @@
 import { saveCurrencyDefinitionSchema } from '@ramplight/domain';
+import { pick } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useEditForm } from '../../hooks/useEditForm';
 import { useSubmit } from '../../hooks/useSubmit';
 import { saveCurrencyDefinition } from '../../lib/api/currency';
 import { toOptions } from '../../lib/text/commonText';
@@ -12,9 +13,8 @@ const ENTRY_ROLE_OPTIONS = toOptions({ member: 'The pilot', instructor: 'Instruc
 const NEW_DEFINITION = { label: '', validity: 'date', validityLength: null, entryRole: 'member', blocksSolo: false };
 
 export function DefinitionSheet({ definition, onDelete, onClose }) {
-  const form = useSchemaForm(saveCurrencyDefinitionSchema, {
-    ...NEW_DEFINITION,
-    ...definition,
+  const form = useEditForm(saveCurrencyDefinitionSchema, definition && pick(definition, Object.keys(NEW_DEFINITION)), {
+    ...(!definition && NEW_DEFINITION),
     definitionId: definition?.id ?? null,
   });
   const validity = useWatch({ control: form.control, name: 'validity' });

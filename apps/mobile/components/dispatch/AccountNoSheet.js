@@ -1,11 +1,11 @@
 import { setAccountNoSchema } from '@ramplight/domain';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useEditForm } from '../../hooks/useEditForm';
 import { useSubmit } from '../../hooks/useSubmit';
 import { setAccountNo } from '../../lib/api/members';
 import { FormSheet, TextField } from '../form';
 
 export function AccountNoSheet({ pilot, onClose }) {
-  const form = useSchemaForm(setAccountNoSchema, { memberId: pilot.id, billingAccountNo: '' });
+  const form = useEditForm(setAccountNoSchema, { billingAccountNo: null }, { memberId: pilot.id });
   const submission = useSubmit(setAccountNo, { successMessage: 'Account number saved', onSuccess: onClose });
   return (
     <FormSheet

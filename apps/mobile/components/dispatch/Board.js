@@ -1,4 +1,4 @@
-import { checkBookingEligibility, findConflict, formatTime, getDayInterval } from '@ramplight/domain';
+import { findBookingViolation, formatTime, getDayInterval } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
 import { noop } from 'es-toolkit';
 import { useCallback, useMemo } from 'react';
@@ -7,7 +7,6 @@ import Animated from 'react-native-reanimated';
 import { useIsOffline } from '../../hooks/useServices';
 import { useRuleContext, useSession } from '../../hooks/useSession';
 import { buildBoardRows } from '../../lib/boardRows';
-import { findTimeError } from '../../lib/bookingDrafts';
 import { describeKnownConflict } from '../../lib/text/errorMessages';
 import { NoAircraftState } from '../aircraft/NoAircraftState';
 import { Timeline } from '../timeline/Timeline';
@@ -17,17 +16,6 @@ import { EmptyState, Inset } from '../ui';
 import { BoardTrack } from './BoardTrack';
 import { MoveSheet } from './MoveSheet';
 import { useBookingDrag } from './useBookingDrag';
-
-/** Returns the coded error that the server would give for a dragged booking, or null. */
-function findMoveError({ booking, draft }, { busyIndex, recordLookup }, ruleContext) {
-  const timeError = findTimeError(
-    draft,
-    { conflict: findConflict(busyIndex, draft), hasNewTime: draft.startAt !== booking.startAt },
-    ruleContext,
-  );
-  const { isEligible, failureCodes } = checkBookingEligibility(draft, recordLookup);
-  return timeError ?? (isEligible ? null : { code: 'not_eligible', details: { failureCodes } });
-}
 
 /** The day's timeline with its drag gesture. `boardDay` is the data of useBoardDay. */
 export function Board({ date, boardDay, rowKind, slotWidth, focusAt, onZoom, onAction }) {
@@ -65,7 +53,8 @@ export function Board({ date, boardDay, rowKind, slotWidth, focusAt, onZoom, onA
     ),
     [scale, busyIndex, recordLookup, handleAction],
   );
-  const moveError = drag && findMoveError(drag, boardDay, ruleContext);
+  const moveError =
+    drag && findBookingViolation(drag.draft, { busyIndex, recordLookup, storedBooking: drag.booking }, ruleContext);
   const moveErrorTitle =
     moveError && describeKnownConflict(moveError, recordLookup.profilesById.get(drag.booking.memberId).fullName).title;
 

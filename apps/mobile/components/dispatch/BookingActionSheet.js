@@ -1,3 +1,4 @@
+import { useOpenedBooking } from '../../hooks/useOpenedBooking';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getBookingQuery } from '../../lib/api/bookings';
 import { CancelSheet } from '../booking/CancelSheet';
@@ -11,7 +12,6 @@ import { ReassignSheet } from './ReassignSheet';
 import { SimpleActionSheet } from './SimpleActionSheet';
 
 const SHEET_BY_ACTION = {
-  view: BookingSheet,
   cancel: CancelSheet,
   decline: DeclineSheet,
   checkOut: CheckOutSheet,
@@ -26,17 +26,22 @@ const SHEET_BY_ACTION = {
   waiveLateCancel: SimpleActionSheet,
 };
 
-/** Shows the sheet for the action from useBookingAction, with the booking kept live. */
-export function BookingActionSheet({ action, booking, onAction, onClose }) {
-  const liveBooking = useSubscription({ booking: booking ? getBookingQuery(booking.id) : null }).data?.booking;
+function LiveBookingSheet({ booking, ...sheetProps }) {
+  const liveBooking = useSubscription({ booking: getBookingQuery(booking.id) }).data?.booking;
+  return <BookingSheet booking={liveBooking ?? booking} {...sheetProps} />;
+}
+
+function OpenedBookingSheet({ action, booking, ...sheetProps }) {
+  const opened = useOpenedBooking(action === 'addInstructor' ? 'reassign' : action, booking);
   const ActionSheet = SHEET_BY_ACTION[action];
-  return ActionSheet ? (
-    <ActionSheet
-      key={`${action}:${booking.id}`}
-      action={action}
-      booking={liveBooking ?? booking}
-      onAction={onAction}
-      onClose={onClose}
-    />
-  ) : null;
+  return <ActionSheet action={action} {...opened} {...sheetProps} />;
+}
+
+/** Shows the sheet for the action from useBookingAction. The action `view` only displays the booking. */
+export function BookingActionSheet({ action, booking, ...sheetProps }) {
+  if (!action) {
+    return null;
+  }
+  const BoundSheet = action === 'view' ? LiveBookingSheet : OpenedBookingSheet;
+  return <BoundSheet key={`${action}:${booking.id}`} action={action} booking={booking} {...sheetProps} />;
 }

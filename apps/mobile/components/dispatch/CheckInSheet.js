@@ -21,7 +21,7 @@ function describeCharge(flight) {
   return parts.filter(Boolean).join(' and ') || 'Nothing to charge';
 }
 
-export function CheckInSheet({ booking, onClose }) {
+export function CheckInSheet({ booking, change, onClose }) {
   const { organization, aircraftById } = useSession();
   const { pilot, pilotMember } = useFlightReadiness(booking);
   const offerReplacements = useOfferReplacements();
@@ -59,6 +59,7 @@ export function CheckInSheet({ booking, onClose }) {
       submitLabel="Check in"
       disabledReason={pilot?.hasAccountNo === false ? 'Account number needed' : disabledReason}
       onSubmit={(values) => submission.submit({ ...getBookingReference(booking), ...values })}
+      change={change}
       onClose={onClose}
     >
       <ReadingsFields form={form} flight={flight} />

@@ -6,11 +6,14 @@ import {
   isStaff,
   subtractHours,
 } from '@ramplight/domain';
+import { pick } from 'es-toolkit';
+import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useBookingSummary } from '../../hooks/useBookingSummary';
 import { useFlightReadiness } from '../../hooks/useFlightReadiness';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useNow, useSession, useToday } from '../../hooks/useSession';
+import { useStableValue } from '../../hooks/useStableValue';
 import { useSubmit } from '../../hooks/useSubmit';
 import { getBookingReference } from '../../lib/api/bookings';
 import { checkOutBooking } from '../../lib/api/dispatch';
@@ -37,7 +40,7 @@ function findFieldErrors(values, { aircraft, requiresOverride }) {
   };
 }
 
-export function CheckOutSheet({ booking, onClose }) {
+export function CheckOutSheet({ booking, change, onClose }) {
   const { member, timeZone, aircraftById } = useSession();
   const today = useToday();
   const isEarly = useNow() < booking.startAt;
@@ -57,6 +60,12 @@ export function CheckOutSheet({ booking, onClose }) {
   const form = useSchemaForm(checkOutFormSchema, defaultValues, (values) =>
     findFieldErrors(values, { aircraft, requiresOverride }),
   );
+  // The prefill follows the meters, which change when the previous flight is checked in or the aircraft is replaced.
+  const meters = useStableValue({ aircraftId: aircraft?.id, ...pick(defaultValues, ['hobbsOut', 'tachOut']) });
+  useEffect(() => {
+    form.resetField('hobbsOut', { defaultValue: meters.hobbsOut });
+    form.resetField('tachOut', { defaultValue: meters.tachOut });
+  }, [form, meters]);
   const [hobbsOut, tachOut] = useWatch({ control: form.control, name: ['hobbsOut', 'tachOut'] });
   const gaps = aircraft
     ? Object.entries({ Hobbs: describeGap(hobbsOut, aircraft.hobbs), Tach: describeGap(tachOut, aircraft.tach) })
@@ -79,6 +88,7 @@ export function CheckOutSheet({ booking, onClose }) {
           isEarlyConfirmed: isEarly || submission.error?.code === 'early_check_out_unconfirmed',
         })
       }
+      change={change}
       onClose={onClose}
     >
       <ErrorNotice error={aircraftError} />

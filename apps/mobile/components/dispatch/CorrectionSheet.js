@@ -1,9 +1,10 @@
-import { correctionFormSchema } from '@ramplight/domain';
+import { correctionFormSchema, READING_FIELDS } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
 import { pick } from 'es-toolkit';
-import { useState } from 'react';
+import { useEffect } from 'react';
 import { useBookingSummary } from '../../hooks/useBookingSummary';
 import { useReadingsForm } from '../../hooks/useReadingsForm';
+import { useStableValue } from '../../hooks/useStableValue';
 import { useSubmit } from '../../hooks/useSubmit';
 import { getBookingReference } from '../../lib/api/bookings';
 import { correctReadings } from '../../lib/api/dispatch';
@@ -11,26 +12,15 @@ import { FormSheet, NumberField } from '../form';
 import { Hint, Row } from '../ui';
 import { ReadingsFields } from './ReadingsFields';
 
-const CORRECTABLE_FIELDS = [
-  'hobbsOut',
-  'hobbsIn',
-  'tachOut',
-  'tachIn',
-  'fuelGal',
-  'instructorTime',
-  'dayLandingCount',
-  'nightLandingCount',
-];
-
-export function CorrectionSheet({ booking, onClose }) {
+export function CorrectionSheet({ booking, change, onClose }) {
   const navigation = useNavigation();
   const summary = useBookingSummary(booking);
-  // The form starts from this revision, so it must not overwrite a correction that someone else saves meanwhile.
-  const [reference] = useState(getBookingReference(booking));
-  const { form, flight, disabledReason } = useReadingsForm(
-    correctionFormSchema,
-    booking,
-    pick(booking, CORRECTABLE_FIELDS),
+  const storedReadings = useStableValue(pick(booking, READING_FIELDS));
+  const { form, flight, disabledReason } = useReadingsForm(correctionFormSchema, booking, storedReadings);
+  // After someone else's correction is loaded, the fields that this user has not edited follow it.
+  useEffect(
+    () => form.reset({ ...form.formState.defaultValues, ...storedReadings }, { keepDirtyValues: true }),
+    [form, storedReadings],
   );
   const submission = useSubmit(correctReadings, {
     successMessage: 'Readings corrected',
@@ -48,7 +38,8 @@ export function CorrectionSheet({ booking, onClose }) {
       submission={submission}
       submitLabel="Save correction"
       disabledReason={disabledReason}
-      onSubmit={(values) => submission.submit({ ...reference, ...values })}
+      onSubmit={(values) => submission.submit({ ...getBookingReference(booking), ...values })}
+      change={change}
       onClose={onClose}
     >
       {booking.aircraftId && (

@@ -7,7 +7,7 @@ import { declineBooking } from '../../lib/api/dispatch';
 import { FormSheet, TextField } from '../form';
 import { Text } from '../ui';
 
-export function DeclineSheet({ booking, onClose }) {
+export function DeclineSheet({ booking, change, onClose }) {
   const summary = useBookingSummary(booking);
   const form = useSchemaForm(noteFormSchema, { note: '' });
   const submission = useSubmit(declineBooking, { successMessage: 'Request declined', onSuccess: onClose });
@@ -21,6 +21,7 @@ export function DeclineSheet({ booking, onClose }) {
       submitLabel="Decline request"
       submitVariant="destructive"
       onSubmit={(values) => submission.submit({ ...getBookingReference(booking), ...values })}
+      change={change}
       onClose={onClose}
     >
       <Text>The time becomes free and the pilot is told.</Text>

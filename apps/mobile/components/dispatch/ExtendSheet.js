@@ -1,10 +1,10 @@
-import { findLengthViolation, formatTime, getFlightDate, getSlotStart, SLOT_MS } from '@ramplight/domain';
+import { formatTime, getFlightDate, getSlotStart, SLOT_MS } from '@ramplight/domain';
 import { range, takeWhile } from 'es-toolkit';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAvailability } from '../../hooks/useAvailability';
 import { useBookingSummary } from '../../hooks/useBookingSummary';
-import { useNow, useSession } from '../../hooks/useSession';
+import { useRuleContext, useSession } from '../../hooks/useSession';
 import { getBookingReference } from '../../lib/api/bookings';
 import { extendBooking } from '../../lib/api/dispatch';
 import { formatCount } from '../../lib/text/commonText';
@@ -13,23 +13,21 @@ import { ChoiceChip, ConfirmSheet, Row, Text } from '../ui';
 const MAX_OPTION_COUNT = 8;
 
 /** Offers the later ends that are free and within the maximum length. */
-export function ExtendSheet({ booking, onClose }) {
+export function ExtendSheet({ booking, change, onClose }) {
   const { organization, timeZone } = useSession();
-  const now = useNow();
+  const ruleContext = useRuleContext();
   const summary = useBookingSummary(booking);
   const [chosenEnd, setChosenEnd] = useState(null);
-  const { findDraftConflict } = useAvailability({
+  const { findViolation } = useAvailability({
     firstDate: getFlightDate(booking, timeZone),
     dayCount: 2,
     pilotId: booking.memberId,
   });
 
-  const firstEnd = Math.max(booking.endAt, getSlotStart(now, timeZone)) + SLOT_MS;
-  const isPossible = (endAt) =>
-    !findLengthViolation({ ...booking, endAt }, organization) &&
-    !findDraftConflict({ ...booking, startAt: booking.endAt, endAt });
+  const firstEnd = Math.max(booking.endAt, getSlotStart(ruleContext.now, timeZone)) + SLOT_MS;
+  const isPossible = (endAt) => !findViolation({ ...booking, endAt }, booking, ruleContext);
   const ends = takeWhile(range(firstEnd, firstEnd + MAX_OPTION_COUNT * SLOT_MS, SLOT_MS), isPossible);
-  const endAt = chosenEnd ?? ends[0];
+  const endAt = ends.includes(chosenEnd) ? chosenEnd : ends[0];
 
   return (
     <ConfirmSheet
@@ -40,6 +38,7 @@ export function ExtendSheet({ booking, onClose }) {
       request={extendBooking}
       input={{ ...getBookingReference(booking), endAt }}
       successMessage="Extended"
+      change={change}
       onClose={onClose}
     >
       {endAt ? (

@@ -2,14 +2,18 @@ import { formatInterval } from '@ramplight/domain';
 import { pick } from 'es-toolkit';
 import { useBookingSummary } from '../../hooks/useBookingSummary';
 import { useMemberName } from '../../hooks/useMemberName';
+import { useOpenedBooking } from '../../hooks/useOpenedBooking';
 import { useSession } from '../../hooks/useSession';
 import { getBookingReference, rescheduleBooking } from '../../lib/api/bookings';
 import { reassignBooking } from '../../lib/api/dispatch';
+import { rebaseDraft } from '../../lib/bookingDrafts';
 import { formatAircraftName, formatInstructorName } from '../../lib/text/bookingText';
 import { Card, ConfirmSheet, Hint, ValueRow } from '../ui';
 
-/** Confirms a block that was dragged to another time or row. `moveErrorTitle` says why it cannot go there. */
-export function MoveSheet({ booking, draft, moveErrorTitle, onClose }) {
+/** Confirms a booking that was dragged to another time or row. `moveErrorTitle` says why it cannot go there. */
+export function MoveSheet({ booking: draggedBooking, draft: draggedDraft, moveErrorTitle, onClose }) {
+  const { booking, change } = useOpenedBooking('reschedule', draggedBooking);
+  const draft = rebaseDraft(draggedDraft, draggedBooking, booking);
   const { timeZone, aircraftById } = useSession();
   const summary = useBookingSummary(booking);
   const instructorName = useMemberName(draft.instructorId);
@@ -23,6 +27,7 @@ export function MoveSheet({ booking, draft, moveErrorTitle, onClose }) {
       disabledReason={moveErrorTitle}
       request={draft.startAt === booking.startAt ? reassignBooking : rescheduleBooking}
       input={input}
+      change={change}
       successMessage="Booking moved"
       onClose={onClose}
     >

@@ -1,14 +1,18 @@
 import { formatInterval, listReplacementIds } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
+import { useRuleContext } from '../../hooks/useSession';
 import { buildReplacementOption } from '../../lib/text/replacementText';
 import { Button, OptionSheet } from '../ui';
 
 /** Changes one proposal to any replacement that the other proposals leave free. */
 export function ProposalSheet({ proposal: { booking, pilotName, replacementId }, search, onSelect, onClose }) {
   const navigation = useNavigation();
+  const ruleContext = useRuleContext();
   const { field, recordLookup } = search;
   const options = [
-    ...listReplacementIds({ ...search, booking }).map((id) => buildReplacementOption(field, id, recordLookup)),
+    ...listReplacementIds({ ...search, booking }, ruleContext).map((id) =>
+      buildReplacementOption(field, id, recordLookup),
+    ),
     { value: null, label: "Don't move it" },
   ];
 

@@ -1,7 +1,8 @@
-import { checkBookingEligibility, findConflict, listReplacementIds } from '@ramplight/domain';
+import { findBookingViolation, listReplacementIds } from '@ramplight/domain';
 import { useState } from 'react';
 import { useBookingSummary } from '../../hooks/useBookingSummary';
 import { useReplacementData } from '../../hooks/useReplacementData';
+import { useRuleContext } from '../../hooks/useSession';
 import { getBookingReference } from '../../lib/api/bookings';
 import { reassignBooking } from '../../lib/api/dispatch';
 import { toOptions } from '../../lib/text/commonText';
@@ -10,28 +11,27 @@ import { ConfirmSheet, EmptyState, OptionList, PendingContent, SegmentedControl 
 
 const FIELD_OPTIONS = toOptions({ aircraftId: 'Aircraft', instructorId: 'Instructor' });
 
-function listOptions(booking, field, { busyIndex, recordLookup }) {
-  const options = listReplacementIds({ booking, field, busyIndex, recordLookup }).map((id) =>
-    buildReplacementOption(field, id, recordLookup),
+function listOptions(booking, field, facts, ruleContext) {
+  const options = listReplacementIds({ ...facts, booking, field }, ruleContext).map((id) =>
+    buildReplacementOption(field, id, facts.recordLookup),
   );
-  const soloDraft = { ...booking, instructorId: null };
   const canGoSolo =
     field === 'instructorId' &&
     booking.instructorId &&
-    checkBookingEligibility(soloDraft, recordLookup).isEligible &&
-    !findConflict(busyIndex, soloDraft);
+    !findBookingViolation({ ...booking, instructorId: null }, { ...facts, storedBooking: booking }, ruleContext);
   return canGoSolo ? [...options, { value: null, label: 'None (solo)' }] : options;
 }
 
 /** Offers the aircraft or instructors that are free and that keep the pilot eligible. */
-export function ReassignSheet({ action, booking, onClose }) {
+export function ReassignSheet({ action, booking, change, onClose }) {
+  const ruleContext = useRuleContext();
   const summary = useBookingSummary(booking);
   const subscription = useReplacementData([booking]);
   const [choice, setChoice] = useState({
     field: action === 'addInstructor' || !booking.aircraftId ? 'instructorId' : 'aircraftId',
   });
   const { field, value } = choice;
-  const options = subscription.data && listOptions(booking, field, subscription.data);
+  const options = subscription.data && listOptions(booking, field, subscription.data, ruleContext);
   const noun = field === 'aircraftId' ? 'aircraft' : 'instructor';
 
   return (
@@ -43,6 +43,7 @@ export function ReassignSheet({ action, booking, onClose }) {
       request={reassignBooking}
       input={{ ...getBookingReference(booking), [field]: value }}
       successMessage="Reassigned"
+      change={change}
       onClose={onClose}
     >
       <SegmentedControl

@@ -1,7 +1,7 @@
 import { formatTimeRange, proposeReplacements, reserveReplacements } from '@ramplight/domain';
 import { useState } from 'react';
 import { useReplacementData } from '../../hooks/useReplacementData';
-import { useSession } from '../../hooks/useSession';
+import { useRuleContext, useSession } from '../../hooks/useSession';
 import { formatCount } from '../../lib/text/commonText';
 import { buildReplacementOption } from '../../lib/text/replacementText';
 import {
@@ -21,6 +21,7 @@ import { UnmovedBookings } from './UnmovedBookings';
 
 export function ReplacementProposals({ title, bookings, field, submission }) {
   const { timeZone } = useSession();
+  const ruleContext = useRuleContext();
   const subscription = useReplacementData(bookings);
   const [overrides, setOverrides] = useState({});
   const [editedBookingId, setEditedBookingId] = useState(null);
@@ -29,12 +30,14 @@ export function ReplacementProposals({ title, bookings, field, submission }) {
     return <PendingScreen title={title} source={subscription} />;
   }
   const { busyIndex, recordLookup } = subscription.data;
-  const proposals = proposeReplacements({ bookings, field, busyIndex, recordLookup, overrides }).map((proposal) => ({
-    ...proposal,
-    pilotName: recordLookup.profilesById.get(proposal.booking.memberId).fullName,
-    replacementName:
-      proposal.replacementId && buildReplacementOption(field, proposal.replacementId, recordLookup).label,
-  }));
+  const proposals = proposeReplacements({ bookings, field, busyIndex, recordLookup, overrides }, ruleContext).map(
+    (proposal) => ({
+      ...proposal,
+      pilotName: recordLookup.profilesById.get(proposal.booking.memberId).fullName,
+      replacementName:
+        proposal.replacementId && buildReplacementOption(field, proposal.replacementId, recordLookup).label,
+    }),
+  );
   const moves = proposals.filter(({ replacementId }) => replacementId);
   const editedProposal = proposals.find(({ booking }) => booking.id === editedBookingId);
 

@@ -36,12 +36,13 @@ const CONFIRMATIONS = {
 };
 
 /** Confirms an action that takes no input. */
-export function SimpleActionSheet({ action, booking, onClose }) {
+export function SimpleActionSheet({ action, booking, change, onClose }) {
   const summary = useBookingSummary(booking);
   return (
     <ConfirmSheet
       subtitle={summary}
       input={getBookingReference(booking)}
+      change={change}
       onClose={onClose}
       {...CONFIRMATIONS[action]}
     />

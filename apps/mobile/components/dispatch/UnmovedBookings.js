@@ -14,11 +14,12 @@ const TEXT_BY_FIELD = {
 
 /** Explains the bookings that have no replacement, and offers to cancel them together. */
 export function UnmovedBookings({ bookings, field }) {
-  const [isConfirming, setIsConfirming] = useState(false);
+  // The sheet keeps the bookings with which it opened, so that it cancels only those that the user saw.
+  const [reviewedBookings, setReviewedBookings] = useState(null);
   const { reason, hint } = TEXT_BY_FIELD[field];
-  const confirmLabel = `Cancel ${formatCount(bookings.length, 'booking')}`;
+  const confirmLabel = `Cancel ${formatCount(reviewedBookings?.length ?? 0, 'booking')}`;
 
-  if (bookings.length === 0) {
+  if (bookings.length === 0 && !reviewedBookings) {
     return null;
   }
   return (
@@ -28,20 +29,20 @@ export function UnmovedBookings({ bookings, field }) {
         requiresConnection
         variant="outlinedDestructive"
         label={`Cancel the ${bookings.length} not moved`}
-        onPress={() => setIsConfirming(true)}
+        onPress={() => setReviewedBookings(bookings)}
       />
-      {isConfirming && (
+      {reviewedBookings && (
         <ConfirmSheet
           title={`${confirmLabel}?`}
           message="Late flags are waived, and everyone on them is told."
           confirmLabel={confirmLabel}
           isDestructive
           request={cancelBookings}
-          input={{ bookings, reason }}
+          input={{ bookings: reviewedBookings, reason }}
           successMessage="Bookings cancelled"
-          onClose={() => setIsConfirming(false)}
+          onClose={() => setReviewedBookings(null)}
         >
-          <BookingList bookings={bookings} onSelect={null} />
+          <BookingList bookings={reviewedBookings} onSelect={null} />
         </ConfirmSheet>
       )}
     </>

@@ -1,6 +1,7 @@
 import { useFormState } from 'react-hook-form';
-import { ErrorNotice, Screen, SubmitButton } from '../ui';
+import { Screen } from '../ui';
 import { DiscardGuard } from './DiscardGuard';
+import { FormSubmit } from './FormSubmit';
 
 /** A screen that is one form. `onSubmit` gets the validated values, and by default submits them as they are. */
 export function FormScreen({
@@ -9,22 +10,20 @@ export function FormScreen({
   submitLabel,
   submitVariant,
   disabledReason,
-  onSubmit = submission.submit,
+  onSubmit,
   children,
   ...screenProps
 }) {
   const { isDirty } = useFormState({ control: form.control });
   const footer = (
-    <>
-      <ErrorNotice error={submission.error} />
-      <SubmitButton
-        submission={submission}
-        label={submitLabel}
-        variant={submitVariant}
-        disabledReason={disabledReason}
-        onPress={form.handleSubmit((values) => onSubmit(values))}
-      />
-    </>
+    <FormSubmit
+      form={form}
+      submission={submission}
+      label={submitLabel}
+      variant={submitVariant}
+      disabledReason={disabledReason}
+      onSubmit={onSubmit}
+    />
   );
 
   return (

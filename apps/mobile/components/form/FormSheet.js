@@ -1,8 +1,9 @@
 import { noop } from 'es-toolkit';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
-import { ErrorNotice, Sheet, SubmitButton } from '../ui';
+import { Sheet } from '../ui';
 import { DiscardSheet } from './DiscardSheet';
+import { FormSubmit } from './FormSubmit';
 
 const LOCAL_SUBMISSION = { isSubmitting: false, error: null };
 
@@ -13,7 +14,8 @@ export function FormSheet({
   submitLabel,
   submitVariant,
   disabledReason,
-  onSubmit = submission.submit,
+  change,
+  onSubmit,
   onClose,
   footer,
   children,
@@ -31,13 +33,14 @@ export function FormSheet({
         {...sheetProps}
       >
         {children}
-        <ErrorNotice error={submission.error} />
-        <SubmitButton
+        <FormSubmit
+          form={form}
           submission={submission}
+          change={change}
           label={submitLabel}
           variant={submitVariant}
           disabledReason={disabledReason}
-          onPress={form.handleSubmit((values) => onSubmit(values))}
+          onSubmit={onSubmit}
         />
         {footer}
       </Sheet>

@@ -1,9 +1,9 @@
 import { checkBookingEligibility, formatDate, getLocalDate, SCHEDULED_STATUSES } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
-import { pick } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useRecordLookup } from '../../hooks/useRecordLookup';
 import { useSession } from '../../hooks/useSession';
+import { buildDraftFromBooking } from '../../lib/bookingDrafts';
 import { getCheckTitle } from '../../lib/text/eligibilityText';
 import { InlineActions, Notice, TextButton } from '../ui';
 
@@ -25,7 +25,6 @@ export function IneligibleBookingWarning({ bookings }) {
   }
   const [{ booking, check }] = failures;
   const laterText = failures.length > 1 ? ` It's one of ${failures.length} bookings that need a change.` : '';
-  const draft = pick(booking, ['id', 'memberId', 'aircraftId', 'instructorId', 'startAt', 'endAt']);
 
   return (
     <Notice
@@ -40,14 +39,16 @@ export function IneligibleBookingWarning({ bookings }) {
             requiresConnection
             color="error"
             label="Choose another aircraft"
-            onPress={() => navigation.navigate('ChooseTime', { booking })}
+            onPress={() => navigation.navigate('ChooseTime', { movedBooking: booking })}
           />
         ) : (
           <TextButton
             requiresConnection
             color="error"
             label="Add an instructor or renew"
-            onPress={() => navigation.navigate('ConfirmBooking', { draft })}
+            onPress={() =>
+              navigation.navigate('ConfirmBooking', { draft: buildDraftFromBooking(booking), movedBooking: booking })
+            }
           />
         )}
       </InlineActions>

@@ -24,7 +24,7 @@ export function EditRowSheet({ row, onSave, onClose }) {
   );
 
   function handleSubmit(values) {
-    onSave(pickBy(values, (value, field) => !isEqual(value, row[field])));
+    onSave(pickBy(values, (value, field) => field in row && !isEqual(value, row[field])));
     onClose();
   }
 

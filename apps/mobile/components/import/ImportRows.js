@@ -1,6 +1,5 @@
 import { omit } from 'es-toolkit';
 import { useState } from 'react';
-import { isConnectionError } from '../../lib/api/ApiError';
 import { formatCount, joinParts } from '../../lib/text/commonText';
 import {
   Card,
@@ -94,11 +93,10 @@ export function ImportRows({ title, preview, rowEditor, submission, onEditColumn
   const footer = (
     <>
       <ErrorNotice error={submission.error} />
-      {/* After a lost reply the rows may collide with their own import, and repeating the request is how to find out. */}
       <SubmitButton
         submission={submission}
         label={`Import ${formatCount(groups.validRows.length, 'person', 'people')}`}
-        disabledReason={isConnectionError(submission.error) ? null : getDisabledReason(groups)}
+        disabledReason={getDisabledReason(groups)}
         onPress={handleConfirm}
       />
     </>

@@ -1,7 +1,7 @@
 import { upperFirst } from 'es-toolkit';
 import { useOpenTarget } from '../../hooks/useOpenTarget';
 import { useIsOffline } from '../../hooks/useServices';
-import { useSession, useToday } from '../../hooks/useSession';
+import { useNow, useSession, useToday } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
 import { markNotificationsRead } from '../../lib/api/notifications';
 import { formatRelativeTime } from '../../lib/text/commonText';
@@ -18,6 +18,7 @@ const ICON_BY_CATEGORY = {
 export function NotificationRow({ notification }) {
   const { timeZone } = useSession();
   const today = useToday();
+  const now = useNow();
   const isOffline = useIsOffline();
   const openTarget = useOpenTarget();
   const markRead = useSubmit(markNotificationsRead);
@@ -25,14 +26,19 @@ export function NotificationRow({ notification }) {
 
   function handlePress() {
     if (isUnread && !isOffline) {
-      markRead.submit([notification]);
+      markRead.submit({ notifications: [notification], readAt: now });
     }
     openTarget(notification.target);
   }
 
   return (
     <ListRow
-      leading={<IconTile icon={ICON_BY_CATEGORY[notification.category]} tone={isUnread ? 'primary' : 'neutral'} />}
+      leading={
+        <IconTile
+          icon={ICON_BY_CATEGORY[notification.category] ?? 'bell-outline'}
+          tone={isUnread ? 'primary' : 'neutral'}
+        />
+      }
       title={notification.title}
       detail={notification.body}
       detailColor="onSurface"

@@ -8,7 +8,9 @@ import { SwitchRow } from '../ui';
 export function PreferenceSwitch({ name, ...rowProps }) {
   const { member } = useSession();
   const submission = useSubmit(savePreferences);
-  const errorProps = submission.error && { detail: `Not saved. ${describeError(submission.error).detail}` };
+  // A write whose reply was lost shows in the live value.
+  const isUnsaved = submission.error && submission.input.changes[name] !== rowProps.value;
+  const errorProps = isUnsaved && { detail: `Not saved. ${describeError(submission.error).detail}` };
   return (
     <SwitchRow
       requiresConnection

@@ -1,8 +1,7 @@
 import { noop } from 'es-toolkit';
 import { useSubmit } from '../../hooks/useSubmit';
-import { ErrorNotice } from './ErrorNotice';
 import { Sheet } from './Sheet';
-import { SubmitButton } from './SubmitButton';
+import { SubmitControls } from './SubmitControls';
 import { Text } from './Text';
 
 /** Names the consequence of a request, sends it on confirmation, and closes. */
@@ -15,6 +14,7 @@ export function ConfirmSheet({
   isDestructive = false,
   request,
   input,
+  change,
   successMessage,
   onClose,
   children,
@@ -29,8 +29,8 @@ export function ConfirmSheet({
     >
       {message && <Text>{message}</Text>}
       {children}
-      <ErrorNotice error={submission.error} />
-      <SubmitButton
+      <SubmitControls
+        change={change}
         submission={submission}
         variant={isDestructive ? 'destructive' : 'action'}
         label={confirmLabel}

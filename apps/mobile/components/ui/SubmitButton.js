@@ -1,4 +1,4 @@
-import { isConnectionError } from '../../lib/api/ApiError';
+import { isOutcomeUnknown } from '../../lib/api/ApiError';
 import { Button } from './Button';
 
 /** The button of a submission from useSubmit: it shows progress, offers a retry, and is disabled while offline. */
@@ -8,8 +8,8 @@ export function SubmitButton({ submission, label, disabledReason, ...buttonProps
     <Button
       requiresConnection
       isLoading={submission.isSubmitting}
-      disabledReason={submission.isSubmitting ? null : disabledReason}
-      label={isConnectionError(submission.error) ? 'Try again' : label}
+      disabledReason={submission.isUnresolved ? null : disabledReason}
+      label={isOutcomeUnknown(submission.error) ? 'Try again' : label}
       {...buttonProps}
     />
   );

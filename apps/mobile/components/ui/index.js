@@ -40,6 +40,7 @@ export { SnackbarHost } from './SnackbarHost';
 export { StatTile } from './StatTile';
 export { StatusChip } from './StatusChip';
 export { SubmitButton } from './SubmitButton';
+export { SubmitControls } from './SubmitControls';
 export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export { TextButton } from './TextButton';

@@ -8,7 +8,7 @@ export class ApiError extends Error {
   }
 }
 
-/** True when no answer arrived, so the request may or may not have taken effect. */
-export function isConnectionError(error) {
-  return error?.code === 'timeout' || error?.code === 'unreachable';
+/** True when the request may or may not have taken effect: no answer arrived, or the server failed unexpectedly. */
+export function isOutcomeUnknown(error) {
+  return ['timeout', 'unreachable', 'internal'].includes(error?.code);
 }

@@ -41,19 +41,30 @@ export function signInWithLink({ firebase }, { email, url }) {
   return awaitAuthCall(firebaseAuth.signInWithEmailLink(firebase.auth, email, url));
 }
 
+const recordTokenRevocation = definePublicOperation('recordTokenRevocation');
+
+/** A new password revokes every session, this one included. The password is changed even if the second call fails. */
+async function renewSession(client, credentials) {
+  await signInWithPassword(client, credentials);
+  await recordTokenRevocation(client).catch((error) =>
+    console.warn(`Token revocation is not recorded: code=${error.code}`),
+  );
+}
+
 /** Sets the password with the code of an e-mailed reset link, then signs in. */
 export async function resetPassword(client, { oobCode, password }) {
   const email = await awaitAuthCall(firebaseAuth.verifyPasswordResetCode(client.firebase.auth, oobCode));
   await awaitAuthCall(firebaseAuth.confirmPasswordReset(client.firebase.auth, oobCode, password));
-  await signInWithPassword(client, { email, password });
+  await renewSession(client, { email, password });
 }
 
 /** Changes the signed-in user's password after checking the current one. */
-export async function changePassword({ firebase }, { currentPassword, password }) {
-  const user = firebase.auth.currentUser;
+export async function changePassword(client, { currentPassword, password }) {
+  const user = client.firebase.auth.currentUser;
   const credential = firebaseAuth.EmailAuthProvider.credential(user.email, currentPassword);
   await awaitAuthCall(firebaseAuth.reauthenticateWithCredential(user, credential));
   await awaitAuthCall(firebaseAuth.updatePassword(user, password));
+  await renewSession(client, { email: user.email, password });
 }
 
 /** Ends the session. It needs no connection. */

@@ -137,7 +137,7 @@ export const cancelBooking = defineOperation('cancelBooking');
 /** Cancels bookings one after another on the operator's behalf, so late flags are waived. */
 export async function cancelBookings(client, { bookings, reason }) {
   for (const booking of bookings) {
-    await cancelBooking(client, { ...getBookingReference(booking), reason, shouldWaive: true });
+    await cancelBooking(client, { ...getBookingReference(booking), reason, shouldWaive: true }, booking.id);
   }
 }
 

@@ -7,8 +7,8 @@ const applyReplacementBatch = defineOperation('applyReplacements', { isBulk: tru
 /** Reassigns any number of bookings in batches. Returns { bookingId, error } for each. */
 export async function applyReplacements(client, replacements) {
   const results = [];
-  for (const batch of chunk(replacements, LIMITS.replacementsPerRequest)) {
-    results.push(...(await applyReplacementBatch(client, { replacements: batch })).results);
+  for (const [batchIndex, batch] of chunk(replacements, LIMITS.replacementsPerRequest).entries()) {
+    results.push(...(await applyReplacementBatch(client, { replacements: batch }, batchIndex)).results);
   }
   return results;
 }

@@ -10,7 +10,7 @@ const inviteBatch = defineOperation('inviteMembers', { isBulk: true });
 export async function inviteMembers(client, { memberIds, onProgress }) {
   const results = [];
   for (const batchIds of chunk(memberIds, LIMITS.invitesPerRequest)) {
-    results.push(...(await inviteBatch(client, { memberIds: batchIds })).results);
+    results.push(...(await inviteBatch(client, { memberIds: batchIds }, batchIds[0])).results);
     onProgress?.(results.length);
   }
   return results;

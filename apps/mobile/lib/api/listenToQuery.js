@@ -1,3 +1,4 @@
+import { applyRecordDefaults } from '@ramplight/domain';
 import { collection, doc, limit, onSnapshot, orderBy, query, where } from 'firebase/firestore';
 import { ApiError } from './ApiError';
 
@@ -20,7 +21,9 @@ function buildReference(firestore, { collectionPath, id, filters = [], order, ma
 }
 
 function toRecord(snapshot) {
-  return snapshot.exists() ? { ...snapshot.data(), id: snapshot.id } : null;
+  return snapshot.exists()
+    ? applyRecordDefaults(snapshot.ref.parent.path, { ...snapshot.data(), id: snapshot.id })
+    : null;
 }
 
 /** Unchanged records, and an unchanged list, keep their identity, so memoized views skip rendering. */

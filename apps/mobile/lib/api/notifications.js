@@ -1,4 +1,5 @@
-import { doc, setDoc, writeBatch } from 'firebase/firestore';
+import { doc, runTransaction, writeBatch } from 'firebase/firestore';
+import { ApiError } from './ApiError';
 import { rejectAfterTimeout } from './timeout';
 
 /** A member's latest notifications, newest first. */
@@ -18,17 +19,21 @@ export function getPreferencesQuery(memberId) {
 }
 
 /** Sets `readAt` on the caller's own notifications. */
-export function markNotificationsRead({ firebase, orgId }, notifications) {
+export function markNotificationsRead({ firebase, orgId }, { notifications, readAt }) {
   const batch = writeBatch(firebase.firestore);
   for (const { id } of notifications) {
-    batch.update(doc(firebase.firestore, 'organizations', orgId, 'notifications', id), { readAt: Date.now() });
+    batch.update(doc(firebase.firestore, 'organizations', orgId, 'notifications', id), { readAt });
   }
   return rejectAfterTimeout(batch.commit());
 }
 
-/** Merges `changes` into the caller's own preferences. */
+/** Merges `changes` into the caller's own preferences. Unlike a plain write, a transaction is not queued for later. */
 export function savePreferences({ firebase, orgId }, { memberId, changes }) {
+  const reference = doc(firebase.firestore, 'organizations', orgId, 'preferences', memberId);
+  const mergeChanges = async (transaction) => transaction.set(reference, changes, { merge: true });
   return rejectAfterTimeout(
-    setDoc(doc(firebase.firestore, 'organizations', orgId, 'preferences', memberId), changes, { merge: true }),
+    runTransaction(firebase.firestore, mergeChanges, { maxAttempts: 1 }).catch((error) =>
+      Promise.reject(new ApiError(error.code === 'permission-denied' ? 'forbidden' : 'unreachable', { cause: error })),
+    ),
   );
 }

@@ -1,20 +1,16 @@
 import { randomUUID } from 'expo-crypto';
 import { httpsCallable } from 'firebase/functions';
-import { ApiError, isConnectionError } from './ApiError';
+import { ApiError } from './ApiError';
 import { BULK_REQUEST_TIMEOUT_MS, REQUEST_TIMEOUT_MS } from './timeout';
 
-// A request is a function of (client, input), where `client` is { firebase, device, orgId }. useSubmit supplies the client.
+// A request is a function of (client, input), where `client` is { firebase, device, orgId, requestIds }. `requestIds` is
+// the Map in which a submission keeps the id of each of its calls. Without it, every call gets a new id.
 
-const RETRY_WINDOW_MS = 10 * 60_000;
-
-/** Requests that got no answer, by content. Sending one again reuses its id, so the server does the work once. */
-const unansweredRequests = new Map();
-
-function getRequestId(requestKey) {
-  const earlierRequest = unansweredRequests.get(requestKey);
-  return earlierRequest && Date.now() - earlierRequest.failedAt < RETRY_WINDOW_MS
-    ? earlierRequest.requestId
-    : randomUUID();
+function getRequestId({ requestIds = new Map() }, callKey) {
+  if (!requestIds.has(callKey)) {
+    requestIds.set(callKey, randomUUID());
+  }
+  return requestIds.get(callKey);
 }
 
 /** The SDK reports a network failure as functions/internal, so only `details.code` shows that the server answered. */
@@ -26,32 +22,37 @@ function toApiError(error) {
 }
 
 async function callFunction({ firebase }, functionName, request, timeout) {
-  const requestKey = JSON.stringify([firebase.auth.currentUser?.uid, request]);
-  const requestId = getRequestId(requestKey);
+  // The SDK sends undefined as null, which removes a resource where an omitted field keeps it.
+  const payload = JSON.parse(JSON.stringify(request));
   try {
-    // The SDK sends undefined as null, which removes a resource where an omitted field keeps it.
-    const payload = JSON.parse(JSON.stringify({ ...request, requestId }));
-    const { data } = await httpsCallable(firebase.functions, functionName, { timeout })(payload);
-    // After another change, such as cancelling the booking whose reply was lost, the same input is a new request.
-    unansweredRequests.clear();
-    return data;
+    return (await httpsCallable(firebase.functions, functionName, { timeout })(payload)).data;
   } catch (error) {
-    const apiError = toApiError(error);
-    if (isConnectionError(apiError) || apiError.code === 'internal') {
-      unansweredRequests.set(requestKey, { requestId, failedAt: Date.now() });
-    }
-    throw apiError;
+    throw toApiError(error);
   }
 }
 
-/** Returns the request for an operation of the signed-in member. */
+/** Returns the request for an operation of the signed-in member. A submission that calls it repeatedly passes `batchKey`. */
 export function defineOperation(operation, { isBulk = false } = {}) {
   const timeout = isBulk ? BULK_REQUEST_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
-  return (client, input = {}) =>
-    callFunction(client, 'handleMemberRequest', { operation, orgId: client.orgId, input }, timeout);
+  function sendRequest(client, input = {}, batchKey = 0) {
+    const requestId = getRequestId(client, `${operation}:${batchKey}`);
+    return callFunction(client, 'handleMemberRequest', { operation, orgId: client.orgId, requestId, input }, timeout);
+  }
+  return sendRequest;
 }
 
 /** Returns the request for an operation that needs no membership. */
 export function definePublicOperation(operation) {
-  return (client, input) => callFunction(client, 'handlePublicRequest', { operation, input }, REQUEST_TIMEOUT_MS);
+  return (client, input = {}) =>
+    callFunction(
+      client,
+      'handlePublicRequest',
+      { operation, requestId: getRequestId(client, operation), input },
+      REQUEST_TIMEOUT_MS,
+    );
+}
+
+/** The receipt of one of the caller's requests, or null until that request is committed. */
+export function getReceiptQuery(requestId) {
+  return { collectionPath: 'requestReceipts', id: requestId };
 }

@@ -19,7 +19,7 @@ export function describeDelivery({ state, attemptCount, lastResult }) {
   }
   const statusText = lastResult.httpStatus ? ` (HTTP ${lastResult.httpStatus})` : '';
   const detail = joinParts(
-    `${OUTCOME_DESCRIPTIONS[lastResult.outcome]}${statusText}`,
+    `${OUTCOME_DESCRIPTIONS[lastResult.outcome] ?? "It couldn't be sent"}${statusText}`,
     formatCount(attemptCount, 'attempt'),
   );
   return state === 'queued'

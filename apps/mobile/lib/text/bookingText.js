@@ -1,4 +1,4 @@
-import { isOverdue } from '@ramplight/domain';
+import { formatInterval, isOverdue } from '@ramplight/domain';
 
 const STATUS_APPEARANCES = {
   requested: { label: 'Requested', tone: 'tentative', icon: 'clock-outline' },
@@ -10,9 +10,12 @@ const STATUS_APPEARANCES = {
   no_show: { label: 'No-show', tone: 'warning', icon: 'account-off-outline' },
 };
 
+// The server can be newer than the installed app.
+const UNKNOWN_STATUS_APPEARANCE = { label: 'Updated', tone: 'neutral', icon: 'pencil-outline' };
+
 /** Returns the { label, tone, icon } of a booking's status. */
 export function getStatusAppearance(booking, now) {
-  return STATUS_APPEARANCES[isOverdue(booking, now) ? 'overdue' : booking.status];
+  return STATUS_APPEARANCES[isOverdue(booking, now) ? 'overdue' : booking.status] ?? UNKNOWN_STATUS_APPEARANCE;
 }
 
 export function formatAircraftName({ aircraftId }, aircraftById) {
@@ -43,4 +46,17 @@ export const ACTION_APPEARANCES = {
 export function getUnavailabilityTitle({ resourceId, aircraftId, label }) {
   const closureTitles = { all_flights: 'Closed for weather', solo_flights: 'No solo flights: weather' };
   return closureTitles[resourceId] ?? (aircraftId && label ? label : 'Unavailable');
+}
+
+/** Returns a line such as "Aircraft: N734QD, was N172SP" for each fact that differs between two versions of a booking. */
+export function listBookingDifferences(before, after, { aircraftById, instructors, timeZone }) {
+  const getInstructorName = ({ instructorId }) => instructors.find(({ id }) => id === instructorId)?.fullName;
+  const formatters = {
+    Time: (booking) => formatInterval(booking, timeZone),
+    Aircraft: (booking) => formatAircraftName(booking, aircraftById),
+    Instructor: (booking) => formatInstructorName(booking, getInstructorName(booking)),
+  };
+  return Object.entries(formatters)
+    .filter(([, formatFact]) => formatFact(before) !== formatFact(after))
+    .map(([label, formatFact]) => `${label}: ${formatFact(after)}, was ${formatFact(before)}`);
 }

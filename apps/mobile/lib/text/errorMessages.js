@@ -43,11 +43,19 @@ export const ERROR_MESSAGES = {
   invalid_input: () => ["Something here isn't valid", 'Check what you entered and try again.'],
   not_found: () => ['That no longer exists', 'It may have been removed. Go back and try again.'],
   internal: () => ['Something went wrong', 'Please try again in a moment.'],
+  request_id_reused: () => ['An earlier try was saved', 'Check what it changed before you try again.'],
+  record_changed: () => [
+    'Someone else changed this too',
+    'Nothing was saved. Save again to replace what they entered.',
+  ],
 
   // Booking
   slot_taken: ({ resource }) => ['Slot just taken', `Someone else has booked the ${resource} for this time.`],
   pilot_busy: () => ['You already have a booking then', 'Nobody can hold two bookings at once. Choose another time.'],
-  resource_unavailable: ({ resource }) => [UNAVAILABLE_TITLES[resource], 'Choose another time.'],
+  resource_unavailable: ({ resource }) => [
+    UNAVAILABLE_TITLES[resource] ?? 'That time is unavailable',
+    'Choose another time.',
+  ],
   invalid_time_range: () => ['The end must be after the start', 'Choose a later end.'],
   time_not_on_slot: () => ['Times go in half hours', 'Choose a time on the hour or half hour.'],
   booking_too_long: ({ maxBookingHours }) => [
@@ -61,7 +69,10 @@ export const ERROR_MESSAGES = {
   start_in_past: () => ['That time has passed', 'Choose a later start.'],
   not_eligible: ({ failureCodes }) => [getFailureTitle(failureCodes[0]), "The flight can't go ahead like this."],
   invalid_instructor: () => ["That instructor can't take this booking", 'Choose another instructor.'],
-  invalid_transition: ({ status }) => [`This booking is ${STATUS_PHRASES[status]}`, 'Nothing was changed.'],
+  invalid_transition: ({ status }) => [
+    `This booking is ${STATUS_PHRASES[status] ?? 'no longer open to this'}`,
+    'Nothing was changed.',
+  ],
   booking_changed: ({ lastEventKind }) => [
     `This booking was just ${getEventParticiple(lastEventKind)}`,
     'Someone else got there first, so your change was not saved.',

@@ -89,12 +89,20 @@ const EVENT_KINDS = {
   },
 };
 
+// The server can be newer than the installed app.
+const UNKNOWN_EVENT_KIND = {
+  icon: 'pencil-outline',
+  color: 'primary',
+  participle: 'changed',
+  getTitle: () => 'Updated',
+};
+
 /** Returns the { icon, color, title } of a BookingEvent. */
 export function describeEvent({ kind, details }, session) {
-  const { icon, color, getTitle } = EVENT_KINDS[kind];
+  const { icon, color, getTitle } = EVENT_KINDS[kind] ?? UNKNOWN_EVENT_KIND;
   return { icon, color, title: getTitle(details, session) };
 }
 
 export function getEventParticiple(kind) {
-  return EVENT_KINDS[kind]?.participle ?? 'changed';
+  return (EVENT_KINDS[kind] ?? UNKNOWN_EVENT_KIND).participle;
 }

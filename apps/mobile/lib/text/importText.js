@@ -31,7 +31,7 @@ const ROW_ERROR_MESSAGES = {
 };
 
 export function describeRowError(error) {
-  return ROW_ERROR_MESSAGES[error.code](error);
+  return ROW_ERROR_MESSAGES[error.code]?.(error) ?? 'This row has a problem.';
 }
 
 /** Returns how a date such as "05/04/2026" reads in each order, as picker options. */

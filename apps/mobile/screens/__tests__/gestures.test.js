@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { openBoardForTomorrow } from '../../test/navigation';
-import { createSchoolWithPilot, pressLabel, waitForBooking } from '../../test/renderApp';
+import { addInstructor, createSchoolWithPilot, pressLabel, renderApp, waitForBooking } from '../../test/renderApp';
 
 const SLOT_WIDTH = 34;
 const ROW_HEIGHT = 58;
@@ -48,6 +48,19 @@ describe('Board gestures', () => {
     await dragBooking({ translationX: SLOT_WIDTH, translationY: 0 });
 
     expect(await screen.findByLabelText('The aircraft is booked then')).toBeDisabled();
+  });
+
+  it("refuses an instructor's own rental as their ground lesson", async () => {
+    const instructor = await addInstructor(school);
+    await school.addBooking(instructor, { aircraftId: aircraft.id });
+    await school.addBooking(pilot, { instructorId: instructor.id, ...school.getInterval('14:00', '15:00') });
+    await renderApp(school.admin);
+    await pressLabel('Next day');
+    await screen.findByLabelText(/^Dana Ortiz, N172SP/);
+
+    await dragBooking({ translationX: 0, translationY: ROW_HEIGHT });
+
+    expect(await screen.findByLabelText("That instructor can't take this booking")).toBeDisabled();
   });
 
   it('doubles the width of a slot after a pinch to twice the size', async () => {

@@ -1,11 +1,10 @@
 import { aircraftFormSchema, listAircraftTypes } from '@ramplight/domain';
-import { pick, pickBy } from 'es-toolkit';
-import { useState } from 'react';
+import { pick } from 'es-toolkit';
 import { TypeSuggestions } from '../../components/aircraft/TypeSuggestions';
 import { AffectedBookingsSheet } from '../../components/booking/AffectedBookingsSheet';
 import { ChoiceField, FormScreen, NumberField, SwitchField, TextField } from '../../components/form';
 import { Card, Row } from '../../components/ui';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useEditForm } from '../../hooks/useEditForm';
 import { useSession } from '../../hooks/useSession';
 import { useSubmitWithReview } from '../../hooks/useSubmitWithReview';
 import { createAircraft, updateAircraft } from '../../lib/api/aircraft';
@@ -25,12 +24,15 @@ const NEW_AIRCRAFT = {
 export function EditAircraftScreen({ navigation, route }) {
   const { fleet, aircraftById } = useSession();
   const aircraft = aircraftById.get(route.params?.aircraftId);
-  const [initialValues] = useState(aircraft ? pick(aircraft, Object.keys(NEW_AIRCRAFT)) : NEW_AIRCRAFT);
-  const form = useSchemaForm(aircraftFormSchema, initialValues);
+  const form = useEditForm(
+    aircraftFormSchema,
+    aircraft && pick(aircraft, Object.keys(NEW_AIRCRAFT)),
+    aircraft ? {} : NEW_AIRCRAFT,
+  );
   const knownTypes = listAircraftTypes(fleet.map(({ type }) => type));
 
-  function handleSuccess({ aircraftId }, { changes }) {
-    if (changes?.status === 'maintenance') {
+  function handleSuccess({ aircraftId }, { changes, openedValues }) {
+    if (changes?.status === 'maintenance' && openedValues.status !== 'maintenance') {
       navigation.replace('ReplaceResource', { aircraftId });
     } else {
       navigation.goBack();
@@ -42,9 +44,8 @@ export function EditAircraftScreen({ navigation, route }) {
     onSuccess: handleSuccess,
   });
 
-  function handleSubmit(values) {
-    const changes = pickBy(values, (value, name) => value !== initialValues[name]);
-    submission.submit(aircraft ? { aircraftId: aircraft.id, changes } : values);
+  function handleSubmit({ openedValues, ...values }) {
+    submission.submit(aircraft ? { aircraftId: aircraft.id, changes: values, openedValues } : values);
   }
 
   return (

@@ -2,16 +2,16 @@ import {
   addDaysToDate,
   getInstant,
   getLocalDate,
+  getUnavailabilityFormValues,
   getWeekdayIndex,
   isStaff,
-  parseWeeklyRule,
   saveUnavailabilitySchema,
 } from '@ramplight/domain';
 import { useWatch } from 'react-hook-form';
 import { AffectedBookingsSheet } from '../../components/booking/AffectedBookingsSheet';
 import { ChoiceField, DateField, FormScreen, IntervalFields, TextField } from '../../components/form';
 import { Card, SwitchRow } from '../../components/ui';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useEditForm } from '../../hooks/useEditForm';
 import { useSession, useToday } from '../../hooks/useSession';
 import { useSubmitWithReview } from '../../hooks/useSubmitWithReview';
 import { saveUnavailability } from '../../lib/api/availability';
@@ -20,23 +20,30 @@ import { WEEKDAY_LABELS } from '../../lib/text/availabilityText';
 const WEEKDAY_OPTIONS = WEEKDAY_LABELS.map((label, value) => ({ value, label }));
 const DEFAULT_MINUTES = { start: 9 * 60, end: 17 * 60 };
 
-function getDefaultValues({ memberId, aircraftId, unavailability }, today, timeZone) {
+function getNewValues(today, timeZone) {
   const tomorrow = addDaysToDate(today, 1);
   return {
-    memberId,
-    aircraftId,
-    unavailabilityId: unavailability?.id ?? null,
-    label: unavailability?.label ?? '',
-    startAt: unavailability?.startAt ?? getInstant(tomorrow, DEFAULT_MINUTES.start, timeZone),
-    endAt: unavailability?.endAt ?? getInstant(tomorrow, DEFAULT_MINUTES.end, timeZone),
-    recurrence: unavailability?.rrule ? parseWeeklyRule(unavailability.rrule, timeZone) : null,
+    label: null,
+    startAt: getInstant(tomorrow, DEFAULT_MINUTES.start, timeZone),
+    endAt: getInstant(tomorrow, DEFAULT_MINUTES.end, timeZone),
+    recurrence: null,
   };
 }
 
 export function EditUnavailabilityScreen({ navigation, route }) {
-  const { memberId, aircraftId } = route.params;
+  const { memberId, aircraftId, unavailability } = route.params;
   const { member, timeZone } = useSession();
-  const form = useSchemaForm(saveUnavailabilitySchema, getDefaultValues(route.params, useToday(), timeZone));
+  const today = useToday();
+  const form = useEditForm(
+    saveUnavailabilitySchema,
+    unavailability && getUnavailabilityFormValues(unavailability, timeZone),
+    {
+      memberId,
+      aircraftId,
+      unavailabilityId: unavailability?.id ?? null,
+      ...(!unavailability && getNewValues(today, timeZone)),
+    },
+  );
   const [startAt, recurrence] = useWatch({ control: form.control, name: ['startAt', 'recurrence'] });
   const startDate = getLocalDate(startAt, timeZone);
   const submission = useSubmitWithReview(saveUnavailability, {

@@ -4,49 +4,50 @@ import { BookingTerms } from '../../components/booking/BookingTerms';
 import { DraftCard } from '../../components/booking/DraftCard';
 import { EligibilityChecks } from '../../components/booking/EligibilityChecks';
 import { TimeConflict } from '../../components/booking/TimeConflict';
-import { Button, ErrorNotice, PendingContent, Screen, SubmitButton } from '../../components/ui';
+import { Button, PendingContent, Screen, SubmitControls } from '../../components/ui';
 import { useDraftReview } from '../../hooks/useDraftReview';
 import { useFinishBooking } from '../../hooks/useFinishBooking';
+import { useOpenedBooking } from '../../hooks/useOpenedBooking';
 import { useRuleContext } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
-import { useSubscription } from '../../hooks/useSubscription';
-import { isConnectionError } from '../../lib/api/ApiError';
-import { createBooking, getBookingQuery, getBookingReference, rescheduleBooking } from '../../lib/api/bookings';
+import { createBooking, getBookingReference, rescheduleBooking } from '../../lib/api/bookings';
+import { rebaseDraft } from '../../lib/bookingDrafts';
 
 const CONFLICT_CODES = ['slot_taken', 'pilot_busy', 'resource_unavailable'];
 
-function getDisabledReason({ draft, timeError, eligibility }) {
-  if (timeError) {
-    return 'Choose another time';
+const PARTICIPANT_REASONS = {
+  not_eligible: 'Not eligible for this flight',
+  invalid_instructor: 'Choose another instructor',
+};
+
+function getDisabledReason({ draft, violation }) {
+  if (violation) {
+    return PARTICIPANT_REASONS[violation.code] ?? 'Choose another time';
   }
-  if (!draft.memberId) {
-    return 'Choose who is flying';
-  }
-  return eligibility?.isEligible === false ? 'Not eligible for this flight' : null;
+  return draft.memberId ? null : 'Choose who is flying';
 }
 
-/** Reviews and submits `params.draft`. A draft with an `id` reschedules that booking. */
+/** Reviews and submits `params.draft`. With `params.movedBooking`, it reschedules that booking. */
 export function ConfirmBookingScreen({ navigation, route }) {
   const { draft: chosenDraft, hadConflict = false, isFromGrid = false } = route.params;
-  const isReschedule = Boolean(chosenDraft.id);
   const ruleContext = useRuleContext();
   const isRequest = getInitialStatus(ruleContext) === 'requested';
   const finishBooking = useFinishBooking();
-
-  const movedBooking = useSubscription({ booking: isReschedule ? getBookingQuery(chosenDraft.id) : null }).data
-    ?.booking;
-
+  const { booking: movedBooking, change } = useOpenedBooking(
+    'reschedule',
+    route.params.movedBooking,
+    (opened, current) => navigation.setParams({ draft: rebaseDraft(chosenDraft, opened, current) }),
+  );
+  const isReschedule = Boolean(movedBooking);
   const createdMessage = isRequest ? 'Request sent' : 'Booked';
   const submission = useSubmit(isReschedule ? rescheduleBooking : createBooking, {
     successMessage: isReschedule ? 'Booking moved' : createdMessage,
     onSuccess: finishBooking,
   });
-  const review = useDraftReview(chosenDraft, {
-    isFrozen: submission.isSubmitting || isConnectionError(submission.error),
-  });
-  const { draft, availability, eligibility } = review;
-  const isServerConflict = CONFLICT_CODES.includes(submission.error?.code);
-  const timeError = review.timeError ?? (isServerConflict ? submission.error : null);
+  const review = useDraftReview(chosenDraft, { movedBooking, isFrozen: submission.isUnresolved });
+  const { draft, availability, eligibility, violation } = review;
+  const serverConflict = CONFLICT_CODES.includes(submission.error?.code) ? submission.error : null;
+  const timeError = violation && !(violation.code in PARTICIPANT_REASONS) ? violation : serverConflict;
 
   function handleChange(changes) {
     submission.clearError();
@@ -56,26 +57,26 @@ export function ConfirmBookingScreen({ navigation, route }) {
 
   function handleSubmit() {
     navigation.setParams({ draft });
-    submission.submit({ ...draft, bookingId: draft.id, ...(movedBooking && getBookingReference(movedBooking)) });
+    submission.submit({ ...draft, ...(movedBooking && getBookingReference(movedBooking)) });
   }
 
   const createLabel = `${isRequest ? 'Request' : 'Book'} ${draft.aircraftId ? 'flight' : 'lesson'}`;
   const footer = (
-    <>
-      <ErrorNotice error={isServerConflict ? null : submission.error} />
-      <SubmitButton
-        submission={submission}
-        label={isReschedule ? 'Move booking' : createLabel}
-        disabledReason={getDisabledReason(review)}
-        onPress={handleSubmit}
-      />
-    </>
+    <SubmitControls
+      submission={submission}
+      error={serverConflict ? null : submission.error}
+      change={change}
+      label={isReschedule ? 'Move booking' : createLabel}
+      disabledReason={getDisabledReason(review)}
+      onPress={handleSubmit}
+    />
   );
   return (
     <Screen title="Confirm booking" footer={footer}>
       {timeError && (
         <TimeConflict
           error={timeError}
+          movedBooking={movedBooking}
           draft={draft}
           availability={availability}
           wasFree={!hadConflict}
@@ -95,7 +96,7 @@ export function ConfirmBookingScreen({ navigation, route }) {
       {draft.memberId && !eligibility && <PendingContent source={availability} shape="rows" isCompact />}
       <SquawkSection aircraftId={draft.aircraftId} />
       <BookingTerms draft={draft} movedBooking={movedBooking} />
-      {!isReschedule && eligibility?.isEligible && (
+      {!isReschedule && !submission.isUnresolved && eligibility?.isEligible && (
         <Button
           requiresConnection
           isCompact

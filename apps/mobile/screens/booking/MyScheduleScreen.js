@@ -6,7 +6,7 @@ import { BookingRow } from '../../components/booking/BookingRow';
 import { StandbySection } from '../../components/booking/StandbySection';
 import { CardList, EmptyState, Inset, PendingContent, Screen, SegmentedControl } from '../../components/ui';
 import { usePagedSubscription } from '../../hooks/usePagedSubscription';
-import { useSession, useToday, useSessionStart } from '../../hooks/useSession';
+import { useSession, useSessionStart, useToday } from '../../hooks/useSession';
 import { useUpcomingBookings } from '../../hooks/useUpcomingBookings';
 import { getPastBookingsQuery } from '../../lib/api/bookings';
 import { toOptions } from '../../lib/text/commonText';

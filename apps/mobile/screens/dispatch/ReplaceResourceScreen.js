@@ -2,7 +2,7 @@ import { SCHEDULED_STATUSES } from '@ramplight/domain';
 import { useState } from 'react';
 import { ReplacementProposals } from '../../components/dispatch/ReplacementProposals';
 import { ReplacementResults } from '../../components/dispatch/ReplacementResults';
-import { Button, EmptyState, PendingScreen, ProgressScreen, Screen } from '../../components/ui';
+import { Button, EmptyState, PendingScreen, ProgressScreen, Screen, SubmitButton } from '../../components/ui';
 import { useNow, useSessionStart } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useSubscription } from '../../hooks/useSubscription';
@@ -50,6 +50,22 @@ export function ReplaceResourceScreen({ navigation, route }) {
 
   if (submission.isSubmitting) {
     return <ProgressScreen title={TITLE} message="Moving the bookings…" />;
+  }
+  // The live list no longer shows the bookings that did move, so the same proposals are sent again.
+  if (submission.isUnresolved) {
+    return (
+      <Screen
+        title={TITLE}
+        footer={<SubmitButton submission={submission} onPress={() => submission.submit(submission.input)} />}
+      >
+        <EmptyState
+          icon="cloud-question-outline"
+          tone="warning"
+          title="We didn't hear back"
+          detail="The bookings may have moved. Try again to find out; none is moved twice."
+        />
+      </Screen>
+    );
   }
   if (outcomes) {
     return (

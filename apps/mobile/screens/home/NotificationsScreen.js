@@ -2,11 +2,12 @@ import { StyleSheet } from 'react-native';
 import { NotificationRow } from '../../components/notifications/NotificationRow';
 import { CardList, EmptyState, PendingScreen, RequestButton, Screen } from '../../components/ui';
 import { usePagedSubscription } from '../../hooks/usePagedSubscription';
-import { useSession } from '../../hooks/useSession';
+import { useNow, useSession } from '../../hooks/useSession';
 import { getNotificationsQuery, markNotificationsRead } from '../../lib/api/notifications';
 
 export function NotificationsScreen() {
   const { member } = useSession();
+  const now = useNow();
   const subscription = usePagedSubscription((maxCount) => getNotificationsQuery(member.id, maxCount));
 
   if (!subscription.data) {
@@ -22,7 +23,7 @@ export function NotificationsScreen() {
             <RequestButton
               label="Mark all as read"
               request={markNotificationsRead}
-              input={unread}
+              input={{ notifications: unread, readAt: now }}
               style={styles.markRead}
             />
           )

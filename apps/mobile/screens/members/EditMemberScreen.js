@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { AffectedBookingsSheet } from '../../components/booking/AffectedBookingsSheet';
 import { ChoiceField, EmailField, FormScreen, SwitchField, TextField } from '../../components/form';
 import { Card } from '../../components/ui';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useEditForm } from '../../hooks/useEditForm';
 import { useSubmitWithReview } from '../../hooks/useSubmitWithReview';
 import { createMember, updateMember } from '../../lib/api/members';
 import { ROLE_LABELS, toOptions } from '../../lib/text/commonText';
@@ -22,7 +22,11 @@ const NEW_MEMBER = {
 /** Adds a member, or edits `params.member`. A new member's page opens next, where they can be invited. */
 export function EditMemberScreen({ navigation, route }) {
   const editedMember = route.params?.member;
-  const form = useSchemaForm(memberFormSchema, editedMember ? pick(editedMember, Object.keys(NEW_MEMBER)) : NEW_MEMBER);
+  const form = useEditForm(
+    memberFormSchema,
+    editedMember && pick(editedMember, Object.keys(NEW_MEMBER)),
+    editedMember ? {} : NEW_MEMBER,
+  );
   const role = useWatch({ control: form.control, name: 'role' });
   const submission = useSubmitWithReview(editedMember ? updateMember : createMember, {
     successMessage: 'Person saved',

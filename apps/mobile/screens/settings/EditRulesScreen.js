@@ -2,14 +2,14 @@ import { updateOrganizationSchema } from '@ramplight/domain';
 import { pick } from 'es-toolkit';
 import { FormScreen, NumberField, SwitchField, TextField, TimeField } from '../../components/form';
 import { Card, Hint, Row } from '../../components/ui';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useEditForm } from '../../hooks/useEditForm';
 import { useSession } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
 import { updateOrganization } from '../../lib/api/organizations';
 
 export function EditRulesScreen({ navigation }) {
   const { organization } = useSession();
-  const form = useSchemaForm(updateOrganizationSchema, pick(organization, Object.keys(updateOrganizationSchema.shape)));
+  const form = useEditForm(updateOrganizationSchema, pick(organization, Object.keys(updateOrganizationSchema.shape)));
   const submission = useSubmit(updateOrganization, {
     successMessage: 'Rules saved',
     onSuccess: () => navigation.goBack(),

@@ -1,5 +1,4 @@
 import { isHoldingSlots } from '../booking/actions.js';
-import { DomainError } from '../errors.js';
 import { hasOverlap } from '../time/slots.js';
 import { expandUnavailability, listClosureScopes } from './unavailability.js';
 
@@ -57,6 +56,16 @@ export function buildBusyIndex({ freeBusyDays = [], knownBookings = [], unavaila
   return { getIntervals };
 }
 
+/** Returns a busy index with the intervals of all `busyIndexes`. */
+export function mergeBusyIndexes(busyIndexes) {
+  return { getIntervals: (resourceId) => busyIndexes.flatMap((busyIndex) => busyIndex.getIntervals(resourceId)) };
+}
+
+/** Returns the busy index of intervals that each have a `resourceId`. */
+export function indexBusyIntervals(intervals) {
+  return { getIntervals: (resourceId) => intervals.filter((interval) => interval.resourceId === resourceId) };
+}
+
 /** A draft with an `id` moves an existing booking, which cannot conflict with itself. */
 function isConflicting(interval, draft) {
   return hasOverlap(interval, draft) && (!interval.bookingId || interval.bookingId !== draft.id);
@@ -87,8 +96,4 @@ export function findConflict(busyIndex, draft) {
     findResourceConflict(busyIndex, 'instructor', draft.instructorId, draft) ??
     findClosureConflict(busyIndex, draft)
   );
-}
-
-export function buildConflictError({ code, resource }) {
-  return new DomainError(code, 'Resource is busy in the requested interval', { resource });
 }

@@ -1,8 +1,10 @@
 import { checkEligibility } from '../booking/eligibility.js';
+import { buildRecordLookup } from '../booking/recordLookup.js';
 import { getEarliestStart, getLastBookableDate } from '../booking/timeLimits.js';
-import { HOUR_MS, SLOT_MS } from '../time/duration.js';
+import { findBookingViolation } from '../booking/violations.js';
+import { SLOT_MS } from '../time/duration.js';
 import { getInstant } from '../time/timeZone.js';
-import { findConflict, listBusyIntervals } from './busyIndex.js';
+import { listBusyIntervals } from './busyIndex.js';
 
 export const SUGGESTION_DAY_COUNT = 14;
 
@@ -28,6 +30,12 @@ function listFreeTimesOnDate(search, date, context) {
     return [];
   }
   const busyIndex = search.getBusyIndex(date);
+  const recordLookup = buildRecordLookup({
+    ...search,
+    profiles: [pilot],
+    instructors: instructor ? [instructor] : [],
+    timeZone: timezone,
+  });
   const closingAt = getInstant(date, closingMinute, timezone);
 
   const drafts = [];
@@ -35,7 +43,8 @@ function listFreeTimesOnDate(search, date, context) {
   while (startAt + durationMs <= closingAt) {
     const draft = { memberId: pilot.id, instructorId: instructor?.id ?? null, startAt, endAt: startAt + durationMs };
     const aircraft = eligibleAircraft.find(({ id }) => listBusyIntervals(busyIndex, id, draft).length === 0);
-    const isFree = aircraft && !findConflict(busyIndex, { ...draft, aircraftId: aircraft.id });
+    const isFree =
+      aircraft && !findBookingViolation({ ...draft, aircraftId: aircraft.id }, { recordLookup, busyIndex }, context);
     if (isFree) {
       drafts.push({ ...draft, aircraftId: aircraft.id });
     }
@@ -50,9 +59,6 @@ function listFreeTimesOnDate(search, date, context) {
  * `search.getBusyIndex(date)` is called only for the dates that the search reaches.
  */
 export function findNextFreeTimes(search, context) {
-  if (search.durationMs > context.organization.maxBookingHours * HOUR_MS) {
-    return [];
-  }
   const lastBookableDate = getLastBookableDate(context);
   const drafts = [];
   for (const date of search.dates) {

@@ -1,6 +1,6 @@
 import { LIMITS } from '../limits.js';
 import { DAY_MS, HOUR_MS } from '../time/duration.js';
-import { expandRecurrence } from '../time/recurrence.js';
+import { expandRecurrence, parseWeeklyRule } from '../time/recurrence.js';
 import { hasOverlap } from '../time/slots.js';
 import { fromFloatingTime, getLocalDate, toFloatingTime } from '../time/timeZone.js';
 
@@ -33,6 +33,11 @@ export function expandUnavailability(unavailability, range, timeZone) {
     }))
     .filter((interval) => hasOverlap(interval, range))
     .filter((interval) => !skippedDates.includes(getLocalDate(interval.startAt, timeZone)));
+}
+
+/** Returns an unavailability in the shape of its form. */
+export function getUnavailabilityFormValues({ label, startAt, endAt, rrule }, timeZone) {
+  return { label, startAt, endAt, recurrence: rrule ? parseWeeklyRule(rrule, timeZone) : null };
 }
 
 /** Returns the closure scopes that apply to a booking. No closure applies to a ground lesson. */

@@ -26,3 +26,8 @@ export function buildCancellation(booking, { reason, shouldWaive }, { organizati
   const lateCancel = isInsideNoticePeriod(booking, { organization, now });
   return { status: 'cancelled', cancelReason: reason, lateCancel, lateCancelWaived: lateCancel && shouldWaive };
 }
+
+/** True for a flight whose last event cancelled it for weather. */
+export function isWeatherCancellation({ lastEventKind, cancelReason, aircraftId }) {
+  return lastEventKind === 'cancelled' && cancelReason === 'weather' && Boolean(aircraftId);
+}

@@ -1,7 +1,22 @@
 import { getFlightDate } from '../time/slots.js';
 import { checkEligibility } from './eligibility.js';
 
-/** Checks a booking against a record lookup, which resolves its ids: { aircraftById, profilesById, currencyDefinitions, timeZone }. */
+export function indexById(records) {
+  return new Map(records.map((record) => [record.id, record]));
+}
+
+/** @returns {RecordLookup} */
+export function buildRecordLookup({ aircraftList, profiles, instructors, currencyDefinitions, timeZone }) {
+  return {
+    aircraftById: indexById(aircraftList),
+    profilesById: indexById(profiles),
+    instructorsById: indexById(instructors),
+    currencyDefinitions,
+    timeZone,
+  };
+}
+
+/** Evaluates eligibility for a booking whose ids a RecordLookup resolves. */
 export function checkBookingEligibility(booking, { aircraftById, profilesById, currencyDefinitions, timeZone }) {
   const { memberId, aircraftId, instructorId } = booking;
   return checkEligibility({

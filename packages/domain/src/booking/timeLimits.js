@@ -1,4 +1,3 @@
-import { DomainError } from '../errors.js';
 import { isStaff } from '../roles.js';
 import { addDaysToDate } from '../time/calendarDate.js';
 import { HOUR_MS, SLOT_MS } from '../time/duration.js';
@@ -37,15 +36,4 @@ function findStartViolation({ startAt }, { organization, member, now }) {
 /** Returns the error code of the first booking limit that `interval` breaks when `member` books it, or null. */
 export function findTimeViolation(interval, { organization, member, now }) {
   return findLengthViolation(interval, organization) ?? findStartViolation(interval, { organization, member, now });
-}
-
-export function buildTimeViolationError(code, { startAt, endAt }, { maxBookingHours, maxDaysAhead }) {
-  return new DomainError(code, 'Interval breaks a booking limit', { startAt, endAt, maxBookingHours, maxDaysAhead });
-}
-
-export function assertBookableTime(interval, { organization, member, now }) {
-  const code = findTimeViolation(interval, { organization, member, now });
-  if (code) {
-    throw buildTimeViolationError(code, interval, organization);
-  }
 }

@@ -11,6 +11,7 @@ import {
   flagSchema,
   idSchema,
   meterSchema,
+  openedValuesSchema,
   optionalDateSchema,
   optionalIdSchema,
   optionalNoteSchema,
@@ -28,9 +29,9 @@ export const aircraftFormSchema = z.object({
   tach: meterSchema,
 });
 
-/** `changes` holds the edited fields only, so an open form cannot undo a check-in or a grounding. */
 export const updateAircraftSchema = aircraftIdSchema.extend({
   changes: aircraftFormSchema.partial(),
+  openedValues: openedValuesSchema,
   affectedBookings: affectedBookingsSchema,
 });
 
@@ -48,6 +49,7 @@ export const updateSquawkSchema = z.object({
   state: z.enum(['deferred', 'resolved']),
   note: optionalNoteSchema,
   shouldReturnToService: flagSchema,
+  openedValues: openedValuesSchema,
 });
 
 export const inspectionIdSchema = aircraftIdSchema.extend({ inspectionId: idSchema });
@@ -65,6 +67,7 @@ export const saveInspectionSchema = aircraftIdSchema
     lastInspectionHours: buildDecimalSchema(LIMITS.meterHours, -LIMITS.meterHours).nullable().default(null),
     isRequired: z.boolean(),
     isNewSignOff: flagSchema,
+    openedValues: openedValuesSchema,
   })
   .refine(({ basis, lastDate }) => basis !== 'calendar' || lastDate !== null, {
     path: ['lastDate'],

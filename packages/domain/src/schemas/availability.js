@@ -6,6 +6,7 @@ import {
   dateSchema,
   idSchema,
   instantSchema,
+  openedValuesSchema,
   optionalDateSchema,
   optionalIdSchema,
   optionalLabelSchema,
@@ -34,6 +35,7 @@ export const saveUnavailabilitySchema = requireEndAfterStart(
     startAt: instantSchema,
     endAt: instantSchema,
     recurrence: weeklyRecurrenceSchema.nullable().default(null),
+    openedValues: openedValuesSchema,
     affectedBookings: affectedBookingsSchema,
   }),
 )

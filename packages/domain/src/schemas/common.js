@@ -65,6 +65,9 @@ export const meterSchema = buildDecimalSchema(LIMITS.meterHours);
 
 export const emptySchema = z.object({});
 
+/** The stored values that an edit form opened with. They are only compared; see mergeEdit. */
+export const openedValuesSchema = z.record(z.string(), z.unknown()).default({});
+
 /** The caller's answer to a `bookings_affected` error: the bookings that they saw, and whether to cancel them. */
 export const affectedBookingsSchema = z
   .object({ bookingIds: z.array(idSchema).max(5000), shouldCancel: z.boolean() })

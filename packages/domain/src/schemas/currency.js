@@ -7,11 +7,22 @@ import {
   buildLabelSchema,
   dateSchema,
   idSchema,
+  openedValuesSchema,
   optionalDateSchema,
   optionalIdSchema,
 } from './common.js';
 
 export const itemIdSchema = z.object({ itemId: idSchema });
+
+const itemValuesShape = {
+  medicalClass: z.enum(MEDICAL_CLASSES).nullable().default(null),
+  lastDate: optionalDateSchema,
+  expiresAt: optionalDateSchema,
+  count: buildIntegerSchema(1, 99).nullable().default(null),
+};
+
+/** The fields of a currency item that its form edits. */
+export const CURRENCY_ITEM_VALUE_FIELDS = Object.keys(itemValuesShape);
 
 /** Which of the nullable fields an item needs depends on its kind; see listRequiredItemFields. */
 export const saveCurrencyItemSchema = z
@@ -20,10 +31,8 @@ export const saveCurrencyItemSchema = z
     memberId: idSchema,
     kind: z.enum([...DOCUMENT_KINDS, ...LANDING_KINDS]),
     definitionId: optionalIdSchema,
-    medicalClass: z.enum(MEDICAL_CLASSES).nullable().default(null),
-    lastDate: optionalDateSchema,
-    expiresAt: optionalDateSchema,
-    count: buildIntegerSchema(1, 99).nullable().default(null),
+    ...itemValuesShape,
+    openedValues: openedValuesSchema,
   })
   .refine(({ kind, definitionId }) => (kind === 'custom') === (definitionId !== null), { path: ['definitionId'] });
 
@@ -37,6 +46,7 @@ export const saveCurrencyDefinitionSchema = z
     validityLength: buildIntegerSchema(1, 999).nullable().default(null),
     entryRole: z.enum(['member', 'instructor', 'staff']),
     blocksSolo: z.boolean(),
+    openedValues: openedValuesSchema,
   })
   .refine(({ validity, validityLength }) => !['days', 'months'].includes(validity) || validityLength !== null, {
     path: ['validityLength'],

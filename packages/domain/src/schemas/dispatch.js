@@ -8,31 +8,30 @@ import { buildDecimalSchema, buildIntegerSchema, flagSchema, meterSchema, option
 const optionalMeterSchema = meterSchema.nullable().default(null);
 const landingCountSchema = buildIntegerSchema(0, 99).default(0);
 
-export const checkOutFormSchema = z.object({
-  hobbsOut: optionalMeterSchema,
-  tachOut: optionalMeterSchema,
-  overrideReason: optionalNoteSchema,
-});
+const outReadingsShape = { hobbsOut: optionalMeterSchema, tachOut: optionalMeterSchema };
 
-export const checkOutSchema = bookingActionSchema.extend({ ...checkOutFormSchema.shape, isEarlyConfirmed: flagSchema });
-
-const readingsFormSchema = z.object({
+const inReadingsShape = {
   hobbsIn: optionalMeterSchema,
   tachIn: optionalMeterSchema,
   fuelGal: buildDecimalSchema(9999).nullable().default(null),
   instructorTime: buildDecimalSchema(LIMITS.maxBookingHours).nullable().default(null),
   dayLandingCount: landingCountSchema,
   nightLandingCount: landingCountSchema,
-  isLongFlightConfirmed: flagSchema,
-});
+};
+
+/** The booking fields that check-out and check-in record, and that a correction can change. */
+export const READING_FIELDS = Object.keys({ ...outReadingsShape, ...inReadingsShape });
+
+export const checkOutFormSchema = z.object({ ...outReadingsShape, overrideReason: optionalNoteSchema });
+
+export const checkOutSchema = bookingActionSchema.extend({ ...checkOutFormSchema.shape, isEarlyConfirmed: flagSchema });
+
+const readingsFormSchema = z.object({ ...inReadingsShape, isLongFlightConfirmed: flagSchema });
 
 export const checkInFormSchema = readingsFormSchema.extend({ squawk: squawkFormSchema.nullable().default(null) });
 
 export const checkInSchema = bookingActionSchema.extend(checkInFormSchema.shape);
 
-export const correctionFormSchema = readingsFormSchema.extend({
-  hobbsOut: optionalMeterSchema,
-  tachOut: optionalMeterSchema,
-});
+export const correctionFormSchema = readingsFormSchema.extend(outReadingsShape);
 
 export const correctReadingsSchema = bookingActionSchema.extend(correctionFormSchema.shape);

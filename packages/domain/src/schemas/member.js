@@ -8,6 +8,7 @@ import {
   emailSchema,
   flagSchema,
   idSchema,
+  openedValuesSchema,
   optionalLabelSchema,
 } from './common.js';
 
@@ -25,11 +26,13 @@ export const memberFormSchema = z.object({
 
 export const updateMemberSchema = memberIdSchema.extend({
   ...memberFormSchema.shape,
+  openedValues: openedValuesSchema,
   affectedBookings: affectedBookingsSchema,
 });
 
 export const setAccountNoSchema = memberIdSchema.extend({
   billingAccountNo: buildLabelSchema('Enter the account number.'),
+  openedValues: openedValuesSchema,
 });
 
 export const inviteMembersSchema = z.object({ memberIds: z.array(idSchema).min(1).max(LIMITS.invitesPerRequest) });

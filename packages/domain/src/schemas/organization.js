@@ -2,7 +2,15 @@ import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import { DAY_MINUTES, SLOT_MINUTES } from '../time/duration.js';
 import { isValidTimeZone } from '../time/timeZone.js';
-import { allowBlank, buildIntegerSchema, buildLabelSchema, dateSchema, emailSchema, flagSchema } from './common.js';
+import {
+  allowBlank,
+  buildIntegerSchema,
+  buildLabelSchema,
+  dateSchema,
+  emailSchema,
+  flagSchema,
+  openedValuesSchema,
+} from './common.js';
 
 const nameSchema = buildLabelSchema('Enter the name of the organization.');
 const minuteSchema = z.int().min(0).max(DAY_MINUTES).multipleOf(SLOT_MINUTES);
@@ -23,6 +31,7 @@ export const updateOrganizationSchema = z
     requiresApproval: z.boolean(),
     openingMinute: minuteSchema,
     closingMinute: minuteSchema,
+    openedValues: openedValuesSchema,
   })
   .refine(({ openingMinute, closingMinute }) => closingMinute > openingMinute, {
     path: ['closingMinute'],
@@ -47,6 +56,7 @@ export const saveBillingLinkSchema = z
     url: allowBlank(billingUrlSchema),
     token: allowBlank(billingTokenSchema),
     shouldRemoveToken: flagSchema,
+    openedValues: openedValuesSchema,
   })
   .refine(({ isEnabled, url }) => !isEnabled || url !== null, {
     path: ['url'],

@@ -103,7 +103,7 @@ describe('unavailability', () => {
       school.callOperation(other, 'deleteUnavailability', { unavailabilityId }),
     ]);
 
-    expect(errorCodes).toEqual(Array(5).fill('forbidden'));
+    expect(errorCodes).toEqual(['forbidden', 'forbidden', 'request_id_reused', 'forbidden', 'forbidden']);
   });
 
   it("stores no text on an instructor's unavailability", async () => {

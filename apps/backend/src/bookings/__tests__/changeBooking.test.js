@@ -112,7 +112,7 @@ describe('cancelBooking', () => {
       bookingId,
     );
 
-    expect(await getErrorCode(request)).toBe('forbidden');
+    expect(await getErrorCode(request)).toBe('request_id_reused');
   });
 });
 

@@ -65,7 +65,7 @@ describe('createBooking', () => {
     const input = { aircraftId, ...school.getInterval('14:00', '16:00') };
 
     expect(await getErrorCode(school.callOperation(await school.addPilot(), 'createBooking', input, bookingId))).toBe(
-      'slot_taken',
+      'request_id_reused',
     );
     expect(await school.listRecords('bookings')).toMatchObject([{ memberId: pilot.id, revision: 1 }]);
   });
@@ -199,4 +199,17 @@ describe('booking for another member', () => {
 
     expect(await getErrorCode(school.addBooking(caller, { aircraftId, memberId: pilot.id }))).toBe(expected);
   });
+});
+
+it('gives the same error for another pilot as the instructor, whether or not that pilot is flying', async () => {
+  const { school, pilot, aircraftId } = await createScenario(services);
+  const otherPilot = await school.addPilot();
+  await school.addBooking(otherPilot, { aircraftId });
+  const bookLesson = (...times) =>
+    school.addBooking(pilot, { instructorId: otherPilot.id, ...school.getInterval(...times) });
+
+  expect(await listErrorCodes([bookLesson('10:00', '12:00'), bookLesson('14:00', '16:00')])).toEqual([
+    'invalid_instructor',
+    'invalid_instructor',
+  ]);
 });

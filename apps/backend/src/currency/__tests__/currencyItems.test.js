@@ -31,7 +31,7 @@ describe('currency items', () => {
   it('does not replace a read-only item whose id is the requestId', async () => {
     const { itemId } = await saveItem(instructor);
 
-    expect(await getErrorCode(saveItem(pilot, {}, itemId))).toBe('item_read_only');
+    expect(await getErrorCode(saveItem(pilot, {}, itemId))).toBe('request_id_reused');
   });
 
   it('clears verified when the pilot edits', async () => {

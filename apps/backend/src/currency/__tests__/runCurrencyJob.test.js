@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+import { takeErrorLog } from '../../../test/errorLog.js';
 import { commitRows, previewCsv } from '../../../test/importCsv.js';
 import { createScenario, listNotifications, NOW, setUpServices } from '../../../test/scenario.js';
 import { School } from '../../../test/School.js';
@@ -89,6 +90,7 @@ describe('runCurrencyJob', () => {
     await runJobOnDays([0]);
 
     expect(await listReminderTitles(pilot)).toEqual(['Medical expires in 7 days']);
+    expect(takeErrorLog()).toEqual([expect.stringContaining('Currency job failed: orgId=0-first')]);
   });
 
   it('reaches the members past the first page', async () => {

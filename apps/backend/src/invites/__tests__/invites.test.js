@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@ramplight/domain';
 import { setMailboxDown } from '@ramplight/fakes/clients';
+import { takeErrorLog } from '../../../test/errorLog.js';
 import { readAllDocuments } from '../../../test/readAllDocuments.js';
 import { readLatestLink } from '../../../test/readLatestLink.js';
 import { createScenario, getErrorCode, listErrorCodes, NOW, setUpServices } from '../../../test/scenario.js';
@@ -52,6 +53,7 @@ describe('inviteMembers', () => {
 
     expect(await inviteMember(invitee)).toMatchObject({ error: { code: 'email_not_sent' } });
     expect(await getErrorCode(acceptInvite())).toBeNull();
+    expect(takeErrorLog()).toEqual([expect.stringContaining('Invite e-mail failed')]);
   });
 });
 
@@ -165,5 +167,6 @@ describe('createOrganization', () => {
     expect((await services.firestore.collection('organizations').where('name', '==', 'Valley Aero').get()).size).toBe(
       0,
     );
+    expect(takeErrorLog()).toEqual([expect.stringContaining('Invite e-mail failed')]);
   });
 });

@@ -36,7 +36,9 @@ describe('roles', () => {
   });
 
   it('does not replace the member whose id is the requestId', async () => {
-    await createMember(await school.addMember({ role: 'dispatcher' }), {}, admin.id);
+    const request = createMember(await school.addMember({ role: 'dispatcher' }), {}, admin.id);
+
+    expect(await getErrorCode(request)).toBe('request_id_reused');
 
     expect(await school.readRecord('members', admin.id)).toMatchObject({ role: 'admin', userId: admin.userId });
   });

@@ -119,7 +119,13 @@ describe.each(Object.keys(MEMBER_OPERATIONS))('%s', (operation) => {
     expect(await getErrorCode(callAs(null))).toBe('unauthenticated');
   });
 
-  it(`allows only an active member of the organization with a role in [${allowedRoles}]`, async () => {
+  it(`lets a role in [${allowedRoles}] reach the input check`, async () => {
+    const requests = allowedRoles.map((role) => school.callOperation(membersByRole.get(role), operation, null));
+
+    expect(await listErrorCodes(requests)).toEqual(allowedRoles.map(() => 'invalid_input'));
+  });
+
+  it('refuses every other role, an inactive member and a member of another organization', async () => {
     const callers = [
       otherSchool.admin,
       inactiveAdmin,
@@ -157,12 +163,21 @@ it.each([
   );
 });
 
-it.each(Object.keys(PUBLIC_OPERATIONS))('%s refuses malformed and oversized input', async (operation) => {
-  const requests = [null, {}, { email: 'a/b', token: 1 }, { email: OVERSIZED_TEXT, token: OVERSIZED_TEXT }].map(
-    (input) => school.callPublicOperation(operation, input),
-  );
+const INPUTLESS_OPERATIONS = ['getServerTime', 'recordTokenRevocation'];
 
-  expect(await listErrorCodes(requests)).toEqual(requests.map(() => 'invalid_input'));
+it.each(difference(Object.keys(PUBLIC_OPERATIONS), INPUTLESS_OPERATIONS))(
+  '%s refuses malformed and oversized input',
+  async (operation) => {
+    const requests = [null, {}, { email: 'a/b', token: 1 }, { email: OVERSIZED_TEXT, token: OVERSIZED_TEXT }].map(
+      (input) => school.callPublicOperation(operation, input),
+    );
+
+    expect(await listErrorCodes(requests)).toEqual(requests.map(() => 'invalid_input'));
+  },
+);
+
+it('recordTokenRevocation refuses a signed-out caller', async () => {
+  expect(await getErrorCode(school.callPublicOperation('recordTokenRevocation', {}))).toBe('unauthenticated');
 });
 
 it.each(['getInvite', 'acceptInvite'])('%s refuses a path-like token', async (operation) => {

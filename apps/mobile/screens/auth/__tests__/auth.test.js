@@ -146,6 +146,7 @@ describe('Session', () => {
     const { school, pilot } = await createSchoolWithPilot();
     await renderApp(pilot);
     await screen.findByText('No flights booked');
+    expect(await listCacheEntryKeys()).not.toEqual([]);
 
     await school.callOperation(school.admin, 'updateMember', { ...pilot, memberId: pilot.id, active: false });
 

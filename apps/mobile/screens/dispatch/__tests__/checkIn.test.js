@@ -75,6 +75,20 @@ describe('Check-out and check-in', () => {
     expect(screen.getByLabelText('Confirm the readings first')).toBeDisabled();
   });
 
+  it('keeps the fuel when another reading is corrected', async () => {
+    const bookingId = await addBookingFromNow(school, pilot, { aircraftId: aircraft.id, hourOffset: -2 });
+    await school.checkOut(bookingId);
+    await school.checkIn(bookingId, { fuelGal: 12.5 });
+    await renderApp(school.admin);
+    await pressText('M. Chen');
+    await pressText('Correct readings');
+
+    await fillField('Hobbs in', '1201.7');
+    await pressLabel('Save correction');
+
+    await waitForBooking(school, bookingId, { hobbsIn: 1201.7, fuelGal: 12.5 });
+  });
+
   it('shows the difference to adjust in billing after a correction', async () => {
     await school.callOperation(school.admin, 'saveBillingLink', {
       isEnabled: true,

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import {
+  closeApp,
   createSchoolWithPilot,
   fillField,
   openFromMore,
@@ -9,10 +10,10 @@ import {
   renderApp,
 } from '../../../test/renderApp';
 
-let school, aircraft, pilot;
+let school, pilot;
 
 beforeEach(async () => {
-  ({ school, aircraft, pilot } = await createSchoolWithPilot());
+  ({ school, pilot } = await createSchoolWithPilot());
 });
 
 async function openSetting(member, title) {
@@ -38,7 +39,21 @@ it('changes the password', async () => {
   await fillField('New password', 'another-password');
   await pressLabel('Save password');
 
-  expect(await screen.findByText('Password changed')).toBeOnTheScreen();
+  await screen.findByText('Password changed');
+  await closeApp();
+  await renderApp({ ...pilot, password: 'another-password' });
+  expect(await screen.findByText('Good morning, Maya')).toBeOnTheScreen();
+});
+
+it('records the revocation of older sessions after a password change', async () => {
+  await openSetting(pilot, 'Change password');
+  await fillField('Current password', PASSWORD);
+  await fillField('New password', 'another-password');
+
+  await pressLabel('Save password');
+
+  const userRef = school.services.firestore.doc(`users/${pilot.userId}`);
+  await waitFor(async () => expect((await userRef.get()).get('tokensValidFrom')).toBeGreaterThan(0));
 });
 
 it('shows the state of a deletion request made from Privacy', async () => {

@@ -11,8 +11,9 @@ import {
   TIME_ZONE,
   TOMORROW,
 } from '../../../test/builders.js';
-import { checkBookingEligibility } from '../../booking/recordLookup.js';
+import { buildRecordLookup, checkBookingEligibility } from '../../booking/recordLookup.js';
 import { findTimeViolation } from '../../booking/timeLimits.js';
+import { isInstructor } from '../../roles.js';
 import { HOUR_MS, MINUTE_MS, SLOT_MS } from '../../time/duration.js';
 import { getDateRangeInterval, hasOverlap } from '../../time/slots.js';
 import { getLocalMinute } from '../../time/timeZone.js';
@@ -96,19 +97,19 @@ function buildSchedule({ aircraftList, pilots, drafts, unavailableTimes }) {
     buildUnavailability({ ...interval, resourceId }),
   );
   const profiles = [...pilots, ...INSTRUCTOR_IDS.map((id) => buildPilot({ id, role: 'instructor' }))];
-  const indexById = (records) => new Map(records.map((record) => [record.id, record]));
   const range = getDateRangeInterval(DATES[0], DATES.at(-1), TIME_ZONE);
   return {
     aircraftList,
     bookings,
     unavailabilities,
     busyIndex: buildBusyIndex({ knownBookings: bookings, unavailabilities, range, timeZone: TIME_ZONE }),
-    recordLookup: {
-      aircraftById: indexById(aircraftList),
-      profilesById: indexById(profiles),
+    recordLookup: buildRecordLookup({
+      aircraftList,
+      profiles,
+      instructors: profiles.filter(isInstructor),
       currencyDefinitions: [],
       timeZone: TIME_ZONE,
-    },
+    }),
   };
 }
 
@@ -120,7 +121,7 @@ function expectBookable(draft, { bookings, unavailabilities, recordLookup }) {
 }
 
 function listProposedBookings(schedule, field) {
-  return proposeReplacements({ ...schedule, field })
+  return proposeReplacements({ ...schedule, field }, buildContext())
     .filter(({ replacementId }) => replacementId)
     .map(({ booking, replacementId }) => ({ ...booking, [field]: replacementId }));
 }
@@ -152,7 +153,7 @@ describe('proposeReplacements', () => {
     fc.assert(
       fc.property(scheduleArbitrary, (schedule) => {
         const getType = (aircraftId) => schedule.recordLookup.aircraftById.get(aircraftId).type;
-        const proposals = proposeReplacements({ ...schedule, field: 'aircraftId' });
+        const proposals = proposeReplacements({ ...schedule, field: 'aircraftId' }, buildContext());
 
         for (const { booking, replacementId } of proposals.filter((proposal) => proposal.replacementId)) {
           expect(getType(replacementId)).toBe(getType(booking.aircraftId));

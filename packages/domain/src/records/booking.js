@@ -1,0 +1,78 @@
+/**
+ * A booking as the rules take it, before it is stored or while it is being moved.
+ * @typedef {object} BookingDraft
+ * @property {string} [id] Present when the draft moves a stored booking.
+ * @property {?string} memberId The pilot. Null until staff have chosen one.
+ * @property {?string} aircraftId Null for a ground lesson.
+ * @property {?string} instructorId Null for a solo flight.
+ * @property {number} startAt
+ * @property {number} endAt
+ * @property {string} [aircraftType] Allows another aircraft of this type when `aircraftId` is taken.
+ */
+
+/**
+ * @typedef {object} Booking
+ * @property {string} id
+ * @property {string} orgId
+ * @property {string} memberId The pilot.
+ * @property {?string} aircraftId Null for a ground lesson.
+ * @property {?string} instructorId Null for a solo flight.
+ * @property {string[]} participantIds The pilot and the instructor.
+ * @property {boolean} isPilotInstructor
+ * @property {number} startAt
+ * @property {number} endAt
+ * @property {string[]} localDates Every local date that the booking overlaps.
+ * @property {?string} seriesId
+ * @property {'requested'|'confirmed'|'checked_out'|'completed'|'cancelled'|'no_show'} status
+ * @property {?string} cancelReason A key of CANCEL_REASON_LABELS.
+ * @property {boolean} lateCancel
+ * @property {boolean} lateCancelWaived
+ * @property {?number} hobbsOut
+ * @property {?number} hobbsIn
+ * @property {?number} tachOut
+ * @property {?number} tachIn
+ * @property {?number} fuelGal
+ * @property {?number} instructorTime In hours.
+ * @property {number} dayLandingCount
+ * @property {number} nightLandingCount
+ * @property {?number} completedAt
+ * @property {'none'|'pending'|'sent'|'failed'} billingSyncState
+ * @property {string} createdBy
+ * @property {number} revision The number of its events.
+ * @property {string} lastEventKind
+ * @property {number} updatedAt
+ */
+export const BOOKING_DEFAULTS = {
+  aircraftId: null,
+  instructorId: null,
+  isPilotInstructor: false,
+  seriesId: null,
+  cancelReason: null,
+  lateCancel: false,
+  lateCancelWaived: false,
+  hobbsOut: null,
+  hobbsIn: null,
+  tachOut: null,
+  tachIn: null,
+  fuelGal: null,
+  instructorTime: null,
+  dayLandingCount: 0,
+  nightLandingCount: 0,
+  completedAt: null,
+  billingSyncState: 'none',
+  revision: 0,
+};
+
+/**
+ * @typedef {object} BookingEvent
+ * @property {string} id The id of the request that caused it.
+ * @property {string} orgId
+ * @property {string} bookingId
+ * @property {string} actorId
+ * @property {number} at
+ * @property {number} revision The booking's revision after the event.
+ * @property {string} kind
+ * @property {?string} note
+ * @property {object} details Depends on `kind`.
+ */
+export const BOOKING_EVENT_DEFAULTS = { note: null, details: {} };

@@ -1,0 +1,64 @@
+/**
+ * @typedef {object} Member
+ * @property {string} id
+ * @property {string} orgId
+ * @property {?string} userId The login. Null until an invite is accepted.
+ * @property {string} fullName
+ * @property {'pilot'|'student'|'instructor'|'dispatcher'|'admin'} role
+ * @property {boolean} canInstruct True for a dispatcher or admin who also teaches.
+ * @property {?string} email
+ * @property {?string} phone
+ * @property {?string} billingAccountNo
+ * @property {boolean} active
+ * @property {boolean} soloEndorsed
+ * @property {?{ tokenHash: string, expiresAt: number }} invite The open invite.
+ * @property {boolean} isDeleted
+ */
+export const MEMBER_DEFAULTS = {
+  userId: null,
+  canInstruct: false,
+  email: null,
+  phone: null,
+  billingAccountNo: null,
+  soloEndorsed: false,
+  invite: null,
+  isDeleted: false,
+};
+
+/**
+ * The part of a member that instructors can read, stored under the member's id.
+ * @typedef {object} MemberProfile
+ * @property {string} id
+ * @property {string} fullName
+ * @property {string} role
+ * @property {boolean} canInstruct
+ * @property {boolean} active
+ * @property {boolean} soloEndorsed
+ * @property {boolean} hasAccountNo
+ * @property {CurrencySummary} currency
+ */
+export const MEMBER_PROFILE_DEFAULTS = { canInstruct: false, soloEndorsed: false, hasAccountNo: false };
+
+/**
+ * A member who can be booked as an instructor, stored under the member's id. Every member can read it.
+ * @typedef {object} Instructor
+ * @property {string} id
+ * @property {string} fullName
+ */
+
+/**
+ * A login's link to a member, stored under the organization's id.
+ * @typedef {object} Membership
+ * @property {string} id
+ * @property {string} memberId
+ * @property {string} organizationName
+ * @property {boolean} active
+ */
+
+/**
+ * @typedef {object} DeletionRequest
+ * @property {string} id Equal to `memberId`.
+ * @property {string} memberId
+ * @property {number} requestedAt
+ * @property {'open'|'done'} state
+ */

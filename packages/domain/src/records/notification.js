@@ -1,0 +1,33 @@
+/**
+ * @typedef {object} Notification
+ * @property {string} id
+ * @property {string} memberId The recipient.
+ * @property {'bookingChange'|'currency'|'standby'|'organization'} category
+ * @property {string} title
+ * @property {string} body
+ * @property {{ type: string }} target What the app opens. Its other fields depend on `type`.
+ * @property {number} createdAt
+ * @property {?number} readAt
+ * @property {?number} emailedAt
+ */
+export const NOTIFICATION_DEFAULTS = { readAt: null, emailedAt: null };
+
+/**
+ * Per category, the channels that a member can turn off, stored under the member's id. The in-app list is always on.
+ * @typedef {object} Preferences
+ * @property {string} id
+ * @property {boolean} bookingChangeEmail
+ * @property {boolean} currencyEmail
+ * @property {boolean} currencyDevice
+ * @property {boolean} flightReminderDevice
+ * @property {boolean} standbyEmail
+ * @property {boolean} organizationEmail
+ */
+export const DEFAULT_PREFERENCES = {
+  bookingChangeEmail: true,
+  currencyEmail: true,
+  currencyDevice: true,
+  flightReminderDevice: true,
+  standbyEmail: true,
+  organizationEmail: true,
+};

@@ -1,0 +1,53 @@
+/** The version of the stored data. A change of shape that defaults cannot cover raises it and migrates. */
+export const DATA_FORMAT_VERSION = 1;
+
+/**
+ * @typedef {object} Organization
+ * @property {string} id
+ * @property {string} name
+ * @property {string} timezone An IANA zone name.
+ * @property {number} cancelNoticeHours
+ * @property {number} maxBookingHours
+ * @property {number} maxDaysAhead
+ * @property {boolean} requiresApproval
+ * @property {number} openingMinute Minutes after local midnight.
+ * @property {number} closingMinute Minutes after local midnight.
+ * @property {boolean} billingLinkEnabled
+ * @property {boolean} areRulesReviewed
+ * @property {boolean} isBillingReviewed
+ * @property {number} formatVersion
+ */
+export const ORGANIZATION_DEFAULTS = {
+  cancelNoticeHours: 24,
+  maxBookingHours: 8,
+  maxDaysAhead: 60,
+  requiresApproval: false,
+  openingMinute: 7 * 60,
+  closingMinute: 19 * 60,
+  billingLinkEnabled: false,
+  areRulesReviewed: false,
+  isBillingReviewed: false,
+};
+
+/**
+ * @typedef {object} ImportJob
+ * @property {string} id
+ * @property {string} orgId
+ * @property {string} fileName
+ * @property {number} rows
+ * @property {{ rowNumber: number, errorCodes: string[] }[]} errors
+ * @property {number} importedCount
+ * @property {'previewed'|'committed'|'failed'} state
+ * @property {number} createdAt
+ */
+export const IMPORT_JOB_DEFAULTS = { errors: [], importedCount: 0 };
+
+/**
+ * The proof that a request, or one step of it, was committed. Its id is the request id, followed by the step key.
+ * @typedef {object} RequestReceipt
+ * @property {string} id
+ * @property {?string} memberId The caller. Null for a script.
+ * @property {string} requestHash
+ * @property {?object} result Null for a request whose steps have their own receipts.
+ * @property {Date} deleteAt The expiry for the TTL policy.
+ */
