@@ -32,7 +32,8 @@ module.exports = class EmulatorEnvironment extends ReactNativeEnvironment {
     const { createMorningSchool, ...schoolHelpers } = await import('../../../test/support/morningSchool.js');
     const { listEmails } = await import('@ramplight/fakes/clients');
     this.clearTimers = trackTimers(this.global);
-this.httpAgent = new Agent({ keepAlive: true });
+    // Without keep-alive: a request on a reused connection can fail, and WebChannel then waits up to 15 seconds.
+    this.httpAgent = new Agent();
     // With this, Firestore uses WebChannel as on a phone. The emulator can corrupt a gRPC listen stream.
     this.global.XMLHttpRequest = createXMLHttpRequestClass(this.httpAgent);
     this.services = createEmulatorServices();
@@ -45,7 +46,7 @@ this.httpAgent = new Agent({ keepAlive: true });
 
   async teardown() {
     this.clearTimers?.();
-this.httpAgent?.destroy();
+    this.httpAgent?.destroy();
     await this.services?.firestore.terminate();
     await super.teardown();
   }
