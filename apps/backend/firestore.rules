@@ -1,8 +1,7 @@
 rules_version = '2';
 
 // A client writes only what it owns: its preferences, and `readAt` on its notifications. No rule grants a write because
-// of a role; staff act through the callables. A path without a rule (slots, private, invites, accountEmails,
-// emailRateLimits, users) is for the server alone.
+// of a role; staff act through the callables. A path without a rule is for the server alone.
 service cloud.firestore {
   match /databases/{database}/documents {
     match /users/{userId}/memberships/{orgId} {
@@ -105,6 +104,14 @@ service cloud.firestore {
       // A member can listen for the receipt of a request that got no reply, before it exists.
       match /requestReceipts/{requestId} {
         allow get: if isActiveMember() && (resource == null || isOwner(resource.data.memberId));
+      }
+
+      match /cancellationBatches/{batchId} {
+        allow read: if isOwner(resource.data.createdBy);
+      }
+
+      match /aircraftEvents/{eventId} {
+        allow read: if isStaff();
       }
 
       match /billingDeliveries/{bookingId} {

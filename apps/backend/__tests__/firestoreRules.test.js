@@ -35,6 +35,10 @@ const READ_ACCESS = [
   [`${ORGANIZATION}/importJobs/record`, ['admin'], ['admin']],
   [`${ORGANIZATION}/deletionRequests/owner`, ['owner', 'admin'], ['admin']],
   [`${ORGANIZATION}/requestReceipts/record`, ['owner'], []],
+  [`${ORGANIZATION}/cancellationBatches/record`, ['owner'], []],
+  [`${ORGANIZATION}/aircraftEvents/record`, STAFF, STAFF],
+  [`${ORGANIZATION}/flightCharges/record`, [], []],
+  [`${ORGANIZATION}/lateReschedules/record`, [], []],
   [`${ORGANIZATION}/slots/record`, [], []],
   ['users/record', [], []],
   [`${ORGANIZATION}/private/billing`, [], []],
@@ -50,7 +54,7 @@ let clients;
 async function seedDocuments(firestore) {
   const batch = firestore.batch();
   for (const [path] of READ_ACCESS) {
-    batch.set(firestore.doc(path), { memberId: 'owner', participantIds: ['owner', 'assigned'] });
+    batch.set(firestore.doc(path), { memberId: 'owner', createdBy: 'owner', participantIds: ['owner', 'assigned'] });
   }
   const members = [
     ...ROLES.map((role) => ({ caller: role, role })),

@@ -7,7 +7,10 @@ import { sendAccountEmail } from './accounts/sendAccountEmail.js';
 import { attemptDelivery } from './billing/attemptDelivery.js';
 import { enqueueDelivery } from './billing/enqueueDelivery.js';
 import { reconcileDeliveries } from './billing/reconcileDeliveries.js';
+import { resumeCancellations } from './bookings/bulkCancellation.js';
+import { expireRequests } from './bookings/expireRequests.js';
 import { runCurrencyJob } from './currency/runCurrencyJob.js';
+import { toRecord } from './firestore/records.js';
 import { serveLink } from './links/serveLink.js';
 import { sendNotificationEmail } from './notifications/sendNotificationEmail.js';
 import { getListValue, parameters } from './parameters.js';
@@ -22,8 +25,14 @@ import {
 
 const secrets = [parameters.smtpPassword];
 
-function getDocumentChange({ params, data }) {
-  return { ...params, before: data.before.data(), after: data.after.data() };
+function getDocumentChange({ id, time, params, data }) {
+  return {
+    ...params,
+    eventId: id,
+    eventAt: Date.parse(time),
+    before: toRecord(data.before),
+    after: toRecord(data.after),
+  };
 }
 
 export const handleMemberRequest = onCall({ secrets, memory: '1GiB', timeoutSeconds: 120 }, (request) =>
@@ -84,6 +93,11 @@ export const handleBillingTask = onTaskDispatched(
 );
 
 export const handleBillingSchedule = onSchedule('every 30 minutes', () => reconcileDeliveries(createServices()));
+
+export const handleBookingSchedule = onSchedule({ schedule: 'every 10 minutes', timeoutSeconds: 540 }, async () => {
+  await resumeCancellations(createServices());
+  await expireRequests(createServices());
+});
 
 // Each organization is processed once a day. The schedule is hourly because their mornings differ.
 export const handleCurrencySchedule = onSchedule({ schedule: '0 * * * *', timeoutSeconds: 1800 }, () =>

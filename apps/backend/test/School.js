@@ -149,6 +149,17 @@ export class School {
     });
   }
 
+  /** Checks a booking out at its start and in at its end. The clock is left as it was. */
+  async completeFlight(bookingId, readings) {
+    const { startAt, endAt } = await this.readRecord('bookings', bookingId);
+    const { now } = this;
+    this.now = startAt;
+    await this.checkOut(bookingId, readings);
+    this.now = endAt;
+    await this.checkIn(bookingId, readings);
+    this.now = now;
+  }
+
   checkIn(bookingId, input) {
     return this.callOperation(this.admin, 'checkInBooking', { bookingId, hobbsIn: 1201.5, tachIn: 981.2, ...input });
   }

@@ -2,23 +2,35 @@ import { getBillingEndpoint } from '@ramplight/fakes/clients';
 import { attemptDelivery } from '../src/billing/attemptDelivery.js';
 import { previewCsv } from './importCsv.js';
 
-/** Creates a booking for each status that an operation starts from. Moves the clock to 10:30 today. */
+/** Creates a booking for each status that an operation starts from. Moves the clock to 11:00 today. */
 async function createBookings({ school, admin, pilot, instructor, aircraftId }) {
   const bookGroundLesson = (member, ...times) =>
     school.addBooking(member, { memberId: pilot.id, instructorId: instructor.id, ...school.getInterval(...times) });
+  async function completeLesson(...times) {
+    const bookingId = await bookGroundLesson(admin, ...times, 0);
+    await school.checkOut(bookingId);
+    await school.checkIn(bookingId);
+    return bookingId;
+  }
+  const unsent = await completeLesson('09:00', '09:30');
+  await school.callOperation(admin, 'saveBillingLink', { isEnabled: true, url: getBillingEndpoint(school.id).url });
   const bookingIds = {
+    unsent,
+    completed: await completeLesson('09:30', '10:00'),
     started: await bookGroundLesson(admin, '10:00', '11:00', 0),
     checkedOut: await bookGroundLesson(admin, '11:00', '12:00', 0),
-    completed: await bookGroundLesson(admin, '14:00', '15:00', 0),
     cancelled: await bookGroundLesson(admin, '15:00', '16:00', 0),
     requested: await bookGroundLesson(pilot, '16:00', '17:00', 0),
     confirmed: await school.addBooking(admin, { memberId: pilot.id, aircraftId }),
+    departing: await school.addBooking(admin, {
+      memberId: (await school.addPilot()).id,
+      aircraftId,
+      ...school.getInterval('11:00', '12:00', 0),
+    }),
   };
+  school.now = school.getInstant('11:00', 0);
   await school.checkOut(bookingIds.checkedOut);
-  await school.checkOut(bookingIds.completed);
-  await school.checkIn(bookingIds.completed);
   await school.callOperation(admin, 'cancelBooking', { bookingId: bookingIds.cancelled, reason: 'other' });
-  school.now = school.getInstant('10:30', 0);
   return bookingIds;
 }
 
@@ -45,7 +57,6 @@ export async function createOperationInputs(scenario) {
       openingMinute: 420,
       closingMinute: 1140,
     },
-    saveBillingLink: { isEnabled: true, url: getBillingEndpoint(school.id).url },
     saveInspection: {
       aircraftId,
       kind: 'annual',
@@ -98,6 +109,12 @@ export async function createOperationInputs(scenario) {
     deleteUnavailability: { unavailabilityId: ids.unavailabilityId },
     skipOccurrence: { unavailabilityId: ids.unavailabilityId, date: school.getDate(3) },
     getBillingLink: {},
+    saveBillingLink: { isEnabled: true, url: getBillingEndpoint(school.id).url },
+    saveInspection: { ...setupInputs.saveInspection, inspectionId: ids.inspectionId, isNewSignOff: true },
+    settleDelivery: { bookingId: bookingIds.completed },
+    sendUnsentFlights: { bookingIds: [bookingIds.unsent] },
+    cancelBookings: { bookings: [{ bookingId: bookingIds.confirmed }], reason: 'maintenance' },
+    keepResource: { bookingId: bookingIds.confirmed, resourceId: aircraftId, isKept: true },
     retryBilling: { bookingId: bookingIds.completed },
     createBooking: draft,
     previewSeries: { ...draft, weekCount: 2 },
@@ -109,7 +126,7 @@ export async function createOperationInputs(scenario) {
     approveBooking: { bookingId: bookingIds.requested },
     declineBooking: { bookingId: bookingIds.requested },
     markNoShow: { bookingId: bookingIds.started },
-    checkOutBooking: { bookingId: bookingIds.confirmed, hobbsOut: 1200, tachOut: 980, isEarlyConfirmed: true },
+    checkOutBooking: { bookingId: bookingIds.departing, hobbsOut: 1200, tachOut: 980, isEarlyConfirmed: true },
     undoCheckOut: { bookingId: bookingIds.checkedOut },
     extendBooking: { bookingId: bookingIds.checkedOut, endAt: school.getInstant('13:00', 0) },
     checkInBooking: { bookingId: bookingIds.checkedOut, instructorTime: 1 },

@@ -13,6 +13,9 @@ export const LIMITS = {
   importDocumentCount: 5000,
   exportFlightCount: 20000,
   inspectionsPerAircraft: 40,
-  replacementsPerRequest: 50,
+  earlyCheckOutHours: 168,
+  replacementsPerRequest: 500,
+  bulkBookingCount: 5000,
+  unsentFlightsPerRequest: 200,
   seriesWeekCount: 53,
 };

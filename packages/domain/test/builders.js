@@ -1,4 +1,6 @@
 import { summarizeCurrency } from '../src/currency/summary.js';
+import { AIRCRAFT_DEFAULTS } from '../src/records/aircraft.js';
+import { BOOKING_DEFAULTS } from '../src/records/booking.js';
 import { getInstant } from '../src/time/timeZone.js';
 
 export const TIME_ZONE = 'America/New_York';
@@ -53,31 +55,21 @@ export function buildAircraft(fields) {
     type: 'Cessna 172',
     rateCode: 'C172-WET',
     status: 'available',
-    requiresEndorsement: false,
     hobbs: 1200,
     tach: 980,
-    inspections: [],
-    openBookingId: null,
+    ...AIRCRAFT_DEFAULTS,
     ...fields,
   };
 }
 
 export function buildBooking(fields) {
   const booking = {
+    ...BOOKING_DEFAULTS,
     id: 'booking',
     memberId: 'pilot',
     aircraftId: 'aircraft',
-    instructorId: null,
     ...buildInterval('10:00', '12:00'),
     status: 'confirmed',
-    cancelReason: null,
-    lateCancel: false,
-    lateCancelWaived: false,
-    hobbsOut: null,
-    hobbsIn: null,
-    tachOut: null,
-    tachIn: null,
-    instructorTime: null,
     ...fields,
   };
   return { ...booking, participantIds: [booking.memberId, booking.instructorId].filter(Boolean) };

@@ -1,15 +1,16 @@
-import { ADMIN_ROLES, DomainError, resetMeterSchema, subtractHours } from '@ramplight/domain';
-import { readRecord, updateRecord } from '../firestore/records.js';
+import { ADMIN_ROLES, DomainError, getInspectionTach, resetMeterSchema, subtractHours } from '@ramplight/domain';
+import { readRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';
+import { writeAircraftChange } from './writeAircraftChange.js';
 
 export const inputSchema = resetMeterSchema;
 export const allowedRoles = ADMIN_ROLES;
 
 /** Restates tach-based inspections on the new meter, so that their remaining hours stay the same. */
-function rebaseInspections({ inspections, tach }, newTach) {
-  const offsetHours = subtractHours(tach, newTach);
+function rebaseInspections(aircraft, newTach) {
+  const offsetHours = subtractHours(getInspectionTach(aircraft), newTach);
   const rebaseHours = (hours) => (hours === null ? null : subtractHours(hours, offsetHours));
-  return inspections.map((inspection) => ({
+  return aircraft.inspections.map((inspection) => ({
     ...inspection,
     lastInspectionHours: rebaseHours(inspection.lastInspectionHours),
     previousDueHours: rebaseHours(inspection.previousDueHours),
@@ -27,7 +28,12 @@ export function resetMeter(context, { aircraftId, meter, reading }) {
       meter === 'hobbs'
         ? { hobbs: reading, hobbsBookingId: null }
         : { tach: reading, tachBookingId: null, inspections: rebaseInspections(aircraft, reading) };
-    updateRecord(transactionContext, 'aircraft', { id: aircraftId, ...fields });
+    const meterDecreases = aircraft.meterDecreases.filter((decrease) => decrease.meter !== meter);
+    await writeAircraftChange(transactionContext, {
+      before: aircraft,
+      after: { ...aircraft, ...fields, meterDecreases },
+      event: { kind: 'meter_reset', details: { meter, previousReading: aircraft[meter], reading } },
+    });
     return { aircraftId };
   });
 }

@@ -1,25 +1,32 @@
 import {
   assertDateNotInFuture,
   DomainError,
+  getInspectionTach,
   getLocalDate,
   INSPECTION_DEFAULTS,
+  isDuplicateInspection,
   LIMITS,
   listInspectionStatuses,
   mergeEdit,
   saveInspectionSchema,
   STAFF_ROLES,
+  subtractHours,
 } from '@ramplight/domain';
-import { omit } from 'es-toolkit';
-import { readRecord, updateRecord } from '../firestore/records.js';
+import { omit, pick } from 'es-toolkit';
+import { readRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';
+import { writeAircraftChange } from './writeAircraftChange.js';
 
 export const inputSchema = saveInspectionSchema;
 export const allowedRoles = STAFF_ROLES;
 
 /** A new 100-hour sign-off carries the old due time forward, so that hours flown past it shorten the next interval. */
-function getPreviousDueHours(existingStatus, { kind, isNewSignOff, lastInspectionHours }) {
+function getPreviousDueHours(existingStatus, { kind, isNewSignOff, lastInspectionHours, dueHours, interval }) {
   if (kind !== 'hundred_hour') {
     return null;
+  }
+  if (dueHours !== null && !isNewSignOff) {
+    return subtractHours(dueHours, interval);
   }
   const isAdvancing = isNewSignOff && lastInspectionHours !== existingStatus?.lastInspectionHours;
   return (isAdvancing ? existingStatus?.dueHours : existingStatus?.previousDueHours) ?? null;
@@ -38,10 +45,25 @@ function resolveValues(input, storedInspection) {
 function buildInspection(id, values, existingStatus) {
   const { kind, label, basis, interval, isRequired, lastDate, lastInspectionHours } = values;
   const basisFields =
-    basis === 'calendar'
-      ? { lastDate }
-      : { lastInspectionHours, previousDueHours: getPreviousDueHours(existingStatus, values) };
+    basis === 'tach'
+      ? { lastInspectionHours, previousDueHours: getPreviousDueHours(existingStatus, values) }
+      : { lastDate };
   return { ...INSPECTION_DEFAULTS, id, kind, label, basis, interval, isRequired, ...basisFields };
+}
+
+/** Only what the request changes is checked, so that a record which already breaks a rule can still be edited. */
+function assertValidInspection(aircraft, inspection, storedInspection) {
+  const { label, lastInspectionHours } = inspection;
+  if (label !== storedInspection?.label && isDuplicateInspection(aircraft, inspection)) {
+    throw new DomainError('duplicate_inspection', 'Aircraft already has the inspection', { label });
+  }
+  const tach = getInspectionTach(aircraft);
+  if (lastInspectionHours !== storedInspection?.lastInspectionHours && lastInspectionHours > tach) {
+    throw new DomainError('inspection_above_tach', 'lastInspectionHours is above the tach', {
+      lastInspectionHours,
+      tach,
+    });
+  }
 }
 
 export function saveInspection(context, input) {
@@ -57,6 +79,7 @@ export function saveInspection(context, input) {
     }
     const inspection = buildInspection(id, resolveValues(input, existingStatus), existingStatus);
 
+    assertValidInspection(aircraft, inspection, existingStatus);
     const inspections = existingStatus
       ? aircraft.inspections.map((candidate) => (candidate.id === id ? inspection : candidate))
       : [...aircraft.inspections, inspection];
@@ -65,7 +88,11 @@ export function saveInspection(context, input) {
         limit: LIMITS.inspectionsPerAircraft,
       });
     }
-    updateRecord(transactionContext, 'aircraft', { id: aircraftId, inspections });
+    const event = input.isNewSignOff && {
+      kind: 'signed_off',
+      details: pick(inspection, ['label', 'lastDate', 'lastInspectionHours']),
+    };
+    await writeAircraftChange(transactionContext, { before: aircraft, after: { ...aircraft, inspections }, event });
     return { inspectionId: id };
   });
 }

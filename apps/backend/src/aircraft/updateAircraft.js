@@ -1,44 +1,76 @@
 import {
   ADMIN_ROLES,
   aircraftFormSchema,
+  assertDecreasesConfirmed,
   getRegistrationKey,
+  listMeterDecreases,
   mergeEdit,
+  METERS,
   updateAircraftSchema,
 } from '@ramplight/domain';
-import { assertBookingsReviewed, cancelAffectedBookings, readUpcomingBookings } from '../bookings/affectedBookings.js';
-import { readRecord, setRecord } from '../firestore/records.js';
-import { commitRequest } from '../requests/receipts.js';
+import { isEqual, pick } from 'es-toolkit';
+import {
+  assertBookingsReviewed,
+  queueOperatorCancellation,
+  readUpcomingBookings,
+} from '../bookings/affectedBookings.js';
+import { commitWithCancellations } from '../bookings/bulkCancellation.js';
+import { readRecord } from '../firestore/records.js';
 import { assertNoGroundingSquawk } from '../squawks/assertNoGroundingSquawk.js';
 import { assertUniqueRegistration } from './assertUniqueRegistration.js';
+import { writeAircraftChange } from './writeAircraftChange.js';
 
 export const inputSchema = updateAircraftSchema;
 export const allowedRoles = ADMIN_ROLES;
 
-export function updateAircraft(context, { aircraftId, changes, openedValues, affectedBookings }) {
-  return commitRequest(context, async (transactionContext) => {
+/** Returns the fields that follow from typing the readings of `values` over those of `aircraft`. */
+function buildMeterFields(aircraft, values, input) {
+  const decreases = listMeterDecreases(aircraft, values);
+  assertDecreasesConfirmed(decreases, input);
+  const isUnresolved = ({ meter, previousReading }) =>
+    values[meter] === aircraft[meter] || values[meter] < previousReading;
+  return {
+    // A reading typed here no longer comes from a flight, so correcting that flight must not replace it.
+    hobbsBookingId: values.hobbs === aircraft.hobbs ? aircraft.hobbsBookingId : null,
+    tachBookingId: values.tach === aircraft.tach ? aircraft.tachBookingId : null,
+    meterDecreases: [...aircraft.meterDecreases.filter(isUnresolved), ...decreases],
+  };
+}
+
+function buildMeterEvent(before, after) {
+  const [from, to] = [before, after].map((aircraft) => pick(aircraft, METERS));
+  return isEqual(from, to) ? null : { kind: 'meters_edited', details: { from, to } };
+}
+
+export function updateAircraft(context, input) {
+  const { aircraftId, changes, openedValues, affectedBookings } = input;
+  return commitWithCancellations(context, async (transactionContext) => {
     const before = await readRecord(transactionContext, 'aircraft', aircraftId);
     const values = { ...before, ...mergeEdit({ ...changes, openedValues }, before, aircraftFormSchema.partial()) };
     const after = {
       ...values,
+      ...buildMeterFields(before, values, input),
       registrationKey: getRegistrationKey(values.registration),
-      // A reading typed here no longer comes from a flight, so correcting that flight must not replace it.
-      hobbsBookingId: values.hobbs === before.hobbs ? before.hobbsBookingId : null,
-      tachBookingId: values.tach === before.tach ? before.tachBookingId : null,
     };
     await assertUniqueRegistration(transactionContext, after);
-
     const hasStatusChanged = after.status !== before.status;
     if (hasStatusChanged && after.status === 'available') {
       await assertNoGroundingSquawk(transactionContext, aircraftId);
     }
-    if (hasStatusChanged && after.status === 'retired') {
+    const isRetiring = hasStatusChanged && after.status === 'retired';
+    if (isRetiring) {
       const bookings = await readUpcomingBookings(transactionContext, { aircraftId });
       assertBookingsReviewed(bookings, affectedBookings.bookingIds);
-      cancelAffectedBookings(transactionContext, affectedBookings.shouldCancel ? bookings : [], {
+      queueOperatorCancellation(transactionContext, affectedBookings.shouldCancel ? bookings : [], {
         reason: 'maintenance',
       });
     }
-    setRecord(transactionContext, 'aircraft', after);
+    await writeAircraftChange(transactionContext, {
+      before,
+      after,
+      event: buildMeterEvent(before, after),
+      areBookingsCancelled: isRetiring && affectedBookings.shouldCancel,
+    });
     return { aircraftId };
   });
 }

@@ -1,11 +1,12 @@
-import { readRecord, updateRecord } from '../firestore/records.js';
+import { readRecord } from '../firestore/records.js';
 import { assertNoGroundingSquawk } from '../squawks/assertNoGroundingSquawk.js';
+import { writeAircraftChange } from './writeAircraftChange.js';
 
 /** Makes an aircraft in maintenance available. `closingSquawkId` is a squawk that the same commit closes. */
 export async function writeReturnToService(transactionContext, aircraftId, closingSquawkId) {
   const aircraft = await readRecord(transactionContext, 'aircraft', aircraftId);
   if (aircraft.status === 'maintenance') {
     await assertNoGroundingSquawk(transactionContext, aircraftId, closingSquawkId);
-    updateRecord(transactionContext, 'aircraft', { id: aircraftId, status: 'available' });
+    await writeAircraftChange(transactionContext, { before: aircraft, after: { ...aircraft, status: 'available' } });
   }
 }

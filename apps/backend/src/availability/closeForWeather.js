@@ -6,9 +6,9 @@ import {
   STAFF_ROLES,
   UNAVAILABILITY_DEFAULTS,
 } from '@ramplight/domain';
-import { assertBookingsReviewed, cancelAffectedBookings } from '../bookings/affectedBookings.js';
+import { assertBookingsReviewed, queueOperatorCancellation } from '../bookings/affectedBookings.js';
+import { commitWithCancellations } from '../bookings/bulkCancellation.js';
 import { createRecord, getCollection, queryRecords } from '../firestore/records.js';
-import { commitRequest } from '../requests/receipts.js';
 
 export const inputSchema = closeForWeatherSchema;
 export const allowedRoles = STAFF_ROLES;
@@ -26,7 +26,7 @@ export function closeForWeather(context, input) {
   };
   const searchRange = getClosureSearchRange(closure);
 
-  return commitRequest(context, async (transactionContext) => {
+  return commitWithCancellations(context, async (transactionContext) => {
     const query = getCollection(transactionContext, 'bookings')
       .where('status', 'in', SCHEDULED_STATUSES)
       .where('startAt', '>=', searchRange.startAt)
@@ -37,7 +37,7 @@ export function closeForWeather(context, input) {
     );
     assertBookingsReviewed(bookings, input.affectedBookings.bookingIds);
 
-    cancelAffectedBookings(transactionContext, bookings, { reason: 'weather', note: input.note });
+    queueOperatorCancellation(transactionContext, bookings, { reason: 'weather', note: input.note });
     if (input.shouldBlock) {
       createRecord(transactionContext, 'unavailabilities', closure);
     }

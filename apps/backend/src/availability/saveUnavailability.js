@@ -8,9 +8,13 @@ import {
   mergeEdit,
   saveUnavailabilitySchema,
 } from '@ramplight/domain';
-import { assertBookingsReviewed, cancelAffectedBookings, readUpcomingBookings } from '../bookings/affectedBookings.js';
+import {
+  assertBookingsReviewed,
+  queueOperatorCancellation,
+  readUpcomingBookings,
+} from '../bookings/affectedBookings.js';
+import { commitWithCancellations } from '../bookings/bulkCancellation.js';
 import { readRecord, saveRecord } from '../firestore/records.js';
-import { commitRequest } from '../requests/receipts.js';
 import { assertCanManageUnavailability } from './assertCanManageUnavailability.js';
 
 export const inputSchema = saveUnavailabilitySchema;
@@ -54,7 +58,7 @@ function buildUnavailability({ organization, requestId }, input, existingUnavail
 /** Adds or edits an unavailability. It is saved over bookings only by cancelling them, so never over a flight that is out. */
 export function saveUnavailability(context, input) {
   assertCanManageUnavailability(context.member, input);
-  return commitRequest(context, async (transactionContext) => {
+  return commitWithCancellations(context, async (transactionContext) => {
     const [existingUnavailability, upcomingBookings] = await Promise.all([
       readRecord(transactionContext, 'unavailabilities', input.unavailabilityId),
       readUpcomingBookings(transactionContext, input),
@@ -77,7 +81,7 @@ export function saveUnavailability(context, input) {
     const canCancelAll = shouldCancel && conflicts.every(({ status }) => status !== 'checked_out');
     assertBookingsReviewed(conflicts, canCancelAll ? bookingIds : []);
 
-    cancelAffectedBookings(transactionContext, conflicts, {
+    queueOperatorCancellation(transactionContext, conflicts, {
       reason: input.aircraftId ? 'maintenance' : 'schedule_change',
     });
     saveRecord(transactionContext, 'unavailabilities', unavailability, existingUnavailability);

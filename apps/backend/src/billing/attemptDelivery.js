@@ -12,6 +12,17 @@ async function postDelivery(context, delivery) {
   return context.billingClient.postDelivery(await readRecord(context, 'private', 'billing'), delivery);
 }
 
+/** Returns the delivery to post, or null. An attempt that is still open was interrupted, and may have charged. */
+async function openAttempt(transactionContext, { bookingId, taskId }) {
+  const delivery = await readRecord(transactionContext, 'billingDeliveries', bookingId);
+  if (!isAwaitingTask(delivery, taskId)) {
+    return null;
+  }
+  const hasUnansweredAttempt = delivery.hasUnansweredAttempt || delivery.isAttemptOpen;
+  updateRecord(transactionContext, 'billingDeliveries', { id: bookingId, isAttemptOpen: true, hasUnansweredAttempt });
+  return delivery;
+}
+
 /** Returns true when another attempt remains. A duplicate task can report a success, but cannot undo one. */
 async function recordAttempt(transactionContext, { bookingId, taskId }, result) {
   const delivery = await readRecord(transactionContext, 'billingDeliveries', bookingId);
@@ -34,8 +45,8 @@ async function recordAttempt(transactionContext, { bookingId, taskId }, result) 
 /** Makes one attempt. Attempts are counted in the delivery, and throwing makes the task queue retry with backoff. */
 export async function attemptDelivery(services, task) {
   const context = await loadOrganizationContext(services, task.orgId);
-  const delivery = await readRecord(context, 'billingDeliveries', task.bookingId);
-  if (!isAwaitingTask(delivery, task.taskId)) {
+  const delivery = await runTransaction(context, (transactionContext) => openAttempt(transactionContext, task));
+  if (!delivery) {
     return;
   }
   const result = await postDelivery(context, delivery);

@@ -1,7 +1,7 @@
 import { DomainError, OPEN_STATUSES, SCHEDULED_STATUSES } from '@ramplight/domain';
-import { pick } from 'es-toolkit';
+import { difference, pick } from 'es-toolkit';
 import { getCollection, queryRecords } from '../firestore/records.js';
-import { writeCancellation } from './writeBookingChange.js';
+import { queueCancellation } from './bulkCancellation.js';
 
 /** Reads the open bookings of an aircraft or a member that have not ended, earliest first. */
 export function readUpcomingBookings(transactionContext, { aircraftId, memberId }) {
@@ -17,7 +17,12 @@ export function readUpcomingBookings(transactionContext, { aircraftId, memberId 
 
 /** Fails with the list of `bookings` unless `reviewedIds` shows that the caller has seen every one. */
 export function assertBookingsReviewed(bookings, reviewedIds) {
-  if (bookings.some(({ id }) => !reviewedIds.includes(id))) {
+  if (
+    difference(
+      bookings.map(({ id }) => id),
+      reviewedIds,
+    ).length > 0
+  ) {
     throw new DomainError('bookings_affected', 'Change affects bookings that the caller has not reviewed', {
       bookings: bookings.map((booking) =>
         pick(booking, ['id', 'memberId', 'aircraftId', 'instructorId', 'startAt', 'endAt', 'status']),
@@ -26,10 +31,11 @@ export function assertBookingsReviewed(bookings, reviewedIds) {
   }
 }
 
-/** Cancels on the operator's behalf, so a late flag is waived. A flight that is checked out is left to finish. */
-export function cancelAffectedBookings(transactionContext, bookings, { reason, note }) {
+/** Queues a cancellation on the operator's behalf, which waives late flags. A flight that is checked out is left to finish. */
+export function queueOperatorCancellation(transactionContext, bookings, { reason, note = null }) {
   const scheduledBookings = bookings.filter((booking) => SCHEDULED_STATUSES.includes(booking.status));
-  scheduledBookings.forEach((booking) =>
-    writeCancellation(transactionContext, booking, { reason, note, shouldWaive: true }),
-  );
+  queueCancellation(transactionContext, {
+    bookings: scheduledBookings,
+    cancellation: { reason, note, shouldWaive: true },
+  });
 }

@@ -9,7 +9,7 @@ import {
   mergeBusyIndexes,
 } from '@ramplight/domain';
 import { compact } from 'es-toolkit';
-import { getCollection, queryRecords, readRecord } from '../firestore/records.js';
+import { getCollection, omitTransaction, queryRecords, readRecord } from '../firestore/records.js';
 import { readTakenSlots } from './slots.js';
 
 /** Reads the pilot, aircraft and instructor of a draft. Returns them together with their `recordLookup`. */
@@ -19,7 +19,7 @@ export async function readBookingRecords(context, { memberId, aircraftId, instru
     readRecord(context, 'aircraft', aircraftId),
     readRecord(context, 'memberProfiles', instructorId),
     // Like the organization's other rules, these need no lock, so the read does not wait for the transaction to begin.
-    queryRecords({ ...context, transaction: null }, getCollection(context, 'currencyDefinitions')),
+    queryRecords(omitTransaction(context), getCollection(context, 'currencyDefinitions')),
   ]);
   const recordLookup = buildRecordLookup({
     aircraftList: compact([aircraft]),
@@ -31,7 +31,7 @@ export async function readBookingRecords(context, { memberId, aircraftId, instru
   return { pilot, aircraft, recordLookup };
 }
 
-async function readUnavailabilities(context, draft) {
+export async function readUnavailabilities(context, draft) {
   const resourceIds = listBlockingResourceIds(draft);
   if (resourceIds.length === 0) {
     return [];
@@ -42,12 +42,21 @@ async function readUnavailabilities(context, draft) {
   return queryRecords(context, query);
 }
 
+/** A flight that is out can be longer than any new booking, and only its extension needs slots. */
+function omitFlownTime(draft, storedBooking) {
+  return storedBooking?.status === 'checked_out' ? { ...draft, startAt: storedBooking.endAt } : draft;
+}
+
 /** Reads the facts that findBookingViolation needs for `drafts`, which differ only in their times and are in order. */
 export async function readBookingFacts(context, drafts, storedBooking = null) {
   const [records, unavailabilities, takenSlots] = await Promise.all([
     readBookingRecords(context, drafts[0]),
     readUnavailabilities(context, drafts[0]),
-    readTakenSlots(context, drafts, storedBooking),
+    readTakenSlots(
+      context,
+      drafts.map((draft) => omitFlownTime(draft, storedBooking)),
+      storedBooking,
+    ),
   ]);
   const range = { startAt: drafts[0].startAt, endAt: drafts.at(-1).endAt };
   const busyIndex = mergeBusyIndexes([

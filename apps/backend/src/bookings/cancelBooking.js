@@ -1,5 +1,13 @@
-import { cancelBookingSchema, DomainError, findActionViolation, isStaff, ROLES } from '@ramplight/domain';
-import { getCollection, queryRecords } from '../firestore/records.js';
+import {
+  cancelBookingSchema,
+  DomainError,
+  findActionViolation,
+  isLateChangeExcused,
+  isStaff,
+  ROLES,
+} from '@ramplight/domain';
+import { getCollection, queryRecords, readRecord } from '../firestore/records.js';
+import { queueCancellation, runWithCancellations } from './bulkCancellation.js';
 import { runBookingAction } from './runBookingAction.js';
 import { writeCancellation } from './writeBookingChange.js';
 
@@ -19,14 +27,32 @@ async function readFollowingBookings(transactionContext, { seriesId, memberId, s
   );
 }
 
+async function readCancellation(transactionContext, booking, { reason, note, shouldWaive }) {
+  const aircraft = await readRecord(transactionContext, 'aircraft', booking.aircraftId);
+  return { reason, note, shouldWaive: shouldWaive || isLateChangeExcused(booking, aircraft, transactionContext) };
+}
+
+async function cancelSingleBooking(transactionContext, booking, input) {
+  await writeCancellation(transactionContext, booking, await readCancellation(transactionContext, booking, input));
+}
+
+async function cancelSeries(transactionContext, booking, input) {
+  const bookings = booking.seriesId ? await readFollowingBookings(transactionContext, booking) : [];
+  const cancellation = await readCancellation(transactionContext, booking, input);
+  await writeCancellation({ ...transactionContext, isBulk: true }, booking, cancellation);
+  queueCancellation(transactionContext, { bookings, cancelledBookings: [booking], cancellation });
+}
+
 /** Cancels a booking and, with `includesFollowing`, the later bookings of its weekly series. */
 export function cancelBooking(context, input) {
   if (input.shouldWaive && !isStaff(context.member)) {
     throw new DomainError('forbidden', 'Only staff can set shouldWaive', { role: context.member.role });
   }
-  return runBookingAction(context, 'cancel', input, async (transactionContext, booking) => {
-    const followingBookings =
-      input.includesFollowing && booking.seriesId ? await readFollowingBookings(transactionContext, booking) : [];
-    [booking, ...followingBookings].forEach((target) => writeCancellation(transactionContext, target, input));
-  });
+  const runCancel = (requestContext, applyCancel) =>
+    runBookingAction(requestContext, 'cancel', input, (transactionContext, booking) =>
+      applyCancel(transactionContext, booking, input),
+    );
+  return input.includesFollowing
+    ? runWithCancellations(context, (stepContext) => runCancel(stepContext, cancelSeries))
+    : runCancel(context, cancelSingleBooking);
 }

@@ -1,7 +1,7 @@
 import { assertCanBookFor, createBookingSchema, DomainError, isSameAircraftType, ROLES } from '@ramplight/domain';
 import { sortBy } from 'es-toolkit';
 import { getCollection, queryRecords } from '../firestore/records.js';
-import { insertBooking } from './insertBooking.js';
+import { insertBooking } from './placeBooking.js';
 import { buildNewBooking } from './writeBookingChange.js';
 
 export const inputSchema = createBookingSchema;

@@ -1,12 +1,13 @@
 import {
   assertCanBookFor,
   getInitialStatus,
-  isInsideNoticePeriod,
+  isLateReschedule,
   isStaff,
   rescheduleBookingSchema,
   ROLES,
 } from '@ramplight/domain';
-import { applyResources, moveBooking } from './moveBooking.js';
+import { createRecord, readRecord } from '../firestore/records.js';
+import { applyResources, moveBooking } from './placeBooking.js';
 import { runBookingAction } from './runBookingAction.js';
 
 export const inputSchema = rescheduleBookingSchema;
@@ -14,19 +15,21 @@ export const allowedRoles = ROLES;
 
 /** Moves a booking under the same id. When staff move a request, it stays a request. */
 export function rescheduleBooking(context, input) {
-  return runBookingAction(context, 'reschedule', input, (transactionContext, booking) => {
+  return runBookingAction(context, 'reschedule', input, async (transactionContext, booking) => {
     const after = {
       ...applyResources(booking, input),
       startAt: input.startAt,
       endAt: input.endAt,
       status: isStaff(transactionContext.member) ? booking.status : getInitialStatus(transactionContext),
+      wasConfirmed: booking.wasConfirmed || booking.status === 'confirmed',
     };
     assertCanBookFor(transactionContext.member, after);
-    return moveBooking(transactionContext, {
-      before: booking,
-      after,
-      kind: 'rescheduled',
-      isLate: isInsideNoticePeriod(booking, transactionContext),
-    });
+    const aircraft = await readRecord(transactionContext, 'aircraft', booking.aircraftId);
+    const isLate = isLateReschedule({ booking, draft: after, aircraft }, context);
+    await moveBooking(transactionContext, { before: booking, after, kind: 'rescheduled', details: { isLate } });
+    if (isLate) {
+      const { id: bookingId, memberId, startAt } = booking;
+      createRecord(transactionContext, 'lateReschedules', { id: context.requestId, bookingId, memberId, startAt });
+    }
   });
 }

@@ -2,7 +2,7 @@ import { DomainError, findActionViolation } from '@ramplight/domain';
 import { readRecord } from '../firestore/records.js';
 import { commitSlotChange } from './slots.js';
 
-function assertActionAllowed(transactionContext, action, booking, expectedRevision) {
+export function assertActionAllowed(transactionContext, action, booking, expectedRevision) {
   const code = findActionViolation(action, booking, transactionContext);
   if (code === 'forbidden') {
     throw new DomainError(code, 'Caller cannot act on the booking', { bookingId: booking.id, action });
@@ -16,12 +16,11 @@ function assertActionAllowed(transactionContext, action, booking, expectedRevisi
   }
 }
 
-/** Runs `applyAction(transactionContext, booking)` once the caller, the status and the revision allow `action`. */
+/** Runs `applyAction(transactionContext, booking)` once the caller, the status and the revision allow `action`. What it returns is added to the result. */
 export function runBookingAction(context, action, { bookingId, expectedRevision }, applyAction) {
   return commitSlotChange(context, async (transactionContext) => {
     const booking = await readRecord(transactionContext, 'bookings', bookingId);
     assertActionAllowed(transactionContext, action, booking, expectedRevision);
-    await applyAction(transactionContext, booking);
-    return { bookingId };
+    return { bookingId, ...(await applyAction(transactionContext, booking)) };
   });
 }

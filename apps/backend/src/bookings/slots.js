@@ -25,6 +25,10 @@ function listSlots(booking) {
     );
 }
 
+export function countSlots(booking) {
+  return listSlots(booking).length;
+}
+
 function subtractSlots(booking, otherBooking) {
   return differenceBy(listSlots(booking), listSlots(otherBooking), (slot) => slot.id);
 }

@@ -24,13 +24,14 @@ export function buildNewBooking(context, { id, memberId, aircraftId, instructorI
  * Writes a booking together with its event, slots, free/busy entries and notifications. `before` is null for a new
  * booking. `event` is { kind, note, details }.
  */
-export function writeBookingChange(transactionContext, { before, after, event }) {
+export async function writeBookingChange(transactionContext, { before, after, event, isReleasedTimeClosed = false }) {
   const booking = {
     ...after,
     participantIds: [after.memberId, after.instructorId].filter(Boolean),
     localDates: listLocalDates(after, transactionContext.organization.timezone),
     revision: after.revision + 1,
     lastEventKind: event.kind,
+    isReleasedTimeClosed,
     updatedAt: transactionContext.now,
   };
   saveRecord(transactionContext, 'bookings', booking, before);
@@ -47,15 +48,21 @@ export function writeBookingChange(transactionContext, { before, after, event })
   });
   writeSlotChanges(transactionContext, { before, after: booking });
   writeFreeBusyChanges(transactionContext, { before, after: booking });
-  notifyParticipants(transactionContext, { before, after: booking, event });
+  if (!transactionContext.isBulk) {
+    await notifyParticipants(transactionContext, [{ booking, event }]);
+  }
 }
+
+const OPERATOR_CLOSURE_REASONS = ['weather', 'maintenance'];
 
 export function writeCancellation(transactionContext, booking, { reason, note = null, shouldWaive }) {
   const cancellation = buildCancellation(booking, { reason, shouldWaive }, transactionContext);
   const details = { reason, isLate: cancellation.lateCancel, isWaived: cancellation.lateCancelWaived };
-  writeBookingChange(transactionContext, {
+  return writeBookingChange(transactionContext, {
     before: booking,
     after: { ...booking, ...cancellation },
     event: { kind: 'cancelled', note, details },
+    isReleasedTimeClosed:
+      OPERATOR_CLOSURE_REASONS.includes(reason) && !booking.participantIds.includes(transactionContext.member.id),
   });
 }

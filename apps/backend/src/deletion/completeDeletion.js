@@ -1,9 +1,9 @@
 import { ADMIN_ROLES, DomainError, memberIdSchema } from '@ramplight/domain';
-import { cancelAffectedBookings, readUpcomingBookings } from '../bookings/affectedBookings.js';
+import { queueOperatorCancellation, readUpcomingBookings } from '../bookings/affectedBookings.js';
+import { commitWithCancellations } from '../bookings/bulkCancellation.js';
 import { getCollection, queryRecords, readRecord, runTransaction, updateRecord } from '../firestore/records.js';
 import { assertNotLastAdmin } from '../members/memberChecks.js';
 import { getMembershipRef, hasAnyMembership, writeMember } from '../members/memberDocuments.js';
-import { commitRequest } from '../requests/receipts.js';
 import { DELETED_MEMBER_NAME } from '../text/userText.js';
 import { erasePersonalData } from './erasePersonalData.js';
 
@@ -26,10 +26,10 @@ async function deactivateMember(transactionContext, memberId) {
   if (openFlights.length > 0) {
     throw new DomainError('member_checked_out', 'Member is on a flight that is checked out', { memberId });
   }
-  cancelAffectedBookings(transactionContext, upcomingBookings, { reason: 'other' });
+  queueOperatorCancellation(transactionContext, upcomingBookings, { reason: 'other' });
   const after = { ...before, active: false, invite: null };
   writeMember(transactionContext, { before, after });
-  return after;
+  return { memberId };
 }
 
 async function removeLogin(context, userId) {
@@ -52,14 +52,15 @@ export async function completeDeletion(context, { memberId }) {
   if (request.state === 'done') {
     return { memberId };
   }
-  const member = await runTransaction(context, (transactionContext) => deactivateMember(transactionContext, memberId));
+  await commitWithCancellations(context, (transactionContext) => deactivateMember(transactionContext, memberId));
+  const member = await readRecord(context, 'members', memberId);
   await erasePersonalData(context, member);
   if (member.userId) {
     await removeLogin(context, member.userId);
   }
-  return commitRequest(context, (transactionContext) => {
+  await runTransaction(context, async (transactionContext) => {
     writeMember(transactionContext, { before: member, after: { ...member, ...ANONYMIZED_FIELDS } });
     updateRecord(transactionContext, 'deletionRequests', { id: memberId, state: 'done' });
-    return { memberId };
   });
+  return { memberId };
 }

@@ -60,6 +60,8 @@ export async function erasePersonalData(context, member) {
 
   const redactText = createRedactor(member);
   await eraseEventNotes(context, member, redactText);
+  const quotingNotifications = getCollection(context, 'notifications').where('hasFreeText', '==', true);
+  await rewriteField(quotingNotifications, 'body', ({ body }) => redactText(body));
   for (const [collectionPath, field] of SHARED_TEXT_FIELDS) {
     await rewriteField(getCollection(context, collectionPath).select(field), field, (data) => redactText(data[field]));
   }

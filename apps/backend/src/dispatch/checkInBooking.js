@@ -1,15 +1,16 @@
 import {
-  buildBillingBody,
+  buildFlightCharge,
   checkInSchema,
-  DomainError,
+  getBookedInterval,
   getEndAfterCheckIn,
   INSTRUCTOR_AND_STAFF_ROLES,
 } from '@ramplight/domain';
-import { buildDelivery } from '../billing/buildDelivery.js';
+import { applyGrounding, writeAircraftChange } from '../aircraft/writeAircraftChange.js';
+import { buildDelivery } from '../billing/deliveries.js';
 import { runBookingAction } from '../bookings/runBookingAction.js';
 import { writeBookingChange } from '../bookings/writeBookingChange.js';
 import { readCurrencyRecords } from '../currency/currencyRecords.js';
-import { createRecord, readRecord, updateRecord } from '../firestore/records.js';
+import { createRecord, readRecord } from '../firestore/records.js';
 import { writeNewSquawk } from '../squawks/writeNewSquawk.js';
 import { applyReadings } from './applyReadings.js';
 import { writeFlightLandings } from './writeFlightLandings.js';
@@ -25,6 +26,7 @@ export function checkInBooking(context, input) {
       ...applyReadings(booking, input),
       status: 'completed',
       endAt: getEndAfterCheckIn(booking, transactionContext.now, timezone),
+      bookedEndAt: getBookedInterval(booking).endAt,
       completedAt: transactionContext.now,
       billingSyncState: billingLinkEnabled ? 'pending' : 'none',
     };
@@ -33,28 +35,30 @@ export function checkInBooking(context, input) {
       readRecord(transactionContext, 'aircraft', booking.aircraftId),
       readCurrencyRecords(transactionContext, booking.memberId),
     ]);
-    if (!member.billingAccountNo) {
-      throw new DomainError('account_no_missing', 'Member has no billingAccountNo', { memberId: member.id });
-    }
-
+    const charge = buildFlightCharge(member, aircraft);
     if (aircraft) {
-      updateRecord(transactionContext, 'aircraft', {
-        id: aircraft.id,
+      const returnedAircraft = {
+        ...aircraft,
         hobbs: after.hobbsIn,
         tach: after.tachIn,
         hobbsBookingId: booking.id,
         tachBookingId: booking.id,
         openBookingId: null,
+        openFlightDueAt: null,
+      };
+      if (input.squawk) {
+        writeNewSquawk(transactionContext, aircraft.id, input.squawk);
+      }
+      await writeAircraftChange(transactionContext, {
+        before: aircraft,
+        after: input.squawk?.isGrounding ? applyGrounding(returnedAircraft) : returnedAircraft,
       });
       writeFlightLandings(transactionContext, currencyRecords, after);
     }
-    if (aircraft && input.squawk) {
-      writeNewSquawk(transactionContext, aircraft, input.squawk);
-    }
+    createRecord(transactionContext, 'flightCharges', { id: booking.id, ...charge });
     if (billingLinkEnabled) {
-      const body = buildBillingBody({ booking: after, member, aircraft });
-      createRecord(transactionContext, 'billingDeliveries', buildDelivery(transactionContext, after, body));
+      createRecord(transactionContext, 'billingDeliveries', buildDelivery(transactionContext, after, charge));
     }
-    writeBookingChange(transactionContext, { before: booking, after, event: { kind: 'checked_in' } });
+    await writeBookingChange(transactionContext, { before: booking, after, event: { kind: 'checked_in' } });
   });
 }

@@ -1,79 +1,116 @@
 import {
+  assertDecreasesConfirmed,
   assertEligible,
   assertNoViolation,
   assertReadingsPresent,
+  buildBusyIndex,
   checkBookingEligibility,
   checkOutSchema,
   DomainError,
   findAircraftDispatchError,
+  findConflict,
   findInstructorViolation,
   getDepartingFlight,
+  getEarlyInterval,
   getLocalDate,
+  getStartAfterCheckOut,
+  HOUR_MS,
   INSTRUCTOR_AND_STAFF_ROLES,
+  isHoldingSlots,
   isOverridable,
   isStaff,
-  OPEN_STATUSES,
+  LIMITS,
+  listMeterDecreases,
+  SLOT_MS,
 } from '@ramplight/domain';
-import { readBookingRecords } from '../bookings/bookingChecks.js';
+import { pick } from 'es-toolkit';
+import { readBookingRecords, readUnavailabilities } from '../bookings/bookingChecks.js';
 import { runBookingAction } from '../bookings/runBookingAction.js';
+import { readTakenSlots } from '../bookings/slots.js';
 import { writeBookingChange } from '../bookings/writeBookingChange.js';
-import { getCollection, queryRecords, updateRecord } from '../firestore/records.js';
+import { findRecordsById, updateRecord } from '../firestore/records.js';
 
 export const inputSchema = checkOutSchema;
 export const allowedRoles = INSTRUCTOR_AND_STAFF_ROLES;
 
-async function assertNoEarlierBooking(transactionContext, { aircraftId, startAt }) {
-  const query = getCollection(transactionContext, 'bookings')
-    .where('aircraftId', '==', aircraftId)
-    .where('status', 'in', OPEN_STATUSES)
-    .where('endAt', '>', transactionContext.now)
-    .where('endAt', '<=', startAt)
-    .limit(1);
-  const [earlierBooking] = await queryRecords(transactionContext, query);
-  if (earlierBooking) {
-    throw new DomainError('earlier_booking_open', 'Another booking holds the aircraft first', { aircraftId });
+/** Returns the bookings that hold the aircraft or a participant between now and the booked start. */
+async function readEarlierBookings(transactionContext, booking) {
+  if (booking.startAt - transactionContext.now > LIMITS.earlyCheckOutHours * HOUR_MS - SLOT_MS) {
+    throw new DomainError('check_out_too_early', 'startAt is beyond earlyCheckOutHours', { startAt: booking.startAt });
   }
+  const takenSlots = await readTakenSlots(
+    transactionContext,
+    [{ ...booking, ...getEarlyInterval(booking, transactionContext) }],
+    booking,
+  );
+  const bookingsById = await findRecordsById(
+    transactionContext,
+    'bookings',
+    takenSlots.map(({ bookingId }) => bookingId),
+  );
+  return [...bookingsById.values()].filter(isHoldingSlots);
 }
 
-async function assertAircraftReady(transactionContext, booking, aircraft) {
-  const dispatchError = findAircraftDispatchError(
-    aircraft,
-    getLocalDate(transactionContext.now, transactionContext.organization.timezone),
+async function assertNotUnavailable(transactionContext, booking) {
+  const { now, organization } = transactionContext;
+  const flight = { ...booking, startAt: now, endAt: Math.max(booking.endAt, now + 1) };
+  const unavailabilities = await readUnavailabilities(transactionContext, flight);
+  const conflict = findConflict(
+    buildBusyIndex({ unavailabilities, range: flight, timeZone: organization.timezone }),
+    flight,
   );
+  assertNoViolation(conflict && { code: conflict.code, details: { resource: conflict.resource } });
+}
+
+/** Returns the fields that change on the aircraft, or fails when it cannot leave at the readings of `input`. */
+function buildAircraftCheckOut({ now, organization }, { booking, aircraft }, input) {
+  const { hobbsOut, tachOut } = input;
+  assertReadingsPresent({ hobbsOut, tachOut });
+  const dispatchError = findAircraftDispatchError(aircraft, getLocalDate(now, organization.timezone), tachOut);
   if (dispatchError) {
     throw dispatchError;
   }
-  if (transactionContext.now < booking.startAt) {
-    await assertNoEarlierBooking(transactionContext, booking);
-  }
+  const decreases = listMeterDecreases(aircraft, { hobbs: hobbsOut, tach: tachOut }, booking.id);
+  assertDecreasesConfirmed(decreases, input);
+  return {
+    id: aircraft.id,
+    openBookingId: booking.id,
+    openFlightDueAt: booking.endAt,
+    meterDecreases: [...aircraft.meterDecreases, ...decreases],
+  };
 }
 
+/** Starts a flight. An early one holds its aircraft and participants from now. */
 export function checkOutBooking(context, input) {
   return runBookingAction(context, 'checkOut', input, async (transactionContext, booking) => {
     const { aircraft, recordLookup } = await readBookingRecords(transactionContext, booking);
     assertNoViolation(findInstructorViolation(booking, recordLookup));
     const eligibility = checkBookingEligibility(getDepartingFlight(booking, context.now), recordLookup);
-    const canOverride =
-      Boolean(input.overrideReason) && isStaff(transactionContext.member) && isOverridable(eligibility);
+    const canOverride = Boolean(input.overrideReason) && isStaff(context.member) && isOverridable(eligibility);
     if (!canOverride) {
       assertEligible(eligibility);
     }
-
-    const readings = aircraft ? { hobbsOut: input.hobbsOut, tachOut: input.tachOut } : {};
-    assertReadingsPresent(readings);
-    if (aircraft) {
-      await assertAircraftReady(transactionContext, booking, aircraft);
-      updateRecord(transactionContext, 'aircraft', { id: aircraft.id, openBookingId: booking.id });
-    }
-    if (transactionContext.now < booking.startAt && !input.isEarlyConfirmed) {
+    const aircraftFields = aircraft && buildAircraftCheckOut(context, { booking, aircraft }, input);
+    const startAt = getStartAfterCheckOut(booking, await readEarlierBookings(transactionContext, booking), context);
+    await assertNotUnavailable(transactionContext, booking);
+    if (context.now < booking.startAt && !input.isEarlyConfirmed) {
       throw new DomainError('early_check_out_unconfirmed', 'Check-out before startAt requires isEarlyConfirmed', {
         startAt: booking.startAt,
       });
     }
-
-    writeBookingChange(transactionContext, {
+    if (aircraft) {
+      updateRecord(transactionContext, 'aircraft', aircraftFields);
+    }
+    await writeBookingChange(transactionContext, {
       before: booking,
-      after: { ...booking, ...readings, status: 'checked_out' },
+      after: {
+        ...booking,
+        ...(aircraft && pick(input, ['hobbsOut', 'tachOut'])),
+        status: 'checked_out',
+        startAt,
+        bookedStartAt: booking.startAt,
+        bookedEndAt: booking.endAt,
+      },
       event: {
         kind: 'checked_out',
         note: eligibility.isEligible ? null : input.overrideReason,

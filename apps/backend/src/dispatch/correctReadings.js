@@ -1,4 +1,12 @@
-import { correctReadingsSchema, getHobbsTime, STAFF_ROLES } from '@ramplight/domain';
+import {
+  applyCorrectionToDecreases,
+  correctReadingsSchema,
+  DomainError,
+  getHobbsTime,
+  getInheritedCorrections,
+  listDecreasedMeters,
+  STAFF_ROLES,
+} from '@ramplight/domain';
 import { runBookingAction } from '../bookings/runBookingAction.js';
 import { writeBookingChange } from '../bookings/writeBookingChange.js';
 import { readCurrencyRecords } from '../currency/currencyRecords.js';
@@ -9,23 +17,66 @@ import { writeFlightLandings } from './writeFlightLandings.js';
 export const inputSchema = correctReadingsSchema;
 export const allowedRoles = STAFF_ROLES;
 
-/** Corrects a completed flight and posts nothing to billing. A meter changes only if this flight set it last. */
+/** Returns { before, after } for the following flight, with the out readings that it took over corrected. */
+async function readNextFlightCorrection(transactionContext, { before, after }, { bookingId, expectedRevision }) {
+  const nextFlight = await readRecord(transactionContext, 'bookings', bookingId);
+  const corrections = getInheritedCorrections({ flight: before, correctedFlight: after, nextFlight });
+  const isFollowingFlight = nextFlight.aircraftId === before.aircraftId && nextFlight.id !== before.id;
+  if (
+    !isFollowingFlight ||
+    Object.keys(corrections).length === 0 ||
+    (expectedRevision ?? nextFlight.revision) !== nextFlight.revision
+  ) {
+    throw new DomainError('next_flight_changed', 'nextFlight has changed or took over no corrected reading', {
+      bookingId,
+    });
+  }
+  const correctedFlight = { ...nextFlight, ...corrections };
+  if (listDecreasedMeters(correctedFlight).length > 0) {
+    throw new DomainError('next_flight_below', 'Corrected reading is above the in reading of nextFlight', {
+      bookingId,
+    });
+  }
+  return { before: nextFlight, after: correctedFlight };
+}
+
+/** A meter changes only if this flight set it last. */
+function writeAircraftCorrection(transactionContext, aircraft, [flight, nextFlight]) {
+  const decreases = applyCorrectionToDecreases(aircraft.meterDecreases, flight);
+  updateRecord(transactionContext, 'aircraft', {
+    id: aircraft.id,
+    hobbs: aircraft.hobbsBookingId === flight.id ? flight.hobbsIn : aircraft.hobbs,
+    tach: aircraft.tachBookingId === flight.id ? flight.tachIn : aircraft.tach,
+    meterDecreases: nextFlight ? applyCorrectionToDecreases(decreases, nextFlight) : decreases,
+  });
+}
+
+function writeCorrection(transactionContext, { before, after }) {
+  const details = { previousHobbsTime: getHobbsTime(before), hobbsTime: getHobbsTime(after) };
+  return writeBookingChange(transactionContext, { before, after, event: { kind: 'corrected', details } });
+}
+
+/** Corrects a completed flight, and optionally the one that follows it. It posts nothing to billing. */
 export function correctReadings(context, input) {
   return runBookingAction(context, 'correctReadings', input, async (transactionContext, booking) => {
-    const after = applyReadings(booking, input);
+    const corrections = [{ before: booking, after: applyReadings(booking, input) }];
     if (booking.aircraftId) {
       const [aircraft, currencyRecords] = await Promise.all([
         readRecord(transactionContext, 'aircraft', booking.aircraftId),
         readCurrencyRecords(transactionContext, booking.memberId),
       ]);
-      updateRecord(transactionContext, 'aircraft', {
-        id: aircraft.id,
-        hobbs: aircraft.hobbsBookingId === booking.id ? after.hobbsIn : aircraft.hobbs,
-        tach: aircraft.tachBookingId === booking.id ? after.tachIn : aircraft.tach,
-      });
-      writeFlightLandings(transactionContext, currencyRecords, after);
+      if (input.nextFlight) {
+        corrections.push(await readNextFlightCorrection(transactionContext, corrections[0], input.nextFlight));
+      }
+      writeAircraftCorrection(
+        transactionContext,
+        aircraft,
+        corrections.map(({ after }) => after),
+      );
+      writeFlightLandings(transactionContext, currencyRecords, corrections[0].after);
     }
-    const details = { previousHobbsTime: getHobbsTime(booking), hobbsTime: getHobbsTime(after) };
-    writeBookingChange(transactionContext, { before: booking, after, event: { kind: 'corrected', details } });
+    for (const correction of corrections) {
+      await writeCorrection(transactionContext, correction);
+    }
   });
 }

@@ -9,6 +9,10 @@ export const allowedRoles = STAFF_ROLES;
 export function declineBooking(context, input) {
   return runBookingAction(context, 'decline', input, (transactionContext, booking) => {
     const after = { ...booking, status: 'cancelled', cancelReason: 'declined' };
-    writeBookingChange(transactionContext, { before: booking, after, event: { kind: 'declined', note: input.note } });
+    return writeBookingChange(transactionContext, {
+      before: booking,
+      after,
+      event: { kind: 'declined', note: input.note },
+    });
   });
 }

@@ -2,6 +2,7 @@ import { extendBookingSchema, INSTRUCTOR_AND_STAFF_ROLES } from '@ramplight/doma
 import { readValidBookingFacts } from '../bookings/bookingChecks.js';
 import { runBookingAction } from '../bookings/runBookingAction.js';
 import { writeBookingChange } from '../bookings/writeBookingChange.js';
+import { updateRecord } from '../firestore/records.js';
 
 export const inputSchema = extendBookingSchema;
 export const allowedRoles = INSTRUCTOR_AND_STAFF_ROLES;
@@ -11,7 +12,10 @@ export function extendBooking(context, input) {
   return runBookingAction(context, 'extend', input, async (transactionContext, booking) => {
     const after = { ...booking, endAt: input.endAt };
     await readValidBookingFacts(transactionContext, after, booking);
-    writeBookingChange(transactionContext, {
+    if (booking.aircraftId) {
+      updateRecord(transactionContext, 'aircraft', { id: booking.aircraftId, openFlightDueAt: input.endAt });
+    }
+    await writeBookingChange(transactionContext, {
       before: booking,
       after,
       event: { kind: 'extended', details: { endAt: input.endAt } },

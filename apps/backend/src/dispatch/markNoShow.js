@@ -7,7 +7,7 @@ export const allowedRoles = STAFF_ROLES;
 
 export function markNoShow(context, input) {
   return runBookingAction(context, 'markNoShow', input, (transactionContext, booking) => {
-    writeBookingChange(transactionContext, {
+    return writeBookingChange(transactionContext, {
       before: booking,
       after: { ...booking, status: 'no_show' },
       event: { kind: 'no_show' },

@@ -1,5 +1,5 @@
 import { reassignBookingSchema, STAFF_ROLES } from '@ramplight/domain';
-import { applyResources, moveBooking } from '../bookings/moveBooking.js';
+import { applyResources, moveBooking } from '../bookings/placeBooking.js';
 import { runBookingAction } from '../bookings/runBookingAction.js';
 
 export const inputSchema = reassignBookingSchema;

@@ -1,17 +1,31 @@
-import { bookingActionSchema, INSTRUCTOR_AND_STAFF_ROLES } from '@ramplight/domain';
+import { BOOKING_DEFAULTS, bookingActionSchema, INSTRUCTOR_AND_STAFF_ROLES } from '@ramplight/domain';
+import { pick } from 'es-toolkit';
 import { runBookingAction } from '../bookings/runBookingAction.js';
 import { writeBookingChange } from '../bookings/writeBookingChange.js';
-import { updateRecord } from '../firestore/records.js';
+import { readRecord, updateRecord } from '../firestore/records.js';
 
 export const inputSchema = bookingActionSchema;
 export const allowedRoles = INSTRUCTOR_AND_STAFF_ROLES;
 
 export function undoCheckOut(context, input) {
-  return runBookingAction(context, 'undoCheckOut', input, (transactionContext, booking) => {
-    if (booking.aircraftId) {
-      updateRecord(transactionContext, 'aircraft', { id: booking.aircraftId, openBookingId: null });
+  return runBookingAction(context, 'undoCheckOut', input, async (transactionContext, booking) => {
+    const aircraft = await readRecord(transactionContext, 'aircraft', booking.aircraftId);
+    if (aircraft) {
+      const meterDecreases = aircraft.meterDecreases.filter(({ bookingId }) => bookingId !== booking.id);
+      updateRecord(transactionContext, 'aircraft', {
+        id: aircraft.id,
+        openBookingId: null,
+        openFlightDueAt: null,
+        meterDecreases,
+      });
     }
-    const after = { ...booking, status: 'confirmed', hobbsOut: null, tachOut: null };
-    writeBookingChange(transactionContext, { before: booking, after, event: { kind: 'check_out_undone' } });
+    const after = {
+      ...booking,
+      ...pick(BOOKING_DEFAULTS, ['hobbsOut', 'tachOut', 'bookedStartAt', 'bookedEndAt']),
+      status: 'confirmed',
+      startAt: booking.bookedStartAt ?? booking.startAt,
+      endAt: booking.bookedEndAt ?? booking.endAt,
+    };
+    await writeBookingChange(transactionContext, { before: booking, after, event: { kind: 'check_out_undone' } });
   });
 }

@@ -8,6 +8,6 @@ export const allowedRoles = STAFF_ROLES;
 export function waiveLateCancel(context, input) {
   return runBookingAction(context, 'waiveLateCancel', input, (transactionContext, booking) => {
     const after = { ...booking, lateCancelWaived: true };
-    writeBookingChange(transactionContext, { before: booking, after, event: { kind: 'late_cancel_waived' } });
+    return writeBookingChange(transactionContext, { before: booking, after, event: { kind: 'late_cancel_waived' } });
   });
 }

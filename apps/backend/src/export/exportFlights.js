@@ -8,8 +8,8 @@ import {
   getLocalDate,
   LIMITS,
 } from '@ramplight/domain';
-import { keyBy } from 'es-toolkit';
-import { getCollection, queryRecords } from '../firestore/records.js';
+import { keyBy, partition } from 'es-toolkit';
+import { findRecordsById, getCollection, queryRecords } from '../firestore/records.js';
 import { formatCsv } from './formatCsv.js';
 
 export const inputSchema = exportFlightsSchema;
@@ -19,10 +19,10 @@ const COLUMNS = {
   Date: ({ booking, timeZone }) => getLocalDate(booking.startAt, timeZone),
   Start: ({ booking, timeZone }) => formatTime(booking.startAt, timeZone),
   Pilot: ({ pilot }) => pilot.fullName,
-  'Account number': ({ pilot }) => pilot.billingAccountNo,
+  'Account number': ({ charge }) => charge.accountNo,
   Instructor: ({ instructor }) => instructor?.fullName,
   Aircraft: ({ aircraft }) => aircraft?.registration,
-  'Rate code': ({ aircraft }) => aircraft?.rateCode,
+  'Rate code': ({ charge }) => charge.rateCode,
   'Hobbs out': ({ booking }) => booking.hobbsOut,
   'Hobbs in': ({ booking }) => booking.hobbsIn,
   'Hobbs time': ({ booking }) => getHobbsTime(booking),
@@ -32,7 +32,7 @@ const COLUMNS = {
   'Fuel (gal)': ({ booking }) => booking.fuelGal,
   'Day landings': ({ booking }) => booking.dayLandingCount,
   'Night landings': ({ booking }) => booking.nightLandingCount,
-  Billing: ({ booking }) => booking.billingSyncState,
+  Billing: ({ booking, delivery }) => (delivery?.state === 'settled' ? 'settled' : booking.billingSyncState),
 };
 
 async function readCollectionById(context, collectionPath) {
@@ -53,17 +53,36 @@ export async function exportFlights(context, { firstDate, lastDate }) {
   }
 
   const bookings = await queryRecords(context, query);
-  const [membersById, aircraftById] = await Promise.all([
+  const [unsent, queued] = partition(bookings, ({ billingSyncState }) => billingSyncState === 'none');
+  const [membersById, aircraftById, deliveriesById, chargesById] = await Promise.all([
     readCollectionById(context, 'members'),
     readCollectionById(context, 'aircraft'),
+    findRecordsById(
+      context,
+      'billingDeliveries',
+      queued.map(({ id }) => id),
+    ),
+    findRecordsById(
+      context,
+      'flightCharges',
+      unsent.map(({ id }) => id),
+    ),
   ]);
   const rows = bookings.map((booking) => {
+    const pilot = membersById[booking.memberId];
+    const aircraft = aircraftById[booking.aircraftId];
+    const delivery = deliveriesById.get(booking.id);
+    // Only a flight from before charges were stored, and that was never sent, has neither.
+    const charge = delivery?.body ??
+      chargesById.get(booking.id) ?? { accountNo: pilot.billingAccountNo, rateCode: aircraft?.rateCode };
     const flight = {
       booking,
       timeZone,
-      pilot: membersById[booking.memberId],
+      pilot,
       instructor: membersById[booking.instructorId],
-      aircraft: aircraftById[booking.aircraftId],
+      aircraft,
+      delivery,
+      charge,
     };
     return Object.values(COLUMNS).map((getCell) => getCell(flight));
   });

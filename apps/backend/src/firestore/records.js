@@ -1,4 +1,5 @@
-import { applyRecordDefaults, DomainError } from '@ramplight/domain';
+import { applyRecordDefaults, DomainError, indexById } from '@ramplight/domain';
+import { compact, uniq } from 'es-toolkit';
 
 // A record is a document's data with its `id`. Collection paths are relative to the organization of the context.
 // A transactionContext is a context with a `transaction`: reads through it take part in that transaction, and writes require it.
@@ -52,6 +53,32 @@ export async function readRecord(context, collectionPath, id) {
     throw new DomainError('not_found', 'Document does not exist', { collectionPath, id });
   }
   return record;
+}
+
+/** Returns the record or null for each [collectionPath, id] of `keys`, in one round trip. */
+export async function findRecords(context, keys) {
+  if (keys.length === 0) {
+    return [];
+  }
+  const refs = keys.map(([collectionPath, id]) => getCollection(context, collectionPath).doc(id));
+  return (await (context.transaction ?? context.firestore).getAll(...refs)).map(toRecord);
+}
+
+/** Returns the records of one collection that exist among `ids`, by id. */
+export async function findRecordsById(context, collectionPath, ids) {
+  return indexById(
+    compact(
+      await findRecords(
+        context,
+        uniq(compact(ids)).map((id) => [collectionPath, id]),
+      ),
+    ),
+  );
+}
+
+/** Returns the context for reads that take no lock. Unlike those of a transaction, they can follow its writes. */
+export function omitTransaction(context) {
+  return { ...context, transaction: null };
 }
 
 export async function queryRecords(context, query) {

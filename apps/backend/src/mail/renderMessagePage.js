@@ -16,7 +16,7 @@ ${shouldRedirect ? `<meta http-equiv="refresh" content="0; url=${href}">` : ''}
 <div style="padding:24px;background:#0E2260;color:#FFFFFF;font-size:22px;font-weight:800">Ramplight</div>
 <div style="padding:24px">
 <h1 style="margin:0 0 12px;font-size:22px;line-height:28px">${escapeHtml(subject)}</h1>
-<p style="margin:0 0 24px;font-size:15px;line-height:22px">${escapeHtml(body)}</p>
+<p style="margin:0 0 24px;font-size:15px;line-height:22px;white-space:pre-line">${escapeHtml(body)}</p>
 <a href="${href}" style="display:block;padding:16px;background:#FFC431;color:#101A33;border-radius:999px;font-size:16px;font-weight:700;text-align:center;text-decoration:none">${escapeHtml(actionLabel)}</a>
 <p style="margin:24px 0 0;color:#55617A;font-size:13px;line-height:18px">${escapeHtml(footer)}</p>
 </div>

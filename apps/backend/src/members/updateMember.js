@@ -7,10 +7,14 @@ import {
   mergeEdit,
   updateMemberSchema,
 } from '@ramplight/domain';
-import { assertBookingsReviewed, cancelAffectedBookings, readUpcomingBookings } from '../bookings/affectedBookings.js';
+import {
+  assertBookingsReviewed,
+  queueOperatorCancellation,
+  readUpcomingBookings,
+} from '../bookings/affectedBookings.js';
+import { commitWithCancellations } from '../bookings/bulkCancellation.js';
 import { writeFreeBusyChanges } from '../bookings/freeBusy.js';
 import { readRecord, updateRecord } from '../firestore/records.js';
-import { commitRequest } from '../requests/receipts.js';
 import { assertNotLastAdmin, assertUniqueMember } from './memberChecks.js';
 import { writeMember } from './memberDocuments.js';
 
@@ -40,7 +44,7 @@ function syncPilotInstructorFlags(transactionContext, bookings, member) {
 
 /** Edits a member. A new e-mail address or a deactivation revokes the open invite; the Auth user never changes. */
 export function updateMember(context, { memberId, affectedBookings, ...input }) {
-  return commitRequest(context, async (transactionContext) => {
+  return commitWithCancellations(context, async (transactionContext) => {
     const [before, profile, upcomingBookings] = await Promise.all([
       readRecord(transactionContext, 'members', memberId),
       readRecord(transactionContext, 'memberProfiles', memberId),
@@ -63,7 +67,7 @@ export function updateMember(context, { memberId, affectedBookings, ...input }) 
     assertBookingsReviewed(bookings, affectedBookings.bookingIds);
 
     syncPilotInstructorFlags(transactionContext, upcomingBookings, after);
-    cancelAffectedBookings(transactionContext, affectedBookings.shouldCancel ? bookings : [], { reason: 'other' });
+    queueOperatorCancellation(transactionContext, affectedBookings.shouldCancel ? bookings : [], { reason: 'other' });
     writeMember(transactionContext, { before, after, currency: profile.currency });
     return { memberId };
   });

@@ -1,27 +1,95 @@
 import { isWeatherCancellation } from '@ramplight/domain';
-import { difference } from 'es-toolkit';
-import { buildBookingChangeText, buildRemovedFromLessonText } from '../text/userText.js';
+import { compact, sortBy, uniq, zipWith } from 'es-toolkit';
+import { findRecords, findRecordsById, omitTransaction } from '../firestore/records.js';
+import { commitRequest, runStep } from '../requests/receipts.js';
+import { buildBookingChangeText } from '../text/userText.js';
 import { writeNotification } from './writeNotification.js';
 
-/** Notifies everyone on a booking, except the member who made the change. */
-export function notifyParticipants(transactionContext, change) {
-  const { before, after } = change;
-  const { timezone } = transactionContext.organization;
-  const text = buildBookingChangeText(change, timezone);
-  if (!text) {
+// A change is { booking, event }: the booking after the event.
+
+const SILENT_EVENT_KINDS = ['checked_out', 'checked_in', 'billing_retried', 'billing_queued', 'billing_settled'];
+
+function listRecipientIds({ booking, event }) {
+  const memberIds = compact([...booking.participantIds, event.details?.from?.instructorId]);
+  return SILENT_EVENT_KINDS.includes(event.kind) ? [] : uniq(memberIds);
+}
+
+/** Returns the members whom `changes` concern, except the one who made them. */
+export function listNotifiedMemberIds({ member }, changes) {
+  return uniq(changes.flatMap(listRecipientIds)).filter((memberId) => memberId !== member.id);
+}
+
+async function readNames(context, changes) {
+  const placements = changes.flatMap(({ booking, event }) => [booking, event.details?.from]);
+  const [aircraftById, instructorsById] = await Promise.all([
+    findRecordsById(
+      context,
+      'aircraft',
+      placements.map((placement) => placement?.aircraftId),
+    ),
+    findRecordsById(
+      context,
+      'instructors',
+      changes.map(({ event }) => event.details?.to?.instructorId),
+    ),
+  ]);
+  return { aircraftById, instructorsById, timeZone: context.organization.timezone };
+}
+
+function getTarget(memberId, changes) {
+  const [{ booking }] = changes;
+  if (isWeatherCancellation(booking)) {
+    return { type: 'rebook', bookingId: booking.id };
+  }
+  const isOneOwnBooking = changes.length === 1 && booking.participantIds.includes(memberId);
+  return isOneOwnBooking ? { type: 'booking', bookingId: booking.id } : { type: 'schedule' };
+}
+
+/** Writes one notification for each of `memberIds` that `changes` concern. The changes are those of one request. */
+export async function notifyParticipants(
+  transactionContext,
+  changes,
+  memberIds = listNotifiedMemberIds(transactionContext, changes),
+) {
+  if (memberIds.length === 0) {
     return;
   }
-  const isOtherMember = (memberId) => memberId !== transactionContext.member.id;
-  const target = { type: isWeatherCancellation(after) ? 'rebook' : 'booking', bookingId: after.id };
-  for (const memberId of after.participantIds.filter(isOtherMember)) {
-    writeNotification(transactionContext, { memberId, category: 'bookingChange', ...text, target });
+  const names = await readNames(omitTransaction(transactionContext), changes);
+  const sortedChanges = sortBy(changes, [({ booking }) => booking.startAt]);
+  for (const memberId of memberIds) {
+    const ownChanges = sortedChanges.filter((change) => listRecipientIds(change).includes(memberId));
+    if (ownChanges.length > 0) {
+      writeNotification(transactionContext, {
+        memberId,
+        category: 'bookingChange',
+        ...buildBookingChangeText(memberId, ownChanges, names),
+        target: getTarget(memberId, ownChanges),
+      });
+    }
   }
-  for (const memberId of difference(before?.participantIds ?? [], after.participantIds).filter(isOtherMember)) {
-    writeNotification(transactionContext, {
-      memberId,
-      category: 'bookingChange',
-      ...buildRemovedFromLessonText(before, timezone),
-      target: { type: 'schedule' },
-    });
-  }
+}
+
+/** Reads the changes that the request has committed to those of `bookingIds` that it did change. */
+export async function readRequestChanges(context, bookingIds) {
+  const [bookings, events] = await Promise.all([
+    findRecords(
+      omitTransaction(context),
+      bookingIds.map((id) => ['bookings', id]),
+    ),
+    findRecords(
+      omitTransaction(context),
+      bookingIds.map((id) => [`bookings/${id}/events`, context.requestId]),
+    ),
+  ]);
+  return zipWith(bookings, events, (booking, event) => ({ booking, event })).filter(({ event }) => event);
+}
+
+/** The last step of a request that changed `bookingIds` with `isBulk`. */
+export function notifyAfterBulkChange(context, bookingIds) {
+  return runStep(context, 'notify', (stepContext) =>
+    commitRequest(stepContext, async (transactionContext) => {
+      await notifyParticipants(transactionContext, await readRequestChanges(context, bookingIds));
+      return {};
+    }),
+  );
 }

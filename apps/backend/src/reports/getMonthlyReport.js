@@ -33,5 +33,9 @@ export async function getMonthlyReport(context, { month }) {
       'lateCancel',
       'lateCancelWaived',
     );
-  return summarizeBookings(await queryRecords(context, query));
+  const lateReschedules = getCollection(context, 'lateReschedules')
+    .where('startAt', '>=', startAt)
+    .where('startAt', '<', endAt);
+  const [bookings, countSnapshot] = await Promise.all([queryRecords(context, query), lateReschedules.count().get()]);
+  return { ...summarizeBookings(bookings), lateRescheduleCount: countSnapshot.data().count };
 }

@@ -14,7 +14,10 @@ import * as skipOccurrence from '../availability/skipOccurrence.js';
 import * as getBillingLink from '../billing/getBillingLink.js';
 import * as retryBilling from '../billing/retryBilling.js';
 import * as saveBillingLink from '../billing/saveBillingLink.js';
+import * as sendUnsentFlights from '../billing/sendUnsentFlights.js';
+import * as settleDelivery from '../billing/settleDelivery.js';
 import * as cancelBooking from '../bookings/cancelBooking.js';
+import * as cancelBookings from '../bookings/cancelBookings.js';
 import * as createBooking from '../bookings/createBooking.js';
 import * as rescheduleBooking from '../bookings/rescheduleBooking.js';
 import * as deleteCurrencyDefinition from '../currency/deleteCurrencyDefinition.js';
@@ -33,6 +36,7 @@ import * as checkOutBooking from '../dispatch/checkOutBooking.js';
 import * as correctReadings from '../dispatch/correctReadings.js';
 import * as declineBooking from '../dispatch/declineBooking.js';
 import * as extendBooking from '../dispatch/extendBooking.js';
+import * as keepResource from '../dispatch/keepResource.js';
 import * as markNoShow from '../dispatch/markNoShow.js';
 import * as reassignBooking from '../dispatch/reassignBooking.js';
 import * as undoCheckOut from '../dispatch/undoCheckOut.js';
@@ -75,7 +79,10 @@ export const MEMBER_OPERATIONS = {
   getBillingLink,
   retryBilling,
   saveBillingLink,
+  sendUnsentFlights,
+  settleDelivery,
   cancelBooking,
+  cancelBookings,
   createBooking,
   rescheduleBooking,
   deleteCurrencyDefinition,
@@ -94,6 +101,7 @@ export const MEMBER_OPERATIONS = {
   correctReadings,
   declineBooking,
   extendBooking,
+  keepResource,
   markNoShow,
   reassignBooking,
   undoCheckOut,

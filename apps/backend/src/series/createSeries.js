@@ -1,6 +1,7 @@
 import { createSeriesSchema, ROLES } from '@ramplight/domain';
-import { insertBooking } from '../bookings/insertBooking.js';
+import { insertBooking } from '../bookings/placeBooking.js';
 import { getCollection, queryRecords } from '../firestore/records.js';
+import { notifyAfterBulkChange } from '../notifications/notifyParticipants.js';
 import { captureDomainError } from '../requests/captureDomainError.js';
 import { buildReusedIdError, runStep } from '../requests/receipts.js';
 import { buildSeriesBookings } from './buildSeriesBookings.js';
@@ -25,9 +26,13 @@ export async function createSeries(context, input) {
   const results = [];
   for (const booking of buildSeriesBookings(context, input, input.weekIndexes)) {
     const error = await captureDomainError(
-      runStep(context, booking.id, (stepContext) => insertBooking(stepContext, booking)),
+      runStep({ ...context, isBulk: true }, booking.id, (stepContext) => insertBooking(stepContext, booking)),
     );
     results.push({ bookingId: booking.id, startAt: booking.startAt, endAt: booking.endAt, error });
   }
+  await notifyAfterBulkChange(
+    context,
+    results.map(({ bookingId }) => bookingId),
+  );
   return { results };
 }

@@ -1,10 +1,14 @@
 import { findBookingViolation, previewSeriesSchema, ROLES } from '@ramplight/domain';
-import { range } from 'es-toolkit';
+import { pick, range } from 'es-toolkit';
 import { readBookingFacts } from '../bookings/bookingChecks.js';
 import { buildSeriesBookings } from './buildSeriesBookings.js';
 
 export const inputSchema = previewSeriesSchema;
 export const allowedRoles = ROLES;
+
+function toError(violation) {
+  return violation && pick(violation, ['code', 'details']);
+}
 
 /** Returns each week's interval with the error that booking it would give, or null. Writes nothing. */
 export async function previewSeries(context, input) {
@@ -14,7 +18,7 @@ export async function previewSeries(context, input) {
     weekIndex,
     startAt: booking.startAt,
     endAt: booking.endAt,
-    error: findBookingViolation(booking, facts, context),
+    error: toError(findBookingViolation(booking, facts, context)),
   }));
   return { occurrences };
 }

@@ -1,4 +1,5 @@
 import { DomainError, isInstructorOrStaff, reportSquawkSchema, ROLES } from '@ramplight/domain';
+import { applyGrounding, writeAircraftChange } from '../aircraft/writeAircraftChange.js';
 import { readRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';
 import { writeNewSquawk } from './writeNewSquawk.js';
@@ -11,7 +12,11 @@ export function reportSquawk(context, input) {
     throw new DomainError('forbidden', 'Only instructors and staff can set isGrounding', { role: context.member.role });
   }
   return commitRequest(context, async (transactionContext) => {
-    writeNewSquawk(transactionContext, await readRecord(transactionContext, 'aircraft', input.aircraftId), input);
+    const aircraft = await readRecord(transactionContext, 'aircraft', input.aircraftId);
+    writeNewSquawk(transactionContext, aircraft.id, input);
+    if (input.isGrounding) {
+      await writeAircraftChange(transactionContext, { before: aircraft, after: applyGrounding(aircraft) });
+    }
     return { squawkId: transactionContext.requestId };
   });
 }

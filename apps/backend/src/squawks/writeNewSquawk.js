@@ -1,19 +1,17 @@
-import { createRecord, updateRecord } from '../firestore/records.js';
+import { SQUAWK_DEFAULTS } from '@ramplight/domain';
+import { createRecord } from '../firestore/records.js';
 
-/** Writes a squawk under the request id. A grounding squawk also puts an available aircraft in maintenance. */
-export function writeNewSquawk(transactionContext, aircraft, { description, isGrounding }) {
+/** Writes a squawk under the request id. */
+export function writeNewSquawk(transactionContext, aircraftId, { description, isGrounding }) {
+  const { requestId, member, now } = transactionContext;
   createRecord(transactionContext, 'squawks', {
-    id: transactionContext.requestId,
-    aircraftId: aircraft.id,
+    ...SQUAWK_DEFAULTS,
+    id: requestId,
+    aircraftId,
     description,
     isGrounding,
-    state: 'open',
-    note: null,
-    reportedBy: transactionContext.member.id,
-    reportedAt: transactionContext.now,
-    updatedAt: transactionContext.now,
+    reportedBy: member.id,
+    reportedAt: now,
+    updatedAt: now,
   });
-  if (isGrounding && aircraft.status === 'available') {
-    updateRecord(transactionContext, 'aircraft', { id: aircraft.id, status: 'maintenance' });
-  }
 }

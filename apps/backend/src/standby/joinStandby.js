@@ -1,4 +1,10 @@
-import { assertNoViolation, findTimeLimitViolation, joinStandbySchema, ROLES } from '@ramplight/domain';
+import {
+  assertNoViolation,
+  findTimeLimitViolation,
+  joinStandbySchema,
+  ROLES,
+  STANDBY_REQUEST_DEFAULTS,
+} from '@ramplight/domain';
 import { readRecord, setRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';
 
@@ -15,6 +21,7 @@ export function joinStandby(context, input) {
     ]);
     const standbyId = `${transactionContext.member.id}_${input.aircraftId}_${input.startAt}`;
     setRecord(transactionContext, 'standbyRequests', {
+      ...STANDBY_REQUEST_DEFAULTS,
       ...input,
       id: standbyId,
       memberId: transactionContext.member.id,

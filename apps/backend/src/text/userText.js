@@ -1,6 +1,7 @@
-import { formatInterval, isWeatherCancellation, LIMITS } from '@ramplight/domain';
+import { CANCEL_REASON_LABELS, formatDateTime, formatInterval, isWeatherCancellation, LIMITS } from '@ramplight/domain';
+import { compact } from 'es-toolkit';
 
-// All text that the backend shows to users. A notification names no member, so a data deletion has no name to find in it.
+// All text that the backend shows to users.
 
 export const DELETED_MEMBER_NAME = 'Former member';
 export const REDACTED_TEXT = '[removed]';
@@ -49,48 +50,121 @@ export function buildNotificationEmailText({ name }, { title, body }) {
   };
 }
 
-// The text of a notification is { title, body }.
+// The text of a notification is { title, body }, with `hasFreeText` when the body can quote a name or a note.
+
+const MAX_LISTED_BOOKING_COUNT = 5;
+
+function formatLines(lines) {
+  const hiddenCount = lines.length - MAX_LISTED_BOOKING_COUNT;
+  return [...lines.slice(0, MAX_LISTED_BOOKING_COUNT), ...(hiddenCount > 0 ? [`and ${hiddenCount} more`] : [])].join(
+    '\n',
+  );
+}
 
 export const DELETION_REQUEST_TEXT = {
   title: 'Data deletion requested',
   body: 'A member has asked for their data to be deleted.',
 };
 
-export function buildStandbyText({ registration }, interval, timeZone) {
+export function buildStandbyText({ registration }, interval, { timeZone, isSwap }) {
+  const swapText = isSwap ? ' You can swap your other booking for it.' : '';
   return {
     title: `${registration} is free`,
-    body: `${formatInterval(interval, timeZone)}. The first to book it gets it.`,
+    body: `${formatInterval(interval, timeZone)}. The first to book it gets it.${swapText}`,
   };
 }
 
-const TITLE_BY_EVENT_KIND = {
-  created: 'New booking',
-  requested: 'New booking request',
-  approved: 'Booking approved',
-  declined: 'Booking request declined',
-  rescheduled: 'Booking rescheduled',
-  reassigned: 'Instructor changed',
-  cancelled: 'Booking cancelled',
-  late_cancel_waived: 'Late cancellation waived',
-  no_show: 'Booking marked as a no-show',
-  checked_out: 'Checked out',
-  check_out_undone: 'Check-out undone',
-  extended: 'Booking extended',
-  checked_in: 'Checked in',
-  corrected: 'Flight readings corrected',
+const SERVICE_CHANGE_TEXTS = {
+  available: ['is back in service', 'You can fly as booked.'],
+  maintenance: [
+    'is out of service',
+    'It is down for maintenance. You can keep the booking, move it, or cancel with no late flag.',
+  ],
+  retired: ['has been retired', 'Move the booking to another aircraft, or cancel with no late flag.'],
 };
 
-/** Returns null for an event that is not notified. */
-export function buildBookingChangeText({ before, after, event }, timeZone) {
-  const body = [formatInterval(after, timeZone), event.details?.registration].filter(Boolean).join(' · ');
-  if (isWeatherCancellation(after)) {
-    return { title: 'Cancelled for weather', body: `${body}. See the next free times.` };
-  }
-  const hasNewAircraft = event.kind === 'reassigned' && after.aircraftId !== before.aircraftId;
-  const title = hasNewAircraft ? 'Aircraft changed' : TITLE_BY_EVENT_KIND[event.kind];
-  return title ? { title, body } : null;
+export function buildServiceChangeText({ registration, status }, bookings, timeZone) {
+  const [headline, advice] = SERVICE_CHANGE_TEXTS[status];
+  return {
+    title: `${registration} ${headline}`,
+    body: `${formatLines(bookings.map((booking) => formatInterval(booking, timeZone)))}\n${advice}`,
+  };
 }
 
-export function buildRemovedFromLessonText(booking, timeZone) {
-  return { title: 'You are no longer on a lesson', body: formatInterval(booking, timeZone) };
+/** By event kind, the title for one booking, and what follows the count of several. */
+const CHANGE_TITLES = {
+  created: ['New booking', 'new bookings'],
+  requested: ['New booking request', 'new booking requests'],
+  approved: ['Booking approved'],
+  declined: ['Booking request declined'],
+  rescheduled: ['Booking rescheduled'],
+  reassigned: [null, 'bookings changed'],
+  cancelled: ['Booking cancelled', 'bookings cancelled'],
+  late_cancel_waived: ['Late cancellation waived'],
+  no_show: ['Booking marked as a no-show'],
+  check_out_undone: ['Check-out undone'],
+  extended: ['Booking extended'],
+  corrected: ['Flight readings corrected', 'flights corrected'],
+  // These three are special cases of a kind.
+  weather: ['Cancelled for weather', 'flights cancelled for weather'],
+  expired: ['Booking request expired'],
+  removed: ['You are no longer on a lesson', 'lessons are no longer yours'],
+};
+
+function getChangeKind(memberId, { booking, event }) {
+  if (!booking.participantIds.includes(memberId)) {
+    return 'removed';
+  }
+  if (isWeatherCancellation(booking)) {
+    return 'weather';
+  }
+  return booking.cancelReason === 'expired' ? 'expired' : event.kind;
+}
+
+function getReassignmentTitle({ from, to }) {
+  if (from.aircraftId === to.aircraftId) {
+    return 'Instructor changed';
+  }
+  return from.instructorId === to.instructorId ? 'Aircraft changed' : 'Aircraft and instructor changed';
+}
+
+function describeChange({ booking, event }, { aircraftById, instructorsById, timeZone }) {
+  const { from = booking } = event.details ?? {};
+  const getAircraftName = ({ aircraftId }) => aircraftById.get(aircraftId)?.registration ?? 'Ground lesson';
+  const instructorText = booking.instructorId
+    ? `with ${instructorsById.get(booking.instructorId)?.fullName ?? 'another instructor'}`
+    : 'solo';
+  return compact([
+    formatInterval(booking, timeZone),
+    getAircraftName(booking),
+    from.aircraftId !== booking.aircraftId && `was ${getAircraftName(from)}`,
+    from.instructorId !== booking.instructorId && `now ${instructorText}`,
+    from.startAt !== booking.startAt && `moved from ${formatDateTime(from.startAt, timeZone)}`,
+  ]).join(' · ');
+}
+
+function describeReason(kind, { details }) {
+  if (kind === 'expired') {
+    return 'Its time passed before it was approved.';
+  }
+  if (kind === 'weather') {
+    return 'See the next free times.';
+  }
+  return details?.reason ? `Reason: ${CANCEL_REASON_LABELS[details.reason]}.` : null;
+}
+
+/** Describes for one member the `changes`, each { booking, event }, that one request made. */
+export function buildBookingChangeText(memberId, changes, names) {
+  const [{ event }] = changes;
+  const kind = getChangeKind(memberId, changes[0]);
+  const [singularTitle, pluralTitle] = CHANGE_TITLES[kind];
+  // The notes of these two are written for the pilot. Any other stays in the booking's history.
+  const note = ['weather', 'declined'].includes(kind) && event.note;
+  const lines = formatLines(changes.map((change) => describeChange(change, names)));
+  return {
+    title:
+      changes.length > 1 ? `${changes.length} ${pluralTitle}` : (singularTitle ?? getReassignmentTitle(event.details)),
+    body: compact([lines, note && `“${note}”`, describeReason(kind, event)]).join('\n'),
+    hasFreeText: Boolean(note) || changes.some((change) => change.event.details?.to?.instructorId),
+  };
 }

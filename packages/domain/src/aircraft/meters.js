@@ -24,7 +24,7 @@ export function parseDecimal(text) {
   if (trimmedText === '') {
     return null;
   }
-  return /^\d*([.,]\d{0,2})?$/.test(trimmedText) ? Number(trimmedText.replace(',', '.')) : NaN;
+  return /^-?\d*([.,]\d{0,2})?$/.test(trimmedText) ? Number(trimmedText.replace(',', '.')) : NaN;
 }
 
 /** Formats a reading with one decimal, or with two when it has hundredths. */
@@ -37,7 +37,13 @@ export function getHobbsTime({ hobbsOut, hobbsIn }) {
   return hobbsIn === null ? 0 : subtractHours(hobbsIn, hobbsOut);
 }
 
-export function getBookedHours({ startAt, endAt }) {
+/** Returns the times as booked or extended, whatever an early check-out or check-in has made of them. */
+export function getBookedInterval({ startAt, endAt, bookedStartAt, bookedEndAt }) {
+  return { startAt: bookedStartAt ?? startAt, endAt: Math.max(bookedEndAt ?? endAt, endAt) };
+}
+
+export function getBookedHours(booking) {
+  const { startAt, endAt } = getBookedInterval(booking);
   return (endAt - startAt) / HOUR_MS;
 }
 
@@ -49,10 +55,10 @@ export function getDefaultInstructorTime(booking) {
   return booking.aircraftId ? getHobbsTime(booking) : getBookedHours(booking);
 }
 
-/** True when a meter advanced by more than the booking's length, which suggests a typing error. */
+/** True when a meter or the instructor time is more than the booked length, which suggests a typing error. */
 export function isLongerThanBooking(booking) {
   const tachTime = booking.tachIn === null ? 0 : subtractHours(booking.tachIn, booking.tachOut);
-  return Math.max(getHobbsTime(booking), tachTime) > getBookedHours(booking);
+  return Math.max(getHobbsTime(booking), tachTime, booking.instructorTime ?? 0) > getBookedHours(booking);
 }
 
 export function assertReadingsPresent(readings) {

@@ -73,14 +73,18 @@ function isConflicting(interval, draft) {
 
 function findResourceConflict(busyIndex, resource, resourceId, draft) {
   const interval = busyIndex.getIntervals(resourceId).find((candidate) => isConflicting(candidate, draft));
-  return interval ? { code: interval.bookingId ? 'slot_taken' : 'resource_unavailable', resource } : null;
+  if (!interval) {
+    return null;
+  }
+  const { bookingId } = interval;
+  return bookingId ? { code: 'slot_taken', resource, bookingId } : { code: 'resource_unavailable', resource };
 }
 
 function findPilotConflict(busyIndex, draft) {
-  const isBusy = busyIndex
+  const interval = busyIndex
     .getIntervals(draft.memberId)
-    .some((interval) => interval.bookingId && isConflicting(interval, draft));
-  return isBusy ? { code: 'pilot_busy', resource: 'pilot' } : null;
+    .find((candidate) => candidate.bookingId && isConflicting(candidate, draft));
+  return interval ? { code: 'pilot_busy', resource: 'pilot', bookingId: interval.bookingId } : null;
 }
 
 function findClosureConflict(busyIndex, draft) {
@@ -88,7 +92,7 @@ function findClosureConflict(busyIndex, draft) {
   return conflicts.find(Boolean) ?? null;
 }
 
-/** Returns { code, resource } for the first conflict of a booking draft, or null when its time is free. */
+/** Returns { code, resource, bookingId } for the first conflict of a booking draft, or null when its time is free. */
 export function findConflict(busyIndex, draft) {
   return (
     findPilotConflict(busyIndex, draft) ??

@@ -4,7 +4,7 @@ import { getEarliestStart, getLastBookableDate } from '../booking/timeLimits.js'
 import { findBookingViolation } from '../booking/violations.js';
 import { SLOT_MS } from '../time/duration.js';
 import { getInstant } from '../time/timeZone.js';
-import { listBusyIntervals } from './busyIndex.js';
+import { findConflict, listBusyIntervals } from './busyIndex.js';
 
 export const SUGGESTION_DAY_COUNT = 14;
 
@@ -42,13 +42,15 @@ function listFreeTimesOnDate(search, date, context) {
   let startAt = Math.max(getInstant(date, openingMinute, timezone), getEarliestStart(context));
   while (startAt + durationMs <= closingAt) {
     const draft = { memberId: pilot.id, instructorId: instructor?.id ?? null, startAt, endAt: startAt + durationMs };
-    const aircraft = eligibleAircraft.find(({ id }) => listBusyIntervals(busyIndex, id, draft).length === 0);
-    const isFree =
-      aircraft && !findBookingViolation({ ...draft, aircraftId: aircraft.id }, { recordLookup, busyIndex }, context);
-    if (isFree) {
+    // The two cheap tests spare most candidates the full check.
+    const isBookable = ({ id }) =>
+      listBusyIntervals(busyIndex, id, draft).length === 0 &&
+      !findBookingViolation({ ...draft, aircraftId: id }, { recordLookup, busyIndex }, context);
+    const aircraft = !findConflict(busyIndex, draft) && eligibleAircraft.find(isBookable);
+    if (aircraft) {
       drafts.push({ ...draft, aircraftId: aircraft.id });
     }
-    startAt += isFree ? durationMs : SLOT_MS;
+    startAt += aircraft ? durationMs : SLOT_MS;
   }
   return drafts;
 }

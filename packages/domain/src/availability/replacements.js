@@ -1,8 +1,10 @@
 import { isSameAircraftType } from '../aircraft/identity.js';
-import { findBlockingInspection } from '../aircraft/inspections.js';
+import { findInspectionDueBefore } from '../aircraft/inspections.js';
+import { getBookedHours, sumHours } from '../aircraft/meters.js';
+import { checkBookingEligibility } from '../booking/recordLookup.js';
 import { findBookingViolation } from '../booking/violations.js';
 import { getFlightDate } from '../time/slots.js';
-import { indexBusyIntervals, mergeBusyIndexes } from './busyIndex.js';
+import { indexBusyIntervals, listBusyIntervals, mergeBusyIndexes } from './busyIndex.js';
 
 // `field` is the booking field to replace: 'aircraftId' or 'instructorId'.
 
@@ -12,12 +14,33 @@ function listCandidateIds(field, { aircraftById, instructorsById }) {
 
 function isValidReplacement({ booking, field, busyIndex, recordLookup }, replacementId, context) {
   const draft = { ...booking, [field]: replacementId };
-  const flightDate = getFlightDate(booking, recordLookup.timeZone);
-  if (field === 'aircraftId' && findBlockingInspection(recordLookup.aircraftById.get(replacementId), flightDate)) {
-    return false;
-  }
   const facts = { storedBooking: booking, busyIndex, recordLookup };
   return replacementId !== booking[field] && !findBookingViolation(draft, facts, context);
+}
+
+function sumPlannedHours({ booking, busyIndex }, aircraftId, now) {
+  const earlierBookings = listBusyIntervals(busyIndex, aircraftId, { startAt: now, endAt: booking.startAt }).filter(
+    ({ bookingId }) => bookingId && bookingId !== booking.id,
+  );
+  return sumHours([...earlierBookings, booking].map(getBookedHours));
+}
+
+/**
+ * Returns what makes an allowed replacement a poor choice, or null: { inspection } for an aircraft whose inspection the
+ * booking would run into, and { check } for an instructor who is not current.
+ */
+export function findReplacementWarning(search, replacementId, { now }) {
+  const { booking, field, recordLookup } = search;
+  if (field === 'instructorId') {
+    const { checks } = checkBookingEligibility({ ...booking, instructorId: replacementId }, recordLookup);
+    const check = checks.find(({ subject, result }) => subject === 'instructor' && result === 'warning');
+    return check ? { check } : null;
+  }
+  const inspection = findInspectionDueBefore(recordLookup.aircraftById.get(replacementId), {
+    flightDate: getFlightDate(booking, recordLookup.timeZone),
+    plannedHours: sumPlannedHours(search, replacementId, now),
+  });
+  return inspection ? { inspection } : null;
 }
 
 /** Returns the ids that can replace `search.booking[search.field]` without breaking a booking rule. */
@@ -39,8 +62,9 @@ export function reserveReplacements(busyIndex, proposals) {
 }
 
 /**
- * Returns { booking, replacementId } for each booking, with null where nothing fits. A proposed aircraft has the type
- * of the original. `overrides` maps booking ids to the replacements that staff chose, which proposals then avoid.
+ * Returns { booking, replacementId, warning } for each booking, with null where nothing fits. A proposed aircraft has
+ * the type of the original, and a replacement without a warning comes first. `overrides` maps booking ids to the
+ * replacements that staff chose, which proposals then avoid.
  */
 export function proposeReplacements({ bookings, field, busyIndex, recordLookup, overrides = {} }, context) {
   const getAircraftType = (aircraftId) => recordLookup.aircraftById.get(aircraftId).type;
@@ -51,7 +75,15 @@ export function proposeReplacements({ bookings, field, busyIndex, recordLookup, 
     const equivalentIds = listCandidateIds(field, recordLookup).filter(
       (id) => field === 'instructorId' || isSameAircraftType(getAircraftType(id), getAircraftType(booking.aircraftId)),
     );
-    proposal.replacementId = equivalentIds.find((id) => isValidReplacement(search, id, context)) ?? null;
+    const validIds = equivalentIds.filter((id) => isValidReplacement(search, id, context));
+    proposal.replacementId = validIds.find((id) => !findReplacementWarning(search, id, context)) ?? validIds[0] ?? null;
   }
-  return proposals;
+  const reservedIndex = reserveReplacements(busyIndex, proposals);
+  return proposals.map(({ booking, replacementId }) => ({
+    booking,
+    replacementId,
+    warning:
+      replacementId &&
+      findReplacementWarning({ booking, field, busyIndex: reservedIndex, recordLookup }, replacementId, context),
+  }));
 }

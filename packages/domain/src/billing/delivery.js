@@ -1,4 +1,5 @@
 import { getHobbsTime, subtractHours } from '../aircraft/meters.js';
+import { DomainError } from '../errors.js';
 
 /** The first attempt and 5 retries. */
 export const MAX_BILLING_ATTEMPT_COUNT = 6;
@@ -7,14 +8,19 @@ export const MAX_BILLING_ATTEMPT_COUNT = 6;
 // host_refused or link_disabled, and `httpStatus` is null unless the billing system answered.
 const UNANSWERED_OUTCOMES = ['timeout', 'network_error'];
 const RETRYABLE_OUTCOMES = ['unavailable', ...UNANSWERED_OUTCOMES];
-const INVALID_BODY_STATUSES = [400, 422];
-// A gateway sends these when it got no reply from the billing system behind it.
-const GATEWAY_STATUSES = [502, 504];
 
-export function buildBillingBody({ booking, member, aircraft }) {
+/** Returns the fields of a FlightCharge from the current records. */
+export function buildFlightCharge(member, aircraft) {
+  if (!member.billingAccountNo) {
+    throw new DomainError('account_no_missing', 'Member has no billingAccountNo', { memberId: member.id });
+  }
+  return { accountNo: member.billingAccountNo, rateCode: aircraft?.rateCode ?? null };
+}
+
+export function buildBillingBody(booking, { accountNo, rateCode }) {
   return {
-    accountNo: member.billingAccountNo,
-    rateCode: aircraft?.rateCode ?? null,
+    accountNo,
+    rateCode,
     hobbsTime: getHobbsTime(booking),
     instructorTime: booking.instructorTime,
   };
@@ -27,8 +33,13 @@ export function getHttpOutcome(httpStatus) {
   return httpStatus >= 500 || httpStatus === 408 || httpStatus === 429 ? 'unavailable' : 'rejected';
 }
 
-function isUnanswered({ outcome, httpStatus }) {
-  return UNANSWERED_OUTCOMES.includes(outcome) || GATEWAY_STATUSES.includes(httpStatus);
+function isClientError({ httpStatus }) {
+  return httpStatus >= 400 && httpStatus < 500;
+}
+
+/** The contract lets only a 4xx mean that nothing was charged. */
+export function mayHaveCharged(result) {
+  return UNANSWERED_OUTCOMES.includes(result.outcome) || (result.httpStatus !== null && !isClientError(result));
 }
 
 /** Returns the delivery fields that change after an attempt. `state` is queued, sent or stopped. */
@@ -40,17 +51,14 @@ export function applyAttemptResult(delivery, result) {
     state: result.outcome === 'accepted' ? 'sent' : failureState,
     attemptCount,
     lastResult: result,
-    hasUnansweredAttempt: delivery.hasUnansweredAttempt || isUnanswered(result),
+    hasUnansweredAttempt: delivery.hasUnansweredAttempt || (result.outcome !== 'accepted' && mayHaveCharged(result)),
+    isAttemptOpen: false,
   };
 }
 
-/**
- * True when Retry rebuilds the body under a new idempotency key, which follows a 4xx rejection. An unanswered attempt
- * may have been charged, and a later 401 or 404 does not disprove that, so such a delivery keeps its key.
- */
+/** True when Retry rebuilds the body under a new idempotency key: after a 4xx, unless any attempt may have charged. */
 export function shouldRebuildDelivery({ lastResult, hasUnansweredAttempt }) {
-  const isClientError = lastResult.outcome === 'rejected' && lastResult.httpStatus >= 400;
-  return isClientError && (!hasUnansweredAttempt || INVALID_BODY_STATUSES.includes(lastResult.httpStatus));
+  return lastResult.outcome === 'rejected' && isClientError(lastResult) && !hasUnansweredAttempt;
 }
 
 /** Returns the hours to adjust in the billing system after a correction, or null when the body still matches. */
@@ -58,4 +66,10 @@ export function getBillingDifference(booking, body) {
   const hobbsTime = subtractHours(getHobbsTime(booking), body.hobbsTime);
   const instructorTime = subtractHours(booking.instructorTime, body.instructorTime);
   return hobbsTime === 0 && instructorTime === 0 ? null : { hobbsTime, instructorTime };
+}
+
+/** As getBillingDifference, and null when Retry will send the corrected times. */
+export function getBillingAdjustment(booking, delivery) {
+  const isRebuiltOnRetry = delivery.state === 'stopped' && shouldRebuildDelivery(delivery);
+  return isRebuiltOnRetry ? null : getBillingDifference(booking, delivery.body);
 }

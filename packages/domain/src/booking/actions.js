@@ -33,6 +33,10 @@ export function isOverdue(booking, now) {
   return booking.status === 'checked_out' && now > booking.endAt;
 }
 
+export function isExpiredRequest(booking, now) {
+  return booking.status === 'requested' && now >= booking.endAt;
+}
+
 function getParticipantRole(booking, member) {
   if (booking.instructorId === member.id && isInstructor(member)) {
     return 'instructor';
@@ -51,6 +55,14 @@ export function findActionViolation(action, booking, { member, now }) {
   }
   if (action === 'waiveLateCancel' && (!booking.lateCancel || booking.lateCancelWaived)) {
     return 'invalid_transition';
+  }
+  if (
+    action === 'reschedule' &&
+    now > booking.startAt &&
+    !isStaff(member) &&
+    getParticipantRole(booking, member) === 'pilot'
+  ) {
+    return 'booking_started';
   }
   if (action === 'markNoShow' && now < booking.startAt + NO_SHOW_DELAY_MS) {
     return 'no_show_too_early';

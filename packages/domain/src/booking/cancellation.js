@@ -1,4 +1,7 @@
+import { findAircraftProblem } from '../aircraft/serviceability.js';
+import { isStaff } from '../roles.js';
 import { HOUR_MS } from '../time/duration.js';
+import { getLocalDate } from '../time/timeZone.js';
 
 /** The reasons that a member can choose. */
 export const CANCEL_REASONS = ['weather', 'illness', 'maintenance', 'schedule_change', 'other'];
@@ -10,6 +13,7 @@ export const CANCEL_REASON_LABELS = {
   schedule_change: 'Schedule change',
   other: 'Other',
   declined: 'Declined',
+  expired: 'Expired',
 };
 
 /** Returns the last instant at which cancelling or rescheduling is not late. */
@@ -19,6 +23,26 @@ export function getNoticeDeadline(booking, organization) {
 
 export function isInsideNoticePeriod(booking, { organization, now }) {
   return now > getNoticeDeadline(booking, organization);
+}
+
+/** True when the pilot is not at fault: the booking was never confirmed, or cannot get its aircraft. */
+export function isLateChangeExcused(booking, aircraft, context) {
+  const isUnconfirmed = booking.status === 'requested' && !booking.wasConfirmed;
+  return isUnconfirmed || findAircraftProblem(booking, aircraft, context) !== null;
+}
+
+/** True for a pilot's own move of `booking` to another day inside the notice period. `aircraft` is the booked one. */
+export function isLateReschedule({ booking, draft, aircraft }, context) {
+  const { member, organization } = context;
+  const isOtherDay =
+    getLocalDate(draft.startAt, organization.timezone) !== getLocalDate(booking.startAt, organization.timezone);
+  const isByPilot = member.id === booking.memberId && !isStaff(member);
+  return (
+    isByPilot &&
+    isOtherDay &&
+    isInsideNoticePeriod(booking, context) &&
+    !isLateChangeExcused(booking, aircraft, context)
+  );
 }
 
 /** Returns the fields that change when `booking` is cancelled. */

@@ -1,14 +1,15 @@
 import { findBlockingInspection } from '../aircraft/inspections.js';
+import { METERS } from '../aircraft/meterDecreases.js';
 import { DomainError } from '../errors.js';
 import { SLOT_MS } from '../time/duration.js';
 import { getSlotStart } from '../time/slots.js';
 
-/** Returns the error that keeps `aircraft` from being checked out, or null. No role can override it. */
-export function findAircraftDispatchError(aircraft, today) {
+/** Returns the error that keeps `aircraft` from being checked out at `tachOut`, or null. No role can override it. */
+export function findAircraftDispatchError(aircraft, today, tachOut) {
   if (aircraft.openBookingId) {
     return new DomainError('aircraft_checked_out', 'Aircraft has an open check-out', { aircraftId: aircraft.id });
   }
-  const inspection = findBlockingInspection(aircraft, today);
+  const inspection = findBlockingInspection({ ...aircraft, tach: Math.max(aircraft.tach, tachOut || 0) }, today);
   if (inspection) {
     return new DomainError('inspection_overdue', 'Required inspection is overdue', { label: inspection.label });
   }
@@ -18,6 +19,31 @@ export function findAircraftDispatchError(aircraft, today) {
 /** Returns the booking as its eligibility is checked at `now`. A flight that leaves after its booked end cannot end on the booked date. */
 export function getDepartingFlight(booking, now) {
   return { ...booking, endAt: Math.max(booking.endAt, now) };
+}
+
+/** Returns the interval from the current slot to the booked start. It is empty unless the check-out is early. */
+export function getEarlyInterval({ startAt }, { organization, now }) {
+  return { startAt: Math.min(getSlotStart(now, organization.timezone), startAt), endAt: startAt };
+}
+
+/**
+ * Returns the start of a booking once it is checked out. `earlierBookings` hold its aircraft or participants in its
+ * early interval: it starts after the completed ones, and an open one refuses it.
+ */
+export function getStartAfterCheckOut(booking, earlierBookings, context) {
+  const openBooking = earlierBookings.find(({ status }) => status !== 'completed');
+  if (openBooking) {
+    const resource = booking.aircraftId && openBooking.aircraftId === booking.aircraftId ? 'aircraft' : 'participant';
+    throw new DomainError('earlier_booking_open', 'Another open booking lies before startAt', { resource });
+  }
+  return Math.max(getEarlyInterval(booking, context).startAt, ...earlierBookings.map(({ endAt }) => endAt));
+}
+
+/** Returns the out readings that `nextFlight` took over from `flight` and that `correctedFlight` changes. */
+export function getInheritedCorrections({ flight, correctedFlight, nextFlight }) {
+  const isInherited = (meter) =>
+    nextFlight[`${meter}Out`] === flight[`${meter}In`] && correctedFlight[`${meter}In`] !== flight[`${meter}In`];
+  return Object.fromEntries(METERS.filter(isInherited).map((meter) => [`${meter}Out`, correctedFlight[`${meter}In`]]));
 }
 
 /** An early check-in shortens the booking to the end of the current slot, and to one slot at least. */

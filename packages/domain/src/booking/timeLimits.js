@@ -1,13 +1,24 @@
+import { getBookedInterval } from '../aircraft/meters.js';
+import { LIMITS } from '../limits.js';
 import { isStaff } from '../roles.js';
 import { addDaysToDate } from '../time/calendarDate.js';
-import { HOUR_MS, SLOT_MS } from '../time/duration.js';
-import { getSlotStart } from '../time/slots.js';
+import { HOUR_MS } from '../time/duration.js';
+import { getNextSlotStart, getSlotStart } from '../time/slots.js';
 import { getLocalDate } from '../time/timeZone.js';
 
 /** Returns the first slot that `member` can book. For staff that is the slot in progress, so a walk-in can fly. */
 export function getEarliestStart({ organization, member, now }) {
-  const slotStart = getSlotStart(now, organization.timezone);
-  return isStaff(member) || slotStart === now ? slotStart : slotStart + SLOT_MS;
+  return (isStaff(member) ? getSlotStart : getNextSlotStart)(now, organization.timezone);
+}
+
+/** The length limit counts from the booked start. Staff can exceed it, by the longest possible booking at a time. */
+export function findExtensionViolation(booking, endAt, { organization, member }) {
+  const addedTime = { startAt: booking.endAt, endAt };
+  const code = findLengthViolation(addedTime, { ...organization, maxBookingHours: LIMITS.maxBookingHours });
+  if (code || isStaff(member)) {
+    return code;
+  }
+  return findLengthViolation({ ...getBookedInterval(booking), endAt }, organization);
 }
 
 export function getLastBookableDate({ organization, now }) {

@@ -1,21 +1,41 @@
+import { findBlockingInspection } from '../aircraft/inspections.js';
+import { getOverdueHold } from '../aircraft/serviceability.js';
 import { findConflict } from '../availability/busyIndex.js';
 import { DomainError } from '../errors.js';
+import { hasOverlap, listFreeIntervals } from '../time/slots.js';
+import { getLocalDate } from '../time/timeZone.js';
 import { checkBookingEligibility } from './recordLookup.js';
-import { findLengthViolation, findTimeViolation } from './timeLimits.js';
+import { findExtensionViolation, findTimeViolation } from './timeLimits.js';
 
-// Each rule takes (draft, facts, context) and returns a violation, { code, details }, or null.
+// Each rule takes (draft, facts, context) and returns a violation, { code, details }, or null. A conflict with a booking
+// also has that `bookingId`, which is not sent to the caller.
 
 function isExtension({ storedBooking }) {
   return storedBooking?.status === 'checked_out';
 }
 
+function hasSameTimes(draft, storedBooking) {
+  return storedBooking?.startAt === draft.startAt && storedBooking.endAt === draft.endAt;
+}
+
+/** The fields that a move can change. */
+export const PLACEMENT_FIELDS = ['startAt', 'endAt', 'aircraftId', 'instructorId'];
+
+export function isSamePlacement(draft, booking) {
+  return PLACEMENT_FIELDS.every((field) => draft[field] === booking[field]);
+}
+
+/** Returns the intervals in which the draft takes its aircraft and the stored booking does not. */
+function listAddedAircraftTimes(draft, { storedBooking }) {
+  return listFreeIntervals(draft, storedBooking?.aircraftId === draft.aircraftId ? [storedBooking] : []);
+}
+
 function findTimeLimitCode(draft, facts, context) {
   const { storedBooking } = facts;
   if (isExtension(facts)) {
-    return draft.endAt > storedBooking.endAt ? findLengthViolation(draft, context.organization) : 'invalid_time_range';
+    return findExtensionViolation(storedBooking, draft.endAt, context);
   }
-  const hasSameTimes = storedBooking?.startAt === draft.startAt && storedBooking.endAt === draft.endAt;
-  return hasSameTimes ? null : findTimeViolation(draft, context);
+  return hasSameTimes(draft, storedBooking) ? null : findTimeViolation(draft, context);
 }
 
 export function findTimeLimitViolation(draft, facts, context) {
@@ -42,10 +62,35 @@ function findEligibilityViolation(draft, facts) {
   return isEligible ? null : { code: 'not_eligible', details: { failureCodes } };
 }
 
-function findConflictViolation(draft, facts) {
-  const checkedTime = isExtension(facts) ? { ...draft, startAt: facts.storedBooking.endAt } : draft;
-  const conflict = findConflict(facts.busyIndex, checkedTime);
-  return conflict && { code: conflict.code, details: { resource: conflict.resource } };
+function findInspectionViolation(draft, facts, { organization, now }) {
+  const aircraft = facts.recordLookup.aircraftById.get(draft.aircraftId);
+  if (!aircraft || isExtension(facts) || listAddedAircraftTimes(draft, facts).length === 0) {
+    return null;
+  }
+  const inspection = findBlockingInspection(aircraft, getLocalDate(now, organization.timezone));
+  return inspection ? { code: 'inspection_overdue', details: { resource: 'aircraft', label: inspection.label } } : null;
+}
+
+/** An overdue flight can be extended across an unavailability that has passed. */
+function omitPastUnavailabilities(busyIndex, now) {
+  return {
+    getIntervals: (resourceId) =>
+      busyIndex.getIntervals(resourceId).filter(({ bookingId, endAt }) => bookingId || endAt > now),
+  };
+}
+
+function findConflictViolation(draft, facts, { now }) {
+  const conflict = isExtension(facts)
+    ? findConflict(omitPastUnavailabilities(facts.busyIndex, now), { ...draft, startAt: facts.storedBooking.endAt })
+    : findConflict(facts.busyIndex, draft);
+  return conflict && { code: conflict.code, details: { resource: conflict.resource }, bookingId: conflict.bookingId };
+}
+
+function findOverdueViolation(draft, facts, context) {
+  const aircraft = facts.recordLookup.aircraftById.get(draft.aircraftId);
+  const hold = aircraft && !isExtension(facts) && getOverdueHold(aircraft, context);
+  const isHeld = hold && listAddedAircraftTimes(draft, facts).some((interval) => hasOverlap(interval, hold));
+  return isHeld ? { code: 'resource_unavailable', details: { resource: 'aircraft', isOverdue: true } } : null;
 }
 
 // Conflicts come last, so that an error never reveals the schedule of a member who cannot be on the booking.
@@ -53,7 +98,9 @@ const BOOKING_RULES = [
   findTimeLimitViolation,
   findParticipantViolation,
   findEligibilityViolation,
+  findInspectionViolation,
   findConflictViolation,
+  findOverdueViolation,
 ];
 
 /**

@@ -13,6 +13,8 @@
  * @property {?string} hobbsBookingId The flight that set `hobbs`.
  * @property {?string} tachBookingId The flight that set `tach`.
  * @property {?string} openBookingId The flight that is checked out.
+ * @property {?number} openFlightDueAt The end of that flight, for members who cannot read it.
+ * @property {MeterDecrease[]} meterDecreases Those that staff have yet to resolve.
  * @property {Inspection[]} inspections
  */
 export const AIRCRAFT_DEFAULTS = {
@@ -20,16 +22,39 @@ export const AIRCRAFT_DEFAULTS = {
   hobbsBookingId: null,
   tachBookingId: null,
   openBookingId: null,
+  openFlightDueAt: null,
+  meterDecreases: [],
   inspections: [],
 };
+
+/**
+ * A confirmed reading below the one before it.
+ * @typedef {object} MeterDecrease
+ * @property {'hobbs'|'tach'} meter
+ * @property {number} previousReading
+ * @property {?string} previousBookingId The flight that set `previousReading`.
+ * @property {number} reading
+ * @property {?string} bookingId The flight that was checked out at `reading`. Null for an edit of the aircraft.
+ */
+
+/**
+ * An entry of an aircraft's history other than a flight.
+ * @typedef {object} AircraftEvent
+ * @property {string} id
+ * @property {string} aircraftId
+ * @property {string} actorId
+ * @property {number} at
+ * @property {'signed_off'|'meter_reset'|'meters_edited'|'status_changed'} kind
+ * @property {object} details Depends on `kind`.
+ */
 
 /**
  * @typedef {object} Inspection
  * @property {string} id
  * @property {string} kind A key of INSPECTION_PRESETS, or 'custom'.
  * @property {string} label
- * @property {'calendar'|'tach'} basis
- * @property {number} interval In the unit of `basis`: months or tach hours.
+ * @property {'calendar'|'days'|'tach'} basis
+ * @property {number} interval In the unit of `basis`: months, days or tach hours.
  * @property {boolean} isRequired
  * @property {?string} lastDate
  * @property {?number} lastInspectionHours

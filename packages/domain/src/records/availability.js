@@ -45,5 +45,6 @@ export const FREE_BUSY_DAY_DEFAULTS = { bookings: {} };
  * @property {?string} instructorId
  * @property {number} startAt
  * @property {number} endAt
+ * @property {?number} offeredAt When the member was last notified that the time is free.
  */
-export const STANDBY_REQUEST_DEFAULTS = { instructorId: null };
+export const STANDBY_REQUEST_DEFAULTS = { instructorId: null, offeredAt: null };

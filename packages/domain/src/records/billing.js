@@ -8,13 +8,28 @@
  * @property {{ accountNo: string, rateCode: ?string, hobbsTime: number, instructorTime: number }} body
  * @property {string} idempotencyKey
  * @property {string} taskId Each new value enqueues one task.
- * @property {'queued'|'sent'|'stopped'} state
+ * @property {'queued'|'sent'|'stopped'|'settled'} state `settled` means that staff entered the charge by hand.
  * @property {number} attemptCount
  * @property {?{ outcome: string, httpStatus: ?number }} lastResult
- * @property {boolean} hasUnansweredAttempt
+ * @property {boolean} hasUnansweredAttempt True once an attempt has ended without showing whether it charged.
+ * @property {boolean} isAttemptOpen True from before a post until its result is stored.
  * @property {number} updatedAt
  */
-export const BILLING_DELIVERY_DEFAULTS = { attemptCount: 0, lastResult: null, hasUnansweredAttempt: false };
+export const BILLING_DELIVERY_DEFAULTS = {
+  attemptCount: 0,
+  lastResult: null,
+  hasUnansweredAttempt: false,
+  isAttemptOpen: false,
+};
+
+/**
+ * The account and rate of a flight at its check-in, stored under the booking's id. They are not on the booking, which
+ * its instructor can read.
+ * @typedef {object} FlightCharge
+ * @property {string} id
+ * @property {string} accountNo
+ * @property {?string} rateCode
+ */
 
 /**
  * The document `private/billing`.

@@ -21,9 +21,14 @@
  * @property {boolean} isPilotInstructor
  * @property {number} startAt
  * @property {number} endAt
+ * @property {?number} bookedStartAt From check-out on, the start as booked. An early check-out moves `startAt`.
+ * @property {?number} bookedEndAt From check-out on, the end as booked. An early check-in moves `endAt`.
  * @property {string[]} localDates Every local date that the booking overlaps.
  * @property {?string} seriesId
  * @property {'requested'|'confirmed'|'checked_out'|'completed'|'cancelled'|'no_show'} status
+ * @property {boolean} wasConfirmed True for a request that was confirmed before it was moved.
+ * @property {string[]} keptResourceIds The aircraft or instructor that staff have decided not to replace.
+ * @property {boolean} isReleasedTimeClosed True when its last change cleared time for maintenance or weather.
  * @property {?string} cancelReason A key of CANCEL_REASON_LABELS.
  * @property {boolean} lateCancel
  * @property {boolean} lateCancelWaived
@@ -46,7 +51,12 @@ export const BOOKING_DEFAULTS = {
   aircraftId: null,
   instructorId: null,
   isPilotInstructor: false,
+  bookedStartAt: null,
+  bookedEndAt: null,
   seriesId: null,
+  wasConfirmed: false,
+  keptResourceIds: [],
+  isReleasedTimeClosed: false,
   cancelReason: null,
   lateCancel: false,
   lateCancelWaived: false,
@@ -68,7 +78,7 @@ export const BOOKING_DEFAULTS = {
  * @property {string} id The id of the request that caused it.
  * @property {string} orgId
  * @property {string} bookingId
- * @property {string} actorId
+ * @property {?string} actorId Null for a scheduled job.
  * @property {number} at
  * @property {number} revision The booking's revision after the event.
  * @property {string} kind
@@ -76,3 +86,26 @@ export const BOOKING_DEFAULTS = {
  * @property {object} details Depends on `kind`.
  */
 export const BOOKING_EVENT_DEFAULTS = { note: null, details: {} };
+
+/**
+ * A pilot's move of a booking to another day inside the notice period, stored under the id of its event.
+ * @typedef {object} LateReschedule
+ * @property {string} id
+ * @property {string} bookingId
+ * @property {string} memberId
+ * @property {number} startAt The start before the move.
+ */
+
+/**
+ * The part of a bulk cancellation that fits one commit, which deletes it. Ids sort in the order in which batches run.
+ * @typedef {object} CancellationBatch
+ * @property {string} id
+ * @property {string} requestId
+ * @property {string} createdBy
+ * @property {number} createdAt
+ * @property {{ reason: string, note: ?string, shouldWaive: boolean }} cancellation
+ * @property {{ id: string, revision: number }[]} bookings
+ * @property {string[]} recipientIds If any, the batch notifies these members of `bookings` and cancels nothing.
+ * @property {number} doneCount The number of bookings that the earlier batches cancel.
+ * @property {number} totalCount
+ */

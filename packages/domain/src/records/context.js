@@ -17,6 +17,7 @@
  * @property {string} requestId Also the id of the record that the operation creates.
  * @property {string} requestHash The hash of the caller, the operation and its input.
  * @property {string} [stepKey] Identifies one commit of an operation that makes several.
+ * @property {boolean} [isBulk] Set by an operation that changes many bookings and notifies each member once.
  * @property {FirebaseFirestore.Firestore} firestore
  * @property {FirebaseFirestore.Transaction} [transaction] Present in a transaction context.
  * @property {object} auth The Admin SDK's Auth client.

@@ -1,5 +1,5 @@
 /** The version of the stored data. A change of shape that defaults cannot cover raises it and migrates. */
-export const DATA_FORMAT_VERSION = 1;
+export const DATA_FORMAT_VERSION = 2;
 
 /**
  * @typedef {object} Organization

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { AIRCRAFT_STATUSES } from '../aircraft/identity.js';
-import { INSPECTION_PRESETS } from '../aircraft/inspections.js';
+import { INSPECTION_PRESETS, MAX_CARRY_OVER_HOURS } from '../aircraft/inspections.js';
+import { subtractHours } from '../aircraft/meters.js';
 import { LIMITS } from '../limits.js';
 import {
   affectedBookingsSchema,
@@ -31,6 +32,7 @@ export const aircraftFormSchema = z.object({
 
 export const updateAircraftSchema = aircraftIdSchema.extend({
   changes: aircraftFormSchema.partial(),
+  isLowReadingConfirmed: flagSchema,
   openedValues: openedValuesSchema,
   affectedBookings: affectedBookingsSchema,
 });
@@ -44,9 +46,10 @@ export const squawkFormSchema = z.object({
 
 export const reportSquawkSchema = aircraftIdSchema.extend(squawkFormSchema.shape);
 
+/** The state `grounding` leaves the squawk open and takes its aircraft out of service. */
 export const updateSquawkSchema = z.object({
   squawkId: idSchema,
-  state: z.enum(['deferred', 'resolved']),
+  state: z.enum(['grounding', 'deferred', 'resolved']),
   note: optionalNoteSchema,
   shouldReturnToService: flagSchema,
   openedValues: openedValuesSchema,
@@ -54,26 +57,36 @@ export const updateSquawkSchema = z.object({
 
 export const inspectionIdSchema = aircraftIdSchema.extend({ inspectionId: idSchema });
 
+// An inspection done before the tach was replaced has a negative reading on the new tach.
+const inspectionHoursSchema = buildDecimalSchema(LIMITS.meterHours, -LIMITS.meterHours).nullable().default(null);
+
+function isDueHoursValid({ dueHours, lastInspectionHours, interval, isNewSignOff }) {
+  const carriedHours = subtractHours(lastInspectionHours + interval, dueHours);
+  return dueHours === null || isNewSignOff || (carriedHours >= 0 && carriedHours <= MAX_CARRY_OVER_HOURS);
+}
+
 /** `isNewSignOff` records that the inspection was done again; otherwise the values correct the existing record. */
 export const saveInspectionSchema = aircraftIdSchema
   .extend({
     inspectionId: optionalIdSchema,
     kind: z.enum([...Object.keys(INSPECTION_PRESETS), 'custom']),
     label: buildLabelSchema('Name the inspection.'),
-    basis: z.enum(['calendar', 'tach']),
+    basis: z.enum(['calendar', 'days', 'tach']),
     interval: buildIntegerSchema(1, 5000),
     lastDate: optionalDateSchema,
-    // An inspection done before the tach was replaced has a negative reading on the new tach.
-    lastInspectionHours: buildDecimalSchema(LIMITS.meterHours, -LIMITS.meterHours).nullable().default(null),
+    lastInspectionHours: inspectionHoursSchema,
+    // Corrects the hours that a 100-hour inspection carried over. Null leaves them as they are.
+    dueHours: inspectionHoursSchema,
     isRequired: z.boolean(),
     isNewSignOff: flagSchema,
     openedValues: openedValuesSchema,
   })
-  .refine(({ basis, lastDate }) => basis !== 'calendar' || lastDate !== null, {
+  .refine(({ basis, lastDate }) => basis === 'tach' || lastDate !== null, {
     path: ['lastDate'],
     message: 'Choose the date it was last done.',
   })
   .refine(({ basis, lastInspectionHours }) => basis !== 'tach' || lastInspectionHours !== null, {
     path: ['lastInspectionHours'],
     message: 'Enter the tach reading when it was last done.',
-  });
+  })
+  .refine(isDueHoursValid, { path: ['dueHours'], message: 'Enter a reading 90 to 100 hours after it was done.' });

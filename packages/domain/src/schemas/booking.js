@@ -64,6 +64,17 @@ export const applyReplacementsSchema = z.object({
   replacements: z.array(reassignBookingSchema).min(1).max(LIMITS.replacementsPerRequest).refine(hasDistinctBookingIds),
 });
 
+export const keepResourceSchema = bookingIdSchema.extend({ resourceId: idSchema, isKept: z.boolean() });
+
+export const cancelBookingsSchema = z.object({
+  bookings: z.array(bookingActionSchema).min(1).max(LIMITS.bulkBookingCount).refine(hasDistinctBookingIds),
+  reason: z.enum(CANCEL_REASONS),
+});
+
+export const sendUnsentFlightsSchema = z.object({
+  bookingIds: z.array(idSchema).min(1).max(LIMITS.unsentFlightsPerRequest),
+});
+
 export const joinStandbySchema = z.object({ ...intervalShape, aircraftId: idSchema, instructorId: optionalIdSchema });
 
 export const standbyIdSchema = z.object({ standbyId: idSchema });

@@ -70,7 +70,7 @@ export const openedValuesSchema = z.record(z.string(), z.unknown()).default({});
 
 /** The caller's answer to a `bookings_affected` error: the bookings that they saw, and whether to cancel them. */
 export const affectedBookingsSchema = z
-  .object({ bookingIds: z.array(idSchema).max(5000), shouldCancel: z.boolean() })
+  .object({ bookingIds: z.array(idSchema).max(LIMITS.bulkBookingCount), shouldCancel: z.boolean() })
   .default({ bookingIds: [], shouldCancel: false });
 
 export function requireEndAfterStart(schema) {

@@ -22,7 +22,11 @@ const inReadingsShape = {
 /** The booking fields that check-out and check-in record, and that a correction can change. */
 export const READING_FIELDS = Object.keys({ ...outReadingsShape, ...inReadingsShape });
 
-export const checkOutFormSchema = z.object({ ...outReadingsShape, overrideReason: optionalNoteSchema });
+export const checkOutFormSchema = z.object({
+  ...outReadingsShape,
+  overrideReason: optionalNoteSchema,
+  isLowReadingConfirmed: flagSchema,
+});
 
 export const checkOutSchema = bookingActionSchema.extend({ ...checkOutFormSchema.shape, isEarlyConfirmed: flagSchema });
 
@@ -32,6 +36,14 @@ export const checkInFormSchema = readingsFormSchema.extend({ squawk: squawkFormS
 
 export const checkInSchema = bookingActionSchema.extend(checkInFormSchema.shape);
 
-export const correctionFormSchema = readingsFormSchema.extend(outReadingsShape);
+export const correctionFormSchema = readingsFormSchema.extend({
+  ...outReadingsShape,
+  shouldCorrectNextFlight: flagSchema,
+});
 
-export const correctReadingsSchema = bookingActionSchema.extend(correctionFormSchema.shape);
+/** `nextFlight` names the aircraft's following flight, to correct the out readings that it took over. */
+export const correctReadingsSchema = bookingActionSchema.extend({
+  ...readingsFormSchema.shape,
+  ...outReadingsShape,
+  nextFlight: bookingActionSchema.nullable().default(null),
+});

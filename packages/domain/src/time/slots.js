@@ -27,6 +27,12 @@ export function getSlotStart(instant, timeZone) {
   return instant - ((instant - dayStartAt) % SLOT_MS);
 }
 
+/** Returns the first slot boundary at or after `instant`. */
+export function getNextSlotStart(instant, timeZone) {
+  const slotStart = getSlotStart(instant, timeZone);
+  return slotStart === instant ? slotStart : slotStart + SLOT_MS;
+}
+
 export function listSlotStarts({ startAt, endAt }) {
   return Array.from({ length: (endAt - startAt) / SLOT_MS }, (_, index) => startAt + index * SLOT_MS);
 }

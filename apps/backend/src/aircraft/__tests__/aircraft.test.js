@@ -100,8 +100,8 @@ describe('inspections', () => {
     [true, 'inspection_overdue'],
     [false, null],
   ])('answers a check-out with an overdue inspection and isRequired=%s with %s', async (isRequired, expected) => {
-    await saveInspection({ lastInspectionHours: 875, isRequired });
     const bookingId = await school.addBooking(pilot, { aircraftId });
+    await saveInspection({ lastInspectionHours: 875, isRequired });
 
     expect(await getErrorCode(school.checkOut(bookingId, { overrideReason: 'Short flight' }))).toBe(expected);
   });

@@ -1,10 +1,21 @@
-import { hasOverlap, listAllowedActions, listLocalDates, listSlotStarts, SLOT_MS } from '@ramplight/domain';
-import { range } from 'es-toolkit';
+import {
+  hasOverlap,
+  HOUR_MS,
+  isBlockedBy,
+  isOverdue,
+  listAllowedActions,
+  listLocalDates,
+  listSlotStarts,
+  SCHEDULED_STATUSES,
+  SLOT_MS,
+} from '@ramplight/domain';
+import { differenceBy, isEqual, range } from 'es-toolkit';
 import * as fc from 'fast-check';
 import { addPilots, createScenario, getErrorCode, listEvents, setUpServices } from '../../../test/scenario.js';
+import { captureDomainError } from '../../requests/captureDomainError.js';
 
 const SEQUENCE_TIMEOUT_MS = 180_000;
-const ROUND_COUNT = 14;
+const ROUND_COUNT = 18;
 const CONCURRENT_COMMAND_COUNT = 4;
 const OPERATION_BY_ACTION = {
   checkOut: 'checkOutBooking',
@@ -17,13 +28,24 @@ const OPERATION_BY_ACTION = {
 
 const commandArbitrary = fc.record({
   requestId: fc.uuid({ version: 4 }),
-  isCreation: fc.constantFrom(true, false, false),
+  kind: fc.constantFrom(
+    'create',
+    'create',
+    'create',
+    'action',
+    'action',
+    'action',
+    'checkOut',
+    'checkOut',
+    'unavailability',
+    'closure',
+  ),
   bookingIndex: fc.nat(1000),
   actionIndex: fc.nat(1000),
   pilotIndex: fc.nat(3),
   aircraftIndex: fc.nat(1),
   instructorIndex: fc.nat(3),
-  slotIndex: fc.nat(16),
+  slotIndex: fc.nat(10),
   slotCount: fc.integer({ min: 1, max: 4 }),
 });
 
@@ -44,7 +66,35 @@ async function createResources() {
   };
 }
 
-/** Creates a booking, or applies an action that an existing booking allowed when the round began. */
+function isBlockingCommand({ kind }) {
+  return kind === 'unavailability' || kind === 'closure';
+}
+
+/** Starts a sequence with a flight that was checked out early and is overdue in the first round. */
+async function addOverdueFlight({ school, pilotIds, aircraftIds }) {
+  const { admin, now } = school;
+  school.now = now - 3 * SLOT_MS;
+  const { bookingId } = await school.callOperation(admin, 'createBooking', {
+    memberId: pilotIds[0],
+    aircraftId: aircraftIds[0],
+    instructorId: null,
+    startAt: now - 2 * SLOT_MS,
+    endAt: now - SLOT_MS,
+  });
+  await school.checkOut(bookingId, { isEarlyConfirmed: true });
+  school.now = now;
+}
+
+/** Sends a request that blocks time, and again with the decision to cancel the bookings that it affects. */
+async function blockTime(school, operation, input) {
+  const error = await captureDomainError(school.callOperation(school.admin, operation, input));
+  if (error?.code === 'bookings_affected') {
+    const affectedBookings = { bookingIds: error.details.bookings.map(({ id }) => id), shouldCancel: true };
+    await school.callOperation(school.admin, operation, { ...input, affectedBookings });
+  }
+}
+
+/** Creates a booking, blocks time, or applies an action that an existing booking allowed when the round began. */
 function runCommand({ school, pilotIds, aircraftIds, instructorIds }, bookings, command) {
   const { admin, now } = school;
   const startAt = now + command.slotIndex * SLOT_MS;
@@ -55,14 +105,27 @@ function runCommand({ school, pilotIds, aircraftIds, instructorIds }, bookings, 
     startAt,
     endAt: startAt + command.slotCount * SLOT_MS,
   };
-  const candidates = bookings.filter((booking) => listAllowedActions(booking, { member: admin, now }).length > 0);
-  if (command.isCreation || candidates.length === 0) {
+  if (isBlockingCommand(command)) {
+    const operation = command.kind === 'closure' ? 'closeForWeather' : 'saveUnavailability';
+    const interval = { startAt, endAt: startAt + SLOT_MS };
+    return blockTime(school, operation, {
+      ...interval,
+      aircraftId: input.aircraftId,
+      scope: 'solo_flights',
+      shouldBlock: true,
+    });
+  }
+  const listActions = (booking) =>
+    listAllowedActions(booking, { member: admin, now }).filter(
+      (action) => command.kind === 'action' || action === command.kind,
+    );
+  const candidates = bookings.filter((booking) => listActions(booking).length > 0);
+  if (candidates.length === 0) {
     return school.callOperation(admin, 'createBooking', input, command.requestId);
   }
   const booking = candidates[command.bookingIndex % candidates.length];
-  const actions = listAllowedActions(booking, { member: admin, now });
-  const action = actions[command.actionIndex % actions.length];
-  const readings = { hobbsOut: 1200, hobbsIn: 1200.4, tachOut: 980, tachIn: 980.3 };
+  const action = listActions(booking)[command.actionIndex % listActions(booking).length];
+  const readings = { hobbsOut: 1200, hobbsIn: 1200.4, tachOut: 980, tachIn: 980.3, isLowReadingConfirmed: true };
   return school.callOperation(admin, OPERATION_BY_ACTION[action] ?? action, {
     ...input,
     ...readings,
@@ -111,12 +174,46 @@ async function expectFreeBusyToMatch({ school, instructorIds }, bookings) {
   expect(Object.fromEntries(entries)).toEqual(Object.fromEntries(expectedEntries));
 }
 
+/** One closure or unavailability cancels any number of bookings, so `changeCount` does not count their events. */
 async function expectOneEventPerChange(school, bookings, changeCount) {
   const histories = await Promise.all(bookings.map(({ id }) => listEvents(school, id)));
   expect(histories.map((events) => events.map(({ revision }) => revision))).toEqual(
     bookings.map(({ revision }) => range(1, revision + 1)),
   );
-  expect(histories.flat()).toHaveLength(changeCount);
+  expect(histories.flat().filter(({ details }) => !['weather', 'maintenance'].includes(details.reason))).toHaveLength(
+    changeCount,
+  );
+}
+
+async function expectNoBlockedBooking(school, bookings) {
+  const unavailabilities = await school.listRecords('unavailabilities');
+  const isBlocked = (booking) =>
+    unavailabilities.some((unavailability) => isBlockedBy(booking, unavailability, school.organization.timezone));
+  expect(
+    bookings.filter(
+      (booking) => SCHEDULED_STATUSES.includes(booking.status) && booking.endAt > school.now && isBlocked(booking),
+    ),
+  ).toEqual([]);
+}
+
+async function expectOpenFlightsToMatch(school, bookings) {
+  const openFlights = bookings.filter(({ status }) => status === 'checked_out');
+  const openAircraft = (await school.listRecords('aircraft')).filter(({ openBookingId }) => openBookingId);
+  expect(
+    openAircraft.map(({ id, openBookingId, openFlightDueAt }) => [id, openBookingId, openFlightDueAt]).sort(),
+  ).toEqual(openFlights.map(({ aircraftId, id, endAt }) => [aircraftId, id, endAt]).sort());
+}
+
+/** A flight that was overdue throughout the round kept every new booking off its aircraft for an hour. */
+function expectNoBookingInHold(previousBookings, bookings, now) {
+  const isUnchanged = (booking) => previousBookings.some((previous) => isEqual(previous, booking));
+  const heldIds = bookings
+    .filter((booking) => isOverdue(booking, now) && isUnchanged(booking))
+    .map(({ aircraftId }) => aircraftId);
+  const newBookings = differenceBy(bookings, previousBookings, ({ id }) => id);
+  expect(
+    newBookings.filter(({ aircraftId, startAt }) => heldIds.includes(aircraftId) && startAt < now + HOUR_MS),
+  ).toEqual([]);
 }
 
 describe('random concurrent booking and dispatch operations', () => {
@@ -130,20 +227,26 @@ describe('random concurrent booking and dispatch operations', () => {
         minLength: CONCURRENT_COMMAND_COUNT,
         maxLength: CONCURRENT_COMMAND_COUNT,
       });
-      let bookings = [];
-      let changeCount = 0;
+      await addOverdueFlight(resources);
+      let bookings = await school.listRecords('bookings');
+      let changeCount = bookings[0].revision;
 
       for (const commands of fc.sample(roundArbitrary, { seed, numRuns: ROUND_COUNT, unbiased: true })) {
         const errorCodes = await Promise.all(
           commands.map((command) => getErrorCode(runCommand(resources, bookings, command))),
         );
-        changeCount += errorCodes.filter((code) => code === null).length;
-        school.now += SLOT_MS;
-
+        changeCount += commands.filter(
+          (command, index) => errorCodes[index] === null && !isBlockingCommand(command),
+        ).length;
+        const previousBookings = bookings;
         bookings = await school.listRecords('bookings');
+        expectNoBookingInHold(previousBookings, bookings, school.now);
+        school.now += SLOT_MS;
         const heldBookings = bookings.filter(({ status }) => status !== 'cancelled' && status !== 'no_show');
         expectNoOverlap(heldBookings);
         await expectSlotsToMatch(school, heldBookings);
+        await expectNoBlockedBooking(school, heldBookings);
+        await expectOpenFlightsToMatch(school, heldBookings);
         await expectFreeBusyToMatch(resources, heldBookings);
         await expectOneEventPerChange(school, bookings, changeCount);
       }

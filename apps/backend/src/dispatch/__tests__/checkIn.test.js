@@ -100,7 +100,7 @@ describe('correctReadings', () => {
 
   it('leaves the meters after a later flight', async () => {
     const laterBookingId = await school.addBooking(pilot, { aircraftId });
-    await school.checkOut(laterBookingId, { hobbsOut: 1201.5 });
+    await school.checkOut(laterBookingId, { hobbsOut: 1201.5, tachOut: 981.2 });
     await school.checkIn(laterBookingId, { hobbsIn: 1203 });
 
     await correctFlight();

@@ -91,8 +91,7 @@ describe('exportMembers', () => {
 describe('exportFlights', () => {
   beforeEach(async () => {
     const bookingId = await school.addBooking(pilot, { aircraftId, ...school.getInterval('21:00', '23:00') });
-    await school.checkOut(bookingId);
-    await school.checkIn(bookingId);
+    await school.completeFlight(bookingId);
     await school.addBooking(pilot, { aircraftId });
   });
 

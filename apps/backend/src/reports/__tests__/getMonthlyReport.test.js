@@ -17,8 +17,7 @@ describe('getMonthlyReport', () => {
       school.addBooking(pilot, { aircraftId, instructorId: instructor.id, ...school.getInterval(...times) });
     // Day 21 is March 31, and 22:00 on that day is already April in UTC.
     for (const bookingId of [await bookLesson('22:00', '24:00', 21), await bookLesson('00:00', '02:00', 22)]) {
-      await school.checkOut(bookingId);
-      await school.checkIn(bookingId);
+      await school.completeFlight(bookingId, { isLowReadingConfirmed: true });
     }
     await school.callOperation(pilot, 'cancelBooking', {
       bookingId: await bookLesson('10:00', '12:00', 0),

@@ -130,3 +130,67 @@ describe('standby for a blocked time', () => {
     expect(await listOffers()).toHaveLength(1);
   });
 });
+
+describe('a standby request', () => {
+  const listRequests = () => school.listRecords('standbyRequests');
+
+  it('stays after its offer', async () => {
+    await changeBooking(await school.addBooking(pilot, { aircraftId }), 'cancelBooking');
+
+    expect(await listRequests()).toMatchObject([{ offeredAt: school.now }]);
+  });
+
+  it('is offered again after the time was taken and freed again', async () => {
+    await changeBooking(await school.addBooking(pilot, { aircraftId }), 'cancelBooking');
+
+    await changeBooking(await school.addBooking(pilot, { aircraftId }), 'cancelBooking');
+
+    expect(await listOffers()).toHaveLength(2);
+  });
+
+  it('ends when the member books the time', async () => {
+    await school.addBooking(waitingPilot, { aircraftId });
+
+    expect(await listRequests()).toEqual([]);
+  });
+
+  it.each(['weather', 'maintenance'])('is not offered time that staff cleared for %s', async (reason) => {
+    await changeBooking(await school.addBooking(pilot, { aircraftId }), 'cancelBooking', { reason });
+
+    expect(await listOffers()).toEqual([]);
+  });
+
+  it('is offered as a swap to a member who holds a fallback booking', async () => {
+    const spare = await school.addAircraft({ registration: 'N734QD' });
+    await school.addBooking(waitingPilot, { aircraftId: spare.id });
+
+    await changeBooking(await school.addBooking(pilot, { aircraftId }), 'cancelBooking');
+
+    expect(await listNotifications(school, waitingPilot)).toMatchObject([{ body: expect.stringContaining('swap') }]);
+  });
+
+  describe('with an instructor who is taken', () => {
+    let lessonId;
+
+    beforeEach(async () => {
+      const { id: instructorId } = await school.addMember({ role: 'instructor' });
+      await school.callOperation(waitingPilot, 'joinStandby', {
+        aircraftId,
+        instructorId,
+        ...school.getInterval('10:00', '12:00'),
+      });
+      lessonId = await school.addBooking(await school.addPilot(), { instructorId });
+      await changeBooking(await school.addBooking(pilot, { aircraftId }), 'cancelBooking');
+    });
+
+    it('is not offered when only the aircraft becomes free', async () => {
+      expect(await listOffers()).toEqual([]);
+    });
+
+    it('is offered once the instructor is free too', async () => {
+      await changeBooking(lessonId, 'cancelBooking');
+
+      expect(await listOffers()).toHaveLength(1);
+    });
+  });
+});

@@ -57,7 +57,7 @@ describe('meters', () => {
     ['', null],
     ['1,201', NaN],
     ['.', NaN],
-    ['-1', NaN],
+    ['-1', -1],
     ['1e3', NaN],
   ])('reads "%s" as %s', (text, expected) => {
     expect(parseDecimal(text)).toBe(expected);

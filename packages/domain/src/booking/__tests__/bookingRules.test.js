@@ -14,7 +14,8 @@ import { getWeeklyInterval } from '../series.js';
 import { findTimeViolation } from '../timeLimits.js';
 
 const STATUSES = ['requested', 'confirmed', 'checked_out', 'completed', 'cancelled', 'no_show'];
-const PILOT_ACTIONS = { requested: ['reschedule', 'cancel'], confirmed: ['reschedule', 'cancel'] };
+// These hold once the booking has started.
+const PILOT_ACTIONS = { requested: ['cancel'], confirmed: ['cancel'] };
 const INSTRUCTOR_ACTIONS = {
   requested: ['reschedule', 'cancel'],
   confirmed: ['checkOut', 'reschedule', 'cancel'],
@@ -44,6 +45,26 @@ describe.each([
     const booking = buildBooking({ status, instructorId: 'instructor', lateCancel: true });
 
     expect(listAllowedActions(booking, { member, now: booking.endAt })).toEqual(expectedActions[status] ?? []);
+  });
+});
+
+describe("a pilot's reschedule", () => {
+  it.each([
+    ['10:00', null],
+    ['10:01', 'booking_started'],
+  ])('at %s for a 10:00 booking gives %s', (wallTime, expected) => {
+    expect(
+      findActionViolation('reschedule', buildBooking(), { member: buildPilot(), now: buildInstant(wallTime) }),
+    ).toBe(expected);
+  });
+});
+
+it('keeps the wall time of both ends of a weekly booking that spans the start of daylight saving', () => {
+  const firstWeek = { startAt: buildInstant('16:00', '2027-03-05'), endAt: buildInstant('12:00', '2027-03-07') };
+
+  expect(getWeeklyInterval(firstWeek, 1, TIME_ZONE)).toEqual({
+    startAt: buildInstant('16:00', '2027-03-12'),
+    endAt: buildInstant('12:00', '2027-03-14'),
   });
 });
 

@@ -1,0 +1,46 @@
+import { randomUUID } from 'node:crypto';
+import { BILLING_DELIVERY_DEFAULTS, buildBillingBody, buildFlightCharge, DomainError } from '@ramplight/domain';
+import { readRecord } from '../firestore/records.js';
+
+/** Returns a queued delivery under a new idempotency key. Each change of `taskId` enqueues one task. */
+export function buildDelivery({ organization, now }, booking, charge) {
+  return {
+    ...BILLING_DELIVERY_DEFAULTS,
+    id: booking.id,
+    orgId: organization.id,
+    memberId: booking.memberId,
+    aircraftId: booking.aircraftId,
+    body: buildBillingBody(booking, charge),
+    idempotencyKey: randomUUID(),
+    taskId: randomUUID(),
+    state: 'queued',
+    updatedAt: now,
+  };
+}
+
+/** Returns the account number and rate code that the booking's pilot and aircraft have now. */
+export async function readCurrentCharge(context, booking) {
+  const [member, aircraft] = await Promise.all([
+    readRecord(context, 'members', booking.memberId),
+    readRecord(context, 'aircraft', booking.aircraftId),
+  ]);
+  return buildFlightCharge(member, aircraft);
+}
+
+/** Returns { booking, delivery }, and fails unless the delivery has no attempt left. */
+export async function readStoppedDelivery(context, bookingId) {
+  const [booking, delivery] = await Promise.all([
+    readRecord(context, 'bookings', bookingId),
+    readRecord(context, 'billingDeliveries', bookingId),
+  ]);
+  if (delivery.state !== 'stopped') {
+    throw new DomainError('billing_retry_unavailable', 'Delivery is not stopped', { bookingId, state: delivery.state });
+  }
+  return { booking, delivery };
+}
+
+export function assertBillingLinkEnabled({ organization }) {
+  if (!organization.billingLinkEnabled) {
+    throw new DomainError('billing_link_disabled', 'billingLinkEnabled is false', { orgId: organization.id });
+  }
+}

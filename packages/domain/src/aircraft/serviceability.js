@@ -1,0 +1,35 @@
+import { SCHEDULED_STATUSES } from '../booking/actions.js';
+import { HOUR_MS } from '../time/duration.js';
+import { getNextSlotStart, hasOverlap } from '../time/slots.js';
+import { getLocalDate } from '../time/timeZone.js';
+import { findBlockingInspection } from './inspections.js';
+
+const OVERDUE_HOLD_MS = HOUR_MS;
+
+/** False for an aircraft that is in maintenance, retired, or overdue for a required inspection. */
+export function isInService(aircraft, today) {
+  return aircraft.status === 'available' && !findBlockingInspection(aircraft, today);
+}
+
+/** Returns the end of the time that a flight due at `dueAt` holds: for an overdue one, the slot boundary an hour from now. */
+export function getHeldEnd(dueAt, { organization, now }) {
+  return now > dueAt ? getNextSlotStart(now + OVERDUE_HOLD_MS, organization.timezone) : dueAt;
+}
+
+/** Returns the interval for which an overdue flight holds its aircraft, or null. */
+export function getOverdueHold({ openFlightDueAt }, context) {
+  const isHeld = openFlightDueAt !== null && context.now > openFlightDueAt;
+  return isHeld ? { startAt: openFlightDueAt, endAt: getHeldEnd(openFlightDueAt, context), isOverdue: true } : null;
+}
+
+/** Returns why a scheduled booking cannot get its aircraft as things stand: 'out_of_service', 'not_back' or null. */
+export function findAircraftProblem(booking, aircraft, context) {
+  if (!aircraft || !SCHEDULED_STATUSES.includes(booking.status) || booking.endAt <= context.now) {
+    return null;
+  }
+  if (!isInService(aircraft, getLocalDate(context.now, context.organization.timezone))) {
+    return 'out_of_service';
+  }
+  const hold = getOverdueHold(aircraft, context);
+  return hold && hasOverlap(hold, booking) ? 'not_back' : null;
+}
