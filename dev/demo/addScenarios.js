@@ -44,6 +44,11 @@ export async function addPersonalBookings(
     weekIndexes: [0, 1, 2, 3],
   });
 
+  await school.addBooking(maya, {
+    aircraftId: aircraftByRegistration.N6158M.id,
+    ...school.getInterval('13:00', '15:00', 25),
+  });
+
   const takenDraft = { aircraftId: N172SP.id, ...school.getInterval('09:00', '12:00', 5) };
   await school.addBooking(ravi, takenDraft);
   await school.callOperation(maya, 'joinStandby', takenDraft);
@@ -65,7 +70,25 @@ export async function addPersonalBookings(
   });
 }
 
-/** Books two flights that are in progress and one that is overdue. Returns their ids, to be checked out last. */
+/** Flies two flights before the billing link is on. The second leaves at a tach reading below the first one's. */
+export async function addUnsentFlights(school, { pilots, dispatcher, aircraftByRegistration }) {
+  const aircraftId = aircraftByRegistration.N6158M.id;
+  const bookFlight = (pilot, dayOffset) => {
+    const interval = school.getInterval('09:00', '11:00', dayOffset);
+    return runAt(school, interval.startAt - DAY_MS, () => school.addBooking(pilot, { aircraftId, ...interval }));
+  };
+  await completeFlight(school, dispatcher, await bookFlight(pilots[8], -39), 1);
+  const { hobbs, tach } = await school.readRecord('aircraft', aircraftId);
+  await school.completeFlight(await bookFlight(pilots[9], -38), {
+    hobbsOut: hobbs,
+    hobbsIn: sumHours([hobbs, 1.4]),
+    tachOut: sumHours([tach, -10]),
+    tachIn: sumHours([tach, -8.8]),
+    isLowReadingConfirmed: true,
+  });
+}
+
+/** Books two flights that are in progress and one that is overdue, with a booking behind it. Returns the flights' ids, to be checked out last. */
 export async function addFlightsInProgress(school, { pilots, aircraftByRegistration }) {
   const { N734QD, N812DA, N29RT } = aircraftByRegistration;
   const slotStart = getSlotStart(Date.now(), school.organization.timezone);
@@ -78,6 +101,8 @@ export async function addFlightsInProgress(school, { pilots, aircraftByRegistrat
   for (const [pilot, input] of flights) {
     bookingIds.push(await runAt(school, slotStart - 3 * DAY_MS, () => school.addBooking(pilot, input)));
   }
+  const waitingFlight = { aircraftId: N812DA.id, startAt: slotStart + SLOT_MS, endAt: slotStart + 5 * SLOT_MS };
+  await runAt(school, slotStart - 3 * DAY_MS, () => school.addBooking(pilots[10], waitingFlight));
   return bookingIds;
 }
 
@@ -97,7 +122,18 @@ export async function addAirworthiness(school, { pilots, instructors, dispatcher
     await saveInspection('transponder', { lastDate: school.getDate(annualDays - 150) });
   }
 
-  const { N172SP, N4521L, N6158M } = aircraftByRegistration;
+  const { N172SP, N734QD, N4521L, N6158M } = aircraftByRegistration;
+  const vorCheck = { aircraftId: N734QD.id, kind: 'vor', ...INSPECTION_PRESETS.vor, isRequired: false };
+  const { inspectionId } = await school.callOperation(dispatcher, 'saveInspection', {
+    ...vorCheck,
+    lastDate: school.getDate(-40),
+  });
+  await school.callOperation(dispatcher, 'saveInspection', {
+    ...vorCheck,
+    inspectionId,
+    lastDate: school.getDate(-12),
+    isNewSignOff: true,
+  });
   const reportSquawk = (member, aircraft, fields) =>
     school.callOperation(member, 'reportSquawk', { aircraftId: aircraft.id, ...fields });
   await reportSquawk(pilots[1], N4521L, { description: 'COM 2 display flickers after about an hour.' });

@@ -5,7 +5,13 @@ import { refreshOrganizationCurrency } from '../../apps/backend/src/currency/ref
 import { createEmulatorServices } from '../../apps/backend/test/createServices.js';
 import { School } from '../../apps/backend/test/School.js';
 import { addMembers } from './addMembers.js';
-import { addAirworthiness, addFlightsInProgress, addPersonalBookings, addUnavailabilities } from './addScenarios.js';
+import {
+  addAirworthiness,
+  addFlightsInProgress,
+  addPersonalBookings,
+  addUnavailabilities,
+  addUnsentFlights,
+} from './addScenarios.js';
 import { addSchedule } from './addSchedule.js';
 import { checkOutAtStart } from './flyBooking.js';
 import { DEMO_LOGINS, DEMO_PASSWORD, FLEET } from './roster.js';
@@ -56,11 +62,6 @@ export async function loadDemoSchool() {
     areRulesReviewed: true,
     admin: { ...DEMO_LOGINS.admin, password: DEMO_PASSWORD, billingAccountNo: '10400' },
   });
-  await school.callOperation(school.admin, 'saveBillingLink', {
-    isEnabled: true,
-    url: getBillingEndpoint('demo').url,
-    token: 'demo-token',
-  });
 
   const aircraftByRegistration = await addFleet(school);
   const fleet = Object.values(aircraftByRegistration).filter(
@@ -68,6 +69,12 @@ export async function loadDemoSchool() {
   );
   const resources = { ...(await addMembers(school)), aircraftByRegistration, fleet };
 
+  await addUnsentFlights(school, resources);
+  await school.callOperation(school.admin, 'saveBillingLink', {
+    isEnabled: true,
+    url: getBillingEndpoint('demo').url,
+    token: 'demo-token',
+  });
   await addUnavailabilities(school, resources);
   await addPersonalBookings(school, resources);
   const inProgressBookingIds = await addFlightsInProgress(school, resources);

@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 import { expect, test, waitForEmail } from './fixtures.js';
 
-test('one tap after the grounding squawk moves 6 bookings and notifies their pilots', async ({
+test('after a grounding squawk and the return date, one tap moves 6 bookings and notifies their pilots', async ({
   app,
   school,
   aircraft,
@@ -22,6 +22,7 @@ test('one tap after the grounding squawk moves 6 bookings and notifies their pil
   await app.toggleSwitch(/^Ground the aircraft/);
   await app.tapButton('Save squawk');
 
+  await app.tapButton(/^In a week/);
   await app.tapButton('Move 6 bookings');
 
   await expect(app.getText('6 bookings moved')).toBeVisible();

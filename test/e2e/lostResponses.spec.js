@@ -134,6 +134,7 @@ test('lost response: Move bookings succeeds on Try again', async ({ app, school,
   await app.tapTab('Aircraft');
   await app.tapButton(/^N172SP Cessna/);
   await app.tapButton('Move bookings');
+  await app.tapButton(/^In a week/);
   await tapAndLoseReply(app, 'Move 1 booking');
 
   await app.tapButton('Try again');

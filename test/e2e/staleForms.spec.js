@@ -52,10 +52,9 @@ test('stale form: a check-out is refused after a change of aircraft, and its met
   await app.tapButton('Check out');
   await expect(app.getControl('textbox', 'Hobbs out')).toHaveValue('1200.0');
   await school.callOperation(school.admin, 'reassignBooking', { bookingId, aircraftId: otherAircraft.id });
+  await expect(app.getText(/^Aircraft: N734QD, was N172SP/)).toBeVisible();
 
   await app.tapButton('Check out');
-
-  await expect(app.getText(/^Aircraft: N734QD, was N172SP/)).toBeVisible();
   await expect(app.getControl('textbox', 'Hobbs out')).toHaveValue('455.5');
   expect(await school.readRecord('bookings', bookingId)).toMatchObject({ status: 'confirmed' });
 });

@@ -25,6 +25,7 @@ const CONFIRM = [...GRID, tapButton(/^Book N/)];
 const DETAIL = [tapButton(/^Next flight/)];
 const SETTINGS = openFromMore('Settings');
 const AIRCRAFT = [tapTab('Aircraft'), tapButton(/^N734QD/)];
+const REPAIR = [tapTab('Aircraft'), tapButton(/^N172SP/), tapButton('Move bookings'), tapButton(/^In a week/)];
 const MEMBER = [tapTab('People'), tapButton(/^Alex Novak/)];
 const BOARD_BOOKING = [tapButton('Next day'), tapButton(/^Maya Chen, N172SP, 10:00/)];
 const OUT_BOOKING = [tapButton(/^Tom Brooks.*Checked out/)];
@@ -53,6 +54,8 @@ export const SCREEN_SCENES = {
   'booking-detail': { role: 'pilot', steps: DETAIL, isMain: true },
   reschedule: { role: 'pilot', steps: [...DETAIL, tapButton('Reschedule')] },
   schedule: { role: 'pilot', steps: [tapTab('Schedule')], isMain: true, hasEmptyState: true },
+  'confirm-move': { role: 'pilot', steps: [...DETAIL, tapButton('Reschedule'), chooseDay(3), tapButton(/^Book N/)] },
+  'booking-grounded': { role: 'pilot', steps: [tapTab('Schedule'), tapButton(/N6158M/)] },
   'schedule-past': { role: 'instructor', steps: [tapTab('Schedule'), tapTab('Past')], hasEmptyState: true },
   currency: { role: 'pilot', steps: [tapTab('Currency')], isMain: true, hasEmptyState: true },
   landings: { role: 'pilot', steps: [tapTab('Currency'), tapButton(/^Day landings/)] },
@@ -89,7 +92,14 @@ export const SCREEN_SCENES = {
   'aircraft-list': { role: 'admin', steps: [tapTab('Aircraft')], hasEmptyState: true },
   'aircraft-detail': { role: 'admin', steps: AIRCRAFT, isMain: true },
   'edit-aircraft': { role: 'admin', steps: [...AIRCRAFT, tapButton('Edit aircraft')] },
-  repair: { role: 'admin', steps: [...AIRCRAFT, tapButton('Move bookings')] },
+  'edit-aircraft-low-reading': {
+    role: 'admin',
+    steps: [...AIRCRAFT, tapButton('Edit aircraft'), (app) => app.fillField('Tach', '0')],
+  },
+  'aircraft-grounded': { role: 'admin', steps: [tapTab('Aircraft'), tapButton(/^N6158M/)] },
+  'aircraft-history': { role: 'admin', steps: [...AIRCRAFT, tapButton('See all')] },
+  'repair-return-date': { role: 'admin', steps: [...AIRCRAFT, tapButton('Move bookings')] },
+  repair: { role: 'admin', steps: REPAIR },
   people: { role: 'admin', steps: [tapTab('People')], isMain: true },
   person: { role: 'admin', steps: MEMBER },
   'edit-person': { role: 'admin', steps: [...MEMBER, tapButton('Edit person')] },
@@ -101,6 +111,7 @@ export const SCREEN_SCENES = {
   'deletion-requests': { role: 'admin', steps: openFromMore('Deletion requests'), hasEmptyState: true },
   'currency-items': { role: 'admin', steps: openFromMore('Currency items'), hasEmptyState: true },
   'billing-link': { role: 'admin', steps: openFromMore('Billing link'), hasEmptyState: true },
+  'unsent-flights': { role: 'admin', steps: [...openFromMore('Billing link'), tapButton(/^Unsent flights/)] },
   reports: { role: 'admin', steps: [...openFromMore('Reports'), tapButton('Previous month')], hasEmptyState: true },
   export: { role: 'admin', steps: openFromMore('Export') },
   import: { role: 'admin', steps: openFromMore('Import people') },
@@ -155,6 +166,18 @@ export const SHEET_SCENES = {
   'sheet-attention': { role: 'dispatcher', steps: [tapButton(/^\d+ Need attention/)] },
   'sheet-booking': { role: 'dispatcher', steps: BOARD_BOOKING, hasTabletSize: true },
   'sheet-check-out': { role: 'dispatcher', steps: [...BOARD_BOOKING, tapButton('Check out')] },
+  'sheet-low-reading': {
+    role: 'dispatcher',
+    steps: [...BOARD_BOOKING, tapButton('Check out'), (app) => app.fillField('Hobbs out', '341.2')],
+  },
+  'sheet-extend-overdue': { role: 'dispatcher', steps: [tapButton(/^\d+ Need attention/), tapButton('Extend')] },
+  'sheet-settle': { role: 'dispatcher', steps: [tapButton(/^\d+ Need attention/), tapButton('Mark settled')] },
+  'sheet-proposal': { role: 'admin', steps: [...REPAIR, tapFirstButton(/ – .*N\d/)] },
+  'sheet-edit-inspection': { role: 'admin', steps: [...AIRCRAFT, tapButton(/^100-hour/), tapButton('Edit')] },
+  'sheet-update-squawk': {
+    role: 'admin',
+    steps: [tapTab('Aircraft'), tapButton(/^N4521L/), tapButton(/^COM 2/), (app) => app.chooseOption('Unsafe to fly')],
+  },
   'sheet-override': {
     role: 'dispatcher',
     steps: [tapButton('Next day'), tapButton(/^Jo Weber/), tapButton('Check out')],

@@ -201,3 +201,50 @@ test('accept-invite: content', async ({ page }) => {
   await expect(app.getButton('Accept invite')).toBeVisible();
   await captureState(page, 'accept-invite.content');
 });
+
+/** Opens the cancel sheet of a booking in a new organization. Returns { app, school, bookingId }. */
+async function openCancelSheet(page) {
+  const { school, credentials } = await createEmptySchool('admin');
+  const aircraft = await school.addAircraft();
+  const bookingId = await school.addBooking(await school.addPilot(), { aircraftId: aircraft.id });
+  const steps = ['Next day', /^Maya Chen/, 'Cancel'].map((name) => (app) => app.tapButton(name));
+  return { app: await openScene(page, { role: 'admin', steps }, { credentials }), school, bookingId };
+}
+
+test('sheet-changed-booking: content', async ({ page }) => {
+  const { app, school, bookingId } = await openCancelSheet(page);
+
+  await school.callOperation(school.admin, 'rescheduleBooking', { bookingId, ...school.getInterval('13:00', '15:00') });
+
+  await expect(app.getButton('Load the latest')).toBeVisible();
+  await captureState(page, 'sheet-changed-booking.content');
+});
+
+test('sheet-no-reply: content', async ({ page }) => {
+  const { app } = await openCancelSheet(page);
+  await page.route(/handleMemberRequest/, (route) => route.abort());
+
+  await app.chooseOption('Illness');
+  await app.tapButton('Cancel booking');
+
+  await expect(app.getButton('Try again')).toBeVisible();
+  await captureState(page, 'sheet-no-reply.content');
+});
+
+test('edit-aircraft-conflict: content', async ({ page }) => {
+  const { school, credentials } = await createEmptySchool('admin');
+  const { id: aircraftId } = await school.addAircraft();
+  const steps = [
+    (app) => app.tapTab('Aircraft'),
+    (app) => app.tapButton(/^N172SP/),
+    (app) => app.tapButton('Edit aircraft'),
+  ];
+  const app = await openScene(page, { role: 'admin', steps }, { credentials });
+  await school.callOperation(school.admin, 'updateAircraft', { aircraftId, changes: { rateCode: 'C172-DRY' } });
+
+  await app.fillField('Hourly rate code', 'C172-CLUB');
+  await app.tapButton('Save aircraft');
+
+  await expect(app.getButton('Use theirs')).toBeVisible();
+  await captureState(page, 'edit-aircraft-conflict.content');
+});

@@ -1,8 +1,10 @@
 import {
   buildBusyIndex,
+  findActionViolation,
   findBookingViolation,
   findConflict,
   getDayInterval,
+  isSamePlacement,
   isStaff,
   listDates,
   listLocalDates,
@@ -57,22 +59,38 @@ export function useAvailability({ firstDate, dayCount, pilotId }) {
       return mergeBusyIndexes(compact(listLocalDates(interval, timeZone).map((date) => getBusyIndex(date))));
     }
 
+    function findViolation(draft, storedBooking, ruleContext) {
+      return findBookingViolation(
+        draft,
+        { recordLookup, busyIndex: getIntervalBusyIndex(draft), storedBooking },
+        ruleContext,
+      );
+    }
+
+    /** Returns the pilot's booking that conflicts with a new draft, if the caller could move it to the draft instead. */
+    function findSwappableBooking(draft, ruleContext) {
+      const bookingId = findViolation(draft, null, ruleContext)?.bookingId;
+      const booking = base.data?.pilotBookings?.find(({ id }) => id === bookingId);
+      const isSwappable =
+        booking?.memberId === draft.memberId &&
+        !isSamePlacement(draft, booking) &&
+        !findActionViolation('reschedule', booking, ruleContext) &&
+        !findViolation({ ...draft, id: bookingId }, booking, ruleContext);
+      return isSwappable ? booking : null;
+    }
+
     return {
       data: base.data,
       error: base.error ?? days.error,
-      updatedAt: Math.min(base.updatedAt, days.updatedAt),
       retry: () => [base, days].forEach((subscription) => subscription.retry()),
       pilot: base.data?.pilot,
       isDateLoaded,
       getBusyIndex,
       recordLookup,
       findDraftConflict: (draft) => findConflict(getIntervalBusyIndex(draft), draft),
-      findViolation: (draft, storedBooking, ruleContext) =>
-        findBookingViolation(
-          draft,
-          { recordLookup, busyIndex: getIntervalBusyIndex(draft), storedBooking },
-          ruleContext,
-        ),
+      getIntervalBusyIndex,
+      findViolation,
+      findSwappableBooking,
     };
   }, [base, days, recordLookup, timeZone]);
 }

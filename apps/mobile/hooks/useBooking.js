@@ -11,9 +11,13 @@ export function useBooking(bookingId) {
   const sessionStart = useSessionStart();
   const live = useSubscription({ booking: getBookingQuery(bookingId) });
   const isDisconnected = useIsOffline() || Boolean(live.error);
-  const schedule = useSubscription({
-    ...getScheduleQueries(member.id, sessionStart),
-    past: isDisconnected ? getPastBookingsQuery(member.id, sessionStart, PAGE_SIZE) : null,
+  const findBooking = ({ partialData }) =>
+    Object.values(partialData)
+      .flat()
+      .find((booking) => booking?.id === bookingId);
+  const scheduledBooking = findBooking(useSubscription(getScheduleQueries(member.id, sessionStart)));
+  const past = useSubscription({
+    bookings: isDisconnected && !scheduledBooking ? getPastBookingsQuery(member.id, sessionStart, PAGE_SIZE) : null,
   });
 
   if (live.data?.booking === null) {
@@ -22,10 +26,6 @@ export function useBooking(bookingId) {
   if (live.error?.code === 'forbidden') {
     return live;
   }
-  const storedBooking = Object.values(schedule.partialData)
-    .flat()
-    .find((booking) => booking?.id === bookingId);
-  return live.data || !storedBooking
-    ? live
-    : { ...live, data: { booking: storedBooking }, updatedAt: schedule.updatedAt };
+  const storedBooking = scheduledBooking ?? findBooking(past);
+  return live.data || !storedBooking ? live : { ...live, data: { booking: storedBooking } };
 }

@@ -1,14 +1,14 @@
 import { checkBookingEligibility, getLocalDate, SUGGESTION_DAY_COUNT } from '@ramplight/domain';
-import { filterBookableAircraft } from '../lib/bookingDrafts';
 import { useAvailability } from './useAvailability';
+import { useBookableAircraft } from './useBookableAircraft';
 import { useRuleContext, useSession } from './useSession';
 
 /** With `aircraftType`, moves the draft to another aircraft of that type when its own is busy. */
-function resolveAircraft(draft, fleet, findViolation) {
+function resolveAircraft(draft, sameTypeAircraft, findViolation) {
   if (!draft.aircraftType || findViolation(draft)?.details.resource !== 'aircraft') {
     return draft;
   }
-  const candidates = filterBookableAircraft(fleet, { type: draft.aircraftType }).map(({ id }) => ({
+  const candidates = sameTypeAircraft.map(({ id }) => ({
     ...draft,
     aircraftId: id,
   }));
@@ -20,7 +20,8 @@ function resolveAircraft(draft, fleet, findViolation) {
  * `eligibility` once the pilot is known.
  */
 export function useDraftReview(chosenDraft, { movedBooking, isFrozen }) {
-  const { timeZone, fleet } = useSession();
+  const { timeZone } = useSession();
+  const sameTypeAircraft = useBookableAircraft({ type: chosenDraft.aircraftType });
   const ruleContext = useRuleContext();
   const availability = useAvailability({
     firstDate: getLocalDate(chosenDraft.startAt, timeZone),
@@ -29,7 +30,7 @@ export function useDraftReview(chosenDraft, { movedBooking, isFrozen }) {
   });
   // While a request is unanswered, the conflict that appears may be the caller's own new booking.
   const findViolation = (draft) => (isFrozen ? null : availability.findViolation(draft, movedBooking, ruleContext));
-  const draft = resolveAircraft(chosenDraft, fleet, findViolation);
+  const draft = resolveAircraft(chosenDraft, sameTypeAircraft, findViolation);
 
   return {
     draft,

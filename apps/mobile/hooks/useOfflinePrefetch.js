@@ -1,10 +1,15 @@
+import { getUnresolvedSquawksQuery } from '../lib/api/aircraft';
 import { getCurrencyRecordQueries } from '../lib/api/currency';
 import { useSession } from './useSession';
 import { useStudentProfilesQuery } from './useStudentProfilesQuery';
 import { usePrefetch } from './useSubscription';
 
-/** Keeps the cache entries of the member's currency and students current, whether or not a screen shows them. */
+/** Keeps the cache entries of the member's currency and students, and of the squawks, current, whether or not a screen shows them. */
 export function useOfflinePrefetch() {
   const { member, sessionDate } = useSession();
-  usePrefetch({ ...getCurrencyRecordQueries(member.id, sessionDate), students: useStudentProfilesQuery(true) });
+  usePrefetch({
+    ...getCurrencyRecordQueries(member.id, sessionDate),
+    students: useStudentProfilesQuery(true),
+    squawks: getUnresolvedSquawksQuery(),
+  });
 }

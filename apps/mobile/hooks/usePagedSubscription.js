@@ -4,15 +4,15 @@ import { useSubscription } from './useSubscription';
 export const PAGE_SIZE = 20;
 
 /** Subscribes to `buildQuery(maxCount)` as `data.records`. `loadMore` adds a page, and the loaded ones stay meanwhile. */
-export function usePagedSubscription(buildQuery) {
-  const [{ maxCount, previousData }, setPaging] = useState({ maxCount: PAGE_SIZE, previousData: undefined });
+export function usePagedSubscription(buildQuery, pageSize = PAGE_SIZE) {
+  const [{ maxCount, previousData }, setPaging] = useState({ maxCount: pageSize, previousData: undefined });
   const subscription = useSubscription({ records: buildQuery(maxCount) });
 
   function loadMore() {
     if (subscription.isLive && subscription.data.records?.length === maxCount) {
-      setPaging({ maxCount: maxCount + PAGE_SIZE, previousData: subscription.data });
+      setPaging({ maxCount: maxCount + pageSize, previousData: subscription.data });
     }
   }
 
-  return { ...subscription, data: subscription.data ?? previousData, loadMore };
+  return { ...subscription, data: subscription.data ?? previousData, maxCount, loadMore };
 }

@@ -1,16 +1,25 @@
-import { buildBusyIndex, getDateRangeInterval } from '@ramplight/domain';
-import { uniq } from 'es-toolkit';
+import {
+  buildBusyIndex,
+  getDateRangeInterval,
+  getLatestDate,
+  listDates,
+  SUGGESTION_DAY_COUNT,
+} from '@ramplight/domain';
+import { union } from 'es-toolkit';
 import { useMemo } from 'react';
 import { getFreeBusyQueries, getUnavailabilitiesQuery } from '../lib/api/availability';
 import { getProfilesQuery } from '../lib/api/members';
 import { useRecordLookup } from './useRecordLookup';
-import { useSession, useSessionStart } from './useSession';
+import { useSession, useSessionStart, useToday } from './useSession';
 import { useSubscription } from './useSubscription';
 
-/** Subscribes to what the replacement rules need for `bookings`: `data` is { busyIndex, record lookup }. */
+/** Subscribes to what the replacement rules need for `bookings`: `data` is { busyIndex, recordLookup }. */
 export function useReplacementData(bookings) {
   const { timeZone } = useSession();
-  const dates = uniq(bookings.flatMap(({ localDates }) => localDates)).sort();
+  const bookingDates = bookings.flatMap(({ localDates }) => localDates);
+  // The days in between count towards an inspection.
+  const earlierDates = listDates(useToday(), SUGGESTION_DAY_COUNT).filter((date) => date < getLatestDate(bookingDates));
+  const dates = union(bookingDates, earlierDates).sort();
   const subscription = useSubscription({
     profiles: getProfilesQuery(),
     unavailabilities: getUnavailabilitiesQuery(useSessionStart()),

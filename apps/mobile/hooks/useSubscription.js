@@ -6,7 +6,7 @@ import { useServices, useSessionStore } from './useServices';
 import { useSession } from './useSession';
 import { useStableValue } from './useStableValue';
 
-const SKIPPED_ENTRY = { data: null, updatedAt: Infinity, isLive: true };
+const SKIPPED_ENTRY = { data: null, isLive: true };
 
 function buildCacheKey(query, { userId, orgId, memberId }) {
   if (!query) {
@@ -53,7 +53,6 @@ export function usePrefetch(queries) {
  *   partialData  the results that have arrived
  *   error        the first of `errors`; `data` then holds the last known results, unless the rules refused them
  *   isLive       whether the server has confirmed every result
- *   updatedAt    when it last did so
  *   retry        starts the failed queries again
  */
 export function useSubscription(queries) {
@@ -74,8 +73,14 @@ export function useSubscription(queries) {
       errors,
       error: errors[0] ?? null,
       isLive: entries.every((entry) => entry?.isLive),
-      updatedAt: Math.min(...entries.map((entry) => entry?.updatedAt ?? Infinity)),
       retry: () => keys.filter(Boolean).forEach(subscriptionCache.retryQuery),
     };
   }, [entries, names, keys, subscriptionCache]);
+}
+
+/** Returns when the server last confirmed the oldest result in use. Every part of a screen is at least that recent. */
+export function useOldestUpdate() {
+  return useStore(useServices().subscriptionCache.store, (entries) =>
+    Math.min(...Object.values(entries).map((entry) => entry.updatedAt ?? Infinity)),
+  );
 }

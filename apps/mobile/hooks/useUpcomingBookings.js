@@ -1,12 +1,20 @@
-import { partition, sortBy, unionBy } from 'es-toolkit';
+import { SCHEDULED_STATUSES } from '@ramplight/domain';
+import { groupBy, sortBy, unionBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { getScheduleQueries } from '../lib/api/bookings';
 import { useNow, useSessionStart } from './useSession';
 import { useSubscription } from './useSubscription';
 
+function getListName({ status, endAt }, now) {
+  if (status === 'checked_out' || (SCHEDULED_STATUSES.includes(status) && endAt > now)) {
+    return 'upcoming';
+  }
+  return status === 'cancelled' && endAt > now ? 'cancelled' : 'ended';
+}
+
 /**
- * Subscribes to a member's bookings from today on. `data.upcoming` has those that are out or have not ended, earliest
- * first, and `data.ended` the others, latest first.
+ * Subscribes to a member's bookings from today on. `data.upcoming` has those that are out or still to be flown and
+ * `data.cancelled` the cancelled ones whose time has not passed, earliest first. `data.ended` has the others, latest first.
  */
 export function useUpcomingBookings(memberId) {
   const now = useNow();
@@ -20,8 +28,7 @@ export function useUpcomingBookings(memberId) {
       unionBy(subscription.data.upcoming, subscription.data.checkedOut, ({ id }) => id),
       ['startAt'],
     );
-    const isUpcoming = ({ status, endAt }) => status === 'checked_out' || (status !== 'completed' && endAt > now);
-    const [upcoming, ended] = partition(bookings, isUpcoming);
-    return { ...subscription, data: { upcoming, ended: ended.reverse() } };
+    const { upcoming = [], cancelled = [], ended = [] } = groupBy(bookings, (booking) => getListName(booking, now));
+    return { ...subscription, data: { upcoming, cancelled, ended: ended.reverse() } };
   }, [subscription, now]);
 }

@@ -1,4 +1,10 @@
-import { checkBookingEligibility, findNotCurrentCheck, isOverdue } from '@ramplight/domain';
+import {
+  checkBookingEligibility,
+  findNotCurrentCheck,
+  isExpiredRequest,
+  isInService,
+  isOverdue,
+} from '@ramplight/domain';
 import { groupBy } from 'es-toolkit';
 import { listInspectionForecasts } from './inspectionForecasts';
 
@@ -26,13 +32,19 @@ function listAircraftItems(aircraft, { upcomingByAircraft, squawks, today, recor
       ? []
       : listInspectionForecasts(aircraft, { bookings, today, timeZone: recordLookup.timeZone });
   return [
-    aircraft.status !== 'available' &&
+    !isInService(aircraft, today) &&
       bookings.length > 0 && {
         key: `grounded:${aircraft.id}`,
         kind: 'grounded',
         aircraft,
         bookingCount: bookings.length,
       },
+    ...(aircraft.status === 'retired' ? [] : aircraft.meterDecreases).map((decrease, index) => ({
+      key: `meterDecrease:${aircraft.id}:${index}`,
+      kind: 'meterDecrease',
+      aircraft,
+      decrease,
+    })),
     ...inspections
       .filter(({ status, forecastDate }) => status !== 'current' || forecastDate)
       .map((inspection) => ({ key: inspection.id, kind: 'inspection', aircraft, inspection })),
@@ -52,7 +64,8 @@ export function groupUpcomingByAircraft(freeBusyDays, now) {
 
 /** Returns what staff need to act on, most urgent kind first. */
 export function listAttentionItems(sources) {
-  const { checkedOut, requested, deliveries, fleet, now } = sources;
+  const { checkedOut, deliveries, fleet, now } = sources;
+  const requested = sources.requested.filter((booking) => !isExpiredRequest(booking, now));
   return [
     ...checkedOut
       .filter((booking) => isOverdue(booking, now))

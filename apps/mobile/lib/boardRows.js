@@ -1,23 +1,32 @@
-import { isHoldingSlots } from '@ramplight/domain';
+import { isHoldingSlots, isInService } from '@ramplight/domain';
 import { groupBy, union } from 'es-toolkit';
-import { AIRCRAFT_STATUS_LABELS } from './text/aircraftText';
+import { getAircraftStatusLabel } from './text/aircraftText';
 import { abbreviateName, formatCount } from './text/commonText';
 
 // A board row is a timeline row with its `bookings`, and the `resources` that a booking gets by being placed on it.
 
-function buildAircraftRows(bookings, { fleet, profilesById }) {
+/** Returns why an aircraft is out of service, or null. */
+function getOutOfServiceLabel(aircraft, today) {
+  return isInService(aircraft, today) ? null : getAircraftStatusLabel(aircraft, today);
+}
+
+function buildAircraftRows(bookings, { fleet, profilesById, today }) {
   const bookingsByAircraft = groupBy(bookings, ({ aircraftId }) => aircraftId ?? 'none');
   const aircraftRows = fleet
     .filter(({ id, status }) => status !== 'retired' || id in bookingsByAircraft)
-    .map(({ id, registration, type, status }) => ({
-      id,
-      title: registration,
-      subtitle: status === 'available' ? type : AIRCRAFT_STATUS_LABELS[status],
-      subtitleColor: status === 'available' ? undefined : 'error',
-      isOutOfService: status !== 'available',
-      resources: { aircraftId: id },
-      bookings: bookingsByAircraft[id] ?? [],
-    }));
+    .map((aircraft) => {
+      const { id, registration, type } = aircraft;
+      const outOfServiceLabel = getOutOfServiceLabel(aircraft, today);
+      return {
+        id,
+        title: registration,
+        subtitle: outOfServiceLabel ?? type,
+        subtitleColor: outOfServiceLabel ? 'error' : undefined,
+        isOutOfService: Boolean(outOfServiceLabel),
+        resources: { aircraftId: id },
+        bookings: bookingsByAircraft[id] ?? [],
+      };
+    });
 
   // Ground lessons can overlap each other, but not those of the same instructor.
   const groundRows = Object.entries(groupBy(bookingsByAircraft.none ?? [], ({ instructorId }) => instructorId)).map(

@@ -1,4 +1,12 @@
-import { getLocalDate, getLocalMinute, HOUR_MS, isSameAircraftType, isStaff } from '@ramplight/domain';
+import {
+  getLocalDate,
+  getLocalMinute,
+  HOUR_MS,
+  isInService,
+  isSameAircraftType,
+  isStaff,
+  PLACEMENT_FIELDS,
+} from '@ramplight/domain';
 import { pick } from 'es-toolkit';
 
 const DEFAULT_DURATION_HOURS = 2;
@@ -23,11 +31,20 @@ export function buildSearchFromBooking(booking, timeZone) {
   };
 }
 
-/** Aircraft in maintenance or retired are never offered. */
-export function filterBookableAircraft(fleet, { type, aircraftId, isGroundLesson }) {
+/** An aircraft that is out of service is never offered. */
+export function filterBookableAircraft(fleet, { type, aircraftId, isGroundLesson }, today) {
   const isMatch = (aircraft) =>
     (!type || isSameAircraftType(aircraft.type, type)) && (!aircraftId || aircraft.id === aircraftId);
-  return isGroundLesson ? [] : fleet.filter((aircraft) => aircraft.status === 'available' && isMatch(aircraft));
+  return isGroundLesson ? [] : fleet.filter((aircraft) => isMatch(aircraft) && isInService(aircraft, today));
+}
+
+/** Returns the filter for the aircraft type of `booking`, or for any aircraft when none of that type is in service. */
+export function getSameTypeFilter({ aircraftId }, fleet, today) {
+  if (!aircraftId) {
+    return GROUND_LESSON;
+  }
+  const filter = { type: fleet.find(({ id }) => id === aircraftId).type };
+  return filterBookableAircraft(fleet, filter, today).length > 0 ? filter : ANY_AIRCRAFT;
 }
 
 /** Returns the participants of a draft once `memberId` is its pilot. An instructor who books for someone else teaches them. */
@@ -42,16 +59,14 @@ export function canChangeInstructor({ memberId }, caller) {
   return isStaff(caller) || memberId === caller.id;
 }
 
-const MOVABLE_FIELDS = ['aircraftId', 'instructorId', 'startAt', 'endAt'];
-
 /** Returns the draft that moves `booking`, without a change yet. */
 export function buildDraftFromBooking(booking) {
-  return pick(booking, ['id', 'memberId', ...MOVABLE_FIELDS]);
+  return pick(booking, ['id', 'memberId', ...PLACEMENT_FIELDS]);
 }
 
 /** Applies to the current version of a booking the changes that `draft` makes to the opened one. */
 export function rebaseDraft(draft, openedBooking, currentBooking) {
   const hasNewTimes = draft.startAt !== openedBooking.startAt || draft.endAt !== openedBooking.endAt;
-  const unchangedFields = MOVABLE_FIELDS.filter((field) => draft[field] === openedBooking[field]);
+  const unchangedFields = PLACEMENT_FIELDS.filter((field) => draft[field] === openedBooking[field]);
   return { ...draft, ...pick(currentBooking, unchangedFields), ...(hasNewTimes && pick(draft, ['startAt', 'endAt'])) };
 }

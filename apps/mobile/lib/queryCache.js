@@ -6,7 +6,7 @@ const KEY_PREFIX = 'ramplight:copy:';
 
 // The server has all of this data, so a storage failure is logged and the app goes on without it.
 function logStorageError(error) {
-  console.warn(`Stored cacheEntry is unavailable: ${error.message}`);
+  console.warn(`Query cache is unavailable: ${error.message}`);
 }
 
 /** Returns { data, updatedAt }, or null. An unreadable cache entry is discarded. */

@@ -1,5 +1,6 @@
 import { isAdmin, isInstructorOrStaff, isStaff } from '@ramplight/domain';
 import { AircraftDetailScreen } from '../screens/aircraft/AircraftDetailScreen';
+import { AircraftHistoryScreen } from '../screens/aircraft/AircraftHistoryScreen';
 import { AircraftListScreen } from '../screens/aircraft/AircraftListScreen';
 import { EditAircraftScreen } from '../screens/aircraft/EditAircraftScreen';
 import { AcceptInviteScreen } from '../screens/auth/AcceptInviteScreen';
@@ -41,6 +42,7 @@ import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { RulesScreen } from '../screens/settings/RulesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { SetupScreen } from '../screens/settings/SetupScreen';
+import { UnsentFlightsScreen } from '../screens/settings/UnsentFlightsScreen';
 
 // Every route of the app. `params` describes each parameter as a JSDoc type; a trailing "=" marks an optional one.
 
@@ -107,6 +109,7 @@ const STAFF_ROUTES = {
   Schedule: { component: MyScheduleScreen },
   Currency: { component: CurrencyScreen },
   AircraftDetail: { component: AircraftDetailScreen, params: { aircraftId: 'string' } },
+  AircraftHistory: { component: AircraftHistoryScreen, params: { aircraftId: 'string' } },
   MemberDetail: { component: MemberDetailScreen, params: { memberId: 'string' } },
   Requests: { component: RequestsScreen },
   ReplaceResource: {
@@ -125,6 +128,7 @@ const ADMIN_ROUTES = {
   CurrencyDefinitions: { component: CurrencyDefinitionsScreen },
   EditRules: { component: EditRulesScreen },
   BillingLink: { component: BillingLinkScreen },
+  UnsentFlights: { component: UnsentFlightsScreen },
   Import: { component: ImportScreen },
   Export: { component: ExportScreen },
   Reports: { component: ReportsScreen },

@@ -1,5 +1,5 @@
 import { formatDate } from '@ramplight/domain';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { pressLabel, pressText, renderApp } from './renderApp';
 
 export async function openGridForTomorrow(school) {
@@ -17,6 +17,20 @@ export async function openBoardForTomorrow(staffMember) {
 export async function openAircraftDetail(staffMember) {
   await renderApp(staffMember);
   await pressText('Aircraft');
-  await pressText(/^(Available|Maintenance)$/);
+  await pressText(/^(Available|Maintenance|Inspection|Blocked|Flying)$/);
   await screen.findByText('Inspections');
+}
+
+export async function openNextBooking(member) {
+  await renderApp(member);
+  await pressText(/^Next flight/);
+  await screen.findByText('History');
+}
+
+/** Opens a booking as its notification does. Returns the fake device. */
+export async function openBooking(school, member, bookingId) {
+  const device = await renderApp(member);
+  await act(async () => device.emitNotificationPress({ type: 'booking', bookingId, orgId: school.id }));
+  await screen.findByText('History');
+  return device;
 }

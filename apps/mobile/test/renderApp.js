@@ -8,7 +8,7 @@ import { App } from '../App';
 import { createFirebaseClients } from '../firebase/createFirebaseClients';
 import { createFakeDevice } from './createFakeDevice';
 
-export const { addBookingFromNow, createSchool, listEmails, PASSWORD } = globalThis.backend;
+export const { addBookingFromNow, createSchool, getBillingEndpoint, listEmails, PASSWORD } = globalThis.backend;
 
 function createEmulatorClients() {
   const firebase = createFirebaseClients({

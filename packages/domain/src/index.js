@@ -1,4 +1,5 @@
 export * from './aircraft/identity.js';
+export * from './aircraft/inspectionForecast.js';
 export * from './aircraft/inspections.js';
 export * from './aircraft/meterDecreases.js';
 export * from './aircraft/meters.js';

@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { BILLING_DELIVERY_DEFAULTS, buildBillingBody, buildFlightCharge, DomainError } from '@ramplight/domain';
+import {
+  BILLING_DELIVERY_DEFAULTS,
+  buildBillingBody,
+  buildFlightCharge,
+  DomainError,
+  getLocalDate,
+} from '@ramplight/domain';
 import { readRecord } from '../firestore/records.js';
 
 /** Returns a queued delivery under a new idempotency key. Each change of `taskId` enqueues one task. */
@@ -10,6 +16,7 @@ export function buildDelivery({ organization, now }, booking, charge) {
     orgId: organization.id,
     memberId: booking.memberId,
     aircraftId: booking.aircraftId,
+    flightDate: getLocalDate(booking.startAt, organization.timezone),
     body: buildBillingBody(booking, charge),
     idempotencyKey: randomUUID(),
     taskId: randomUUID(),

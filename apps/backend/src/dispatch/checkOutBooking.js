@@ -3,12 +3,11 @@ import {
   assertEligible,
   assertNoViolation,
   assertReadingsPresent,
-  buildBusyIndex,
   checkBookingEligibility,
   checkOutSchema,
   DomainError,
   findAircraftDispatchError,
-  findConflict,
+  findDepartureConflict,
   findInstructorViolation,
   getDepartingFlight,
   getEarlyInterval,
@@ -52,14 +51,14 @@ async function readEarlierBookings(transactionContext, booking) {
 }
 
 async function assertNotUnavailable(transactionContext, booking) {
-  const { now, organization } = transactionContext;
-  const flight = { ...booking, startAt: now, endAt: Math.max(booking.endAt, now + 1) };
-  const unavailabilities = await readUnavailabilities(transactionContext, flight);
-  const conflict = findConflict(
-    buildBusyIndex({ unavailabilities, range: flight, timeZone: organization.timezone }),
-    flight,
-  );
-  assertNoViolation(conflict && { code: conflict.code, details: { resource: conflict.resource } });
+  const unavailabilities = await readUnavailabilities(transactionContext, {
+    ...booking,
+    startAt: transactionContext.now,
+  });
+  const error = findDepartureConflict(booking, unavailabilities, transactionContext);
+  if (error) {
+    throw error;
+  }
 }
 
 /** Returns the fields that change on the aircraft, or fails when it cannot leave at the readings of `input`. */

@@ -26,7 +26,13 @@ async function markPossibleCharge(transactionContext, id) {
   }
 }
 
+async function addFlightDate(transactionContext, id) {
+  const { localDates } = await readRecord(transactionContext, 'bookings', id);
+  updateRecord(transactionContext, 'billingDeliveries', { id, flightDate: localDates[0] });
+}
+
 export const FORMAT_2_STEPS = [
+  { collectionPath: 'billingDeliveries', isAffected: ({ state }) => state !== 'sent', migrateRecord: addFlightDate },
   {
     collectionPath: 'aircraft',
     isAffected: ({ openBookingId }) => Boolean(openBookingId),

@@ -12,7 +12,9 @@ import { InspectionSheet } from './InspectionSheet';
 const AVERAGE_MONTH_DAYS = 30.5;
 
 function getRemainingFraction({ basis, interval, remainingHours, daysRemaining }) {
-  return basis === 'tach' ? remainingHours / interval : daysRemaining / (interval * AVERAGE_MONTH_DAYS);
+  return basis === 'tach'
+    ? remainingHours / interval
+    : daysRemaining / (interval * (basis === 'days' ? 1 : AVERAGE_MONTH_DAYS));
 }
 
 /** Each inspection of an aircraft with its remaining time as a bar. `bookings` feed the forecast. */
@@ -79,7 +81,7 @@ export function InspectionSection({ aircraft, bookings }) {
       {isOpen('delete') && (
         <ConfirmSheet
           title={`Stop tracking ${selectedInspection.label}?`}
-          message="It will no longer warn you or block check-out."
+          message="It will no longer warn you or block booking and check-out."
           confirmLabel="Stop tracking"
           isDestructive
           request={deleteInspection}

@@ -1,5 +1,5 @@
-import { formatDecimal, INSPECTION_PRESETS, saveInspectionSchema } from '@ramplight/domain';
-import { mapValues, pick } from 'es-toolkit';
+import { formatDecimal, INSPECTION_PRESETS, saveInspectionSchema, sumHours } from '@ramplight/domain';
+import { difference, mapValues, pick } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
 import { useEditForm } from '../../hooks/useEditForm';
 import { useToday } from '../../hooks/useSession';
@@ -9,22 +9,36 @@ import { joinParts, toOptions } from '../../lib/text/commonText';
 import { ChoiceField, DateField, FormSheet, NumberField, SwitchField, TextField } from '../form';
 import { Card } from '../ui';
 
-const KIND_OPTIONS = toOptions({ ...mapValues(INSPECTION_PRESETS, ({ label }) => label), custom: 'Other' });
-const BASIS_OPTIONS = toOptions({ calendar: 'Calendar months', tach: 'Tach hours' });
+const KIND_LABELS = { ...mapValues(INSPECTION_PRESETS, ({ label }) => label), custom: 'Other' };
+const BASIS_OPTIONS = toOptions({ calendar: 'Calendar months', days: 'Days', tach: 'Tach hours' });
+const INTERVAL_LABELS = { calendar: 'Every (months)', days: 'Every (days)', tach: 'Every (hours)' };
 const CUSTOM_PRESET = { label: '', basis: 'tach', interval: 50 };
-const NEW_INSPECTION = {
-  kind: 'annual',
-  ...INSPECTION_PRESETS.annual,
-  lastDate: null,
-  lastInspectionHours: null,
-  isRequired: true,
-};
+const STORED_FIELDS = ['kind', 'label', 'basis', 'interval', 'lastDate', 'lastInspectionHours', 'isRequired'];
+
+/** A VOR check is needed only under instrument flight rules, so by default it does not ground the aircraft. */
+function getPresetValues(kind) {
+  return { ...(INSPECTION_PRESETS[kind] ?? CUSTOM_PRESET), isRequired: kind !== 'vor' };
+}
 
 /** Adds an inspection, edits one, or with `isNewSignOff` records that it was done again. */
 export function InspectionSheet({ aircraft, inspection, isNewSignOff, onClose }) {
   const today = useToday();
-  const form = useEditForm(saveInspectionSchema, inspection && pick(inspection, Object.keys(NEW_INSPECTION)), {
-    ...(!inspection && NEW_INSPECTION),
+  const addableKinds = [
+    ...difference(
+      Object.keys(INSPECTION_PRESETS),
+      aircraft.inspections.map(({ kind }) => kind),
+    ),
+    'custom',
+  ];
+  const canEditDueHours = inspection?.kind === 'hundred_hour' && !isNewSignOff;
+  const storedValues = inspection && pick(inspection, canEditDueHours ? [...STORED_FIELDS, 'dueHours'] : STORED_FIELDS);
+  const form = useEditForm(saveInspectionSchema, storedValues, {
+    ...(!inspection && {
+      kind: addableKinds[0],
+      ...getPresetValues(addableKinds[0]),
+      lastDate: null,
+      lastInspectionHours: null,
+    }),
     ...(isNewSignOff && { lastDate: today, lastInspectionHours: aircraft.tach }),
     aircraftId: aircraft.id,
     inspectionId: inspection?.id ?? null,
@@ -32,11 +46,17 @@ export function InspectionSheet({ aircraft, inspection, isNewSignOff, onClose })
   });
   const [kind, basis] = useWatch({ control: form.control, name: ['kind', 'basis'] });
   const submission = useSubmit(saveInspection, { successMessage: 'Inspection saved', onSuccess: onClose });
+  const isSigned = inspection?.lastInspectionHours < 0;
 
   function applyPreset(nextKind) {
-    Object.entries(INSPECTION_PRESETS[nextKind] ?? CUSTOM_PRESET).forEach(([name, value]) =>
-      form.setValue(name, value),
-    );
+    Object.entries(getPresetValues(nextKind)).forEach(([name, value]) => form.setValue(name, value));
+  }
+
+  /** The hours that were carried over stay the same. */
+  function moveDueHours(lastInspectionHours) {
+    if (canEditDueHours && Number.isFinite(lastInspectionHours)) {
+      form.setValue('dueHours', sumHours([lastInspectionHours, inspection.dueHours, -inspection.lastInspectionHours]));
+    }
   }
 
   return (
@@ -49,28 +69,50 @@ export function InspectionSheet({ aircraft, inspection, isNewSignOff, onClose })
       onClose={onClose}
     >
       {!inspection && (
-        <ChoiceField form={form} name="kind" label="Inspection" options={KIND_OPTIONS} onValueChange={applyPreset} />
+        <ChoiceField
+          form={form}
+          name="kind"
+          label="Inspection"
+          options={toOptions(KIND_LABELS, addableKinds)}
+          onValueChange={applyPreset}
+        />
       )}
       {kind === 'custom' && !isNewSignOff && (
         <>
           <TextField form={form} name="label" label="Name" nextName="interval" />
           <ChoiceField form={form} name="basis" label="Due by" options={BASIS_OPTIONS} />
-          <NumberField
-            form={form}
-            name="interval"
-            label={basis === 'tach' ? 'Every (hours)' : 'Every (months)'}
-            isInteger
-          />
+          <NumberField form={form} name="interval" label={INTERVAL_LABELS[basis]} isInteger />
         </>
       )}
-      {basis === 'calendar' ? (
-        <DateField form={form} name="lastDate" label="Done on" maxDate={today} />
+      {basis === 'tach' ? (
+        <NumberField
+          form={form}
+          name="lastInspectionHours"
+          label="Done at tach"
+          hint={isSigned && !isNewSignOff ? 'Below zero means before the tach was replaced.' : undefined}
+          isSigned={isSigned}
+          onValueChange={moveDueHours}
+        />
       ) : (
-        <NumberField form={form} name="lastInspectionHours" label="Done at tach" />
+        <DateField form={form} name="lastDate" label="Done on" maxDate={today} />
+      )}
+      {canEditDueHours && (
+        <NumberField
+          form={form}
+          name="dueHours"
+          label="Due at tach"
+          hint="Up to 10 hours flown past the last one come off the 100."
+          isSigned={isSigned}
+        />
       )}
       {!isNewSignOff && (
         <Card isList>
-          <SwitchField form={form} name="isRequired" label="Required to fly" detail="Blocks check-out when overdue." />
+          <SwitchField
+            form={form}
+            name="isRequired"
+            label="Required to fly"
+            detail="Blocks booking and check-out when overdue."
+          />
         </Card>
       )}
     </FormSheet>

@@ -2,14 +2,25 @@ import { resetMeterSchema } from '@ramplight/domain';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSubmit } from '../../hooks/useSubmit';
 import { resetMeter } from '../../lib/api/aircraft';
+import { METER_LABELS } from '../../lib/text/aircraftText';
 import { toOptions } from '../../lib/text/commonText';
 import { ChoiceField, FormSheet, NumberField } from '../form';
 
-const METER_OPTIONS = toOptions({ hobbs: 'Hobbs', tach: 'Tach' });
-
-export function ResetMeterSheet({ aircraft, onClose }) {
-  const form = useSchemaForm(resetMeterSchema, { aircraftId: aircraft.id, meter: 'hobbs', reading: 0 });
-  const submission = useSubmit(resetMeter, { successMessage: 'Meter reset', onSuccess: onClose });
+/** `onReset` gets the saved { meter, reading }. */
+export function ResetMeterSheet({ aircraft, initialValues, onReset, onClose }) {
+  const form = useSchemaForm(resetMeterSchema, {
+    aircraftId: aircraft.id,
+    meter: 'hobbs',
+    reading: 0,
+    ...initialValues,
+  });
+  const submission = useSubmit(resetMeter, {
+    successMessage: 'Meter reset',
+    onSuccess(result, input) {
+      onClose();
+      onReset?.(input);
+    },
+  });
   return (
     <FormSheet
       title="Reset a replaced meter"
@@ -19,7 +30,7 @@ export function ResetMeterSheet({ aircraft, onClose }) {
       submitLabel="Reset meter"
       onClose={onClose}
     >
-      <ChoiceField form={form} name="meter" label="Which meter was replaced?" options={METER_OPTIONS} />
+      <ChoiceField form={form} name="meter" label="Which meter was replaced?" options={toOptions(METER_LABELS)} />
       <NumberField
         form={form}
         name="reading"

@@ -4,14 +4,18 @@ import { pick } from 'es-toolkit';
 import { useEditForm } from '../../hooks/useEditForm';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useSubscription } from '../../hooks/useSubscription';
-import { getRecentDeliveriesQuery, saveBillingLink } from '../../lib/api/billing';
+import { getRecentDeliveriesQuery, getUnsentFlightsQuery, saveBillingLink } from '../../lib/api/billing';
 import { FormScreen, SwitchField, TextField } from '../form';
-import { Card, Hint, PendingContent, Section } from '../ui';
+import { Card, Hint, MenuRow, PendingContent, Section } from '../ui';
 import { DeliveryRow } from './DeliveryRow';
 
 export function BillingLinkForm({ savedLink }) {
   const navigation = useNavigation();
-  const subscription = useSubscription({ deliveries: getRecentDeliveriesQuery() });
+  const subscription = useSubscription({
+    deliveries: getRecentDeliveriesQuery(),
+    unsentFlights: getUnsentFlightsQuery(1),
+  });
+  const hasUnsentFlights = subscription.data?.unsentFlights.length > 0;
   const deliveries = subscription.data?.deliveries;
   const form = useEditForm(saveBillingLinkSchema, pick(savedLink, ['isEnabled', 'url']), {
     token: '',
@@ -19,7 +23,8 @@ export function BillingLinkForm({ savedLink }) {
   });
   const submission = useSubmit(saveBillingLink, {
     successMessage: 'Billing link saved',
-    onSuccess: () => navigation.goBack(),
+    onSuccess: ({ isEnabled }) =>
+      isEnabled && !savedLink.isEnabled && hasUnsentFlights ? navigation.replace('UnsentFlights') : navigation.goBack(),
   });
   const tokenHint = savedLink.hasToken
     ? 'A token is saved. Leave this empty to keep it, or enter it again if the server changes.'
@@ -57,6 +62,16 @@ export function BillingLinkForm({ savedLink }) {
       {savedLink.hasToken && (
         <Card isList>
           <SwitchField form={form} name="shouldRemoveToken" label="Remove the saved token" />
+        </Card>
+      )}
+      {savedLink.isEnabled && hasUnsentFlights && (
+        <Card isList>
+          <MenuRow
+            icon="receipt-text-clock-outline"
+            title="Unsent flights"
+            detail="Checked in while the link was off"
+            onPress={() => navigation.navigate('UnsentFlights')}
+          />
         </Card>
       )}
       <Section title="Recent deliveries">

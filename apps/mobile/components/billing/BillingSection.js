@@ -1,4 +1,4 @@
-import { getBillingDifference } from '@ramplight/domain';
+import { getBillingAdjustment } from '@ramplight/domain';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getDeliveryQuery } from '../../lib/api/billing';
 import { formatBillingDifference } from '../../lib/text/billingText';
@@ -11,7 +11,7 @@ export function BillingSection({ booking }) {
   if (!delivery) {
     return null;
   }
-  const difference = getBillingDifference(booking, delivery.body);
+  const difference = getBillingAdjustment(booking, delivery);
   return (
     <Section title="Billing">
       {difference && (

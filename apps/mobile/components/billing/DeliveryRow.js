@@ -6,6 +6,7 @@ import { formatRelativeTime, joinParts } from '../../lib/text/commonText';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 import { Hint, ListRow, Row, StatusChip } from '../ui';
 import { RetryBillingButton } from './RetryBillingButton';
+import { SettleBillingButton } from './SettleBillingButton';
 
 export function DeliveryRow({ delivery }) {
   const { timeZone } = useSession();
@@ -26,6 +27,7 @@ export function DeliveryRow({ delivery }) {
           <Row gap={16} style={styles.state}>
             {chip}
             {delivery.state === 'stopped' && <RetryBillingButton bookingId={delivery.id} />}
+            {delivery.state === 'stopped' && <SettleBillingButton delivery={delivery} />}
           </Row>
         </>
       )}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { formatCount } from '../../lib/text/commonText';
 import { Button, Sheet, SubmitButton } from '../ui';
 import { BookingList } from './BookingList';
+import { CancellationProgress } from './CancellationProgress';
 
 /**
  * Lists the bookings that a change affects, and sends it again with the decision. `canKeep` allows saving without
@@ -38,6 +39,7 @@ export function AffectedBookingsSheet({ submission, canKeep = false, replacement
       {replacementParams && (
         <Button icon="swap-horizontal" label="Find replacements" onPress={handleFindReplacements} />
       )}
+      <CancellationProgress />
       <SubmitButton
         submission={submission}
         variant="destructive"

@@ -1,7 +1,8 @@
 import { listAircraftTypes } from '@ramplight/domain';
 import { isEqual } from 'es-toolkit';
+import { useBookableAircraft } from '../../hooks/useBookableAircraft';
 import { useSession } from '../../hooks/useSession';
-import { ANY_AIRCRAFT, filterBookableAircraft, GROUND_LESSON } from '../../lib/bookingDrafts';
+import { ANY_AIRCRAFT, GROUND_LESSON } from '../../lib/bookingDrafts';
 import { OptionSheet } from '../ui';
 
 export function getAircraftFilterLabel({ type, aircraftId, isGroundLesson }, aircraftById) {
@@ -9,8 +10,8 @@ export function getAircraftFilterLabel({ type, aircraftId, isGroundLesson }, air
 }
 
 export function AircraftFilterSheet({ value, onSelect, onClose }) {
-  const { fleet, aircraftById, instructors } = useSession();
-  const aircraftList = filterBookableAircraft(fleet, ANY_AIRCRAFT);
+  const { aircraftById, instructors } = useSession();
+  const aircraftList = useBookableAircraft(ANY_AIRCRAFT);
   const filters = [
     ANY_AIRCRAFT,
     ...listAircraftTypes(aircraftList.map(({ type }) => type)).map((type) => ({ type })),

@@ -1,12 +1,15 @@
 import {
   getDayInterval,
   getEarliestStart,
+  getOverdueHold,
   hasOverlap,
   HOUR_MS,
+  isSamePlacement,
   listBusyIntervals,
   listClosureScopes,
   listEligibleAircraft,
 } from '@ramplight/domain';
+import { compact } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useRuleContext, useSession } from '../../hooks/useSession';
 import { abbreviateName } from '../../lib/text/commonText';
@@ -49,9 +52,11 @@ function listParticipantRows({ search, instructors, pilotRowTitle, hasPilotBooki
 }
 
 /** Who and what is busy on the searched date. The searched time is offered on the first row where it is free. */
-export function AvailabilityGrid({ search, availability, aircraftList, movedBookingId, onSelect }) {
-  const { member, timeZone, instructors, currencyDefinitions } = useSession();
-  const earliestStart = getEarliestStart(useRuleContext());
+export function AvailabilityGrid({ search, availability, aircraftList, movedBooking, onSelect }) {
+  const { member, timeZone, instructors, aircraftById, currencyDefinitions } = useSession();
+  const ruleContext = useRuleContext();
+  const earliestStart = getEarliestStart(ruleContext);
+  const movedBookingId = movedBooking?.id;
   const [standbyDraft, setStandbyDraft] = useState(null);
   const { date, interval, memberId, instructorId } = search;
   const { pilot, findDraftConflict } = availability;
@@ -70,7 +75,11 @@ export function AvailabilityGrid({ search, availability, aircraftList, movedBook
     ...bookableRows,
   ];
 
-  const isFree = (row) => !findDraftConflict({ id: movedBookingId, memberId, ...interval, ...row.resources });
+  const listHolds = (row) =>
+    compact([aircraftById.has(row.id) && getOverdueHold(aircraftById.get(row.id), ruleContext)]);
+  const buildDraft = (row) => ({ id: movedBookingId, memberId, ...interval, ...row.resources });
+  const isFree = (row) =>
+    !findDraftConflict(buildDraft(row)) && !listHolds(row).some((hold) => hasOverlap(hold, interval));
   const eligibleAircraft = pilot
     ? listEligibleAircraft(
         { aircraftList, pilot, instructor: instructorId && { id: instructorId }, currencyDefinitions },
@@ -81,9 +90,13 @@ export function AvailabilityGrid({ search, availability, aircraftList, movedBook
     bookableRows.find((row) => eligibleAircraft.some(({ id }) => id === row.id) && isFree(row)) ??
     bookableRows.find(isFree);
 
+  const isUnmoved = Boolean(movedBooking && offeredRow) && isSamePlacement(buildDraft(offeredRow), movedBooking);
+
   function renderTrack(row, renderedInterval) {
     const resourceIds = [row.id, ...listClosureScopes(row.resources ?? {})];
-    const busyIntervals = row.isPilot ? pilotIntervals : resourceIds.flatMap(listIntervals);
+    const busyIntervals = row.isPilot ? pilotIntervals : [...resourceIds.flatMap(listIntervals), ...listHolds(row)];
+    const isMovedBookingRow =
+      Boolean(movedBooking) && row.id === (movedBooking.aircraftId ?? movedBooking.instructorId);
     const canJoinStandby = ({ bookingId, endAt }) =>
       memberId === member.id &&
       row.resources?.aircraftId &&
@@ -97,7 +110,8 @@ export function AvailabilityGrid({ search, availability, aircraftList, movedBook
         search={search}
         busyIntervals={busyIntervals}
         earliestStart={earliestStart}
-        isOffered={row === offeredRow && hasOverlap(interval, scale.day)}
+        currentBooking={isMovedBookingRow && hasOverlap(movedBooking, scale.day) ? movedBooking : null}
+        isOffered={row === offeredRow && !isUnmoved && hasOverlap(interval, scale.day)}
         canJoinStandby={canJoinStandby}
         onSelect={onSelect}
         onStandby={setStandbyDraft}

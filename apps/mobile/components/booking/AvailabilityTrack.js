@@ -1,10 +1,10 @@
-import { formatTimeRange, hasOverlap } from '@ramplight/domain';
+import { formatTimeRange, getInstant, hasOverlap } from '@ramplight/domain';
 import { useSession } from '../../hooks/useSession';
 import { BookableTime } from '../timeline/BookableTime';
 import { TimelineBlock } from '../timeline/TimelineBlock';
 import { UnavailableBlock } from '../timeline/UnavailableBlock';
 
-/** One row of the availability grid: one view for each busy or free interval, and the offered time. */
+/** One row of the availability grid: one view for each busy or free interval, the offered time, and the booking being moved. */
 export function AvailabilityTrack({
   row,
   scale,
@@ -12,17 +12,23 @@ export function AvailabilityTrack({
   search,
   busyIntervals,
   earliestStart,
+  currentBooking,
   isOffered,
   canJoinStandby,
   onSelect,
   onStandby,
 }) {
-  const { timeZone } = useSession();
+  const { organization, timeZone } = useSession();
   const { interval, durationMs, aircraftFilter } = search;
 
-  /** Waits for the searched time if this block overlaps it, and otherwise for the block's own time. */
+  /** Waits for the searched time if this block overlaps it, and otherwise for the block's own time on the shown day. */
   function handleTakenPress(takenInterval) {
-    const startAt = Math.max(takenInterval.startAt, earliestStart);
+    const openingAt = getInstant(search.date, organization.openingMinute, timeZone);
+    const dayStartAt = takenInterval.endAt > openingAt ? openingAt : scale.day.startAt;
+    const startAt = Math.max(
+      takenInterval.startAt < scale.day.startAt ? dayStartAt : takenInterval.startAt,
+      earliestStart,
+    );
     const busyTime = { startAt, endAt: Math.min(takenInterval.endAt, startAt + durationMs) };
     onStandby({ ...row.resources, ...(hasOverlap(interval, takenInterval) ? interval : busyTime) });
   }
@@ -35,11 +41,26 @@ export function AvailabilityTrack({
       label: `${row.title} taken ${formatTimeRange(busyInterval, timeZone)}`,
       onPress: () => handleTakenPress(busyInterval),
     };
-    return <TimelineBlock key={index} scale={scale} interval={busyInterval} {...pressProps} />;
+    const holdProps = busyInterval.isOverdue && {
+      tone: 'neutral',
+      isHatched: true,
+      title: 'Not back yet',
+      detail: 'Overdue',
+    };
+    return <TimelineBlock key={index} scale={scale} interval={busyInterval} {...holdProps} {...pressProps} />;
   }
 
   return (
     <>
+      {currentBooking && (
+        <TimelineBlock
+          scale={scale}
+          interval={currentBooking}
+          tone="tentative"
+          title="Booked now"
+          detail={formatTimeRange(currentBooking, timeZone)}
+        />
+      )}
       <BookableTime
         scale={scale}
         renderedInterval={renderedInterval}

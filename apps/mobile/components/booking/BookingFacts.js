@@ -1,14 +1,17 @@
 import {
   CANCEL_REASON_LABELS,
+  formatInterval,
+  getBookedInterval,
   getNoticeDeadline,
   isInstructorOrStaff,
+  isLateChangeExcused,
   isStaff,
   SCHEDULED_STATUSES,
 } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
 import { upperFirst } from 'es-toolkit';
 import { useMemberName } from '../../hooks/useMemberName';
-import { useSession, useToday } from '../../hooks/useSession';
+import { useRuleContext, useSession, useToday } from '../../hooks/useSession';
 import { formatInstructorName } from '../../lib/text/bookingText';
 import { formatLength, formatRelativeTime } from '../../lib/text/commonText';
 import { Card, ValueRow } from '../ui';
@@ -22,10 +25,13 @@ function formatLateCancellation({ lateCancel, lateCancelWaived }) {
 
 export function BookingFacts({ booking }) {
   const navigation = useNavigation();
-  const { organization, member, timeZone } = useSession();
+  const { organization, member, timeZone, aircraftById } = useSession();
   const today = useToday();
   const pilotName = useMemberName(booking.memberId);
   const instructorName = useMemberName(booking.instructorId);
+  const bookedInterval = getBookedInterval(booking);
+  const isBookedTime = bookedInterval.startAt === booking.startAt && bookedInterval.endAt === booking.endAt;
+  const isExcused = isLateChangeExcused(booking, aircraftById.get(booking.aircraftId), useRuleContext());
   const isCancelled = booking.status === 'cancelled';
   const canOpenPilot = isInstructorOrStaff(member) && booking.memberId !== member.id;
   const openPilot = () =>
@@ -36,8 +42,9 @@ export function BookingFacts({ booking }) {
       <ValueRow label="Pilot" value={pilotName ?? '…'} onPress={canOpenPilot ? openPilot : undefined} />
       <ValueRow label="Instructor" value={formatInstructorName(booking, instructorName)} />
       <ValueRow label="Length" value={formatLength(booking.endAt - booking.startAt)} />
+      {!isBookedTime && <ValueRow label="Booked for" value={formatInterval(bookedInterval, timeZone)} />}
       {booking.seriesId && <ValueRow label="Repeats" value="Weekly" />}
-      {SCHEDULED_STATUSES.includes(booking.status) && (
+      {SCHEDULED_STATUSES.includes(booking.status) && !isExcused && (
         <ValueRow
           label="Late cancellation after"
           value={upperFirst(formatRelativeTime(getNoticeDeadline(booking, organization), today, timeZone))}

@@ -1,8 +1,8 @@
-import { CANCEL_REASON_LABELS, formatTimeRange, getLocalDate, isHoldingSlots } from '@ramplight/domain';
+import { formatTimeRange, getLocalDate, isHoldingSlots } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useOtherParticipantName } from '../../hooks/useOtherParticipantName';
 import { useNow, useSession } from '../../hooks/useSession';
-import { formatAircraftName, getStatusAppearance } from '../../lib/text/bookingText';
+import { formatAircraftName, getCancelReasonLabel, getStatusAppearance } from '../../lib/text/bookingText';
 import { joinParts } from '../../lib/text/commonText';
 import { DateTile, ListRow, StatusChip } from '../ui';
 
@@ -30,7 +30,7 @@ export function BookingRow({ booking, viewerId, onSelect }) {
       detail={joinParts(
         formatAircraftName(booking, aircraftById),
         otherParticipantName ?? (!booking.cancelReason && 'Solo'),
-        CANCEL_REASON_LABELS[booking.cancelReason],
+        getCancelReasonLabel(booking),
         booking.lateCancel && !booking.lateCancelWaived && 'Late',
       )}
       status={<StatusChip label={label} tone={tone} />}

@@ -1,25 +1,37 @@
-import { formatDateTime, getInitialStatus, getNoticeDeadline, isInsideNoticePeriod } from '@ramplight/domain';
+import {
+  formatDateTime,
+  getInitialStatus,
+  getNoticeDeadline,
+  isInsideNoticePeriod,
+  isLateReschedule,
+} from '@ramplight/domain';
 import { useRuleContext, useSession } from '../../hooks/useSession';
 import { formatCount } from '../../lib/text/commonText';
 import { Hint, Notice } from '../ui';
 
 /** States the approval step and the cancellation deadline before a draft is submitted. */
 export function BookingTerms({ draft, movedBooking }) {
-  const { organization, timeZone } = useSession();
+  const { organization, timeZone, aircraftById } = useSession();
   const ruleContext = useRuleContext();
   const noticePeriod = formatCount(organization.cancelNoticeHours, 'hour');
+  const isLate =
+    movedBooking &&
+    isLateReschedule(
+      { booking: movedBooking, draft, aircraft: aircraftById.get(movedBooking.aircraftId) },
+      ruleContext,
+    );
   const deadlineText = isInsideNoticePeriod(draft, ruleContext)
     ? `This starts within ${noticePeriod}, so cancelling it would be late.`
     : `Cancel by ${formatDateTime(getNoticeDeadline(draft, organization), timeZone)} to avoid a late cancellation.`;
 
   return (
     <>
-      {movedBooking && isInsideNoticePeriod(movedBooking, ruleContext) && (
+      {isLate && (
         <Notice
           tone="warning"
           icon="clock-alert-outline"
           title="This is a late change"
-          detail={`The booking starts within ${noticePeriod}, so the move is marked late.`}
+          detail={`The booking starts within ${noticePeriod}, so moving it to another day is marked late.`}
         />
       )}
       {getInitialStatus(ruleContext) === 'requested' && (

@@ -3,20 +3,27 @@ import {
   CANCEL_REASONS,
   cancellationFormSchema,
   isInsideNoticePeriod,
+  isLateChangeExcused,
   isStaff,
 } from '@ramplight/domain';
+import { useAircraftProblem } from '../../hooks/useAircraftProblem';
 import { useBookingSummary } from '../../hooks/useBookingSummary';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useRuleContext, useSession } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
 import { cancelBooking, getBookingReference } from '../../lib/api/bookings';
+import { AIRCRAFT_PROBLEM_LABELS } from '../../lib/text/bookingText';
 import { formatCount, toOptions } from '../../lib/text/commonText';
 import { ChoiceField, FormSheet, SwitchField, TextField } from '../form';
 import { Card, Notice } from '../ui';
 
 export function CancelSheet({ booking, change, onClose }) {
-  const { organization, member } = useSession();
-  const isLate = isInsideNoticePeriod(booking, useRuleContext());
+  const { organization, member, aircraftById } = useSession();
+  const ruleContext = useRuleContext();
+  const isInsideNotice = isInsideNoticePeriod(booking, ruleContext);
+  const isExcused = isLateChangeExcused(booking, aircraftById.get(booking.aircraftId), ruleContext);
+  const isLate = isInsideNotice && !isExcused;
+  const problem = useAircraftProblem(booking);
   const summary = useBookingSummary(booking);
   const form = useSchemaForm(cancellationFormSchema, {
     reason: null,
@@ -45,6 +52,15 @@ export function CancelSheet({ booking, change, onClose }) {
           icon="clock-alert-outline"
           title="This will be a late cancellation"
           detail={`The notice period is ${formatCount(organization.cancelNoticeHours, 'hour')}.`}
+        />
+      )}
+      {isInsideNotice && isExcused && (
+        <Notice
+          tone="primary"
+          title="The late cancellation is waived"
+          detail={
+            problem ? `The aircraft is ${AIRCRAFT_PROBLEM_LABELS[problem]}.` : 'This request was never confirmed.'
+          }
         />
       )}
       <ChoiceField form={form} name="reason" label="Reason" options={toOptions(CANCEL_REASON_LABELS, CANCEL_REASONS)} />

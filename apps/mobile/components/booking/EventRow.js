@@ -7,9 +7,9 @@ import { Icon, ListRow, Text } from '../ui';
 export function EventRow({ event }) {
   const session = useSession();
   const today = useToday();
-  const actorName = useMemberName(event.actorId);
+  const actorName = useMemberName(event.actorId) ?? (event.actorId && 'Front desk');
   const { icon, color, title } = describeEvent(event, session);
-  const actor = event.actorId === session.member.id ? 'You' : (actorName ?? 'Front desk');
+  const actor = event.actorId === session.member.id ? 'You' : actorName;
 
   return (
     <ListRow

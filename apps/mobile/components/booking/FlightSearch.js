@@ -1,12 +1,12 @@
 import { addDaysToDate, SUGGESTION_DAY_COUNT } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAvailability } from '../../hooks/useAvailability';
+import { useBookableAircraft } from '../../hooks/useBookableAircraft';
 import { useBookingSearch } from '../../hooks/useBookingSearch';
 import { useIsOffline } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
-import { filterBookableAircraft } from '../../lib/bookingDrafts';
 import { SCREEN_PADDING } from '../../theme/tokens';
 import { NoAircraftState } from '../aircraft/NoAircraftState';
 import { Button, IconButton, Inset, PendingContent, Screen } from '../ui';
@@ -17,7 +17,7 @@ import { NextFreeTimes } from './NextFreeTimes';
 import { SearchFilters } from './SearchFilters';
 
 /** The live availability grid with its date strip, filters and suggestions. */
-export function FlightSearch({ title, initialSearch, movedBooking }) {
+export function FlightSearch({ title, initialSearch, movedBooking, notice }) {
   const navigation = useNavigation();
   const { fleet } = useSession();
   const [search, updateSearch] = useBookingSearch(initialSearch);
@@ -28,7 +28,7 @@ export function FlightSearch({ title, initialSearch, movedBooking }) {
     dayCount: SUGGESTION_DAY_COUNT + 1,
     pilotId: memberId,
   });
-  const aircraftList = useMemo(() => filterBookableAircraft(fleet, aircraftFilter), [fleet, aircraftFilter]);
+  const aircraftList = useBookableAircraft(aircraftFilter, movedBooking?.aircraftId);
   const [isChoosingDate, setIsChoosingDate] = useState(false);
   const isOffline = useIsOffline();
   const isReady = !isOffline && Boolean(availability.getBusyIndex(date));
@@ -53,6 +53,7 @@ export function FlightSearch({ title, initialSearch, movedBooking }) {
   }
   const toolbar = (
     <>
+      {notice}
       <DateStrip value={date} onChange={handleDateChange} />
       <SearchFilters search={search} canChangePilot={!movedBooking} onChange={updateSearch} />
     </>
@@ -74,7 +75,7 @@ export function FlightSearch({ title, initialSearch, movedBooking }) {
             search={search}
             availability={availability}
             aircraftList={aircraftList}
-            movedBookingId={movedBooking?.id}
+            movedBooking={movedBooking}
             onSelect={handleSelect}
           />
           {aircraftList.length > 0 && (

@@ -1,13 +1,12 @@
-import { formatTimeRange, getLocalDate } from '@ramplight/domain';
 import { useNow, useSession, useSessionStart } from '../../hooks/useSession';
 import { useSubscription } from '../../hooks/useSubscription';
-import { getStandbyRequestsQuery, leaveStandby } from '../../lib/api/bookings';
-import { formatAircraftName } from '../../lib/text/bookingText';
-import { Card, DateTile, ListRow, RequestButton, Section } from '../ui';
+import { getStandbyRequestsQuery } from '../../lib/api/bookings';
+import { Card, Section } from '../ui';
+import { StandbyRow } from './StandbyRow';
 
 /** The times that the member is waiting for, if any. */
 export function StandbySection() {
-  const { member, timeZone, aircraftById } = useSession();
+  const { member } = useSession();
   const now = useNow();
   const { data } = useSubscription({ requests: getStandbyRequestsQuery(member.id, useSessionStart()) });
   const requests = data?.requests.filter(({ endAt }) => endAt > now) ?? [];
@@ -19,20 +18,7 @@ export function StandbySection() {
     <Section title="On standby">
       <Card isList>
         {requests.map((request) => (
-          <ListRow
-            key={request.id}
-            leading={<DateTile date={getLocalDate(request.startAt, timeZone)} tone="tentative" />}
-            title={formatTimeRange(request, timeZone)}
-            detail={formatAircraftName(request, aircraftById)}
-            trailing={
-              <RequestButton
-                label="Leave"
-                request={leaveStandby}
-                input={{ standbyId: request.id }}
-                successMessage="You're off standby"
-              />
-            }
-          />
+          <StandbyRow key={request.id} request={request} />
         ))}
       </Card>
     </Section>

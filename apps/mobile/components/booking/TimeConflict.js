@@ -1,7 +1,9 @@
 import { getLocalDate } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useSession } from '../../hooks/useSession';
-import { buildSearchFromBooking, filterBookableAircraft } from '../../lib/bookingDrafts';
+import { useBookableAircraft } from '../../hooks/useBookableAircraft';
+import { useRuleContext, useSession } from '../../hooks/useSession';
+import { buildSearchFromBooking } from '../../lib/bookingDrafts';
+import { formatAircraftName } from '../../lib/text/bookingText';
 import { describeError, describeKnownConflict } from '../../lib/text/errorMessages';
 import { InlineActions, Notice, TextButton } from '../ui';
 import { NextFreeTimes } from './NextFreeTimes';
@@ -9,8 +11,11 @@ import { NextFreeTimes } from './NextFreeTimes';
 /** Says why a draft's time does not work, and offers the grid and the next free times. */
 export function TimeConflict({ error, draft, movedBooking, availability, wasFree, isFromGrid, onChange }) {
   const navigation = useNavigation();
-  const { member, timeZone, fleet, aircraftById } = useSession();
+  const { member, timeZone, aircraftById } = useSession();
+  const ruleContext = useRuleContext();
   const aircraft = aircraftById.get(draft.aircraftId);
+  const aircraftList = useBookableAircraft({ type: aircraft?.type }, draft.aircraftId);
+  const swappableBooking = !movedBooking && availability.findSwappableBooking(draft, ruleContext);
   const otherPilotName = draft.memberId === member.id ? null : availability.pilot?.fullName;
 
   const message =
@@ -25,10 +30,25 @@ export function TimeConflict({ error, draft, movedBooking, availability, wasFree
     }
   }
 
+  function openSwap() {
+    navigation.replace('ConfirmBooking', {
+      draft: { ...draft, id: swappableBooking.id },
+      movedBooking: swappableBooking,
+      isFromGrid,
+    });
+  }
+
   return (
     <>
       <Notice role="alert" tone="error" {...message}>
         <InlineActions>
+          {swappableBooking && (
+            <TextButton
+              label={`Swap ${formatAircraftName(swappableBooking, aircraftById)} for this`}
+              color="error"
+              onPress={openSwap}
+            />
+          )}
           <TextButton label="Back to the grid" color="error" onPress={openGrid} />
         </InlineActions>
       </Notice>
@@ -37,7 +57,7 @@ export function TimeConflict({ error, draft, movedBooking, availability, wasFree
           availability={availability}
           firstDate={getLocalDate(draft.startAt, timeZone)}
           durationMs={draft.endAt - draft.startAt}
-          aircraftList={filterBookableAircraft(fleet, { type: aircraft.type })}
+          aircraftList={aircraftList}
           instructorId={draft.instructorId}
           onSelect={onChange}
         />

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { EmptyState, ExpandableList, PendingContent } from '../ui';
 import { AircraftAttentionCard } from './AircraftAttentionCard';
 import { BillingNotSentCard } from './BillingNotSentCard';
+import { MeterDecreaseCard } from './MeterDecreaseCard';
 import { NotCurrentCard } from './NotCurrentCard';
 import { OverdueCard } from './OverdueCard';
 import { RequestsCard } from './RequestsCard';
@@ -14,6 +15,7 @@ const CARD_BY_KIND = {
   grounded: AircraftAttentionCard,
   inspection: AircraftAttentionCard,
   squawks: AircraftAttentionCard,
+  meterDecrease: MeterDecreaseCard,
 };
 
 /** `onLeave` runs before a card opens another screen or sheet. */

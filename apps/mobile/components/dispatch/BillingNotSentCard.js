@@ -1,5 +1,6 @@
 import { useDeliverySummary } from '../../hooks/useDeliverySummary';
 import { RetryBillingButton } from '../billing/RetryBillingButton';
+import { SettleBillingButton } from '../billing/SettleBillingButton';
 import { TextButton } from '../ui';
 import { AttentionCard } from './AttentionCard';
 
@@ -8,6 +9,7 @@ export function BillingNotSentCard({ item: { delivery }, onNavigate }) {
   return (
     <AttentionCard icon="receipt-text-outline" tone="warning" title="Billing not sent" detail={summary}>
       <RetryBillingButton bookingId={delivery.id} />
+      <SettleBillingButton delivery={delivery} />
       <TextButton label="Details" onPress={() => onNavigate('BookingDetail', { bookingId: delivery.id })} />
     </AttentionCard>
   );

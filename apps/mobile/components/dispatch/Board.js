@@ -5,7 +5,7 @@ import { useCallback, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useIsOffline } from '../../hooks/useServices';
-import { useRuleContext, useSession } from '../../hooks/useSession';
+import { useRuleContext, useSession, useToday } from '../../hooks/useSession';
 import { buildBoardRows } from '../../lib/boardRows';
 import { describeKnownConflict } from '../../lib/text/errorMessages';
 import { NoAircraftState } from '../aircraft/NoAircraftState';
@@ -22,6 +22,7 @@ export function Board({ date, boardDay, rowKind, slotWidth, focusAt, onZoom, onA
   const navigation = useNavigation();
   const { timeZone, fleet, instructors } = useSession();
   const ruleContext = useRuleContext();
+  const today = useToday();
   const isOffline = useIsOffline();
   const { bookings, recordLookup, busyIndex } = boardDay;
   const scale = useMemo(() => ({ day: getDayInterval(date, timeZone), slotWidth }), [date, timeZone, slotWidth]);
@@ -31,11 +32,11 @@ export function Board({ date, boardDay, rowKind, slotWidth, focusAt, onZoom, onA
       aircraftId
         ? navigation.navigate('AircraftDetail', { aircraftId })
         : navigation.navigate('MemberDetail', { memberId: instructorId });
-    return buildBoardRows(rowKind, bookings, { fleet, instructors, ...recordLookup }).map((row) => ({
+    return buildBoardRows(rowKind, bookings, { fleet, instructors, today, ...recordLookup }).map((row) => ({
       ...row,
       onPress: () => openResource(row.resources),
     }));
-  }, [rowKind, bookings, fleet, instructors, recordLookup, navigation]);
+  }, [rowKind, bookings, fleet, instructors, today, recordLookup, navigation]);
 
   const { gesture, previewStyle, drag, clearDrag } = useBookingDrag({ rows, scale, isEnabled: !isOffline });
   // Releasing a dragged block must not also count as a tap on it.

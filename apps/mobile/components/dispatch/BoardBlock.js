@@ -1,14 +1,16 @@
 import {
   checkBookingEligibility,
-  formatTime,
+  findAircraftProblem,
   formatTimeRange,
+  getHeldInterval,
   getHobbsTime,
+  getLocalDate,
   isOverdue,
   OPEN_STATUSES,
 } from '@ramplight/domain';
 import { listCurrencyAlerts } from '../../lib/currencyAlerts';
 import { formatAircraftName, getStatusAppearance } from '../../lib/text/bookingText';
-import { abbreviateName, formatElapsed, formatHours, joinParts } from '../../lib/text/commonText';
+import { abbreviateName, formatElapsed, formatHours, formatNearTime, joinParts } from '../../lib/text/commonText';
 import { TimelineBlock } from '../timeline/TimelineBlock';
 
 function describeProgress(booking, now, timeZone) {
@@ -16,7 +18,7 @@ function describeProgress(booking, now, timeZone) {
     return `${formatElapsed(now - booking.endAt)} late`;
   }
   if (booking.status === 'checked_out') {
-    return `Out · due ${formatTime(booking.endAt, timeZone)}`;
+    return `Out · due ${formatNearTime(booking.endAt, getLocalDate(now, timeZone), timeZone)}`;
   }
   if (booking.status === 'completed') {
     return `Done · ${formatHours(booking.aircraftId ? getHobbsTime(booking) : booking.instructorTime)}`;
@@ -24,23 +26,33 @@ function describeProgress(booking, now, timeZone) {
   return booking.status === 'requested' ? 'Requested' : null;
 }
 
-export function BoardBlock({ booking, rowTitle, showsAircraft, scale, recordLookup, now, onAction }) {
+/** Returns the { tone, label } of what needs attention most. With `isStated`, the label is also the block's detail. */
+function findAlert(booking, recordLookup, ruleContext) {
+  if (booking.billingSyncState === 'failed') {
+    return { tone: 'warning', label: 'Billing not sent', isStated: true };
+  }
+  if (findAircraftProblem(booking, recordLookup.aircraftById.get(booking.aircraftId), ruleContext) === 'not_back') {
+    return { tone: 'warning', label: 'Aircraft not back', isStated: true };
+  }
+  return OPEN_STATUSES.includes(booking.status)
+    ? listCurrencyAlerts(checkBookingEligibility(booking, recordLookup))[0]
+    : null;
+}
+
+export function BoardBlock({ booking, rowTitle, showsAircraft, scale, recordLookup, ruleContext, onAction }) {
   const { profilesById, aircraftById, timeZone } = recordLookup;
-  const { label: statusLabel, tone } = getStatusAppearance(booking, now);
+  const { label: statusLabel, tone } = getStatusAppearance(booking, ruleContext.now);
   const pilotName = profilesById.get(booking.memberId).fullName;
   const instructorText = booking.instructorId
     ? abbreviateName(profilesById.get(booking.instructorId).fullName)
     : 'Solo';
   const assignment = showsAircraft ? formatAircraftName(booking, aircraftById) : instructorText;
-  const [alert] = OPEN_STATUSES.includes(booking.status)
-    ? listCurrencyAlerts(checkBookingEligibility(booking, recordLookup))
-    : [];
-  const progress = describeProgress(booking, now, timeZone);
-
+  const alert = findAlert(booking, recordLookup, ruleContext);
+  const progress = alert?.isStated ? alert.label : describeProgress(booking, ruleContext.now, timeZone);
   return (
     <TimelineBlock
       scale={scale}
-      interval={booking}
+      interval={getHeldInterval(booking, ruleContext)}
       tone={tone}
       title={abbreviateName(pilotName)}
       detail={progress ? joinParts(progress, booking.instructorId && assignment) : assignment}

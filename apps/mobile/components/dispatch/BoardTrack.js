@@ -1,4 +1,4 @@
-import { CLOSURE_SCOPES, getEarliestStart, hasOverlap, listBusyIntervals } from '@ramplight/domain';
+import { CLOSURE_SCOPES, getEarliestStart, getHeldInterval, hasOverlap, listBusyIntervals } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
 import { pick, sortBy } from 'es-toolkit';
 import { useRuleContext } from '../../hooks/useSession';
@@ -58,7 +58,7 @@ export function BoardTrack({ row, scale, renderedInterval, busyIndex, recordLook
           scale={scale}
           renderedInterval={renderedInterval}
           isPastShaded={false}
-          busyIntervals={[...blocks, ...row.bookings]}
+          busyIntervals={[...blocks, ...row.bookings.map((booking) => getHeldInterval(booking, ruleContext))]}
           earliestStart={getEarliestStart(ruleContext)}
           durationMs={getDefaultDuration(ruleContext.organization)}
           rowTitle={row.title}
@@ -74,7 +74,7 @@ export function BoardTrack({ row, scale, renderedInterval, busyIndex, recordLook
         />
       ))}
       {sortBy(row.bookings, ['startAt'])
-        .filter((booking) => hasOverlap(booking, renderedInterval))
+        .filter((booking) => hasOverlap(getHeldInterval(booking, ruleContext), renderedInterval))
         .map((booking, index) => (
           <BoardBlock
             key={index}
@@ -83,7 +83,7 @@ export function BoardTrack({ row, scale, renderedInterval, busyIndex, recordLook
             showsAircraft={aircraftId === undefined}
             scale={scale}
             recordLookup={recordLookup}
-            now={ruleContext.now}
+            ruleContext={ruleContext}
             onAction={onAction}
           />
         ))}

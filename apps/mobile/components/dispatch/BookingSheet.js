@@ -10,6 +10,7 @@ import { formatAircraftName, getStatusAppearance } from '../../lib/text/bookingT
 import { joinParts } from '../../lib/text/commonText';
 import { getCheckTitle } from '../../lib/text/eligibilityText';
 import { BillingSection } from '../billing/BillingSection';
+import { AircraftProblemNotice } from '../booking/AircraftProblemNotice';
 import { BookingActionTiles } from '../booking/BookingActionTiles';
 import { PrimaryActionButton } from '../booking/PrimaryActionButton';
 import { Card, MenuRow, Row, Sheet, StatusChip } from '../ui';
@@ -46,6 +47,7 @@ export function BookingSheet({ booking, onAction, onClose }) {
           <StatusChip key={check.key} tone={alertTone} icon="alert-circle" label={getCheckTitle(check)} />
         ))}
       </Row>
+      <AircraftProblemNotice booking={booking} />
       <BookingActionTiles booking={booking} onAction={handleAction} />
       {booking.billingSyncState === 'failed' && <BillingSection booking={booking} />}
       <Card isList>

@@ -1,10 +1,10 @@
 import {
   checkOutFormSchema,
   findAircraftDispatchError,
-  formatDecimal,
+  findDepartureConflict,
   isOverridable,
   isStaff,
-  subtractHours,
+  listMeterDecreases,
 } from '@ramplight/domain';
 import { pick } from 'es-toolkit';
 import { useEffect } from 'react';
@@ -12,26 +12,21 @@ import { useWatch } from 'react-hook-form';
 import { useBookingSummary } from '../../hooks/useBookingSummary';
 import { useFlightReadiness } from '../../hooks/useFlightReadiness';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useNow, useSession, useToday } from '../../hooks/useSession';
+import { useRuleContext, useSession, useSessionStart, useToday } from '../../hooks/useSession';
 import { useStableValue } from '../../hooks/useStableValue';
 import { useSubmit } from '../../hooks/useSubmit';
+import { useSubscription } from '../../hooks/useSubscription';
+import { getUnavailabilitiesQuery } from '../../lib/api/availability';
 import { getBookingReference } from '../../lib/api/bookings';
 import { checkOutBooking } from '../../lib/api/dispatch';
 import { findMissingReadings } from '../../lib/readingErrors';
-import { formatHours, formatRelativeTime } from '../../lib/text/commonText';
+import { formatNearTime, formatRelativeTime } from '../../lib/text/commonText';
 import { SquawkSection } from '../aircraft/SquawkSection';
 import { CheckRow } from '../booking/CheckRow';
-import { FormSheet, NumberField, TextField } from '../form';
-import { Card, ErrorNotice, Notice, Row } from '../ui';
+import { FormSheet, TextField } from '../form';
+import { Card, ErrorNotice, Notice } from '../ui';
 import { AccountNoNotice } from './AccountNoNotice';
-
-function describeGap(reading, lastReading) {
-  if (!Number.isFinite(reading) || reading === lastReading) {
-    return null;
-  }
-  const gapHours = subtractHours(reading, lastReading);
-  return `${formatHours(Math.abs(gapHours))} ${gapHours > 0 ? 'above' : 'below'} its last reading, ${formatDecimal(lastReading)}`;
-}
+import { OutReadingFields } from './OutReadingFields';
 
 function findFieldErrors(values, { aircraft, requiresOverride }) {
   return {
@@ -43,12 +38,12 @@ function findFieldErrors(values, { aircraft, requiresOverride }) {
 export function CheckOutSheet({ booking, change, onClose }) {
   const { member, timeZone, aircraftById } = useSession();
   const today = useToday();
-  const isEarly = useNow() < booking.startAt;
+  const ruleContext = useRuleContext();
+  const isEarly = ruleContext.now < booking.startAt;
+  const unavailabilities = useSubscription({ list: getUnavailabilitiesQuery(useSessionStart()) }).data?.list ?? [];
   const summary = useBookingSummary(booking);
   const { eligibility, pilot } = useFlightReadiness(booking);
   const aircraft = aircraftById.get(booking.aircraftId);
-  const aircraftError =
-    aircraft && aircraft.openBookingId !== booking.id ? findAircraftDispatchError(aircraft, today) : null;
   const isIneligible = eligibility?.isEligible === false;
   const requiresOverride = isIneligible && isStaff(member) && isOverridable(eligibility);
   const problems =
@@ -56,7 +51,12 @@ export function CheckOutSheet({ booking, change, onClose }) {
       ({ result, kind }) => result === 'failed' || (result === 'warning' && kind !== 'night_landings'),
     ) ?? [];
 
-  const defaultValues = { hobbsOut: aircraft?.hobbs ?? null, tachOut: aircraft?.tach ?? null, overrideReason: '' };
+  const defaultValues = {
+    hobbsOut: aircraft?.hobbs ?? null,
+    tachOut: aircraft?.tach ?? null,
+    overrideReason: '',
+    isLowReadingConfirmed: false,
+  };
   const form = useSchemaForm(checkOutFormSchema, defaultValues, (values) =>
     findFieldErrors(values, { aircraft, requiresOverride }),
   );
@@ -66,10 +66,15 @@ export function CheckOutSheet({ booking, change, onClose }) {
     form.resetField('hobbsOut', { defaultValue: meters.hobbsOut });
     form.resetField('tachOut', { defaultValue: meters.tachOut });
   }, [form, meters]);
-  const [hobbsOut, tachOut] = useWatch({ control: form.control, name: ['hobbsOut', 'tachOut'] });
-  const gaps = aircraft
-    ? Object.entries({ Hobbs: describeGap(hobbsOut, aircraft.hobbs), Tach: describeGap(tachOut, aircraft.tach) })
-    : [];
+  const { hobbsOut, tachOut, isLowReadingConfirmed } = useWatch({ control: form.control });
+  const isOutAlready = aircraft?.openBookingId === booking.id;
+  const dispatchError =
+    (aircraft && !isOutAlready && findAircraftDispatchError(aircraft, today, tachOut)) ||
+    findDepartureConflict(booking, unavailabilities, ruleContext);
+  const hasLowReading =
+    Boolean(aircraft) && listMeterDecreases(aircraft, { hobbs: hobbsOut, tach: tachOut }).length > 0;
+  const blockedReason = (dispatchError || (isIneligible && !requiresOverride)) && "Can't be checked out yet";
+  const unconfirmedReason = hasLowReading && !isLowReadingConfirmed && 'Confirm the readings first';
   const submission = useSubmit(checkOutBooking, { successMessage: 'Checked out', onSuccess: onClose });
   const routineLabel = isEarly ? 'Check out early' : 'Check out';
 
@@ -80,7 +85,7 @@ export function CheckOutSheet({ booking, change, onClose }) {
       form={form}
       submission={submission}
       submitLabel={requiresOverride ? 'Override and check out' : routineLabel}
-      disabledReason={aircraftError || (isIneligible && !requiresOverride) ? "Can't be checked out yet" : null}
+      disabledReason={blockedReason || unconfirmedReason || null}
       onSubmit={(values) =>
         submission.submit({
           ...getBookingReference(booking),
@@ -91,7 +96,7 @@ export function CheckOutSheet({ booking, change, onClose }) {
       change={change}
       onClose={onClose}
     >
-      <ErrorNotice error={aircraftError} />
+      <ErrorNotice error={dispatchError} />
       {problems.length > 0 && (
         <Card isList>
           {problems.map((check) => (
@@ -107,16 +112,7 @@ export function CheckOutSheet({ booking, change, onClose }) {
           hint="It goes into the booking's history."
         />
       )}
-      {aircraft && (
-        <Row isEven gap={12}>
-          <NumberField form={form} name="hobbsOut" label="Hobbs out" nextName="tachOut" />
-          <NumberField form={form} name="tachOut" label="Tach out" />
-        </Row>
-      )}
-      {gaps.map(
-        ([meter, gap]) =>
-          gap && <Notice key={meter} tone="warning" icon="counter" title={`${meter} gap`} detail={`This is ${gap}.`} />,
-      )}
+      {aircraft && <OutReadingFields form={form} aircraft={aircraft} />}
       <AccountNoNotice pilot={pilot} />
       <SquawkSection aircraftId={booking.aircraftId} />
       {isEarly && (
@@ -124,6 +120,7 @@ export function CheckOutSheet({ booking, change, onClose }) {
           tone="primary"
           icon="clock-outline"
           title={`This booking starts ${formatRelativeTime(booking.startAt, today, timeZone)}`}
+          detail={`${aircraft?.registration ?? 'The time'} is held from now until ${formatNearTime(booking.endAt, today, timeZone)}.`}
         />
       )}
     </FormSheet>

@@ -1,22 +1,48 @@
-import { correctionFormSchema, READING_FIELDS } from '@ramplight/domain';
+import {
+  correctionFormSchema,
+  formatDecimal,
+  getInheritedCorrections,
+  METERS,
+  READING_FIELDS,
+} from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
-import { pick } from 'es-toolkit';
+import { pick, pickBy } from 'es-toolkit';
 import { useEffect } from 'react';
 import { useBookingSummary } from '../../hooks/useBookingSummary';
+import { useMemberName } from '../../hooks/useMemberName';
 import { useReadingsForm } from '../../hooks/useReadingsForm';
 import { useStableValue } from '../../hooks/useStableValue';
 import { useSubmit } from '../../hooks/useSubmit';
-import { getBookingReference } from '../../lib/api/bookings';
+import { useSubscription } from '../../hooks/useSubscription';
+import { getBookingReference, getNextFlightQuery } from '../../lib/api/bookings';
 import { correctReadings } from '../../lib/api/dispatch';
-import { FormSheet, NumberField } from '../form';
-import { Hint, Row } from '../ui';
+import { METER_LABELS } from '../../lib/text/aircraftText';
+import { FormSheet, NumberField, SwitchField } from '../form';
+import { Card, Hint, Row } from '../ui';
 import { ReadingsFields } from './ReadingsFields';
+
+function describeNextFlight(nextFlight, corrections, pilotName) {
+  const changes = METERS.filter((meter) => `${meter}Out` in corrections).map(
+    (meter) =>
+      `${METER_LABELS[meter]} out ${formatDecimal(nextFlight[`${meter}Out`])} becomes ${formatDecimal(corrections[`${meter}Out`])}.`,
+  );
+  return [`${pilotName ?? 'The next pilot'} left with this flight's readings.`, ...changes].join(' ');
+}
 
 export function CorrectionSheet({ booking, change, onClose }) {
   const navigation = useNavigation();
   const summary = useBookingSummary(booking);
   const storedReadings = useStableValue(pick(booking, READING_FIELDS));
-  const { form, flight, disabledReason } = useReadingsForm(correctionFormSchema, booking, storedReadings);
+  const { form, flight, disabledReason } = useReadingsForm(correctionFormSchema, booking, {
+    ...storedReadings,
+    shouldCorrectNextFlight: true,
+  });
+  const nextFlight = useSubscription({ flights: booking.aircraftId && getNextFlightQuery(booking) }).data?.flights?.[0];
+  const nextPilotName = useMemberName(nextFlight?.memberId);
+  const corrections = nextFlight
+    ? pickBy(getInheritedCorrections({ flight: booking, correctedFlight: flight, nextFlight }), Number.isFinite)
+    : {};
+  const isInherited = Object.keys(corrections).length > 0;
   // After someone else's correction is loaded, the fields that this user has not edited follow it.
   useEffect(
     () => form.reset({ ...form.formState.defaultValues, ...storedReadings }, { keepDirtyValues: true }),
@@ -38,7 +64,13 @@ export function CorrectionSheet({ booking, change, onClose }) {
       submission={submission}
       submitLabel="Save correction"
       disabledReason={disabledReason}
-      onSubmit={(values) => submission.submit({ ...getBookingReference(booking), ...values })}
+      onSubmit={({ shouldCorrectNextFlight, ...values }) =>
+        submission.submit({
+          ...getBookingReference(booking),
+          ...values,
+          nextFlight: isInherited && shouldCorrectNextFlight ? getBookingReference(nextFlight) : null,
+        })
+      }
       change={change}
       onClose={onClose}
     >
@@ -49,7 +81,17 @@ export function CorrectionSheet({ booking, change, onClose }) {
         </Row>
       )}
       <ReadingsFields form={form} flight={flight} />
-      {booking.billingSyncState !== 'none' && (
+      {isInherited && (
+        <Card isList>
+          <SwitchField
+            form={form}
+            name="shouldCorrectNextFlight"
+            label="Also correct the next flight"
+            detail={describeNextFlight(nextFlight, corrections, nextPilotName)}
+          />
+        </Card>
+      )}
+      {['pending', 'sent'].includes(booking.billingSyncState) && (
         <Hint>A correction isn't sent to billing. The booking will show the difference to adjust there.</Hint>
       )}
     </FormSheet>

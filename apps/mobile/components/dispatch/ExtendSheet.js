@@ -1,39 +1,98 @@
-import { formatTime, getFlightDate, getSlotStart, SLOT_MS } from '@ramplight/domain';
-import { range, takeWhile } from 'es-toolkit';
+import {
+  countDaysBetween,
+  formatTime,
+  getFlightDate,
+  getSlotStart,
+  isStaff,
+  LIMITS,
+  SCHEDULED_STATUSES,
+  SLOT_MS,
+} from '@ramplight/domain';
+import { clamp, range, takeWhile } from 'es-toolkit';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAvailability } from '../../hooks/useAvailability';
 import { useBookingSummary } from '../../hooks/useBookingSummary';
-import { useRuleContext, useSession } from '../../hooks/useSession';
-import { getBookingReference } from '../../lib/api/bookings';
+import { useMemberName } from '../../hooks/useMemberName';
+import { useRuleContext, useSession, useToday } from '../../hooks/useSession';
+import { useSubscription } from '../../hooks/useSubscription';
+import { getBookingQuery, getBookingReference } from '../../lib/api/bookings';
 import { extendBooking } from '../../lib/api/dispatch';
-import { formatCount } from '../../lib/text/commonText';
-import { ChoiceChip, ConfirmSheet, Row, Text } from '../ui';
+import { formatAircraftName } from '../../lib/text/bookingText';
+import { formatCount, formatNearTime, formatRelativeTime, joinParts } from '../../lib/text/commonText';
+import { ChoiceChip, ConfirmSheet, Hint, InlineActions, Notice, Row, TextButton } from '../ui';
 
 const MAX_OPTION_COUNT = 8;
+// An extension can add the length of the longest booking, and the options reach into the next day.
+const MAX_DAY_COUNT = LIMITS.maxBookingHours / 24 + 2;
 
-/** Offers the later ends that are free and within the maximum length. */
-export function ExtendSheet({ booking, change, onClose }) {
-  const { organization, timeZone } = useSession();
+/** Names the booking at which an extension stops, and offers to move it. Staff only. */
+function NextBookingNotice({ bookingId, onAction }) {
+  const { timeZone, aircraftById } = useSession();
+  const today = useToday();
+  const booking = useSubscription({ booking: getBookingQuery(bookingId) }).data?.booking;
+  const pilotName = useMemberName(booking?.memberId);
+  if (!booking) {
+    return null;
+  }
+  return (
+    <Notice
+      tone="warning"
+      icon="calendar-clock"
+      title={`The next booking starts ${formatRelativeTime(booking.startAt, today, timeZone)}`}
+      detail={joinParts(pilotName, formatAircraftName(booking, aircraftById))}
+    >
+      {SCHEDULED_STATUSES.includes(booking.status) && (
+        <InlineActions>
+          <TextButton
+            requiresConnection
+            color="warning"
+            label="Move that booking"
+            onPress={() => onAction('reschedule', booking)}
+          />
+        </InlineActions>
+      )}
+    </Notice>
+  );
+}
+
+function describeLimit({ code, details }, member) {
+  if (code !== 'booking_too_long') {
+    return 'Another booking or a block follows.';
+  }
+  return isStaff(member)
+    ? 'It is too far past its time to be extended. Check it in when it is back.'
+    : `A booking can last ${formatCount(details.maxBookingHours, 'hour')}. The front desk can extend it further.`;
+}
+
+/** Offers the later ends that are free and that the member may choose. */
+export function ExtendSheet({ booking, change, onAction, onClose }) {
+  const { member, timeZone } = useSession();
   const ruleContext = useRuleContext();
+  const today = useToday();
   const summary = useBookingSummary(booking);
   const [chosenEnd, setChosenEnd] = useState(null);
+  const dueDate = getFlightDate(booking, timeZone);
   const { findViolation } = useAvailability({
-    firstDate: getFlightDate(booking, timeZone),
-    dayCount: 2,
+    firstDate: dueDate,
+    dayCount: clamp(countDaysBetween(dueDate, today) + 2, 2, MAX_DAY_COUNT),
     pilotId: booking.memberId,
   });
-
   const firstEnd = Math.max(booking.endAt, getSlotStart(ruleContext.now, timeZone)) + SLOT_MS;
-  const isPossible = (endAt) => !findViolation({ ...booking, endAt }, booking, ruleContext);
-  const ends = takeWhile(range(firstEnd, firstEnd + MAX_OPTION_COUNT * SLOT_MS, SLOT_MS), isPossible);
+  const findEndViolation = (endAt) => findViolation({ ...booking, endAt }, booking, ruleContext);
+  const ends = takeWhile(
+    range(firstEnd, firstEnd + MAX_OPTION_COUNT * SLOT_MS, SLOT_MS),
+    (end) => !findEndViolation(end),
+  );
+  const limit = ends.length < MAX_OPTION_COUNT ? findEndViolation(firstEnd + ends.length * SLOT_MS) : null;
+  const nextBookingId = isStaff(member) ? limit?.bookingId : null;
   const endAt = ends.includes(chosenEnd) ? chosenEnd : ends[0];
 
   return (
     <ConfirmSheet
       title="Extend the flight"
       subtitle={summary}
-      confirmLabel={endAt && `Extend to ${formatTime(endAt, timeZone)}`}
+      confirmLabel={endAt && `Extend to ${formatNearTime(endAt, today, timeZone)}`}
       disabledReason={endAt ? null : 'No later time is free'}
       request={extendBooking}
       input={{ ...getBookingReference(booking), endAt }}
@@ -41,7 +100,7 @@ export function ExtendSheet({ booking, change, onClose }) {
       change={change}
       onClose={onClose}
     >
-      {endAt ? (
+      {endAt && (
         <Row role="radiogroup" aria-label="New end">
           {ends.map((end) => (
             <ChoiceChip
@@ -53,12 +112,9 @@ export function ExtendSheet({ booking, change, onClose }) {
             />
           ))}
         </Row>
-      ) : (
-        <Text>
-          Another booking or block follows, or the flight has reached the{' '}
-          {formatCount(organization.maxBookingHours, 'hour')} that a booking can last. Move what follows first.
-        </Text>
       )}
+      {nextBookingId && <NextBookingNotice bookingId={nextBookingId} onAction={onAction} />}
+      {limit && !nextBookingId && <Hint>{describeLimit(limit, member)}</Hint>}
     </ConfirmSheet>
   );
 }

@@ -1,4 +1,4 @@
-import { getDefaultInstructorTime, getHobbsTime, isLongerThanBooking } from '@ramplight/domain';
+import { getBookedHours, getDefaultInstructorTime, HOUR_MS, isLongerThanBooking } from '@ramplight/domain';
 import { useEffect, useState } from 'react';
 import { formatLength } from '../../lib/text/commonText';
 import { NumberField, StepperField, SwitchField } from '../form';
@@ -7,7 +7,7 @@ import { Card, Notice, Row } from '../ui';
 /** The fields that check-in and correction share. Instructor time follows the Hobbs time until someone changes it. */
 export function ReadingsFields({ form, flight }) {
   const [followsHobbs, setFollowsHobbs] = useState(
-    flight.instructorTime === null || flight.instructorTime === getHobbsTime(flight),
+    flight.instructorTime === null || flight.instructorTime === getDefaultInstructorTime(flight),
   );
   const instructorTimeField = flight.instructorId && (
     <NumberField
@@ -25,8 +25,26 @@ export function ReadingsFields({ form, flight }) {
     }
   }, [form, followsHobbs, defaultInstructorTime]);
 
+  const longFlightQuestion = isLongerThanBooking(flight) && (
+    <>
+      <Notice
+        tone="warning"
+        title="That is longer than the booking"
+        detail={`It was booked for ${formatLength(getBookedHours(flight) * HOUR_MS)}. Check for a missing decimal point.`}
+      />
+      <Card isList>
+        <SwitchField form={form} name="isLongFlightConfirmed" label="These readings are correct" />
+      </Card>
+    </>
+  );
+
   if (!flight.aircraftId) {
-    return instructorTimeField;
+    return (
+      <>
+        {instructorTimeField}
+        {longFlightQuestion}
+      </>
+    );
   }
   return (
     <>
@@ -42,18 +60,7 @@ export function ReadingsFields({ form, flight }) {
         <NumberField form={form} name="fuelGal" label="Fuel added (gal)" />
         {instructorTimeField}
       </Row>
-      {isLongerThanBooking(flight) && (
-        <>
-          <Notice
-            tone="warning"
-            title="That is longer than the booking"
-            detail={`It was booked for ${formatLength(flight.endAt - flight.startAt)}. Check for a missing decimal point.`}
-          />
-          <Card isList>
-            <SwitchField form={form} name="isLongFlightConfirmed" label="These readings are correct" />
-          </Card>
-        </>
-      )}
+      {longFlightQuestion}
     </>
   );
 }

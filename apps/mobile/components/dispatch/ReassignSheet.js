@@ -1,61 +1,74 @@
-import { findBookingViolation, listReplacementIds } from '@ramplight/domain';
+import { findBookingViolation, isSamePlacement } from '@ramplight/domain';
 import { useState } from 'react';
 import { useBookingSummary } from '../../hooks/useBookingSummary';
 import { useReplacementData } from '../../hooks/useReplacementData';
-import { useRuleContext } from '../../hooks/useSession';
+import { useRuleContext, useSession } from '../../hooks/useSession';
 import { getBookingReference } from '../../lib/api/bookings';
 import { reassignBooking } from '../../lib/api/dispatch';
+import { listBookingDifferences } from '../../lib/text/bookingText';
 import { toOptions } from '../../lib/text/commonText';
-import { buildReplacementOption } from '../../lib/text/replacementText';
-import { ConfirmSheet, EmptyState, OptionList, PendingContent, SegmentedControl } from '../ui';
+import { buildReplacementOption, listReplacementOptions } from '../../lib/text/replacementText';
+import { ConfirmSheet, EmptyState, Hint, OptionList, PendingContent, SegmentedControl } from '../ui';
 
 const FIELD_OPTIONS = toOptions({ aircraftId: 'Aircraft', instructorId: 'Instructor' });
 
-function listOptions(booking, field, facts, ruleContext) {
-  const options = listReplacementIds({ ...facts, booking, field }, ruleContext).map((id) =>
-    buildReplacementOption(field, id, facts.recordLookup),
+/** Returns the alternatives to the booking's own `field`, given what `draft` has in the other one. */
+function listAlternatives({ booking, draft, field }, facts, ruleContext) {
+  const options = listReplacementOptions(
+    { ...facts, booking: { ...draft, [field]: booking[field] }, field },
+    ruleContext,
   );
   const canGoSolo =
     field === 'instructorId' &&
     booking.instructorId &&
-    !findBookingViolation({ ...booking, instructorId: null }, { ...facts, storedBooking: booking }, ruleContext);
+    !findBookingViolation({ ...draft, instructorId: null }, { ...facts, storedBooking: booking }, ruleContext);
   return canGoSolo ? [...options, { value: null, label: 'None (solo)' }] : options;
 }
 
-/** Offers the aircraft or instructors that are free and that keep the pilot eligible. */
+function buildCurrentOption(booking, field, recordLookup) {
+  const emptyLabel = field === 'aircraftId' ? 'None (ground lesson)' : 'None (solo)';
+  const option = booking[field]
+    ? buildReplacementOption(field, booking[field], recordLookup)
+    : { value: null, label: emptyLabel };
+  return { ...option, detail: 'As booked' };
+}
+
+/** Changes the aircraft, the instructor or both, to ones that are free and that keep the pilot eligible. */
 export function ReassignSheet({ action, booking, change, onClose }) {
+  const session = useSession();
   const ruleContext = useRuleContext();
   const summary = useBookingSummary(booking);
   const subscription = useReplacementData([booking]);
-  const [choice, setChoice] = useState({
-    field: action === 'addInstructor' || !booking.aircraftId ? 'instructorId' : 'aircraftId',
-  });
-  const { field, value } = choice;
-  const options = subscription.data && listOptions(booking, field, subscription.data, ruleContext);
+  const [field, setField] = useState(action === 'addInstructor' || !booking.aircraftId ? 'instructorId' : 'aircraftId');
+  const [choices, setChoices] = useState({});
+  const draft = { ...booking, ...choices };
+  const facts = subscription.data;
+  const alternatives = facts && listAlternatives({ booking, draft, field }, facts, ruleContext);
   const noun = field === 'aircraftId' ? 'aircraft' : 'instructor';
+  const differences = listBookingDifferences(booking, draft, session);
 
   return (
     <ConfirmSheet
       title="Reassign"
       subtitle={summary}
       confirmLabel="Reassign"
-      disabledReason={value === undefined ? `Choose an ${noun}` : null}
+      disabledReason={isSamePlacement(draft, booking) ? `Choose an ${noun}` : null}
       request={reassignBooking}
-      input={{ ...getBookingReference(booking), [field]: value }}
+      input={{ ...getBookingReference(booking), ...choices }}
       successMessage="Reassigned"
       change={change}
       onClose={onClose}
     >
-      <SegmentedControl
-        options={FIELD_OPTIONS}
-        value={field}
-        onChange={(nextField) => setChoice({ field: nextField })}
-      />
-      {!options && <PendingContent source={subscription} shape="rows" isCompact />}
-      {options?.length > 0 && (
-        <OptionList options={options} value={value} onSelect={(id) => setChoice({ field, value: id })} />
+      <SegmentedControl options={FIELD_OPTIONS} value={field} onChange={setField} />
+      {!alternatives && <PendingContent source={subscription} shape="rows" isCompact />}
+      {alternatives?.length > 0 && (
+        <OptionList
+          options={[buildCurrentOption(booking, field, facts.recordLookup), ...alternatives]}
+          value={draft[field]}
+          onSelect={(id) => setChoices({ ...choices, [field]: id })}
+        />
       )}
-      {options?.length === 0 && (
+      {alternatives?.length === 0 && (
         <EmptyState
           isCompact
           icon="calendar-remove-outline"
@@ -63,6 +76,7 @@ export function ReassignSheet({ action, booking, change, onClose }) {
           detail="None is free at this time with the pilot eligible. Reschedule instead."
         />
       )}
+      {differences.length > 0 && <Hint isCentered>{differences.join('\n')}</Hint>}
     </ConfirmSheet>
   );
 }

@@ -1,6 +1,7 @@
 import { useBookingSummary } from '../../hooks/useBookingSummary';
 import { getBookingReference } from '../../lib/api/bookings';
 import { approveBooking, markNoShow, undoCheckOut, waiveLateCancel } from '../../lib/api/dispatch';
+import { describeApproval } from '../../lib/text/bookingText';
 import { ConfirmSheet } from '../ui';
 
 const CONFIRMATIONS = {
@@ -8,12 +9,12 @@ const CONFIRMATIONS = {
     title: 'Approve this request?',
     message: 'The booking is confirmed and the pilot is told.',
     confirmLabel: 'Approve',
-    successMessage: 'Approved',
+    successMessage: describeApproval,
     request: approveBooking,
   },
   undoCheckOut: {
     title: 'Undo the check-out?',
-    message: 'The booking goes back to confirmed, and its out readings are cleared.',
+    message: 'The booking goes back to confirmed at its booked times, and its out readings are cleared.',
     confirmLabel: 'Undo check-out',
     successMessage: 'Check-out undone',
     request: undoCheckOut,

@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { cancelBookings } from '../../lib/api/bookings';
+import { cancelBookings, getBookingReference } from '../../lib/api/bookings';
 import { formatCount } from '../../lib/text/commonText';
 import { BookingList } from '../booking/BookingList';
+import { CancellationProgress } from '../booking/CancellationProgress';
 import { Button, ConfirmSheet, Hint } from '../ui';
 
 const TEXT_BY_FIELD = {
@@ -38,11 +39,12 @@ export function UnmovedBookings({ bookings, field }) {
           confirmLabel={confirmLabel}
           isDestructive
           request={cancelBookings}
-          input={{ bookings: reviewedBookings, reason }}
+          input={{ bookings: reviewedBookings.map(getBookingReference), reason }}
           successMessage="Bookings cancelled"
           onClose={() => setReviewedBookings(null)}
         >
           <BookingList bookings={reviewedBookings} onSelect={null} />
+          <CancellationProgress />
         </ConfirmSheet>
       )}
     </>

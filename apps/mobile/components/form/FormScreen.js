@@ -3,13 +3,14 @@ import { Screen } from '../ui';
 import { DiscardGuard } from './DiscardGuard';
 import { FormSubmit } from './FormSubmit';
 
-/** A screen that is one form. `onSubmit` gets the validated values, and by default submits them as they are. */
+/** A screen that is one form. `onSubmit` gets the validated values, and by default submits them as they are. `progress` goes above the button. */
 export function FormScreen({
   form,
   submission,
   submitLabel,
   submitVariant,
   disabledReason,
+  progress,
   onSubmit,
   children,
   ...screenProps
@@ -27,7 +28,15 @@ export function FormScreen({
   );
 
   return (
-    <Screen footer={footer} {...screenProps}>
+    <Screen
+      footer={
+        <>
+          {progress}
+          {footer}
+        </>
+      }
+      {...screenProps}
+    >
       {children}
       <DiscardGuard isActive={isDirty && !submission.isSubmitting} />
     </Screen>

@@ -1,10 +1,14 @@
 import { formatDecimal, parseDecimal } from '@ramplight/domain';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
+import { Platform } from 'react-native';
 import { InputField } from './InputField';
 
+// The number pads of iOS have no minus sign.
+const SIGNED_KEYBOARD = { keyboardType: Platform.select({ ios: 'numbers-and-punctuation', default: 'numeric' }) };
+
 /** Holds a number in the form: null while empty, and NaN while the text is not a number. */
-export function NumberField({ form, name, isInteger = false, onValueChange, ...fieldProps }) {
+export function NumberField({ form, name, isInteger = false, isSigned = false, onValueChange, ...fieldProps }) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
@@ -26,7 +30,7 @@ export function NumberField({ form, name, isInteger = false, onValueChange, ...f
       ref={ref}
       form={form}
       variant="reading"
-      inputMode={isInteger ? 'numeric' : 'decimal'}
+      {...(isSigned ? SIGNED_KEYBOARD : { inputMode: isInteger ? 'numeric' : 'decimal' })}
       selectTextOnFocus
       value={isTypedTextCurrent ? typedText : formattedText}
       error={fieldState.error}

@@ -1,19 +1,12 @@
-import {
-  formatDateTime,
-  formatInterval,
-  getHobbsTime,
-  HOUR_MS,
-  SLOT_MS,
-  SUGGESTION_DAY_COUNT,
-} from '@ramplight/domain';
+import { formatDateTime, formatInterval, getBookedHours, HOUR_MS, SUGGESTION_DAY_COUNT } from '@ramplight/domain';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useAvailability } from '../../hooks/useAvailability';
+import { useBookableAircraft } from '../../hooks/useBookableAircraft';
 import { useNextFreeTimes } from '../../hooks/useNextFreeTimes';
 import { useIsOffline } from '../../hooks/useServices';
 import { useSession, useToday } from '../../hooks/useSession';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getLastFlightQuery } from '../../lib/api/bookings';
-import { filterBookableAircraft } from '../../lib/bookingDrafts';
 import { formatAircraftName } from '../../lib/text/bookingText';
 import { formatLength, joinParts } from '../../lib/text/commonText';
 import { Card, Icon, IconTile, ListRow, Section } from '../ui';
@@ -21,14 +14,12 @@ import { Card, Icon, IconTile, ListRow, Section } from '../ui';
 /** The next time at which the aircraft, instructor and length of `lastFlight` are all possible. */
 function BookAgainOffer({ lastFlight }) {
   const navigation = useNavigation();
-  const { member, timeZone, fleet, instructors, aircraftById } = useSession();
+  const { organization, member, timeZone, instructors, aircraftById } = useSession();
   const today = useToday();
   const instructor = instructors.find(({ id }) => id === lastFlight.instructorId);
-  // An early check-in shortens a booking, so the length is at least the time that was flown.
-  const flownMs = Math.ceil((getHobbsTime(lastFlight) * HOUR_MS) / SLOT_MS) * SLOT_MS;
-  const durationMs = Math.max(lastFlight.endAt - lastFlight.startAt, flownMs);
+  const durationMs = Math.min(getBookedHours(lastFlight), organization.maxBookingHours) * HOUR_MS;
   const availability = useAvailability({ firstDate: today, dayCount: SUGGESTION_DAY_COUNT, pilotId: member.id });
-  const aircraftList = filterBookableAircraft(fleet, { aircraftId: lastFlight.aircraftId });
+  const aircraftList = useBookableAircraft({ aircraftId: lastFlight.aircraftId });
   const draft = useNextFreeTimes({
     availability,
     firstDate: today,

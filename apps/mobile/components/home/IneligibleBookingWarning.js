@@ -1,8 +1,14 @@
-import { checkBookingEligibility, formatDate, getLocalDate, SCHEDULED_STATUSES } from '@ramplight/domain';
+import {
+  checkBookingEligibility,
+  findActionViolation,
+  formatDate,
+  getLocalDate,
+  SCHEDULED_STATUSES,
+} from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useRecordLookup } from '../../hooks/useRecordLookup';
-import { useSession } from '../../hooks/useSession';
+import { useRuleContext, useSession } from '../../hooks/useSession';
 import { buildDraftFromBooking } from '../../lib/bookingDrafts';
 import { getCheckTitle } from '../../lib/text/eligibilityText';
 import { InlineActions, Notice, TextButton } from '../ui';
@@ -11,12 +17,15 @@ import { InlineActions, Notice, TextButton } from '../ui';
 export function IneligibleBookingWarning({ bookings }) {
   const navigation = useNavigation();
   const { member, profile, timeZone } = useSession();
+  const ruleContext = useRuleContext();
   const recordLookup = useRecordLookup(useMemo(() => [profile], [profile]));
   const failures = bookings
     .filter(({ memberId, status }) => memberId === member.id && SCHEDULED_STATUSES.includes(status))
     .map((booking) => ({
       booking,
-      check: checkBookingEligibility(booking, recordLookup).checks.find(({ result }) => result === 'failed'),
+      check: checkBookingEligibility(booking, recordLookup).checks.find(
+        ({ result, subject }) => result === 'failed' && subject !== 'aircraft',
+      ),
     }))
     .filter(({ check }) => check);
 
@@ -33,15 +42,8 @@ export function IneligibleBookingWarning({ bookings }) {
       title={`You can't fly on ${formatDate(getLocalDate(booking.startAt, timeZone))} as booked`}
       detail={`${getCheckTitle(check)}.${laterText}`}
     >
-      <InlineActions>
-        {check.subject === 'aircraft' ? (
-          <TextButton
-            requiresConnection
-            color="error"
-            label="Choose another aircraft"
-            onPress={() => navigation.navigate('ChooseTime', { movedBooking: booking })}
-          />
-        ) : (
+      {!findActionViolation('reschedule', booking, ruleContext) && (
+        <InlineActions>
           <TextButton
             requiresConnection
             color="error"
@@ -50,8 +52,8 @@ export function IneligibleBookingWarning({ bookings }) {
               navigation.navigate('ConfirmBooking', { draft: buildDraftFromBooking(booking), movedBooking: booking })
             }
           />
-        )}
-      </InlineActions>
+        </InlineActions>
+      )}
     </Notice>
   );
 }

@@ -4,7 +4,7 @@ import { useSubscription } from '../../hooks/useSubscription';
 import { getProfileQuery } from '../../lib/api/members';
 import { formatAircraftName } from '../../lib/text/bookingText';
 import { formatHours } from '../../lib/text/commonText';
-import { EmptyState, Row, StatTile } from '../ui';
+import { Card, EmptyState, Row, StatTile, ValueRow } from '../ui';
 import { BarChart } from './BarChart';
 
 export function MonthlyReport({ report }) {
@@ -13,7 +13,7 @@ export function MonthlyReport({ report }) {
     Object.fromEntries(report.hoursByInstructor.map(({ key }) => [key, getProfileQuery(key)])),
   ).partialData;
 
-  if (report.completedCount + report.cancelledCount + report.noShowCount === 0) {
+  if (report.completedCount + report.cancelledCount + report.noShowCount + report.lateRescheduleCount === 0) {
     return (
       <EmptyState
         icon="chart-bar"
@@ -34,6 +34,9 @@ export function MonthlyReport({ report }) {
         <StatTile label={`Late (${report.waivedCount} waived)`} value={report.lateCancelCount} />
         <StatTile label="No-shows" value={report.noShowCount} />
       </Row>
+      <Card isList>
+        <ValueRow label="Moved to another day late" value={String(report.lateRescheduleCount)} />
+      </Card>
       <BarChart
         title="Hours per aircraft"
         entries={report.hoursByAircraft}

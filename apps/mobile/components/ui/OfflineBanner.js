@@ -1,32 +1,35 @@
 import { useIsOffline } from '../../hooks/useServices';
 import { useSession, useToday } from '../../hooks/useSession';
+import { useOldestUpdate } from '../../hooks/useSubscription';
 import { formatRelativeTime, OFFLINE_MESSAGE } from '../../lib/text/commonText';
 import { InlineActions } from './InlineActions';
 import { Notice } from './Notice';
 import { TextButton } from './TextButton';
 
-/** Says how old the data of `subscription` is while the phone is offline or its listener has failed. */
-export function OfflineBanner({ subscription, style }) {
-  const isOffline = useIsOffline();
+function StaleDataNotice({ isOffline, onRetry, style }) {
   const today = useToday();
   const { timeZone } = useSession();
-
-  if (!subscription.data || (!isOffline && !subscription.error)) {
-    return null;
-  }
+  const updatedAt = useOldestUpdate();
   return (
     <Notice
       tone="neutral"
       icon="cloud-off-outline"
       title={isOffline ? OFFLINE_MESSAGE : "Can't update right now"}
-      detail={`Last updated ${formatRelativeTime(subscription.updatedAt, today, timeZone)}`}
+      detail={`Last updated ${formatRelativeTime(updatedAt, today, timeZone)}`}
       style={style}
     >
       {!isOffline && (
         <InlineActions>
-          <TextButton label="Retry" onPress={subscription.retry} />
+          <TextButton label="Retry" onPress={onRetry} />
         </InlineActions>
       )}
     </Notice>
   );
+}
+
+/** Says how old the screen's data is while the phone is offline or the listener of `subscription` has failed. */
+export function OfflineBanner({ subscription, style }) {
+  const isOffline = useIsOffline();
+  const isStale = Boolean(subscription.data) && (isOffline || Boolean(subscription.error));
+  return isStale && <StaleDataNotice isOffline={isOffline} onRetry={subscription.retry} style={style} />;
 }

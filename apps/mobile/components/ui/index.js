@@ -3,6 +3,7 @@ export { Avatar } from './Avatar';
 export { Button } from './Button';
 export { Card } from './Card';
 export { CardList } from './CardList';
+export { CheckboxRow } from './CheckboxRow';
 export { ChoiceChip } from './ChoiceChip';
 export { ConfirmSheet } from './ConfirmSheet';
 export { DateSheet } from './DateSheet';

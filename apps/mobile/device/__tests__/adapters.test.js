@@ -93,7 +93,7 @@ describe('files', () => {
     expect(await files.pickFile()).toBeNull();
   });
 
-  it('shares a CSV file from the cache record lookup', async () => {
+  it('shares a CSV file from the cache directory', async () => {
     const write = jest.fn();
     File.mockImplementation((recordLookup, name) => ({ uri: `${recordLookup}/${name}`, create: jest.fn(), write }));
 

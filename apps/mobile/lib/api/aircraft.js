@@ -25,6 +25,16 @@ export function getResolvedSquawksQuery(aircraftId) {
   };
 }
 
+/** The latest sign-offs, meter changes and status changes of an aircraft. Staff only. */
+export function getAircraftEventsQuery(aircraftId, maxCount) {
+  return {
+    collectionPath: 'aircraftEvents',
+    filters: [['aircraftId', '==', aircraftId]],
+    order: ['at', 'desc'],
+    maxCount,
+  };
+}
+
 /** Adds an aircraft. Returns { aircraftId }. */
 export const createAircraft = defineOperation('createAircraft');
 
@@ -46,5 +56,5 @@ export const deleteInspection = defineOperation('deleteInspection');
 /** Reports a defect, and optionally grounds the aircraft. */
 export const reportSquawk = defineOperation('reportSquawk');
 
-/** Defers or resolves a squawk. */
+/** Defers or resolves a squawk, or grounds its aircraft. */
 export const updateSquawk = defineOperation('updateSquawk');

@@ -108,6 +108,38 @@ export function getAircraftBookingsQuery(aircraftId, fromAt) {
   };
 }
 
+/** The latest completed flights of an aircraft. Staff only. */
+export function getAircraftFlightsQuery(aircraftId, maxCount) {
+  return {
+    collectionPath: 'bookings',
+    filters: [
+      ['aircraftId', '==', aircraftId],
+      ['status', '==', 'completed'],
+    ],
+    order: ['endAt', 'desc'],
+    maxCount,
+  };
+}
+
+/** A list with the flight that took the aircraft after `booking`. Staff only. */
+export function getNextFlightQuery({ aircraftId, endAt }) {
+  return {
+    collectionPath: 'bookings',
+    filters: [
+      ['aircraftId', '==', aircraftId],
+      ['status', 'in', ['checked_out', 'completed']],
+      ['endAt', '>', endAt],
+    ],
+    order: ['endAt'],
+    maxCount: 1,
+  };
+}
+
+/** A list with the next batch of a member's bulk cancellation. */
+export function getCancellationBatchQuery(memberId) {
+  return { collectionPath: 'cancellationBatches', filters: [['createdBy', '==', memberId]], maxCount: 1 };
+}
+
 /** A member's standby requests that end after `fromAt`. */
 export function getStandbyRequestsQuery(memberId, fromAt) {
   return {
@@ -134,12 +166,8 @@ export const rescheduleBooking = defineOperation('rescheduleBooking');
 /** Cancels a booking, and optionally the rest of its series. */
 export const cancelBooking = defineOperation('cancelBooking');
 
-/** Cancels bookings one after another on the operator's behalf, so late flags are waived. */
-export async function cancelBookings(client, { bookings, reason }) {
-  for (const booking of bookings) {
-    await cancelBooking(client, { ...getBookingReference(booking), reason, shouldWaive: true }, booking.id);
-  }
-}
+/** Cancels bookings on the operator's behalf, so late flags are waived. */
+export const cancelBookings = defineOperation('cancelBookings', { isBulk: true });
 
 /** Returns { occurrences } with the error, if any, that each week would give. */
 export const previewSeries = defineOperation('previewSeries');

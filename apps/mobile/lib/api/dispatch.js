@@ -42,3 +42,6 @@ export const markNoShow = defineOperation('markNoShow');
 
 /** Waives the late flag of a cancelled booking. */
 export const waiveLateCancel = defineOperation('waiveLateCancel');
+
+/** Records whether a booking stays with its aircraft or instructor when the schedule is repaired. */
+export const keepResource = defineOperation('keepResource');

@@ -14,6 +14,9 @@ export function describeDelivery({ state, attemptCount, lastResult }) {
   if (state === 'sent') {
     return { label: 'Sent', tone: 'success', detail: null };
   }
+  if (state === 'settled') {
+    return { label: 'Settled by hand', tone: 'success', detail: null };
+  }
   if (attemptCount === 0) {
     return { label: 'Pending', tone: 'primary', detail: null };
   }
@@ -27,7 +30,7 @@ export function describeDelivery({ state, attemptCount, lastResult }) {
     : { label: 'Billing not sent', tone: 'error', detail };
 }
 
-/** Returns "+0.2 h flight and −0.1 h instruction" for the result of getBillingDifference. */
+/** Returns "+0.2 h flight and −0.1 h instruction" for the result of getBillingAdjustment. */
 export function formatBillingDifference({ hobbsTime, instructorTime }) {
   return Object.entries({ flight: hobbsTime, instruction: instructorTime })
     .filter(([, hours]) => hours !== 0)

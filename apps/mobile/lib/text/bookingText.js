@@ -1,4 +1,4 @@
-import { formatInterval, isOverdue } from '@ramplight/domain';
+import { CANCEL_REASON_LABELS, formatInterval, isOverdue } from '@ramplight/domain';
 
 const STATUS_APPEARANCES = {
   requested: { label: 'Requested', tone: 'tentative', icon: 'clock-outline' },
@@ -13,8 +13,26 @@ const STATUS_APPEARANCES = {
 // The server can be newer than the installed app.
 const UNKNOWN_STATUS_APPEARANCE = { label: 'Updated', tone: 'neutral', icon: 'pencil-outline' };
 
+/** The reasons for which a request ends without having been confirmed. Its status then reads as the reason. */
+const UNANSWERED_REASONS = ['declined', 'expired'];
+
+/** Returns the reason of a cancelled booking, unless its status already states it. */
+export function getCancelReasonLabel({ cancelReason }) {
+  return UNANSWERED_REASONS.includes(cancelReason) ? null : CANCEL_REASON_LABELS[cancelReason];
+}
+
+export function describeApproval({ isExpired }) {
+  return isExpired ? 'Its time has passed, so the request has expired' : 'Approved';
+}
+
+/** By the result of findAircraftProblem. */
+export const AIRCRAFT_PROBLEM_LABELS = { out_of_service: 'out of service', not_back: 'not back yet' };
+
 /** Returns the { label, tone, icon } of a booking's status. */
 export function getStatusAppearance(booking, now) {
+  if (UNANSWERED_REASONS.includes(booking.cancelReason)) {
+    return { ...STATUS_APPEARANCES.cancelled, label: CANCEL_REASON_LABELS[booking.cancelReason] };
+  }
   return STATUS_APPEARANCES[isOverdue(booking, now) ? 'overdue' : booking.status] ?? UNKNOWN_STATUS_APPEARANCE;
 }
 

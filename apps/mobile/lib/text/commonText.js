@@ -1,5 +1,6 @@
 import {
   countDaysBetween,
+  DAY_MS,
   formatDate,
   formatDecimal,
   formatTime,
@@ -42,8 +43,11 @@ export function formatLength(durationMs) {
   return durationMs < HOUR_MS ? `${durationMs / MINUTE_MS} minutes` : formatCount(durationMs / HOUR_MS, 'hour');
 }
 
-/** Returns "11 min" or "2 h 5 min". */
+/** Returns "11 min", "2 h 5 min" or, from two days on, "3 days". */
 export function formatElapsed(durationMs) {
+  if (durationMs >= 2 * DAY_MS) {
+    return formatCount(Math.floor(durationMs / DAY_MS), 'day');
+  }
   const minuteCount = Math.ceil(durationMs / MINUTE_MS);
   return minuteCount < 60 ? `${minuteCount} min` : `${Math.floor(minuteCount / 60)} h ${minuteCount % 60} min`;
 }
@@ -63,10 +67,22 @@ export function formatRelativeTime(instant, today, timeZone) {
   return `${formatRelativeDate(getLocalDate(instant, timeZone), today)}, ${formatTime(instant, timeZone)}`;
 }
 
-/** Returns "Wed 12:00 PM" within the coming week, and "Mar 24, 12:00 PM" after it. */
+export function isSameMonth(firstDate, secondDate) {
+  return firstDate.slice(0, 7) === secondDate.slice(0, 7);
+}
+
+/** Returns "2:30 PM" today, and otherwise "yesterday, 2:30 PM" or "Mar 7, 2:30 PM". */
+export function formatNearTime(instant, today, timeZone) {
+  return getLocalDate(instant, timeZone) === today
+    ? formatTime(instant, timeZone)
+    : formatRelativeTime(instant, today, timeZone);
+}
+
+/** Returns "Wed 12:00 PM" within the coming week and this month, and otherwise "Mar 24, 12:00 PM". */
 export function formatUpcomingTime(instant, today, timeZone) {
   const date = getLocalDate(instant, timeZone);
-  return `${formatDate(date, countDaysBetween(today, date) < 7 ? 'EEE' : 'MMM d,')} ${formatTime(instant, timeZone)}`;
+  const isNear = countDaysBetween(today, date) < 7 && isSameMonth(date, today);
+  return `${formatDate(date, isNear ? 'EEE' : 'MMM d,')} ${formatTime(instant, timeZone)}`;
 }
 
 export function getFirstName(fullName) {

@@ -1,4 +1,5 @@
 import { formatDecimal, LIMITS } from '@ramplight/domain';
+import { METER_LABELS } from './aircraftText';
 import { formatCount } from './commonText';
 import { getFailureTitle } from './eligibilityText';
 import { getEventParticiple } from './eventText';
@@ -18,6 +19,16 @@ const UNAVAILABLE_TITLES = {
   all_flights: 'Closed for weather',
   solo_flights: 'Solo flights are closed for weather',
 };
+
+function describeUnavailableResource({ resource, isOverdue, isDeparture }) {
+  if (isOverdue) {
+    return ["The aircraft isn't back yet", 'Its current flight is overdue. Choose a later time or another aircraft.'];
+  }
+  return [
+    UNAVAILABLE_TITLES[resource] ?? 'That time is unavailable',
+    isDeparture ? "The flight can't leave until that ends or is lifted." : 'Choose another time.',
+  ];
+}
 
 const SAVE_AS_CSV = 'In your spreadsheet, choose Save As, then "CSV UTF-8", and pick that file.';
 
@@ -52,10 +63,7 @@ export const ERROR_MESSAGES = {
   // Booking
   slot_taken: ({ resource }) => ['Slot just taken', `Someone else has booked the ${resource} for this time.`],
   pilot_busy: () => ['You already have a booking then', 'Nobody can hold two bookings at once. Choose another time.'],
-  resource_unavailable: ({ resource }) => [
-    UNAVAILABLE_TITLES[resource] ?? 'That time is unavailable',
-    'Choose another time.',
-  ],
+  resource_unavailable: describeUnavailableResource,
   invalid_time_range: () => ['The end must be after the start', 'Choose a later end.'],
   time_not_on_slot: () => ['Times go in half hours', 'Choose a time on the hour or half hour.'],
   booking_too_long: ({ maxBookingHours }) => [
@@ -79,18 +87,34 @@ export const ERROR_MESSAGES = {
   ],
   bookings_affected: () => ['The bookings have changed', 'Check the list and confirm again.'],
 
+  booking_started: () => ['This booking has already started', 'Ask your instructor or the front desk to move it.'],
+  nothing_to_move: () => ['Nothing to move', 'Change the time, the aircraft or the instructor first.'],
+
   // Dispatch and billing
   no_show_too_early: () => ["It's too early for a no-show", 'Wait until 30 minutes after the start.'],
   aircraft_checked_out: () => ['This aircraft is still checked out', 'Check its current flight in first.'],
-  earlier_booking_open: () => [
+  earlier_booking_open: ({ resource }) => [
     'Another booking comes first',
-    'This aircraft is booked before this flight. Move one of them to leave early.',
+    `${resource === 'participant' ? 'The pilot or the instructor' : 'This aircraft'} is booked before this flight. Move one of them to leave early.`,
+  ],
+  check_out_too_early: () => [
+    "It's too early to check out",
+    `A booking can leave up to ${formatCount(LIMITS.earlyCheckOutHours / 24, 'day')} early. Reschedule it instead.`,
+  ],
+  low_reading_unconfirmed: ({ meter, previousReading }) => [
+    `${METER_LABELS[meter]} is below its last reading, ${formatDecimal(previousReading)}`,
+    'Check the reading and confirm it.',
+  ],
+  next_flight_changed: () => ['The next flight has just changed', 'Nothing was saved. Check it and save again.'],
+  next_flight_below: () => [
+    'The next flight would end before it began',
+    'Correct its in readings first, or save without correcting it.',
   ],
   early_check_out_unconfirmed: () => ["This booking hasn't started yet", 'Confirm that it leaves early.'],
   long_flight_unconfirmed: () => ['That is longer than the booking', 'Check the readings and confirm them.'],
   inspection_overdue: ({ label }) => [
     `${label} inspection is overdue`,
-    "The aircraft can't be checked out until it is signed off.",
+    "The aircraft can't be booked or checked out until it is signed off.",
   ],
   meter_reading_missing: () => ['A reading is missing', 'Enter both Hobbs and tach.'],
   meter_decreased: ({ minimum }) => ["A meter can't go backwards", `Enter ${formatDecimal(minimum)} or more.`],
@@ -116,6 +140,8 @@ export const ERROR_MESSAGES = {
   last_admin: () => ['This is the only admin', 'Make someone else who can sign in an admin first.'],
   member_checked_out: () => ['This member is on a flight', 'Check that flight in first.'],
   inspection_limit: () => ['Too many inspections', `An aircraft can have up to ${LIMITS.inspectionsPerAircraft}.`],
+  duplicate_inspection: ({ label }) => [`${label} is already tracked`, 'Sign that one off, or edit it.'],
+  inspection_above_tach: ({ tach }) => ["That is above the aircraft's tach", `Enter ${formatDecimal(tach)} or less.`],
   grounding_squawk_open: () => ['A squawk still grounds this aircraft', 'Resolve or defer it first.'],
 
   // Invites

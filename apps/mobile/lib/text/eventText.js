@@ -2,17 +2,25 @@ import { CANCEL_REASON_LABELS, formatDateTime, formatTime, getLocalDate } from '
 import { formatAircraftName } from './bookingText';
 import { formatHours, joinParts } from './commonText';
 
-function describeResourceChange({ from, to }, { aircraftById }) {
-  if (from.aircraftId !== to.aircraftId) {
-    return from.aircraftId ? `Aircraft changed from ${formatAircraftName(from, aircraftById)}` : 'Aircraft added';
+function describeAircraftChange({ from, to }, { aircraftById }) {
+  const [fromName, toName] = [from, to].map((placement) => formatAircraftName(placement, aircraftById));
+  return from.aircraftId ? `Aircraft changed from ${fromName} to ${toName}` : `${toName} added`;
+}
+
+function describeInstructorChange({ from, to }, { instructors }) {
+  if (!to.instructorId) {
+    return 'Instructor removed';
   }
-  if (from.instructorId === to.instructorId) {
-    return null;
-  }
-  if (!from.instructorId) {
-    return 'Instructor added';
-  }
-  return to.instructorId ? 'Instructor changed' : 'Instructor removed';
+  const name = instructors.find(({ id }) => id === to.instructorId)?.fullName ?? 'a former instructor';
+  return from.instructorId ? `Instructor changed to ${name}` : `Instructor added: ${name}`;
+}
+
+function describeResourceChange(details, session) {
+  const { from, to } = details;
+  return joinParts(
+    from.aircraftId !== to.aircraftId && describeAircraftChange(details, session),
+    from.instructorId !== to.instructorId && describeInstructorChange(details, session),
+  );
 }
 
 function describeReschedule(details, session) {
@@ -25,6 +33,9 @@ function describeReschedule(details, session) {
 }
 
 function describeCancellation({ reason, isLate, isWaived }) {
+  if (reason === 'expired') {
+    return 'Request expired';
+  }
   return joinParts(isLate && !isWaived ? 'Cancelled late' : 'Cancelled', CANCEL_REASON_LABELS[reason]);
 }
 
@@ -45,7 +56,7 @@ const EVENT_KINDS = {
     icon: 'swap-horizontal',
     color: 'primary',
     participle: 'reassigned',
-    getTitle: (details, session) => describeResourceChange(details, session) ?? 'Reassigned',
+    getTitle: (details, session) => describeResourceChange(details, session) || 'Reassigned',
   },
   cancelled: { icon: 'close-circle', color: 'error', participle: 'cancelled', getTitle: describeCancellation },
   late_cancel_waived: {
@@ -81,6 +92,18 @@ const EVENT_KINDS = {
   },
   checked_in: { icon: 'airplane-landing', color: 'success', participle: 'checked in', getTitle: () => 'Checked in' },
   corrected: { icon: 'counter', color: 'primary', participle: 'corrected', getTitle: describeCorrection },
+  billing_queued: {
+    icon: 'receipt-text-outline',
+    color: 'primary',
+    participle: 'sent to billing',
+    getTitle: () => 'Sent to billing',
+  },
+  billing_settled: {
+    icon: 'receipt-text-check-outline',
+    color: 'success',
+    participle: 'settled by hand',
+    getTitle: () => 'Billing settled by hand',
+  },
   billing_retried: {
     icon: 'receipt-text-outline',
     color: 'primary',

@@ -1,3 +1,13 @@
+import { findReplacementWarning, listReplacementIds } from '@ramplight/domain';
+import { sortBy } from 'es-toolkit';
+import { joinParts } from './commonText';
+import { getCheckTitle } from './eligibilityText';
+
+/** Describes the result of findReplacementWarning. */
+export function describeReplacementWarning({ inspection, check }) {
+  return inspection ? `${inspection.label} falls due first` : getCheckTitle(check);
+}
+
 /** Returns the picker option for an aircraft or instructor id. `field` is aircraftId or instructorId. */
 export function buildReplacementOption(field, id, { aircraftById, profilesById }) {
   if (field === 'instructorId') {
@@ -5,4 +15,16 @@ export function buildReplacementOption(field, id, { aircraftById, profilesById }
   }
   const { registration, type } = aircraftById.get(id);
   return { value: id, label: registration, detail: type };
+}
+
+/** Returns the options that can replace `search.booking[search.field]`. Those with a warning come last and state it. */
+export function listReplacementOptions(search, ruleContext) {
+  const options = listReplacementIds(search, ruleContext).map((id) => {
+    const option = buildReplacementOption(search.field, id, search.recordLookup);
+    const warning = findReplacementWarning(search, id, ruleContext);
+    return warning
+      ? { ...option, detail: joinParts(option.detail, describeReplacementWarning(warning)), detailColor: 'warning' }
+      : option;
+  });
+  return sortBy(options, [({ detailColor }) => (detailColor ? 1 : 0)]);
 }

@@ -1,4 +1,6 @@
 import { formatDecimal, isAdmin } from '@ramplight/domain';
+import { AircraftHistorySection } from '../../components/aircraft/AircraftHistorySection';
+import { AircraftNotices } from '../../components/aircraft/AircraftNotices';
 import { InspectionSection } from '../../components/aircraft/InspectionSection';
 import { ResetMeterSheet } from '../../components/aircraft/ResetMeterSheet';
 import { SquawkRow } from '../../components/aircraft/SquawkRow';
@@ -19,7 +21,8 @@ import {
   StatTile,
   StatusChip,
 } from '../../components/ui';
-import { useNow, useSession, useSessionStart } from '../../hooks/useSession';
+import { useCurrentBlocks } from '../../hooks/useCurrentBlocks';
+import { useNow, useSession, useSessionStart, useToday } from '../../hooks/useSession';
 import { useSheets } from '../../hooks/useSheets';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getResolvedSquawksQuery, returnToService } from '../../lib/api/aircraft';
@@ -33,6 +36,8 @@ export function AircraftDetailScreen({ navigation, route }) {
   const { aircraftId } = route.params;
   const { member, aircraftById } = useSession();
   const now = useNow();
+  const today = useToday();
+  const block = useCurrentBlocks().get(aircraftId);
   const { openSheet, isOpen, closeSheet } = useSheets();
   const subscription = useSubscription({
     bookings: getAircraftBookingsQuery(aircraftId, useSessionStart()),
@@ -65,9 +70,10 @@ export function AircraftDetailScreen({ navigation, route }) {
           leading={<IconTile icon="airplane" />}
           title={aircraft.type}
           detail={joinParts(aircraft.rateCode, aircraft.requiresEndorsement && 'Needs an endorsement')}
-          status={<StatusChip {...getAircraftChip(aircraft)} />}
+          status={<StatusChip {...getAircraftChip(aircraft, today, block)} />}
         />
       </Card>
+      <AircraftNotices aircraft={aircraft} block={block} />
       <Row isEven>
         <StatTile label="Hobbs" value={formatDecimal(aircraft.hobbs)} />
         <StatTile label="Tach" value={formatDecimal(aircraft.tach)} />
@@ -108,6 +114,7 @@ export function AircraftDetailScreen({ navigation, route }) {
           </Card>
         )}
       </Section>
+      <AircraftHistorySection aircraftId={aircraftId} />
       {resolvedSquawks.length > 0 && (
         <Section title="Recently resolved">
           <Card isList>

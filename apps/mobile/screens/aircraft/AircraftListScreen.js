@@ -1,7 +1,8 @@
-import { isAdmin, listInspectionStatuses } from '@ramplight/domain';
+import { isAdmin, isInService, listInspectionStatuses } from '@ramplight/domain';
 import { compact, partition } from 'es-toolkit';
 import { NoAircraftState } from '../../components/aircraft/NoAircraftState';
 import { CardList, IconButton, IconTile, ListRow, Screen, StatusChip, Text } from '../../components/ui';
+import { useCurrentBlocks } from '../../hooks/useCurrentBlocks';
 import { useSession, useToday } from '../../hooks/useSession';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getUnresolvedSquawksQuery } from '../../lib/api/aircraft';
@@ -20,6 +21,7 @@ function listWarnings(aircraft, squawks, today) {
 export function AircraftListScreen({ navigation }) {
   const { member, fleet } = useSession();
   const today = useToday();
+  const blocksByAircraftId = useCurrentBlocks();
   const subscription = useSubscription({ squawks: getUnresolvedSquawksQuery() });
   const [retired, active] = partition(fleet, ({ status }) => status === 'retired');
 
@@ -28,10 +30,10 @@ export function AircraftListScreen({ navigation }) {
       aircraft.status !== 'retired' && listWarnings(aircraft, subscription.data?.squawks ?? [], today).join('\n');
     return (
       <ListRow
-        leading={<IconTile icon="airplane" tone={aircraft.status === 'available' ? 'primary' : 'neutral'} />}
+        leading={<IconTile icon="airplane" tone={isInService(aircraft, today) ? 'primary' : 'neutral'} />}
         title={aircraft.registration}
         detail={aircraft.type}
-        status={<StatusChip {...getAircraftChip(aircraft)} />}
+        status={<StatusChip {...getAircraftChip(aircraft, today, blocksByAircraftId.get(aircraft.id))} />}
         onPress={() => navigation.navigate('AircraftDetail', { aircraftId: aircraft.id })}
       >
         {warningText ? (

@@ -1,9 +1,13 @@
-import { aircraftFormSchema, listAircraftTypes } from '@ramplight/domain';
-import { pick } from 'es-toolkit';
+import { aircraftFormSchema, listAircraftTypes, listMeterDecreases, METERS } from '@ramplight/domain';
+import { pick, pickBy } from 'es-toolkit';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { LowReadingNotice } from '../../components/aircraft/LowReadingNotice';
+import { ResetMeterSheet } from '../../components/aircraft/ResetMeterSheet';
 import { TypeSuggestions } from '../../components/aircraft/TypeSuggestions';
 import { AffectedBookingsSheet } from '../../components/booking/AffectedBookingsSheet';
 import { ChoiceField, FormScreen, NumberField, SwitchField, TextField } from '../../components/form';
-import { Card, Row } from '../../components/ui';
+import { Card, InlineActions, Row, TextButton } from '../../components/ui';
 import { useEditForm } from '../../hooks/useEditForm';
 import { useSession } from '../../hooks/useSession';
 import { useSubmitWithReview } from '../../hooks/useSubmitWithReview';
@@ -31,6 +35,17 @@ export function EditAircraftScreen({ navigation, route }) {
   );
   const knownTypes = listAircraftTypes(fleet.map(({ type }) => type));
 
+  const [isLowReadingConfirmed, setIsLowReadingConfirmed] = useState(false);
+  const [isResettingMeter, setIsResettingMeter] = useState(false);
+  const [hobbs, tach] = useWatch({ control: form.control, name: METERS });
+  const editedReadings = pickBy({ hobbs, tach }, (reading, meter) => reading !== form.openedValues?.[meter]);
+  const decreases = aircraft ? listMeterDecreases(aircraft, editedReadings) : [];
+
+  function handleMeterReset({ meter, reading }) {
+    form.resetField(meter, { defaultValue: reading });
+    form.acknowledgeValues({ [meter]: reading });
+  }
+
   function handleSuccess({ aircraftId }, { changes, openedValues }) {
     if (changes?.status === 'maintenance' && openedValues.status !== 'maintenance') {
       navigation.replace('ReplaceResource', { aircraftId });
@@ -45,7 +60,9 @@ export function EditAircraftScreen({ navigation, route }) {
   });
 
   function handleSubmit({ openedValues, ...values }) {
-    submission.submit(aircraft ? { aircraftId: aircraft.id, changes: values, openedValues } : values);
+    submission.submit(
+      aircraft ? { aircraftId: aircraft.id, changes: values, openedValues, isLowReadingConfirmed } : values,
+    );
   }
 
   return (
@@ -54,6 +71,7 @@ export function EditAircraftScreen({ navigation, route }) {
       form={form}
       submission={submission}
       submitLabel="Save aircraft"
+      disabledReason={decreases.length > 0 && !isLowReadingConfirmed ? 'Confirm the readings first' : null}
       onSubmit={handleSubmit}
     >
       <TextField
@@ -86,6 +104,19 @@ export function EditAircraftScreen({ navigation, route }) {
         <NumberField form={form} name="hobbs" label="Hobbs" nextName="tach" />
         <NumberField form={form} name="tach" label="Tach" />
       </Row>
+      <LowReadingNotice decreases={decreases} isConfirmed={isLowReadingConfirmed} onChange={setIsLowReadingConfirmed}>
+        <InlineActions>
+          <TextButton color="error" label="Replaced it? Reset a meter" onPress={() => setIsResettingMeter(true)} />
+        </InlineActions>
+      </LowReadingNotice>
+      {isResettingMeter && (
+        <ResetMeterSheet
+          aircraft={aircraft}
+          initialValues={pick(decreases[0] ?? {}, ['meter', 'reading'])}
+          onReset={handleMeterReset}
+          onClose={() => setIsResettingMeter(false)}
+        />
+      )}
       <ChoiceField form={form} name="status" label="Status" options={toOptions(AIRCRAFT_STATUS_LABELS)} />
       <Card isList>
         <SwitchField

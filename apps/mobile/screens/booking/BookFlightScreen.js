@@ -1,16 +1,18 @@
 import { FlightSearch } from '../../components/booking/FlightSearch';
-import { useSession } from '../../hooks/useSession';
-import { buildSearchFromBooking } from '../../lib/bookingDrafts';
+import { useSession, useToday } from '../../hooks/useSession';
+import { buildSearchFromBooking, getSameTypeFilter } from '../../lib/bookingDrafts';
 
 /** The Book tab, and the same grid as a pushed screen. */
 export function BookFlightScreen({ route }) {
-  const { timeZone } = useSession();
+  const { timeZone, fleet } = useSession();
+  const today = useToday();
   const { movedBooking, search } = route.params ?? {};
-  return (
-    <FlightSearch
-      title={movedBooking ? 'Reschedule' : 'Book a flight'}
-      movedBooking={movedBooking}
-      initialSearch={search ?? (movedBooking && buildSearchFromBooking(movedBooking, timeZone))}
-    />
-  );
+  if (!movedBooking) {
+    return <FlightSearch title="Book a flight" initialSearch={search} />;
+  }
+  const initialSearch = {
+    ...(search ?? buildSearchFromBooking(movedBooking, timeZone)),
+    aircraftFilter: getSameTypeFilter(movedBooking, fleet, today),
+  };
+  return <FlightSearch title="Reschedule" movedBooking={movedBooking} initialSearch={initialSearch} />;
 }

@@ -1,6 +1,7 @@
 import { formatDate, getLocalDate, isHoldingSlots, isStaff, OPEN_STATUSES } from '@ramplight/domain';
 import { SquawkSection } from '../../components/aircraft/SquawkSection';
 import { BillingSection } from '../../components/billing/BillingSection';
+import { AircraftProblemNotice } from '../../components/booking/AircraftProblemNotice';
 import { BookingActionTiles } from '../../components/booking/BookingActionTiles';
 import { BookingFacts } from '../../components/booking/BookingFacts';
 import { BookingHero } from '../../components/booking/BookingHero';
@@ -34,6 +35,7 @@ export function BookingDetailScreen({ route }) {
       footer={primaryAction && <PrimaryActionButton action={primaryAction} onAction={handleAction} />}
     >
       <BookingHero booking={booking} caption={formatDate(getLocalDate(booking.startAt, timeZone), 'EEEE, MMM d')} />
+      <AircraftProblemNotice booking={booking} />
       <BookingActionTiles booking={booking} onAction={handleAction} />
       {isOpen && booking.participantIds.includes(member.id) && <ReminderPrompt />}
       <BookingFacts booking={booking} />

@@ -1,8 +1,10 @@
-import { getInitialStatus } from '@ramplight/domain';
+import { getInitialStatus, isSamePlacement } from '@ramplight/domain';
 import { SquawkSection } from '../../components/aircraft/SquawkSection';
 import { BookingTerms } from '../../components/booking/BookingTerms';
 import { DraftCard } from '../../components/booking/DraftCard';
 import { EligibilityChecks } from '../../components/booking/EligibilityChecks';
+import { InspectionNotice } from '../../components/booking/InspectionNotice';
+import { MoveSummary } from '../../components/booking/MoveSummary';
 import { TimeConflict } from '../../components/booking/TimeConflict';
 import { Button, PendingContent, Screen, SubmitControls } from '../../components/ui';
 import { useDraftReview } from '../../hooks/useDraftReview';
@@ -20,7 +22,13 @@ const PARTICIPANT_REASONS = {
   invalid_instructor: 'Choose another instructor',
 };
 
-function getDisabledReason({ draft, violation }) {
+function getDisabledReason({ draft, violation }, movedBooking) {
+  if (movedBooking && isSamePlacement(draft, movedBooking)) {
+    return 'Nothing to move';
+  }
+  if (violation?.code === 'inspection_overdue') {
+    return 'Choose another aircraft';
+  }
   if (violation) {
     return PARTICIPANT_REASONS[violation.code] ?? 'Choose another time';
   }
@@ -67,7 +75,7 @@ export function ConfirmBookingScreen({ navigation, route }) {
       error={serverConflict ? null : submission.error}
       change={change}
       label={isReschedule ? 'Move booking' : createLabel}
-      disabledReason={getDisabledReason(review)}
+      disabledReason={getDisabledReason(review, movedBooking)}
       onPress={handleSubmit}
     />
   );
@@ -84,7 +92,9 @@ export function ConfirmBookingScreen({ navigation, route }) {
           onChange={handleChange}
         />
       )}
+      {isReschedule && <MoveSummary booking={movedBooking} draft={draft} />}
       <DraftCard draft={draft} onChange={handleChange} />
+      {draft.aircraftId && <InspectionNotice draft={draft} />}
       {eligibility && (
         <EligibilityChecks
           eligibility={eligibility}

@@ -3,6 +3,7 @@ import { groupBy, unionBy } from 'es-toolkit';
 import { useState } from 'react';
 import { BookFlightButton } from '../../components/booking/BookFlightButton';
 import { BookingRow } from '../../components/booking/BookingRow';
+import { CancelledBookings } from '../../components/booking/CancelledBookings';
 import { StandbySection } from '../../components/booking/StandbySection';
 import { CardList, EmptyState, Inset, PendingContent, Screen, SegmentedControl } from '../../components/ui';
 import { usePagedSubscription } from '../../hooks/usePagedSubscription';
@@ -61,6 +62,7 @@ export function MyScheduleScreen() {
             isUpcoming && (
               <>
                 <StandbySection />
+                <CancelledBookings bookings={current.data.cancelled} viewerId={member.id} />
                 <BookFlightButton />
               </>
             )

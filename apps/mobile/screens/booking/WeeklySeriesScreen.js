@@ -1,4 +1,11 @@
-import { countDaysBetween, formatDate, formatTimeRange, getLastBookableDate, getLocalDate } from '@ramplight/domain';
+import {
+  countDaysBetween,
+  formatDate,
+  formatTimeRange,
+  getInitialStatus,
+  getLastBookableDate,
+  getLocalDate,
+} from '@ramplight/domain';
 import { useForm, useWatch } from 'react-hook-form';
 import { StepperField } from '../../components/form';
 import {
@@ -32,11 +39,11 @@ function getOccurrenceChip(error) {
   return error.code === 'not_eligible' ? { label: 'Not eligible', tone: 'error' } : { label: 'Taken', tone: 'neutral' };
 }
 
-function describeOutcome({ results }) {
+function describeOutcome({ results }, participle) {
   const bookedCount = results.filter(({ error }) => !error).length;
   return bookedCount === results.length
-    ? `${formatCount(bookedCount, 'week')} booked`
-    : `${bookedCount} of ${results.length} weeks booked. The rest were just taken.`;
+    ? `${formatCount(bookedCount, 'week')} ${participle}`
+    : `${bookedCount} of ${results.length} weeks ${participle}. The rest were just taken.`;
 }
 
 /** Previews `params.draft` on the following weeks and books the free ones. */
@@ -44,6 +51,7 @@ export function WeeklySeriesScreen({ route }) {
   const { draft } = route.params;
   const { organization, timeZone, aircraftById } = useSession();
   const ruleContext = useRuleContext();
+  const isRequest = getInitialStatus(ruleContext) === 'requested';
   const finishBooking = useFinishBooking();
   const instructorName = useMemberName(draft.instructorId);
   const firstDate = getLocalDate(draft.startAt, timeZone);
@@ -60,13 +68,16 @@ export function WeeklySeriesScreen({ route }) {
     return firstBooked ? finishBooking(firstBooked) : preview.retry();
   }
 
-  const submission = useSubmit(createSeries, { successMessage: describeOutcome, onSuccess: handleSuccess });
+  const submission = useSubmit(createSeries, {
+    successMessage: (result) => describeOutcome(result, isRequest ? 'requested' : 'booked'),
+    onSuccess: handleSuccess,
+  });
   const footer = occurrences && (
     <>
       <ErrorNotice error={submission.error} />
       <SubmitButton
         submission={submission}
-        label={`Book ${formatCount(weekIndexes.length, 'week')}`}
+        label={`${isRequest ? 'Request' : 'Book'} ${formatCount(weekIndexes.length, 'week')}`}
         disabledReason={weekIndexes.length === 0 ? 'No week is free' : null}
         onPress={() => submission.submit({ ...draft, weekIndexes })}
       />

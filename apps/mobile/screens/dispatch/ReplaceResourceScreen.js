@@ -1,9 +1,20 @@
-import { SCHEDULED_STATUSES } from '@ramplight/domain';
+import { formatDate, SCHEDULED_STATUSES } from '@ramplight/domain';
 import { useState } from 'react';
 import { ReplacementProposals } from '../../components/dispatch/ReplacementProposals';
 import { ReplacementResults } from '../../components/dispatch/ReplacementResults';
-import { Button, EmptyState, PendingScreen, ProgressScreen, Screen, SubmitButton } from '../../components/ui';
-import { useNow, useSessionStart } from '../../hooks/useSession';
+import { listBookingsBefore, NO_RETURN_DATE, ReturnDateQuestion } from '../../components/dispatch/ReturnDateQuestion';
+import {
+  Button,
+  Card,
+  EmptyState,
+  PendingScreen,
+  ProgressScreen,
+  Screen,
+  SubmitButton,
+  ValueRow,
+} from '../../components/ui';
+import { useMemberName } from '../../hooks/useMemberName';
+import { useNow, useSession, useSessionStart } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getAircraftBookingsQuery, getBookingReference, getUpcomingBookingsQuery } from '../../lib/api/bookings';
@@ -12,8 +23,8 @@ import { applyReplacements } from '../../lib/api/dispatch';
 const TITLE = 'Repair the schedule';
 
 /**
- * Proposes a replacement for each booking of `params.aircraftId` or `params.instructorId`, optionally only those in
- * `params.bookingIds`.
+ * Proposes a replacement for each booking of `params.aircraftId` or `params.instructorId`, either those in
+ * `params.bookingIds` or those before the day on which it is back.
  */
 export function ReplaceResourceScreen({ navigation, route }) {
   const { aircraftId, instructorId, bookingIds } = route.params;
@@ -26,6 +37,10 @@ export function ReplaceResourceScreen({ navigation, route }) {
       : getUpcomingBookingsQuery(instructorId, sessionStart),
   });
   const [outcomes, setOutcomes] = useState(null);
+  const aircraft = useSession().aircraftById.get(aircraftId);
+  const instructorName = useMemberName(instructorId);
+  const asksReturnDate = !bookingIds && aircraft?.status !== 'retired';
+  const [returnDate, setReturnDate] = useState(asksReturnDate ? null : NO_RETURN_DATE);
 
   function sendProposals(client, proposals) {
     return applyReplacements(
@@ -46,7 +61,28 @@ export function ReplaceResourceScreen({ navigation, route }) {
     booking.endAt > now &&
     SCHEDULED_STATUSES.includes(booking.status) &&
     (!bookingIds || bookingIds.includes(booking.id));
-  const bookings = subscription.data.bookings.filter(isAffected);
+  const futureBookings = subscription.data.bookings.filter(isAffected);
+  if (!returnDate && futureBookings.length > 0) {
+    return (
+      <Screen title={TITLE} subscription={subscription}>
+        <ReturnDateQuestion
+          name={aircraft?.registration ?? instructorName}
+          bookings={futureBookings}
+          onSelect={setReturnDate}
+        />
+      </Screen>
+    );
+  }
+  const bookings = listBookingsBefore(futureBookings, returnDate);
+  const header = asksReturnDate && futureBookings.length > 0 && (
+    <Card isList>
+      <ValueRow
+        label="Back on"
+        value={returnDate === NO_RETURN_DATE ? 'Not coming back' : formatDate(returnDate)}
+        onPress={() => setReturnDate(null)}
+      />
+    </Card>
+  );
 
   if (submission.isSubmitting) {
     return <ProgressScreen title={TITLE} message="Moving the bookings…" />;
@@ -72,7 +108,7 @@ export function ReplaceResourceScreen({ navigation, route }) {
       <ReplacementResults
         title={TITLE}
         outcomes={outcomes}
-        remainingCount={bookings.length}
+        remainingCount={bookings.filter((booking) => !booking.keptResourceIds.includes(booking[field])).length}
         onReview={() => setOutcomes(null)}
         onDone={navigation.goBack}
       />
@@ -81,6 +117,7 @@ export function ReplaceResourceScreen({ navigation, route }) {
   if (bookings.length === 0) {
     return (
       <Screen title={TITLE} footer={<Button label="Done" onPress={navigation.goBack} />}>
+        {header}
         <EmptyState
           icon="calendar-check-outline"
           tone="success"
@@ -90,5 +127,7 @@ export function ReplaceResourceScreen({ navigation, route }) {
       </Screen>
     );
   }
-  return <ReplacementProposals title={TITLE} bookings={bookings} field={field} submission={submission} />;
+  return (
+    <ReplacementProposals title={TITLE} header={header} bookings={bookings} field={field} submission={submission} />
+  );
 }

@@ -1,18 +1,21 @@
-import { formatDate } from '@ramplight/domain';
+import { formatDate, isExpiredRequest } from '@ramplight/domain';
 import { groupBy } from 'es-toolkit';
 import { StyleSheet } from 'react-native';
 import { BookingRow } from '../../components/booking/BookingRow';
 import { BookingActionSheet } from '../../components/dispatch/BookingActionSheet';
 import { CardList, EmptyState, PendingScreen, RequestButton, Row, Screen, TextButton } from '../../components/ui';
 import { useBookingAction } from '../../hooks/useBookingAction';
+import { useNow } from '../../hooks/useSession';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getBookingReference, getBookingsByStatusQuery } from '../../lib/api/bookings';
 import { approveBooking } from '../../lib/api/dispatch';
+import { describeApproval } from '../../lib/text/bookingText';
 
 const TITLE = 'Requests to approve';
 
 export function RequestsScreen() {
   const subscription = useSubscription({ requested: getBookingsByStatusQuery('requested') });
+  const now = useNow();
   const { startAction, actionSheetProps } = useBookingAction();
 
   function renderRequest(booking) {
@@ -25,7 +28,7 @@ export function RequestsScreen() {
             label="Approve"
             request={approveBooking}
             input={getBookingReference(booking)}
-            successMessage="Approved"
+            successMessage={describeApproval}
           />
           <TextButton
             requiresConnection
@@ -41,7 +44,8 @@ export function RequestsScreen() {
   if (!subscription.data) {
     return <PendingScreen title={TITLE} source={subscription} />;
   }
-  const groups = groupBy(subscription.data.requested, ({ localDates }) => formatDate(localDates[0], 'MMMM'));
+  const requests = subscription.data.requested.filter((booking) => !isExpiredRequest(booking, now));
+  const groups = groupBy(requests, ({ localDates }) => formatDate(localDates[0], 'MMMM'));
   return (
     <Screen title={TITLE} isScrollable={false} subscription={subscription}>
       <CardList

@@ -1,6 +1,7 @@
 import {
   closeForWeatherSchema,
   getClosureSearchRange,
+  getHeldInterval,
   getInstant,
   getSlotStart,
   HOUR_MS,
@@ -8,6 +9,7 @@ import {
 } from '@ramplight/domain';
 import { useWatch } from 'react-hook-form';
 import { BookingList } from '../../components/booking/BookingList';
+import { CancellationProgress } from '../../components/booking/CancellationProgress';
 import { ActiveClosures } from '../../components/dispatch/ActiveClosures';
 import { ChoiceField, FormScreen, IntervalFields, SwitchField, TextField } from '../../components/form';
 import { Card, Hint, PendingContent, Section } from '../../components/ui';
@@ -16,7 +18,7 @@ import { useRuleContext, useSession, useToday } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useSubscription } from '../../hooks/useSubscription';
 import { closeForWeather } from '../../lib/api/availability';
-import { getScheduledBookingsQuery } from '../../lib/api/bookings';
+import { getBookingsByStatusQuery, getScheduledBookingsQuery } from '../../lib/api/bookings';
 import { formatCount, toOptions } from '../../lib/text/commonText';
 
 const SCOPE_OPTIONS = toOptions({ all_flights: 'All flights', solo_flights: 'Solo only' });
@@ -31,7 +33,8 @@ function getDefaultInterval(date, { organization, now }) {
 export function WeatherClosureScreen({ navigation, route }) {
   const { timeZone } = useSession();
   const today = useToday();
-  const defaultInterval = getDefaultInterval(route.params?.date ?? today, useRuleContext());
+  const ruleContext = useRuleContext();
+  const defaultInterval = getDefaultInterval(route.params?.date ?? today, ruleContext);
   const form = useSchemaForm(closeForWeatherSchema, {
     ...defaultInterval,
     scope: 'all_flights',
@@ -40,7 +43,13 @@ export function WeatherClosureScreen({ navigation, route }) {
   });
   const { startAt, endAt, scope, shouldBlock } = useWatch({ control: form.control });
   const closure = { resourceId: scope, startAt, endAt };
-  const subscription = useSubscription({ candidates: getScheduledBookingsQuery(getClosureSearchRange(closure)) });
+  const subscription = useSubscription({
+    candidates: getScheduledBookingsQuery(getClosureSearchRange(closure)),
+    checkedOut: getBookingsByStatusQuery('checked_out'),
+  });
+  const openFlights = (subscription.partialData.checkedOut ?? []).filter((booking) =>
+    isBlockedBy({ ...booking, ...getHeldInterval(booking, ruleContext) }, closure, timeZone),
+  );
   const bookings = subscription.data?.candidates.filter((booking) => isBlockedBy(booking, closure, timeZone));
   const submission = useSubmit(closeForWeather, {
     successMessage: 'Closed for weather',
@@ -54,6 +63,7 @@ export function WeatherClosureScreen({ navigation, route }) {
       title="Weather closure"
       form={form}
       submission={submission}
+      progress={<CancellationProgress />}
       submitVariant="destructive"
       submitLabel={bookings?.length > 0 ? `Cancel ${formatCount(bookings.length, 'flight')}` : 'Block this time'}
       disabledReason={(!bookings && pendingReason) || (hasNoEffect && 'No flights to cancel') || null}
@@ -70,7 +80,18 @@ export function WeatherClosureScreen({ navigation, route }) {
       <Card isList>
         <SwitchField form={form} name="shouldBlock" label="Block new bookings in this time" />
       </Card>
-      <TextField form={form} name="note" label="Note for pilots (optional)" />
+      <TextField
+        form={form}
+        name="note"
+        label="Note for pilots (optional)"
+        hint="It goes into their notification and e-mail."
+      />
+      {openFlights.length > 0 && (
+        <Section title="In the air now">
+          <BookingList bookings={openFlights} />
+          <Hint>These aren't cancelled or told. Open one to reach its pilot.</Hint>
+        </Section>
+      )}
       <Section title="Flights to cancel">
         {!bookings && <PendingContent source={subscription} shape="rows" isCompact />}
         {bookings?.length > 0 && <BookingList bookings={bookings} onSelect={null} />}

@@ -1,4 +1,5 @@
-import { getLocalMinute, OPEN_STATUSES } from '@ramplight/domain';
+import { findAircraftProblem, getLocalMinute } from '@ramplight/domain';
+import { AircraftProblemNotice } from '../../components/booking/AircraftProblemNotice';
 import { BookFlightButton } from '../../components/booking/BookFlightButton';
 import { BookingList } from '../../components/booking/BookingList';
 import { BookAgainSection } from '../../components/home/BookAgainSection';
@@ -7,9 +8,10 @@ import { InAppReminders } from '../../components/home/InAppReminders';
 import { IneligibleBookingWarning } from '../../components/home/IneligibleBookingWarning';
 import { NextFlightHero } from '../../components/home/NextFlightHero';
 import { Card, EmptyState, IconButton, PendingScreen, Screen, Section } from '../../components/ui';
+import { useBookingAction } from '../../hooks/useBookingAction';
 import { useOpenTarget } from '../../hooks/useOpenTarget';
 import { PAGE_SIZE } from '../../hooks/usePagedSubscription';
-import { useNow, useSession } from '../../hooks/useSession';
+import { useRuleContext, useSession } from '../../hooks/useSession';
 import { useSubscription } from '../../hooks/useSubscription';
 import { useUpcomingBookings } from '../../hooks/useUpcomingBookings';
 import { getNotificationsQuery } from '../../lib/api/notifications';
@@ -25,8 +27,9 @@ function getGreeting(localMinute) {
 }
 
 export function HomeScreen({ navigation }) {
-  const { organization, member, timeZone } = useSession();
-  const now = useNow();
+  const { organization, member, timeZone, aircraftById } = useSession();
+  const ruleContext = useRuleContext();
+  const { startAction } = useBookingAction();
   const openTarget = useOpenTarget();
   const subscription = useUpcomingBookings(member.id);
   const notifications = useSubscription({ latest: getNotificationsQuery(member.id, PAGE_SIZE) }).data?.latest ?? [];
@@ -34,7 +37,7 @@ export function HomeScreen({ navigation }) {
 
   const headerProps = {
     overline: organization.name,
-    title: `${getGreeting(getLocalMinute(now, timeZone))}, ${getFirstName(member.fullName)}`,
+    title: `${getGreeting(getLocalMinute(ruleContext.now, timeZone))}, ${getFirstName(member.fullName)}`,
     actions: (
       <IconButton
         icon="bell-outline"
@@ -47,7 +50,10 @@ export function HomeScreen({ navigation }) {
   if (!subscription.data) {
     return <PendingScreen source={subscription} shape="hero" {...headerProps} />;
   }
-  const bookings = subscription.data.upcoming.filter(({ status }) => OPEN_STATUSES.includes(status));
+  const bookings = subscription.data.upcoming;
+  const affectedBooking = bookings.find((booking) =>
+    findAircraftProblem(booking, aircraftById.get(booking.aircraftId), ruleContext),
+  );
   const [nextBooking, ...laterBookings] = bookings.slice(0, NEXT_BOOKING_COUNT);
 
   return (
@@ -65,6 +71,7 @@ export function HomeScreen({ navigation }) {
         </Card>
       )}
       <BookFlightButton />
+      {affectedBooking && <AircraftProblemNotice booking={affectedBooking} showsDate onAction={startAction} />}
       <IneligibleBookingWarning bookings={bookings} />
       <CurrencyWarnings />
       {laterBookings.length > 0 && (

@@ -3,7 +3,7 @@ import { NotificationRow } from '../../components/notifications/NotificationRow'
 import { CardList, EmptyState, PendingScreen, RequestButton, Screen } from '../../components/ui';
 import { usePagedSubscription } from '../../hooks/usePagedSubscription';
 import { useNow, useSession } from '../../hooks/useSession';
-import { getNotificationsQuery, markNotificationsRead } from '../../lib/api/notifications';
+import { getNotificationsQuery, markAllNotificationsRead } from '../../lib/api/notifications';
 
 export function NotificationsScreen() {
   const { member } = useSession();
@@ -14,16 +14,15 @@ export function NotificationsScreen() {
     return <PendingScreen title="Notifications" source={subscription} />;
   }
   const notifications = subscription.data.records;
-  const unread = notifications.filter(({ readAt }) => !readAt);
   return (
     <Screen title="Notifications" isScrollable={false} subscription={subscription}>
       <CardList
         header={
-          unread.length > 0 && (
+          notifications.some(({ readAt }) => !readAt) && (
             <RequestButton
               label="Mark all as read"
-              request={markNotificationsRead}
-              input={{ notifications: unread, readAt: now }}
+              request={markAllNotificationsRead}
+              input={{ memberId: member.id, readAt: now }}
               style={styles.markRead}
             />
           )

@@ -3,10 +3,9 @@ import { pickBy } from 'es-toolkit';
 import { useState } from 'react';
 import {
   CardList,
+  CheckboxRow,
   EmptyState,
   ErrorNotice,
-  Icon,
-  ListRow,
   Notice,
   PendingScreen,
   ProgressScreen,
@@ -68,16 +67,13 @@ export function InviteMembersScreen({ navigation, route }) {
   }
 
   function renderCandidate(member) {
-    const isChecked = isSelected(member);
     return (
-      <ListRow
-        role="checkbox"
-        aria-checked={isChecked}
-        leading={<Icon name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'} size={24} color="primary" />}
+      <CheckboxRow
+        isChecked={isSelected(member)}
         title={member.fullName}
         detail={member.email}
         status={member.invite && <StatusChip {...getAccessChip(member, now)} />}
-        onPress={() => setIsSelectedById({ ...isSelectedById, [member.id]: !isChecked })}
+        onChange={(isChecked) => setIsSelectedById({ ...isSelectedById, [member.id]: isChecked })}
       />
     );
   }

@@ -1,6 +1,7 @@
 import { isAdmin, isInstructor, isInvitable } from '@ramplight/domain';
 import { unionBy } from 'es-toolkit';
 import { BookingList } from '../../components/booking/BookingList';
+import { CancelledBookings } from '../../components/booking/CancelledBookings';
 import { PrivilegeChips } from '../../components/currency/PrivilegeChips';
 import { InviteActions } from '../../components/members/InviteActions';
 import {
@@ -39,7 +40,7 @@ export function MemberDetailScreen({ navigation, route }) {
     profile: getProfileQuery(memberId),
     past: getPastBookingsQuery(memberId, useSessionStart(), PAGE_SIZE),
   });
-  const { upcoming = [], ended = [] } = useUpcomingBookings(memberId).data ?? {};
+  const { upcoming = [], cancelled = [], ended = [] } = useUpcomingBookings(memberId).data ?? {};
 
   if (!subscription.data) {
     return <PendingScreen title="Person" source={subscription} shape="hero" />;
@@ -127,6 +128,7 @@ export function MemberDetailScreen({ navigation, route }) {
           </Card>
         )}
       </Section>
+      <CancelledBookings bookings={cancelled} viewerId={memberId} />
       {recentBookings.length > 0 && (
         <Section title="Recent">
           <BookingList bookings={recentBookings} viewerId={memberId} />

@@ -12,8 +12,13 @@ export function isInService(aircraft, today) {
 }
 
 /** Returns the end of the time that a flight due at `dueAt` holds: for an overdue one, the slot boundary an hour from now. */
-export function getHeldEnd(dueAt, { organization, now }) {
+function getHeldEnd(dueAt, { organization, now }) {
   return now > dueAt ? getNextSlotStart(now + OVERDUE_HOLD_MS, organization.timezone) : dueAt;
+}
+
+/** Returns the time that a booking occupies, which grows while it is overdue. */
+export function getHeldInterval({ status, startAt, endAt }, context) {
+  return { startAt, endAt: status === 'checked_out' ? getHeldEnd(endAt, context) : endAt };
 }
 
 /** Returns the interval for which an overdue flight holds its aircraft, or null. */

@@ -1,10 +1,8 @@
 import { isSameAircraftType } from '../aircraft/identity.js';
-import { findInspectionDueBefore } from '../aircraft/inspections.js';
-import { getBookedHours, sumHours } from '../aircraft/meters.js';
+import { findInspectionBeforeFlight } from '../aircraft/inspectionForecast.js';
 import { checkBookingEligibility } from '../booking/recordLookup.js';
 import { findBookingViolation } from '../booking/violations.js';
-import { getFlightDate } from '../time/slots.js';
-import { indexBusyIntervals, listBusyIntervals, mergeBusyIndexes } from './busyIndex.js';
+import { indexBusyIntervals, mergeBusyIndexes } from './busyIndex.js';
 
 // `field` is the booking field to replace: 'aircraftId' or 'instructorId'.
 
@@ -18,28 +16,18 @@ function isValidReplacement({ booking, field, busyIndex, recordLookup }, replace
   return replacementId !== booking[field] && !findBookingViolation(draft, facts, context);
 }
 
-function sumPlannedHours({ booking, busyIndex }, aircraftId, now) {
-  const earlierBookings = listBusyIntervals(busyIndex, aircraftId, { startAt: now, endAt: booking.startAt }).filter(
-    ({ bookingId }) => bookingId && bookingId !== booking.id,
-  );
-  return sumHours([...earlierBookings, booking].map(getBookedHours));
-}
-
 /**
  * Returns what makes an allowed replacement a poor choice, or null: { inspection } for an aircraft whose inspection the
  * booking would run into, and { check } for an instructor who is not current.
  */
-export function findReplacementWarning(search, replacementId, { now }) {
+export function findReplacementWarning(search, replacementId, context) {
   const { booking, field, recordLookup } = search;
   if (field === 'instructorId') {
     const { checks } = checkBookingEligibility({ ...booking, instructorId: replacementId }, recordLookup);
     const check = checks.find(({ subject, result }) => subject === 'instructor' && result === 'warning');
     return check ? { check } : null;
   }
-  const inspection = findInspectionDueBefore(recordLookup.aircraftById.get(replacementId), {
-    flightDate: getFlightDate(booking, recordLookup.timeZone),
-    plannedHours: sumPlannedHours(search, replacementId, now),
-  });
+  const inspection = findInspectionBeforeFlight({ ...booking, aircraftId: replacementId }, search, context);
   return inspection ? { inspection } : null;
 }
 

@@ -1,5 +1,6 @@
 import { findBlockingInspection } from '../aircraft/inspections.js';
 import { METERS } from '../aircraft/meterDecreases.js';
+import { buildBusyIndex, findConflict } from '../availability/busyIndex.js';
 import { DomainError } from '../errors.js';
 import { SLOT_MS } from '../time/duration.js';
 import { getSlotStart } from '../time/slots.js';
@@ -19,6 +20,20 @@ export function findAircraftDispatchError(aircraft, today, tachOut) {
 /** Returns the booking as its eligibility is checked at `now`. A flight that leaves after its booked end cannot end on the booked date. */
 export function getDepartingFlight(booking, now) {
   return { ...booking, endAt: Math.max(booking.endAt, now) };
+}
+
+/** Returns the error for the block or closure that `booking` would fly into by leaving now, or null. */
+export function findDepartureConflict(booking, unavailabilities, { organization, now }) {
+  const flight = { ...booking, startAt: now, endAt: Math.max(booking.endAt, now + 1) };
+  const busyIndex = buildBusyIndex({ unavailabilities, range: flight, timeZone: organization.timezone });
+  const conflict = findConflict(busyIndex, flight);
+  return (
+    conflict &&
+    new DomainError(conflict.code, 'Flight overlaps an unavailability', {
+      resource: conflict.resource,
+      isDeparture: true,
+    })
+  );
 }
 
 /** Returns the interval from the current slot to the booked start. It is empty unless the check-out is early. */

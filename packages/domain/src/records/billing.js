@@ -5,6 +5,7 @@
  * @property {string} orgId
  * @property {string} memberId
  * @property {?string} aircraftId
+ * @property {?string} flightDate The local date on which the flight began. Null if it was sent in format 1.
  * @property {{ accountNo: string, rateCode: ?string, hobbsTime: number, instructorTime: number }} body
  * @property {string} idempotencyKey
  * @property {string} taskId Each new value enqueues one task.
@@ -16,6 +17,7 @@
  * @property {number} updatedAt
  */
 export const BILLING_DELIVERY_DEFAULTS = {
+  flightDate: null,
   attemptCount: 0,
   lastResult: null,
   hasUnansweredAttempt: false,

@@ -71,7 +71,7 @@ it('refuses Reassign after a change', async () => {
   await school.addAircraft({ registration: 'N734QD', type: 'PA-28' });
   const bookingId = await addLaterBooking();
   await openAction('Reassign');
-  await screen.findByRole('radio');
+  await screen.findAllByRole('radio');
   await pressText('N734QD');
   await assignInstructor(bookingId);
 

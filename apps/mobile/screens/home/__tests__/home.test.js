@@ -1,6 +1,7 @@
-import { HOUR_MS } from '@ramplight/domain';
+import { DAY_MS, HOUR_MS } from '@ramplight/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 import {
   addInstructor,
   closeApp,
@@ -35,7 +36,7 @@ describe('Home', () => {
     await pressLabel('Add Dana Ortiz, free at this time');
     await pressLabel('Move booking');
 
-    expect(await screen.findByText('Rescheduled · Instructor added')).toBeOnTheScreen();
+    expect(await screen.findByText('Rescheduled · Instructor added: Dana Ortiz')).toBeOnTheScreen();
   });
 });
 
@@ -85,6 +86,25 @@ describe('Notifications', () => {
   });
 });
 
+it('marks all notifications as read, beyond the first page', async () => {
+  const { school, aircraft, pilot } = await createSchoolWithPilot();
+  for (const dayOffset of range(1, 23)) {
+    await school.addBooking(school.admin, {
+      memberId: pilot.id,
+      aircraftId: aircraft.id,
+      ...school.getInterval('10:00', '10:30', dayOffset),
+    });
+  }
+  await renderApp(pilot);
+  await pressLabel('Notifications, 20 unread');
+
+  await pressLabel('Mark all as read');
+
+  await waitFor(async () =>
+    expect((await school.listRecords('notifications')).filter(({ readAt }) => readAt)).toHaveLength(22),
+  );
+});
+
 function waitForCacheEntries(names) {
   const expectedKeys = names.map((name) => expect.stringContaining(name));
   return waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual(expect.arrayContaining(expectedKeys)));
@@ -106,6 +126,21 @@ describe('Query cache', () => {
     await renderApp(instructor, { isOffline: true });
 
     expect(await screen.findByText('With Maya Chen')).toBeOnTheScreen();
+  });
+
+  it('dates an offline screen by its oldest part', async () => {
+    const { pilot } = await createSchoolWithBooking();
+    await renderApp(pilot);
+    await waitForCacheEntries(['upcoming', 'checkedOut', '/squawks/']);
+    await closeApp();
+    const squawksKey = (await AsyncStorage.getAllKeys()).find((key) => key.includes('/squawks/'));
+    await AsyncStorage.mergeItem(squawksKey, JSON.stringify({ updatedAt: Date.now() - DAY_MS }));
+    await renderApp(pilot, { isOffline: true });
+
+    await pressText(/^Next flight/);
+
+    await screen.findByText('No open squawks');
+    expect(screen.getByText(/^Last updated yesterday/)).toBeOnTheScreen();
   });
 
   it('offers a restart when a cache entry of the wrong shape breaks the first render', async () => {

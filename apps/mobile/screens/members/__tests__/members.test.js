@@ -19,7 +19,7 @@ describe('People', () => {
     await pressLabel('Save person');
     await pressLabel('Cancel 1 booking and save');
 
-    expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+    expect(await screen.findByText('Cancelled (1)')).toBeOnTheScreen();
   });
 
   it('completes a deletion request', async () => {

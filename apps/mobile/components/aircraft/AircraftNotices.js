@@ -1,0 +1,41 @@
+import { findBlockingInspection } from '@ramplight/domain';
+import { useSession, useToday } from '../../hooks/useSession';
+import { formatMeterDecrease } from '../../lib/text/aircraftText';
+import { formatNearTime } from '../../lib/text/commonText';
+import { describeError } from '../../lib/text/errorMessages';
+import { Notice } from '../ui';
+
+/** What keeps an aircraft from flying now, and its unresolved meter readings. `block` is from useCurrentBlocks. */
+export function AircraftNotices({ aircraft, block }) {
+  const { timeZone } = useSession();
+  const today = useToday();
+  const overdueInspection = aircraft.status === 'available' && findBlockingInspection(aircraft, today);
+  return (
+    <>
+      {overdueInspection && (
+        <Notice
+          tone="error"
+          icon="wrench-clock"
+          {...describeError({ code: 'inspection_overdue', details: overdueInspection })}
+        />
+      )}
+      {block && (
+        <Notice
+          tone="warning"
+          icon="calendar-remove-outline"
+          title={`Blocked until ${formatNearTime(block.endAt, today, timeZone)}`}
+          detail={block.label}
+        />
+      )}
+      {aircraft.meterDecreases.map((decrease, index) => (
+        <Notice
+          key={index}
+          tone="warning"
+          icon="counter"
+          title={formatMeterDecrease(decrease)}
+          detail="Correct the flight with the wrong reading, or edit or reset the meter."
+        />
+      ))}
+    </>
+  );
+}
