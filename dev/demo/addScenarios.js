@@ -45,6 +45,7 @@ export async function addPersonalBookings(
   });
 
   await school.addBooking(maya, {
+    ...lesson,
     aircraftId: aircraftByRegistration.N6158M.id,
     ...school.getInterval('13:00', '15:00', 25),
   });

@@ -1,4 +1,4 @@
-import { formatInterval, isSamePlacement } from '@ramplight/domain';
+import { formatDate, formatTimeRange, getLocalDate, isSamePlacement } from '@ramplight/domain';
 import { useMemberName } from '../../hooks/useMemberName';
 import { useSession } from '../../hooks/useSession';
 import { formatAircraftName } from '../../lib/text/bookingText';
@@ -12,8 +12,12 @@ function PlacementRow({ label, icon, tone, placement }) {
     <ListRow
       accessible
       leading={<IconTile icon={icon} tone={tone} />}
-      title={`${label} ${formatInterval(placement, timeZone)}`}
-      detail={joinParts(formatAircraftName(placement, aircraftById), instructorName ?? 'Solo')}
+      title={`${label} ${formatDate(getLocalDate(placement.startAt, timeZone))}`}
+      detail={joinParts(
+        formatTimeRange(placement, timeZone),
+        formatAircraftName(placement, aircraftById),
+        instructorName ?? 'Solo',
+      )}
     />
   );
 }

@@ -120,5 +120,5 @@ export function ExtendSheet({ booking, change, onAction, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  chip: { flexGrow: 1, minWidth: '23%', paddingHorizontal: 4 },
+  chip: { minWidth: '23%', paddingHorizontal: 4 },
 });

@@ -35,7 +35,7 @@ export function MonthlyReport({ report }) {
         <StatTile label="No-shows" value={report.noShowCount} />
       </Row>
       <Card isList>
-        <ValueRow label="Moved to another day late" value={String(report.lateRescheduleCount)} />
+        <ValueRow label="Late moves to another day" value={String(report.lateRescheduleCount)} />
       </Card>
       <BarChart
         title="Hours per aircraft"
