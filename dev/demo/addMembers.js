@@ -39,7 +39,7 @@ async function addCurrencyRecords(school, { pilots, students, instructors }) {
   const [maya] = pilots;
   const [dana] = instructors;
   const saveOwnItem = (member, item) =>
-    school.callOperation(member, 'saveCurrencyItem', { memberId: member.id, ...item });
+    school.callOperation(member, 'saveCurrencyItem', { memberId: member.id, aircraftClass: 'asel', ...item });
   const endorseMember = (member, aircraftType, dayOffset) =>
     school.callOperation(dana, 'recordEndorsement', {
       memberId: member.id,
@@ -50,12 +50,16 @@ async function addCurrencyRecords(school, { pilots, students, instructors }) {
   await saveOwnItem(maya, { kind: 'night_landings', lastDate: school.getDate(-97), count: 3 });
   await saveOwnItem(maya, { kind: 'night_landings', lastDate: school.getDate(-40), count: 1 });
   await saveOwnItem(maya, { kind: 'day_landings', lastDate: school.getDate(-18), count: 4 });
+  await saveOwnItem(maya, { kind: 'day_landings', lastDate: school.getDate(-30), count: 2, hasTailwheel: true });
+  await saveOwnItem(dana, { kind: 'day_landings', lastDate: school.getDate(-20), count: 3, aircraftClass: 'amel' });
   for (const instructor of instructors) {
     await saveOwnItem(instructor, { kind: 'night_landings', lastDate: school.getDate(-9), count: 3 });
   }
   await endorseMember(students[0], 'Cessna 172', -70);
   await endorseMember(students[1], 'Piper PA-28', -95);
   await endorseMember(pilots[5], 'Cessna 182', -300);
+  await endorseMember(maya, 'Citabria', -200);
+  await endorseMember(pilots[6], 'Piper Seminole', -45);
 
   const definition = { label: "Renter's insurance", validity: 'date', entryRole: 'member', blocksSolo: false };
   const { definitionId } = await school.callOperation(school.admin, 'saveCurrencyDefinition', definition);

@@ -1,4 +1,4 @@
-import { CANCEL_REASONS, DAY_MS, HOUR_MS } from '@ramplight/domain';
+import { CANCEL_REASONS, canFly, DAY_MS, HOUR_MS } from '@ramplight/domain';
 import { completeFlight, runAt } from './flyBooking.js';
 
 const PAST_DAY_OFFSETS = [-33, -26, -19, -12, -6, -4, -2, -1];
@@ -14,7 +14,8 @@ function listDrafts(school, { fleet, pilots, students, instructors }, dayOffset)
     fleet.map((aircraft, aircraftIndex) => {
       const variation = dayNumber * 5 + aircraftIndex * 3 + timeIndex * 7;
       const startAt = school.getInstant(startTime, dayOffset) + ((aircraftIndex % 3) * HOUR_MS) / 2;
-      const isLesson = aircraft.requiresEndorsement || (aircraftIndex + timeIndex + dayNumber) % 3 !== 0;
+      const isLesson =
+        aircraft.requiresEndorsement || !canFly(aircraft) || (aircraftIndex + timeIndex + dayNumber) % 3 !== 0;
       const members = isLesson ? students : pilots;
       return {
         variation,

@@ -14,7 +14,7 @@ import {
 } from './addScenarios.js';
 import { addSchedule } from './addSchedule.js';
 import { checkOutAtStart } from './flyBooking.js';
-import { DEMO_LOGINS, DEMO_PASSWORD, FLEET } from './roster.js';
+import { AIRPORT, DEMO_LOGINS, DEMO_PASSWORD, FLEET, SIMULATOR } from './roster.js';
 
 const GROUNDED_REGISTRATION = 'N6158M';
 
@@ -26,6 +26,7 @@ async function addFleet(school) {
       tach: sumHours([aircraft.hobbs, -208.4]),
     });
   }
+  aircraftByRegistration[SIMULATOR.registration] = await school.addAircraft(SIMULATOR);
   return aircraftByRegistration;
 }
 
@@ -60,6 +61,8 @@ export async function loadDemoSchool() {
     id: 'cedar-ridge',
     timezone: 'America/Denver',
     areRulesReviewed: true,
+    ...AIRPORT,
+    recentExperienceRules: [{ aircraftType: 'Piper Seminole', dayCount: 60 }],
     admin: { ...DEMO_LOGINS.admin, password: DEMO_PASSWORD, billingAccountNo: '10400' },
   });
 

@@ -112,4 +112,36 @@ export const FLEET = [
     annualDays: -250,
     requiresEndorsement: true,
   },
+  {
+    registration: 'N44PA',
+    type: 'Piper Seminole',
+    aircraftClass: 'amel',
+    rateCode: 'PA44-WET',
+    hobbs: 2210.5,
+    hundredHourLeft: 60,
+    annualDays: -100,
+    requiresEndorsement: true,
+  },
+  {
+    registration: 'N5032G',
+    type: 'Citabria',
+    hasTailwheel: true,
+    rateCode: '7ECA-WET',
+    hobbs: 1840.2,
+    hundredHourLeft: 88,
+    annualDays: -170,
+    requiresEndorsement: true,
+  },
 ];
+
+export const SIMULATOR = {
+  registration: 'REDBIRD',
+  type: 'Redbird FMX',
+  aircraftClass: 'simulator',
+  rateCode: 'SIM',
+  hobbs: 640.3,
+  tach: 0,
+};
+
+/** Centennial Airport, near Denver. */
+export const AIRPORT = { latitude: 39.57, longitude: -104.85 };

@@ -28,13 +28,13 @@ test('acceptance 10: a duplicate account number blocks the import until its row 
 });
 
 test('the import asks when day and month cannot be told apart', async ({ app, school }) => {
-  await openFile(app, school, ['Name,Medical expires', 'Maya Chen,05/04/2040']);
+  await openFile(app, school, ['Name,Medical expires', 'Maya Chen,05/04/2030']);
   await expect(app.getButton('Answer the date question')).toBeDisabled();
 
   await app.chooseOption('April 5');
   await app.tapButton('Continue');
 
-  await expect(app.getText('Pilot · Medical through Apr 5, 2040')).toBeVisible();
+  await expect(app.getText('Pilot · Medical through Apr 5, 2030')).toBeVisible();
 });
 
 test('the member export keeps a formula as text', async ({ app, school }) => {

@@ -37,6 +37,8 @@ test("an owner gets from create-organization to a pilot's confirmed booking", as
   })) {
     await adminApp.fillField(label, value);
   }
+  await adminApp.tapButton(/^Class/);
+  await adminApp.chooseOption('Single-engine land');
   await adminApp.tapButton('Save aircraft');
   await adminApp.tapButton(/^Add your people/);
   await adminApp.fillField('Name', 'Maya Chen');

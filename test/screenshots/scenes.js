@@ -58,9 +58,15 @@ export const SCREEN_SCENES = {
   'booking-grounded': { role: 'pilot', steps: [tapTab('Schedule'), tapButton(/N6158M/)] },
   'schedule-past': { role: 'instructor', steps: [tapTab('Schedule'), tapTab('Past')], hasEmptyState: true },
   currency: { role: 'pilot', steps: [tapTab('Currency')], isMain: true, hasEmptyState: true },
-  landings: { role: 'pilot', steps: [tapTab('Currency'), tapButton(/^Day landings/)] },
+  landings: { role: 'pilot', steps: [tapTab('Currency'), tapButton(/^Day landings \(tailwheel/)] },
   more: { role: 'admin', steps: [tapTab('More')] },
   settings: { role: 'pilot', steps: SETTINGS },
+  'currency-classes': { role: 'instructor', steps: [tapTab('Currency')] },
+  'items-to-verify': { role: 'instructor', steps: openFromMore('Items to verify'), hasEmptyState: true },
+  'confirm-tailwheel': {
+    role: 'pilot',
+    steps: [...GRID, tapButton(/^Aircraft/), (app) => app.chooseOption('Any Citabria'), tapFirstButton(/^N5032G free/)],
+  },
   'notification-settings': { role: 'pilot', steps: [...SETTINGS, tapButton(/^Notifications/)] },
   rules: { role: 'pilot', steps: [...SETTINGS, tapButton(/^Booking rules/)] },
   'edit-rules': { role: 'admin', steps: [...SETTINGS, tapButton(/^Booking rules/), tapButton('Edit rules')] },
@@ -95,6 +101,10 @@ export const SCREEN_SCENES = {
   'edit-aircraft-low-reading': {
     role: 'admin',
     steps: [...AIRCRAFT, tapButton('Edit aircraft'), (app) => app.fillField('Tach', '0')],
+  },
+  'edit-aircraft-type': {
+    role: 'admin',
+    steps: [...AIRCRAFT, tapButton('Edit aircraft'), (app) => app.fillField('Type', 'Skyhawk')],
   },
   'aircraft-grounded': { role: 'admin', steps: [tapTab('Aircraft'), tapButton(/^N6158M/)] },
   'aircraft-history': { role: 'admin', steps: [...AIRCRAFT, tapButton('See all')] },
@@ -160,6 +170,14 @@ export const SHEET_SCENES = {
   'sheet-add-medical': {
     role: 'pilot',
     steps: [tapTab('Currency'), tapButton('Add an item'), tapButton('Medical'), tapButton(/^Work it out/)],
+  },
+  'sheet-add-landings': {
+    role: 'pilot',
+    steps: [tapTab('Currency'), tapButton('Add an item'), tapButton('Day landings')],
+  },
+  'sheet-endorsement': {
+    role: 'instructor',
+    steps: [...openFromMore('Students and pilots'), tapButton(/^Lee Kim/), tapButton(/^Cessna 172 endorsement/)],
   },
   'sheet-weekly-block': { role: 'instructor', steps: [...openFromMore('My availability'), tapButton(/^Tue, Thu/)] },
   'sheet-pilot': { role: 'dispatcher', steps: [tapTab('Book'), tapButton(/^Pilot/)] },

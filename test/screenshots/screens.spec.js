@@ -248,3 +248,16 @@ test('edit-aircraft-conflict: content', async ({ page }) => {
   await expect(app.getButton('Use theirs')).toBeVisible();
   await captureState(page, 'edit-aircraft-conflict.content');
 });
+
+test('fleet-classes: content', async ({ page }) => {
+  const { school, credentials } = await createEmptySchool('admin');
+  await school.addAircraft({ aircraftClass: null });
+  await school.addAircraft({ registration: 'N44PA', type: 'Piper Seminole', aircraftClass: null });
+  const steps = [
+    (app) => app.tapButton(/^Set your fleet's classes/),
+    (app) => app.tapButton(/^N172SP/),
+    (app) => app.chooseOption('Single-engine land'),
+  ];
+  await openScene(page, { role: 'admin', steps }, { credentials });
+  await captureState(page, 'fleet-classes.content');
+});

@@ -9,6 +9,7 @@ import { enqueueDelivery } from './billing/enqueueDelivery.js';
 import { reconcileDeliveries } from './billing/reconcileDeliveries.js';
 import { resumeCancellations } from './bookings/bulkCancellation.js';
 import { expireRequests } from './bookings/expireRequests.js';
+import { classifyLandings } from './currency/classifyLandings.js';
 import { runCurrencyJob } from './currency/runCurrencyJob.js';
 import { toRecord } from './firestore/records.js';
 import { serveLink } from './links/serveLink.js';
@@ -67,8 +68,11 @@ export const handleBookingUpdated = onDocumentUpdated(
 );
 
 export const handleAircraftUpdated = onDocumentUpdated(
-  { document: 'organizations/{orgId}/aircraft/{aircraftId}', retry: true },
-  (event) => notifyStandbyAfterReturnToService(createServices(), getDocumentChange(event)),
+  { document: 'organizations/{orgId}/aircraft/{aircraftId}', retry: true, timeoutSeconds: 540 },
+  async (event) => {
+    await notifyStandbyAfterReturnToService(createServices(), getDocumentChange(event));
+    await classifyLandings(createServices(), getDocumentChange(event));
+  },
 );
 
 export const handleUnavailabilityWritten = onDocumentWritten(

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addDaysToDate, getInstant, getLocalDate } from '@ramplight/domain';
+import { refreshOrganizationCurrency } from '../src/currency/refreshOrganizationCurrency.js';
 import {
   findRecord,
   getCollection,
@@ -72,6 +73,11 @@ export class School {
     });
   }
 
+  /** Runs this organization's part of the daily job. */
+  async runCurrencyJob() {
+    await refreshOrganizationCurrency(await this.loadContext());
+  }
+
   readRecord(collectionPath, id) {
     return findRecord(this.context, collectionPath, id);
   }
@@ -120,6 +126,8 @@ export class School {
       type: 'Cessna 172',
       rateCode: 'C172-WET',
       status: 'available',
+      aircraftClass: 'asel',
+      hasTailwheel: false,
       requiresEndorsement: false,
       hobbs: 1200,
       tach: 980,

@@ -6,6 +6,7 @@ import { getStoppedDeliveriesQuery } from '../lib/api/billing';
 import { getBookingsByStatusQuery, getScheduledBookingsQuery } from '../lib/api/bookings';
 import { getProfilesQuery } from '../lib/api/members';
 import { groupUpcomingByAircraft, listAttentionItems } from '../lib/attentionItems';
+import { listUnverifiedItems } from '../lib/currencyRecords';
 import { useRecordLookup } from './useRecordLookup';
 import { useNow, useSession, useToday } from './useSession';
 import { useSubscription } from './useSubscription';
@@ -17,7 +18,8 @@ const CURRENCY_LOOKAHEAD_DAYS = 2;
  * today and the next two days, and aircraft against the next 14.
  */
 export function useAttention() {
-  const { fleet, timeZone } = useSession();
+  const session = useSession();
+  const { organization, fleet, timeZone } = session;
   const now = useNow();
   const today = useToday();
   const subscription = useSubscription({
@@ -33,6 +35,12 @@ export function useAttention() {
   const freeBusyByDate = useSubscription(getFreeBusyQueries(listDates(today, SUGGESTION_DAY_COUNT))).partialData;
   const recordLookup = useRecordLookup(subscription.data?.profiles);
 
+  const profiles = organization.requiresVerification ? subscription.data?.profiles : null;
+  const unverifiedCount = useMemo(
+    () => listUnverifiedItems(profiles ?? [], session, today).length,
+    [profiles, session, today],
+  );
+
   const data = useMemo(() => {
     if (!subscription.data) {
       return undefined;
@@ -40,9 +48,17 @@ export function useAttention() {
     const upcomingByAircraft = groupUpcomingByAircraft(Object.values(freeBusyByDate), now);
     return {
       checkedOut: subscription.data.checkedOut,
-      items: listAttentionItems({ ...subscription.data, upcomingByAircraft, fleet, recordLookup, now, today }),
+      items: listAttentionItems({
+        ...subscription.data,
+        upcomingByAircraft,
+        unverifiedCount,
+        fleet,
+        recordLookup,
+        now,
+        today,
+      }),
     };
-  }, [subscription.data, freeBusyByDate, fleet, recordLookup, now, today]);
+  }, [subscription.data, freeBusyByDate, unverifiedCount, fleet, recordLookup, now, today]);
 
   return { ...subscription, data };
 }

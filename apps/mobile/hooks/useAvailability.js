@@ -4,6 +4,7 @@ import {
   findBookingViolation,
   findConflict,
   getDayInterval,
+  isInstructorOrStaff,
   isSamePlacement,
   isStaff,
   listDates,
@@ -22,9 +23,9 @@ import { useSubscription } from './useSubscription';
 /**
  * Subscribes to the busy times of `dayCount` dates from `firstDate`, with one listener a date, so that moving by a day
  * reads one document. `getBusyIndex(date)` returns undefined until that date has loaded. `pilotId` adds that member's
- * profile as `pilot`, and their bookings where the caller may read them.
+ * profile as `pilot`, and their bookings where the caller may read them. So does `instructorId` add a profile.
  */
-export function useAvailability({ firstDate, dayCount, pilotId }) {
+export function useAvailability({ firstDate, dayCount, pilotId, instructorId }) {
   const { member, timeZone } = useSession();
   const sessionStart = useSessionStart();
   const canReadBookings = pilotId === member.id || (pilotId && isStaff(member));
@@ -36,7 +37,10 @@ export function useAvailability({ firstDate, dayCount, pilotId }) {
   const days = useSubscription(getFreeBusyQueries(listDates(firstDate, dayCount)));
 
   const pilot = base.data?.pilot;
-  const recordLookup = useRecordLookup(useMemo(() => compact([pilot]), [pilot]));
+  const instructor = useSubscription({
+    profile: instructorId && isInstructorOrStaff(member) ? getProfileQuery(instructorId) : null,
+  }).data?.profile;
+  const recordLookup = useRecordLookup(useMemo(() => compact([pilot, instructor]), [pilot, instructor]));
 
   return useMemo(() => {
     const isDateLoaded = (date) => Boolean(base.data) && days.partialData[date] !== undefined;
@@ -87,7 +91,7 @@ export function useAvailability({ firstDate, dayCount, pilotId }) {
       isDateLoaded,
       getBusyIndex,
       recordLookup,
-      findDraftConflict: (draft) => findConflict(getIntervalBusyIndex(draft), draft),
+      findDraftConflict: (draft) => findConflict(getIntervalBusyIndex(draft), draft, recordLookup.aircraftById),
       getIntervalBusyIndex,
       findViolation,
       findSwappableBooking,

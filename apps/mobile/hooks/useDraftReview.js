@@ -27,6 +27,7 @@ export function useDraftReview(chosenDraft, { movedBooking, isFrozen }) {
     firstDate: getLocalDate(chosenDraft.startAt, timeZone),
     dayCount: SUGGESTION_DAY_COUNT,
     pilotId: chosenDraft.memberId,
+    instructorId: chosenDraft.instructorId,
   });
   // While a request is unanswered, the conflict that appears may be the caller's own new booking.
   const findViolation = (draft) => (isFrozen ? null : availability.findViolation(draft, movedBooking, ruleContext));

@@ -4,7 +4,7 @@ import { useRuleContext, useSession } from './useSession';
 
 /** Returns the drafts of findNextFreeTimes from `firstDate` on, or undefined while a date that could add one is loading. */
 export function useNextFreeTimes({ availability, firstDate, durationMs, aircraftList, instructorId, maxCount }) {
-  const { currencyDefinitions } = useSession();
+  const { instructors, currencyDefinitions } = useSession();
   const ruleContext = useRuleContext();
   const { pilot, getBusyIndex, isDateLoaded } = availability;
 
@@ -12,7 +12,7 @@ export function useNextFreeTimes({ availability, firstDate, durationMs, aircraft
     return undefined;
   }
   const dates = takeWhile(listDates(firstDate, SUGGESTION_DAY_COUNT), isDateLoaded);
-  const instructor = instructorId && { id: instructorId };
+  const instructor = instructors.find(({ id }) => id === instructorId);
   const drafts = findNextFreeTimes(
     { dates, getBusyIndex, durationMs, aircraftList, pilot, instructor, currencyDefinitions, maxCount },
     ruleContext,

@@ -4,10 +4,16 @@ import { useSession } from './useSession';
 
 /** Returns the record lookup that resolves a booking's ids for the domain's rules. `profiles` can be undefined while it loads. */
 export function useRecordLookup(profiles) {
-  const { fleet, instructors, currencyDefinitions, timeZone } = useSession();
+  const { fleet, instructors, currencyDefinitions, organization } = useSession();
   return useMemo(
     () =>
-      buildRecordLookup({ aircraftList: fleet, profiles: profiles ?? [], instructors, currencyDefinitions, timeZone }),
-    [fleet, profiles, instructors, currencyDefinitions, timeZone],
+      buildRecordLookup({
+        aircraftList: fleet,
+        profiles: profiles ?? [],
+        instructors,
+        currencyDefinitions,
+        organization,
+      }),
+    [fleet, profiles, instructors, currencyDefinitions, organization],
   );
 }

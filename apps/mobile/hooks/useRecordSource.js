@@ -10,10 +10,13 @@ export function useRecordSource(record) {
   if (!record) {
     return null;
   }
-  if (record.bookingId) {
+  if (record.isFromFlight) {
     return 'From check-in';
   }
-  const author = record.enteredBy === member.id ? 'you' : (authorName ?? 'the front desk');
+  const author =
+    record.enteredBy === member.id
+      ? 'you'
+      : (authorName ?? (record.isEnteredByInstructor ? 'a former instructor' : 'the front desk'));
   const isSelfEntered = record.enteredBy === record.memberId;
   const verifiedText = isSelfEntered && 'verified';
   return joinParts(

@@ -1,5 +1,6 @@
 import {
   checkBookingEligibility,
+  findCommandCheck,
   findNotCurrentCheck,
   isExpiredRequest,
   isInService,
@@ -13,12 +14,11 @@ import { listInspectionForecasts } from './inspectionForecasts';
 function listNotCurrentItems({ scheduled, recordLookup, now }) {
   return scheduled
     .filter((booking) => booking.endAt > now && recordLookup.profilesById.has(booking.memberId))
-    .map((booking) => ({
-      key: `notCurrent:${booking.id}`,
-      kind: 'notCurrent',
-      booking,
-      check: findNotCurrentCheck(checkBookingEligibility(booking, recordLookup)),
-    }))
+    .map((booking) => {
+      const eligibility = checkBookingEligibility(booking, recordLookup);
+      const check = findCommandCheck(eligibility) ?? findNotCurrentCheck(eligibility);
+      return { key: `notCurrent:${booking.id}`, kind: 'notCurrent', booking, check };
+    })
     .filter(({ check }) => check);
 }
 
@@ -64,7 +64,7 @@ export function groupUpcomingByAircraft(freeBusyDays, now) {
 
 /** Returns what staff need to act on, most urgent kind first. */
 export function listAttentionItems(sources) {
-  const { checkedOut, deliveries, fleet, now } = sources;
+  const { checkedOut, deliveries, fleet, unverifiedCount, now } = sources;
   const requested = sources.requested.filter((booking) => !isExpiredRequest(booking, now));
   return [
     ...checkedOut
@@ -73,6 +73,7 @@ export function listAttentionItems(sources) {
     ...listNotCurrentItems(sources),
     ...deliveries.map((delivery) => ({ key: `billing:${delivery.id}`, kind: 'billing', delivery })),
     requested.length > 0 && { key: 'requests', kind: 'requests', requested },
+    unverifiedCount > 0 && { key: 'unverified', kind: 'unverified', unverifiedCount },
     ...fleet.flatMap((aircraft) => listAircraftItems(aircraft, sources)),
   ].filter(Boolean);
 }

@@ -27,7 +27,7 @@ function listFlightReminders({ bookings, aircraftById, organization }) {
 
 function listExpiryReminders({ currencyStatuses, organization }) {
   return currencyStatuses
-    .filter(({ expiresAt }) => expiresAt !== null && expiresAt !== NO_EXPIRY)
+    .filter(({ expiresAt, isIncomplete }) => expiresAt !== null && expiresAt !== NO_EXPIRY && !isIncomplete)
     .flatMap((status) =>
       REMINDER_DAY_OFFSETS.map((dayOffset) => ({
         id: `${organization.id}:${status.key}:${dayOffset}`,

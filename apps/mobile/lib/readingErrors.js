@@ -1,4 +1,4 @@
-import { formatDecimal, listDecreasedMeters } from '@ramplight/domain';
+import { formatDecimal, listDecreasedMeters, listMeterFields } from '@ramplight/domain';
 
 /** Returns a form error for each of `fields` that is empty. */
 export function findMissingReadings(values, fields) {
@@ -8,8 +8,8 @@ export function findMissingReadings(values, fields) {
 }
 
 /** Returns the form errors of a check-in or correction. `flight` is the booking with the form's values applied. */
-export function findReadingErrors(flight) {
-  if (!flight.aircraftId) {
+export function findReadingErrors(flight, aircraft) {
+  if (!aircraft) {
     return {};
   }
   const decreasedMeters = listDecreasedMeters(flight).map(({ field, minimum }) => [
@@ -18,6 +18,6 @@ export function findReadingErrors(flight) {
   ]);
   return {
     ...Object.fromEntries(decreasedMeters),
-    ...findMissingReadings(flight, ['hobbsOut', 'hobbsIn', 'tachOut', 'tachIn']),
+    ...findMissingReadings(flight, listMeterFields(aircraft, 'Out', 'In')),
   };
 }

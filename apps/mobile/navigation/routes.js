@@ -3,6 +3,7 @@ import { AircraftDetailScreen } from '../screens/aircraft/AircraftDetailScreen';
 import { AircraftHistoryScreen } from '../screens/aircraft/AircraftHistoryScreen';
 import { AircraftListScreen } from '../screens/aircraft/AircraftListScreen';
 import { EditAircraftScreen } from '../screens/aircraft/EditAircraftScreen';
+import { FleetClassesScreen } from '../screens/aircraft/FleetClassesScreen';
 import { AcceptInviteScreen } from '../screens/auth/AcceptInviteScreen';
 import { CompleteSignInScreen } from '../screens/auth/CompleteSignInScreen';
 import { RequestLinkScreen } from '../screens/auth/RequestLinkScreen';
@@ -20,6 +21,7 @@ import { CurrencyDefinitionsScreen } from '../screens/currency/CurrencyDefinitio
 import { CurrencyScreen } from '../screens/currency/CurrencyScreen';
 import { LandingsScreen } from '../screens/currency/LandingsScreen';
 import { StudentsScreen } from '../screens/currency/StudentsScreen';
+import { UnverifiedItemsScreen } from '../screens/currency/UnverifiedItemsScreen';
 import { DispatchScreen } from '../screens/dispatch/DispatchScreen';
 import { ReplaceResourceScreen } from '../screens/dispatch/ReplaceResourceScreen';
 import { RequestsScreen } from '../screens/dispatch/RequestsScreen';
@@ -86,7 +88,10 @@ const MEMBER_ROUTES = {
   },
   WeeklySeries: { component: WeeklySeriesScreen, params: { draft: 'BookingDraft' } },
   BookingDetail: { component: BookingDetailScreen, params: { bookingId: 'string' } },
-  Landings: { component: LandingsScreen, params: { memberId: 'string', kind: "'day_landings'|'night_landings'" } },
+  Landings: {
+    component: LandingsScreen,
+    params: { memberId: 'string', status: '{ kind: string, label: string, landingClass: object }' },
+  },
   Notifications: { component: NotificationsScreen },
   Settings: { component: SettingsScreen },
   NotificationSettings: { component: NotificationSettingsScreen },
@@ -96,6 +101,7 @@ const MEMBER_ROUTES = {
 
 const INSTRUCTOR_AND_STAFF_ROUTES = {
   Students: { component: StudentsScreen },
+  UnverifiedItems: { component: UnverifiedItemsScreen },
   MemberCurrency: { component: CurrencyScreen, params: { memberId: 'string' } },
   Availability: { component: AvailabilityScreen, params: { memberId: 'string=', aircraftId: 'string=' } },
   EditUnavailability: {
@@ -122,6 +128,7 @@ const STAFF_ROUTES = {
 const ADMIN_ROUTES = {
   Setup: { component: SetupScreen },
   EditAircraft: { component: EditAircraftScreen, params: { aircraftId: 'string=' } },
+  FleetClasses: { component: FleetClassesScreen },
   EditMember: { component: EditMemberScreen, params: { member: 'Member=' } },
   InviteMembers: { component: InviteMembersScreen, params: { memberIds: 'string[]=' } },
   DeletionRequests: { component: DeletionRequestsScreen },

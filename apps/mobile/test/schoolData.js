@@ -28,3 +28,7 @@ export async function addCompletedFlight(school, member, input, readings) {
   await school.completeFlight(bookingId, readings);
   return bookingId;
 }
+
+export function saveOwnItem(school, member, item) {
+  return school.callOperation(member, 'saveCurrencyItem', { memberId: member.id, ...item });
+}

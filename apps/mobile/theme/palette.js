@@ -32,6 +32,7 @@ export const LIGHT_COLORS = {
   onError: '#FFFFFF',
   errorContainer: '#FDE5E3',
   busySlot: '#CBD2E0',
+  night: 'rgba(16, 26, 51, 0.07)',
   inverseSurface: '#101A33',
   inverseOnSurface: '#EEF2FB',
 };
@@ -56,6 +57,7 @@ export const DARK_COLORS = {
   onError: '#0A1022',
   errorContainer: '#451917',
   busySlot: '#39456A',
+  night: 'rgba(0, 0, 0, 0.35)',
   inverseSurface: '#EEF2FB',
   inverseOnSurface: '#101A33',
 };

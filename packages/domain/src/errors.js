@@ -43,7 +43,10 @@ export const ERROR_CODES = [
   // Currency
   'date_in_future',
   'item_read_only',
+  'item_changed',
   'self_attestation',
+  'medical_too_long',
+  'duplicate_item_name',
   // Administration
   'duplicate_registration',
   'duplicate_email',

@@ -17,5 +17,7 @@ export const LIMITS = {
   replacementsPerRequest: 500,
   bulkBookingCount: 5000,
   unsentFlightsPerRequest: 200,
+  fleetSize: 500,
+  recentExperienceRuleCount: 100,
   seriesWeekCount: 53,
 };

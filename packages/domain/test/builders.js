@@ -1,6 +1,7 @@
 import { summarizeCurrency } from '../src/currency/summary.js';
 import { AIRCRAFT_DEFAULTS } from '../src/records/aircraft.js';
 import { BOOKING_DEFAULTS } from '../src/records/booking.js';
+import { ORGANIZATION_DEFAULTS } from '../src/records/organization.js';
 import { getInstant } from '../src/time/timeZone.js';
 
 export const TIME_ZONE = 'America/New_York';
@@ -18,14 +19,16 @@ export function buildInterval(startTime, endTime, date = TOMORROW) {
 }
 
 export function buildOrganization(fields) {
+  return { ...ORGANIZATION_DEFAULTS, timezone: TIME_ZONE, ...fields };
+}
+
+export function buildLandingEntry(fields) {
   return {
-    timezone: TIME_ZONE,
-    cancelNoticeHours: 24,
-    maxBookingHours: 8,
-    maxDaysAhead: 60,
-    requiresApproval: false,
-    openingMinute: 7 * 60,
-    closingMinute: 19 * 60,
+    date: '2027-03-01',
+    aircraftClass: 'asel',
+    hasTailwheel: false,
+    dayLandingCount: 0,
+    nightLandingCount: 0,
     ...fields,
   };
 }
@@ -42,7 +45,7 @@ export function buildPilot({ id = 'pilot', role = 'pilot', active = true, canIns
       medicalClass: 'third',
       medicalExpiresAt: '2029-01-31',
       flightReviewDate: '2026-12-01',
-      landingEntries: [{ date: '2027-03-01', dayLandingCount: 0, nightLandingCount: 3 }],
+      landingEntries: [buildLandingEntry({ nightLandingCount: 3 })],
       ...currency,
     },
   };
@@ -58,6 +61,7 @@ export function buildAircraft(fields) {
     hobbs: 1200,
     tach: 980,
     ...AIRCRAFT_DEFAULTS,
+    aircraftClass: 'asel',
     ...fields,
   };
 }

@@ -1,4 +1,10 @@
-import { ADMIN_ROLES, AIRCRAFT_DEFAULTS, aircraftFormSchema, getRegistrationKey } from '@ramplight/domain';
+import {
+  ADMIN_ROLES,
+  AIRCRAFT_DEFAULTS,
+  aircraftFormSchema,
+  getLandingClass,
+  getRegistrationKey,
+} from '@ramplight/domain';
 import { createRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';
 import { assertUniqueRegistration } from './assertUniqueRegistration.js';
@@ -10,6 +16,7 @@ export function createAircraft(context, input) {
   const aircraft = {
     ...AIRCRAFT_DEFAULTS,
     ...input,
+    ...getLandingClass({ ...AIRCRAFT_DEFAULTS, ...input }),
     id: context.requestId,
     orgId: context.organization.id,
     registrationKey: getRegistrationKey(input.registration),

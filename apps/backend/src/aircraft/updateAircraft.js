@@ -2,7 +2,12 @@ import {
   ADMIN_ROLES,
   aircraftFormSchema,
   assertDecreasesConfirmed,
+  describeTypeChange,
+  DomainError,
+  getLandingClass,
   getRegistrationKey,
+  isSameAircraftType,
+  isSimulator,
   listMeterDecreases,
   mergeEdit,
   METERS,
@@ -15,9 +20,10 @@ import {
   readUpcomingBookings,
 } from '../bookings/affectedBookings.js';
 import { commitWithCancellations } from '../bookings/bulkCancellation.js';
-import { readRecord } from '../firestore/records.js';
+import { getCollection, queryRecords, readRecord, updateRecord } from '../firestore/records.js';
 import { assertNoGroundingSquawk } from '../squawks/assertNoGroundingSquawk.js';
 import { assertUniqueRegistration } from './assertUniqueRegistration.js';
+import { readTypeReferences, writeTypeRename } from './renameAircraftType.js';
 import { writeAircraftChange } from './writeAircraftChange.js';
 
 export const inputSchema = updateAircraftSchema;
@@ -42,6 +48,25 @@ function buildMeterEvent(before, after) {
   return isEqual(from, to) ? null : { kind: 'meters_edited', details: { from, to } };
 }
 
+/** Returns what renaming the whole type changes, or null when the edit is not a rename. */
+async function readTypeRename(transactionContext, { before, after }, { includesSiblings }) {
+  if (isSameAircraftType(before.type, after.type)) {
+    return null;
+  }
+  const fleet = await queryRecords(transactionContext, getCollection(transactionContext, 'aircraft'));
+  const { isRename, siblings } = describeTypeChange({ aircraft: before, fleet, newType: after.type, includesSiblings });
+  return isRename ? { siblings, references: await readTypeReferences(transactionContext) } : null;
+}
+
+/** A simulator's session has no tach reading to check in against. */
+function assertClassCanChange(before, after) {
+  if (before.openBookingId && isSimulator(before) && !isSimulator(after)) {
+    throw new DomainError('aircraft_checked_out', 'A simulator cannot change class during a check-out', {
+      aircraftId: before.id,
+    });
+  }
+}
+
 export function updateAircraft(context, input) {
   const { aircraftId, changes, openedValues, affectedBookings } = input;
   return commitWithCancellations(context, async (transactionContext) => {
@@ -50,9 +75,12 @@ export function updateAircraft(context, input) {
     const after = {
       ...values,
       ...buildMeterFields(before, values, input),
+      ...getLandingClass(values),
       registrationKey: getRegistrationKey(values.registration),
     };
     await assertUniqueRegistration(transactionContext, after);
+    assertClassCanChange(before, after);
+    const typeRename = await readTypeRename(transactionContext, { before, after }, input);
     const hasStatusChanged = after.status !== before.status;
     if (hasStatusChanged && after.status === 'available') {
       await assertNoGroundingSquawk(transactionContext, aircraftId);
@@ -64,6 +92,10 @@ export function updateAircraft(context, input) {
       queueOperatorCancellation(transactionContext, affectedBookings.shouldCancel ? bookings : [], {
         reason: 'maintenance',
       });
+    }
+    if (typeRename) {
+      typeRename.siblings.forEach(({ id }) => updateRecord(transactionContext, 'aircraft', { id, type: after.type }));
+      writeTypeRename(transactionContext, typeRename.references, { oldType: before.type, newType: after.type });
     }
     await writeAircraftChange(transactionContext, {
       before,

@@ -8,7 +8,7 @@ import {
 } from '@ramplight/domain';
 import { assertBookingsReviewed, queueOperatorCancellation } from '../bookings/affectedBookings.js';
 import { commitWithCancellations } from '../bookings/bulkCancellation.js';
-import { createRecord, getCollection, queryRecords } from '../firestore/records.js';
+import { createRecord, findRecordsById, getCollection, omitTransaction, queryRecords } from '../firestore/records.js';
 
 export const inputSchema = closeForWeatherSchema;
 export const allowedRoles = STAFF_ROLES;
@@ -32,8 +32,13 @@ export function closeForWeather(context, input) {
       .where('startAt', '>=', searchRange.startAt)
       .where('startAt', '<', searchRange.endAt);
     const candidates = await queryRecords(transactionContext, query);
+    const aircraftById = await findRecordsById(
+      omitTransaction(context),
+      'aircraft',
+      candidates.map(({ aircraftId }) => aircraftId),
+    );
     const bookings = candidates.filter((booking) =>
-      isBlockedBy(booking, closure, transactionContext.organization.timezone),
+      isBlockedBy(booking, closure, context.organization.timezone, aircraftById),
     );
     assertBookingsReviewed(bookings, input.affectedBookings.bookingIds);
 

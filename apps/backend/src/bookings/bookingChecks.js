@@ -26,7 +26,7 @@ export async function readBookingRecords(context, { memberId, aircraftId, instru
     profiles: compact([pilot, instructor]),
     instructors: [instructor].filter(isBookableInstructor),
     currencyDefinitions,
-    timeZone: context.organization.timezone,
+    organization: context.organization,
   });
   return { pilot, aircraft, recordLookup };
 }

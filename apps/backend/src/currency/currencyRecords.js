@@ -1,27 +1,41 @@
-import { DOCUMENT_KINDS, LANDING_KINDS, REQUIRED_LANDING_COUNT, summarizeCurrency } from '@ramplight/domain';
+import {
+  DOCUMENT_KINDS,
+  getLandingWindowStart,
+  getLocalDate,
+  LANDING_KINDS,
+  REQUIRED_LANDING_COUNT,
+  summarizeCurrency,
+} from '@ramplight/domain';
 import { unionBy } from 'es-toolkit';
 import { deleteRecord, getCollection, queryRecords, readRecord, setRecord } from '../firestore/records.js';
 import { writeMemberCurrency } from '../members/memberDocuments.js';
 
-// Each entry has at least one landing, and one change removes at most one entry of a kind.
-const LANDING_ENTRY_READ_COUNT = REQUIRED_LANDING_COUNT + 1;
+// Beyond the 90 days, enough entries to say when currency ran out: one change removes at most one entry of a kind.
+const LAPSED_ENTRY_READ_COUNT = REQUIRED_LANDING_COUNT + 1;
 
-/** Reads what writeCurrencyChanges needs. The read count does not grow with the member's flights. */
+/** Reads what writeCurrencyChanges needs. The read count does not grow with the member's history. */
 export async function readCurrencyRecords(transactionContext, memberId) {
+  const { now, organization } = transactionContext;
+  const windowStart = getLandingWindowStart(getLocalDate(now, organization.timezone));
   const itemsQuery = getCollection(transactionContext, 'currencyItems').where('memberId', '==', memberId);
+  const itemQueries = [
+    itemsQuery.where('kind', 'in', DOCUMENT_KINDS),
+    itemsQuery.where('kind', 'in', LANDING_KINDS).where('lastDate', '>=', windowStart).orderBy('lastDate', 'desc'),
+    ...LANDING_KINDS.map((kind) =>
+      itemsQuery
+        .where('kind', '==', kind)
+        .where('lastDate', '<', windowStart)
+        .orderBy('lastDate', 'desc')
+        .limit(LAPSED_ENTRY_READ_COUNT),
+    ),
+  ];
   const [profile, endorsements, ...itemLists] = await Promise.all([
     readRecord(transactionContext, 'memberProfiles', memberId),
     queryRecords(
       transactionContext,
       getCollection(transactionContext, 'endorsements').where('memberId', '==', memberId),
     ),
-    queryRecords(transactionContext, itemsQuery.where('kind', 'in', DOCUMENT_KINDS)),
-    ...LANDING_KINDS.map((kind) =>
-      queryRecords(
-        transactionContext,
-        itemsQuery.where('kind', '==', kind).orderBy('lastDate', 'desc').limit(LANDING_ENTRY_READ_COUNT),
-      ),
-    ),
+    ...itemQueries.map((query) => queryRecords(transactionContext, query)),
   ]);
   return { profile, endorsements, items: itemLists.flat() };
 }
@@ -30,13 +44,21 @@ export async function readCurrencyRecords(transactionContext, memberId) {
 export function writeCurrencyChanges(
   transactionContext,
   records,
-  { savedItems = [], deletedItemIds = [], savedEndorsements = [] },
+  {
+    savedItems = [],
+    deletedItemIds = [],
+    savedEndorsements = [],
+    flownTypes = records.profile.currency.flownTypes,
+  } = {},
 ) {
   savedItems.forEach((item) => setRecord(transactionContext, 'currencyItems', item));
   deletedItemIds.forEach((itemId) => deleteRecord(transactionContext, 'currencyItems', itemId));
   savedEndorsements.forEach((endorsement) => setRecord(transactionContext, 'endorsements', endorsement));
-
   const items = unionBy(savedItems, records.items, ({ id }) => id).filter(({ id }) => !deletedItemIds.includes(id));
   const endorsements = unionBy(savedEndorsements, records.endorsements, ({ id }) => id);
-  writeMemberCurrency(transactionContext, records.profile, summarizeCurrency({ items, endorsements }));
+  writeMemberCurrency(transactionContext, records.profile, summarizeCurrency({ items, endorsements, flownTypes }));
+}
+
+export async function refreshCurrencySummary(transactionContext, memberId) {
+  writeCurrencyChanges(transactionContext, await readCurrencyRecords(transactionContext, memberId));
 }

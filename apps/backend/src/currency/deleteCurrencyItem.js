@@ -11,7 +11,7 @@ export function deleteCurrencyItem(context, { itemId }) {
   return commitRequest(context, async (transactionContext) => {
     const item = await findRecord(transactionContext, 'currencyItems', itemId);
     if (item) {
-      assertItemEditable(transactionContext.member, item);
+      await assertItemEditable(transactionContext, item);
       writeCurrencyChanges(transactionContext, await readCurrencyRecords(transactionContext, item.memberId), {
         deletedItemIds: [itemId],
       });

@@ -1,6 +1,8 @@
 import {
   assertDateNotInFuture,
   DomainError,
+  ENDORSEMENT_DEFAULTS,
+  getAuthorFields,
   getEndorsementExpiry,
   getLocalDate,
   INSTRUCTOR_AND_STAFF_ROLES,
@@ -27,7 +29,14 @@ export function recordEndorsement(context, input) {
     await assertRequestIdUnused(transactionContext, 'endorsements');
     const records = await readCurrencyRecords(transactionContext, input.memberId);
     const expiresAt = getEndorsementExpiry(input, records.profile.role);
-    const endorsement = { ...input, id: endorsementId, expiresAt, enteredBy: member.id, revokedAt: null };
+    const endorsement = {
+      ...ENDORSEMENT_DEFAULTS,
+      ...input,
+      ...getAuthorFields(member),
+      id: endorsementId,
+      expiresAt,
+      createdAt: now,
+    };
     writeCurrencyChanges(transactionContext, records, { savedEndorsements: [endorsement] });
     return { endorsementId };
   });

@@ -3,6 +3,8 @@ import {
   buildReminderText,
   getDueReminderOffset,
   getLocalDate,
+  indexById,
+  isInstructorCurrent,
   isSoloEndorsed,
   listCurrencyStatuses,
 } from '@ramplight/domain';
@@ -12,8 +14,8 @@ import { writeMemberCurrency } from '../members/memberDocuments.js';
 import { writeNotification } from '../notifications/writeNotification.js';
 
 /** The id is the same for each member, item, expiry date and offset, so a repeated run finds the reminder. */
-function listDueReminders(profile, currencyDefinitions, today) {
-  return listCurrencyStatuses({ profile, currencyDefinitions, today })
+function listDueReminders(profile, facts) {
+  return listCurrencyStatuses({ ...facts, profile })
     .filter((status) => getDueReminderOffset(status) !== null)
     .map((status) => ({
       id: hash('sha256', [profile.id, status.key, status.expiresAt, getDueReminderOffset(status)].join('|')),
@@ -21,6 +23,7 @@ function listDueReminders(profile, currencyDefinitions, today) {
       category: 'currency',
       ...buildReminderText(status),
       target: { type: 'currency' },
+      reminder: { statusKey: status.key, expiresAt: status.expiresAt },
     }));
 }
 
@@ -32,21 +35,31 @@ async function writeNewReminders(transactionContext, reminders) {
     .forEach((reminder) => writeNotification(transactionContext, reminder));
 }
 
-async function refreshSoloEndorsed(transactionContext, memberId) {
+async function refreshDerivedFlags(transactionContext, memberId) {
   const profile = await readRecord(transactionContext, 'memberProfiles', memberId);
   writeMemberCurrency(transactionContext, profile, profile.currency);
 }
 
-/** Recomputes `soloEndorsed` and creates the reminders that are due on the organization's local date. */
+/** Recomputes `soloEndorsed` and each instructor's `isCurrent`, and creates the reminders that are due on the organization's local date. */
 export async function refreshOrganizationCurrency(context) {
   const today = getLocalDate(context.now, context.organization.timezone);
-  const currencyDefinitions = await queryRecords(context, getCollection(context, 'currencyDefinitions'));
+  const [currencyDefinitions, fleet, instructors] = await Promise.all(
+    ['currencyDefinitions', 'aircraft', 'instructors'].map((name) =>
+      queryRecords(context, getCollection(context, name)),
+    ),
+  );
+  const facts = { organization: context.organization, currencyDefinitions, fleet, today };
+  const instructorsById = indexById(instructors);
+  const isStale = (profile) =>
+    profile.soloEndorsed !== isSoloEndorsed(profile, today) ||
+    (instructorsById.has(profile.id) &&
+      instructorsById.get(profile.id).isCurrent !== isInstructorCurrent(profile, today));
 
   for await (const profiles of iteratePages(getCollection(context, 'memberProfiles').where('active', '==', true))) {
-    for (const { id } of profiles.filter((profile) => profile.soloEndorsed !== isSoloEndorsed(profile, today))) {
-      await runTransaction(context, (transactionContext) => refreshSoloEndorsed(transactionContext, id));
+    for (const { id } of profiles.filter(isStale)) {
+      await runTransaction(context, (transactionContext) => refreshDerivedFlags(transactionContext, id));
     }
-    const reminders = profiles.flatMap((profile) => listDueReminders(profile, currencyDefinitions, today));
+    const reminders = profiles.flatMap((profile) => listDueReminders(profile, facts));
     if (reminders.length > 0) {
       await runTransaction(context, (transactionContext) => writeNewReminders(transactionContext, reminders));
     }

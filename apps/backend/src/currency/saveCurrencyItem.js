@@ -1,18 +1,21 @@
 import {
   assertDateNotInFuture,
+  assertMedicalExpiryPossible,
   buildCurrencyItemFields,
   canEnterCurrencyItem,
   canVerifyCurrencyItem,
   CURRENCY_ITEM_VALUE_FIELDS,
   DomainError,
+  getAuthorFields,
   getLocalDate,
+  listMissingItemFields,
   listRequiredItemFields,
   mergeEdit,
   ROLES,
   saveCurrencyItemSchema,
 } from '@ramplight/domain';
 import { pick } from 'es-toolkit';
-import { readRecord } from '../firestore/records.js';
+import { readRecord, updateRecord } from '../firestore/records.js';
 import { assertRequestIdUnused, commitRequest } from '../requests/receipts.js';
 import { assertItemEditable } from './assertItemEditable.js';
 import { readCurrencyRecords, writeCurrencyChanges } from './currencyRecords.js';
@@ -21,7 +24,7 @@ export const inputSchema = saveCurrencyItemSchema;
 export const allowedRoles = ROLES;
 
 function assertValidItem(input, definition, existingItem) {
-  const missingFields = listRequiredItemFields(input, definition).filter((field) => input[field] === null);
+  const missingFields = listMissingItemFields(input, definition);
   if (missingFields.length > 0) {
     throw new DomainError('invalid_input', 'Currency item lacks required fields', { kind: input.kind, missingFields });
   }
@@ -30,7 +33,16 @@ function assertValidItem(input, definition, existingItem) {
   }
 }
 
-/** Adds or edits an item. It is verified exactly when an instructor or staff member saves it for someone else. */
+/** Confirming the class that an entry was assumed to have changes nothing. */
+function isUnchanged(input, definition, existingItem) {
+  const [values, storedValues] = [input, existingItem].map((item) => ({
+    ...item,
+    aircraftClass: item.aircraftClass ?? 'asel',
+  }));
+  return listRequiredItemFields(input, definition).every((field) => values[field] === storedValues[field]);
+}
+
+/** Adds or edits an item. It is verified exactly when an instructor or staff member saves it for someone else. A save without a change leaves that as it is. */
 export function saveCurrencyItem(context, formInput) {
   return commitRequest(context, async (transactionContext) => {
     const [definition, existingItem] = await Promise.all([
@@ -38,7 +50,7 @@ export function saveCurrencyItem(context, formInput) {
       readRecord(transactionContext, 'currencyItems', formInput.itemId),
     ]);
     if (existingItem) {
-      assertItemEditable(context.member, existingItem);
+      await assertItemEditable(transactionContext, existingItem);
     } else {
       await assertRequestIdUnused(transactionContext, 'currencyItems');
     }
@@ -51,19 +63,22 @@ export function saveCurrencyItem(context, formInput) {
     }
     assertValidItem(input, definition, existingItem);
 
+    if (existingItem && isUnchanged(input, definition, existingItem)) {
+      updateRecord(transactionContext, 'currencyItems', { id: existingItem.id, aircraftClass: input.aircraftClass });
+      return { itemId: existingItem.id };
+    }
     const item = {
       ...buildCurrencyItemFields(input, definition),
       id: input.itemId ?? transactionContext.requestId,
       memberId: input.memberId,
-      bookingId: null,
-      enteredBy: transactionContext.member.id,
+      isFromFlight: false,
+      ...getAuthorFields(context.member),
       verified: canVerifyCurrencyItem(transactionContext.member, input),
       createdAt: existingItem?.createdAt ?? transactionContext.now,
     };
-    assertDateNotInFuture(
-      item.lastDate,
-      getLocalDate(transactionContext.now, transactionContext.organization.timezone),
-    );
+    const today = getLocalDate(context.now, context.organization.timezone);
+    assertDateNotInFuture(item.lastDate, today);
+    assertMedicalExpiryPossible(item, today);
     writeCurrencyChanges(transactionContext, await readCurrencyRecords(transactionContext, input.memberId), {
       savedItems: [item],
     });

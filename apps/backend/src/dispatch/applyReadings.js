@@ -1,17 +1,16 @@
 import {
   assertReadingsPresent,
+  canFly,
   DomainError,
   getDefaultInstructorTime,
   isLongerThanBooking,
   listDecreasedMeters,
+  listMeterFields,
   READING_FIELDS,
 } from '@ramplight/domain';
 import { pick } from 'es-toolkit';
 
-const METER_FIELDS = ['hobbsOut', 'hobbsIn', 'tachOut', 'tachIn'];
-
-function assertMetersAdvance(booking) {
-  const meters = pick(booking, METER_FIELDS);
+function assertMetersAdvance(meters) {
   assertReadingsPresent(meters);
   const [decreasedMeter] = listDecreasedMeters(meters);
   if (decreasedMeter) {
@@ -19,12 +18,11 @@ function assertMetersAdvance(booking) {
   }
 }
 
-/** Returns the booking with the validated readings of `input`. A ground lesson takes only the instructor time. */
-export function applyReadings(booking, input) {
-  const flight = booking.aircraftId ? { ...booking, ...pick(input, READING_FIELDS) } : booking;
-  if (booking.aircraftId) {
-    assertMetersAdvance(flight);
-  }
+/** Returns the booking with the validated readings of `input`. Besides the instructor time, a simulator takes only Hobbs, and a ground lesson nothing. */
+export function applyReadings(booking, aircraft, input) {
+  const meterFields = aircraft ? listMeterFields(aircraft, 'Out', 'In') : [];
+  const flight = { ...booking, ...pick(input, canFly(aircraft) ? READING_FIELDS : meterFields) };
+  assertMetersAdvance(pick(flight, meterFields));
   const after = { ...flight, instructorTime: input.instructorTime ?? getDefaultInstructorTime(flight) };
   if (isLongerThanBooking(after) && !input.isLongFlightConfirmed) {
     throw new DomainError(

@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import {
+  addFlownType,
   buildFlightCharge,
   checkInSchema,
   getBookedInterval,
@@ -9,11 +11,11 @@ import { applyGrounding, writeAircraftChange } from '../aircraft/writeAircraftCh
 import { buildDelivery } from '../billing/deliveries.js';
 import { runBookingAction } from '../bookings/runBookingAction.js';
 import { writeBookingChange } from '../bookings/writeBookingChange.js';
-import { readCurrencyRecords } from '../currency/currencyRecords.js';
+import { readCurrencyRecords, writeCurrencyChanges } from '../currency/currencyRecords.js';
+import { buildLandingChanges, getFlownDate, writeFlownType } from '../currency/flightLandings.js';
 import { createRecord, readRecord } from '../firestore/records.js';
 import { writeNewSquawk } from '../squawks/writeNewSquawk.js';
 import { applyReadings } from './applyReadings.js';
-import { writeFlightLandings } from './writeFlightLandings.js';
 
 export const inputSchema = checkInSchema;
 export const allowedRoles = INSTRUCTOR_AND_STAFF_ROLES;
@@ -22,25 +24,27 @@ export const allowedRoles = INSTRUCTOR_AND_STAFF_ROLES;
 export function checkInBooking(context, input) {
   return runBookingAction(context, 'checkIn', input, async (transactionContext, booking) => {
     const { billingLinkEnabled, timezone } = transactionContext.organization;
+    const [member, aircraft, instructor, currencyRecords] = await Promise.all([
+      readRecord(transactionContext, 'members', booking.memberId),
+      readRecord(transactionContext, 'aircraft', booking.aircraftId),
+      readRecord(transactionContext, 'memberProfiles', booking.instructorId),
+      readCurrencyRecords(transactionContext, booking.memberId),
+    ]);
     const after = {
-      ...applyReadings(booking, input),
+      ...applyReadings(booking, aircraft, input),
+      landingEntryId: randomUUID(),
       status: 'completed',
       endAt: getEndAfterCheckIn(booking, transactionContext.now, timezone),
       bookedEndAt: getBookedInterval(booking).endAt,
       completedAt: transactionContext.now,
       billingSyncState: billingLinkEnabled ? 'pending' : 'none',
     };
-    const [member, aircraft, currencyRecords] = await Promise.all([
-      readRecord(transactionContext, 'members', booking.memberId),
-      readRecord(transactionContext, 'aircraft', booking.aircraftId),
-      readCurrencyRecords(transactionContext, booking.memberId),
-    ]);
     const charge = buildFlightCharge(member, aircraft);
     if (aircraft) {
       const returnedAircraft = {
         ...aircraft,
         hobbs: after.hobbsIn,
-        tach: after.tachIn,
+        tach: after.tachIn ?? aircraft.tach,
         hobbsBookingId: booking.id,
         tachBookingId: booking.id,
         openBookingId: null,
@@ -53,7 +57,12 @@ export function checkInBooking(context, input) {
         before: aircraft,
         after: input.squawk?.isGrounding ? applyGrounding(returnedAircraft) : returnedAircraft,
       });
-      writeFlightLandings(transactionContext, currencyRecords, after);
+      const flownType = { aircraftType: aircraft.type, date: getFlownDate(after, timezone) };
+      writeCurrencyChanges(transactionContext, currencyRecords, {
+        ...buildLandingChanges(transactionContext, after, aircraft),
+        flownTypes: addFlownType(currencyRecords.profile.currency.flownTypes, flownType),
+      });
+      writeFlownType(transactionContext, instructor, flownType);
     }
     createRecord(transactionContext, 'flightCharges', { id: booking.id, ...charge });
     if (billingLinkEnabled) {

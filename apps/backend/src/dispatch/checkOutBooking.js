@@ -20,6 +20,7 @@ import {
   isStaff,
   LIMITS,
   listMeterDecreases,
+  listMeterFields,
   SLOT_MS,
 } from '@ramplight/domain';
 import { pick } from 'es-toolkit';
@@ -50,12 +51,12 @@ async function readEarlierBookings(transactionContext, booking) {
   return [...bookingsById.values()].filter(isHoldingSlots);
 }
 
-async function assertNotUnavailable(transactionContext, booking) {
+async function assertNotUnavailable(transactionContext, booking, { aircraftById }) {
   const unavailabilities = await readUnavailabilities(transactionContext, {
     ...booking,
     startAt: transactionContext.now,
   });
-  const error = findDepartureConflict(booking, unavailabilities, transactionContext);
+  const error = findDepartureConflict(booking, { unavailabilities, aircraftById }, transactionContext);
   if (error) {
     throw error;
   }
@@ -64,7 +65,7 @@ async function assertNotUnavailable(transactionContext, booking) {
 /** Returns the fields that change on the aircraft, or fails when it cannot leave at the readings of `input`. */
 function buildAircraftCheckOut({ now, organization }, { booking, aircraft }, input) {
   const { hobbsOut, tachOut } = input;
-  assertReadingsPresent({ hobbsOut, tachOut });
+  assertReadingsPresent(pick(input, listMeterFields(aircraft, 'Out')));
   const dispatchError = findAircraftDispatchError(aircraft, getLocalDate(now, organization.timezone), tachOut);
   if (dispatchError) {
     throw dispatchError;
@@ -91,7 +92,7 @@ export function checkOutBooking(context, input) {
     }
     const aircraftFields = aircraft && buildAircraftCheckOut(context, { booking, aircraft }, input);
     const startAt = getStartAfterCheckOut(booking, await readEarlierBookings(transactionContext, booking), context);
-    await assertNotUnavailable(transactionContext, booking);
+    await assertNotUnavailable(transactionContext, booking, recordLookup);
     if (context.now < booking.startAt && !input.isEarlyConfirmed) {
       throw new DomainError('early_check_out_unconfirmed', 'Check-out before startAt requires isEarlyConfirmed', {
         startAt: booking.startAt,
@@ -104,7 +105,7 @@ export function checkOutBooking(context, input) {
       before: booking,
       after: {
         ...booking,
-        ...(aircraft && pick(input, ['hobbsOut', 'tachOut'])),
+        ...(aircraft && pick(input, listMeterFields(aircraft, 'Out'))),
         status: 'checked_out',
         startAt,
         bookedStartAt: booking.startAt,

@@ -1,5 +1,6 @@
 import {
   applyCorrectionToDecreases,
+  canFly,
   correctReadingsSchema,
   DomainError,
   getHobbsTime,
@@ -9,10 +10,10 @@ import {
 } from '@ramplight/domain';
 import { runBookingAction } from '../bookings/runBookingAction.js';
 import { writeBookingChange } from '../bookings/writeBookingChange.js';
-import { readCurrencyRecords } from '../currency/currencyRecords.js';
+import { readCurrencyRecords, writeCurrencyChanges } from '../currency/currencyRecords.js';
+import { buildLandingChanges, readLandingEntries } from '../currency/flightLandings.js';
 import { readRecord, updateRecord } from '../firestore/records.js';
 import { applyReadings } from './applyReadings.js';
-import { writeFlightLandings } from './writeFlightLandings.js';
 
 export const inputSchema = correctReadingsSchema;
 export const allowedRoles = STAFF_ROLES;
@@ -46,7 +47,7 @@ function writeAircraftCorrection(transactionContext, aircraft, [flight, nextFlig
   updateRecord(transactionContext, 'aircraft', {
     id: aircraft.id,
     hobbs: aircraft.hobbsBookingId === flight.id ? flight.hobbsIn : aircraft.hobbs,
-    tach: aircraft.tachBookingId === flight.id ? flight.tachIn : aircraft.tach,
+    tach: aircraft.tachBookingId === flight.id && canFly(aircraft) ? flight.tachIn : aircraft.tach,
     meterDecreases: nextFlight ? applyCorrectionToDecreases(decreases, nextFlight) : decreases,
   });
 }
@@ -59,11 +60,12 @@ function writeCorrection(transactionContext, { before, after }) {
 /** Corrects a completed flight, and optionally the one that follows it. It posts nothing to billing. */
 export function correctReadings(context, input) {
   return runBookingAction(context, 'correctReadings', input, async (transactionContext, booking) => {
-    const corrections = [{ before: booking, after: applyReadings(booking, input) }];
-    if (booking.aircraftId) {
-      const [aircraft, currencyRecords] = await Promise.all([
-        readRecord(transactionContext, 'aircraft', booking.aircraftId),
+    const aircraft = await readRecord(transactionContext, 'aircraft', booking.aircraftId);
+    const corrections = [{ before: booking, after: applyReadings(booking, aircraft, input) }];
+    if (aircraft) {
+      const [currencyRecords, storedEntries] = await Promise.all([
         readCurrencyRecords(transactionContext, booking.memberId),
+        readLandingEntries(transactionContext, [booking]),
       ]);
       if (input.nextFlight) {
         corrections.push(await readNextFlightCorrection(transactionContext, corrections[0], input.nextFlight));
@@ -73,7 +75,13 @@ export function correctReadings(context, input) {
         aircraft,
         corrections.map(({ after }) => after),
       );
-      writeFlightLandings(transactionContext, currencyRecords, corrections[0].after);
+      // The aircraft may have changed class since, as one does that goes on floats.
+      const landingClass = storedEntries.find(({ aircraftClass }) => aircraftClass) ?? aircraft;
+      writeCurrencyChanges(
+        transactionContext,
+        currencyRecords,
+        buildLandingChanges(transactionContext, corrections[0].after, landingClass),
+      );
     }
     for (const correction of corrections) {
       await writeCorrection(transactionContext, correction);

@@ -1,5 +1,6 @@
 import {
   ADMIN_ROLES,
+  AIRCRAFT_CLASS_LABELS,
   DomainError,
   exportFlightsSchema,
   formatTime,
@@ -33,6 +34,7 @@ const COLUMNS = {
   'Day landings': ({ booking }) => booking.dayLandingCount,
   'Night landings': ({ booking }) => booking.nightLandingCount,
   Billing: ({ booking, delivery }) => (delivery?.state === 'settled' ? 'settled' : booking.billingSyncState),
+  Class: ({ aircraft }) => AIRCRAFT_CLASS_LABELS[aircraft?.aircraftClass],
 };
 
 async function readCollectionById(context, collectionPath) {

@@ -5,9 +5,13 @@ import { compact, uniq } from 'es-toolkit';
 // A transactionContext is a context with a `transaction`: reads through it take part in that transaction, and writes require it.
 
 const ALREADY_EXISTS_STATUS = 6;
+// Bookings read, and check-ins write, the profiles of the same few instructors.
+const MAX_TRANSACTION_ATTEMPT_COUNT = 10;
 
 export function runTransaction(context, runInTransaction) {
-  return context.firestore.runTransaction((transaction) => runInTransaction({ ...context, transaction }));
+  return context.firestore.runTransaction((transaction) => runInTransaction({ ...context, transaction }), {
+    maxAttempts: MAX_TRANSACTION_ATTEMPT_COUNT,
+  });
 }
 
 /** True when a commit failed because a created document exists. */

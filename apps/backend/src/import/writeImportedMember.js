@@ -1,5 +1,7 @@
 import {
   buildCurrencyItemFields,
+  ENDORSEMENT_DEFAULTS,
+  getAuthorFields,
   getEndorsementExpiry,
   hasImportedMedical,
   summarizeCurrency,
@@ -17,8 +19,8 @@ function buildItems(transactionContext, memberId, row) {
     ...buildCurrencyItemFields(input),
     id: `${memberId}_${input.kind}`,
     memberId,
-    bookingId: null,
-    enteredBy: transactionContext.member.id,
+    isFromFlight: false,
+    ...getAuthorFields(transactionContext.member),
     verified: false,
     createdAt: transactionContext.now,
   }));
@@ -28,13 +30,14 @@ function buildItems(transactionContext, memberId, row) {
 export function writeImportedMember(transactionContext, { memberId, row, today }) {
   const items = buildItems(transactionContext, memberId, row);
   const endorsements = row.endorsements.map((endorsement, index) => ({
+    ...ENDORSEMENT_DEFAULTS,
     id: `${memberId}_${index}`,
     memberId,
     aircraftType: endorsement.aircraftType,
     date: endorsement.date ?? today,
     expiresAt: getEndorsementExpiry(endorsement, row.role),
-    enteredBy: transactionContext.member.id,
-    revokedAt: null,
+    ...getAuthorFields(transactionContext.member),
+    createdAt: transactionContext.now,
   }));
 
   items.forEach((item) => setRecord(transactionContext, 'currencyItems', item));

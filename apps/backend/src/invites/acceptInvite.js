@@ -72,13 +72,22 @@ async function attachMembership(transactionContext, tokenHash, userId) {
   writeMembership(transactionContext, { ...invitee, userId });
 }
 
+async function redeemInvite({ context, invite, invitee }, input) {
+  assertInviteOpen(invite, invitee, context.now);
+  const userId = await resolveUserId(context, invitee, input);
+  await runTransaction(context, (transactionContext) => attachMembership(transactionContext, invite.id, userId));
+}
+
 /** Attaches the invited member to a new login, or to the signed-in caller whose address matches. */
 export async function acceptInvite(publicContext, input) {
   const { context, invite, invitee } = await loadInvite(publicContext, input.token);
-  if (invite.acceptedRequestId !== context.requestId) {
-    assertInviteOpen(invite, invitee, context.now);
-    const userId = await resolveUserId(context, invitee, input);
-    await runTransaction(context, (transactionContext) => attachMembership(transactionContext, invite.id, userId));
+  try {
+    await redeemInvite({ context, invite, invitee }, input);
+  } catch (error) {
+    // An earlier attempt of this request may have been committed, before this one began or while it ran.
+    if ((await getInviteRef(context, invite.id).get()).get('acceptedRequestId') !== context.requestId) {
+      throw error;
+    }
   }
   return { orgId: invite.orgId, email: invitee.email };
 }

@@ -1,6 +1,7 @@
 import {
   getLocalDate,
   isBookableInstructor,
+  isInstructorCurrent,
   isSoloEndorsed,
   isStaff,
   MEMBER_DEFAULTS,
@@ -33,6 +34,15 @@ function getSoloEndorsed({ now, organization }, { role }, currency) {
   return isSoloEndorsed({ role, currency }, getLocalDate(now, organization.timezone));
 }
 
+function writeInstructor(transactionContext, { id, fullName, role }, currency) {
+  const today = getLocalDate(transactionContext.now, transactionContext.organization.timezone);
+  setRecord(transactionContext, 'instructors', {
+    id,
+    fullName,
+    isCurrent: isInstructorCurrent({ role, currency }, today),
+  });
+}
+
 /** `active` is copied because an inactive member can read only this document. The rules do not rely on the copy. */
 export function writeMembership(transactionContext, { id, userId, active }) {
   transactionContext.transaction.set(getMembershipRef(transactionContext, userId), {
@@ -57,7 +67,7 @@ export function writeMember(transactionContext, { before, after, currency = summ
     currency,
   });
   if (isBookableInstructor(member)) {
-    setRecord(transactionContext, 'instructors', pick(member, ['id', 'fullName']));
+    writeInstructor(transactionContext, member, currency);
   } else if (isBookableInstructor(before)) {
     deleteRecord(transactionContext, 'instructors', member.id);
   }
@@ -69,6 +79,10 @@ export function writeMember(transactionContext, { before, after, currency = summ
 export function writeMemberCurrency(transactionContext, profile, currency) {
   const soloEndorsed = getSoloEndorsed(transactionContext, profile, currency);
   updateRecord(transactionContext, 'memberProfiles', { id: profile.id, currency, soloEndorsed });
+  // Every member listens to the instructors, and a write that changes nothing reaches no listener.
+  if (isBookableInstructor(profile)) {
+    writeInstructor(transactionContext, profile, currency);
+  }
   if (soloEndorsed !== profile.soloEndorsed) {
     updateRecord(transactionContext, 'members', { id: profile.id, soloEndorsed });
   }

@@ -36,6 +36,16 @@ export async function getMonthlyReport(context, { month }) {
   const lateReschedules = getCollection(context, 'lateReschedules')
     .where('startAt', '>=', startAt)
     .where('startAt', '<', endAt);
-  const [bookings, countSnapshot] = await Promise.all([queryRecords(context, query), lateReschedules.count().get()]);
-  return { ...summarizeBookings(bookings), lateRescheduleCount: countSnapshot.data().count };
+  const [bookings, simulators, countSnapshot] = await Promise.all([
+    queryRecords(context, query),
+    queryRecords(context, getCollection(context, 'aircraft').where('aircraftClass', '==', 'simulator')),
+    lateReschedules.count().get(),
+  ]);
+  return {
+    ...summarizeBookings(
+      bookings,
+      simulators.map(({ id }) => id),
+    ),
+    lateRescheduleCount: countSnapshot.data().count,
+  };
 }

@@ -6,6 +6,7 @@ import * as deleteInspection from '../aircraft/deleteInspection.js';
 import * as resetMeter from '../aircraft/resetMeter.js';
 import * as returnToService from '../aircraft/returnToService.js';
 import * as saveInspection from '../aircraft/saveInspection.js';
+import * as setAircraftClasses from '../aircraft/setAircraftClasses.js';
 import * as updateAircraft from '../aircraft/updateAircraft.js';
 import * as closeForWeather from '../availability/closeForWeather.js';
 import * as deleteUnavailability from '../availability/deleteUnavailability.js';
@@ -26,6 +27,7 @@ import * as recordEndorsement from '../currency/recordEndorsement.js';
 import * as revokeEndorsement from '../currency/revokeEndorsement.js';
 import * as saveCurrencyDefinition from '../currency/saveCurrencyDefinition.js';
 import * as saveCurrencyItem from '../currency/saveCurrencyItem.js';
+import * as saveRecentExperienceRule from '../currency/saveRecentExperienceRule.js';
 import * as verifyCurrencyItem from '../currency/verifyCurrencyItem.js';
 import * as completeDeletion from '../deletion/completeDeletion.js';
 import * as requestDeletion from '../deletion/requestDeletion.js';
@@ -71,6 +73,7 @@ export const MEMBER_OPERATIONS = {
   resetMeter,
   returnToService,
   saveInspection,
+  setAircraftClasses,
   updateAircraft,
   closeForWeather,
   deleteUnavailability,
@@ -91,6 +94,7 @@ export const MEMBER_OPERATIONS = {
   revokeEndorsement,
   saveCurrencyDefinition,
   saveCurrencyItem,
+  saveRecentExperienceRule,
   verifyCurrencyItem,
   completeDeletion,
   requestDeletion,

@@ -74,6 +74,15 @@ export function buildStandbyText({ registration }, interval, { timeZone, isSwap 
   };
 }
 
+export function buildRevocationText(aircraftType, bookings, timeZone) {
+  const lines = bookings.map((booking) => formatInterval(booking, timeZone));
+  const bookingsText = lines.length > 0 && `These bookings now need an instructor:\n${formatLines(lines)}`;
+  return {
+    title: `Your ${aircraftType} endorsement was revoked`,
+    body: compact(['Ask your instructor before you fly this type solo again.', bookingsText]).join('\n'),
+  };
+}
+
 const SERVICE_CHANGE_TEXTS = {
   available: ['is back in service', 'You can fly as booked.'],
   maintenance: [

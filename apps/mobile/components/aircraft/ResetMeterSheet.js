@@ -1,4 +1,4 @@
-import { resetMeterSchema } from '@ramplight/domain';
+import { listMeters, resetMeterSchema } from '@ramplight/domain';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSubmit } from '../../hooks/useSubmit';
 import { resetMeter } from '../../lib/api/aircraft';
@@ -30,7 +30,12 @@ export function ResetMeterSheet({ aircraft, initialValues, onReset, onClose }) {
       submitLabel="Reset meter"
       onClose={onClose}
     >
-      <ChoiceField form={form} name="meter" label="Which meter was replaced?" options={toOptions(METER_LABELS)} />
+      <ChoiceField
+        form={form}
+        name="meter"
+        label="Which meter was replaced?"
+        options={toOptions(METER_LABELS, listMeters(aircraft))}
+      />
       <NumberField
         form={form}
         name="reading"

@@ -1,14 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatCount } from '../../lib/text/commonText';
-import { Button, Sheet, SubmitButton } from '../ui';
+import { Button, ErrorNotice, Sheet, SubmitButton } from '../ui';
 import { BookingList } from './BookingList';
 import { CancellationProgress } from './CancellationProgress';
 
 /**
  * Lists the bookings that a change affects, and sends it again with the decision. `canKeep` allows saving without
- * cancelling them, and `replacementParams` offers to move them instead.
+ * cancelling them, and `replacementParams` offers to move them instead. `verb` names the change on the buttons.
  */
-export function AffectedBookingsSheet({ submission, canKeep = false, replacementParams }) {
+export function AffectedBookingsSheet({
+  submission,
+  canKeep = false,
+  canCancel = true,
+  verb = 'save',
+  subtitle = 'Cancelling waives any late flag, and everyone on them is told.',
+  replacementParams,
+}) {
   const navigation = useNavigation();
   const {
     review: { bookings, input },
@@ -30,28 +37,27 @@ export function AffectedBookingsSheet({ submission, canKeep = false, replacement
   }
 
   return (
-    <Sheet
-      title={`This affects ${formatCount(bookings.length, 'booking')}`}
-      subtitle="Cancelling waives any late flag, and everyone on them is told."
-      onClose={closeReview}
-    >
+    <Sheet title={`This affects ${formatCount(bookings.length, 'booking')}`} subtitle={subtitle} onClose={closeReview}>
       <BookingList bookings={bookings} onSelect={null} />
       {replacementParams && (
         <Button icon="swap-horizontal" label="Find replacements" onPress={handleFindReplacements} />
       )}
       <CancellationProgress />
-      <SubmitButton
-        submission={submission}
-        variant="destructive"
-        label={`Cancel ${formatCount(bookings.length, 'booking')} and save`}
-        disabledReason={isBlockedByFlight ? 'One flight is still out' : null}
-        onPress={() => submitDecision(true)}
-      />
+      <ErrorNotice error={submission.error} />
+      {canCancel && (
+        <SubmitButton
+          submission={submission}
+          variant="destructive"
+          label={`Cancel ${formatCount(bookings.length, 'booking')} and ${verb}`}
+          disabledReason={isBlockedByFlight ? 'One flight is still out' : null}
+          onPress={() => submitDecision(true)}
+        />
+      )}
       {canKeep && (
         <Button
           requiresConnection
           variant="outlined"
-          label="Keep them and save"
+          label={`Keep them and ${verb}`}
           onPress={() => submitDecision(false)}
         />
       )}

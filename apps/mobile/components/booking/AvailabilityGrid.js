@@ -53,7 +53,7 @@ function listParticipantRows({ search, instructors, pilotRowTitle, hasPilotBooki
 
 /** Who and what is busy on the searched date. The searched time is offered on the first row where it is free. */
 export function AvailabilityGrid({ search, availability, aircraftList, movedBooking, onSelect }) {
-  const { member, timeZone, instructors, aircraftById, currencyDefinitions } = useSession();
+  const { organization, member, timeZone, instructors, aircraftById, currencyDefinitions } = useSession();
   const ruleContext = useRuleContext();
   const earliestStart = getEarliestStart(ruleContext);
   const movedBookingId = movedBooking?.id;
@@ -82,7 +82,13 @@ export function AvailabilityGrid({ search, availability, aircraftList, movedBook
     !findDraftConflict(buildDraft(row)) && !listHolds(row).some((hold) => hasOverlap(hold, interval));
   const eligibleAircraft = pilot
     ? listEligibleAircraft(
-        { aircraftList, pilot, instructor: instructorId && { id: instructorId }, currencyDefinitions },
+        {
+          aircraftList,
+          pilot,
+          instructor: instructors.find(({ id }) => id === instructorId),
+          organization,
+          currencyDefinitions,
+        },
         date,
       )
     : [];
@@ -93,7 +99,7 @@ export function AvailabilityGrid({ search, availability, aircraftList, movedBook
   const isUnmoved = Boolean(movedBooking && offeredRow) && isSamePlacement(buildDraft(offeredRow), movedBooking);
 
   function renderTrack(row, renderedInterval) {
-    const resourceIds = [row.id, ...listClosureScopes(row.resources ?? {})];
+    const resourceIds = [row.id, ...listClosureScopes(row.resources ?? {}, aircraftById)];
     const busyIntervals = row.isPilot ? pilotIntervals : [...resourceIds.flatMap(listIntervals), ...listHolds(row)];
     const isMovedBookingRow =
       Boolean(movedBooking) && row.id === (movedBooking.aircraftId ?? movedBooking.instructorId);

@@ -18,7 +18,7 @@ export function BookingHistory({ booking }) {
       {subscription.data ? (
         <Card isList>
           {subscription.data.events.map((event) => (
-            <EventRow key={event.id} event={event} />
+            <EventRow key={event.id} event={event} instructorId={booking.instructorId} />
           ))}
         </Card>
       ) : (

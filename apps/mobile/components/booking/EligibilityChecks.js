@@ -1,14 +1,16 @@
-import { canEnterCurrencyItem } from '@ramplight/domain';
+import { canEnterCurrencyItem, checkBookingEligibility, findCommandCheck } from '@ramplight/domain';
 import { pick, sortBy } from 'es-toolkit';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSession } from '../../hooks/useSession';
+import { canChangeInstructor } from '../../lib/bookingDrafts';
 import { getFirstName } from '../../lib/text/commonText';
 import { getAddItemLabel } from '../../lib/text/currencyText';
 import { CurrencyItemSheet } from '../currency/CurrencyItemSheet';
 import { Button, Card, Hint, InlineActions, Section, TextButton } from '../ui';
 import { CheckRow } from './CheckRow';
 
+const INSTRUCTOR_CODES = ['instructor_required', 'no_pilot_in_command'];
 const RESULT_ORDER = ['failed', 'warning', 'covered', 'passed'];
 
 /** Lists every check of a draft, problems first, each with the remedy that applies. */
@@ -17,12 +19,14 @@ export function EligibilityChecks({ eligibility, draft, availability, onChange }
   const [checkToRecord, setCheckToRecord] = useState(null);
   const checks = sortBy(eligibility.checks, [({ result }) => RESULT_ORDER.indexOf(result)]);
   const firstCheckForInstructor = checks.find(
-    ({ result, blocksSolo, code }) => result === 'failed' && (blocksSolo || code === 'instructor_required'),
+    ({ result, blocksSolo, code }) => result === 'failed' && (blocksSolo || INSTRUCTOR_CODES.includes(code)),
   );
 
   function renderInstructorRemedy() {
     const isFree = ({ id }) =>
       id !== draft.memberId &&
+      id !== draft.instructorId &&
+      !findCommandCheck(checkBookingEligibility({ ...draft, instructorId: id }, availability.recordLookup)) &&
       !availability.findDraftConflict({ ...pick(draft, ['id', 'startAt', 'endAt']), instructorId: id });
     const instructor = instructors.find(isFree);
     if (!instructor) {
@@ -32,7 +36,7 @@ export function EligibilityChecks({ eligibility, draft, availability, onChange }
       <Button
         isCompact
         variant="outlined"
-        label={`Add ${instructor.fullName}, free at this time`}
+        label={`${draft.instructorId ? 'Switch to' : 'Add'} ${instructor.fullName}, free at this time`}
         onPress={() => onChange({ instructorId: instructor.id })}
       />
     );
@@ -40,15 +44,16 @@ export function EligibilityChecks({ eligibility, draft, availability, onChange }
 
   function renderRemedies(check) {
     const definition = definitionsById.get(check.definitionId);
-    const isUnmet = check.result === 'failed' || check.result === 'warning';
-    const canRecord =
-      isUnmet && check.kind && check.kind !== 'endorsement' && canEnterCurrencyItem(member, draft, definition);
+    const isMissing = check.subject === 'pilot' && check.status === 'expired' && check.result !== 'covered';
+    const canRecord = isMissing && !check.aircraftType && canEnterCurrencyItem(member, draft, definition);
     if (check !== firstCheckForInstructor && !canRecord) {
       return null;
     }
     return (
       <>
-        {check === firstCheckForInstructor && <View style={styles.remedy}>{renderInstructorRemedy()}</View>}
+        {check === firstCheckForInstructor && canChangeInstructor(draft, member) && (
+          <View style={styles.remedy}>{renderInstructorRemedy()}</View>
+        )}
         {canRecord && (
           <InlineActions>
             <TextButton requiresConnection label={getAddItemLabel(check)} onPress={() => setCheckToRecord(check)} />

@@ -4,10 +4,12 @@ import { formatRelativeTime, joinParts } from '../../lib/text/commonText';
 import { describeEvent } from '../../lib/text/eventText';
 import { Icon, ListRow, Text } from '../ui';
 
-export function EventRow({ event }) {
+export function EventRow({ event, instructorId }) {
   const session = useSession();
   const today = useToday();
-  const actorName = useMemberName(event.actorId) ?? (event.actorId && 'Front desk');
+  const actorName =
+    useMemberName(event.actorId) ??
+    (event.actorId && (event.actorId === instructorId ? 'Former instructor' : 'Front desk'));
   const { icon, color, title } = describeEvent(event, session);
   const actor = event.actorId === session.member.id ? 'You' : actorName;
 

@@ -1,4 +1,5 @@
-import { formatDecimal, subtractHours } from '@ramplight/domain';
+import { canFly, formatDecimal, subtractHours } from '@ramplight/domain';
+import { useSession } from '../../hooks/useSession';
 import { formatHours } from '../../lib/text/commonText';
 import { Card, Section, ValueRow } from '../ui';
 
@@ -11,7 +12,9 @@ function formatMeter(outReading, inReading) {
 
 /** The readings from check-out and check-in, once there are any. */
 export function FlightRecord({ booking }) {
+  const aircraft = useSession().aircraftById.get(booking.aircraftId);
   const hasMeters = booking.hobbsOut !== null;
+  const isFlight = hasMeters && canFly(aircraft) && booking.tachOut !== null;
   const isCompleted = booking.status === 'completed';
 
   if (!hasMeters && !isCompleted) {
@@ -21,8 +24,8 @@ export function FlightRecord({ booking }) {
     <Section title={booking.aircraftId ? 'Flight' : 'Lesson'}>
       <Card isList>
         {hasMeters && <ValueRow label="Hobbs" value={formatMeter(booking.hobbsOut, booking.hobbsIn)} />}
-        {hasMeters && <ValueRow label="Tach" value={formatMeter(booking.tachOut, booking.tachIn)} />}
-        {hasMeters && isCompleted && (
+        {isFlight && <ValueRow label="Tach" value={formatMeter(booking.tachOut, booking.tachIn)} />}
+        {isFlight && isCompleted && (
           <ValueRow label="Landings" value={`${booking.dayLandingCount} day · ${booking.nightLandingCount} night`} />
         )}
         {booking.fuelGal !== null && <ValueRow label="Fuel added" value={`${formatDecimal(booking.fuelGal)} gal`} />}

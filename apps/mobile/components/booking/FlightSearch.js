@@ -1,4 +1,4 @@
-import { addDaysToDate, SUGGESTION_DAY_COUNT } from '@ramplight/domain';
+import { addDaysToDate, canFly, SUGGESTION_DAY_COUNT } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -29,6 +29,9 @@ export function FlightSearch({ title, initialSearch, movedBooking, notice }) {
     pilotId: memberId,
   });
   const aircraftList = useBookableAircraft(aircraftFilter, movedBooking?.aircraftId);
+  // "Any aircraft" means one that flies: a simulator is suggested only when it is asked for.
+  const suggestedAircraft =
+    aircraftFilter.type || aircraftFilter.aircraftId ? aircraftList : aircraftList.filter(canFly);
   const [isChoosingDate, setIsChoosingDate] = useState(false);
   const isOffline = useIsOffline();
   const isReady = !isOffline && Boolean(availability.getBusyIndex(date));
@@ -78,12 +81,12 @@ export function FlightSearch({ title, initialSearch, movedBooking, notice }) {
             movedBooking={movedBooking}
             onSelect={handleSelect}
           />
-          {aircraftList.length > 0 && (
+          {suggestedAircraft.length > 0 && (
             <NextFreeTimes
               availability={availability}
               firstDate={date}
               durationMs={durationMs}
-              aircraftList={aircraftList}
+              aircraftList={suggestedAircraft}
               instructorId={instructorId}
               onSelect={handleSelect}
               style={styles.suggestions}

@@ -1,6 +1,7 @@
 import {
-  buildReminderText,
+  isUnmet,
   LANDING_WINDOW_DAYS,
+  RENEWAL_ADVICE,
   REQUIRED_LANDING_COUNT,
   SOLO_ENDORSEMENT_VALIDITY_DAYS,
 } from '@ramplight/domain';
@@ -33,13 +34,14 @@ export function CurrencyCard({ status, records, onPress }) {
   const today = useToday();
   const isOwn = useSession().member.id === records.profile.id;
   const isLanding = isLandingStatus(status);
-  const isExpired = status.status === 'expired';
+  const isExpired = isUnmet(status);
   const source = useRecordSource(isLanding ? null : listStatusRecords(status, records)[0]);
-  const landingCount = isLanding ? getLandingStatus(status.kind, records.landings, today).landingCount : 0;
+  const landingCount = isLanding ? getLandingStatus(status, records.landings, today).landingCount : 0;
   const isLapsedLanding = isLanding && isExpired;
   const currentFootnote = isLanding
     ? `${formatCount(landingCount, 'landing')} in the last ${LANDING_WINDOW_DAYS} days`
-    : source;
+    : (source ??
+      (status.dayCount && `Solo needs a flight or an endorsement within ${formatCount(status.dayCount, 'day')}`));
   const { label, tone } = getCurrencyChip(status);
 
   return (
@@ -57,11 +59,13 @@ export function CurrencyCard({ status, records, onPress }) {
       <ProgressBar
         tone={tone}
         fraction={
-          isLapsedLanding ? landingCount / REQUIRED_LANDING_COUNT : status.daysRemaining / FULL_BAR_DAYS[status.kind]
+          isLapsedLanding
+            ? landingCount / REQUIRED_LANDING_COUNT
+            : status.daysRemaining / (status.dayCount ?? FULL_BAR_DAYS[status.kind])
         }
       />
       <View style={styles.footnotes}>
-        {isOwn && status.status === 'due_soon' && <Hint>{buildReminderText(status).body}</Hint>}
+        {isOwn && status.status === 'due_soon' && <Hint>{RENEWAL_ADVICE[status.kind]}</Hint>}
         <Hint>{isExpired ? describeRemedy(status) : currentFootnote}</Hint>
       </View>
     </Card>

@@ -1,22 +1,32 @@
 import {
   canEnterCurrencyItem,
   CURRENCY_ITEM_VALUE_FIELDS,
+  CURRENCY_KIND_LABELS,
+  getLatestMedicalExpiry,
+  isClassAssumed,
+  listMissingItemFields,
   listRequiredItemFields,
   MEDICAL_CLASS_LABELS,
   MEDICAL_CLASSES,
+  NO_EXPIRY,
   REQUIRED_LANDING_COUNT,
   saveCurrencyItemSchema,
 } from '@ramplight/domain';
 import { pick } from 'es-toolkit';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useEditForm } from '../../hooks/useEditForm';
 import { useSession, useToday } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
+import { useSubscription } from '../../hooks/useSubscription';
 import { saveCurrencyItem } from '../../lib/api/currency';
+import { getProfileQuery } from '../../lib/api/members';
 import { toOptions } from '../../lib/text/commonText';
 import { CERTIFICATE_CLASSES, getAddItemLabel } from '../../lib/text/currencyText';
-import { ChoiceField, DateField, FormSheet, StepperField } from '../form';
-import { Hint } from '../ui';
+import { ChoiceField, DateField, FormSheet } from '../form';
+import { Card, Hint, Notice, SwitchRow } from '../ui';
+import { BasicMedExpiryHelper } from './BasicMedExpiryHelper';
+import { LandingFields } from './LandingFields';
 import { MedicalExpiryHelper } from './MedicalExpiryHelper';
 
 const MISSING_FIELD_MESSAGES = {
@@ -26,19 +36,31 @@ const MISSING_FIELD_MESSAGES = {
   count: 'Enter a count.',
 };
 
-/** Adds an entry for `requirement`, { kind, label, definitionId }, or edits `item`. */
+function getCurrentExpiry({ currency }, { kind, definitionId }) {
+  if (kind === 'medical') {
+    return currency.medicalClass === 'not_required' ? NO_EXPIRY : currency.medicalExpiresAt;
+  }
+  return currency.customItems.find((item) => item.definitionId === definitionId)?.expiresAt;
+}
+
+/** Adds an entry for `requirement`, { kind, label, definitionId, landingClass }, or edits `item`. */
 export function CurrencyItemSheet({ memberId, requirement, item, onClose }) {
   const { member, definitionsById } = useSession();
+  const profile = useSubscription({ profile: getProfileQuery(memberId) }).data?.profile;
+  const [isReplacementConfirmed, setIsReplacementConfirmed] = useState(false);
   const today = useToday();
   const { kind, definitionId = null } = requirement;
   const definition = definitionsById.get(definitionId);
-  const newValues = { medicalClass: 'third', lastDate: today, expiresAt: null, count: REQUIRED_LANDING_COUNT };
+  const newValues = {
+    medicalClass: 'third',
+    lastDate: today,
+    expiresAt: null,
+    count: REQUIRED_LANDING_COUNT,
+    ...requirement.landingClass,
+  };
 
   function findMissingFields(values) {
-    return pick(
-      MISSING_FIELD_MESSAGES,
-      listRequiredItemFields(values, definition).filter((field) => values[field] === null),
-    );
+    return pick(MISSING_FIELD_MESSAGES, listMissingItemFields(values, definition));
   }
 
   const form = useEditForm(
@@ -50,22 +72,31 @@ export function CurrencyItemSheet({ memberId, requirement, item, onClose }) {
       kind,
       definitionId,
       ...(!item && newValues),
+      ...(item && isClassAssumed(item) && { aircraftClass: 'asel' }),
     },
     findMissingFields,
   );
-  const medicalClass = useWatch({ control: form.control, name: 'medicalClass' });
+  const { medicalClass, expiresAt } = useWatch({ control: form.control });
   const fields = listRequiredItemFields({ kind, medicalClass }, definition);
   const allowedClasses = MEDICAL_CLASSES.filter((candidate) =>
     canEnterCurrencyItem(member, { memberId, medicalClass: candidate }),
   );
-  const submission = useSubmit(saveCurrencyItem, { successMessage: `${requirement.label} saved`, onSuccess: onClose });
+  const currentExpiry = profile && getCurrentExpiry(profile, { kind, definitionId });
+  const replacesValidItem =
+    !item && fields.includes('expiresAt') && expiresAt !== null && expiresAt < today && currentExpiry >= today;
+  const setExpiry = (date) => form.setValue('expiresAt', date, { shouldDirty: true, shouldValidate: true });
+  const submission = useSubmit(saveCurrencyItem, {
+    successMessage: `${CURRENCY_KIND_LABELS[kind] ?? requirement.label} saved`,
+    onSuccess: onClose,
+  });
 
   return (
     <FormSheet
-      title={item ? requirement.label : getAddItemLabel(requirement)}
+      title={item ? item.label : getAddItemLabel(requirement)}
       form={form}
       submission={submission}
       submitLabel="Save"
+      disabledReason={replacesValidItem && !isReplacementConfirmed ? 'Confirm the replacement first' : null}
       onClose={onClose}
     >
       {fields.includes('medicalClass') && (
@@ -85,20 +116,35 @@ export function CurrencyItemSheet({ memberId, requirement, item, onClose }) {
           hint={kind === 'flight_review' ? 'It lasts through the end of the 24th month after this date.' : undefined}
         />
       )}
-      {fields.includes('expiresAt') && <DateField form={form} name="expiresAt" label="Valid through" />}
-      {fields.includes('count') && (
-        <StepperField
+      {fields.includes('expiresAt') && (
+        <DateField
           form={form}
-          name="count"
-          label={kind === 'night_landings' ? 'Takeoffs and full-stop landings' : 'Takeoffs and landings'}
-          minimum={1}
+          name="expiresAt"
+          label="Valid through"
+          maxDate={kind === 'medical' ? getLatestMedicalExpiry(medicalClass, today) : undefined}
         />
       )}
+      {replacesValidItem && (
+        <>
+          <Notice
+            tone="warning"
+            title="That date has passed"
+            detail="The newest entry counts, so this would replace one that is still valid."
+          />
+          <Card isList>
+            <SwitchRow
+              label="Replace the valid one"
+              value={isReplacementConfirmed}
+              onChange={setIsReplacementConfirmed}
+            />
+          </Card>
+        </>
+      )}
+      {fields.includes('count') && <LandingFields form={form} kind={kind} />}
       {kind === 'medical' && CERTIFICATE_CLASSES.includes(medicalClass) && (
-        <MedicalExpiryHelper
-          onSuggest={(expiresAt) => form.setValue('expiresAt', expiresAt, { shouldDirty: true, shouldValidate: true })}
-        />
+        <MedicalExpiryHelper onSuggest={setExpiry} />
       )}
+      {kind === 'medical' && medicalClass === 'basic_med' && <BasicMedExpiryHelper onSuggest={setExpiry} />}
       {item?.verified && memberId === member.id && <Hint>After a change, this needs to be verified again.</Hint>}
     </FormSheet>
   );

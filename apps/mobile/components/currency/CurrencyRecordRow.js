@@ -1,54 +1,52 @@
-import { canEditCurrencyItem, canVerifyCurrencyItem, LANDING_KINDS, MEDICAL_CLASS_LABELS } from '@ramplight/domain';
+import { canEditCurrencyItem, canVerifyCurrencyItem, getLocalDate } from '@ramplight/domain';
+import { compact } from 'es-toolkit';
+import { useMemberName } from '../../hooks/useMemberName';
 import { useRecordSource } from '../../hooks/useRecordSource';
 import { useSession, useToday } from '../../hooks/useSession';
 import { useSheets } from '../../hooks/useSheets';
-import { deleteCurrencyItem, verifyCurrencyItem } from '../../lib/api/currency';
-import { formatCount, formatShortDate, joinParts } from '../../lib/text/commonText';
-import { ConfirmSheet, Icon, InlineActions, ListRow, RequestButton, StatusChip, TextButton } from '../ui';
+import { deleteCurrencyItem } from '../../lib/api/currency';
+import { formatRelativeDate, joinParts } from '../../lib/text/commonText';
+import { describeEntryClass, getRecordTitle, isLandingStatus } from '../../lib/text/currencyText';
+import { ConfirmSheet, Icon, InlineActions, ListRow, StatusChip, TextButton } from '../ui';
 import { CurrencyItemSheet } from './CurrencyItemSheet';
+import { VerifyButton } from './VerifyButton';
 
-function getRecordTitle({ kind, date, lastDate = date, expiresAt, count, medicalClass }, today) {
-  if (LANDING_KINDS.includes(kind)) {
-    return joinParts(
-      formatShortDate(lastDate, today),
-      formatCount(count, kind === 'night_landings' ? 'night landing' : 'day landing'),
-    );
+function getRecordChip(record, isReplaced) {
+  if (record.revokedAt) {
+    return <StatusChip tone="error" label="Revoked" />;
   }
-  if (lastDate) {
-    return `Dated ${formatShortDate(lastDate, today)}`;
-  }
-  return joinParts(MEDICAL_CLASS_LABELS[medicalClass], expiresAt && `Through ${formatShortDate(expiresAt, today)}`);
+  return isReplaced && <StatusChip tone="neutral" label="Replaced" />;
 }
 
 /** One currency item or endorsement. An item offers verify, edit and delete to those who may. */
-export function CurrencyRecordRow({ record, isReplaced = false }) {
-  const { member } = useSession();
+export function CurrencyRecordRow({ record, isReplaced = false, showsClass = false }) {
+  const { member, timeZone, definitionsById } = useSession();
+  const revokerName = useMemberName(record.revokedBy);
   const today = useToday();
   const source = useRecordSource(record);
   const { openSheet, isOpen, closeSheet } = useSheets();
   const isItem = Boolean(record.kind);
-  const canEdit = isItem && canEditCurrencyItem(member, record);
+  const canEdit = isItem && canEditCurrencyItem(member, record, definitionsById.get(record.definitionId));
   const canVerify = isItem && !record.verified && canVerifyCurrencyItem(member, record);
   const title = getRecordTitle(record, today);
+  const lines = [
+    source,
+    isLandingStatus(record) && (showsClass || !record.aircraftClass) && describeEntryClass(record),
+    record.revokedAt &&
+      `Revoked ${formatRelativeDate(getLocalDate(record.revokedAt, timeZone), today)}${revokerName ? ` by ${revokerName}` : ''}`,
+  ];
 
   return (
     <>
       <ListRow
         title={title}
-        detail={source}
-        status={isReplaced && <StatusChip tone="neutral" label="Replaced" />}
+        detail={compact(lines).join('\n')}
+        status={getRecordChip(record, isReplaced)}
         trailing={!canEdit && !canVerify && <Icon name="lock-outline" size={18} />}
       >
         {(canEdit || canVerify) && (
           <InlineActions>
-            {canVerify && (
-              <RequestButton
-                label="Verify"
-                request={verifyCurrencyItem}
-                input={{ itemId: record.id }}
-                successMessage="Verified"
-              />
-            )}
+            {canVerify && <VerifyButton item={record} />}
             {canEdit && <TextButton requiresConnection label="Edit" onPress={() => openSheet('edit')} />}
             {canEdit && (
               <TextButton requiresConnection label="Delete" color="error" onPress={() => openSheet('delete')} />

@@ -1,12 +1,25 @@
-import { canEnterCurrencyItem, listGeneralStatuses } from '@ramplight/domain';
-import { useSession, useToday } from '../../hooks/useSession';
+import {
+  canEnterCurrencyItem,
+  CURRENCY_KIND_LABELS,
+  listCustomStatuses,
+  listDocumentStatuses,
+  listLandingStatuses,
+} from '@ramplight/domain';
+import { uniqBy } from 'es-toolkit';
+import { useCurrencyFacts } from '../../hooks/useCurrencyFacts';
+import { useSession } from '../../hooks/useSession';
 import { CURRENCY_ICONS } from '../../lib/text/currencyText';
 import { Card, MenuRow, Sheet } from '../ui';
 
 /** Offers the kinds of item that the user may add for `profile`. */
 export function ItemKindSheet({ profile, onSelect, onClose }) {
-  const { member, currencyDefinitions, definitionsById } = useSession();
-  const requirements = listGeneralStatuses({ profile, currencyDefinitions, today: useToday() }).filter(
+  const { member, definitionsById } = useSession();
+  const input = { ...useCurrencyFacts(), profile };
+  const landingRequirements = uniqBy(listLandingStatuses(input), ({ kind }) => kind).map((status) => ({
+    ...status,
+    label: CURRENCY_KIND_LABELS[status.kind],
+  }));
+  const requirements = [...listDocumentStatuses(input), ...landingRequirements, ...listCustomStatuses(input)].filter(
     ({ definitionId }) => canEnterCurrencyItem(member, { memberId: profile.id }, definitionsById.get(definitionId)),
   );
 

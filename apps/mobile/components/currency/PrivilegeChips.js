@@ -1,35 +1,33 @@
 import { getPrivileges } from '@ramplight/domain';
-import { useSession, useToday } from '../../hooks/useSession';
+import { useCurrencyFacts } from '../../hooks/useCurrencyFacts';
+import { joinParts } from '../../lib/text/commonText';
 import { Row, StatusChip } from '../ui';
 
-const PRIVILEGE_LABELS = {
-  canFlySolo: 'Solo',
-  canCarryDayPassengers: 'Day passengers',
-  canCarryNightPassengers: 'Night passengers',
-};
+const PASSENGER_LABELS = { day_landings: 'Day passengers', night_landings: 'Night passengers' };
 
-/** What the member may do today without an instructor. A student never carries passengers. */
+/** What the member may do today without an instructor, for each class that they fly. */
 export function PrivilegeChips({ profile }) {
-  const { currencyDefinitions } = useSession();
-  const privileges = getPrivileges({ profile, currencyDefinitions, today: useToday() });
-  const names = profile.role === 'student' ? ['canFlySolo'] : Object.keys(PRIVILEGE_LABELS);
-
+  const { canFlySolo, passengers } = getPrivileges({ ...useCurrencyFacts(), profile });
+  const privileges = [
+    { label: 'Solo', isAllowed: canFlySolo },
+    ...passengers.map(({ kind, className, isAllowed }) => ({
+      label: joinParts(PASSENGER_LABELS[kind], className),
+      isAllowed,
+    })),
+  ];
   return (
     <Row gap={6}>
-      {names.map((name) => {
-        const label = PRIVILEGE_LABELS[name];
-        const appearance = privileges[name] ? { tone: 'success', icon: 'check' } : { tone: 'error', icon: 'close' };
-        return (
-          <StatusChip
-            key={name}
-            accessible
-            role="img"
-            aria-label={`${label}: ${privileges[name] ? 'allowed' : 'not allowed'}`}
-            label={label}
-            {...appearance}
-          />
-        );
-      })}
+      {privileges.map(({ label, isAllowed }) => (
+        <StatusChip
+          key={label}
+          accessible
+          role="img"
+          aria-label={`${label}: ${isAllowed ? 'allowed' : 'not allowed'}`}
+          label={label}
+          tone={isAllowed ? 'success' : 'error'}
+          icon={isAllowed ? 'check' : 'close'}
+        />
+      ))}
     </Row>
   );
 }

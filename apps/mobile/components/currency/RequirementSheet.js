@@ -1,13 +1,13 @@
 import { canEnterCurrencyItem, isInstructor, isInstructorOrStaff } from '@ramplight/domain';
 import { useSession, useToday } from '../../hooks/useSession';
 import { useSheets } from '../../hooks/useSheets';
-import { revokeEndorsement } from '../../lib/api/currency';
 import { listStatusRecords } from '../../lib/currencyRecords';
 import { describeValidity, getAddItemLabel, getCurrencyTitle } from '../../lib/text/currencyText';
-import { Button, Card, ConfirmSheet, Hint, Sheet } from '../ui';
+import { Button, Card, Hint, Sheet } from '../ui';
 import { CurrencyItemSheet } from './CurrencyItemSheet';
 import { CurrencyRecordRow } from './CurrencyRecordRow';
 import { EndorsementSheet } from './EndorsementSheet';
+import { RevokeSheet } from './RevokeSheet';
 
 /** The records that determine one currency status, with the actions that the user may take on them. */
 export function RequirementSheet({ status, records, onClose }) {
@@ -30,19 +30,7 @@ export function RequirementSheet({ status, records, onClose }) {
     );
   }
   if (isOpen('revoke')) {
-    return (
-      <ConfirmSheet
-        title="Revoke this endorsement?"
-        subtitle={profile.fullName}
-        message={`Solo flights in the ${status.aircraftType} that need it will be blocked.`}
-        confirmLabel="Revoke endorsement"
-        isDestructive
-        request={revokeEndorsement}
-        input={{ endorsementId: statusRecords[0]?.id }}
-        successMessage="Endorsement revoked"
-        onClose={onClose}
-      />
-    );
+    return <RevokeSheet profile={profile} endorsement={statusRecords[0]} onClose={onClose} />;
   }
   return (
     <Sheet title={getCurrencyTitle(status)} subtitle={describeValidity(status, today)} onClose={onClose}>
@@ -61,10 +49,13 @@ export function RequirementSheet({ status, records, onClose }) {
         />
       ) : (
         <Hint isCentered>
-          {definition?.entryRole === 'staff' ? 'The front desk' : 'An instructor'} records this item.
+          {definition?.entryRole === 'staff'
+            ? 'The front desk'
+            : `${isInstructor(member) ? 'Another' : 'An'} instructor`}{' '}
+          records this item.
         </Hint>
       )}
-      {isEndorsement && isInstructorOrStaff(member) && (
+      {isEndorsement && !status.revokedAt && isInstructorOrStaff(member) && (
         <Button requiresConnection variant="outlinedDestructive" label="Revoke" onPress={() => openSheet('revoke')} />
       )}
     </Sheet>

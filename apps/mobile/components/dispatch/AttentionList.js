@@ -6,12 +6,14 @@ import { MeterDecreaseCard } from './MeterDecreaseCard';
 import { NotCurrentCard } from './NotCurrentCard';
 import { OverdueCard } from './OverdueCard';
 import { RequestsCard } from './RequestsCard';
+import { UnverifiedItemsCard } from './UnverifiedItemsCard';
 
 const CARD_BY_KIND = {
   overdue: OverdueCard,
   notCurrent: NotCurrentCard,
   billing: BillingNotSentCard,
   requests: RequestsCard,
+  unverified: UnverifiedItemsCard,
   grounded: AircraftAttentionCard,
   inspection: AircraftAttentionCard,
   squawks: AircraftAttentionCard,

@@ -1,4 +1,11 @@
-import { CLOSURE_SCOPES, getEarliestStart, getHeldInterval, hasOverlap, listBusyIntervals } from '@ramplight/domain';
+import {
+  canFly,
+  CLOSURE_SCOPES,
+  getEarliestStart,
+  getHeldInterval,
+  hasOverlap,
+  listBusyIntervals,
+} from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
 import { pick, sortBy } from 'es-toolkit';
 import { useRuleContext } from '../../hooks/useSession';
@@ -15,9 +22,13 @@ export function BoardTrack({ row, scale, renderedInterval, busyIndex, recordLook
   const { aircraftId, instructorId = null } = row.resources;
   const listUnavailableIntervals = (resourceId) =>
     listBusyIntervals(busyIndex, resourceId, scale.day).filter(({ unavailability }) => unavailability);
-  const blocks = [...listUnavailableIntervals(row.id), ...(aircraftId ? listUnavailableIntervals('all_flights') : [])];
+  const isWeatherBound = canFly(recordLookup.aircraftById.get(aircraftId));
+  const blocks = [
+    ...listUnavailableIntervals(row.id),
+    ...(isWeatherBound ? listUnavailableIntervals('all_flights') : []),
+  ];
   // Lessons can still be booked during these, so they lie under the free time.
-  const soloClosures = aircraftId ? listUnavailableIntervals('solo_flights') : [];
+  const soloClosures = isWeatherBound ? listUnavailableIntervals('solo_flights') : [];
 
   /** An instructor's row says nothing of the aircraft, so it leads to the grid instead of straight to Confirm. */
   function handleFreeTime(interval) {

@@ -1,8 +1,15 @@
-import { checkInFormSchema, formatDecimal, getDefaultInstructorTime, getHobbsTime } from '@ramplight/domain';
+import {
+  canFly,
+  checkInFormSchema,
+  formatDecimal,
+  getDefaultInstructorTime,
+  getHobbsTime,
+  mayIncludeNight,
+} from '@ramplight/domain';
 import { useFlightReadiness } from '../../hooks/useFlightReadiness';
 import { useOfferReplacements } from '../../hooks/useOfferReplacements';
 import { useReadingsForm } from '../../hooks/useReadingsForm';
-import { useSession } from '../../hooks/useSession';
+import { useNow, useSession } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
 import { getBookingReference } from '../../lib/api/bookings';
 import { checkInBooking } from '../../lib/api/dispatch';
@@ -24,6 +31,7 @@ function describeCharge(flight) {
 export function CheckInSheet({ booking, change, onClose }) {
   const { organization, aircraftById } = useSession();
   const { pilot, pilotMember } = useFlightReadiness(booking);
+  const now = useNow();
   const offerReplacements = useOfferReplacements();
   const aircraft = aircraftById.get(booking.aircraftId);
   const { form, flight, disabledReason } = useReadingsForm(checkInFormSchema, booking, {
@@ -31,7 +39,7 @@ export function CheckInSheet({ booking, change, onClose }) {
     tachIn: null,
     fuelGal: null,
     instructorTime: aircraft ? null : getDefaultInstructorTime(booking),
-    dayLandingCount: aircraft ? 1 : 0,
+    dayLandingCount: canFly(aircraft) ? 1 : 0,
     nightLandingCount: 0,
     squawk: null,
   });
@@ -52,7 +60,7 @@ export function CheckInSheet({ booking, change, onClose }) {
       subtitle={joinParts(
         pilot?.fullName,
         booking.hobbsOut !== null &&
-          `out at Hobbs ${formatDecimal(booking.hobbsOut)}, tach ${formatDecimal(booking.tachOut)}`,
+          `out at Hobbs ${formatDecimal(booking.hobbsOut)}${booking.tachOut === null ? '' : `, tach ${formatDecimal(booking.tachOut)}`}`,
       )}
       form={form}
       submission={submission}
@@ -62,7 +70,11 @@ export function CheckInSheet({ booking, change, onClose }) {
       change={change}
       onClose={onClose}
     >
-      <ReadingsFields form={form} flight={flight} />
+      <ReadingsFields
+        form={form}
+        flight={flight}
+        asksNightLandings={mayIncludeNight({ startAt: booking.startAt, endAt: now }, organization)}
+      />
       {aircraft && (
         <Card isList>
           <SwitchRow

@@ -2,9 +2,11 @@ import {
   checkOutFormSchema,
   findAircraftDispatchError,
   findDepartureConflict,
+  hasCoordinates,
   isOverridable,
   isStaff,
   listMeterDecreases,
+  listMeterFields,
 } from '@ramplight/domain';
 import { pick } from 'es-toolkit';
 import { useEffect } from 'react';
@@ -30,7 +32,7 @@ import { OutReadingFields } from './OutReadingFields';
 
 function findFieldErrors(values, { aircraft, requiresOverride }) {
   return {
-    ...(aircraft && findMissingReadings(values, ['hobbsOut', 'tachOut'])),
+    ...(aircraft && findMissingReadings(values, listMeterFields(aircraft, 'Out'))),
     ...(requiresOverride && !values.overrideReason.trim() && { overrideReason: 'Give a reason for the override.' }),
   };
 }
@@ -48,7 +50,9 @@ export function CheckOutSheet({ booking, change, onClose }) {
   const requiresOverride = isIneligible && isStaff(member) && isOverridable(eligibility);
   const problems =
     eligibility?.checks.filter(
-      ({ result, kind }) => result === 'failed' || (result === 'warning' && kind !== 'night_landings'),
+      ({ result, kind }) =>
+        result === 'failed' ||
+        (result === 'warning' && (kind !== 'night_landings' || hasCoordinates(ruleContext.organization))),
     ) ?? [];
 
   const defaultValues = {
@@ -70,7 +74,7 @@ export function CheckOutSheet({ booking, change, onClose }) {
   const isOutAlready = aircraft?.openBookingId === booking.id;
   const dispatchError =
     (aircraft && !isOutAlready && findAircraftDispatchError(aircraft, today, tachOut)) ||
-    findDepartureConflict(booking, unavailabilities, ruleContext);
+    findDepartureConflict(booking, { unavailabilities, aircraftById }, ruleContext);
   const hasLowReading =
     Boolean(aircraft) && listMeterDecreases(aircraft, { hobbs: hobbsOut, tach: tachOut }).length > 0;
   const blockedReason = (dispatchError || (isIneligible && !requiresOverride)) && "Can't be checked out yet";

@@ -1,4 +1,5 @@
 import {
+  canFly,
   correctionFormSchema,
   formatDecimal,
   getInheritedCorrections,
@@ -11,6 +12,7 @@ import { useEffect } from 'react';
 import { useBookingSummary } from '../../hooks/useBookingSummary';
 import { useMemberName } from '../../hooks/useMemberName';
 import { useReadingsForm } from '../../hooks/useReadingsForm';
+import { useSession } from '../../hooks/useSession';
 import { useStableValue } from '../../hooks/useStableValue';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useSubscription } from '../../hooks/useSubscription';
@@ -31,6 +33,7 @@ function describeNextFlight(nextFlight, corrections, pilotName) {
 
 export function CorrectionSheet({ booking, change, onClose }) {
   const navigation = useNavigation();
+  const aircraft = useSession().aircraftById.get(booking.aircraftId);
   const summary = useBookingSummary(booking);
   const storedReadings = useStableValue(pick(booking, READING_FIELDS));
   const { form, flight, disabledReason } = useReadingsForm(correctionFormSchema, booking, {
@@ -74,10 +77,15 @@ export function CorrectionSheet({ booking, change, onClose }) {
       change={change}
       onClose={onClose}
     >
-      {booking.aircraftId && (
+      {aircraft && (
         <Row isEven gap={12}>
-          <NumberField form={form} name="hobbsOut" label="Hobbs out" nextName="tachOut" />
-          <NumberField form={form} name="tachOut" label="Tach out" nextName="hobbsIn" />
+          <NumberField
+            form={form}
+            name="hobbsOut"
+            label="Hobbs out"
+            nextName={canFly(aircraft) ? 'tachOut' : 'hobbsIn'}
+          />
+          {canFly(aircraft) && <NumberField form={form} name="tachOut" label="Tach out" nextName="hobbsIn" />}
         </Row>
       )}
       <ReadingsFields form={form} flight={flight} />

@@ -8,20 +8,27 @@ import { AttentionCard } from './AttentionCard';
 export function NotCurrentCard({ item: { booking, check }, onAction, onNavigate }) {
   const { timeZone } = useSession();
   const today = useToday();
-  const pilotName = useMemberName(booking.memberId);
+  const isInstructorCheck = check.subject === 'instructor';
+  const memberId = isInstructorCheck ? booking.instructorId : booking.memberId;
+  const memberName = useMemberName(memberId);
   const flightText = `${booking.instructorId ? 'dual' : 'solo'}, ${formatRelativeTime(booking.startAt, today, timeZone)}`;
 
   return (
     <AttentionCard
       icon="shield-alert-outline"
       tone="error"
-      title={`${pilotName ?? 'A pilot'} is not current`}
-      detail={joinParts(getCheckTitle(check), flightText)}
+      title={`${memberName ?? 'A pilot'} is not current`}
+      detail={joinParts(isInstructorCheck ? 'Nobody can be pilot in command' : getCheckTitle(check), flightText)}
     >
-      {booking.instructorId ? (
-        <TextButton label="See currency" onPress={() => onNavigate('MemberCurrency', { memberId: booking.memberId })} />
-      ) : (
-        <TextButton requiresConnection label="Add instructor" onPress={() => onAction('addInstructor', booking)} />
+      {booking.instructorId && (
+        <TextButton label="See currency" onPress={() => onNavigate('MemberCurrency', { memberId })} />
+      )}
+      {(isInstructorCheck || !booking.instructorId) && (
+        <TextButton
+          requiresConnection
+          label={isInstructorCheck ? 'Reassign' : 'Add instructor'}
+          onPress={() => onAction('addInstructor', booking)}
+        />
       )}
       <TextButton requiresConnection label="Cancel" onPress={() => onAction('cancel', booking)} />
     </AttentionCard>

@@ -1,4 +1,4 @@
-import { formatDecimal, listMeterDecreases, METERS, subtractHours } from '@ramplight/domain';
+import { canFly, formatDecimal, listMeterDecreases, listMeters, subtractHours } from '@ramplight/domain';
 import { useWatch } from 'react-hook-form';
 import { METER_LABELS } from '../../lib/text/aircraftText';
 import { formatHours } from '../../lib/text/commonText';
@@ -16,18 +16,25 @@ export function OutReadingFields({ form, aircraft }) {
   return (
     <>
       <Row isEven gap={12}>
-        <NumberField form={form} name="hobbsOut" label="Hobbs out" nextName="tachOut" />
-        <NumberField form={form} name="tachOut" label="Tach out" />
-      </Row>
-      {METERS.filter((meter) => readings[meter] > aircraft[meter]).map((meter) => (
-        <Notice
-          key={meter}
-          tone="warning"
-          icon="counter"
-          title={`${METER_LABELS[meter]} gap`}
-          detail={`This is ${formatHours(subtractHours(readings[meter], aircraft[meter]))} above its last reading, ${formatDecimal(aircraft[meter])}.`}
+        <NumberField
+          form={form}
+          name="hobbsOut"
+          label="Hobbs out"
+          nextName={canFly(aircraft) ? 'tachOut' : undefined}
         />
-      ))}
+        {canFly(aircraft) && <NumberField form={form} name="tachOut" label="Tach out" />}
+      </Row>
+      {listMeters(aircraft)
+        .filter((meter) => readings[meter] > aircraft[meter])
+        .map((meter) => (
+          <Notice
+            key={meter}
+            tone="warning"
+            icon="counter"
+            title={`${METER_LABELS[meter]} gap`}
+            detail={`This is ${formatHours(subtractHours(readings[meter], aircraft[meter]))} above its last reading, ${formatDecimal(aircraft[meter])}.`}
+          />
+        ))}
       <LowReadingNotice
         decreases={listMeterDecreases(aircraft, readings)}
         isConfirmed={isConfirmed}

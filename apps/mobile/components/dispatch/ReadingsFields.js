@@ -1,11 +1,13 @@
-import { getBookedHours, getDefaultInstructorTime, HOUR_MS, isLongerThanBooking } from '@ramplight/domain';
+import { canFly, getBookedHours, getDefaultInstructorTime, HOUR_MS, isLongerThanBooking } from '@ramplight/domain';
 import { useEffect, useState } from 'react';
+import { useSession } from '../../hooks/useSession';
 import { formatLength } from '../../lib/text/commonText';
 import { NumberField, StepperField, SwitchField } from '../form';
-import { Card, Notice, Row } from '../ui';
+import { Card, Hint, Notice, Row } from '../ui';
 
 /** The fields that check-in and correction share. Instructor time follows the Hobbs time until someone changes it. */
-export function ReadingsFields({ form, flight }) {
+export function ReadingsFields({ form, flight, asksNightLandings = true }) {
+  const aircraft = useSession().aircraftById.get(flight.aircraftId);
   const [followsHobbs, setFollowsHobbs] = useState(
     flight.instructorTime === null || flight.instructorTime === getDefaultInstructorTime(flight),
   );
@@ -38,10 +40,13 @@ export function ReadingsFields({ form, flight }) {
     </>
   );
 
-  if (!flight.aircraftId) {
+  if (!canFly(aircraft)) {
     return (
       <>
-        {instructorTimeField}
+        <Row isEven gap={12}>
+          {aircraft && <NumberField form={form} name="hobbsIn" label="Hobbs in" />}
+          {instructorTimeField}
+        </Row>
         {longFlightQuestion}
       </>
     );
@@ -53,9 +58,14 @@ export function ReadingsFields({ form, flight }) {
         <NumberField form={form} name="tachIn" label="Tach in" nextName="fuelGal" />
       </Row>
       <Row isEven gap={12}>
-        <StepperField form={form} name="dayLandingCount" label="Day landings" />
-        <StepperField form={form} name="nightLandingCount" label="Night landings" />
+        <StepperField
+          form={form}
+          name="dayLandingCount"
+          label={aircraft.hasTailwheel ? 'Full-stop landings' : 'Day landings'}
+        />
+        {asksNightLandings && <StepperField form={form} name="nightLandingCount" label="Night landings" />}
       </Row>
+      {aircraft.hasTailwheel && <Hint>In a tailwheel airplane, touch-and-goes don't count.</Hint>}
       <Row isEven gap={12}>
         <NumberField form={form} name="fuelGal" label="Fuel added (gal)" />
         {instructorTimeField}

@@ -1,26 +1,33 @@
-import { isCurrencyWarning, listCurrencyStatuses } from '@ramplight/domain';
+import { isCurrencyWarning, isUnmet, listCurrencyStatuses } from '@ramplight/domain';
+import { useCurrencyFacts } from '../../hooks/useCurrencyFacts';
 import { useOpenTarget } from '../../hooks/useOpenTarget';
-import { useSession, useToday } from '../../hooks/useSession';
-import { describeRemedy, describeValidity, getWarningTitle, TONE_BY_STATUS } from '../../lib/text/currencyText';
+import { useSession } from '../../hooks/useSession';
+import {
+  describeRemedy,
+  describeValidity,
+  getSeverity,
+  getWarningTitle,
+  TONE_BY_STATUS,
+} from '../../lib/text/currencyText';
 import { Notice } from '../ui';
 
 /** A red notice for each expired item, and an amber one for each that is due within 30 days. */
 export function CurrencyWarnings() {
-  const { profile, currencyDefinitions } = useSession();
-  const today = useToday();
+  const { profile } = useSession();
+  const facts = useCurrencyFacts();
   const openTarget = useOpenTarget();
 
-  return listCurrencyStatuses({ profile, currencyDefinitions, today })
+  return listCurrencyStatuses({ ...facts, profile })
     .filter(isCurrencyWarning)
     .map((warning) => {
-      const isExpired = warning.status === 'expired';
+      const isExpired = isUnmet(warning);
       return (
         <Notice
           key={warning.key}
-          tone={TONE_BY_STATUS[warning.status]}
+          tone={TONE_BY_STATUS[getSeverity(warning)]}
           icon={isExpired ? 'alert-circle' : 'clock-alert-outline'}
           title={getWarningTitle(warning)}
-          detail={isExpired ? describeRemedy(warning) : describeValidity(warning, today)}
+          detail={isExpired ? describeRemedy(warning) : describeValidity(warning, facts.today)}
           onPress={() => openTarget({ type: 'currency' })}
         />
       );

@@ -47,7 +47,7 @@ export function IneligibleBookingWarning({ bookings }) {
           <TextButton
             requiresConnection
             color="error"
-            label="Add an instructor or renew"
+            label={check.subject === 'instructor' ? 'Change instructor' : 'Add an instructor or renew'}
             onPress={() =>
               navigation.navigate('ConfirmBooking', { draft: buildDraftFromBooking(booking), movedBooking: booking })
             }

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { joinParts, ROLE_LABELS } from '../../lib/text/commonText';
-import { getWarningTitle, TONE_BY_STATUS } from '../../lib/text/currencyText';
+import { getSeverity, getWarningTitle, TONE_BY_STATUS } from '../../lib/text/currencyText';
 import { Avatar, ListRow, StatusChip, Text } from '../ui';
 
 /** A member or profile in a list, with their most urgent currency `warning`. */
@@ -14,7 +14,7 @@ export const MemberRow = memo(function MemberRow({ member, warning, chipLabel, c
       onPress={() => onSelect(member.id)}
     >
       {warning && (
-        <Text variant="detailStrong" color={TONE_BY_STATUS[warning.status]}>
+        <Text variant="detailStrong" color={TONE_BY_STATUS[getSeverity(warning)]}>
           {getWarningTitle(warning)}
         </Text>
       )}

@@ -13,7 +13,14 @@ export function MonthlyReport({ report }) {
     Object.fromEntries(report.hoursByInstructor.map(({ key }) => [key, getProfileQuery(key)])),
   ).partialData;
 
-  if (report.completedCount + report.cancelledCount + report.noShowCount + report.lateRescheduleCount === 0) {
+  if (
+    report.completedCount +
+      report.cancelledCount +
+      report.noShowCount +
+      report.lateRescheduleCount +
+      report.hoursBySimulator.length ===
+    0
+  ) {
     return (
       <EmptyState
         icon="chart-bar"
@@ -44,6 +51,15 @@ export function MonthlyReport({ report }) {
         getLabel={(aircraftId) => formatAircraftName({ aircraftId }, aircraftById)}
         formatValue={formatHours}
       />
+      {report.hoursBySimulator.length > 0 && (
+        <BarChart
+          title="Simulator hours"
+          entries={report.hoursBySimulator}
+          color="primary"
+          getLabel={(aircraftId) => formatAircraftName({ aircraftId }, aircraftById)}
+          formatValue={formatHours}
+        />
+      )}
       <BarChart
         title="Hours per instructor"
         entries={report.hoursByInstructor}

@@ -7,6 +7,7 @@ import { useTheme } from 'react-native-paper';
 import Animated from 'react-native-reanimated';
 import { CurrentTimeLine } from './CurrentTimeLine';
 import { GridLines } from './GridLines';
+import { NightShading } from './NightShading';
 import { TimelineLabel } from './TimelineLabel';
 import { TimelineRuler } from './TimelineRuler';
 import { TimelineTrack } from './TimelineTrack';
@@ -76,6 +77,7 @@ export function Timeline({ scale, rows, focusAt, renderTrack, overlay, gesture, 
           <GestureDetector gesture={combinedGesture} touchAction="pan-x pan-y">
             <View collapsable={false} style={{ width: contentWidth, height }}>
               <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
+                <NightShading scale={scale} />
                 <GridLines slotWidth={slotWidth} width={contentWidth} />
                 <ScrollOffsetContext value={scrollX}>
                   {visibleRows.map(({ row, top }) => (

@@ -41,6 +41,9 @@ export const createAircraft = defineOperation('createAircraft');
 /** Applies `changes` to an aircraft. Can fail with `bookings_affected`. */
 export const updateAircraft = defineOperation('updateAircraft');
 
+/** Gives aircraft their first class. Returns { changedCount }. */
+export const setAircraftClasses = defineOperation('setAircraftClasses');
+
 /** Records that a meter was replaced. */
 export const resetMeter = defineOperation('resetMeter');
 

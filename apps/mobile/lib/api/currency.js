@@ -35,6 +35,20 @@ export function getRecentLandingsQuery(memberId, today) {
   };
 }
 
+/** A member's landing entries that no longer count on `today`, newest first. */
+export function getOlderLandingsQuery(memberId, today, maxCount) {
+  return {
+    collectionPath: 'currencyItems',
+    filters: [
+      ['memberId', '==', memberId],
+      ['kind', 'in', LANDING_KINDS],
+      ['lastDate', '<', getLandingWindowStart(today)],
+    ],
+    order: ['lastDate', 'desc'],
+    maxCount,
+  };
+}
+
 /** A member's endorsements, including revoked ones. */
 function getEndorsementsQuery(memberId) {
   return {
@@ -67,11 +81,14 @@ export const verifyCurrencyItem = defineOperation('verifyCurrencyItem');
 /** Endorses a member for an aircraft type. */
 export const recordEndorsement = defineOperation('recordEndorsement');
 
-/** Revokes a member's endorsement for an aircraft type. */
+/** Revokes a member's endorsement for an aircraft type. Can fail with `bookings_affected`. */
 export const revokeEndorsement = defineOperation('revokeEndorsement');
 
 /** Adds or edits one of the organization's own items. */
 export const saveCurrencyDefinition = defineOperation('saveCurrencyDefinition');
+
+/** Sets or removes the recent experience that an aircraft type requires. */
+export const saveRecentExperienceRule = defineOperation('saveRecentExperienceRule');
 
 /** Stops tracking one of the organization's own items. */
 export const deleteCurrencyDefinition = defineOperation('deleteCurrencyDefinition');

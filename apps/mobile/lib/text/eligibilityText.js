@@ -1,9 +1,14 @@
-import { formatShortDate } from './commonText';
+import { formatCount, formatShortDate } from './commonText';
 import { describeRemedy, describeValidity, isLandingStatus } from './currencyText';
 
 const FIXED_FAILURES = {
   member_inactive: { title: 'Membership inactive', detail: 'An admin can make this member active again.' },
   aircraft_unavailable: { title: 'Aircraft out of service', detail: 'Choose another aircraft.' },
+  no_pilot_in_command: { title: 'Choose another instructor', detail: "This instructor can't take this flight." },
+  class_missing: {
+    title: 'Passenger currency is not checked',
+    detail: "An admin has yet to set this aircraft's class. Check your own logbook.",
+  },
   instructor_required: { title: 'Instructor required', detail: 'A ground lesson needs an instructor.' },
 };
 
@@ -14,6 +19,12 @@ const FAILURE_TITLES = {
   flight_review_missing: 'No flight review on file',
   endorsement_expired: 'Endorsement expired',
   endorsement_missing: 'Instructor required',
+  medical_unverified: 'Medical not verified',
+  flight_review_unverified: 'Flight review not verified',
+  recent_experience_expired: 'Not flown recently',
+  recent_experience_missing: 'Not flown recently',
+  instructor_medical_missing: "Instructor's medical not on file",
+  instructor_flight_review_missing: "Instructor's flight review not on file",
   custom_expired: 'A required item has expired',
   custom_missing: 'A required item is not on file',
   instructor_medical_expired: "Instructor's medical expired",
@@ -44,6 +55,15 @@ function getCheckDetail(check, today) {
   }
   if (isLandingStatus(check)) {
     return `${describeRemedy(check)}.`;
+  }
+  if (check.isUnverified) {
+    return 'Show it to an instructor or the front desk before you fly solo.';
+  }
+  if (check.kind === 'recent_experience') {
+    return `Solo needs a flight or an endorsement in the ${check.aircraftType} within ${formatCount(check.dayCount, 'day')}.`;
+  }
+  if (check.expiresAt === null && check.subject === 'instructor') {
+    return 'Nothing shows that they can be pilot in command.';
   }
   if (check.expiresAt === null) {
     return check.kind === 'endorsement'

@@ -1,4 +1,4 @@
-import { formatDecimal, LIMITS } from '@ramplight/domain';
+import { formatDate, formatDecimal, LIMITS } from '@ramplight/domain';
 import { METER_LABELS } from './aircraftText';
 import { formatCount } from './commonText';
 import { getFailureTitle } from './eligibilityText';
@@ -128,6 +128,12 @@ export const ERROR_MESSAGES = {
   // Currency
   date_in_future: () => ['That date is in the future', 'Choose today or an earlier date.'],
   item_read_only: () => ["You can't change this entry", 'Add a newer one, or ask the front desk.'],
+  item_changed: () => ['This entry has just changed', 'Check it again before you verify it.'],
+  medical_too_long: ({ latestDate }) => [
+    "A medical can't last that long",
+    `Choose ${formatDate(latestDate, 'MMM d, yyyy')} or earlier.`,
+  ],
+  duplicate_item_name: ({ label }) => [`${label} is already tracked`, 'Edit that item, or choose another name.'],
   self_attestation: () => ["You can't sign off your own records", 'Ask another instructor.'],
 
   // Administration

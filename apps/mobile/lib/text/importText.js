@@ -19,6 +19,7 @@ const ROW_ERROR_MESSAGES = {
   invalid_boolean: ({ field, value }) => `${FIELD_LABELS[field]}: “${value}” is not yes or no.`,
   unknown_medical_class: ({ value }) => `“${value}” is not a medical class.`,
   missing_medical_expiry: () => 'The medical has a class but no expiry date.',
+  medical_too_long: ({ value }) => `No medical lasts until ${formatDate(value, 'MMM d, yyyy')}. Check the year.`,
   missing_aircraft_type: ({ value }) => `The endorsement says “${value}”. Enter the aircraft type that it is for.`,
   missing_endorsement_date: ({ value }) => `A student's ${value} endorsement needs its date.`,
   invalid_date: ({ field, value }) => `${FIELD_LABELS[field]}: “${value}” is not a date.`,

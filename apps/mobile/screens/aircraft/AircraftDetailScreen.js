@@ -1,4 +1,4 @@
-import { formatDecimal, isAdmin } from '@ramplight/domain';
+import { AIRCRAFT_CLASS_LABELS, canFly, formatDecimal, isAdmin } from '@ramplight/domain';
 import { AircraftHistorySection } from '../../components/aircraft/AircraftHistorySection';
 import { AircraftNotices } from '../../components/aircraft/AircraftNotices';
 import { InspectionSection } from '../../components/aircraft/InspectionSection';
@@ -69,14 +69,19 @@ export function AircraftDetailScreen({ navigation, route }) {
         <ListRow
           leading={<IconTile icon="airplane" />}
           title={aircraft.type}
-          detail={joinParts(aircraft.rateCode, aircraft.requiresEndorsement && 'Needs an endorsement')}
+          detail={joinParts(
+            AIRCRAFT_CLASS_LABELS[aircraft.aircraftClass],
+            aircraft.hasTailwheel && 'Tailwheel',
+            aircraft.rateCode,
+            aircraft.requiresEndorsement && 'Needs an endorsement',
+          )}
           status={<StatusChip {...getAircraftChip(aircraft, today, block)} />}
         />
       </Card>
       <AircraftNotices aircraft={aircraft} block={block} />
       <Row isEven>
         <StatTile label="Hobbs" value={formatDecimal(aircraft.hobbs)} />
-        <StatTile label="Tach" value={formatDecimal(aircraft.tach)} />
+        {canFly(aircraft) && <StatTile label="Tach" value={formatDecimal(aircraft.tach)} />}
       </Row>
       <Row>
         {aircraft.status === 'maintenance' && (

@@ -1,12 +1,20 @@
-import { aircraftFormSchema, listAircraftTypes, listMeterDecreases, METERS } from '@ramplight/domain';
+import {
+  AIRCRAFT_CLASS_LABELS,
+  aircraftFormSchema,
+  canHaveTailwheel,
+  isSimulator,
+  listAircraftTypes,
+  listMeterDecreases,
+} from '@ramplight/domain';
 import { pick, pickBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { LowReadingNotice } from '../../components/aircraft/LowReadingNotice';
 import { ResetMeterSheet } from '../../components/aircraft/ResetMeterSheet';
+import { TypeChangeNotice } from '../../components/aircraft/TypeChangeNotice';
 import { TypeSuggestions } from '../../components/aircraft/TypeSuggestions';
 import { AffectedBookingsSheet } from '../../components/booking/AffectedBookingsSheet';
-import { ChoiceField, FormScreen, NumberField, SwitchField, TextField } from '../../components/form';
+import { ChoiceField, FormScreen, NumberField, SelectField, SwitchField, TextField } from '../../components/form';
 import { Card, InlineActions, Row, TextButton } from '../../components/ui';
 import { useEditForm } from '../../hooks/useEditForm';
 import { useSession } from '../../hooks/useSession';
@@ -20,6 +28,8 @@ const NEW_AIRCRAFT = {
   type: '',
   rateCode: '',
   status: 'available',
+  aircraftClass: null,
+  hasTailwheel: false,
   requiresEndorsement: false,
   hobbs: null,
   tach: null,
@@ -32,14 +42,23 @@ export function EditAircraftScreen({ navigation, route }) {
     aircraftFormSchema,
     aircraft && pick(aircraft, Object.keys(NEW_AIRCRAFT)),
     aircraft ? {} : NEW_AIRCRAFT,
+    (values) => (values.aircraftClass || aircraft ? {} : { aircraftClass: 'Choose the class.' }),
   );
   const knownTypes = listAircraftTypes(fleet.map(({ type }) => type));
 
   const [isLowReadingConfirmed, setIsLowReadingConfirmed] = useState(false);
   const [isResettingMeter, setIsResettingMeter] = useState(false);
-  const [hobbs, tach] = useWatch({ control: form.control, name: METERS });
+  const [includesSiblings, setIncludesSiblings] = useState(false);
+  const { hobbs, tach, type, aircraftClass } = useWatch({ control: form.control });
+  const hasTach = !isSimulator({ aircraftClass });
   const editedReadings = pickBy({ hobbs, tach }, (reading, meter) => reading !== form.openedValues?.[meter]);
   const decreases = aircraft ? listMeterDecreases(aircraft, editedReadings) : [];
+
+  function handleClassChange(nextClass) {
+    if (isSimulator({ aircraftClass: nextClass })) {
+      form.setValue('tach', aircraft?.tach ?? 0);
+    }
+  }
 
   function handleMeterReset({ meter, reading }) {
     form.resetField(meter, { defaultValue: reading });
@@ -61,7 +80,9 @@ export function EditAircraftScreen({ navigation, route }) {
 
   function handleSubmit({ openedValues, ...values }) {
     submission.submit(
-      aircraft ? { aircraftId: aircraft.id, changes: values, openedValues, isLowReadingConfirmed } : values,
+      aircraft
+        ? { aircraftId: aircraft.id, changes: values, openedValues, isLowReadingConfirmed, includesSiblings }
+        : values,
     );
   }
 
@@ -92,6 +113,31 @@ export function EditAircraftScreen({ navigation, route }) {
         nextName="rateCode"
       />
       {knownTypes.length > 0 && <TypeSuggestions form={form} types={knownTypes} />}
+      {aircraft && (
+        <TypeChangeNotice
+          aircraft={aircraft}
+          newType={type}
+          includesSiblings={includesSiblings}
+          onIncludesSiblingsChange={setIncludesSiblings}
+        />
+      )}
+      <SelectField
+        form={form}
+        name="aircraftClass"
+        label="Class"
+        hint={
+          aircraft?.aircraftClass && aircraftClass !== aircraft.aircraftClass
+            ? 'Landings already recorded keep their class.'
+            : 'Passenger currency goes by class.'
+        }
+        options={toOptions(AIRCRAFT_CLASS_LABELS)}
+        onValueChange={handleClassChange}
+      />
+      {canHaveTailwheel(aircraftClass) && (
+        <Card isList>
+          <SwitchField form={form} name="hasTailwheel" label="Tailwheel" />
+        </Card>
+      )}
       <TextField
         form={form}
         name="rateCode"
@@ -101,8 +147,8 @@ export function EditAircraftScreen({ navigation, route }) {
         nextName="hobbs"
       />
       <Row isEven gap={12}>
-        <NumberField form={form} name="hobbs" label="Hobbs" nextName="tach" />
-        <NumberField form={form} name="tach" label="Tach" />
+        <NumberField form={form} name="hobbs" label="Hobbs" nextName={hasTach ? 'tach' : undefined} />
+        {hasTach && <NumberField form={form} name="tach" label="Tach" />}
       </Row>
       <LowReadingNotice decreases={decreases} isConfirmed={isLowReadingConfirmed} onChange={setIsLowReadingConfirmed}>
         <InlineActions>

@@ -26,6 +26,9 @@ function getDisabledReason({ draft, violation }, movedBooking) {
   if (movedBooking && isSamePlacement(draft, movedBooking)) {
     return 'Nothing to move';
   }
+  if (violation?.details.failureCodes?.includes('no_pilot_in_command')) {
+    return 'Choose another instructor';
+  }
   if (violation?.code === 'inspection_overdue') {
     return 'Choose another aircraft';
   }

@@ -1,4 +1,5 @@
 import { DefinitionSheet } from '../../components/currency/DefinitionSheet';
+import { RecentExperienceSection } from '../../components/currency/RecentExperienceSection';
 import { Button, CardList, ConfirmSheet, EmptyState, Hint, MenuRow, Screen } from '../../components/ui';
 import { useSession } from '../../hooks/useSession';
 import { useSheets } from '../../hooks/useSheets';
@@ -39,8 +40,10 @@ export function CurrencyDefinitionsScreen() {
             onPress={() => openSheet('edit', item)}
           />
         )}
+        footer={<RecentExperienceSection />}
         emptyState={
           <EmptyState
+            isCompact
             icon={CURRENCY_ICONS.custom}
             title="No items of your own"
             detail="Renter's insurance and an annual club checkout are common ones."

@@ -1,4 +1,5 @@
 import { CURRENCY_KIND_LABELS, listCurrencyStatuses } from '@ramplight/domain';
+import { pick } from 'es-toolkit';
 import { CurrencyCard } from '../../components/currency/CurrencyCard';
 import { CurrencyItemSheet } from '../../components/currency/CurrencyItemSheet';
 import { InstructorActions } from '../../components/currency/InstructorActions';
@@ -6,16 +7,18 @@ import { ItemKindSheet } from '../../components/currency/ItemKindSheet';
 import { PrivilegeChips } from '../../components/currency/PrivilegeChips';
 import { RequirementSheet } from '../../components/currency/RequirementSheet';
 import { Button, EmptyState, IconButton, Notice, PendingScreen, Screen } from '../../components/ui';
-import { useSession, useToday } from '../../hooks/useSession';
+import { useCurrencyFacts } from '../../hooks/useCurrencyFacts';
+import { useSession } from '../../hooks/useSession';
 import { useSheets } from '../../hooks/useSheets';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getCurrencyRecordQueries } from '../../lib/api/currency';
+import { listRevokedStatuses } from '../../lib/currencyRecords';
 import { CURRENCY_ICONS, isLandingStatus } from '../../lib/text/currencyText';
 
 /** The member's own currency, or with `params.memberId` another member's for an instructor or staff. */
 export function CurrencyScreen({ navigation, route }) {
-  const { member, sessionDate, currencyDefinitions } = useSession();
-  const today = useToday();
+  const { member, sessionDate } = useSession();
+  const facts = useCurrencyFacts();
   const memberId = route.params?.memberId ?? member.id;
   const isOwn = memberId === member.id;
   const { openSheet, isOpen, closeSheet, sheetValue } = useSheets();
@@ -26,16 +29,14 @@ export function CurrencyScreen({ navigation, route }) {
   }
   const records = subscription.data;
   const { profile } = records;
-  const statuses = listCurrencyStatuses({ profile, currencyDefinitions, today });
+  const statuses = [...listCurrencyStatuses({ ...facts, profile }), ...listRevokedStatuses(records, facts.today)];
   const isEmpty =
     isOwn &&
-    [records.documents, profile.currency.landingEntries, profile.currency.endorsements].every(
-      (list) => list.length === 0,
-    );
+    [records.documents, profile.currency.landingEntries, records.endorsements].every((list) => list.length === 0);
 
   function handleStatusPress(status) {
     if (isLandingStatus(status)) {
-      navigation.navigate('Landings', { memberId, kind: status.kind });
+      navigation.navigate('Landings', { memberId, status: pick(status, ['kind', 'label', 'landingClass']) });
     } else {
       openSheet('requirement', status.key);
     }
@@ -64,15 +65,22 @@ export function CurrencyScreen({ navigation, route }) {
         <>
           <PrivilegeChips profile={profile} />
           {!isOwn && <InstructorActions profile={profile} onRecord={(requirement) => openSheet('item', requirement)} />}
+          {statuses.some(({ isIncomplete }) => isIncomplete) && (
+            <Notice
+              tone="warning"
+              title="Some landings flown here don't count yet"
+              detail="They will once an admin has set the class of their aircraft."
+            />
+          )}
           {statuses.map((status) => (
             <CurrencyCard
               key={status.key}
               status={status}
               records={records}
-              onPress={() => handleStatusPress(status)}
+              onPress={status.kind === 'recent_experience' ? undefined : () => handleStatusPress(status)}
             />
           ))}
-          {profile.role === 'student' && profile.currency.endorsements.length === 0 && (
+          {profile.role === 'student' && records.endorsements.length === 0 && (
             <Notice
               tone="primary"
               icon={CURRENCY_ICONS.endorsement}

@@ -7,6 +7,7 @@ import { useMemberSearch } from '../../hooks/useMemberSearch';
 import { useSession } from '../../hooks/useSession';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getProfilesQuery } from '../../lib/api/members';
+import { getSeverity } from '../../lib/text/currencyText';
 
 const TITLE = 'Students and pilots';
 
@@ -29,7 +30,7 @@ export function StudentsScreen({ navigation }) {
     due_soon: dueSoon = [],
     expired = [],
     current = [],
-  } = groupBy(matches, ({ id }) => warnings.get(id)?.status ?? 'current');
+  } = groupBy(matches, ({ id }) => (warnings.get(id) ? getSeverity(warnings.get(id)) : 'current'));
   const sections = [
     { title: 'Expiring soon', items: sortBy(dueSoon, [({ id }) => warnings.get(id).daysRemaining]) },
     { title: 'Expired or missing', items: expired },

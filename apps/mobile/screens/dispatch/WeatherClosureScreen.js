@@ -31,7 +31,7 @@ function getDefaultInterval(date, { organization, now }) {
 }
 
 export function WeatherClosureScreen({ navigation, route }) {
-  const { timeZone } = useSession();
+  const { timeZone, aircraftById } = useSession();
   const today = useToday();
   const ruleContext = useRuleContext();
   const defaultInterval = getDefaultInterval(route.params?.date ?? today, ruleContext);
@@ -48,9 +48,11 @@ export function WeatherClosureScreen({ navigation, route }) {
     checkedOut: getBookingsByStatusQuery('checked_out'),
   });
   const openFlights = (subscription.partialData.checkedOut ?? []).filter((booking) =>
-    isBlockedBy({ ...booking, ...getHeldInterval(booking, ruleContext) }, closure, timeZone),
+    isBlockedBy({ ...booking, ...getHeldInterval(booking, ruleContext) }, closure, timeZone, aircraftById),
   );
-  const bookings = subscription.data?.candidates.filter((booking) => isBlockedBy(booking, closure, timeZone));
+  const bookings = subscription.data?.candidates.filter((booking) =>
+    isBlockedBy(booking, closure, timeZone, aircraftById),
+  );
   const submission = useSubmit(closeForWeather, {
     successMessage: 'Closed for weather',
     onSuccess: () => navigation.goBack(),

@@ -1,4 +1,4 @@
-import { findAircraftProblem, getLocalMinute } from '@ramplight/domain';
+import { findAircraftProblem, getLocalMinute, isOutdatedReminder, listCurrencyStatuses } from '@ramplight/domain';
 import { AircraftProblemNotice } from '../../components/booking/AircraftProblemNotice';
 import { BookFlightButton } from '../../components/booking/BookFlightButton';
 import { BookingList } from '../../components/booking/BookingList';
@@ -9,6 +9,7 @@ import { IneligibleBookingWarning } from '../../components/home/IneligibleBookin
 import { NextFlightHero } from '../../components/home/NextFlightHero';
 import { Card, EmptyState, IconButton, PendingScreen, Screen, Section } from '../../components/ui';
 import { useBookingAction } from '../../hooks/useBookingAction';
+import { useCurrencyFacts } from '../../hooks/useCurrencyFacts';
 import { useOpenTarget } from '../../hooks/useOpenTarget';
 import { PAGE_SIZE } from '../../hooks/usePagedSubscription';
 import { useRuleContext, useSession } from '../../hooks/useSession';
@@ -27,13 +28,16 @@ function getGreeting(localMinute) {
 }
 
 export function HomeScreen({ navigation }) {
-  const { organization, member, timeZone, aircraftById } = useSession();
+  const { organization, member, profile, timeZone, aircraftById } = useSession();
   const ruleContext = useRuleContext();
   const { startAction } = useBookingAction();
   const openTarget = useOpenTarget();
   const subscription = useUpcomingBookings(member.id);
   const notifications = useSubscription({ latest: getNotificationsQuery(member.id, PAGE_SIZE) }).data?.latest ?? [];
-  const unread = notifications.filter(({ readAt }) => !readAt);
+  const statuses = listCurrencyStatuses({ ...useCurrencyFacts(), profile });
+  const unread = notifications.filter(
+    (notification) => !notification.readAt && !isOutdatedReminder(notification, statuses),
+  );
 
   const headerProps = {
     overline: organization.name,

@@ -1,6 +1,7 @@
 import { updateOrganizationSchema } from '@ramplight/domain';
 import { pick } from 'es-toolkit';
 import { FormScreen, NumberField, SwitchField, TextField, TimeField } from '../../components/form';
+import { CoordinateFields } from '../../components/settings/CoordinateFields';
 import { Card, Hint, Row } from '../../components/ui';
 import { useEditForm } from '../../hooks/useEditForm';
 import { useSession } from '../../hooks/useSession';
@@ -51,7 +52,14 @@ export function EditRulesScreen({ navigation }) {
           label="Approve each booking"
           detail="Pilots' bookings wait for the front desk, with the time held."
         />
+        <SwitchField
+          form={form}
+          name="requiresVerification"
+          label="Verify before solo"
+          detail="An instructor or the front desk must have verified the medical and the flight review."
+        />
       </Card>
+      <CoordinateFields form={form} />
       <Hint isCentered>Existing bookings stay as they are.</Hint>
     </FormScreen>
   );

@@ -8,10 +8,15 @@ import { joinParts, ROLE_LABELS } from '../../lib/text/commonText';
 /** Returns [title, rows] for each section that the member's role has. A row is [icon, title, routeName, params]. */
 function listSections(member) {
   const availabilityRow = ['calendar-remove-outline', 'My availability', 'Availability', { memberId: member.id }];
+  const verificationRow = ['shield-search', 'Items to verify', 'UnverifiedItems'];
   return [
     isInstructor(member) && [
       'Instructing',
-      [['account-school-outline', 'Students and pilots', 'Students'], availabilityRow],
+      [
+        ['account-school-outline', 'Students and pilots', 'Students'],
+        availabilityRow,
+        ...(isStaff(member) ? [] : [verificationRow]),
+      ],
     ],
     isStaff(member) && [
       'My flying',
@@ -26,6 +31,7 @@ function listSections(member) {
       'Front desk',
       [
         ['calendar-question', 'Requests to approve', 'Requests'],
+        verificationRow,
         ['weather-pouring', 'Weather closure', 'WeatherClosure'],
       ],
     ],

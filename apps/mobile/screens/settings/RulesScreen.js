@@ -41,6 +41,16 @@ export function RulesScreen({ navigation }) {
         <ValueRow label="Book up to" value={`${formatCount(maxDaysAhead, 'day')} ahead`} />
         <ValueRow label="Approval" value={requiresApproval ? 'By the front desk' : 'Not needed'} />
         <ValueRow label="Opening hours" value={`${formatMinute(openingMinute)} – ${formatMinute(closingMinute)}`} />
+        {organization.requiresVerification && (
+          <ValueRow label="Solo needs" value="A verified medical and flight review" />
+        )}
+        {organization.recentExperienceRules.map(({ aircraftType, dayCount }) => (
+          <ValueRow
+            key={aircraftType}
+            label={`${aircraftType} solo`}
+            value={`Flown within ${formatCount(dayCount, 'day')}`}
+          />
+        ))}
       </Card>
       <Hint isCentered>Opening hours shape the suggested times. You can book outside them.</Hint>
     </Screen>

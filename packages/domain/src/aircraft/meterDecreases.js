@@ -1,18 +1,29 @@
 import { DomainError } from '../errors.js';
+import { isSimulator } from './classes.js';
 
 export const METERS = ['hobbs', 'tach'];
 
+/** A simulator has no tach. */
+export function listMeters(aircraft) {
+  return isSimulator(aircraft) ? ['hobbs'] : METERS;
+}
+
+/** Returns the booking fields, such as `hobbsOut`, of the aircraft's meters. Each of `suffixes` is 'Out' or 'In'. */
+export function listMeterFields(aircraft, ...suffixes) {
+  return listMeters(aircraft).flatMap((meter) => suffixes.map((suffix) => meter + suffix));
+}
+
 /** Returns a MeterDecrease for each of `readings`, { hobbs, tach }, that is below the aircraft's. */
 export function listMeterDecreases(aircraft, readings, bookingId = null) {
-  return METERS.filter((meter) => Number.isFinite(readings[meter]) && readings[meter] < aircraft[meter]).map(
-    (meter) => ({
+  return listMeters(aircraft)
+    .filter((meter) => Number.isFinite(readings[meter]) && readings[meter] < aircraft[meter])
+    .map((meter) => ({
       meter,
       previousReading: aircraft[meter],
       previousBookingId: aircraft[`${meter}BookingId`],
       reading: readings[meter],
       bookingId,
-    }),
-  );
+    }));
 }
 
 export function assertDecreasesConfirmed(decreases, { isLowReadingConfirmed }) {

@@ -19,12 +19,14 @@ export function hasAtMostTwoDecimals(value) {
 }
 
 /** Reads "1201.5" or "1201,5". Returns null for empty text and NaN for anything else, such as "1,201". */
-export function parseDecimal(text) {
+export function parseDecimal(text, maxDecimalCount = 2) {
   const trimmedText = text.trim();
   if (trimmedText === '') {
     return null;
   }
-  return /^-?\d*([.,]\d{0,2})?$/.test(trimmedText) ? Number(trimmedText.replace(',', '.')) : NaN;
+  return new RegExp(`^-?\\d*([.,]\\d{0,${maxDecimalCount}})?$`).test(trimmedText)
+    ? Number(trimmedText.replace(',', '.'))
+    : NaN;
 }
 
 /** Formats a reading with one decimal, or with two when it has hundredths. */

@@ -87,17 +87,19 @@ function findPilotConflict(busyIndex, draft) {
   return interval ? { code: 'pilot_busy', resource: 'pilot', bookingId: interval.bookingId } : null;
 }
 
-function findClosureConflict(busyIndex, draft) {
-  const conflicts = listClosureScopes(draft).map((scope) => findResourceConflict(busyIndex, scope, scope, draft));
+function findClosureConflict(busyIndex, draft, aircraftById) {
+  const conflicts = listClosureScopes(draft, aircraftById).map((scope) =>
+    findResourceConflict(busyIndex, scope, scope, draft),
+  );
   return conflicts.find(Boolean) ?? null;
 }
 
 /** Returns { code, resource, bookingId } for the first conflict of a booking draft, or null when its time is free. */
-export function findConflict(busyIndex, draft) {
+export function findConflict(busyIndex, draft, aircraftById) {
   return (
     findPilotConflict(busyIndex, draft) ??
     findResourceConflict(busyIndex, 'aircraft', draft.aircraftId, draft) ??
     findResourceConflict(busyIndex, 'instructor', draft.instructorId, draft) ??
-    findClosureConflict(busyIndex, draft)
+    findClosureConflict(busyIndex, draft, aircraftById)
   );
 }

@@ -9,13 +9,23 @@ import { findConflict, listBusyIntervals } from './busyIndex.js';
 export const SUGGESTION_DAY_COUNT = 14;
 
 /** Returns the aircraft of `aircraftList` that the pilot may fly on `flightDate`. */
-export function listEligibleAircraft({ aircraftList, pilot, instructor, currencyDefinitions }, flightDate) {
-  // Aircraft with the same type, endorsement flag and status have the same result, so each group is checked once.
+export function listEligibleAircraft(
+  { aircraftList, pilot, instructor, organization, currencyDefinitions },
+  flightDate,
+) {
+  // Aircraft with the same type, class, endorsement flag and status have the same result, so each group is checked once.
   const resultByGroup = new Map();
   return aircraftList.filter((aircraft) => {
-    const groupKey = `${aircraft.type}:${aircraft.requiresEndorsement}:${aircraft.status}`;
+    const groupKey = `${aircraft.type}:${aircraft.aircraftClass}:${aircraft.requiresEndorsement}:${aircraft.status}`;
     if (!resultByGroup.has(groupKey)) {
-      const { isEligible } = checkEligibility({ pilot, aircraft, instructor, currencyDefinitions, flightDate });
+      const { isEligible } = checkEligibility({
+        pilot,
+        aircraft,
+        instructor,
+        organization,
+        currencyDefinitions,
+        flightDate,
+      });
       resultByGroup.set(groupKey, isEligible);
     }
     return resultByGroup.get(groupKey);
@@ -25,7 +35,7 @@ export function listEligibleAircraft({ aircraftList, pilot, instructor, currency
 function listFreeTimesOnDate(search, date, context) {
   const { durationMs, pilot, instructor } = search;
   const { openingMinute, closingMinute, timezone } = context.organization;
-  const eligibleAircraft = listEligibleAircraft(search, date);
+  const eligibleAircraft = listEligibleAircraft({ ...search, organization: context.organization }, date);
   if (eligibleAircraft.length === 0) {
     return [];
   }
@@ -34,7 +44,7 @@ function listFreeTimesOnDate(search, date, context) {
     ...search,
     profiles: [pilot],
     instructors: instructor ? [instructor] : [],
-    timeZone: timezone,
+    organization: context.organization,
   });
   const closingAt = getInstant(date, closingMinute, timezone);
 

@@ -24,7 +24,7 @@ export function findReplacementWarning(search, replacementId, context) {
   const { booking, field, recordLookup } = search;
   if (field === 'instructorId') {
     const { checks } = checkBookingEligibility({ ...booking, instructorId: replacementId }, recordLookup);
-    const check = checks.find(({ subject, result }) => subject === 'instructor' && result === 'warning');
+    const check = checks.find(({ subject, result }) => subject === 'instructor' && result !== 'passed');
     return check ? { check } : null;
   }
   const inspection = findInspectionBeforeFlight({ ...booking, aircraftId: replacementId }, search, context);

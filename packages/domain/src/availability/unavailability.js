@@ -1,3 +1,4 @@
+import { isSimulator } from '../aircraft/classes.js';
 import { LIMITS } from '../limits.js';
 import { DAY_MS, HOUR_MS } from '../time/duration.js';
 import { expandRecurrence, parseWeeklyRule } from '../time/recurrence.js';
@@ -40,17 +41,17 @@ export function getUnavailabilityFormValues({ label, startAt, endAt, rrule }, ti
   return { label, startAt, endAt, recurrence: rrule ? parseWeeklyRule(rrule, timeZone) : null };
 }
 
-/** Returns the closure scopes that apply to a booking. No closure applies to a ground lesson. */
-export function listClosureScopes({ aircraftId, instructorId }) {
-  if (!aircraftId) {
+/** Returns the closure scopes that apply to a booking. None applies to a ground lesson, or to a simulator that `aircraftById` holds. */
+export function listClosureScopes({ aircraftId, instructorId }, aircraftById) {
+  if (!aircraftId || isSimulator(aircraftById?.get(aircraftId))) {
     return [];
   }
   return instructorId ? ['all_flights'] : CLOSURE_SCOPES;
 }
 
 /** Returns the resource ids whose unavailability blocks a booking. An instructor may still rent on a day off. */
-export function listBlockingResourceIds(booking) {
-  return [booking.aircraftId, booking.instructorId, ...listClosureScopes(booking)].filter(Boolean);
+export function listBlockingResourceIds(booking, aircraftById) {
+  return [booking.aircraftId, booking.instructorId, ...listClosureScopes(booking, aircraftById)].filter(Boolean);
 }
 
 /** Returns the range in which a booking must start in order to overlap `closure`. */
@@ -58,9 +59,9 @@ export function getClosureSearchRange(closure) {
   return { startAt: closure.startAt - LIMITS.maxBookingHours * HOUR_MS, endAt: closure.endAt };
 }
 
-export function isBlockedBy(booking, unavailability, timeZone) {
+export function isBlockedBy(booking, unavailability, timeZone, aircraftById) {
   return (
-    listBlockingResourceIds(booking).includes(unavailability.resourceId) &&
+    listBlockingResourceIds(booking, aircraftById).includes(unavailability.resourceId) &&
     expandUnavailability(unavailability, booking, timeZone).length > 0
   );
 }

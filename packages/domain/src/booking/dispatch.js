@@ -23,10 +23,10 @@ export function getDepartingFlight(booking, now) {
 }
 
 /** Returns the error for the block or closure that `booking` would fly into by leaving now, or null. */
-export function findDepartureConflict(booking, unavailabilities, { organization, now }) {
+export function findDepartureConflict(booking, { unavailabilities, aircraftById }, { organization, now }) {
   const flight = { ...booking, startAt: now, endAt: Math.max(booking.endAt, now + 1) };
   const busyIndex = buildBusyIndex({ unavailabilities, range: flight, timeZone: organization.timezone });
-  const conflict = findConflict(busyIndex, flight);
+  const conflict = findConflict(busyIndex, flight, aircraftById);
   return (
     conflict &&
     new DomainError(conflict.code, 'Flight overlaps an unavailability', {
@@ -57,7 +57,9 @@ export function getStartAfterCheckOut(booking, earlierBookings, context) {
 /** Returns the out readings that `nextFlight` took over from `flight` and that `correctedFlight` changes. */
 export function getInheritedCorrections({ flight, correctedFlight, nextFlight }) {
   const isInherited = (meter) =>
-    nextFlight[`${meter}Out`] === flight[`${meter}In`] && correctedFlight[`${meter}In`] !== flight[`${meter}In`];
+    flight[`${meter}In`] !== null &&
+    nextFlight[`${meter}Out`] === flight[`${meter}In`] &&
+    correctedFlight[`${meter}In`] !== flight[`${meter}In`];
   return Object.fromEntries(METERS.filter(isInherited).map((meter) => [`${meter}Out`, correctedFlight[`${meter}In`]]));
 }
 

@@ -1,5 +1,15 @@
-import { LANDING_KINDS } from '../currency/landings.js';
-import { getEndorsementStatus, listGeneralStatuses } from '../currency/statuses.js';
+import { compact } from 'es-toolkit';
+import { canFly, getLandingClass } from '../aircraft/classes.js';
+import { requiresEndorsement } from '../currency/endorsement.js';
+import { listClassStatuses } from '../currency/landingStatuses.js';
+import { findRecentExperienceRule, getRecentExperienceStatus } from '../currency/recentExperience.js';
+import {
+  getEndorsementStatus,
+  isInstructorCurrent,
+  isUnmet,
+  listCustomStatuses,
+  listDocumentStatuses,
+} from '../currency/statuses.js';
 import { DomainError } from '../errors.js';
 
 // A check is { key, subject, result, code }. `subject` is pilot, aircraft or instructor, and `code` is null when the
@@ -17,11 +27,18 @@ function getUnmetResult({ blocksSolo }, hasInstructor) {
   return blocksSolo ? 'failed' : 'warning';
 }
 
+function getUnmetReason({ expiresAt, isUnverified }) {
+  if (isUnverified) {
+    return 'unverified';
+  }
+  return expiresAt === null ? 'missing' : 'expired';
+}
+
 function toCurrencyCheck(currencyStatus, hasInstructor) {
-  if (currencyStatus.status !== 'expired') {
+  if (!isUnmet(currencyStatus)) {
     return { ...currencyStatus, subject: 'pilot', result: 'passed', code: null };
   }
-  const code = `${currencyStatus.kind}_${currencyStatus.expiresAt === null ? 'missing' : 'expired'}`;
+  const code = `${currencyStatus.kind}_${getUnmetReason(currencyStatus)}`;
   return { ...currencyStatus, subject: 'pilot', result: getUnmetResult(currencyStatus, hasInstructor), code };
 }
 
@@ -41,50 +58,79 @@ function checkGroundLessonInstructor({ aircraft, instructor }) {
   return aircraft || instructor ? [] : [buildFailure('instructor', 'instructor_required')];
 }
 
-function checkEndorsement({ pilot, aircraft, instructor, flightDate }) {
-  if (!aircraft || (pilot.role !== 'student' && !aircraft.requiresEndorsement)) {
-    return [];
-  }
-  return [toCurrencyCheck(getEndorsementStatus(pilot, aircraft.type, flightDate), Boolean(instructor))];
-}
-
-function checkPilotCurrency({ pilot, aircraft, instructor, currencyDefinitions, flightDate }) {
+/** Returns the statuses that a solo flight in the aircraft requires. */
+function listFlightStatuses({ pilot, aircraft, organization, currencyDefinitions, flightDate }) {
   if (!aircraft) {
     return [];
   }
-  return listGeneralStatuses({ profile: pilot, currencyDefinitions, today: flightDate })
-    .filter(({ kind, blocksSolo }) => blocksSolo || (LANDING_KINDS.includes(kind) && !instructor))
-    .map((currencyStatus) => toCurrencyCheck(currencyStatus, Boolean(instructor)));
+  const input = { profile: pilot, organization, currencyDefinitions, today: flightDate };
+  const rule = findRecentExperienceRule(organization, aircraft.type);
+  return compact([
+    requiresEndorsement(pilot, aircraft) && getEndorsementStatus(pilot, aircraft.type, flightDate),
+    rule && getRecentExperienceStatus(pilot, rule, flightDate),
+    ...(canFly(aircraft) ? listDocumentStatuses(input) : []),
+    ...listCustomStatuses(input).filter(({ blocksSolo }) => blocksSolo),
+  ]);
+}
+
+function checkSoloRequirements({ soloStatuses, instructor }) {
+  return soloStatuses.map((currencyStatus) => toCurrencyCheck(currencyStatus, Boolean(instructor)));
+}
+
+function checkPassengerCurrency({ pilot, aircraft, instructor, fleetClasses = [], flightDate, isAtNight = true }) {
+  if (!canFly(aircraft) || instructor || pilot.role === 'student') {
+    return [];
+  }
+  if (!aircraft.aircraftClass) {
+    return [{ key: 'class_missing', subject: 'aircraft', result: 'warning', code: 'class_missing' }];
+  }
+  const landingClass = getLandingClass(aircraft);
+  return listClassStatuses({ entries: pilot.currency.landingEntries, landingClass, fleetClasses, today: flightDate })
+    .filter(({ kind }) => kind === 'day_landings' || isAtNight)
+    .map((currencyStatus) => toCurrencyCheck(currencyStatus, false));
 }
 
 /** A pilot cannot read an instructor's currency, so this rule applies only when `instructor` is a full profile. */
-function checkInstructorCurrency({ aircraft, instructor, flightDate }) {
-  if (!aircraft || !instructor?.currency) {
+function checkInstructorCurrency({ aircraft, instructor, organization, flightDate }) {
+  if (!canFly(aircraft) || !instructor?.currency) {
     return [];
   }
-  return listGeneralStatuses({ profile: instructor, currencyDefinitions: [], today: flightDate })
-    .filter(({ blocksSolo, status, expiresAt }) => blocksSolo && status === 'expired' && expiresAt !== null)
+  return listDocumentStatuses({ profile: instructor, organization, today: flightDate })
+    .filter(({ status }) => status === 'expired')
     .map((currencyStatus) => {
-      const code = `instructor_${currencyStatus.kind}_expired`;
+      const code = `instructor_${currencyStatus.kind}_${getUnmetReason(currencyStatus)}`;
       return { ...currencyStatus, key: code, subject: 'instructor', result: 'warning', code };
     });
+}
+
+/** The failure gives no reason, because it reaches the pilot. Without the profile, only today's `isCurrent` is known. */
+function checkPilotInCommand({ pilot, aircraft, instructor, soloStatuses, flightDate }) {
+  if (!canFly(aircraft) || !instructor) {
+    return [];
+  }
+  const canInstructorCommand = instructor.currency
+    ? isInstructorCurrent(instructor, flightDate)
+    : instructor.isCurrent !== false;
+  const canPilotCommand = pilot.role !== 'student' && !soloStatuses.some(isUnmet);
+  return canInstructorCommand || canPilotCommand ? [] : [buildFailure('instructor', 'no_pilot_in_command')];
 }
 
 const ELIGIBILITY_RULES = [
   checkPilotActive,
   checkAircraftAvailable,
   checkGroundLessonInstructor,
-  checkEndorsement,
-  checkPilotCurrency,
+  checkSoloRequirements,
+  checkPassengerCurrency,
+  checkPilotInCommand,
   checkInstructorCurrency,
 ];
 
 /**
- * Evaluates every rule for the local date on which the flight ends. `pilot` is a member profile. `aircraft` is null for
- * a ground lesson and `instructor` is null for a solo flight.
+ * Evaluates every rule for `flightDate`, the local date on which the flight ends. `pilot` is a member profile.
+ * `aircraft` is null for a ground lesson, and `instructor` is null for a solo flight.
  */
-export function checkEligibility({ pilot, aircraft, instructor = null, currencyDefinitions = [], flightDate }) {
-  const flight = { pilot, aircraft, instructor, currencyDefinitions, flightDate };
+export function checkEligibility(input) {
+  const flight = { ...input, soloStatuses: listFlightStatuses(input) };
   const checks = ELIGIBILITY_RULES.flatMap((checkRule) => checkRule(flight));
   const failureCodes = checks.filter((check) => check.result === 'failed').map((check) => check.code);
   return { checks, failureCodes, isEligible: failureCodes.length === 0 };
@@ -105,7 +151,12 @@ export function findNotCurrentCheck({ checks }) {
   );
 }
 
+/** Returns the failure of a lesson on which nobody can be pilot in command, or undefined. */
+export function findCommandCheck({ checks }) {
+  return checks.find(({ code }) => code === 'no_pilot_in_command');
+}
+
 /** True when every failure is a currency failure, which staff can override at check-out. */
 export function isOverridable({ checks }) {
-  return checks.every((check) => check.result !== 'failed' || check.blocksSolo);
+  return checks.every((check) => check.result !== 'failed' || check.blocksSolo || check.code === 'no_pilot_in_command');
 }

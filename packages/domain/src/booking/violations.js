@@ -80,9 +80,14 @@ function omitPastUnavailabilities(busyIndex, now) {
 }
 
 function findConflictViolation(draft, facts, { now }) {
+  const {
+    busyIndex,
+    storedBooking,
+    recordLookup: { aircraftById },
+  } = facts;
   const conflict = isExtension(facts)
-    ? findConflict(omitPastUnavailabilities(facts.busyIndex, now), { ...draft, startAt: facts.storedBooking.endAt })
-    : findConflict(facts.busyIndex, draft);
+    ? findConflict(omitPastUnavailabilities(busyIndex, now), { ...draft, startAt: storedBooking.endAt }, aircraftById)
+    : findConflict(busyIndex, draft, aircraftById);
   return conflict && { code: conflict.code, details: { resource: conflict.resource }, bookingId: conflict.bookingId };
 }
 

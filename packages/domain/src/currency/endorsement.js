@@ -1,6 +1,8 @@
+import { orderBy } from 'es-toolkit';
+import { isSimulator } from '../aircraft/classes.js';
 import { isSameAircraftType } from '../aircraft/identity.js';
 import { addDaysToDate } from '../time/calendarDate.js';
-import { getExpiryStatus, getLatestDate, NO_EXPIRY } from './expiry.js';
+import { getExpiryStatus, NO_EXPIRY } from './expiry.js';
 
 export const SOLO_ENDORSEMENT_VALIDITY_DAYS = 90;
 
@@ -13,13 +15,27 @@ export function getEndorsementExpiry(endorsement, role) {
   return role === 'student' ? getSoloEndorsementExpiry(endorsement) : endorsement.expiresAt;
 }
 
+/** Returns the endorsements for a type, newest first. The first one counts; of two that are equally new, the shorter. */
+export function listEndorsementsOfType(endorsements, aircraftType) {
+  return orderBy(
+    endorsements.filter((endorsement) => isSameAircraftType(endorsement.aircraftType, aircraftType)),
+    ['date', 'createdAt', ({ expiresAt }) => expiresAt ?? NO_EXPIRY],
+    ['desc', 'desc', 'asc'],
+  );
+}
+
 function getLatestExpiryStatus({ endorsements, aircraftType, today }, getExpiry) {
-  const matching = endorsements.filter((endorsement) => isSameAircraftType(endorsement.aircraftType, aircraftType));
-  return getExpiryStatus({ expiresAt: getLatestDate(matching.map(getExpiry)), today });
+  const [endorsement] = listEndorsementsOfType(endorsements, aircraftType);
+  return getExpiryStatus({ expiresAt: endorsement ? getExpiry(endorsement) : null, today });
 }
 
 export function getSoloEndorsementCurrency({ endorsements, aircraftType, today }) {
   return getLatestExpiryStatus({ endorsements, aircraftType, today }, getSoloEndorsementExpiry);
+}
+
+/** True when a member needs an endorsement to fly `aircraft` solo. */
+export function requiresEndorsement({ role }, aircraft) {
+  return aircraft.requiresEndorsement || (role === 'student' && !isSimulator(aircraft));
 }
 
 /** The student rule follows the member's current role, so it also limits an endorsement recorded under another role. */

@@ -1,3 +1,4 @@
+import { getLandingClass } from '../aircraft/classes.js';
 import { addDaysToDate } from '../time/calendarDate.js';
 import { getExpiryStatus } from './expiry.js';
 
@@ -10,7 +11,7 @@ export function getLandingWindowStart(today) {
   return addDaysToDate(today, -LANDING_WINDOW_DAYS);
 }
 
-function getRecentExperience(entries, getCount, today) {
+function countLandings(entries, getCount, today) {
   const landingDates = entries
     .filter((entry) => entry.date <= today)
     .flatMap((entry) => Array(getCount(entry)).fill(entry.date))
@@ -27,18 +28,44 @@ function getRecentExperience(entries, getCount, today) {
   };
 }
 
-/** Returns passenger currency per 14 CFR 61.57(a) and (b). A night landing also counts as a day landing. */
-export function getLandingCurrency({ entries, today }) {
-  return {
-    day: getRecentExperience(entries, (entry) => entry.dayLandingCount + entry.nightLandingCount, today),
-    night: getRecentExperience(entries, (entry) => entry.nightLandingCount, today),
-  };
+function isOfClass(entry, { aircraftClass }) {
+  return entry.aircraftClass === aircraftClass;
+}
+
+/** True when a landing entry counts towards the day or night currency of `aircraft`. */
+export function isCountingEntry(entry, kind, aircraft) {
+  return (
+    isOfClass(entry, aircraft) &&
+    (kind === 'night_landings' ? entry.nightLandingCount > 0 : !aircraft.hasTailwheel || entry.hasTailwheel)
+  );
+}
+
+/**
+ * Returns passenger currency in the class of `aircraft`, per 14 CFR 61.57(a) and (b). A night landing also counts as a
+ * day landing, and night currency ends with day currency.
+ */
+export function getLandingCurrency({ entries, aircraft = {}, today }) {
+  const listEntries = (kind) => entries.filter((entry) => isCountingEntry(entry, kind, aircraft));
+  const day = countLandings(
+    listEntries('day_landings'),
+    (entry) => entry.dayLandingCount + entry.nightLandingCount,
+    today,
+  );
+  const night = countLandings(listEntries('night_landings'), (entry) => entry.nightLandingCount, today);
+  const expiresAt = day.expiresAt && night.expiresAt && [day.expiresAt, night.expiresAt].sort()[0];
+  return { day, night: { ...night, ...getExpiryStatus({ expiresAt, today }) } };
+}
+
+/** True for landings that were typed before classes were recorded. They count as single-engine land. */
+export function isClassAssumed({ kind, aircraftClass, isFromFlight }) {
+  return LANDING_KINDS.includes(kind) && aircraftClass === null && !isFromFlight;
 }
 
 /** Converts a CurrencyItem of a landing kind to an entry for getLandingCurrency. */
 export function toLandingEntry(item) {
   return {
     date: item.lastDate,
+    ...getLandingClass({ ...item, aircraftClass: isClassAssumed(item) ? 'asel' : item.aircraftClass }),
     dayLandingCount: item.kind === 'day_landings' ? item.count : 0,
     nightLandingCount: item.kind === 'night_landings' ? item.count : 0,
   };

@@ -11,8 +11,8 @@ const MAX_DAYS_WITHOUT_YEAR = 180;
  * Returns the offset of the latest reminder that is due, or null. A reminder stays due until the next one replaces it,
  * so a job that skips a day still sends it.
  */
-export function getDueReminderOffset({ daysRemaining }) {
-  if (daysRemaining === null || daysRemaining < -MAX_CATCH_UP_DAYS) {
+export function getDueReminderOffset({ daysRemaining, isIncomplete }) {
+  if (isIncomplete || daysRemaining === null || daysRemaining < -MAX_CATCH_UP_DAYS) {
     return null;
   }
   return REMINDER_DAY_OFFSETS.find((dayOffset) => daysRemaining <= dayOffset) ?? null;
@@ -28,16 +28,27 @@ export function formatExpiryHeadline({ kind, label, expiresAt, daysRemaining }) 
   return `${label} ${verb} ${relativeDay}`;
 }
 
-const RENEWAL_ADVICE = {
+export const RENEWAL_ADVICE = {
   medical: 'Add your new medical to keep flying solo.',
   flight_review: 'Book a flight review with an instructor to keep flying solo.',
   day_landings: 'You need 3 landings in 90 days to carry passengers.',
   night_landings: 'You need 3 full-stop night landings in 90 days to carry passengers at night.',
   endorsement: 'Ask an instructor to renew it to keep flying this type solo.',
+  recent_experience: 'Fly this type again, or with an instructor once it has run out, to keep flying it solo.',
   custom: 'Renew it to stay current.',
 };
 
 /** Returns the text of a reminder, for the server's notifications and the phone's local ones. */
 export function buildReminderText(currencyStatus) {
-  return { title: formatExpiryHeadline(currencyStatus), body: RENEWAL_ADVICE[currencyStatus.kind] };
+  const { kind, expiresAt, daysRemaining } = currencyStatus;
+  const dateText = `The last valid day ${daysRemaining < 0 ? 'was' : 'is'} ${formatDate(expiresAt, 'MMMM d, yyyy')}.`;
+  return { title: formatExpiryHeadline(currencyStatus), body: `${dateText} ${RENEWAL_ADVICE[kind]}` };
+}
+
+/** True for a reminder whose item has since been renewed, changed or dropped. */
+export function isOutdatedReminder({ reminder }, statuses) {
+  return (
+    reminder !== null &&
+    !statuses.some(({ key, expiresAt }) => key === reminder.statusKey && expiresAt === reminder.expiresAt)
+  );
 }

@@ -1,44 +1,51 @@
+import { compact, pick } from 'es-toolkit';
+import { canFly, omitRetired } from '../aircraft/classes.js';
 import { getAircraftTypeKey, listAircraftTypes } from '../aircraft/identity.js';
-import { getEndorsementCurrency, isSoloEndorsed } from './endorsement.js';
+import { getEndorsementCurrency } from './endorsement.js';
 import { getExpiryStatus, NO_EXPIRY } from './expiry.js';
 import { getFlightReviewCurrency } from './flightReview.js';
 import { CURRENCY_KIND_LABELS } from './items.js';
-import { getLandingCurrency } from './landings.js';
+import { listLandingStatuses } from './landingStatuses.js';
 import { getMedicalCurrency } from './medical.js';
+import { findRecentExperienceRule, getRecentExperienceStatus } from './recentExperience.js';
 
-// A currency status is { key, kind, label, blocksSolo, status, expiresAt, daysRemaining } for one requirement.
+// A currency status is { key, kind, label, blocksSolo, status, expiresAt, daysRemaining } for one requirement. With
+// `isUnverified`, it is valid and still blocks solo flight.
+
+// Long after its last flight, a type is no longer one that the member flies.
+const MAX_LAPSED_EXPERIENCE_DAYS = 90;
 
 function buildStatus(kind, fields) {
   return { key: kind, kind, label: CURRENCY_KIND_LABELS[kind], ...fields };
 }
 
-function getMedicalStatus({ currency }, today) {
-  const medical = { medicalClass: currency.medicalClass, expiresAt: currency.medicalExpiresAt };
-  return buildStatus('medical', { blocksSolo: true, ...medical, ...getMedicalCurrency({ ...medical, today }) });
+function buildDocumentStatus(kind, expiryStatus, verifiedExpiresAt, { organization, today }) {
+  const isVerified = verifiedExpiresAt !== null && verifiedExpiresAt >= today;
+  const isUnverified = organization.requiresVerification && expiryStatus.status !== 'expired' && !isVerified;
+  return buildStatus(kind, { blocksSolo: true, isUnverified, ...expiryStatus });
 }
 
-/** A student needs no flight review and carries no passengers, so these statuses do not apply to students. */
-function listCertificateStatuses({ role, currency }, today) {
-  if (role === 'student') {
-    return [];
-  }
-  const flightReview = getFlightReviewCurrency({ lastDate: currency.flightReviewDate, today });
-  const landings = getLandingCurrency({ entries: currency.landingEntries, today });
-  return [
-    buildStatus('flight_review', { blocksSolo: true, ...flightReview }),
-    buildStatus('day_landings', { blocksSolo: false, ...landings.day }),
-    buildStatus('night_landings', { blocksSolo: false, ...landings.night }),
-  ];
+/** Returns the statuses of the medical and, unless the member is a student, of the flight review. */
+export function listDocumentStatuses(input) {
+  const {
+    profile: { role, currency },
+    today,
+  } = input;
+  const { medicalClass, medicalExpiresAt, flightReviewDate } = currency;
+  const medical = { medicalClass, ...getMedicalCurrency({ medicalClass, expiresAt: medicalExpiresAt, today }) };
+  const flightReview = getFlightReviewCurrency({ lastDate: flightReviewDate, today });
+  return compact([
+    buildDocumentStatus('medical', medical, currency.verifiedMedicalExpiresAt, input),
+    role !== 'student' &&
+      buildDocumentStatus('flight_review', flightReview, currency.verifiedFlightReviewExpiresAt, input),
+  ]);
 }
 
-function getCustomStatus({ currency }, definition, today) {
-  const item = currency.customItems.find(({ definitionId }) => definitionId === definition.id);
-  return buildStatus('custom', {
-    key: `custom:${definition.id}`,
-    label: definition.label,
-    definitionId: definition.id,
-    blocksSolo: definition.blocksSolo,
-    ...getExpiryStatus({ expiresAt: item?.expiresAt ?? null, today }),
+export function listCustomStatuses({ profile, currencyDefinitions, today }) {
+  return currencyDefinitions.map(({ id, label, blocksSolo }) => {
+    const item = profile.currency.customItems.find(({ definitionId }) => definitionId === id);
+    const expiryStatus = getExpiryStatus({ expiresAt: item?.expiresAt ?? null, today });
+    return buildStatus('custom', { key: `custom:${id}`, label, definitionId: id, blocksSolo, ...expiryStatus });
   });
 }
 
@@ -52,44 +59,78 @@ export function getEndorsementStatus(profile, aircraftType, today) {
   });
 }
 
-/** Returns the statuses that apply whichever aircraft is flown. */
-export function listGeneralStatuses({ profile, currencyDefinitions, today }) {
+function listTypeStatuses({ profile, organization, today }) {
+  const endorsedTypes = listAircraftTypes(profile.currency.endorsements.map(({ aircraftType }) => aircraftType));
   return [
-    getMedicalStatus(profile, today),
-    ...listCertificateStatuses(profile, today),
-    ...currencyDefinitions.map((definition) => getCustomStatus(profile, definition, today)),
+    ...endorsedTypes.map((aircraftType) => getEndorsementStatus(profile, aircraftType, today)),
+    ...organization.recentExperienceRules
+      .map((rule) => getRecentExperienceStatus(profile, rule, today))
+      .filter(({ daysRemaining }) => daysRemaining !== null && daysRemaining >= -MAX_LAPSED_EXPERIENCE_DAYS),
   ];
 }
 
+export function isUnmet({ status, isUnverified }) {
+  return status === 'expired' || Boolean(isUnverified);
+}
+
 /** True when a status deserves a warning. An optional item that was never recorded does not. */
-export function isCurrencyWarning({ status, expiresAt, blocksSolo }) {
-  return status !== 'current' && (expiresAt !== null || blocksSolo);
+export function isCurrencyWarning({ status, expiresAt, blocksSolo, isUnverified, isIncomplete }) {
+  return Boolean(isUnverified) || (status !== 'current' && !isIncomplete && (expiresAt !== null || blocksSolo));
 }
 
 function compareByUrgency(first, second) {
-  const getBlockingRank = ({ status, blocksSolo }) => (status === 'expired' && blocksSolo ? 0 : 1);
+  const getBlockingRank = (status) => (status.blocksSolo && isUnmet(status) ? 0 : 1);
   const getSortDate = ({ expiresAt }) => expiresAt ?? NO_EXPIRY;
   return getBlockingRank(first) - getBlockingRank(second) || getSortDate(first).localeCompare(getSortDate(second));
 }
 
-/** Returns every status of a member profile on `today`, most urgent first. */
-export function listCurrencyStatuses({ profile, currencyDefinitions, today }) {
-  const endorsedTypes = listAircraftTypes(profile.currency.endorsements.map(({ aircraftType }) => aircraftType));
-  return [
-    ...listGeneralStatuses({ profile, currencyDefinitions, today }),
-    ...endorsedTypes.map((aircraftType) => getEndorsementStatus(profile, aircraftType, today)),
-  ].sort(compareByUrgency);
+/**
+ * Returns every status of a member on `today`, most urgent first.
+ * @param {{ profile: MemberProfile, organization: Organization, fleet: Aircraft[], currencyDefinitions: CurrencyDefinition[], today: string }} input
+ */
+export function listCurrencyStatuses(input) {
+  return [listDocumentStatuses, listLandingStatuses, listCustomStatuses, listTypeStatuses]
+    .flatMap((listStatuses) => listStatuses(input))
+    .sort(compareByUrgency);
 }
 
-/** Returns what the member may do without an instructor on `today`. */
-export function getPrivileges({ profile, currencyDefinitions, today }) {
-  const statuses = listGeneralStatuses({ profile, currencyDefinitions, today });
-  const isValid = (kind) => statuses.some((item) => item.kind === kind && item.status !== 'expired');
-  const isBlocked = statuses.some((item) => item.blocksSolo && item.status === 'expired');
-  const canFlySolo = !isBlocked && (profile.role !== 'student' || isSoloEndorsed(profile, today));
-  return {
-    canFlySolo,
-    canCarryDayPassengers: canFlySolo && isValid('day_landings'),
-    canCarryNightPassengers: canFlySolo && isValid('night_landings'),
-  };
+/** As listCurrencyStatuses, for those that solo flight depends on. */
+export function listSoloStatuses(input) {
+  return [listDocumentStatuses, listCustomStatuses, listTypeStatuses]
+    .flatMap((listStatuses) => listStatuses(input))
+    .filter(({ blocksSolo }) => blocksSolo)
+    .sort(compareByUrgency);
+}
+
+/** A student flies solo only in a type of the fleet for which every requirement is met. */
+function hasSoloType({ profile, organization, fleet, today }) {
+  return omitRetired(fleet)
+    .filter(canFly)
+    .some(({ type }) => {
+      const rule = findRecentExperienceRule(organization, type);
+      const statuses = compact([
+        getEndorsementStatus(profile, type, today),
+        rule && getRecentExperienceStatus(profile, rule, today),
+      ]);
+      return !statuses.some(isUnmet);
+    });
+}
+
+/** Returns what a member may do without an instructor: `canFlySolo`, and in `passengers` one { kind, className, isAllowed } for each landing status. */
+export function getPrivileges(input) {
+  const isBlocked = [...listDocumentStatuses(input), ...listCustomStatuses(input)].some(
+    (status) => status.blocksSolo && isUnmet(status),
+  );
+  const canFlySolo = !isBlocked && (input.profile.role !== 'student' || hasSoloType(input));
+  const passengers = listLandingStatuses(input).map((status) => ({
+    ...pick(status, ['kind', 'className']),
+    isAllowed: canFlySolo && !isUnmet(status),
+  }));
+  return { canFlySolo, passengers };
+}
+
+/** False when the recorded medical or flight review of an instructor has expired. */
+export function isInstructorCurrent(profile, today) {
+  const statuses = listDocumentStatuses({ profile, organization: { requiresVerification: false }, today });
+  return statuses.every(({ status, expiresAt }) => status !== 'expired' || expiresAt === null);
 }

@@ -1,4 +1,4 @@
-import { MEDICAL_CLASSES } from '../currency/medical.js';
+import { getLatestMedicalExpiry, MEDICAL_CLASSES } from '../currency/medical.js';
 import { LIMITS } from '../limits.js';
 import { dateSchema, emailSchema } from '../schemas/common.js';
 
@@ -45,9 +45,12 @@ function checkBoolean(value) {
   return typeof value === 'boolean' ? null : 'invalid_boolean';
 }
 
-function checkMedicalExpiry({ medicalClass, medicalExpiresAt }) {
+function checkMedicalExpiry({ medicalClass, medicalExpiresAt }, today) {
+  const isTooLate = today && medicalExpiresAt > getLatestMedicalExpiry(medicalClass, today);
   const requiresExpiry = MEDICAL_CLASSES.includes(medicalClass) && medicalClass !== 'not_required';
-  return requiresExpiry && !medicalExpiresAt ? 'missing_medical_expiry' : checkDate(medicalExpiresAt);
+  return requiresExpiry && !medicalExpiresAt
+    ? 'missing_medical_expiry'
+    : (checkDate(medicalExpiresAt) ?? (isTooLate ? 'medical_too_long' : null));
 }
 
 const FIELD_CHECKS = {

@@ -5,6 +5,8 @@
  * @property {string} registration
  * @property {string} registrationKey The form in which registrations compare.
  * @property {string} type
+ * @property {?string} aircraftClass A key of AIRCRAFT_CLASS_LABELS. Null until an admin has set it.
+ * @property {boolean} hasTailwheel
  * @property {string} rateCode
  * @property {'available'|'maintenance'|'retired'} status
  * @property {boolean} requiresEndorsement
@@ -18,6 +20,8 @@
  * @property {Inspection[]} inspections
  */
 export const AIRCRAFT_DEFAULTS = {
+  aircraftClass: null,
+  hasTailwheel: false,
   requiresEndorsement: false,
   hobbsBookingId: null,
   tachBookingId: null,

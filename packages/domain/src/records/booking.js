@@ -40,6 +40,7 @@
  * @property {?number} instructorTime In hours.
  * @property {number} dayLandingCount
  * @property {number} nightLandingCount
+ * @property {?string} landingEntryId The random prefix of its landing entries' ids. Nothing on them leads back here.
  * @property {?number} completedAt
  * @property {'none'|'pending'|'sent'|'failed'} billingSyncState
  * @property {string} createdBy
@@ -68,6 +69,7 @@ export const BOOKING_DEFAULTS = {
   instructorTime: null,
   dayLandingCount: 0,
   nightLandingCount: 0,
+  landingEntryId: null,
   completedAt: null,
   billingSyncState: 'none',
   revision: 0,

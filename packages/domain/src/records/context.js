@@ -31,6 +31,8 @@
  * @property {Map<string, Aircraft>} aircraftById
  * @property {Map<string, MemberProfile>} profilesById The profiles that the caller has loaded and may read.
  * @property {Map<string, Instructor>} instructorsById The members who can be booked as instructors.
+ * @property {{ aircraftClass: string, hasTailwheel: boolean }[]} fleetClasses
+ * @property {Organization} organization
  * @property {CurrencyDefinition[]} currencyDefinitions
  * @property {string} timeZone
  */

@@ -10,8 +10,11 @@
  * @property {?string} lastDate
  * @property {?string} expiresAt The last valid date.
  * @property {?number} count
- * @property {?string} bookingId The flight whose check-in recorded the landings.
- * @property {string} enteredBy
+ * @property {?string} aircraftClass Of landings. Null if they were typed, or their aircraft has no class, from before classes.
+ * @property {boolean} hasTailwheel
+ * @property {boolean} isFromFlight True for landings from a check-in. Instructors can read them, so they identify no flight.
+ * @property {?string} enteredBy Null for landings from a check-in.
+ * @property {boolean} isEnteredByInstructor
  * @property {boolean} verified
  * @property {number} createdAt
  */
@@ -21,7 +24,10 @@ export const CURRENCY_ITEM_DEFAULTS = {
   lastDate: null,
   expiresAt: null,
   count: null,
-  bookingId: null,
+  aircraftClass: null,
+  hasTailwheel: false,
+  isFromFlight: false,
+  isEnteredByInstructor: false,
   verified: false,
 };
 
@@ -33,9 +39,18 @@ export const CURRENCY_ITEM_DEFAULTS = {
  * @property {string} date
  * @property {?string} expiresAt The last valid date.
  * @property {string} enteredBy
+ * @property {boolean} isEnteredByInstructor
+ * @property {number} createdAt 0 if it was stored in format 1.
  * @property {?number} revokedAt
+ * @property {?string} revokedBy
  */
-export const ENDORSEMENT_DEFAULTS = { expiresAt: null, revokedAt: null };
+export const ENDORSEMENT_DEFAULTS = {
+  expiresAt: null,
+  isEnteredByInstructor: false,
+  createdAt: 0,
+  revokedAt: null,
+  revokedBy: null,
+};
 
 /**
  * An item that the organization tracks besides the standard ones.
@@ -55,7 +70,11 @@ export const CURRENCY_DEFINITION_DEFAULTS = { validityLength: null, blocksSolo: 
  * @property {?string} medicalClass
  * @property {?string} medicalExpiresAt
  * @property {?string} flightReviewDate
- * @property {{ date: string, dayLandingCount: number, nightLandingCount: number }[]} landingEntries
+ * @property {?string} verifiedMedicalExpiresAt Of the newest verified medical.
+ * @property {?string} verifiedFlightReviewExpiresAt Of the newest verified flight review.
+ * @property {object[]} unverifiedItems The id, kind and dates of each item that counts and is not verified.
+ * @property {{ date: string, aircraftClass: ?string, hasTailwheel: boolean, dayLandingCount: number, nightLandingCount: number }[]} landingEntries
+ * @property {{ aircraftType: string, date: string }[]} flownTypes The last flight here in each type, as pilot or instructor.
  * @property {{ aircraftType: string, date: string, expiresAt: ?string }[]} endorsements
  * @property {{ definitionId: string, expiresAt: string }[]} customItems
  */
@@ -63,6 +82,10 @@ export const CURRENCY_SUMMARY_DEFAULTS = {
   medicalClass: null,
   medicalExpiresAt: null,
   flightReviewDate: null,
+  verifiedMedicalExpiresAt: null,
+  verifiedFlightReviewExpiresAt: null,
+  unverifiedItems: [],
+  flownTypes: [],
   landingEntries: [],
   endorsements: [],
   customItems: [],

@@ -44,7 +44,9 @@ export const MEMBER_PROFILE_DEFAULTS = { canInstruct: false, soloEndorsed: false
  * @typedef {object} Instructor
  * @property {string} id
  * @property {string} fullName
+ * @property {boolean} isCurrent False when their recorded medical or flight review has expired as of today.
  */
+export const INSTRUCTOR_DEFAULTS = { isCurrent: true };
 
 /**
  * A login's link to a member, stored under the organization's id.

@@ -7,11 +7,12 @@
  * @property {string} body
  * @property {boolean} hasFreeText True when `body` quotes a name or a note, which a data deletion must search.
  * @property {{ type: string }} target What the app opens. Its other fields depend on `type`.
+ * @property {?{ statusKey: string, expiresAt: string }} reminder The expiry that a currency reminder is about.
  * @property {number} createdAt
  * @property {?number} readAt
  * @property {?number} emailedAt
  */
-export const NOTIFICATION_DEFAULTS = { hasFreeText: false, readAt: null, emailedAt: null };
+export const NOTIFICATION_DEFAULTS = { hasFreeText: false, reminder: null, readAt: null, emailedAt: null };
 
 /**
  * Per category, the channels that a member can turn off, stored under the member's id. The in-app list is always on.

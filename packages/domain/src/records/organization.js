@@ -12,6 +12,10 @@ export const DATA_FORMAT_VERSION = 2;
  * @property {boolean} requiresApproval
  * @property {number} openingMinute Minutes after local midnight.
  * @property {number} closingMinute Minutes after local midnight.
+ * @property {boolean} requiresVerification True when solo needs a verified medical and flight review.
+ * @property {{ aircraftType: string, dayCount: number }[]} recentExperienceRules
+ * @property {?number} latitude Of the airport, in degrees north.
+ * @property {?number} longitude In degrees east.
  * @property {boolean} billingLinkEnabled
  * @property {boolean} areRulesReviewed
  * @property {boolean} isBillingReviewed
@@ -24,6 +28,10 @@ export const ORGANIZATION_DEFAULTS = {
   requiresApproval: false,
   openingMinute: 7 * 60,
   closingMinute: 19 * 60,
+  requiresVerification: false,
+  recentExperienceRules: [],
+  latitude: null,
+  longitude: null,
   billingLinkEnabled: false,
   areRulesReviewed: false,
   isBillingReviewed: false,

@@ -9,7 +9,7 @@ import {
   CURRENCY_SUMMARY_DEFAULTS,
   ENDORSEMENT_DEFAULTS,
 } from './currency.js';
-import { MEMBER_DEFAULTS, MEMBER_PROFILE_DEFAULTS } from './member.js';
+import { INSTRUCTOR_DEFAULTS, MEMBER_DEFAULTS, MEMBER_PROFILE_DEFAULTS } from './member.js';
 import { DEFAULT_PREFERENCES, NOTIFICATION_DEFAULTS } from './notification.js';
 import { IMPORT_JOB_DEFAULTS, ORGANIZATION_DEFAULTS } from './organization.js';
 
@@ -30,7 +30,7 @@ const RECORD_TYPES = {
   flightCharges: { name: 'FlightCharge' },
   freeBusy: { name: 'FreeBusyDay', defaults: FREE_BUSY_DAY_DEFAULTS },
   importJobs: { name: 'ImportJob', defaults: IMPORT_JOB_DEFAULTS },
-  instructors: { name: 'Instructor' },
+  instructors: { name: 'Instructor', defaults: INSTRUCTOR_DEFAULTS },
   invites: { name: 'Invite', defaults: INVITE_DEFAULTS },
   lateReschedules: { name: 'LateReschedule' },
   memberProfiles: { name: 'MemberProfile', defaults: MEMBER_PROFILE_DEFAULTS },
@@ -64,6 +64,10 @@ export function applyRecordDefaults(collectionPath, storedRecord) {
   const record = { ...defaults, ...storedRecord };
   if (name === 'Aircraft') {
     record.inspections = record.inspections.map((inspection) => ({ ...INSPECTION_DEFAULTS, ...inspection }));
+  }
+  // Until it is migrated, a landing entry of format 1 names its flight.
+  if (name === 'CurrencyItem' && record.bookingId) {
+    record.isFromFlight = true;
   }
   if (name === 'MemberProfile') {
     record.currency = { ...CURRENCY_SUMMARY_DEFAULTS, ...record.currency };

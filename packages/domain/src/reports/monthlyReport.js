@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import { getHobbsTime, sumHours } from '../aircraft/meters.js';
 
 /** Returns [{ key, value }] with the values summed per `field`, largest first. Bookings without that field are omitted. */
@@ -9,14 +10,17 @@ function sumByField(bookings, field, getValue) {
   return [...totals].map(([key, value]) => ({ key, value })).sort((first, second) => second.value - first.value);
 }
 
-export function summarizeBookings(bookings) {
+/** Sessions in the simulators `simulatorIds` count towards instruction, and otherwise apart from flights. */
+export function summarizeBookings(bookings, simulatorIds = []) {
   const completed = bookings.filter((booking) => booking.status === 'completed');
+  const [sessions, flights] = partition(completed, ({ aircraftId }) => simulatorIds.includes(aircraftId));
   const cancelled = bookings.filter((booking) => booking.status === 'cancelled');
   return {
-    completedCount: completed.length,
-    hobbsTime: sumHours(completed.map(getHobbsTime)),
+    completedCount: flights.length,
+    hobbsTime: sumHours(flights.map(getHobbsTime)),
+    hoursBySimulator: sumByField(sessions, 'aircraftId', getHobbsTime),
     instructorTime: sumHours(completed.map((booking) => booking.instructorTime)),
-    hoursByAircraft: sumByField(completed, 'aircraftId', getHobbsTime),
+    hoursByAircraft: sumByField(flights, 'aircraftId', getHobbsTime),
     hoursByInstructor: sumByField(completed, 'instructorId', (booking) => booking.instructorTime),
     cancelledCount: cancelled.length,
     cancellationsByReason: sumByField(cancelled, 'cancelReason', () => 1),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { AIRCRAFT_CLASSES } from '../aircraft/classes.js';
 import { AIRCRAFT_STATUSES } from '../aircraft/identity.js';
 import { INSPECTION_PRESETS, MAX_CARRY_OVER_HOURS } from '../aircraft/inspections.js';
 import { subtractHours } from '../aircraft/meters.js';
@@ -20,12 +21,16 @@ import {
 
 export const aircraftIdSchema = z.object({ aircraftId: idSchema });
 
+const aircraftClassSchema = z.enum(AIRCRAFT_CLASSES, 'Choose the class.');
+
 export const aircraftFormSchema = z.object({
   registration: buildLabelSchema('Enter the registration.').toUpperCase(),
   type: buildLabelSchema('Enter the aircraft type.'),
   rateCode: buildLabelSchema('Enter the rate code that your billing system uses.'),
   status: z.enum(AIRCRAFT_STATUSES),
   requiresEndorsement: z.boolean(),
+  aircraftClass: aircraftClassSchema.nullable().optional(),
+  hasTailwheel: z.boolean().optional(),
   hobbs: meterSchema,
   tach: meterSchema,
 });
@@ -33,8 +38,17 @@ export const aircraftFormSchema = z.object({
 export const updateAircraftSchema = aircraftIdSchema.extend({
   changes: aircraftFormSchema.partial(),
   isLowReadingConfirmed: flagSchema,
+  // Gives a changed type to every aircraft that had the old one.
+  includesSiblings: flagSchema,
   openedValues: openedValuesSchema,
   affectedBookings: affectedBookingsSchema,
+});
+
+export const setAircraftClassesSchema = z.object({
+  aircraft: z
+    .array(aircraftIdSchema.extend({ aircraftClass: aircraftClassSchema, hasTailwheel: flagSchema }))
+    .min(1)
+    .max(LIMITS.fleetSize),
 });
 
 export const resetMeterSchema = aircraftIdSchema.extend({ meter: z.enum(['hobbs', 'tach']), reading: meterSchema });

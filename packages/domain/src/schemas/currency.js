@@ -1,11 +1,14 @@
 import { z } from 'zod';
+import { FLYING_CLASSES } from '../aircraft/classes.js';
 import { DOCUMENT_KINDS } from '../currency/items.js';
 import { LANDING_KINDS } from '../currency/landings.js';
 import { MEDICAL_CLASSES } from '../currency/medical.js';
 import {
+  affectedBookingsSchema,
   buildIntegerSchema,
   buildLabelSchema,
   dateSchema,
+  flagSchema,
   idSchema,
   openedValuesSchema,
   optionalDateSchema,
@@ -19,6 +22,8 @@ const itemValuesShape = {
   lastDate: optionalDateSchema,
   expiresAt: optionalDateSchema,
   count: buildIntegerSchema(1, 99).nullable().default(null),
+  aircraftClass: z.enum(FLYING_CLASSES).nullable().default(null),
+  hasTailwheel: flagSchema,
 };
 
 /** The fields of a currency item that its form edits. */
@@ -35,6 +40,16 @@ export const saveCurrencyItemSchema = z
     openedValues: openedValuesSchema,
   })
   .refine(({ kind, definitionId }) => (kind === 'custom') === (definitionId !== null), { path: ['definitionId'] });
+
+/** `openedValues` are the values that the caller has checked. */
+export const verifyCurrencyItemSchema = itemIdSchema.extend({ openedValues: openedValuesSchema });
+
+/** A null `dayCount` removes the rule. */
+export const saveRecentExperienceRuleSchema = z.object({
+  aircraftType: buildLabelSchema('Choose an aircraft type.'),
+  dayCount: buildIntegerSchema(1, 999).nullable(),
+  openedValues: openedValuesSchema,
+});
 
 export const definitionIdSchema = z.object({ definitionId: idSchema });
 
@@ -53,7 +68,7 @@ export const saveCurrencyDefinitionSchema = z
     message: 'Enter how long it lasts.',
   });
 
-export const endorsementIdSchema = z.object({ endorsementId: idSchema });
+export const revokeEndorsementSchema = z.object({ endorsementId: idSchema, affectedBookings: affectedBookingsSchema });
 
 export const recordEndorsementSchema = z
   .object({

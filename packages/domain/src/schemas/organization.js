@@ -1,3 +1,4 @@
+import { isNil } from 'es-toolkit';
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import { DAY_MINUTES, SLOT_MINUTES } from '../time/duration.js';
@@ -15,6 +16,11 @@ import {
 const nameSchema = buildLabelSchema('Enter the name of the organization.');
 const minuteSchema = z.int().min(0).max(DAY_MINUTES).multipleOf(SLOT_MINUTES);
 
+function buildCoordinateSchema(maxDegrees) {
+  const message = `Enter degrees from -${maxDegrees} to ${maxDegrees}, such as 39.57.`;
+  return z.number(message).min(-maxDegrees, message).max(maxDegrees, message).nullable().optional();
+}
+
 export const createOrganizationSchema = z.object({
   name: nameSchema,
   timezone: z.string('Enter a time zone.').refine(isValidTimeZone, 'Enter an IANA time zone such as America/Denver.'),
@@ -31,11 +37,18 @@ export const updateOrganizationSchema = z
     requiresApproval: z.boolean(),
     openingMinute: minuteSchema,
     closingMinute: minuteSchema,
+    requiresVerification: z.boolean().optional(),
+    latitude: buildCoordinateSchema(90),
+    longitude: buildCoordinateSchema(180),
     openedValues: openedValuesSchema,
   })
   .refine(({ openingMinute, closingMinute }) => closingMinute > openingMinute, {
     path: ['closingMinute'],
     message: 'Choose a closing time after opening.',
+  })
+  .refine(({ latitude, longitude }) => isNil(latitude) === isNil(longitude), {
+    path: ['longitude'],
+    message: 'Enter both coordinates, or neither.',
   });
 
 const billingUrlSchema = z

@@ -24,6 +24,10 @@ export function getWeekdayIndex(date) {
   return (new Date(date).getUTCDay() + 6) % 7;
 }
 
+export function addMonthsToDate(date, monthCount) {
+  return formatISO(addMonths(parseISO(date), monthCount), { representation: 'date' });
+}
+
 /** Returns the last day of the month that is `monthCount` calendar months after `date`. */
 export function getCalendarMonthEnd(date, monthCount) {
   return formatISO(endOfMonth(addMonths(parseISO(date), monthCount)), { representation: 'date' });

@@ -1,4 +1,4 @@
-import { pick, sortBy } from 'es-toolkit';
+import { omit, pick, sortBy } from 'es-toolkit';
 import Papa from 'papaparse';
 import { commitRows, previewCsv } from '../../../test/importCsv.js';
 import { createScenario, NOW, setUpServices } from '../../../test/scenario.js';
@@ -31,7 +31,7 @@ async function exportRows(operation, input) {
   return Papa.parse(text, { header: true, skipEmptyLines: true }).data;
 }
 
-/** Returns the members of `source` other than admins, with their currency and without ids. */
+/** Returns the members of `source` other than admins, with their currency and without ids or verification, which an import resets. */
 async function listMembers(source) {
   const members = (await source.listRecords('members')).filter(({ role }) => role !== 'admin');
   return Promise.all(
@@ -39,7 +39,7 @@ async function listMembers(source) {
       const { currency } = await source.readRecord('memberProfiles', member.id);
       return {
         ...pick(member, COMPARED_FIELDS),
-        ...currency,
+        ...omit(currency, ['unverifiedItems', 'verifiedMedicalExpiresAt', 'verifiedFlightReviewExpiresAt']),
         endorsements: sortBy(currency.endorsements, ['aircraftType']),
       };
     }),

@@ -1,5 +1,5 @@
-import { DATA_FORMAT_VERSION } from '@ramplight/domain';
-import { noop } from 'es-toolkit';
+import { DATA_FORMAT_VERSION, getLandingClassKey, LANDING_KINDS } from '@ramplight/domain';
+import { noop, uniq } from 'es-toolkit';
 import { loadFormat1School } from '../../../test/loadDocuments.js';
 import { readAllDocuments } from '../../../test/readAllDocuments.js';
 import { setUpServices } from '../../../test/scenario.js';
@@ -54,4 +54,58 @@ it.each([
   await runMigration();
 
   expect(await findStoppedDelivery()).toMatchObject({ hasUnansweredAttempt: expected });
+});
+
+it('dates the deliveries that are not sent', async () => {
+  await runMigration();
+
+  expect((await findStoppedDelivery()).flightDate).toMatch(/^2027-03-/);
+});
+
+describe('stored landings', () => {
+  async function listLandings() {
+    return (await school.listRecords('currencyItems')).filter(({ kind }) => LANDING_KINDS.includes(kind));
+  }
+
+  it('all remain', async () => {
+    const describeLandings = async () =>
+      (await listLandings())
+        .map(({ memberId, kind, lastDate, count }) => [memberId, kind, lastDate, count].join())
+        .sort();
+    const landings = await describeLandings();
+
+    await runMigration();
+
+    expect(await describeLandings()).toEqual(landings);
+  });
+
+  it('no longer name a booking', async () => {
+    await runMigration();
+
+    const bookingIds = (await school.listRecords('bookings')).map(({ id }) => id);
+    expect(JSON.stringify(await school.listRecords('currencyItems'))).not.toMatch(
+      new RegExp(['bookingId', ...bookingIds].join('|')),
+    );
+  });
+
+  it('take the class that their aircraft got before the migration, and never count as tailwheel', async () => {
+    const aircraft = (await school.listRecords('aircraft')).map(({ id }) => ({
+      aircraftId: id,
+      aircraftClass: 'amel',
+      hasTailwheel: true,
+    }));
+    await school.callOperation(school.admin, 'setAircraftClasses', { aircraft });
+
+    await runMigration();
+
+    const flownLandings = (await listLandings()).filter(({ isFromFlight }) => isFromFlight);
+    expect(uniq(flownLandings.map(getLandingClassKey))).toEqual(['amel']);
+  });
+});
+
+it('counts stored flights as recent experience', async () => {
+  await runMigration();
+
+  const { currency } = (await school.listRecords('memberProfiles')).find(({ role }) => role === 'student');
+  expect(currency.flownTypes).toEqual([{ aircraftType: 'Cessna 172', date: '2027-03-08' }]);
 });

@@ -1,4 +1,4 @@
-import { getDayInterval, HOUR_MS } from '@ramplight/domain';
+import { getDayInterval, HOUR_MS, ORGANIZATION_DEFAULTS } from '@ramplight/domain';
 import { render, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { StyleSheet } from 'react-native';
@@ -16,7 +16,7 @@ const scale = { day: getDayInterval('2027-11-07', timeZone), slotWidth: 40 };
 function renderTimeline(rows) {
   render(
     <ServicesContext value={{ statusStore: createStatusStore() }}>
-      <SessionContext value={{ timeZone }}>
+      <SessionContext value={{ timeZone, organization: ORGANIZATION_DEFAULTS }}>
         <PaperProvider theme={lightTheme}>
           <Timeline scale={scale} rows={rows} focusAt={scale.day.startAt} renderTrack={() => null} />
         </PaperProvider>

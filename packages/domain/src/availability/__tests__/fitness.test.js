@@ -4,8 +4,8 @@ import {
   buildContext,
   buildInstant,
   buildInterval,
+  buildOrganization,
   buildPilot,
-  TIME_ZONE,
   TODAY,
 } from '../../../test/builders.js';
 import { INSPECTION_PRESETS } from '../../aircraft/inspections.js';
@@ -28,7 +28,7 @@ function proposeFor(field, { bookings = [buildBooking()], aircraftList = [], ins
     profiles: [buildPilot(), ...instructors],
     instructors,
     currencyDefinitions: [],
-    timeZone: TIME_ZONE,
+    organization: buildOrganization(),
   });
   const busyIndex = buildBusyIndex({ knownBookings: bookings, unavailabilities: [] });
   return proposeReplacements({ bookings, field, busyIndex, recordLookup }, buildContext());
@@ -70,6 +70,7 @@ it('suggests an overdue aircraft no earlier than an hour from now', () => {
     durationMs: HOUR_MS,
     dates: [TODAY],
     maxCount: 1,
+    currencyDefinitions: [],
     getBusyIndex: () => buildBusyIndex({ unavailabilities: [] }),
   };
 

@@ -108,7 +108,7 @@ function buildSchedule({ aircraftList, pilots, drafts, unavailableTimes }) {
       profiles,
       instructors: profiles.filter(isInstructor),
       currencyDefinitions: [],
-      timeZone: TIME_ZONE,
+      organization: buildOrganization(),
     }),
   };
 }
@@ -185,6 +185,7 @@ describe('findNextFreeTimes', () => {
           durationMs: slotCount * SLOT_MS,
           dates: DATES,
           maxCount: 6,
+          currencyDefinitions: [],
           getBusyIndex: () => schedule.busyIndex,
         };
 
@@ -207,6 +208,7 @@ describe('findNextFreeTimes', () => {
       durationMs: 2 * HOUR_MS,
       dates: [TOMORROW],
       maxCount: 2,
+      currencyDefinitions: [],
       getBusyIndex: () => busyIndex,
     };
 

@@ -1,4 +1,4 @@
-import { buildAircraft, buildPilot, TODAY } from '../../../test/builders.js';
+import { buildAircraft, buildOrganization, buildPilot, TODAY } from '../../../test/builders.js';
 import { checkEligibility, findNotCurrentCheck, isOverridable } from '../eligibility.js';
 
 const YESTERDAY = '2027-03-09';
@@ -13,6 +13,8 @@ function checkFlight({ pilot, aircraft, ...flight }) {
   return checkEligibility({
     pilot: buildPilot(pilot),
     aircraft: buildAircraft(aircraft),
+    organization: buildOrganization(),
+    currencyDefinitions: [],
     flightDate: TODAY,
     ...flight,
   });

@@ -4,8 +4,8 @@ import {
   buildContext,
   buildInstant,
   buildInterval,
+  buildOrganization,
   buildPilot,
-  TIME_ZONE,
   TODAY,
 } from '../../../test/builders.js';
 import { buildBusyIndex } from '../../availability/busyIndex.js';
@@ -20,7 +20,7 @@ function findViolationCode(draft, { knownBookings = [], storedBooking, pilot = b
     profiles: [pilot, INSTRUCTOR],
     instructors: [INSTRUCTOR],
     currencyDefinitions: [],
-    timeZone: TIME_ZONE,
+    organization: buildOrganization(),
   });
   const busyIndex = buildBusyIndex({ knownBookings, unavailabilities: [] });
   return findBookingViolation(draft, { recordLookup, busyIndex, storedBooking }, buildContext())?.code ?? null;

@@ -1,0 +1,22 @@
+import { ADMIN_ROLES, getLandingClass, setAircraftClassesSchema } from '@ramplight/domain';
+import { findRecordsById, updateRecord } from '../firestore/records.js';
+import { commitRequest } from '../requests/receipts.js';
+
+export const inputSchema = setAircraftClassesSchema;
+export const allowedRoles = ADMIN_ROLES;
+
+/** Gives aircraft their first class. One that has got a class in the meantime keeps it, and is not counted. */
+export function setAircraftClasses(context, { aircraft: choices }) {
+  return commitRequest(context, async (transactionContext) => {
+    const aircraftById = await findRecordsById(
+      transactionContext,
+      'aircraft',
+      choices.map(({ aircraftId }) => aircraftId),
+    );
+    const newChoices = choices.filter(({ aircraftId }) => aircraftById.get(aircraftId)?.aircraftClass === null);
+    newChoices.forEach((choice) =>
+      updateRecord(transactionContext, 'aircraft', { id: choice.aircraftId, ...getLandingClass(choice) }),
+    );
+    return { changedCount: newChoices.length };
+  });
+}
