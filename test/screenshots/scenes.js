@@ -58,7 +58,7 @@ export const SCREEN_SCENES = {
   'booking-grounded': { role: 'pilot', steps: [tapTab('Schedule'), tapButton(/N6158M/)] },
   'schedule-past': { role: 'instructor', steps: [tapTab('Schedule'), tapTab('Past')], hasEmptyState: true },
   currency: { role: 'pilot', steps: [tapTab('Currency')], isMain: true, hasEmptyState: true },
-  landings: { role: 'pilot', steps: [tapTab('Currency'), tapButton(/^Day landings \(tailwheel/)] },
+  landings: { role: 'pilot', steps: [tapTab('Currency'), tapButton(/^Day landings.*Tailwheel/)] },
   more: { role: 'admin', steps: [tapTab('More')] },
   settings: { role: 'pilot', steps: SETTINGS },
   'currency-classes': { role: 'instructor', steps: [tapTab('Currency')] },

@@ -1,10 +1,12 @@
 import {
+  CURRENCY_KIND_LABELS,
   isUnmet,
   LANDING_WINDOW_DAYS,
   RENEWAL_ADVICE,
   REQUIRED_LANDING_COUNT,
   SOLO_ENDORSEMENT_VALIDITY_DAYS,
 } from '@ramplight/domain';
+import { upperFirst } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 import { useRecordSource } from '../../hooks/useRecordSource';
 import { useSession, useToday } from '../../hooks/useSession';
@@ -18,7 +20,7 @@ import {
   getCurrencyTitle,
   isLandingStatus,
 } from '../../lib/text/currencyText';
-import { Card, Hint, IconTile, ListRow, ProgressBar, StatusChip } from '../ui';
+import { Card, Hint, IconTile, ListRow, ProgressBar, StatusChip, Text } from '../ui';
 
 /** The number of remaining days at which the bar of each kind is full. */
 const FULL_BAR_DAYS = {
@@ -48,14 +50,16 @@ export function CurrencyCard({ status, records, onPress }) {
     <Card onPress={onPress} style={styles.card}>
       <ListRow
         leading={<IconTile icon={CURRENCY_ICONS[status.kind]} tone={tone} />}
-        title={getCurrencyTitle(status)}
+        title={isLanding ? CURRENCY_KIND_LABELS[status.kind] : getCurrencyTitle(status)}
         detail={
           isLapsedLanding
             ? `${landingCount} of ${REQUIRED_LANDING_COUNT} in the last ${LANDING_WINDOW_DAYS} days`
             : describeValidity(status, today)
         }
         status={<StatusChip label={label} tone={tone} />}
-      />
+      >
+        {status.className && <Text variant="detailStrong">{upperFirst(status.className)}</Text>}
+      </ListRow>
       <ProgressBar
         tone={tone}
         fraction={

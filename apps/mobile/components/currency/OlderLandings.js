@@ -13,15 +13,7 @@ export function OlderLandings({ memberId, showsClass }) {
     isExpanded ? getOlderLandingsQuery(memberId, today, maxCount) : null,
   );
   if (!isExpanded) {
-    return (
-      <Button
-        requiresConnection
-        isCompact
-        variant="outlined"
-        label="Show older entries"
-        onPress={() => setIsExpanded(true)}
-      />
-    );
+    return <Button isCompact variant="outlined" label="Show older entries" onPress={() => setIsExpanded(true)} />;
   }
   const entries = subscription.data?.records;
   return (
