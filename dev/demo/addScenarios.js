@@ -37,7 +37,18 @@ export async function addPersonalBookings(
   );
   await completeFlight(school, dispatcher, pastBookingId, 2);
   await school.addBooking(maya, lesson);
-  await school.addBooking(maya, { aircraftId: N4521L.id, ...school.getInterval('08:00', '11:00', 4) });
+  await school.addBooking(maya, {
+    aircraftId: N4521L.id,
+    ...school.getInterval('08:00', '11:00', 4),
+    destination: 'Steamboat Springs',
+  });
+  await school.addBooking(pilots[6], {
+    ...lesson,
+    aircraftId: aircraftByRegistration.N734QD.id,
+    ...school.getInterval('14:30', '17:30'),
+    purpose: 'checkride',
+    note: 'The examiner arrives at 2.',
+  });
   await school.callOperation(students[0], 'createSeries', {
     ...lesson,
     ...school.getInterval('14:00', '16:00', 2),
@@ -95,8 +106,16 @@ export async function addFlightsInProgress(school, { pilots, aircraftByRegistrat
   const slotStart = getSlotStart(Date.now(), school.organization.timezone);
   const flights = [
     [pilots[2], { aircraftId: N734QD.id, startAt: slotStart - HOUR_MS, endAt: slotStart + 3 * SLOT_MS }],
-    [pilots[3], { aircraftId: N812DA.id, startAt: slotStart - 3 * SLOT_MS, endAt: slotStart }],
-    [pilots[5], { aircraftId: N29RT.id, startAt: slotStart - SLOT_MS, endAt: slotStart + 4 * HOUR_MS }],
+    [pilots[3], { aircraftId: N812DA.id, startAt: slotStart - 3 * SLOT_MS, endAt: slotStart, destination: 'Greeley' }],
+    [
+      pilots[5],
+      {
+        aircraftId: N29RT.id,
+        startAt: slotStart - SLOT_MS,
+        endAt: school.getInstant('15:00'),
+        destination: 'Telluride',
+      },
+    ],
   ];
   const bookingIds = [];
   for (const [pilot, input] of flights) {

@@ -62,6 +62,7 @@ export async function loadDemoSchool() {
     timezone: 'America/Denver',
     areRulesReviewed: true,
     ...AIRPORT,
+    maxBookingHours: 72,
     recentExperienceRules: [{ aircraftType: 'Piper Seminole', dayCount: 60 }],
     admin: { ...DEMO_LOGINS.admin, password: DEMO_PASSWORD, billingAccountNo: '10400' },
   });

@@ -16,7 +16,7 @@ async function checkInFromBoard(app) {
   await app.fillField('Hobbs in', '1201,5');
   await app.fillField('Tach in', '981.2');
   await app.tapButton('Check in');
-  await expect(app.getText('Done · 1.5 h')).toBeVisible();
+  await expect(app.getButton(/^Maya Chen, .*Completed/)).toBeVisible();
 }
 
 test('acceptance 7: a flight is checked out in 3 taps, checked in, and sent to billing', async ({
@@ -93,13 +93,13 @@ test('dragging a block to another row and time moves the booking after confirmat
   });
   await app.signIn(dispatcher);
   await app.tapButton('Next day');
-  const { x, y } = await app.getButton(/^Maya Chen/).boundingBox();
+  const { x, y, width } = await app.getButton(/^Maya Chen/).boundingBox();
 
   await app.page.mouse.move(x + 20, y + 20);
   await app.page.mouse.down();
   await expect(app.getText('Free')).toBeVisible();
-  await app.page.mouse.move(x + 20 + 68, y + 20 + 58, { steps: 10 });
-  await expect(app.getText('9:00 AM')).toBeVisible();
+  await app.page.mouse.move(x + 20 + width / 2, y + 20 + 44, { steps: 10 });
+  await expect(app.getText(/^9:00( AM)?$/)).toBeVisible();
   await app.page.mouse.up();
   await app.tapButton('Move booking');
 
@@ -126,5 +126,5 @@ test('an admin sets a missing account number during check-in and the typed readi
   await app.tapButton('Save');
   await app.tapButton('Check in');
 
-  await expect(app.getText('Done · 1.5 h')).toBeVisible();
+  await expect(app.getButton(/^Maya Chen, .*Completed/)).toBeVisible();
 });

@@ -1,7 +1,8 @@
 import { addBookingFromNow } from '../support/morningSchool.js';
 import { expect, openConfirmForTomorrow, test } from './fixtures.js';
+import { formatDate } from '@ramplight/domain';
 
-test("a weather closure cancels the day, and the pilot's notification opens the next free times", async ({
+test("a weather closure cancels the day, and the pilot's notification opens a week without it", async ({
   app,
   secondApp,
   school,
@@ -16,6 +17,7 @@ test("a weather closure cancels the day, and the pilot's notification opens the 
     hourOffset: 3,
   });
   await app.signIn(dispatcher);
+  await app.tapButton('Board menu');
   await app.tapButton('Weather closure');
 
   await app.tapButton('Cancel 1 flight');
@@ -28,8 +30,10 @@ test("a weather closure cancels the day, and the pilot's notification opens the 
   await secondApp.signIn(pilot);
   await secondApp.tapButton('Notifications, 1 unread');
   await secondApp.tapButton(/^Cancelled for weather/);
-  await expect(secondApp.getText('Next free with Dana')).toBeVisible();
-  await expect(secondApp.page.getByRole('button', { name: /^Next free/ }).first()).toHaveText(/7:00 AM/);
+  await expect(secondApp.getButton('Instructor: D. Ortiz')).toBeVisible();
+  await expect(secondApp.page.getByRole('button', { name: /^Start / }).first()).toHaveAccessibleName(
+    `Start ${formatDate(school.getDate(1))}, 7:00 AM`,
+  );
 });
 
 test('a pilot on standby is told when the time frees, and books it from the notification', async ({

@@ -20,8 +20,15 @@ async function fillReadings(app) {
   await app.fillField('Tach in', (tachOut + 1.2).toFixed(1));
 }
 
-const GRID = [tapTab('Book'), chooseDay(3)];
-const CONFIRM = [...GRID, tapButton(/^Book N/)];
+const chooseOption = (name) => (app) => app.chooseOption(name);
+const ANY_SOLO = [
+  tapButton(/^Aircraft:/),
+  chooseOption('Any aircraft'),
+  tapButton(/^Instructor:/),
+  chooseOption('None (solo)'),
+];
+const GRID = [tapTab('Book'), chooseDay(3), ...ANY_SOLO];
+const CONFIRM = [...GRID, tapFirstButton(/^Book N/)];
 const DETAIL = [tapButton(/^Next flight/)];
 const SETTINGS = openFromMore('Settings');
 const AIRCRAFT = [tapTab('Aircraft'), tapButton(/^N734QD/)];
@@ -31,7 +38,7 @@ const BOARD_BOOKING = [tapButton('Next day'), tapButton(/^Maya Chen, N172SP, 10:
 const OUT_BOOKING = [tapButton(/^Tom Brooks.*Checked out/)];
 const IMPORT_COLUMNS = [...openFromMore('Import people'), (app) => app.pickCsvFile(IMPORT_FILE)];
 
-/** `isMain` adds the 320-point size, and `hasEmptyState` repeats the scene in an organization without data. */
+/** `isMain` adds the 320-point size, `isTablet` runs it on a tablet, and `hasEmptyState` repeats the scene in an organization without data. */
 export const SCREEN_SCENES = {
   'sign-in': { role: null, steps: [], isMain: true },
   'request-link': { role: null, steps: [tapButton('E-mail me a sign-in link')] },
@@ -45,8 +52,24 @@ export const SCREEN_SCENES = {
   book: { role: 'pilot', steps: [tapTab('Book')], hasEmptyState: true },
   'book-with-instructor': {
     role: 'pilot',
-    steps: [...GRID, tapButton(/^Instructor/), (app) => app.chooseOption(/Free$/)],
+    steps: [...GRID, tapButton(/^Instructor/), chooseOption(/Free$/)],
     isMain: true,
+  },
+  'book-any': {
+    role: 'pilot',
+    steps: GRID,
+    isMain: true,
+    hasTabletSize: true,
+  },
+  'book-week': { role: 'student', steps: [tapTab('Book'), tapTab('Week')], isMain: true, hasTabletSize: true },
+  'book-trip': {
+    role: 'pilot',
+    steps: [
+      ...GRID,
+      tapButton(/^Time/),
+      (app) => app.getControl('radiogroup', 'Back on').getByRole('radio').nth(1).tap(),
+      tapButton('Done'),
+    ],
   },
   confirm: { role: 'pilot', steps: CONFIRM, isMain: true },
   'confirm-blocked': { role: 'student', steps: [...GRID, tapButton(/^N4521L free/)] },
@@ -65,7 +88,7 @@ export const SCREEN_SCENES = {
   'items-to-verify': { role: 'instructor', steps: openFromMore('Items to verify'), hasEmptyState: true },
   'confirm-tailwheel': {
     role: 'pilot',
-    steps: [...GRID, tapButton(/^Aircraft/), (app) => app.chooseOption('Any Citabria'), tapFirstButton(/^N5032G free/)],
+    steps: [...GRID, tapButton(/^Aircraft/), chooseOption('Any Citabria'), tapFirstButton(/^N5032G free/)],
   },
   'notification-settings': { role: 'pilot', steps: [...SETTINGS, tapButton(/^Notifications/)] },
   rules: { role: 'pilot', steps: [...SETTINGS, tapButton(/^Booking rules/)] },
@@ -86,13 +109,25 @@ export const SCREEN_SCENES = {
   board: { role: 'dispatcher', steps: [], isMain: true, hasEmptyState: true, hasTabletSize: true },
   'board-instructors': {
     role: 'dispatcher',
-    steps: [tapTab('Instructors'), tapButton('Next day')],
+    steps: [tapButton(/^Rows/), chooseOption('Instructors'), tapButton('Next day')],
+  },
+  'board-later': {
+    role: 'dispatcher',
+    steps: [tapButton('Next day'), tapButton('Next day')],
+    isMain: true,
     hasTabletSize: true,
   },
+  'board-zoomed': { role: 'dispatcher', steps: [tapButton('Next day'), tapButton('Board menu'), tapButton('Zoom in')] },
+  'board-week': { role: 'dispatcher', steps: [tapTab('Week')], isTablet: true },
+  'people-tablet': { role: 'admin', steps: MEMBER, isTablet: true },
+  'aircraft-tablet': { role: 'admin', steps: AIRCRAFT, isTablet: true },
+  'to-go': { role: 'dispatcher', steps: [tapButton(/ to go$/)], isMain: true, hasEmptyState: true },
+  'to-go-tomorrow': { role: 'dispatcher', steps: [tapButton('Next day'), tapButton(/ to go$/)] },
+  'out-now': { role: 'dispatcher', steps: [tapButton(/^\d+ out$/)], hasEmptyState: true },
   requests: { role: 'dispatcher', steps: openFromMore('Requests to approve'), hasEmptyState: true },
   'weather-closure': {
     role: 'dispatcher',
-    steps: [tapButton('Next day'), tapButton('Weather closure')],
+    steps: [tapButton('Next day'), tapButton('Board menu'), tapButton('Weather closure')],
     hasEmptyState: true,
   },
   'aircraft-list': { role: 'admin', steps: [tapTab('Aircraft')], hasEmptyState: true },
@@ -181,6 +216,12 @@ export const SHEET_SCENES = {
   },
   'sheet-weekly-block': { role: 'instructor', steps: [...openFromMore('My availability'), tapButton(/^Tue, Thu/)] },
   'sheet-pilot': { role: 'dispatcher', steps: [tapTab('Book'), tapButton(/^Pilot/)] },
+  'sheet-quick-book': {
+    role: 'dispatcher',
+    steps: [tapButton('Next day'), tapFirstButton(/^N44PA free/), tapButton(/^Aisha Bello Student/)],
+  },
+  'sheet-purpose': { role: 'pilot', steps: [...DETAIL, tapButton(/^Purpose/)] },
+  'sheet-board-menu': { role: 'dispatcher', steps: [tapButton('Board menu')] },
   'sheet-attention': { role: 'dispatcher', steps: [tapButton(/^\d+ Need attention/)] },
   'sheet-booking': { role: 'dispatcher', steps: BOARD_BOOKING, hasTabletSize: true },
   'sheet-check-out': { role: 'dispatcher', steps: [...BOARD_BOOKING, tapButton('Check out')] },
@@ -194,7 +235,7 @@ export const SHEET_SCENES = {
   'sheet-edit-inspection': { role: 'admin', steps: [...AIRCRAFT, tapButton(/^100-hour/), tapButton('Edit')] },
   'sheet-update-squawk': {
     role: 'admin',
-    steps: [tapTab('Aircraft'), tapButton(/^N4521L/), tapButton(/^COM 2/), (app) => app.chooseOption('Unsafe to fly')],
+    steps: [tapTab('Aircraft'), tapButton(/^N4521L/), tapButton(/^COM 2/), chooseOption('Unsafe to fly')],
   },
   'sheet-override': {
     role: 'dispatcher',

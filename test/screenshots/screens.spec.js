@@ -128,6 +128,7 @@ async function createEmptySchool(role) {
 
 for (const [name, scene] of Object.entries({ ...SCREEN_SCENES, ...SHEET_SCENES })) {
   test(`${name}: content and offline`, async ({ page, context }) => {
+    await (scene.isTablet ? page.setViewportSize(TABLET_VIEWPORT) : new AppPage(page).emulateSafeAreas());
     await openScene(page, scene);
     await captureState(page, `${name}.content`);
     await expect(page.getByText('Something went wrong')).toBeHidden();

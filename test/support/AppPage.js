@@ -46,6 +46,12 @@ export class AppPage {
     return this.getControl('textbox', label).fill(text);
   }
 
+  /** Gives the page the status bar and the home bar of a 390 by 844 phone. */
+  async emulateSafeAreas() {
+    const session = await this.page.context().newCDPSession(this.page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 34 } });
+  }
+
   async submitSignIn({ email, password }) {
     await this.fillField('E-mail', email);
     await this.fillField('Password', password);

@@ -123,6 +123,7 @@ export async function createOperationInputs(scenario) {
     previewSeries: { ...draft, weekCount: 2 },
     createSeries: { ...draft, weekIndexes: [0, 1] },
     cancelBooking: { bookingId: bookingIds.confirmed, reason: 'other', note: 'Car trouble' },
+    updateBookingDetails: { bookingId: bookingIds.confirmed, destination: 'Sedona' },
     rescheduleBooking: { bookingId: bookingIds.confirmed, ...freeTime },
     reassignBooking: { bookingId: bookingIds.confirmed, instructorId: instructor.id },
     applyReplacements: { replacements: [{ bookingId: bookingIds.confirmed, instructorId: instructor.id }] },

@@ -23,9 +23,10 @@ import { useSubscription } from './useSubscription';
 /**
  * Subscribes to the busy times of `dayCount` dates from `firstDate`, with one listener a date, so that moving by a day
  * reads one document. `getBusyIndex(date)` returns undefined until that date has loaded. `pilotId` adds that member's
- * profile as `pilot`, and their bookings where the caller may read them. So does `instructorId` add a profile.
+ * profile as `pilot`, and their bookings where the caller may read them. `instructorId` adds that profile
+ * likewise, and `closure` an unavailability that is not stored.
  */
-export function useAvailability({ firstDate, dayCount, pilotId, instructorId }) {
+export function useAvailability({ firstDate, dayCount, pilotId, instructorId, closure }) {
   const { member, timeZone } = useSession();
   const sessionStart = useSessionStart();
   const canReadBookings = pilotId === member.id || (pilotId && isStaff(member));
@@ -52,7 +53,7 @@ export function useAvailability({ firstDate, dayCount, pilotId, instructorId }) 
       return buildBusyIndex({
         freeBusyDays: freeBusyDay ? [freeBusyDay] : [],
         knownBookings: base.data.pilotBookings ?? [],
-        unavailabilities: base.data.unavailabilities,
+        unavailabilities: closure ? [...base.data.unavailabilities, closure] : base.data.unavailabilities,
         range: getDayInterval(date, timeZone),
         timeZone,
       });
@@ -88,6 +89,7 @@ export function useAvailability({ firstDate, dayCount, pilotId, instructorId }) 
       error: base.error ?? days.error,
       retry: () => [base, days].forEach((subscription) => subscription.retry()),
       pilot: base.data?.pilot,
+      pilotBookings: base.data?.pilotBookings ?? [],
       isDateLoaded,
       getBusyIndex,
       recordLookup,
@@ -96,5 +98,5 @@ export function useAvailability({ firstDate, dayCount, pilotId, instructorId }) 
       findViolation,
       findSwappableBooking,
     };
-  }, [base, days, recordLookup, timeZone]);
+  }, [base, days, closure, recordLookup, timeZone]);
 }

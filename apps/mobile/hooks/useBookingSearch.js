@@ -2,6 +2,7 @@ import { addDaysToDate, getEarliestStart, getInstant, isStaff } from '@ramplight
 import { useCallback, useState } from 'react';
 import { ANY_AIRCRAFT, getDefaultDuration } from '../lib/bookingDrafts';
 import { useRuleContext, useSession, useToday } from './useSession';
+import { useUsualSearch } from './useUsualSearch';
 
 const DEFAULT_START_MINUTE = 10 * 60;
 
@@ -12,6 +13,8 @@ function buildDefaultSearch(ruleContext, today) {
   const fitsToday =
     getEarliestStart(ruleContext) + durationMs <= getInstant(today, organization.closingMinute, organization.timezone);
   return {
+    period: 'day',
+    dayPart: 'any',
     date: fitsToday ? today : addDaysToDate(today, 1),
     startMinute: DEFAULT_START_MINUTE,
     durationMs,
@@ -22,16 +25,27 @@ function buildDefaultSearch(ruleContext, today) {
   };
 }
 
-/** Holds the choices on Book a flight. The returned date and `interval` move forward as the clock passes them. */
+/**
+ * Holds the choices on Book a flight. What the user has not chosen is what the pilot usually books. The returned date
+ * and `interval` move forward as the clock passes them.
+ */
 export function useBookingSearch(initialSearch) {
   const { timeZone } = useSession();
   const ruleContext = useRuleContext();
   const today = useToday();
-  const [choices, setChoices] = useState(() => ({ ...buildDefaultSearch(ruleContext, today), ...initialSearch }));
-
+  const [defaults] = useState(() => buildDefaultSearch(ruleContext, today));
+  const [chosenValues, setChoices] = useState(initialSearch);
+  const usualSearch = useUsualSearch({ ...defaults, ...chosenValues }.memberId);
+  const choices = { ...defaults, ...usualSearch, ...chosenValues };
   const date = choices.date < today ? today : choices.date;
   const startAt = Math.max(getInstant(date, choices.startMinute, timeZone), getEarliestStart(ruleContext));
-  const search = { ...choices, date, interval: { startAt, endAt: startAt + choices.durationMs } };
+  const search = {
+    ...choices,
+    date,
+    interval: { startAt, endAt: startAt + choices.durationMs },
+    instructorId: choices.instructorId === choices.memberId ? null : choices.instructorId,
+    isLoading: !usualSearch,
+  };
   const updateSearch = useCallback((changes) => setChoices((current) => ({ ...current, ...changes })), []);
   return [search, updateSearch];
 }

@@ -1,5 +1,6 @@
 import {
   checkBookingEligibility,
+  findAircraftProblem,
   findCommandCheck,
   findNotCurrentCheck,
   isExpiredRequest,
@@ -53,6 +54,16 @@ function listAircraftItems(aircraft, { upcomingByAircraft, squawks, today, recor
   ];
 }
 
+/** Returns the first booking that an overdue flight is keeping from its aircraft. */
+function findWaitingBooking(flight, { scheduled, recordLookup, now }) {
+  const context = { organization: recordLookup.organization, now };
+  const aircraft = recordLookup.aircraftById.get(flight.aircraftId);
+  return scheduled.find(
+    (booking) =>
+      booking.aircraftId === flight.aircraftId && findAircraftProblem(booking, aircraft, context) === 'not_back',
+  );
+}
+
 /** Groups the free/busy entries that have not ended by aircraft id. */
 export function groupUpcomingByAircraft(freeBusyDays, now) {
   const entriesByBookingId = Object.assign({}, ...freeBusyDays.map((freeBusyDay) => freeBusyDay?.bookings));
@@ -69,7 +80,12 @@ export function listAttentionItems(sources) {
   return [
     ...checkedOut
       .filter((booking) => isOverdue(booking, now))
-      .map((booking) => ({ key: `overdue:${booking.id}`, kind: 'overdue', booking })),
+      .map((booking) => ({
+        key: `overdue:${booking.id}`,
+        kind: 'overdue',
+        booking,
+        waitingBooking: findWaitingBooking(booking, sources),
+      })),
     ...listNotCurrentItems(sources),
     ...deliveries.map((delivery) => ({ key: `billing:${delivery.id}`, kind: 'billing', delivery })),
     requested.length > 0 && { key: 'requests', kind: 'requests', requested },

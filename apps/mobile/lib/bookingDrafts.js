@@ -1,10 +1,12 @@
 import {
+  canFly,
   getLocalDate,
   getLocalMinute,
   HOUR_MS,
   isInService,
   isSameAircraftType,
   isStaff,
+  listLocalDates,
   PLACEMENT_FIELDS,
 } from '@ramplight/domain';
 import { pick } from 'es-toolkit';
@@ -14,6 +16,27 @@ const DEFAULT_DURATION_HOURS = 2;
 // An aircraft filter is one of these two constants, { type } or { aircraftId }.
 export const ANY_AIRCRAFT = {};
 export const GROUND_LESSON = { isGroundLesson: true };
+
+/** The `instructorId` of a search that takes whichever instructor is free. */
+export const ANY_INSTRUCTOR = 'any';
+
+/** Returns the instructors that a search allows. There are none for a solo flight. */
+export function listSearchInstructors({ instructorId, memberId, aircraftFilter }, instructors) {
+  const allowsAny = instructorId === ANY_INSTRUCTOR || (!instructorId && aircraftFilter.isGroundLesson);
+  return instructors.filter(({ id }) => (allowsAny ? id !== memberId : id === instructorId));
+}
+
+/** Returns the aircraft to suggest, or null for a ground lesson. A simulator is suggested only when it is asked for. */
+export function listSuggestedAircraft({ isGroundLesson, type, aircraftId }, aircraftList) {
+  if (isGroundLesson) {
+    return null;
+  }
+  return type || aircraftId ? aircraftList : aircraftList.filter(canFly);
+}
+
+export function isTrip(interval, timeZone) {
+  return listLocalDates(interval, timeZone).length > 1;
+}
 
 export function getDefaultDuration({ maxBookingHours }) {
   return Math.min(DEFAULT_DURATION_HOURS, maxBookingHours) * HOUR_MS;
@@ -47,12 +70,12 @@ export function getSameTypeFilter({ aircraftId }, fleet, today) {
   return filterBookableAircraft(fleet, filter, today).length > 0 ? filter : ANY_AIRCRAFT;
 }
 
-/** Returns the participants of a draft once `memberId` is its pilot. An instructor who books for someone else teaches them. */
+/** Returns what changes on a draft or search once `memberId` is its pilot. An instructor who books for someone else teaches them. */
 export function assignPilot({ instructorId }, memberId, caller) {
   if (!isStaff(caller) && memberId !== caller.id) {
     return { memberId, instructorId: caller.id };
   }
-  return { memberId, instructorId: instructorId === memberId ? null : instructorId };
+  return instructorId === memberId ? { memberId, instructorId: null } : { memberId };
 }
 
 export function canChangeInstructor({ memberId }, caller) {

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsTablet } from '../hooks/useIsTablet';
 import { useSession } from '../hooks/useSession';
 import { listTabs } from './routes';
 import { SessionEffects } from './SessionEffects';
@@ -9,12 +10,13 @@ const Tabs = createBottomTabNavigator();
 export function TabNavigator() {
   const { member } = useSession();
   const tabs = listTabs(member);
+  const isRail = useIsTablet();
   return (
     <>
       <Tabs.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, tabBarPosition: isRail ? 'left' : 'bottom' }}
         tabBar={({ state, navigation }) => (
-          <TabBar tabs={tabs} selectedIndex={state.index} onSelect={navigation.navigate} />
+          <TabBar tabs={tabs} isRail={isRail} selectedIndex={state.index} onSelect={navigation.navigate} />
         )}
       >
         {tabs.map(({ name, component }) => (

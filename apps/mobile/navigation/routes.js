@@ -23,6 +23,7 @@ import { LandingsScreen } from '../screens/currency/LandingsScreen';
 import { StudentsScreen } from '../screens/currency/StudentsScreen';
 import { UnverifiedItemsScreen } from '../screens/currency/UnverifiedItemsScreen';
 import { DispatchScreen } from '../screens/dispatch/DispatchScreen';
+import { FlightListScreen } from '../screens/dispatch/FlightListScreen';
 import { ReplaceResourceScreen } from '../screens/dispatch/ReplaceResourceScreen';
 import { RequestsScreen } from '../screens/dispatch/RequestsScreen';
 import { WeatherClosureScreen } from '../screens/dispatch/WeatherClosureScreen';
@@ -118,6 +119,7 @@ const STAFF_ROUTES = {
   AircraftHistory: { component: AircraftHistoryScreen, params: { aircraftId: 'string' } },
   MemberDetail: { component: MemberDetailScreen, params: { memberId: 'string' } },
   Requests: { component: RequestsScreen },
+  FlightList: { component: FlightListScreen, params: { kind: "'out'|'scheduled'", date: 'string=' } },
   ReplaceResource: {
     component: ReplaceResourceScreen,
     params: { aircraftId: 'string=', instructorId: 'string=', bookingIds: 'string[]=' },

@@ -23,7 +23,11 @@ export function createSessionStore() {
         hasAskedForNotifications: false,
         /** The server's clock minus the phone's. */
         clockOffsetMs: 0,
+        /** By timeline, the width of a slot that the user zoomed to. Null fits the day to the screen. */
+        slotWidths: { board: null, grid: null },
         pendingLink: null,
+        setSlotWidth: (name, slotWidth) =>
+          set(({ slotWidths }) => ({ slotWidths: { ...slotWidths, [name]: slotWidth } })),
         selectOrganization: (orgId) => set({ orgId }),
         rememberSignInLinkEmail: (signInLinkEmail) => set({ signInLinkEmail }),
         markNotificationsAsked: () => set({ hasAskedForNotifications: true }),
@@ -34,7 +38,7 @@ export function createSessionStore() {
         version: 1,
         storage: createJSONStorage(() => AsyncStorage),
         partialize: (state) =>
-          pick(state, ['user', 'orgId', 'signInLinkEmail', 'hasAskedForNotifications', 'clockOffsetMs']),
+          pick(state, ['user', 'orgId', 'signInLinkEmail', 'hasAskedForNotifications', 'clockOffsetMs', 'slotWidths']),
         skipHydration: true,
       },
     ),

@@ -7,6 +7,16 @@ export async function openGridForTomorrow(school) {
   await pressLabel(formatDate(school.getDate(1), 'EEEE, MMMM d'));
 }
 
+/** Presses the first Book block of the grid. */
+export async function pressBookBlock() {
+  await pressLabel((await screen.findAllByLabelText(/^Book [^,]+, \d/))[0].props.accessibilityLabel);
+}
+
+export async function openFromBoardMenu(title) {
+  await pressLabel('Board menu');
+  await pressText(title);
+}
+
 /** Returns the block of the default pilot's booking. */
 export async function openBoardForTomorrow(staffMember) {
   await renderApp(staffMember);

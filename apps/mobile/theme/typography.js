@@ -37,5 +37,6 @@ export const TEXT_VARIANTS = {
   detailStrong: { ...FONTS.medium, fontSize: 13, lineHeight: 18 },
   caption: { ...FONTS.regular, fontSize: 12, lineHeight: 16 },
   captionStrong: { ...FONTS.medium, fontSize: 12, lineHeight: 16 },
+  footnote: { ...FONTS.regular, fontSize: 11, lineHeight: 14 },
   overline: { ...FONTS.medium, fontSize: 11, lineHeight: 14 },
 };

@@ -6,6 +6,7 @@ import {
   STAFF_ROLES,
   UNAVAILABILITY_DEFAULTS,
 } from '@ramplight/domain';
+import { pick } from 'es-toolkit';
 import { assertBookingsReviewed, queueOperatorCancellation } from '../bookings/affectedBookings.js';
 import { commitWithCancellations } from '../bookings/bulkCancellation.js';
 import { createRecord, findRecordsById, getCollection, omitTransaction, queryRecords } from '../firestore/records.js';
@@ -42,7 +43,11 @@ export function closeForWeather(context, input) {
     );
     assertBookingsReviewed(bookings, input.affectedBookings.bookingIds);
 
-    queueOperatorCancellation(transactionContext, bookings, { reason: 'weather', note: input.note });
+    queueOperatorCancellation(transactionContext, bookings, {
+      reason: 'weather',
+      note: input.note,
+      closure: pick(closure, ['resourceId', 'startAt', 'endAt']),
+    });
     if (input.shouldBlock) {
       createRecord(transactionContext, 'unavailabilities', closure);
     }

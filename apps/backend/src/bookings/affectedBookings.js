@@ -32,10 +32,10 @@ export function assertBookingsReviewed(bookings, reviewedIds) {
 }
 
 /** Queues a cancellation on the operator's behalf, which waives late flags. A flight that is checked out is left to finish. */
-export function queueOperatorCancellation(transactionContext, bookings, { reason, note = null }) {
+export function queueOperatorCancellation(transactionContext, bookings, { reason, note = null, closure = null }) {
   const scheduledBookings = bookings.filter((booking) => SCHEDULED_STATUSES.includes(booking.status));
   queueCancellation(transactionContext, {
     bookings: scheduledBookings,
-    cancellation: { reason, note, shouldWaive: true },
+    cancellation: { reason, note, closure, shouldWaive: true },
   });
 }

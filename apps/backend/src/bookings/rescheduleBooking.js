@@ -20,7 +20,7 @@ export function rescheduleBooking(context, input) {
       ...applyResources(booking, input),
       startAt: input.startAt,
       endAt: input.endAt,
-      status: isStaff(transactionContext.member) ? booking.status : getInitialStatus(transactionContext),
+      status: isStaff(transactionContext.member) ? booking.status : getInitialStatus(input, transactionContext),
       wasConfirmed: booking.wasConfirmed || booking.status === 'confirmed',
     };
     assertCanBookFor(transactionContext.member, after);

@@ -1,21 +1,23 @@
-import { BOOKING_DEFAULTS, buildCancellation, getInitialStatus, listLocalDates } from '@ramplight/domain';
+import {
+  BOOKING_DEFAULTS,
+  BOOKING_DETAIL_FIELDS,
+  buildCancellation,
+  getInitialStatus,
+  listLocalDates,
+  PLACEMENT_FIELDS,
+} from '@ramplight/domain';
+import { pick } from 'es-toolkit';
 import { createRecord, saveRecord } from '../firestore/records.js';
 import { notifyParticipants } from '../notifications/notifyParticipants.js';
 import { writeFreeBusyChanges } from './freeBusy.js';
 import { writeSlotChanges } from './slots.js';
 
-export function buildNewBooking(context, { id, memberId, aircraftId, instructorId, startAt, endAt, seriesId = null }) {
+export function buildNewBooking(context, draft) {
   return {
     ...BOOKING_DEFAULTS,
-    id,
+    ...pick(draft, ['id', 'memberId', 'seriesId', ...PLACEMENT_FIELDS, ...BOOKING_DETAIL_FIELDS]),
     orgId: context.organization.id,
-    memberId,
-    aircraftId,
-    instructorId,
-    startAt,
-    endAt,
-    seriesId,
-    status: getInitialStatus(context),
+    status: getInitialStatus(draft, context),
     createdBy: context.member.id,
   };
 }
@@ -55,9 +57,10 @@ export async function writeBookingChange(transactionContext, { before, after, ev
 
 const OPERATOR_CLOSURE_REASONS = ['weather', 'maintenance'];
 
-export function writeCancellation(transactionContext, booking, { reason, note = null, shouldWaive }) {
+/** `closure` is the { resourceId, startAt, endAt } of a weather closure, which the pilot's search for a new time avoids. */
+export function writeCancellation(transactionContext, booking, { reason, note = null, shouldWaive, closure = null }) {
   const cancellation = buildCancellation(booking, { reason, shouldWaive }, transactionContext);
-  const details = { reason, isLate: cancellation.lateCancel, isWaived: cancellation.lateCancelWaived };
+  const details = { reason, isLate: cancellation.lateCancel, isWaived: cancellation.lateCancelWaived, closure };
   return writeBookingChange(transactionContext, {
     before: booking,
     after: { ...booking, ...cancellation },

@@ -1,4 +1,5 @@
-import { escapeRegExp } from 'es-toolkit';
+import { BOOKING_DETAIL_FIELDS } from '@ramplight/domain';
+import { escapeRegExp, identity } from 'es-toolkit';
 import { getCollection } from '../firestore/records.js';
 import { REDACTED_TEXT } from '../text/userText.js';
 
@@ -45,6 +46,17 @@ async function eraseEventNotes(context, member, redactText) {
   );
 }
 
+/** Removes what the member's bookings were for, and redacts the text of all others. */
+async function eraseBookingDetails(context, member, redactText) {
+  for (const field of BOOKING_DETAIL_FIELDS) {
+    const query = getCollection(context, 'bookings').where(field, '!=', null).select(field, 'participantIds');
+    const keepText = field === 'purpose' ? identity : redactText;
+    await rewriteField(query, field, (booking) =>
+      booking.participantIds.includes(member.id) ? null : keepText(booking[field]),
+    );
+  }
+}
+
 /** Erases what the organization holds about a member outside the member's own documents. Safe to repeat. */
 export async function erasePersonalData(context, member) {
   for (const collectionPath of OWNED_COLLECTIONS) {
@@ -60,6 +72,7 @@ export async function erasePersonalData(context, member) {
 
   const redactText = createRedactor(member);
   await eraseEventNotes(context, member, redactText);
+  await eraseBookingDetails(context, member, redactText);
   const quotingNotifications = getCollection(context, 'notifications').where('hasFreeText', '==', true);
   await rewriteField(quotingNotifications, 'body', ({ body }) => redactText(body));
   for (const [collectionPath, field] of SHARED_TEXT_FIELDS) {

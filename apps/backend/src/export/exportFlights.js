@@ -7,7 +7,9 @@ import {
   getDateRangeInterval,
   getHobbsTime,
   getLocalDate,
+  getPurpose,
   LIMITS,
+  PURPOSE_LABELS,
 } from '@ramplight/domain';
 import { keyBy, partition } from 'es-toolkit';
 import { findRecordsById, getCollection, queryRecords } from '../firestore/records.js';
@@ -35,6 +37,9 @@ const COLUMNS = {
   'Night landings': ({ booking }) => booking.nightLandingCount,
   Billing: ({ booking, delivery }) => (delivery?.state === 'settled' ? 'settled' : booking.billingSyncState),
   Class: ({ aircraft }) => AIRCRAFT_CLASS_LABELS[aircraft?.aircraftClass],
+  Purpose: ({ booking }) => PURPOSE_LABELS[getPurpose(booking)],
+  Destination: ({ booking }) => booking.destination,
+  Note: ({ booking }) => booking.note,
 };
 
 async function readCollectionById(context, collectionPath) {

@@ -21,6 +21,7 @@ import * as cancelBooking from '../bookings/cancelBooking.js';
 import * as cancelBookings from '../bookings/cancelBookings.js';
 import * as createBooking from '../bookings/createBooking.js';
 import * as rescheduleBooking from '../bookings/rescheduleBooking.js';
+import * as updateBookingDetails from '../bookings/updateBookingDetails.js';
 import * as deleteCurrencyDefinition from '../currency/deleteCurrencyDefinition.js';
 import * as deleteCurrencyItem from '../currency/deleteCurrencyItem.js';
 import * as recordEndorsement from '../currency/recordEndorsement.js';
@@ -88,6 +89,7 @@ export const MEMBER_OPERATIONS = {
   cancelBookings,
   createBooking,
   rescheduleBooking,
+  updateBookingDetails,
   deleteCurrencyDefinition,
   deleteCurrencyItem,
   recordEndorsement,

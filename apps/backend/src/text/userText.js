@@ -112,6 +112,7 @@ const CHANGE_TITLES = {
   late_cancel_waived: ['Late cancellation waived'],
   no_show: ['Booking marked as a no-show'],
   check_out_undone: ['Check-out undone'],
+  details_changed: ['Booking details changed'],
   extended: ['Booking extended'],
   corrected: ['Flight readings corrected', 'flights corrected'],
   // These three are special cases of a kind.
@@ -127,7 +128,7 @@ function getChangeKind(memberId, { booking, event }) {
   if (isWeatherCancellation(booking)) {
     return 'weather';
   }
-  return booking.cancelReason === 'expired' ? 'expired' : event.kind;
+  return event.kind === 'cancelled' && booking.cancelReason === 'expired' ? 'expired' : event.kind;
 }
 
 function getReassignmentTitle({ from, to }) {

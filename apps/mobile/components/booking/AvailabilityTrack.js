@@ -1,24 +1,28 @@
-import { formatTimeRange, getInstant, hasOverlap } from '@ramplight/domain';
-import { useSession } from '../../hooks/useSession';
+import { formatTimeRange, getEarliestStart, getInstant, hasOverlap } from '@ramplight/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useRuleContext, useSession } from '../../hooks/useSession';
 import { BookableTime } from '../timeline/BookableTime';
 import { TimelineBlock } from '../timeline/TimelineBlock';
 import { UnavailableBlock } from '../timeline/UnavailableBlock';
 
-/** One row of the availability grid: one view for each busy or free interval, the offered time, and the booking being moved. */
+/**
+ * One row of the availability grid: one view for each busy or free interval, the offered time, and the booking being
+ * moved. `pilotBookings` is { title, ids, canOpen }, for the blocks that are the pilot's own.
+ */
 export function AvailabilityTrack({
   row,
   scale,
   renderedInterval,
   search,
   busyIntervals,
-  earliestStart,
+  pilotBookings,
   currentBooking,
-  isOffered,
-  canJoinStandby,
   onSelect,
   onStandby,
 }) {
+  const navigation = useNavigation();
   const { organization, timeZone } = useSession();
+  const earliestStart = getEarliestStart(useRuleContext());
   const { interval, durationMs, aircraftFilter } = search;
 
   /** Waits for the searched time if this block overlaps it, and otherwise for the block's own time on the shown day. */
@@ -33,21 +37,30 @@ export function AvailabilityTrack({
     onStandby({ ...row.resources, ...(hasOverlap(interval, takenInterval) ? interval : busyTime) });
   }
 
-  function renderBusyInterval(busyInterval, index) {
-    if (busyInterval.unavailability) {
-      return <UnavailableBlock key={index} scale={scale} interval={busyInterval} />;
+  function getBlockProps(busyInterval) {
+    const { bookingId, isOverdue, endAt } = busyInterval;
+    const timeRange = formatTimeRange(busyInterval, timeZone);
+    if (pilotBookings.ids.includes(bookingId)) {
+      return {
+        tone: 'solid',
+        titles: [pilotBookings.title],
+        label: `${pilotBookings.title}, ${row.title}, ${timeRange}`,
+        onPress: pilotBookings.canOpen ? () => navigation.push('BookingDetail', { bookingId }) : undefined,
+      };
     }
-    const pressProps = canJoinStandby(busyInterval) && {
-      label: `${row.title} taken ${formatTimeRange(busyInterval, timeZone)}`,
-      onPress: () => handleTakenPress(busyInterval),
+    return {
+      ...(isOverdue && { tone: 'neutral', isHatched: true, titles: ['Not back yet', 'Not back', 'Late'] }),
+      label: isOverdue ? `${row.title} is not back yet` : `${row.title} taken ${timeRange}`,
+      onPress: onStandby && endAt > earliestStart ? () => handleTakenPress(busyInterval) : undefined,
     };
-    const holdProps = busyInterval.isOverdue && {
-      tone: 'neutral',
-      isHatched: true,
-      title: 'Not back yet',
-      detail: 'Overdue',
-    };
-    return <TimelineBlock key={index} scale={scale} interval={busyInterval} {...holdProps} {...pressProps} />;
+  }
+
+  function renderBusyInterval(busyInterval, index) {
+    return busyInterval.unavailability ? (
+      <UnavailableBlock key={index} scale={scale} interval={busyInterval} />
+    ) : (
+      <TimelineBlock key={index} scale={scale} interval={busyInterval} {...getBlockProps(busyInterval)} />
+    );
   }
 
   return (
@@ -57,8 +70,10 @@ export function AvailabilityTrack({
           scale={scale}
           interval={currentBooking}
           tone="tentative"
-          title="Booked now"
-          detail={formatTimeRange(currentBooking, timeZone)}
+          isBackdrop
+          titles={['Booked now', 'Booked']}
+          label={`Booked now: ${row.title}, ${formatTimeRange(currentBooking, timeZone)}`}
+          details={[formatTimeRange(currentBooking, timeZone)]}
         />
       )}
       <BookableTime
@@ -71,15 +86,15 @@ export function AvailabilityTrack({
         onSelect={(tappedInterval) => onSelect({ ...row.resources, ...tappedInterval })}
       />
       {busyIntervals.filter((busyInterval) => hasOverlap(busyInterval, renderedInterval)).map(renderBusyInterval)}
-      {isOffered && (
+      {row.offer && hasOverlap(interval, scale.day) && (
         <TimelineBlock
           scale={scale}
           interval={interval}
-          tone="solid"
-          title={formatTimeRange(interval, timeZone)}
-          detail="Tap to confirm"
+          tone={row.isDualOnly ? 'quietOffer' : 'offer'}
+          isCentered
+          titles={['Book', '+']}
           label={`Book ${row.title}, ${formatTimeRange(interval, timeZone)}`}
-          onPress={() => onSelect({ ...row.resources, ...interval, aircraftType: aircraftFilter.type })}
+          onPress={() => onSelect({ ...row.resources, aircraftType: aircraftFilter.type })}
         />
       )}
     </>

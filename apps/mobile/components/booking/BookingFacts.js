@@ -15,6 +15,7 @@ import { useRuleContext, useSession, useToday } from '../../hooks/useSession';
 import { formatInstructorName } from '../../lib/text/bookingText';
 import { formatLength, formatRelativeTime } from '../../lib/text/commonText';
 import { Card, ValueRow } from '../ui';
+import { BookingPurpose } from './BookingPurpose';
 
 function formatLateCancellation({ lateCancel, lateCancelWaived }) {
   if (!lateCancel) {
@@ -41,6 +42,7 @@ export function BookingFacts({ booking }) {
     <Card isList>
       <ValueRow label="Pilot" value={pilotName ?? '…'} onPress={canOpenPilot ? openPilot : undefined} />
       <ValueRow label="Instructor" value={formatInstructorName(booking, instructorName)} />
+      <BookingPurpose booking={booking} />
       <ValueRow label="Length" value={formatLength(booking.endAt - booking.startAt)} />
       {!isBookedTime && <ValueRow label="Booked for" value={formatInterval(bookedInterval, timeZone)} />}
       {booking.seriesId && <ValueRow label="Repeats" value="Weekly" />}

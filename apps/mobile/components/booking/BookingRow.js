@@ -2,7 +2,12 @@ import { formatTimeRange, getLocalDate, isHoldingSlots } from '@ramplight/domain
 import { useNavigation } from '@react-navigation/native';
 import { useOtherParticipantName } from '../../hooks/useOtherParticipantName';
 import { useNow, useSession } from '../../hooks/useSession';
-import { formatAircraftName, getCancelReasonLabel, getStatusAppearance } from '../../lib/text/bookingText';
+import {
+  formatAircraftName,
+  getCancelReasonLabel,
+  getNotablePurpose,
+  getStatusAppearance,
+} from '../../lib/text/bookingText';
 import { joinParts } from '../../lib/text/commonText';
 import { DateTile, ListRow, StatusChip } from '../ui';
 
@@ -30,6 +35,7 @@ export function BookingRow({ booking, viewerId, onSelect }) {
       detail={joinParts(
         formatAircraftName(booking, aircraftById),
         otherParticipantName ?? (!booking.cancelReason && 'Solo'),
+        getNotablePurpose(booking),
         getCancelReasonLabel(booking),
         booking.lateCancel && !booking.lateCancelWaived && 'Late',
       )}

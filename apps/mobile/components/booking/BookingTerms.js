@@ -1,47 +1,46 @@
-import {
-  formatDateTime,
-  getInitialStatus,
-  getNoticeDeadline,
-  isInsideNoticePeriod,
-  isLateReschedule,
-} from '@ramplight/domain';
+import { getInitialStatus, isLateReschedule } from '@ramplight/domain';
+import { compact } from 'es-toolkit';
+import { StyleSheet, View } from 'react-native';
 import { useRuleContext, useSession } from '../../hooks/useSession';
+import { formatAircraftName } from '../../lib/text/bookingText';
 import { formatCount } from '../../lib/text/commonText';
-import { Hint, Notice } from '../ui';
+import { Icon, Text } from '../ui';
 
-/** States the approval step and the cancellation deadline before a draft is submitted. */
-export function BookingTerms({ draft, movedBooking }) {
-  const { organization, timeZone, aircraftById } = useSession();
+/** What changes the outcome of submitting a draft, for beside its button. `chosenAircraftId` is the one that was tapped. */
+export function BookingTerms({ draft, movedBooking, chosenAircraftId }) {
+  const { organization, aircraftById } = useSession();
   const ruleContext = useRuleContext();
-  const noticePeriod = formatCount(organization.cancelNoticeHours, 'hour');
   const isLate =
     movedBooking &&
     isLateReschedule(
       { booking: movedBooking, draft, aircraft: aircraftById.get(movedBooking.aircraftId) },
       ruleContext,
     );
-  const deadlineText = isInsideNoticePeriod(draft, ruleContext)
-    ? `This starts within ${noticePeriod}, so cancelling it would be late.`
-    : `Cancel by ${formatDateTime(getNoticeDeadline(draft, organization), timeZone)} to avoid a late cancellation.`;
-
-  return (
-    <>
-      {isLate && (
-        <Notice
-          tone="warning"
-          icon="clock-alert-outline"
-          title="This is a late change"
-          detail={`The booking starts within ${noticePeriod}, so moving it to another day is marked late.`}
-        />
-      )}
-      {getInitialStatus(ruleContext) === 'requested' && (
-        <Notice
-          tone="primary"
-          title="The front desk approves each booking"
-          detail="The time is held for you until they answer."
-        />
-      )}
-      <Hint isCentered>{deadlineText}</Hint>
-    </>
-  );
+  const terms = compact([
+    draft.aircraftId !== chosenAircraftId && [
+      'swap-horizontal',
+      `${formatAircraftName({ aircraftId: chosenAircraftId }, aircraftById)} was just taken, so this is for ${formatAircraftName(draft, aircraftById)}.`,
+    ],
+    isLate && [
+      'clock-alert-outline',
+      `This is a late change: the booking starts within ${formatCount(organization.cancelNoticeHours, 'hour')}.`,
+    ],
+    getInitialStatus(draft, ruleContext) === 'requested' && [
+      'information-outline',
+      'This needs approval from the front desk. The time is held until they answer.',
+    ],
+  ]);
+  return terms.map(([icon, text]) => (
+    <View key={icon} style={styles.term}>
+      <Icon name={icon} size={18} color="warning" />
+      <Text variant="detailStrong" style={styles.text}>
+        {text}
+      </Text>
+    </View>
+  ));
 }
+
+const styles = StyleSheet.create({
+  term: { flexDirection: 'row', gap: 8 },
+  text: { flex: 1 },
+});

@@ -1,4 +1,5 @@
 import {
+  BOOKING_DETAIL_FIELDS,
   formatDate,
   formatDateTime,
   formatTime,
@@ -8,13 +9,17 @@ import {
   getLocalMinute,
   isInstructorOrStaff,
 } from '@ramplight/domain';
+import { pick } from 'es-toolkit';
 import { useMemberName } from '../../hooks/useMemberName';
 import { useSession } from '../../hooks/useSession';
 import { useSheets } from '../../hooks/useSheets';
 import { assignPilot, canChangeInstructor } from '../../lib/bookingDrafts';
-import { formatAircraftName, formatInstructorName } from '../../lib/text/bookingText';
-import { Card, IconTile, ListRow, ValueRow } from '../ui';
+import { formatAircraftName, formatInstructorName, formatPurpose } from '../../lib/text/bookingText';
+import { joinParts } from '../../lib/text/commonText';
+import { Card, Icon, IconTile, ListRow, ValueRow } from '../ui';
+import { AircraftSheet } from './AircraftSheet';
 import { BookableDateSheet } from './BookableDateSheet';
+import { BookingDetailsSheet } from './BookingDetailsSheet';
 import { InstructorSheet } from './InstructorSheet';
 import { PilotSheet } from './PilotSheet';
 import { TimeRangeSheet } from './TimeRangeSheet';
@@ -28,6 +33,11 @@ export function DraftCard({ draft, onChange }) {
   const date = getLocalDate(draft.startAt, timeZone);
   const formatEnd = getFlightDate(draft, timeZone) === date ? formatTime : formatDateTime;
 
+  function handleDetails(values) {
+    closeSheet();
+    onChange(pick(values, BOOKING_DETAIL_FIELDS));
+  }
+
   function handleDateChange(nextDate) {
     const startAt = getInstant(nextDate, getLocalMinute(draft.startAt, timeZone), timeZone);
     onChange({ startAt, endAt: startAt + draft.endAt - draft.startAt });
@@ -38,6 +48,9 @@ export function DraftCard({ draft, onChange }) {
       <Card isList>
         <ListRow
           leading={<IconTile icon={draft.aircraftId ? 'airplane' : 'school-outline'} />}
+          aria-label={`Aircraft: ${formatAircraftName(draft, aircraftById)}`}
+          trailing={<Icon name="chevron-right" />}
+          onPress={() => openSheet('aircraft')}
           title={formatAircraftName(draft, aircraftById)}
           detail={aircraftById.get(draft.aircraftId)?.type ?? 'No aircraft'}
         />
@@ -56,7 +69,24 @@ export function DraftCard({ draft, onChange }) {
           value={formatInstructorName(draft, instructorName)}
           onPress={canChangeInstructor(draft, member) ? () => openSheet('instructor') : undefined}
         />
+        {!draft.id && (
+          <ValueRow
+            label="Purpose"
+            value={joinParts(formatPurpose(draft), draft.note && 'with a note')}
+            onPress={() => openSheet('details')}
+          />
+        )}
       </Card>
+      {isOpen('aircraft') && (
+        <AircraftSheet
+          draft={draft}
+          onSelect={(aircraftId) => onChange({ aircraftId, aircraftType: undefined })}
+          onClose={closeSheet}
+        />
+      )}
+      {isOpen('details') && (
+        <BookingDetailsSheet booking={draft} submitLabel="Done" onSubmit={handleDetails} onClose={closeSheet} />
+      )}
       {isOpen('pilot') && (
         <PilotSheet
           value={draft.memberId}

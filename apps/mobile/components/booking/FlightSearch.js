@@ -1,44 +1,78 @@
-import { addDaysToDate, canFly, SUGGESTION_DAY_COUNT } from '@ramplight/domain';
+import { addDaysToDate, listLocalDates, omitRetired, SUGGESTION_DAY_COUNT } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAvailability } from '../../hooks/useAvailability';
 import { useBookableAircraft } from '../../hooks/useBookableAircraft';
 import { useBookingSearch } from '../../hooks/useBookingSearch';
 import { useIsOffline } from '../../hooks/useServices';
 import { useSession } from '../../hooks/useSession';
+import { isTrip, listSearchInstructors, listSuggestedAircraft } from '../../lib/bookingDrafts';
+import { toOptions } from '../../lib/text/commonText';
 import { SCREEN_PADDING } from '../../theme/tokens';
 import { NoAircraftState } from '../aircraft/NoAircraftState';
-import { Button, IconButton, Inset, PendingContent, Screen } from '../ui';
+import { Button, EmptyState, Inset, PendingContent, Screen, SegmentedControl } from '../ui';
 import { AvailabilityGrid } from './AvailabilityGrid';
-import { BookableDateSheet } from './BookableDateSheet';
 import { DateStrip } from './DateStrip';
 import { NextFreeTimes } from './NextFreeTimes';
 import { SearchFilters } from './SearchFilters';
+import { TripList } from './TripList';
+import { WeekTimes } from './WeekTimes';
 
-/** The live availability grid with its date strip, filters and suggestions. */
-export function FlightSearch({ title, initialSearch, movedBooking, notice }) {
+const PERIOD_OPTIONS = toOptions({ day: 'Day', week: 'Week' });
+
+// The views of a search share a `finder`: { search, aircraftList, instructors, availability, movedBooking }.
+
+function DayTimes({ finder, onSelect }) {
+  const { timeZone } = useSession();
+  const { search, aircraftList, instructors, availability, movedBooking } = finder;
+  const renderSuggestions = (style) => (
+    <NextFreeTimes
+      availability={availability}
+      firstDate={search.date}
+      durationMs={search.durationMs}
+      aircraftList={listSuggestedAircraft(search.aircraftFilter, aircraftList)}
+      instructors={instructors}
+      storedBooking={movedBooking}
+      onSelect={onSelect}
+      style={style}
+    />
+  );
+  if (isTrip(search.interval, timeZone) && !search.aircraftFilter.isGroundLesson) {
+    return <TripList finder={finder} footer={renderSuggestions()} onSelect={onSelect} />;
+  }
+  return (
+    <>
+      <AvailabilityGrid finder={finder} onSelect={onSelect} />
+      {renderSuggestions(styles.suggestions)}
+    </>
+  );
+}
+
+/** Finds a time by day or by week. `closure` is an unavailability to avoid besides the stored ones. */
+export function FlightSearch({ title, initialSearch, movedBooking, closure, notice }) {
   const navigation = useNavigation();
-  const { fleet } = useSession();
+  const session = useSession();
+  const isOffline = useIsOffline();
   const [search, updateSearch] = useBookingSearch(initialSearch);
-  const { date, memberId, instructorId, durationMs, aircraftFilter } = search;
+  const { date, period, aircraftFilter } = search;
   // The day before and the days that "Next free" searches stay loaded, so changing the date draws at once.
   const availability = useAvailability({
     firstDate: addDaysToDate(useDeferredValue(date), -1),
     dayCount: SUGGESTION_DAY_COUNT + 1,
-    pilotId: memberId,
+    pilotId: search.memberId,
+    closure,
   });
   const aircraftList = useBookableAircraft(aircraftFilter, movedBooking?.aircraftId);
-  // "Any aircraft" means one that flies: a simulator is suggested only when it is asked for.
-  const suggestedAircraft =
-    aircraftFilter.type || aircraftFilter.aircraftId ? aircraftList : aircraftList.filter(canFly);
-  const [isChoosingDate, setIsChoosingDate] = useState(false);
-  const isOffline = useIsOffline();
-  const isReady = !isOffline && Boolean(availability.getBusyIndex(date));
+  const instructors = listSearchInstructors(search, session.instructors);
+  const finder = { search, aircraftList, instructors, availability, movedBooking };
+  const isReady =
+    !isOffline &&
+    !search.isLoading &&
+    [date, ...listLocalDates(search.interval, session.timeZone)].every(availability.isDateLoaded);
   const handleDateChange = useCallback((nextDate) => updateSearch({ date: nextDate }), [updateSearch]);
 
-  function handleSelect(selection) {
-    const draft = { id: movedBooking?.id, memberId, instructorId, ...selection };
+  function handleSelect(draft) {
     navigation.navigate('ConfirmBooking', {
       draft,
       movedBooking,
@@ -47,7 +81,32 @@ export function FlightSearch({ title, initialSearch, movedBooking, notice }) {
     });
   }
 
-  if (fleet.every(({ status }) => status === 'retired') && !aircraftFilter.isGroundLesson) {
+  function renderContent() {
+    if (!isReady) {
+      return (
+        <Inset>
+          <PendingContent source={availability} shape="grid" isCompact />
+          {isOffline && <Button requiresConnection label="Book flight" />}
+        </Inset>
+      );
+    }
+    if ((aircraftFilter.isGroundLesson ? instructors : aircraftList).length === 0) {
+      return (
+        <EmptyState
+          icon="wrench-outline"
+          title="Nothing to book here right now"
+          detail="No aircraft of this kind is in service. Change the filter, or check again later."
+        />
+      );
+    }
+    return period === 'week' ? (
+      <WeekTimes finder={finder} onChange={updateSearch} onSelect={handleSelect} />
+    ) : (
+      <DayTimes finder={finder} onSelect={handleSelect} />
+    );
+  }
+
+  if (omitRetired(session.fleet).length === 0 && !aircraftFilter.isGroundLesson) {
     return (
       <Screen title={title}>
         <NoAircraftState />
@@ -57,51 +116,27 @@ export function FlightSearch({ title, initialSearch, movedBooking, notice }) {
   const toolbar = (
     <>
       {notice}
-      <DateStrip value={date} onChange={handleDateChange} />
+      {period === 'day' && <DateStrip value={date} onChange={handleDateChange} />}
       <SearchFilters search={search} canChangePilot={!movedBooking} onChange={updateSearch} />
     </>
   );
+
   return (
     <Screen
       title={title}
-      isWide
+      isWide={period === 'day' && !isTrip(search.interval, session.timeZone)}
       isScrollable={false}
       subscription={isReady ? availability : undefined}
       actions={
-        <IconButton icon="calendar-month-outline" label="Choose a date" onPress={() => setIsChoosingDate(true)} />
+        <SegmentedControl
+          options={PERIOD_OPTIONS}
+          value={period}
+          onChange={(nextPeriod) => updateSearch({ period: nextPeriod })}
+        />
       }
       toolbar={toolbar}
     >
-      {isReady ? (
-        <>
-          <AvailabilityGrid
-            search={search}
-            availability={availability}
-            aircraftList={aircraftList}
-            movedBooking={movedBooking}
-            onSelect={handleSelect}
-          />
-          {suggestedAircraft.length > 0 && (
-            <NextFreeTimes
-              availability={availability}
-              firstDate={date}
-              durationMs={durationMs}
-              aircraftList={suggestedAircraft}
-              instructorId={instructorId}
-              onSelect={handleSelect}
-              style={styles.suggestions}
-            />
-          )}
-        </>
-      ) : (
-        <Inset>
-          <PendingContent source={availability} shape="grid" isCompact />
-          {isOffline && <Button requiresConnection label="Book flight" />}
-        </Inset>
-      )}
-      {isChoosingDate && (
-        <BookableDateSheet value={date} onSelect={handleDateChange} onClose={() => setIsChoosingDate(false)} />
-      )}
+      {renderContent()}
     </Screen>
   );
 }

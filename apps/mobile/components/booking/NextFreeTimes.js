@@ -1,6 +1,6 @@
-import { SUGGESTION_DAY_COUNT } from '@ramplight/domain';
+import { isSamePlacement, SUGGESTION_DAY_COUNT } from '@ramplight/domain';
+import { uniqWith } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
-import { useMemberName } from '../../hooks/useMemberName';
 import { useNextFreeTimes } from '../../hooks/useNextFreeTimes';
 import { useSession, useToday } from '../../hooks/useSession';
 import { formatAircraftName } from '../../lib/text/bookingText';
@@ -9,12 +9,13 @@ import { Card, Hint, HorizontalScroller, Section, Text } from '../ui';
 
 const SUGGESTION_COUNT = 5;
 
-/** The earliest times at which the aircraft, the instructor and the pilot are all free. */
-export function NextFreeTimes({ onSelect, style, ...search }) {
+/** The earliest times at which the aircraft, the instructor and the pilot are all free, after `firstDrafts`. */
+export function NextFreeTimes({ firstDrafts = [], onSelect, style, ...search }) {
   const { timeZone, aircraftById } = useSession();
   const today = useToday();
-  const instructorName = useMemberName(search.instructorId);
-  const drafts = useNextFreeTimes({ ...search, maxCount: SUGGESTION_COUNT });
+  const instructorName = search.instructors.length === 1 && search.instructors[0].fullName;
+  const foundDrafts = useNextFreeTimes({ ...search, maxCount: SUGGESTION_COUNT });
+  const drafts = foundDrafts && uniqWith([...firstDrafts, ...foundDrafts], isSamePlacement);
 
   function renderSuggestion(draft, index) {
     const title = formatUpcomingTime(draft.startAt, today, timeZone);
@@ -44,8 +45,8 @@ export function NextFreeTimes({ onSelect, style, ...search }) {
           <HorizontalScroller>{drafts.map(renderSuggestion)}</HorizontalScroller>
         ) : (
           <Hint>
-            Nothing fits in the next {SUGGESTION_DAY_COUNT} days. Try {search.instructorId ? 'another' : 'adding an'}{' '}
-            instructor, or a shorter flight.
+            Nothing fits in the next {SUGGESTION_DAY_COUNT} days. Try{' '}
+            {search.instructors.length > 0 ? 'another' : 'adding an'} instructor, or a shorter flight.
           </Hint>
         )}
       </Section>

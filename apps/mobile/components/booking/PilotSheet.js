@@ -53,14 +53,17 @@ function PilotSearch({ value, onSelect }) {
   );
 }
 
-export function PilotSheet({ value, onSelect, onClose }) {
+/** With `staysOpen`, a choice does not call `onClose`, and the caller replaces the sheet. */
+export function PilotSheet({ subtitle, value, staysOpen = false, onSelect, onClose }) {
   function handleSelect(memberId) {
-    onClose();
+    if (!staysOpen) {
+      onClose();
+    }
     onSelect(memberId);
   }
 
   return (
-    <Sheet title="Who is flying?" isFullHeight onClose={onClose}>
+    <Sheet title="Who is flying?" subtitle={subtitle} isFullHeight onClose={onClose}>
       <PilotSearch value={value} onSelect={handleSelect} />
     </Sheet>
   );

@@ -1,10 +1,11 @@
-import { Card, IconTile, InlineActions, ListRow } from '../ui';
+import { TONES } from '../../theme/tokens';
+import { Card, Icon, InlineActions, ListRow } from '../ui';
 
 /** `children` are the card's text buttons. */
 export function AttentionCard({ icon, tone, title, detail, children }) {
   return (
     <Card isList>
-      <ListRow leading={<IconTile icon={icon} tone={tone} />} title={title} detail={detail}>
+      <ListRow leading={<Icon name={icon} color={TONES[tone].foreground} />} title={title} detail={detail}>
         <InlineActions>{children}</InlineActions>
       </ListRow>
     </Card>

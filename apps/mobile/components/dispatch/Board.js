@@ -1,4 +1,4 @@
-import { findBookingViolation, formatTime, getDayInterval } from '@ramplight/domain';
+import { findBookingViolation, formatTime } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
 import { noop } from 'es-toolkit';
 import { useCallback, useMemo } from 'react';
@@ -6,39 +6,42 @@ import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useIsOffline } from '../../hooks/useServices';
 import { useRuleContext, useSession, useToday } from '../../hooks/useSession';
-import { buildBoardRows } from '../../lib/boardRows';
+import { buildBoardGroups } from '../../lib/boardRows';
+import { formatClock } from '../../lib/text/commonText';
 import { describeKnownConflict } from '../../lib/text/errorMessages';
 import { NoAircraftState } from '../aircraft/NoAircraftState';
 import { Timeline } from '../timeline/Timeline';
 import { TimelineBlock } from '../timeline/TimelineBlock';
-import { ROW_HEIGHT } from '../timeline/timeScale';
+import { layOutGroups, ROW_HEIGHT } from '../timeline/timeScale';
 import { EmptyState, Inset } from '../ui';
 import { BoardTrack } from './BoardTrack';
 import { MoveSheet } from './MoveSheet';
 import { useBookingDrag } from './useBookingDrag';
 
 /** The day's timeline with its drag gesture. `boardDay` is the data of useBoardDay. */
-export function Board({ date, boardDay, rowKind, slotWidth, focusAt, onZoom, onAction }) {
+export function Board({ boardDay, rowKind, timeScale, focusAt, onAction, onBook }) {
   const navigation = useNavigation();
   const { timeZone, fleet, instructors } = useSession();
   const ruleContext = useRuleContext();
   const today = useToday();
   const isOffline = useIsOffline();
   const { bookings, recordLookup, busyIndex } = boardDay;
-  const scale = useMemo(() => ({ day: getDayInterval(date, timeZone), slotWidth }), [date, timeZone, slotWidth]);
-
-  const rows = useMemo(() => {
+  const { scale } = timeScale;
+  const layout = useMemo(() => {
     const openResource = ({ aircraftId, instructorId }) =>
       aircraftId
         ? navigation.navigate('AircraftDetail', { aircraftId })
         : navigation.navigate('MemberDetail', { memberId: instructorId });
-    return buildBoardRows(rowKind, bookings, { fleet, instructors, today, ...recordLookup }).map((row) => ({
-      ...row,
-      onPress: () => openResource(row.resources),
-    }));
+    const groups = buildBoardGroups(rowKind, bookings, { fleet, instructors, today, ...recordLookup });
+    const addPress = (row) => ({ ...row, onPress: () => openResource(row.resources) });
+    return layOutGroups(groups.map(({ title, rows }) => ({ title, rows: rows.map(addPress) })));
   }, [rowKind, bookings, fleet, instructors, today, recordLookup, navigation]);
 
-  const { gesture, previewStyle, drag, clearDrag } = useBookingDrag({ rows, scale, isEnabled: !isOffline });
+  const { gesture, previewStyle, drag, clearDrag } = useBookingDrag({
+    rows: layout.rows,
+    scale,
+    isEnabled: !isOffline,
+  });
   // Releasing a dragged block must not also count as a tap on it.
   const handleAction = drag ? noop : onAction;
   const renderTrack = useCallback(
@@ -50,19 +53,20 @@ export function Board({ date, boardDay, rowKind, slotWidth, focusAt, onZoom, onA
         busyIndex={busyIndex}
         recordLookup={recordLookup}
         onAction={handleAction}
+        onBook={onBook}
       />
     ),
-    [scale, busyIndex, recordLookup, handleAction],
+    [scale, busyIndex, recordLookup, handleAction, onBook],
   );
   const moveError =
     drag && findBookingViolation(drag.draft, { busyIndex, recordLookup, storedBooking: drag.booking }, ruleContext);
   const moveErrorTitle =
     moveError && describeKnownConflict(moveError, recordLookup.profilesById.get(drag.booking.memberId).fullName).title;
 
-  if (rows.length === 0) {
+  if (layout.rows.length === 0) {
     return (
       <Inset>
-        {rowKind === 'aircraft' ? (
+        {rowKind !== 'instructors' ? (
           <NoAircraftState />
         ) : (
           <EmptyState
@@ -75,26 +79,25 @@ export function Board({ date, boardDay, rowKind, slotWidth, focusAt, onZoom, onA
     );
   }
   const preview = drag && (
-    <Animated.View style={[styles.preview, { top: drag.rowIndex * ROW_HEIGHT }, previewStyle]}>
+    <Animated.View style={[styles.preview, { top: drag.top }, previewStyle]}>
       <TimelineBlock
         scale={scale}
         interval={drag.booking}
         tone={moveErrorTitle ? 'solidError' : 'solidSuccess'}
-        title={formatTime(drag.draft.startAt, timeZone)}
-        detail={moveErrorTitle ? 'Not possible' : 'Free'}
+        titles={[formatTime(drag.draft.startAt, timeZone), formatClock(drag.draft.startAt, timeZone)]}
+        details={moveErrorTitle ? ['Not possible', 'No'] : ['Free']}
       />
     </Animated.View>
   );
   return (
     <>
       <Timeline
-        scale={scale}
-        rows={rows}
+        timeScale={timeScale}
+        layout={layout}
         focusAt={focusAt}
         renderTrack={renderTrack}
         overlay={preview}
         gesture={gesture}
-        onZoom={onZoom}
       />
       {drag?.isDropped && (
         <MoveSheet booking={drag.booking} draft={drag.draft} moveErrorTitle={moveErrorTitle} onClose={clearDrag} />
@@ -104,5 +107,5 @@ export function Board({ date, boardDay, rowKind, slotWidth, focusAt, onZoom, onA
 }
 
 const styles = StyleSheet.create({
-  preview: { position: 'absolute', left: 0, right: 0, height: ROW_HEIGHT, pointerEvents: 'none' },
+  preview: { position: 'absolute', left: 0, right: 0, zIndex: 1, height: ROW_HEIGHT, pointerEvents: 'none' },
 });

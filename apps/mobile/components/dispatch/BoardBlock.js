@@ -1,65 +1,96 @@
 import {
-  checkBookingEligibility,
-  findAircraftProblem,
+  formatDate,
+  formatTime,
   formatTimeRange,
+  getFlightDate,
   getHeldInterval,
   getHobbsTime,
   getLocalDate,
   isOverdue,
-  OPEN_STATUSES,
 } from '@ramplight/domain';
-import { listCurrencyAlerts } from '../../lib/currencyAlerts';
-import { formatAircraftName, getStatusAppearance } from '../../lib/text/bookingText';
-import { abbreviateName, formatElapsed, formatHours, formatNearTime, joinParts } from '../../lib/text/commonText';
+import { compact, uniq } from 'es-toolkit';
+import { findBookingProblem } from '../../lib/bookingProblems';
+import { formatAircraftName, formatPurpose, getNotablePurpose, getStatusAppearance } from '../../lib/text/bookingText';
+import {
+  formatClock,
+  formatElapsed,
+  formatHours,
+  getFirstName,
+  getInitials,
+  getSurname,
+  joinParts,
+} from '../../lib/text/commonText';
 import { TimelineBlock } from '../timeline/TimelineBlock';
 
-function describeProgress(booking, now, timeZone) {
+/** Returns what a block can say of a booking's progress, longest first. */
+function listProgressTexts(booking, now, timeZone) {
   if (isOverdue(booking, now)) {
-    return `${formatElapsed(now - booking.endAt)} late`;
+    return [`${formatElapsed(now - booking.endAt)} late`, 'Late'];
   }
   if (booking.status === 'checked_out') {
-    return `Out · due ${formatNearTime(booking.endAt, getLocalDate(now, timeZone), timeZone)}`;
+    const dueDate = getFlightDate(booking, timeZone);
+    const weekday = dueDate === getLocalDate(now, timeZone) ? null : formatDate(dueDate, 'EEE');
+    return [
+      `Due ${weekday ? `${weekday} ${formatTime(booking.endAt, timeZone)}` : formatClock(booking.endAt, timeZone)}`,
+      'Out',
+    ];
   }
   if (booking.status === 'completed') {
-    return `Done · ${formatHours(booking.aircraftId ? getHobbsTime(booking) : booking.instructorTime)}`;
+    return [`Done · ${formatHours(booking.aircraftId ? getHobbsTime(booking) : booking.instructorTime)}`, 'Done'];
   }
-  return booking.status === 'requested' ? 'Requested' : null;
+  return [];
 }
 
-/** Returns the { tone, label } of what needs attention most. With `isStated`, the label is also the block's detail. */
-function findAlert(booking, recordLookup, ruleContext) {
-  if (booking.billingSyncState === 'failed') {
-    return { tone: 'warning', label: 'Billing not sent', isStated: true };
+/** Returns the candidates for a block's second line, longest first. */
+function listDetails(booking, { assignment, problem, now, timeZone }) {
+  const progressTexts =
+    booking.billingSyncState === 'failed' ? [problem.label, 'Not sent'] : listProgressTexts(booking, now, timeZone);
+  const destination = booking.destination && `To ${booking.destination}`;
+  const purpose = getNotablePurpose(booking);
+  if (progressTexts.length > 0) {
+    return [joinParts(destination, progressTexts[0]), ...progressTexts];
   }
-  if (findAircraftProblem(booking, recordLookup.aircraftById.get(booking.aircraftId), ruleContext) === 'not_back') {
-    return { tone: 'warning', label: 'Aircraft not back', isStated: true };
-  }
-  return OPEN_STATUSES.includes(booking.status)
-    ? listCurrencyAlerts(checkBookingEligibility(booking, recordLookup))[0]
-    : null;
+  return [
+    joinParts(purpose, destination, assignment),
+    joinParts(purpose, destination),
+    purpose,
+    purpose?.split(' ')[0],
+    destination,
+    assignment,
+  ];
+}
+
+function formatSurnameFirst(fullName) {
+  return uniq([getSurname(fullName), getFirstName(fullName)]).join(', ');
 }
 
 export function BoardBlock({ booking, rowTitle, showsAircraft, scale, recordLookup, ruleContext, onAction }) {
   const { profilesById, aircraftById, timeZone } = recordLookup;
-  const { label: statusLabel, tone } = getStatusAppearance(booking, ruleContext.now);
+  const { now } = ruleContext;
+  const { label: statusLabel, tone } = getStatusAppearance(booking, now);
   const pilotName = profilesById.get(booking.memberId).fullName;
-  const instructorText = booking.instructorId
-    ? abbreviateName(profilesById.get(booking.instructorId).fullName)
-    : 'Solo';
-  const assignment = showsAircraft ? formatAircraftName(booking, aircraftById) : instructorText;
-  const alert = findAlert(booking, recordLookup, ruleContext);
-  const progress = alert?.isStated ? alert.label : describeProgress(booking, ruleContext.now, timeZone);
+  const instructorName = profilesById.get(booking.instructorId)?.fullName;
+  const aircraftName = booking.aircraftId ? formatAircraftName(booking, aircraftById) : 'Ground';
+  const assignment = showsAircraft ? aircraftName : getSurname(instructorName ?? 'Solo');
+  const problem = findBookingProblem(booking, recordLookup, ruleContext);
+  const labelParts = [
+    pilotName,
+    rowTitle,
+    formatTimeRange(booking, timeZone),
+    showsAircraft ? aircraftName : (instructorName ?? 'Solo'),
+    (booking.purpose || booking.destination) && formatPurpose(booking),
+    statusLabel,
+    problem?.label,
+  ];
   return (
     <TimelineBlock
       scale={scale}
       interval={getHeldInterval(booking, ruleContext)}
       tone={tone}
-      title={abbreviateName(pilotName)}
-      detail={progress ? joinParts(progress, booking.instructorId && assignment) : assignment}
-      alertColor={alert?.tone}
-      label={[pilotName, rowTitle, formatTimeRange(booking, timeZone), assignment, statusLabel, alert?.label]
-        .filter(Boolean)
-        .join(', ')}
+      titles={[!scale.isFit && formatSurnameFirst(pilotName), getSurname(pilotName), getInitials(pilotName)]}
+      details={listDetails(booking, { assignment, problem, now, timeZone })}
+      alertColor={problem?.tone}
+      label={compact(labelParts).join(', ')}
       onPress={() => onAction('view', booking)}
     />
   );

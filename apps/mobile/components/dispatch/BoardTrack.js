@@ -9,17 +9,17 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { pick, sortBy } from 'es-toolkit';
 import { useRuleContext } from '../../hooks/useSession';
-import { ANY_AIRCRAFT, buildSearchFromBooking, getDefaultDuration } from '../../lib/bookingDrafts';
+import { getDefaultDuration } from '../../lib/bookingDrafts';
 import { BookableTime } from '../timeline/BookableTime';
 import { TimelineBlock } from '../timeline/TimelineBlock';
 import { UnavailableBlock } from '../timeline/UnavailableBlock';
 import { BoardBlock } from './BoardBlock';
 
 /** One row of the board: free time to book, blocks and closures, and the bookings on top. */
-export function BoardTrack({ row, scale, renderedInterval, busyIndex, recordLookup, onAction }) {
+export function BoardTrack({ row, scale, renderedInterval, busyIndex, recordLookup, onAction, onBook }) {
   const navigation = useNavigation();
   const ruleContext = useRuleContext();
-  const { aircraftId, instructorId = null } = row.resources;
+  const { aircraftId } = row.resources;
   const listUnavailableIntervals = (resourceId) =>
     listBusyIntervals(busyIndex, resourceId, scale.day).filter(({ unavailability }) => unavailability);
   const isWeatherBound = canFly(recordLookup.aircraftById.get(aircraftId));
@@ -29,18 +29,6 @@ export function BoardTrack({ row, scale, renderedInterval, busyIndex, recordLook
   ];
   // Lessons can still be booked during these, so they lie under the free time.
   const soloClosures = isWeatherBound ? listUnavailableIntervals('solo_flights') : [];
-
-  /** An instructor's row says nothing of the aircraft, so it leads to the grid instead of straight to Confirm. */
-  function handleFreeTime(interval) {
-    const draft = { memberId: null, aircraftId, instructorId, ...interval };
-    if (aircraftId === undefined) {
-      navigation.navigate('ChooseTime', {
-        search: { ...buildSearchFromBooking(draft, recordLookup.timeZone), aircraftFilter: ANY_AIRCRAFT },
-      });
-    } else {
-      navigation.navigate('ConfirmBooking', { draft, isFromGrid: true });
-    }
-  }
 
   function handleUnavailabilityPress({ unavailability }) {
     const isClosure = CLOSURE_SCOPES.includes(unavailability.resourceId);
@@ -53,16 +41,17 @@ export function BoardTrack({ row, scale, renderedInterval, busyIndex, recordLook
   return (
     <>
       {soloClosures.map((interval, index) => (
-        <UnavailableBlock key={index} scale={scale} interval={interval} />
+        <UnavailableBlock key={index} scale={scale} interval={interval} isBackdrop />
       ))}
-      {row.isOutOfService && scale.day.endAt > ruleContext.now ? (
+      {row.outOfServiceLabel && scale.day.endAt > ruleContext.now ? (
         <TimelineBlock
           scale={scale}
           interval={scale.day}
           tone="neutral"
           isHatched
-          title={row.subtitle}
-          detail="Out of service"
+          titles={[row.outOfServiceLabel]}
+          details={['Out of service']}
+          label={`${row.title} is out of service`}
         />
       ) : (
         <BookableTime
@@ -73,7 +62,7 @@ export function BoardTrack({ row, scale, renderedInterval, busyIndex, recordLook
           earliestStart={getEarliestStart(ruleContext)}
           durationMs={getDefaultDuration(ruleContext.organization)}
           rowTitle={row.title}
-          onSelect={handleFreeTime}
+          onSelect={(interval) => onBook({ ...row.resources, ...interval })}
         />
       )}
       {blocks.map((interval, index) => (

@@ -6,14 +6,14 @@ import { useMemberName } from '../../hooks/useMemberName';
 import { usePrimaryAction } from '../../hooks/usePrimaryAction';
 import { useNow, useSession } from '../../hooks/useSession';
 import { listCurrencyAlerts } from '../../lib/currencyAlerts';
-import { formatAircraftName, getStatusAppearance } from '../../lib/text/bookingText';
+import { formatAircraftName, formatPurpose, getStatusAppearance } from '../../lib/text/bookingText';
 import { joinParts } from '../../lib/text/commonText';
 import { getCheckTitle } from '../../lib/text/eligibilityText';
 import { BillingSection } from '../billing/BillingSection';
 import { AircraftProblemNotice } from '../booking/AircraftProblemNotice';
 import { BookingActionTiles } from '../booking/BookingActionTiles';
 import { PrimaryActionButton } from '../booking/PrimaryActionButton';
-import { Card, MenuRow, Row, Sheet, StatusChip } from '../ui';
+import { Card, MenuRow, Notice, Row, Sheet, StatusChip } from '../ui';
 
 /** What opens on a block of the board: a summary of the booking, with the actions that its state allows. */
 export function BookingSheet({ booking, onAction, onClose }) {
@@ -47,6 +47,9 @@ export function BookingSheet({ booking, onAction, onClose }) {
           <StatusChip key={check.key} tone={alertTone} icon="alert-circle" label={getCheckTitle(check)} />
         ))}
       </Row>
+      {(booking.purpose || booking.destination || booking.note) && (
+        <Notice tone="neutral" icon="text-box-outline" title={formatPurpose(booking)} detail={booking.note} />
+      )}
       <AircraftProblemNotice booking={booking} />
       <BookingActionTiles booking={booking} onAction={handleAction} />
       {booking.billingSyncState === 'failed' && <BillingSection booking={booking} />}

@@ -1,16 +1,20 @@
+import { formatTime } from '@ramplight/domain';
+import { compact } from 'es-toolkit';
 import { useCallPhone } from '../../hooks/useCallPhone';
+import { useMemberName } from '../../hooks/useMemberName';
 import { useNow, useSession, useToday } from '../../hooks/useSession';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getMemberQuery } from '../../lib/api/members';
-import { formatAircraftName } from '../../lib/text/bookingText';
-import { formatElapsed, formatNearTime, joinParts } from '../../lib/text/commonText';
+import { formatAircraftName, getNotablePurpose } from '../../lib/text/bookingText';
+import { formatElapsed, formatNearTime, getFirstName, joinParts } from '../../lib/text/commonText';
 import { TextButton } from '../ui';
 import { AttentionCard } from './AttentionCard';
 
-export function OverdueCard({ item: { booking }, onAction }) {
+export function OverdueCard({ item: { booking, waitingBooking }, onAction }) {
   const { timeZone, aircraftById } = useSession();
   const now = useNow();
   const today = useToday();
+  const waitingName = useMemberName(waitingBooking?.memberId);
   const callPhone = useCallPhone();
   const pilot = useSubscription({ pilot: getMemberQuery(booking.memberId) }).data?.pilot;
 
@@ -19,11 +23,27 @@ export function OverdueCard({ item: { booking }, onAction }) {
       icon="clock-alert-outline"
       tone="error"
       title={`${formatAircraftName(booking, aircraftById)} is ${formatElapsed(now - booking.endAt)} overdue`}
-      detail={joinParts(pilot?.fullName, `due back ${formatNearTime(booking.endAt, today, timeZone)}`)}
+      detail={compact([
+        joinParts(
+          pilot?.fullName,
+          getNotablePurpose(booking),
+          booking.destination && `to ${booking.destination}`,
+          `due back ${formatNearTime(booking.endAt, today, timeZone)}`,
+        ),
+        booking.note && `“${booking.note}”`,
+        waitingName && `${waitingName} has it at ${formatTime(waitingBooking.startAt, timeZone)}`,
+      ]).join('\n')}
     >
       {pilot?.phone && <TextButton label="Call" onPress={() => callPhone(pilot.phone)} />}
       <TextButton requiresConnection label="Extend" onPress={() => onAction('extend', booking)} />
       <TextButton requiresConnection label="Check in" onPress={() => onAction('checkIn', booking)} />
+      {waitingName && (
+        <TextButton
+          requiresConnection
+          label={`Move ${getFirstName(waitingName)}`}
+          onPress={() => onAction('reschedule', waitingBooking)}
+        />
+      )}
     </AttentionCard>
   );
 }

@@ -1,7 +1,8 @@
 import { xor } from 'es-toolkit';
 import { useController } from 'react-hook-form';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { MIN_TOUCH_SIZE, NARROW_SCREEN_WIDTH } from '../../theme/tokens';
+import { StyleSheet, View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 import { ChoiceChip, Row, Text } from '../ui';
 import { FieldError } from './FieldError';
 
@@ -11,8 +12,7 @@ export function ChoiceField({ form, name, label, options, isMultiple = false, on
     field: { value, onChange },
     fieldState,
   } = useController({ control: form.control, name });
-  const { width, fontScale } = useWindowDimensions();
-  const compactChipStyle = width / fontScale < NARROW_SCREEN_WIDTH ? styles.quarterWidthChip : styles.compactChip;
+  const compactChipStyle = useIsNarrow() ? styles.quarterWidthChip : styles.compactChip;
 
   function handlePress(optionValue) {
     onChange(isMultiple ? xor(value, [optionValue]).sort() : optionValue);

@@ -1,12 +1,13 @@
 import { formatDateTime, formatInterval, getBookedHours, HOUR_MS, SUGGESTION_DAY_COUNT } from '@ramplight/domain';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
 import { useAvailability } from '../../hooks/useAvailability';
 import { useBookableAircraft } from '../../hooks/useBookableAircraft';
 import { useNextFreeTimes } from '../../hooks/useNextFreeTimes';
 import { useIsOffline } from '../../hooks/useServices';
 import { useSession, useToday } from '../../hooks/useSession';
 import { useSubscription } from '../../hooks/useSubscription';
-import { getLastFlightQuery } from '../../lib/api/bookings';
+import { getRecentFlightsQuery } from '../../lib/api/bookings';
 import { formatAircraftName } from '../../lib/text/bookingText';
 import { formatLength, joinParts } from '../../lib/text/commonText';
 import { Card, Icon, IconTile, ListRow, Section } from '../ui';
@@ -25,7 +26,7 @@ function BookAgainOffer({ lastFlight }) {
     firstDate: today,
     durationMs,
     aircraftList,
-    instructorId: instructor?.id,
+    instructors: compact([instructor]),
     maxCount: 1,
   })?.[0];
 
@@ -58,6 +59,7 @@ export function BookAgainSection() {
   const isOffline = useIsOffline();
   // The offer listens to 14 days of free/busy data, which is wasted while Home is out of view.
   const isFocused = useIsFocused();
-  const lastFlight = useSubscription({ flights: isFocused ? getLastFlightQuery(member.id) : null }).data?.flights?.[0];
+  const lastFlight = useSubscription({ flights: isFocused ? getRecentFlightsQuery(member.id) : null }).data
+    ?.flights?.[0];
   return lastFlight?.aircraftId && !isOffline ? <BookAgainOffer lastFlight={lastFlight} /> : null;
 }

@@ -1,14 +1,16 @@
 import { memo } from 'react';
 import { joinParts, ROLE_LABELS } from '../../lib/text/commonText';
 import { getSeverity, getWarningTitle, TONE_BY_STATUS } from '../../lib/text/currencyText';
-import { Avatar, ListRow, StatusChip, Text } from '../ui';
+import { Avatar, Icon, ListRow, StatusChip, Text } from '../ui';
 
 /** A member or profile in a list, with their most urgent currency `warning`. */
-export const MemberRow = memo(function MemberRow({ member, warning, chipLabel, chipTone, onSelect }) {
+export const MemberRow = memo(function MemberRow({ member, warning, chipLabel, chipTone, isSelected, onSelect }) {
   return (
     <ListRow
       leading={<Avatar fullName={member.fullName} />}
       title={member.fullName}
+      titleColor={isSelected ? 'primary' : undefined}
+      trailing={isSelected && <Icon name="chevron-right" color="primary" />}
       detail={joinParts(ROLE_LABELS[member.role], member.billingAccountNo)}
       status={chipLabel && <StatusChip label={chipLabel} tone={chipTone} />}
       onPress={() => onSelect(member.id)}

@@ -3,13 +3,16 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-/** The 30-minute columns, drawn once behind all rows. */
+const MIN_LINE_SPACING = 20;
+
+/** The columns, drawn once behind all rows: 30 minutes wide where there is room, and otherwise an hour. */
 export const GridLines = memo(function GridLines({ slotWidth, width }) {
   const { colors } = useTheme();
-  return range(1, Math.round(width / slotWidth)).map((slotIndex) => (
+  const step = slotWidth < MIN_LINE_SPACING ? 2 : 1;
+  return range(step, Math.round(width / slotWidth), step).map((slotIndex) => (
     <View
       key={slotIndex}
-      style={[styles.line, { left: slotIndex * slotWidth - 1, backgroundColor: colors.surfaceVariant }]}
+      style={[styles.line, { left: slotIndex * slotWidth - 0.5, backgroundColor: colors.surfaceVariant }]}
     />
   ));
 });

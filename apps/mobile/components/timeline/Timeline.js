@@ -7,11 +7,12 @@ import { useTheme } from 'react-native-paper';
 import Animated from 'react-native-reanimated';
 import { CurrentTimeLine } from './CurrentTimeLine';
 import { GridLines } from './GridLines';
+import { GroupHeader } from './GroupHeader';
 import { NightShading } from './NightShading';
 import { TimelineLabel } from './TimelineLabel';
 import { TimelineRuler } from './TimelineRuler';
 import { TimelineTrack } from './TimelineTrack';
-import { getOffsetX, LABEL_WIDTH, ROW_HEIGHT } from './timeScale';
+import { getOffsetX, LABEL_WIDTH } from './timeScale';
 import { usePinchZoom } from './usePinchZoom';
 import { ScrollOffsetContext, useTimelineScroll } from './useTimelineScroll';
 import { useVisibleRows } from './useVisibleRows';
@@ -19,41 +20,49 @@ import { useVisibleRows } from './useVisibleRows';
 const AnimatedScrollView = Animated.createAnimatedComponent(ScrollView);
 
 /**
- * One day as rows of time, with pinned row labels and a pinned ruler. A row is { id, title, subtitle, onPress }, and
- * `renderTrack(row, renderedInterval)` draws its blocks that overlap that interval. The view opens at `focusAt`.
- * `overlay` is drawn above all rows, and `gesture` receives touches in the same coordinates.
+ * One day as rows of time, with pinned row labels and a pinned ruler. `timeScale` is from useTimeScale and `layout` from
+ * layOutGroups. A row is { id, title, label, titleColor, onPress }, and `renderTrack(row, renderedInterval)` draws its
+ * blocks that overlap that interval. A zoomed view opens at `focusAt`. `overlay` is drawn above all rows, and `gesture`
+ * receives touches in the same coordinates.
  */
-export function Timeline({ scale, rows, focusAt, renderTrack, overlay, gesture, onZoom }) {
+export function Timeline({ timeScale: { scale, zoomTo, onLayout }, layout, focusAt, renderTrack, overlay, gesture }) {
   const { colors } = useTheme();
-  const { day, slotWidth } = scale;
+  const { day, range, slotWidth, fitWidth, isFit } = scale;
   const contentWidth = getOffsetX(scale, day.endAt);
-  const focusSlotIndex = Math.max(0, (focusAt - day.startAt) / SLOT_MS);
+  const viewportWidth = ((range.endAt - range.startAt) / SLOT_MS) * fitWidth;
+  const focusSlotIndex = Math.max(0, ((isFit ? range.startAt : focusAt) - day.startAt) / SLOT_MS);
   // A new day first draws only what is in view. The rest follows in a deferred render, which a touch can interrupt.
   const isDayChanging = useDeferredValue(day.startAt) !== day.startAt;
-  const { visibleRows, viewportWidth, verticalScrollProps } = useVisibleRows(rows, { hasOverscan: !isDayChanging });
-  const { scrollX, firstSlotIndex, scrollViewProps } = useTimelineScroll({ focusSlotIndex, slotWidth, viewportWidth });
+  const { visibleRows, visibleHeaders, verticalScrollProps } = useVisibleRows(layout, { hasOverscan: !isDayChanging });
+  const { scrollX, firstSlotIndex, scrollViewProps } = useTimelineScroll({
+    focusSlotIndex,
+    slotWidth,
+    viewportWidth,
+    isFit,
+  });
   const verticalRef = useRef(null);
   const { pinchGesture, zoomStyle } = usePinchZoom({
     slotWidth,
+    fitWidth,
     contentWidth,
     viewportWidth,
     scrollX,
     horizontalRef: scrollViewProps.ref,
     verticalRef,
-    onZoom,
+    onZoom: zoomTo,
   });
   const combinedGesture = useMemo(
     () => (gesture ? Gesture.Race(pinchGesture, gesture) : pinchGesture),
     [pinchGesture, gesture],
   );
-  const height = rows.length * ROW_HEIGHT;
+  const { height } = layout;
   const viewStartAt = day.startAt + firstSlotIndex * SLOT_MS;
   const renderedInterval = isDayChanging
     ? { startAt: viewStartAt, endAt: viewStartAt + (viewportWidth / slotWidth) * SLOT_MS }
     : day;
 
   return (
-    <View style={styles.timeline}>
+    <View style={styles.timeline} onLayout={onLayout}>
       <TimelineRuler scale={scale} scrollX={scrollX} zoomStyle={zoomStyle} />
       <ScrollView
         ref={verticalRef}
@@ -64,7 +73,7 @@ export function Timeline({ scale, rows, focusAt, renderTrack, overlay, gesture, 
       >
         <View style={{ width: LABEL_WIDTH, height }}>
           {visibleRows.map(({ row, top }) => (
-            <TimelineLabel key={row.id} top={top} {...pick(row, ['title', 'subtitle', 'subtitleColor', 'onPress'])} />
+            <TimelineLabel key={row.id} top={top} {...pick(row, ['title', 'label', 'titleColor', 'onPress'])} />
           ))}
         </View>
         <AnimatedScrollView
@@ -79,6 +88,7 @@ export function Timeline({ scale, rows, focusAt, renderTrack, overlay, gesture, 
               <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
                 <NightShading scale={scale} />
                 <GridLines slotWidth={slotWidth} width={contentWidth} />
+                <CurrentTimeLine scale={scale} />
                 <ScrollOffsetContext value={scrollX}>
                   {visibleRows.map(({ row, top }) => (
                     <TimelineTrack
@@ -89,13 +99,15 @@ export function Timeline({ scale, rows, focusAt, renderTrack, overlay, gesture, 
                       renderTrack={renderTrack}
                     />
                   ))}
-                  <CurrentTimeLine scale={scale} />
                   {overlay}
                 </ScrollOffsetContext>
               </Animated.View>
             </View>
           </GestureDetector>
         </AnimatedScrollView>
+        {visibleHeaders.map((header) => (
+          <GroupHeader key={header.top} {...header} />
+        ))}
       </ScrollView>
     </View>
   );

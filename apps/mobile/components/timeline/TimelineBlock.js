@@ -1,63 +1,142 @@
-import { StyleSheet } from 'react-native';
+import { hasOverlap } from '@ramplight/domain';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { getToneStyle, RADIUS, TONES } from '../../theme/tokens';
+import { getToneStyle, MIN_TOUCH_SIZE, RADIUS, TONES } from '../../theme/tokens';
 import { Icon, Text, Touchable } from '../ui';
+import { estimateTextWidth, findFittingText, MAX_BLOCK_FONT_SCALE } from './blockText';
 import { Hatching } from './Hatching';
 import { StickyText } from './StickyText';
-import { getBlockFrame } from './timeScale';
+import { getBlockFrame, ROW_HEIGHT } from './timeScale';
 
-// The text of a block at least this wide follows the scroll, so that it stays readable when the block's start is out of view.
-const MIN_STICKY_TEXT_WIDTH = 90;
+const TEXT_PADDING = 3;
+// The text of a zoomed block at least this wide follows the scroll, so that it stays in view with the block.
+const MIN_STICKY_TEXT_WIDTH = 120;
 
-/** One interval on a track. Without `tone` it is anonymous busy time. */
-export function TimelineBlock({ scale, interval, tone, title, detail, isHatched = false, alertColor, label, onPress }) {
-  const { colors } = useTheme();
-  const frame = getBlockFrame(scale, interval);
-  const textProps = { color: tone && TONES[tone].foreground, numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
-  const text = title && (
+/** While the whole day is shown, a block's text belongs in the part of it that is in view. */
+function getTextFrame(scale, interval, frame) {
+  const { range } = scale;
+  const visibleInterval = {
+    startAt: Math.max(interval.startAt, range.startAt),
+    endAt: Math.min(interval.endAt, range.endAt),
+  };
+  return scale.isFit && hasOverlap(interval, range) ? getBlockFrame(scale, visibleInterval) : frame;
+}
+
+function BlockText({ scale, interval, frame, color, titles, details, isCentered }) {
+  const { fontScale } = useWindowDimensions();
+  const { left, width } = getTextFrame(scale, interval, frame);
+  const [title, detail] = [titles, details].map((candidates) =>
+    findFittingText(candidates, width - TEXT_PADDING - 1, fontScale),
+  );
+  if (!title) {
+    return null;
+  }
+  const textProps = {
+    color,
+    isCentered,
+    numberOfLines: 1,
+    maxFontSizeMultiplier: MAX_BLOCK_FONT_SCALE,
+    style: !isCentered && { marginLeft: left - frame.left + TEXT_PADDING },
+  };
+  const lines = (
     <>
-      <Text variant="captionStrong" {...textProps}>
+      <Text variant="overline" {...textProps}>
         {title}
       </Text>
-      <Text variant="caption" {...textProps}>
-        {detail}
-      </Text>
+      {detail && (
+        <Text variant="footnote" {...textProps}>
+          {detail}
+        </Text>
+      )}
     </>
   );
-
+  if (scale.isFit || isCentered || width < MIN_STICKY_TEXT_WIDTH) {
+    return lines;
+  }
+  const textWidth = Math.max(...[title, detail ?? ''].map((text) => estimateTextWidth(text, fontScale)));
   return (
-    <Touchable
-      aria-label={onPress && label}
-      onPress={onPress}
-      style={[
-        styles.block,
-        frame,
-        alertColor && styles.withAlert,
-        tone ? getToneStyle(colors, tone) : { backgroundColor: colors.busySlot },
-      ]}
-    >
-      {isHatched && <Hatching />}
-      {text && frame.width >= MIN_STICKY_TEXT_WIDTH ? (
-        <StickyText left={frame.left} width={frame.width}>
-          {text}
-        </StickyText>
-      ) : (
-        text
-      )}
-      {alertColor && (
-        <Icon
-          name={alertColor === 'error' ? 'alert-circle' : 'alert'}
-          size={19}
-          color={alertColor}
-          style={styles.alert}
-        />
-      )}
-    </Touchable>
+    <StickyText left={left} maxShift={width - textWidth - TEXT_PADDING}>
+      {lines}
+    </StickyText>
   );
 }
 
+/**
+ * One interval on a track. Without `tone` it is anonymous busy time. It shows the first of `titles`, and of `details`,
+ * that fits. A narrow one also takes the taps beside it that no other block takes.
+ */
+export function TimelineBlock({
+  scale,
+  interval,
+  tone,
+  titles = [],
+  details = [],
+  isCentered = false,
+  isHatched = false,
+  isBackdrop = false,
+  alertColor,
+  label,
+  onPress,
+}) {
+  const { colors } = useTheme();
+  const frame = getBlockFrame(scale, interval);
+  const margin = (MIN_TOUCH_SIZE - frame.width) / 2;
+  return (
+    <>
+      {onPress && margin > 0 && (
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onPress}
+          style={[styles.touchArea, { left: frame.left - margin }]}
+        />
+      )}
+      <Touchable
+        accessible={Boolean(label)}
+        role={label && !onPress ? 'img' : undefined}
+        aria-label={label}
+        onPress={onPress}
+        style={[
+          styles.block,
+          frame,
+          !isBackdrop && styles.raised,
+          tone ? getToneStyle(colors, tone) : { backgroundColor: colors.busySlot },
+        ]}
+      >
+        {isHatched && <Hatching />}
+        {titles.length > 0 && (
+          <BlockText {...{ scale, interval, frame, titles, details, isCentered }} color={TONES[tone].foreground} />
+        )}
+      </Touchable>
+      {alertColor && (
+        <View
+          style={[
+            styles.badge,
+            { left: frame.left + frame.width - BADGE_SIZE / 2 - 2, backgroundColor: colors[alertColor] },
+          ]}
+        >
+          <Icon name="exclamation-thick" size={10} color="surface" />
+        </View>
+      )}
+    </>
+  );
+}
+
+const BADGE_SIZE = 15;
+
 const styles = StyleSheet.create({
-  block: { justifyContent: 'center', paddingLeft: 8, paddingRight: 2, borderRadius: RADIUS.block, overflow: 'hidden' },
-  withAlert: { paddingRight: 22 },
-  alert: { position: 'absolute', top: 3, right: 3 },
+  block: { justifyContent: 'center', borderRadius: RADIUS.block, overflow: 'hidden' },
+  raised: { zIndex: 1 },
+  touchArea: { position: 'absolute', top: 0, width: MIN_TOUCH_SIZE, height: ROW_HEIGHT },
+  badge: {
+    position: 'absolute',
+    top: 0,
+    zIndex: 2,
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.full,
+    pointerEvents: 'none',
+  },
 });

@@ -5,21 +5,17 @@ import { SCREEN_PADDING } from '../../theme/tokens';
 import { Text, Touchable } from '../ui';
 import { LABEL_WIDTH, ROW_HEIGHT } from './timeScale';
 
-export const TimelineLabel = memo(function TimelineLabel({
-  top,
-  title,
-  subtitle,
-  subtitleColor = 'onSurfaceVariant',
-  onPress,
-}) {
+export const TimelineLabel = memo(function TimelineLabel({ top, title, label, titleColor, onPress }) {
   const { colors } = useTheme();
   return (
-    <Touchable accessible onPress={onPress} style={[styles.label, { top, borderColor: colors.outlineVariant }]}>
-      <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.title}>
+    <Touchable
+      accessible
+      aria-label={onPress && label}
+      onPress={onPress}
+      style={[styles.label, { top, borderColor: colors.outlineVariant }]}
+    >
+      <Text variant="captionStrong" color={titleColor} numberOfLines={2} maxFontSizeMultiplier={1.1}>
         {title}
-      </Text>
-      <Text variant="caption" color={subtitleColor} numberOfLines={1} maxFontSizeMultiplier={1.2}>
-        {subtitle}
       </Text>
     </Touchable>
   );
@@ -35,5 +31,4 @@ const styles = StyleSheet.create({
     borderRightWidth: 1,
     borderBottomWidth: 1,
   },
-  title: { fontSize: 14 },
 });

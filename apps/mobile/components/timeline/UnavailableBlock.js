@@ -1,10 +1,11 @@
 import { formatDateTime, formatTime } from '@ramplight/domain';
 import { useSession } from '../../hooks/useSession';
 import { getUnavailabilityTitle } from '../../lib/text/bookingText';
+import { listShortenings } from './blockText';
 import { TimelineBlock } from './TimelineBlock';
 
 /** An occurrence from a busy index that has `unavailability`. */
-export function UnavailableBlock({ scale, interval, onPress }) {
+export function UnavailableBlock({ scale, interval, isBackdrop, onPress }) {
   const { timeZone } = useSession();
   const title = getUnavailabilityTitle(interval.unavailability);
   const formatEnd = interval.endAt > scale.day.endAt ? formatDateTime : formatTime;
@@ -15,8 +16,9 @@ export function UnavailableBlock({ scale, interval, onPress }) {
       interval={interval}
       tone="neutral"
       isHatched
-      title={title}
-      detail={detail}
+      isBackdrop={isBackdrop}
+      titles={interval.unavailability.memberId ? [title, 'Off'] : listShortenings(title)}
+      details={[detail]}
       label={`${title}. ${detail}`}
       onPress={onPress}
     />

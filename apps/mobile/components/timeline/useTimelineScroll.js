@@ -5,10 +5,10 @@ import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimate
 export const ScrollOffsetContext = createContext(null);
 
 /**
- * Scrolls to `focusSlotIndex` when that changes, and keeps the centre in place when `slotWidth` changes.
+ * Scrolls to `focusSlotIndex` when that changes, and keeps the centre in place during a zoom, unless `isFit`.
  * `firstSlotIndex` is where the view last came to rest.
  */
-export function useTimelineScroll({ focusSlotIndex, slotWidth, viewportWidth }) {
+export function useTimelineScroll({ focusSlotIndex, slotWidth, viewportWidth, isFit }) {
   const scrollRef = useRef(null);
   const previousRef = useRef(null);
   const [restPosition, setRestPosition] = useState(null);
@@ -22,14 +22,15 @@ export function useTimelineScroll({ focusSlotIndex, slotWidth, viewportWidth }) 
     if (previous?.focusSlotIndex === focusSlotIndex && previous.slotWidth === slotWidth) {
       return;
     }
-    const isZoom = previous?.focusSlotIndex === focusSlotIndex;
+    const isResized = previous?.slotWidth !== slotWidth;
+    const isZoom = Boolean(previous) && isResized && !isFit;
     const offset = isZoom
       ? (scrollX.get() + viewportWidth / 2) * (slotWidth / previous.slotWidth) - viewportWidth / 2
       : focusSlotIndex * slotWidth;
     // The offset can lie beyond content that is not laid out yet, so it is applied again when the content has its width.
-    pendingOffsetRef.current = isZoom || !previous ? offset : null;
+    pendingOffsetRef.current = isResized ? offset : null;
     scrollRef.current?.scrollTo({ x: offset, animated: false });
-  }, [focusSlotIndex, slotWidth, viewportWidth, scrollX]);
+  }, [focusSlotIndex, slotWidth, viewportWidth, isFit, scrollX]);
 
   function handleContentSizeChange() {
     if (pendingOffsetRef.current !== null) {

@@ -1,28 +1,27 @@
-import { clamp, range } from 'es-toolkit';
+import { clamp } from 'es-toolkit';
 import { useState } from 'react';
-import { LABEL_WIDTH, ROW_HEIGHT } from './timeScale';
+import { useWindowDimensions } from 'react-native';
+import { ROW_HEIGHT } from './timeScale';
 
-const OVERSCAN_ROW_COUNT = 3;
-const INITIAL_ROW_COUNT = 6;
+const OVERSCAN_HEIGHT = 3 * ROW_HEIGHT;
 
-/** Windows rows of a fixed height. Labels and tracks scroll apart horizontally, so one list component cannot hold both. */
-export function useVisibleRows(rows, { hasOverscan }) {
-  const [firstIndex, setFirstIndex] = useState(0);
-  const [viewport, setViewport] = useState({ width: 0, height: INITIAL_ROW_COUNT * ROW_HEIGHT });
-  const rowCount = Math.ceil(viewport.height / ROW_HEIGHT);
-  const topIndex = clamp(firstIndex, 0, Math.max(0, rows.length - rowCount));
-  const overscanCount = hasOverscan ? OVERSCAN_ROW_COUNT : 0;
-  const indexes = range(
-    Math.max(0, topIndex - overscanCount),
-    Math.min(rows.length, topIndex + rowCount + 1 + overscanCount),
-  );
+/** Windows the result of layOutGroups. Labels and tracks scroll apart horizontally, so one list component cannot hold both. */
+export function useVisibleRows(layout, { hasOverscan }) {
+  const windowHeight = useWindowDimensions().height;
+  const [scrollTop, setScrollTop] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(null);
+  const height = viewportHeight ?? windowHeight;
+  const overscan = hasOverscan ? OVERSCAN_HEIGHT : 0;
+  const firstTop = clamp(scrollTop, 0, Math.max(0, layout.height - height));
+  const isVisible = ({ top }) =>
+    top > firstTop - ROW_HEIGHT - overscan && top < firstTop + height + ROW_HEIGHT + overscan;
 
   return {
-    visibleRows: indexes.map((index) => ({ row: rows[index], top: index * ROW_HEIGHT })),
-    viewportWidth: Math.max(0, viewport.width - LABEL_WIDTH),
+    visibleRows: layout.rows.filter(isVisible),
+    visibleHeaders: layout.headers.filter(isVisible),
     verticalScrollProps: {
-      onLayout: ({ nativeEvent }) => setViewport(nativeEvent.layout),
-      onScroll: ({ nativeEvent }) => setFirstIndex(Math.floor(nativeEvent.contentOffset.y / ROW_HEIGHT)),
+      onLayout: ({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height),
+      onScroll: ({ nativeEvent }) => setScrollTop(Math.floor(nativeEvent.contentOffset.y / ROW_HEIGHT) * ROW_HEIGHT),
     },
   };
 }

@@ -1,11 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Avatar as PaperAvatar, useTheme } from 'react-native-paper';
+import { getInitials } from '../../lib/text/commonText';
 import { FONTS } from '../../theme/typography';
-
-function getInitials(fullName) {
-  const [firstInitial, ...otherInitials] = fullName.split(/\s+/).map((word) => [...word][0]);
-  return `${firstInitial}${otherInitials.at(-1) ?? ''}`.toUpperCase();
-}
 
 export function Avatar({ fullName, size = 40 }) {
   const { colors } = useTheme();

@@ -1,5 +1,5 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { NARROW_SCREEN_WIDTH } from '../../theme/tokens';
+import { StyleSheet, View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -17,8 +17,7 @@ export function ListRow({
   children,
   ...containerProps
 }) {
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < NARROW_SCREEN_WIDTH;
+  const isStacked = useIsNarrow();
 
   return (
     <Touchable

@@ -1,10 +1,14 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { MIN_TOUCH_SIZE, SCREEN_PADDING } from '../../theme/tokens';
+import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
-/** With `onBack`, a centred title beside a back button. Otherwise the large title of a tab. */
-export function ScreenHeader({ title, overline, actions, onBack }) {
+/** With `onBack`, a centred title beside a back button. Otherwise the large title of a tab, which `onTitlePress` makes a menu. */
+export function ScreenHeader({ title, overline, actions, onTitlePress, onBack }) {
+  const isCramped = useIsNarrow() && Boolean(actions);
   if (onBack) {
     return (
       <View style={[styles.header, styles.stackHeader]}>
@@ -32,9 +36,18 @@ export function ScreenHeader({ title, overline, actions, onBack }) {
           </Text>
         )}
         {title && (
-          <Text role="heading" variant="title" numberOfLines={2}>
-            {title}
-          </Text>
+          <Touchable onPress={onTitlePress} style={onTitlePress && styles.titleMenu}>
+            <Text
+              role="heading"
+              variant={isCramped ? 'subtitle' : 'title'}
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.3}
+              style={styles.titleText}
+            >
+              {title}
+            </Text>
+            {onTitlePress && <Icon name="chevron-down" color="onSurface" />}
+          </Touchable>
         )}
       </View>
       {actions && <View style={styles.actions}>{actions}</View>}
@@ -54,6 +67,14 @@ const styles = StyleSheet.create({
   },
   stackHeader: { paddingLeft: 6 },
   title: { flex: 1 },
+  titleMenu: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+  },
+  titleText: { flexShrink: 1 },
   stackTitle: { paddingLeft: 10 },
   actions: { minWidth: MIN_TOUCH_SIZE, flexDirection: 'row', gap: 8 },
 });

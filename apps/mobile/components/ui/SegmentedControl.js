@@ -6,6 +6,7 @@ import { Touchable } from './Touchable';
 
 export function SegmentedControl({ options, value, onChange, style }) {
   const { colors } = useTheme();
+  const maxFontScale = options.length > 2 ? 1.2 : 1.4;
   return (
     <View role="tablist" style={[styles.track, { backgroundColor: colors.surfaceVariant }, style]}>
       {options.map((option) => {
@@ -26,7 +27,7 @@ export function SegmentedControl({ options, value, onChange, style }) {
               variant="bodyStrong"
               color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
               isCentered
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={maxFontScale}
               style={styles.label}
             >
               {option.label}
@@ -39,7 +40,16 @@ export function SegmentedControl({ options, value, onChange, style }) {
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: RADIUS.field },
-  segment: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', borderWidth: 3, borderRadius: RADIUS.field },
+  track: { minWidth: 124, flexDirection: 'row', borderRadius: RADIUS.field },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    paddingHorizontal: 2,
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    borderWidth: 3,
+    borderRadius: RADIUS.field,
+  },
   label: { fontSize: 14 },
 });

@@ -58,8 +58,10 @@ export function getScheduleQueries(memberId, fromAt) {
   return { upcoming: getUpcomingBookingsQuery(memberId, fromAt), checkedOut: getCheckedOutBookingsQuery(memberId) };
 }
 
-/** A list with the last flight that a member completed as the pilot. */
-export function getLastFlightQuery(memberId) {
+const RECENT_FLIGHT_COUNT = 5;
+
+/** The last flights that a member completed as the pilot, latest first. */
+export function getRecentFlightsQuery(memberId) {
   return {
     collectionPath: 'bookings',
     filters: [
@@ -68,7 +70,9 @@ export function getLastFlightQuery(memberId) {
       ['status', '==', 'completed'],
     ],
     order: ['endAt', 'desc'],
-    maxCount: 1,
+    maxCount: RECENT_FLIGHT_COUNT,
+    ownerId: memberId,
+    storageKey: 'recent',
   };
 }
 
@@ -162,6 +166,9 @@ export const createBooking = defineOperation('createBooking');
 
 /** Moves a booking under the same id. */
 export const rescheduleBooking = defineOperation('rescheduleBooking');
+
+/** Changes the purpose, destination or note. */
+export const updateBookingDetails = defineOperation('updateBookingDetails');
 
 /** Cancels a booking, and optionally the rest of its series. */
 export const cancelBooking = defineOperation('cancelBooking');

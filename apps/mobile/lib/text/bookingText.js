@@ -1,4 +1,15 @@
-import { CANCEL_REASON_LABELS, formatInterval, isOverdue } from '@ramplight/domain';
+import {
+  CANCEL_REASON_LABELS,
+  formatDate,
+  formatInterval,
+  formatTime,
+  getDefaultPurpose,
+  getLocalDate,
+  getPurpose,
+  isOverdue,
+  PURPOSE_LABELS,
+} from '@ramplight/domain';
+import { joinParts } from './commonText';
 
 const STATUS_APPEARANCES = {
   requested: { label: 'Requested', tone: 'tentative', icon: 'clock-outline' },
@@ -77,4 +88,21 @@ export function listBookingDifferences(before, after, { aircraftById, instructor
   return Object.entries(formatters)
     .filter(([, formatFact]) => formatFact(before) !== formatFact(after))
     .map(([label, formatFact]) => `${label}: ${formatFact(after)}, was ${formatFact(before)}`);
+}
+
+/** Returns the purpose of a booking, unless it is the one that goes without saying. */
+export function getNotablePurpose(booking) {
+  return getPurpose(booking) === getDefaultPurpose(booking) ? null : PURPOSE_LABELS[booking.purpose];
+}
+
+/** Returns "Checkride · to Sedona". */
+export function formatPurpose(booking) {
+  return joinParts(PURPOSE_LABELS[getPurpose(booking)], booking.destination && `to ${booking.destination}`);
+}
+
+/** Returns "Fri 4:00 PM – Sun 12:00 PM". */
+export function formatTrip(interval, timeZone) {
+  return [interval.startAt, interval.endAt]
+    .map((instant) => `${formatDate(getLocalDate(instant, timeZone), 'EEE')} ${formatTime(instant, timeZone)}`)
+    .join(' – ');
 }

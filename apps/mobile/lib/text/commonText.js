@@ -1,4 +1,5 @@
 import {
+  addDaysToDate,
   countDaysBetween,
   DAY_MS,
   formatDate,
@@ -8,6 +9,7 @@ import {
   HOUR_MS,
   MINUTE_MS,
 } from '@ramplight/domain';
+import { compact } from 'es-toolkit';
 
 export const OFFLINE_MESSAGE = 'You are offline';
 
@@ -38,8 +40,14 @@ export function formatHours(hours) {
   return `${formatDecimal(hours)} h`;
 }
 
-/** Returns "30 minutes" or "1.5 hours" for a whole number of slots. */
+/** Returns "30 minutes", "1.5 hours" or "1 day 20 hours" for a whole number of slots. */
 export function formatLength(durationMs) {
+  if (durationMs > DAY_MS) {
+    return compact([
+      formatCount(Math.floor(durationMs / DAY_MS), 'day'),
+      durationMs % DAY_MS > 0 && formatLength(durationMs % DAY_MS),
+    ]).join(' ');
+  }
   return durationMs < HOUR_MS ? `${durationMs / MINUTE_MS} minutes` : formatCount(durationMs / HOUR_MS, 'hour');
 }
 
@@ -89,8 +97,30 @@ export function getFirstName(fullName) {
   return fullName.split(' ')[0];
 }
 
+const NAME_SUFFIX = /^(jr|sr|ii|iii|iv)\.?$/i;
+
+export function getSurname(fullName) {
+  return fullName.split(/[\s,]+/).findLast((word) => !NAME_SUFFIX.test(word)) ?? fullName;
+}
+
+export function getInitials(fullName) {
+  const [firstInitial, ...otherInitials] = fullName.split(/\s+/).map((word) => [...word][0]);
+  return `${firstInitial}${otherInitials.at(-1) ?? ''}`.toUpperCase();
+}
+
+/** Returns "10:00" for 10:00 AM or PM. */
+export function formatClock(instant, timeZone) {
+  return formatTime(instant, timeZone).split(' ')[0];
+}
+
 /** Returns "D. Ortiz" for "Dana Ortiz". */
 export function abbreviateName(fullName) {
   const [firstName, ...otherNames] = fullName.split(' ');
   return otherNames.length > 0 ? `${[...firstName][0]}. ${otherNames.join(' ')}` : fullName;
+}
+
+/** Returns "Mar 15 – 21" or "Mar 29 – Apr 4" for the seven days from `firstDate`. */
+export function formatWeek(firstDate) {
+  const lastDate = addDaysToDate(firstDate, 6);
+  return `${formatDate(firstDate, 'MMM d')} – ${formatDate(lastDate, isSameMonth(firstDate, lastDate) ? 'd' : 'MMM d')}`;
 }

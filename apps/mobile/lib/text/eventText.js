@@ -59,6 +59,12 @@ const EVENT_KINDS = {
     getTitle: (details, session) => describeResourceChange(details, session) || 'Reassigned',
   },
   cancelled: { icon: 'close-circle', color: 'error', participle: 'cancelled', getTitle: describeCancellation },
+  details_changed: {
+    icon: 'text-box-edit-outline',
+    color: 'primary',
+    participle: 'edited',
+    getTitle: () => 'Purpose or notes changed',
+  },
   late_cancel_waived: {
     icon: 'hand-heart-outline',
     color: 'success',

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { openAircraftDetail, openGridForTomorrow } from '../../test/navigation';
+import { openAircraftDetail, openGridForTomorrow, pressBookBlock } from '../../test/navigation';
 import {
   addBookingFromNow,
   addInstructor,
@@ -35,7 +35,7 @@ it('books the offered time', async () => {
   await renderApp(pilot);
   await openGridForTomorrow(school);
 
-  await pressText('Tap to confirm');
+  await pressBookBlock();
   await pressLabel('Book flight');
 
   await screen.findByText('Booked and confirmed');
@@ -72,7 +72,7 @@ it('completes a ground lesson with its booked time and no readings', async () =>
   const bookingId = await addBookingFromNow(school, pilot, { instructorId: (await addInstructor(school)).id });
   await renderApp(school.admin);
 
-  await pressText('M. Chen');
+  await pressLabel(/^Maya Chen, /);
   await pressLabel('Check out');
   await pressLabel('Check out');
   await screen.findByText('Checked out');

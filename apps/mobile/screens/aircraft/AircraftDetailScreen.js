@@ -1,4 +1,5 @@
 import { AIRCRAFT_CLASS_LABELS, canFly, formatDecimal, isAdmin } from '@ramplight/domain';
+import { useNavigation } from '@react-navigation/native';
 import { AircraftHistorySection } from '../../components/aircraft/AircraftHistorySection';
 import { AircraftNotices } from '../../components/aircraft/AircraftNotices';
 import { InspectionSection } from '../../components/aircraft/InspectionSection';
@@ -32,8 +33,12 @@ import { joinParts } from '../../lib/text/commonText';
 
 const NEXT_BOOKING_COUNT = 5;
 
-export function AircraftDetailScreen({ navigation, route }) {
-  const { aircraftId } = route.params;
+export function AircraftDetailScreen({ route }) {
+  return <AircraftDetail aircraftId={route.params.aircraftId} />;
+}
+
+export function AircraftDetail({ aircraftId }) {
+  const navigation = useNavigation();
   const { member, aircraftById } = useSession();
   const now = useNow();
   const today = useToday();

@@ -1,13 +1,26 @@
 import { isAdmin, isInService, listInspectionStatuses } from '@ramplight/domain';
+import { useNavigation } from '@react-navigation/native';
 import { compact, partition } from 'es-toolkit';
 import { NoAircraftState } from '../../components/aircraft/NoAircraftState';
-import { CardList, IconButton, IconTile, ListRow, Screen, StatusChip, Text } from '../../components/ui';
+import {
+  CardList,
+  Icon,
+  IconButton,
+  IconTile,
+  ListRow,
+  Screen,
+  SplitView,
+  StatusChip,
+  Text,
+} from '../../components/ui';
 import { useCurrentBlocks } from '../../hooks/useCurrentBlocks';
+import { useDetailSelection } from '../../hooks/useDetailSelection';
 import { useSession, useToday } from '../../hooks/useSession';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getUnresolvedSquawksQuery } from '../../lib/api/aircraft';
 import { formatInspectionRemaining, getAircraftChip } from '../../lib/text/aircraftText';
 import { formatCount } from '../../lib/text/commonText';
+import { AircraftDetail } from './AircraftDetailScreen';
 
 function listWarnings(aircraft, squawks, today) {
   const squawkCount = squawks.filter(({ aircraftId }) => aircraftId === aircraft.id).length;
@@ -18,7 +31,24 @@ function listWarnings(aircraft, squawks, today) {
   ]);
 }
 
-export function AircraftListScreen({ navigation }) {
+export function AircraftListScreen() {
+  const { selectedId, selectId } = useDetailSelection('AircraftDetail', 'aircraftId');
+  return (
+    <SplitView
+      detail={selectedId && <AircraftDetail key={selectedId} aircraftId={selectedId} />}
+      placeholder={{
+        icon: 'airplane',
+        title: 'Choose an aircraft',
+        detail: 'Its inspections, squawks and history appear here.',
+      }}
+    >
+      <AircraftList selectedId={selectedId} onSelect={selectId} />
+    </SplitView>
+  );
+}
+
+function AircraftList({ selectedId, onSelect }) {
+  const navigation = useNavigation();
   const { member, fleet } = useSession();
   const today = useToday();
   const blocksByAircraftId = useCurrentBlocks();
@@ -34,7 +64,9 @@ export function AircraftListScreen({ navigation }) {
         title={aircraft.registration}
         detail={aircraft.type}
         status={<StatusChip {...getAircraftChip(aircraft, today, blocksByAircraftId.get(aircraft.id))} />}
-        onPress={() => navigation.navigate('AircraftDetail', { aircraftId: aircraft.id })}
+        titleColor={aircraft.id === selectedId ? 'primary' : undefined}
+        trailing={aircraft.id === selectedId && <Icon name="chevron-right" color="primary" />}
+        onPress={() => onSelect(aircraft.id)}
       >
         {warningText ? (
           <Text variant="detail" color="warning">

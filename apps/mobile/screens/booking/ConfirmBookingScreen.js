@@ -1,115 +1,93 @@
-import { getInitialStatus, isSamePlacement } from '@ramplight/domain';
+import { formatDateTime, getNoticeDeadline, isInsideNoticePeriod } from '@ramplight/domain';
 import { SquawkSection } from '../../components/aircraft/SquawkSection';
 import { BookingTerms } from '../../components/booking/BookingTerms';
-import { DraftCard } from '../../components/booking/DraftCard';
-import { EligibilityChecks } from '../../components/booking/EligibilityChecks';
-import { InspectionNotice } from '../../components/booking/InspectionNotice';
-import { MoveSummary } from '../../components/booking/MoveSummary';
-import { TimeConflict } from '../../components/booking/TimeConflict';
-import { Button, PendingContent, Screen, SubmitControls } from '../../components/ui';
-import { useDraftReview } from '../../hooks/useDraftReview';
+import { DraftReview } from '../../components/booking/DraftReview';
+import { Button, Hint, Screen, SubmitControls, TextButton } from '../../components/ui';
+import { useDraftSubmission } from '../../hooks/useDraftSubmission';
 import { useFinishBooking } from '../../hooks/useFinishBooking';
 import { useOpenedBooking } from '../../hooks/useOpenedBooking';
-import { useRuleContext } from '../../hooks/useSession';
-import { useSubmit } from '../../hooks/useSubmit';
-import { createBooking, getBookingReference, rescheduleBooking } from '../../lib/api/bookings';
-import { rebaseDraft } from '../../lib/bookingDrafts';
+import { useRuleContext, useSession } from '../../hooks/useSession';
+import { buildSearchFromBooking, rebaseDraft } from '../../lib/bookingDrafts';
+import { formatAircraftName } from '../../lib/text/bookingText';
+import { formatCount } from '../../lib/text/commonText';
 
-const CONFLICT_CODES = ['slot_taken', 'pilot_busy', 'resource_unavailable'];
-
-const PARTICIPANT_REASONS = {
-  not_eligible: 'Not eligible for this flight',
-  invalid_instructor: 'Choose another instructor',
-};
-
-function getDisabledReason({ draft, violation }, movedBooking) {
-  if (movedBooking && isSamePlacement(draft, movedBooking)) {
-    return 'Nothing to move';
-  }
-  if (violation?.details.failureCodes?.includes('no_pilot_in_command')) {
-    return 'Choose another instructor';
-  }
-  if (violation?.code === 'inspection_overdue') {
-    return 'Choose another aircraft';
-  }
-  if (violation) {
-    return PARTICIPANT_REASONS[violation.code] ?? 'Choose another time';
-  }
-  return draft.memberId ? null : 'Choose who is flying';
+function CancellationDeadline({ draft }) {
+  const { organization, timeZone } = useSession();
+  return (
+    <Hint isCentered>
+      {isInsideNoticePeriod(draft, useRuleContext())
+        ? `This starts within ${formatCount(organization.cancelNoticeHours, 'hour')}, so cancelling it would be late.`
+        : `Cancel by ${formatDateTime(getNoticeDeadline(draft, organization), timeZone)} to avoid a late cancellation.`}
+    </Hint>
+  );
 }
 
 /** Reviews and submits `params.draft`. With `params.movedBooking`, it reschedules that booking. */
 export function ConfirmBookingScreen({ navigation, route }) {
   const { draft: chosenDraft, hadConflict = false, isFromGrid = false } = route.params;
+  const { timeZone, aircraftById } = useSession();
   const ruleContext = useRuleContext();
-  const isRequest = getInitialStatus(ruleContext) === 'requested';
   const finishBooking = useFinishBooking();
   const { booking: movedBooking, change } = useOpenedBooking(
     'reschedule',
     route.params.movedBooking,
     (opened, current) => navigation.setParams({ draft: rebaseDraft(chosenDraft, opened, current) }),
   );
-  const isReschedule = Boolean(movedBooking);
-  const createdMessage = isRequest ? 'Request sent' : 'Booked';
-  const submission = useSubmit(isReschedule ? rescheduleBooking : createBooking, {
-    successMessage: isReschedule ? 'Booking moved' : createdMessage,
+  const review = useDraftSubmission(chosenDraft, {
+    movedBooking,
+    onDraftChange: navigation.setParams,
     onSuccess: finishBooking,
   });
-  const review = useDraftReview(chosenDraft, { movedBooking, isFrozen: submission.isUnresolved });
-  const { draft, availability, eligibility, violation } = review;
-  const serverConflict = CONFLICT_CODES.includes(submission.error?.code) ? submission.error : null;
-  const timeError = violation && !(violation.code in PARTICIPANT_REASONS) ? violation : serverConflict;
+  const { draft, availability, eligibility, timeError, submitProps } = review;
+  const swappableBooking = timeError && !movedBooking && availability.findSwappableBooking(draft, ruleContext);
 
-  function handleChange(changes) {
-    submission.clearError();
-    const nextDraft = { ...draft, ...changes };
-    navigation.setParams({ draft: nextDraft, hadConflict: Boolean(availability.findDraftConflict(nextDraft)) });
+  /** A draft from Home or a notification has no grid behind it, so one opens in its place. */
+  function openGrid() {
+    if (isFromGrid) {
+      navigation.goBack();
+    } else {
+      navigation.replace('ChooseTime', { movedBooking, search: buildSearchFromBooking(draft, timeZone) });
+    }
   }
 
-  function handleSubmit() {
-    navigation.setParams({ draft });
-    submission.submit({ ...draft, ...(movedBooking && getBookingReference(movedBooking)) });
+  function openSwap() {
+    navigation.replace('ConfirmBooking', {
+      draft: { ...draft, id: swappableBooking.id },
+      movedBooking: swappableBooking,
+      isFromGrid,
+    });
   }
 
-  const createLabel = `${isRequest ? 'Request' : 'Book'} ${draft.aircraftId ? 'flight' : 'lesson'}`;
-  const footer = (
-    <SubmitControls
-      submission={submission}
-      error={serverConflict ? null : submission.error}
-      change={change}
-      label={isReschedule ? 'Move booking' : createLabel}
-      disabledReason={getDisabledReason(review, movedBooking)}
-      onPress={handleSubmit}
-    />
+  const conflictActions = (
+    <>
+      {swappableBooking && (
+        <TextButton
+          label={`Swap ${formatAircraftName(swappableBooking, aircraftById)} for this`}
+          color="error"
+          onPress={openSwap}
+        />
+      )}
+      <TextButton label="Back to the grid" color="error" onPress={openGrid} />
+    </>
   );
+  const footer = (
+    <>
+      <BookingTerms draft={draft} movedBooking={movedBooking} chosenAircraftId={chosenDraft.aircraftId} />
+      <SubmitControls change={change} {...submitProps} />
+    </>
+  );
+
   return (
     <Screen title="Confirm booking" footer={footer}>
-      {timeError && (
-        <TimeConflict
-          error={timeError}
-          movedBooking={movedBooking}
-          draft={draft}
-          availability={availability}
-          wasFree={!hadConflict}
-          isFromGrid={isFromGrid}
-          onChange={handleChange}
-        />
-      )}
-      {isReschedule && <MoveSummary booking={movedBooking} draft={draft} />}
-      <DraftCard draft={draft} onChange={handleChange} />
-      {draft.aircraftId && <InspectionNotice draft={draft} />}
-      {eligibility && (
-        <EligibilityChecks
-          eligibility={eligibility}
-          draft={draft}
-          availability={availability}
-          onChange={handleChange}
-        />
-      )}
-      {draft.memberId && !eligibility && <PendingContent source={availability} shape="rows" isCompact />}
+      <DraftReview
+        review={review}
+        movedBooking={movedBooking}
+        hadConflict={hadConflict}
+        conflictActions={conflictActions}
+      />
       <SquawkSection aircraftId={draft.aircraftId} />
-      <BookingTerms draft={draft} movedBooking={movedBooking} />
-      {!isReschedule && !submission.isUnresolved && eligibility?.isEligible && (
+      <CancellationDeadline draft={draft} />
+      {!movedBooking && !submitProps.submission.isUnresolved && eligibility?.isEligible && (
         <Button
           requiresConnection
           isCompact

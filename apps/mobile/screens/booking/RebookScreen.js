@@ -1,32 +1,49 @@
+import { UNAVAILABILITY_DEFAULTS } from '@ramplight/domain';
+import { pick } from 'es-toolkit';
 import { FlightSearch } from '../../components/booking/FlightSearch';
 import { Notice, PendingScreen } from '../../components/ui';
 import { useBooking } from '../../hooks/useBooking';
 import { useSession, useToday } from '../../hooks/useSession';
+import { useStableValue } from '../../hooks/useStableValue';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getBookingEventsQuery } from '../../lib/api/bookings';
 import { buildSearchFromBooking, getSameTypeFilter } from '../../lib/bookingDrafts';
 
 const TITLE = 'Find a new time';
 
-/** Opens the next free times for the aircraft type and instructor of a cancelled booking. */
+/** Opens the week view for the length, aircraft type and instructor of a booking that was cancelled for weather. */
 export function RebookScreen({ route }) {
   const { timeZone, fleet } = useSession();
   const today = useToday();
-  const events = useSubscription({ events: getBookingEventsQuery(route.params.bookingId) }).data?.events;
   const subscription = useBooking(route.params.bookingId);
-
-  if (!subscription.data) {
-    return <PendingScreen title={TITLE} source={subscription} shape="timeline" />;
+  const history = useSubscription({ events: getBookingEventsQuery(route.params.bookingId) });
+  const booking = subscription.data?.booking;
+  const event = history.data?.events.find(({ kind }) => kind === 'cancelled');
+  // A closure need not block new bookings, and a single cancellation has only its own time.
+  const closure = useStableValue(
+    booking && {
+      ...UNAVAILABILITY_DEFAULTS,
+      resourceId: 'all_flights',
+      ...pick(booking, ['startAt', 'endAt']),
+      ...event?.details.closure,
+    },
+  );
+  if (!booking || !history.data) {
+    return <PendingScreen title={TITLE} source={booking ? history : subscription} shape="timeline" />;
   }
-  const { booking } = subscription.data;
-  const aircraftFilter = getSameTypeFilter(booking, fleet, today);
-  const note = events?.find(({ kind }) => kind === 'cancelled')?.note;
   return (
     <FlightSearch
       title={TITLE}
-      initialSearch={{ ...buildSearchFromBooking(booking, timeZone), aircraftFilter }}
+      initialSearch={{
+        ...buildSearchFromBooking(booking, timeZone),
+        period: 'week',
+        aircraftFilter: getSameTypeFilter(booking, fleet, today),
+      }}
+      closure={closure}
       notice={
-        note && <Notice tone="primary" icon="weather-pouring" title="Cancelled for weather" detail={`“${note}”`} />
+        event?.note && (
+          <Notice tone="primary" icon="weather-pouring" title="Cancelled for weather" detail={`“${event.note}”`} />
+        )
       }
     />
   );

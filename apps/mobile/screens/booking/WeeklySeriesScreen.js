@@ -51,7 +51,7 @@ export function WeeklySeriesScreen({ route }) {
   const { draft } = route.params;
   const { organization, timeZone, aircraftById } = useSession();
   const ruleContext = useRuleContext();
-  const isRequest = getInitialStatus(ruleContext) === 'requested';
+  const isRequest = getInitialStatus(draft, ruleContext) === 'requested';
   const finishBooking = useFinishBooking();
   const instructorName = useMemberName(draft.instructorId);
   const firstDate = getLocalDate(draft.startAt, timeZone);

@@ -1,108 +1,205 @@
-import { addDaysToDate, formatDate, getInstant, getLocalDate, getSlotStart, isAdmin, SLOT_MS } from '@ramplight/domain';
-import { useState } from 'react';
+import {
+  addDaysToDate,
+  formatDate,
+  getHeldInterval,
+  getInstant,
+  getLocalDate,
+  getSlotStart,
+  isAdmin,
+  isHoldingSlots,
+  SLOT_MS,
+} from '@ramplight/domain';
+import { useCallback, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AttentionPanel } from '../../components/dispatch/AttentionPanel';
 import { Board } from '../../components/dispatch/Board';
-import { BoardStats } from '../../components/dispatch/BoardStats';
-import { BoardTools } from '../../components/dispatch/BoardTools';
+import { BoardCounts } from '../../components/dispatch/BoardCounts';
+import { BoardMenu } from '../../components/dispatch/BoardMenu';
 import { BookingActionSheet } from '../../components/dispatch/BookingActionSheet';
+import { FleetWeek } from '../../components/dispatch/FleetWeek';
+import { QuickBookSheet } from '../../components/dispatch/QuickBookSheet';
 import { SetupBanner } from '../../components/settings/SetupBanner';
-import { IconButton, Inset, PendingContent, Screen, SegmentedControl } from '../../components/ui';
+import { useTimeScale } from '../../components/timeline/useTimeScale';
+import {
+  ChoiceChip,
+  DateSheet,
+  IconButton,
+  Inset,
+  OptionSheet,
+  PendingContent,
+  Row,
+  Screen,
+  SegmentedControl,
+} from '../../components/ui';
 import { useAttention } from '../../hooks/useAttention';
 import { useBoardDay } from '../../hooks/useBoardDay';
 import { useBookingAction } from '../../hooks/useBookingAction';
-import { useNow, useSession, useToday } from '../../hooks/useSession';
-import { toOptions } from '../../lib/text/commonText';
-import { TABLET_WIDTH } from '../../theme/tokens';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { useIsTablet } from '../../hooks/useIsTablet';
+import { useRuleContext, useSession, useToday } from '../../hooks/useSession';
+import { useSheets } from '../../hooks/useSheets';
+import { formatShortDate, formatWeek, toOptions } from '../../lib/text/commonText';
+import { WIDE_TABLET_WIDTH } from '../../theme/tokens';
 
-const ROW_KIND_OPTIONS = toOptions({ aircraft: 'Aircraft', instructors: 'Instructors' });
-const DEFAULT_SLOT_WIDTH = 34;
-const TIME_BEFORE_NOW_MS = 3 * SLOT_MS;
-const SIDE_PANEL_WIDTH = 360;
+const ROW_KIND_LABELS = { aircraft: 'Aircraft', instructors: 'Instructors' };
+const PERIOD_OPTIONS = toOptions({ day: 'Day', week: 'Week' });
+const TIME_BEFORE_NOW_MS = 2 * SLOT_MS;
+const SIDE_PANEL_WIDTH = 320;
+
+function formatTitle(date, { isWeek, isNarrow, today }) {
+  if (isWeek) {
+    return formatWeek(date);
+  }
+  return isNarrow || date.slice(0, 4) !== today.slice(0, 4) ? formatShortDate(date, today) : formatDate(date);
+}
 
 export function DispatchScreen() {
   const { organization, member, timeZone } = useSession();
-  const now = useNow();
+  const ruleContext = useRuleContext();
   const today = useToday();
-  const isTablet = useWindowDimensions().width >= TABLET_WIDTH;
-  // A null date follows today past midnight. `chosenAt` keeps the board from scrolling as the clock moves.
-  const [selection, setSelection] = useState({ date: null, chosenAt: now });
+  const isTablet = useIsTablet();
+  const isNarrow = useIsNarrow();
+  const hasSidePanel = useWindowDimensions().width >= WIDE_TABLET_WIDTH;
+  // A null date follows today past midnight. `chosenAt` keeps a zoomed board from scrolling as the clock moves.
+  const [selection, setSelection] = useState({ date: null, chosenAt: ruleContext.now });
   const [rowKind, setRowKind] = useState('aircraft');
-  const [slotWidth, setSlotWidth] = useState(DEFAULT_SLOT_WIDTH);
+  const [period, setPeriod] = useState('day');
+  const { openSheet, isOpen, closeSheet, sheetValue } = useSheets();
   const { startAction, actionSheetProps } = useBookingAction();
   const date = selection.date ?? today;
+  const isWeek = isTablet && period === 'week';
   const subscription = useBoardDay(date);
+  const bookings = subscription.data?.bookings;
   const attention = useAttention();
+  const timeScale = useTimeScale(
+    'board',
+    date,
+    bookings?.filter(isHoldingSlots).map((booking) => getHeldInterval(booking, ruleContext)) ?? [],
+  );
+  const handleBook = useCallback((placement) => openSheet('book', placement), [openSheet]);
 
-  const handleDateChange = (nextDate) => setSelection({ date: nextDate === today ? null : nextDate, chosenAt: now });
+  const handleDateChange = (nextDate) =>
+    setSelection({ date: nextDate === today ? null : nextDate, chosenAt: ruleContext.now });
   const isChosenToday = getLocalDate(selection.chosenAt, timeZone) === date;
   const focusAt = isChosenToday
     ? getSlotStart(selection.chosenAt, timeZone) - TIME_BEFORE_NOW_MS
     : getInstant(date, organization.openingMinute, timeZone);
 
+  function openDay(nextDate) {
+    handleDateChange(nextDate);
+    setPeriod('day');
+  }
+
+  const renderStep = (icon, word, direction) => (
+    <IconButton
+      icon={icon}
+      label={`${word} ${isWeek ? 'week' : 'day'}`}
+      onPress={() => handleDateChange(addDaysToDate(date, direction * (isWeek ? 7 : 1)))}
+    />
+  );
+  const counts = (
+    <BoardCounts
+      date={date}
+      bookings={bookings}
+      attention={attention}
+      hasSidePanel={hasSidePanel}
+      onAction={startAction}
+    />
+  );
+  const rowKindLabel = `Rows: ${ROW_KIND_LABELS[rowKind]}`;
+  const rowKindControl = isNarrow ? (
+    <IconButton
+      icon={rowKind === 'aircraft' ? 'airplane' : 'account-tie-hat'}
+      label={rowKindLabel}
+      onPress={() => openSheet('rows')}
+    />
+  ) : (
+    <ChoiceChip
+      isDropdown
+      label={ROW_KIND_LABELS[rowKind]}
+      aria-label={rowKindLabel}
+      onPress={() => openSheet('rows')}
+    />
+  );
+  const viewControl = isTablet ? (
+    <SegmentedControl options={PERIOD_OPTIONS} value={period} onChange={setPeriod} />
+  ) : (
+    rowKindControl
+  );
   const actions = (
     <>
-      <IconButton icon="chevron-left" label="Previous day" onPress={() => handleDateChange(addDaysToDate(date, -1))} />
-      <IconButton icon="chevron-right" label="Next day" onPress={() => handleDateChange(addDaysToDate(date, 1))} />
+      {renderStep('chevron-left', 'Previous', -1)}
+      {renderStep('chevron-right', 'Next', 1)}
+      <BoardMenu
+        date={date}
+        bookings={bookings}
+        timeScale={timeScale}
+        onDateChange={handleDateChange}
+        onAction={startAction}
+      />
+      {hasSidePanel && counts}
+      {hasSidePanel && viewControl}
     </>
   );
   const toolbar = (
     <>
       {isAdmin(member) && <SetupBanner />}
-      <View style={isTablet ? styles.wideToolbar : styles.toolbar}>
-        <BoardStats
-          bookings={subscription.data?.bookings}
-          attention={attention}
-          hasSidePanel={isTablet}
-          onAction={startAction}
-          style={isTablet && styles.stats}
-        />
-        <SegmentedControl
-          options={ROW_KIND_OPTIONS}
-          value={rowKind}
-          onChange={setRowKind}
-          style={isTablet && styles.rowKinds}
-        />
-      </View>
+      {!hasSidePanel && (
+        <Row>
+          {counts}
+          <View style={styles.viewControl}>{viewControl}</View>
+        </Row>
+      )}
     </>
   );
+
+  function renderDay() {
+    if (!subscription.data) {
+      return (
+        <Inset>
+          <PendingContent source={subscription} shape="grid" isCompact />
+        </Inset>
+      );
+    }
+    return (
+      <Board
+        boardDay={subscription.data}
+        rowKind={isTablet ? 'both' : rowKind}
+        timeScale={timeScale}
+        focusAt={focusAt}
+        onAction={startAction}
+        onBook={handleBook}
+      />
+    );
+  }
 
   return (
     <View style={styles.columns}>
       <Screen
-        overline={formatDate(date, 'EEEE, MMM d')}
-        title="Dispatch"
+        title={formatTitle(date, { isWeek, isNarrow, today })}
+        onTitlePress={() => openSheet('date')}
         isWide
         isScrollable={false}
         subscription={subscription}
         actions={actions}
         toolbar={toolbar}
       >
-        {subscription.data ? (
-          <Board
-            date={date}
-            boardDay={subscription.data}
-            rowKind={rowKind}
-            slotWidth={slotWidth}
-            focusAt={focusAt}
-            onZoom={setSlotWidth}
-            onAction={startAction}
-          />
-        ) : (
-          <Inset>
-            <PendingContent source={subscription} shape="grid" isCompact />
-          </Inset>
-        )}
-        <BoardTools
-          date={date}
-          bookings={subscription.data?.bookings}
-          slotWidth={slotWidth}
-          onZoom={setSlotWidth}
-          onDateChange={handleDateChange}
-          onAction={startAction}
-        />
+        {isWeek ? <FleetWeek firstDate={date} onSelectDate={openDay} /> : renderDay()}
       </Screen>
-      {isTablet && <AttentionPanel attention={attention} width={SIDE_PANEL_WIDTH} onAction={startAction} />}
+      {hasSidePanel && <AttentionPanel attention={attention} width={SIDE_PANEL_WIDTH} onAction={startAction} />}
+      {isOpen('date') && (
+        <DateSheet title="Choose a date" value={date} onSelect={handleDateChange} onClose={closeSheet} />
+      )}
+      {isOpen('rows') && (
+        <OptionSheet
+          title="Show rows for"
+          options={toOptions(ROW_KIND_LABELS)}
+          value={rowKind}
+          onSelect={setRowKind}
+          onClose={closeSheet}
+        />
+      )}
+      {isOpen('book') && <QuickBookSheet placement={sheetValue} onClose={closeSheet} />}
       <BookingActionSheet {...actionSheetProps} />
     </View>
   );
@@ -110,8 +207,5 @@ export function DispatchScreen() {
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
-  toolbar: { gap: 12 },
-  wideToolbar: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  stats: { flex: 2 },
-  rowKinds: { flex: 1, minWidth: 200 },
+  viewControl: { marginLeft: 'auto' },
 });

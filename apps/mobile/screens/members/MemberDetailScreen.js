@@ -1,4 +1,5 @@
 import { isAdmin, isInstructor, isInvitable } from '@ramplight/domain';
+import { useNavigation } from '@react-navigation/native';
 import { unionBy } from 'es-toolkit';
 import { BookingList } from '../../components/booking/BookingList';
 import { CancelledBookings } from '../../components/booking/CancelledBookings';
@@ -30,8 +31,12 @@ import { getAccessChip } from '../../lib/text/memberText';
 
 const RECENT_BOOKING_COUNT = 5;
 
-export function MemberDetailScreen({ navigation, route }) {
-  const { memberId } = route.params;
+export function MemberDetailScreen({ route }) {
+  return <MemberDetail memberId={route.params.memberId} />;
+}
+
+export function MemberDetail({ memberId }) {
+  const navigation = useNavigation();
   const { member } = useSession();
   const callPhone = useCallPhone();
   const now = useNow();

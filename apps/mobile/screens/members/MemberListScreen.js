@@ -1,5 +1,5 @@
 import { ROLES, STAFF_ROLES } from '@ramplight/domain';
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { AddMembersButton } from '../../components/members/AddMembersButton';
 import { MemberRow } from '../../components/members/MemberRow';
 import {
@@ -10,14 +10,17 @@ import {
   PendingScreen,
   Screen,
   SearchField,
+  SplitView,
 } from '../../components/ui';
 import { useCurrencyWarnings } from '../../hooks/useCurrencyWarnings';
+import { useDetailSelection } from '../../hooks/useDetailSelection';
 import { useMemberSearch } from '../../hooks/useMemberSearch';
 import { useNow } from '../../hooks/useSession';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getMembersQuery, getProfilesQuery } from '../../lib/api/members';
 import { formatCount } from '../../lib/text/commonText';
 import { getAccessChip } from '../../lib/text/memberText';
+import { MemberDetail } from './MemberDetailScreen';
 
 const ROLE_FILTERS = [
   { label: 'All', roles: ROLES },
@@ -27,7 +30,23 @@ const ROLE_FILTERS = [
   { label: 'Staff', roles: STAFF_ROLES },
 ];
 
-export function MemberListScreen({ navigation }) {
+export function MemberListScreen() {
+  const { selectedId, selectId } = useDetailSelection('MemberDetail', 'memberId');
+  return (
+    <SplitView
+      detail={selectedId && <MemberDetail key={selectedId} memberId={selectedId} />}
+      placeholder={{
+        icon: 'account-outline',
+        title: 'Choose a person',
+        detail: 'Their details, currency and bookings appear here.',
+      }}
+    >
+      <MemberList selectedId={selectedId} onSelect={selectId} />
+    </SplitView>
+  );
+}
+
+function MemberList({ selectedId, onSelect }) {
   const now = useNow();
   const [roleFilter, setRoleFilter] = useState(ROLE_FILTERS[0]);
   const subscription = useSubscription({ members: getMembersQuery(), profiles: getProfilesQuery() });
@@ -38,7 +57,6 @@ export function MemberListScreen({ navigation }) {
   );
   const warnings = useCurrencyWarnings(profiles);
   const { searchText, setSearchText, matches } = useMemberSearch(listedMembers);
-  const handleSelect = useCallback((memberId) => navigation.navigate('MemberDetail', { memberId }), [navigation]);
 
   function renderMember(member) {
     const chip = getAccessChip(member, now);
@@ -48,7 +66,8 @@ export function MemberListScreen({ navigation }) {
         warning={member.active ? warnings.get(member.id) : undefined}
         chipLabel={chip?.label}
         chipTone={chip?.tone}
-        onSelect={handleSelect}
+        isSelected={member.id === selectedId}
+        onSelect={onSelect}
       />
     );
   }

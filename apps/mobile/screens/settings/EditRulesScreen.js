@@ -1,5 +1,6 @@
 import { updateOrganizationSchema } from '@ramplight/domain';
 import { pick } from 'es-toolkit';
+import { useWatch } from 'react-hook-form';
 import { FormScreen, NumberField, SwitchField, TextField, TimeField } from '../../components/form';
 import { CoordinateFields } from '../../components/settings/CoordinateFields';
 import { Card, Hint, Row } from '../../components/ui';
@@ -11,6 +12,7 @@ import { updateOrganization } from '../../lib/api/organizations';
 export function EditRulesScreen({ navigation }) {
   const { organization } = useSession();
   const form = useEditForm(updateOrganizationSchema, pick(organization, Object.keys(updateOrganizationSchema.shape)));
+  const requiresApproval = useWatch({ control: form.control, name: 'requiresApproval' });
   const submission = useSubmit(updateOrganization, {
     successMessage: 'Rules saved',
     onSuccess: () => navigation.goBack(),
@@ -49,9 +51,20 @@ export function EditRulesScreen({ navigation }) {
         <SwitchField
           form={form}
           name="requiresApproval"
-          label="Approve each booking"
+          label="Approve bookings"
           detail="Pilots' bookings wait for the front desk, with the time held."
         />
+      </Card>
+      {requiresApproval && (
+        <NumberField
+          form={form}
+          name="approvalAboveHours"
+          label="Only those longer than (hours)"
+          hint="Leave it empty to approve every booking."
+          isInteger
+        />
+      )}
+      <Card isList>
         <SwitchField
           form={form}
           name="requiresVerification"

@@ -1,7 +1,7 @@
 import { formatMinute, isAdmin } from '@ramplight/domain';
 import { Button, Card, Hint, IconTile, ListRow, Screen, ValueRow } from '../../components/ui';
 import { useSession } from '../../hooks/useSession';
-import { formatCount } from '../../lib/text/commonText';
+import { formatCount, joinParts } from '../../lib/text/commonText';
 
 export function RulesScreen({ navigation }) {
   const { organization, member } = useSession();
@@ -39,7 +39,17 @@ export function RulesScreen({ navigation }) {
         <ValueRow label="Cancellation notice" value={formatCount(cancelNoticeHours, 'hour')} />
         <ValueRow label="Longest booking" value={formatCount(maxBookingHours, 'hour')} />
         <ValueRow label="Book up to" value={`${formatCount(maxDaysAhead, 'day')} ahead`} />
-        <ValueRow label="Approval" value={requiresApproval ? 'By the front desk' : 'Not needed'} />
+        <ValueRow
+          label="Approval"
+          value={
+            requiresApproval
+              ? joinParts(
+                  'By the front desk',
+                  organization.approvalAboveHours && `above ${formatCount(organization.approvalAboveHours, 'hour')}`,
+                )
+              : 'Not needed'
+          }
+        />
         <ValueRow label="Opening hours" value={`${formatMinute(openingMinute)} – ${formatMinute(closingMinute)}`} />
         {organization.requiresVerification && (
           <ValueRow label="Solo needs" value="A verified medical and flight review" />

@@ -77,14 +77,14 @@ function findResourceConflict(busyIndex, resource, resourceId, draft) {
     return null;
   }
   const { bookingId } = interval;
-  return bookingId ? { code: 'slot_taken', resource, bookingId } : { code: 'resource_unavailable', resource };
+  return { code: bookingId ? 'slot_taken' : 'resource_unavailable', resource, bookingId, interval };
 }
 
 function findPilotConflict(busyIndex, draft) {
   const interval = busyIndex
     .getIntervals(draft.memberId)
     .find((candidate) => candidate.bookingId && isConflicting(candidate, draft));
-  return interval ? { code: 'pilot_busy', resource: 'pilot', bookingId: interval.bookingId } : null;
+  return interval ? { code: 'pilot_busy', resource: 'pilot', bookingId: interval.bookingId, interval } : null;
 }
 
 function findClosureConflict(busyIndex, draft, aircraftById) {
@@ -94,7 +94,7 @@ function findClosureConflict(busyIndex, draft, aircraftById) {
   return conflicts.find(Boolean) ?? null;
 }
 
-/** Returns { code, resource, bookingId } for the first conflict of a booking draft, or null when its time is free. */
+/** Returns { code, resource, bookingId, interval } for the first conflict of a booking draft, or null when its time is free. */
 export function findConflict(busyIndex, draft, aircraftById) {
   return (
     findPilotConflict(busyIndex, draft) ??

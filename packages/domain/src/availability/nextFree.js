@@ -1,12 +1,27 @@
+import { compact, memoize, range, uniqBy } from 'es-toolkit';
 import { checkEligibility } from '../booking/eligibility.js';
 import { buildRecordLookup } from '../booking/recordLookup.js';
 import { getEarliestStart, getLastBookableDate } from '../booking/timeLimits.js';
 import { findBookingViolation } from '../booking/violations.js';
-import { SLOT_MS } from '../time/duration.js';
+import { DAY_MINUTES, DAY_MS, MINUTE_MS, SLOT_MS } from '../time/duration.js';
+import { listLocalDates } from '../time/slots.js';
 import { getInstant } from '../time/timeZone.js';
-import { findConflict, listBusyIntervals } from './busyIndex.js';
+import { findConflict, mergeBusyIndexes } from './busyIndex.js';
 
 export const SUGGESTION_DAY_COUNT = 14;
+
+/**
+ * A search for free times.
+ * @typedef {object} TimeSearch
+ * @property {?MemberProfile} pilot Null until staff have chosen one.
+ * @property {?Aircraft[]} aircraftList In order of preference. Null for a ground lesson.
+ * @property {Instructor[]} instructors In order of preference. Empty for a solo flight.
+ * @property {number} durationMs
+ * @property {[number, number]} [startMinutes] The half-open range of local minutes in which to start.
+ * @property {Booking} [storedBooking] The booking that is being moved.
+ * @property {CurrencyDefinition[]} currencyDefinitions
+ * @property {function(string): object} getBusyIndex Takes a local date.
+ */
 
 /** Returns the aircraft of `aircraftList` that the pilot may fly on `flightDate`. */
 export function listEligibleAircraft(
@@ -32,52 +47,102 @@ export function listEligibleAircraft(
   });
 }
 
-function listFreeTimesOnDate(search, date, context) {
-  const { durationMs, pilot, instructor } = search;
+/** Returns the intervals of the search's length that lie in the opening hours. One that is longer than those only starts in them. */
+export function listCandidateIntervals({ durationMs, startMinutes = [0, DAY_MINUTES] }, date, context) {
   const { openingMinute, closingMinute, timezone } = context.organization;
-  const eligibleAircraft = listEligibleAircraft({ ...search, organization: context.organization }, date);
-  if (eligibleAircraft.length === 0) {
-    return [];
-  }
-  const busyIndex = search.getBusyIndex(date);
+  const [openingAt, closingAt, fromAt, untilAt] = [openingMinute, closingMinute, ...startMinutes].map((minute) =>
+    getInstant(date, minute, timezone),
+  );
+  const latestStart = closingAt - (durationMs > closingAt - openingAt ? SLOT_MS : durationMs);
+  const starts = range(
+    Math.max(openingAt, fromAt, getEarliestStart(context)),
+    Math.min(latestStart + 1, untilAt),
+    SLOT_MS,
+  );
+  return starts.map((startAt) => ({ startAt, endAt: startAt + durationMs }));
+}
+
+/** Returns how many days after its date a suggested booking of this length can reach. */
+export function countFollowingDays(durationMs, { openingMinute, closingMinute }) {
+  return durationMs > (closingMinute - openingMinute) * MINUTE_MS ? Math.ceil(durationMs / DAY_MS) : 0;
+}
+
+export function getSpanBusyIndex({ getBusyIndex }, intervals, timeZone) {
+  const span = { startAt: intervals[0].startAt, endAt: intervals.at(-1).endAt };
+  return mergeBusyIndexes(compact(listLocalDates(span, timeZone).map((date) => getBusyIndex(date))));
+}
+
+/** Returns the function that gives the first bookable draft for an interval on `date`, or undefined. */
+function createDraftFinder(search, { date, busyIndex }, context) {
+  const { pilot, aircraftList, instructors, storedBooking } = search;
+  const { organization } = context;
   const recordLookup = buildRecordLookup({
     ...search,
-    profiles: [pilot],
-    instructors: instructor ? [instructor] : [],
-    organization: context.organization,
+    aircraftList: aircraftList ?? [],
+    profiles: compact([pilot]),
+    organization,
   });
-  const closingAt = getInstant(date, closingMinute, timezone);
+  const listAircraftIds = memoize(
+    (instructor) => {
+      const eligibleAircraft =
+        aircraftList && pilot ? listEligibleAircraft({ ...search, instructor, organization }, date) : aircraftList;
+      return eligibleAircraft?.map(({ id }) => id) ?? [null];
+    },
+    { getCacheKey: (instructor) => instructor?.isCurrent },
+  );
+  // The cheap test spares most candidates the full check.
+  const isFree = (draft) => !findConflict(busyIndex, draft, recordLookup.aircraftById);
+  const isBookable = (draft) =>
+    isFree(draft) && !findBookingViolation(draft, { recordLookup, busyIndex, storedBooking }, context);
 
-  const drafts = [];
-  let startAt = Math.max(getInstant(date, openingMinute, timezone), getEarliestStart(context));
-  while (startAt + durationMs <= closingAt) {
-    const draft = { memberId: pilot.id, instructorId: instructor?.id ?? null, startAt, endAt: startAt + durationMs };
-    // The two cheap tests spare most candidates the full check.
-    const isBookable = ({ id }) =>
-      listBusyIntervals(busyIndex, id, draft).length === 0 &&
-      !findBookingViolation({ ...draft, aircraftId: id }, { recordLookup, busyIndex }, context);
-    const aircraft = !findConflict(busyIndex, draft) && eligibleAircraft.find(isBookable);
-    if (aircraft) {
-      drafts.push({ ...draft, aircraftId: aircraft.id });
+  return (interval) => {
+    const draft = {
+      ...(storedBooking && { id: storedBooking.id }),
+      memberId: pilot?.id ?? null,
+      aircraftId: null,
+      instructorId: null,
+      ...interval,
+    };
+    const freeInstructors = instructors.filter(
+      ({ id }) => id !== draft.memberId && isFree({ ...draft, instructorId: id }),
+    );
+    // Free instructors differ only in whether they are current, so one of each kind is tried.
+    const candidates = instructors.length > 0 ? uniqBy(freeInstructors, ({ isCurrent }) => isCurrent) : [null];
+    for (const instructor of isFree(draft) ? candidates : []) {
+      const buildDraft = (aircraftId) => ({ ...draft, aircraftId, instructorId: instructor?.id ?? null });
+      const aircraftId = listAircraftIds(instructor).find((id) => isBookable(buildDraft(id)));
+      if (aircraftId !== undefined) {
+        return buildDraft(aircraftId);
+      }
     }
-    startAt += aircraft ? durationMs : SLOT_MS;
+    return undefined;
+  };
+}
+
+/** Returns a draft for each start on `date` at which a TimeSearch can be booked. With `isSpaced`, no two overlap. */
+export function listStartTimes(search, date, context, { isSpaced = false } = {}) {
+  const intervals = listCandidateIntervals(search, date, context);
+  if (intervals.length === 0 || date > getLastBookableDate(context)) {
+    return [];
+  }
+  const busyIndex = getSpanBusyIndex(search, intervals, context.organization.timezone);
+  const findDraft = createDraftFinder(search, { date, busyIndex }, context);
+  const drafts = [];
+  for (const interval of intervals) {
+    const overlapsPrevious = isSpaced && drafts.at(-1)?.endAt > interval.startAt;
+    drafts.push(...compact([!overlapsPrevious && findDraft(interval)]));
   }
   return drafts;
 }
 
-/**
- * Returns up to `search.maxCount` booking drafts on `search.dates`: the earliest non-overlapping times within opening
- * hours at which an aircraft of `search.aircraftList`, the instructor and the pilot are free and the pilot is eligible.
- * `search.getBusyIndex(date)` is called only for the dates that the search reaches.
- */
+/** Returns the earliest `search.maxCount` drafts of a TimeSearch on `search.dates`. It asks only for the busy indexes that it reaches. */
 export function findNextFreeTimes(search, context) {
-  const lastBookableDate = getLastBookableDate(context);
   const drafts = [];
   for (const date of search.dates) {
-    if (drafts.length >= search.maxCount || date > lastBookableDate) {
+    if (drafts.length >= search.maxCount) {
       break;
     }
-    drafts.push(...listFreeTimesOnDate(search, date, context));
+    drafts.push(...listStartTimes(search, date, context, { isSpaced: true }));
   }
   return drafts.slice(0, search.maxCount);
 }

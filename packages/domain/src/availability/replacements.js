@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import { isSameAircraftType } from '../aircraft/identity.js';
 import { findInspectionBeforeFlight } from '../aircraft/inspectionForecast.js';
 import { checkBookingEligibility } from '../booking/recordLookup.js';
@@ -52,12 +53,13 @@ export function reserveReplacements(busyIndex, proposals) {
 /**
  * Returns { booking, replacementId, warning } for each booking, with null where nothing fits. A proposed aircraft has
  * the type of the original, and a replacement without a warning comes first. `overrides` maps booking ids to the
- * replacements that staff chose, which proposals then avoid.
+ * replacements that staff chose, which proposals then avoid. A checkride gets the first choice.
  */
 export function proposeReplacements({ bookings, field, busyIndex, recordLookup, overrides = {} }, context) {
   const getAircraftType = (aircraftId) => recordLookup.aircraftById.get(aircraftId).type;
   const proposals = bookings.map((booking) => ({ booking, replacementId: overrides[booking.id] ?? null }));
-  for (const proposal of proposals.filter(({ booking }) => !(booking.id in overrides))) {
+  const openProposals = proposals.filter(({ booking }) => !(booking.id in overrides));
+  for (const proposal of partition(openProposals, ({ booking }) => booking.purpose === 'checkride').flat()) {
     const { booking } = proposal;
     const search = { booking, field, busyIndex: reserveReplacements(busyIndex, proposals), recordLookup };
     const equivalentIds = listCandidateIds(field, recordLookup).filter(

@@ -1,6 +1,6 @@
 import { DomainError } from '../errors.js';
 import { isInstructor, isStaff } from '../roles.js';
-import { MINUTE_MS } from '../time/duration.js';
+import { HOUR_MS, MINUTE_MS } from '../time/duration.js';
 
 /** The statuses of a booking that has not been checked out or ended. */
 export const SCHEDULED_STATUSES = ['requested', 'confirmed'];
@@ -82,7 +82,8 @@ export function assertCanBookFor(member, { memberId, instructorId }) {
   }
 }
 
-/** Returns the status of a booking that `member` creates or reschedules. */
-export function getInitialStatus({ organization, member }) {
-  return organization.requiresApproval && !isStaff(member) ? 'requested' : 'confirmed';
+/** Returns the status of a booking for `interval` that `member` creates or reschedules. */
+export function getInitialStatus({ startAt, endAt }, { organization, member }) {
+  const isLongEnough = endAt - startAt > (organization.approvalAboveHours ?? 0) * HOUR_MS;
+  return organization.requiresApproval && isLongEnough && !isStaff(member) ? 'requested' : 'confirmed';
 }

@@ -7,6 +7,9 @@
  * @property {?string} instructorId Null for a solo flight.
  * @property {number} startAt
  * @property {number} endAt
+ * @property {?string} [purpose]
+ * @property {?string} [destination]
+ * @property {?string} [note]
  * @property {string} [aircraftType] Allows another aircraft of this type when `aircraftId` is taken.
  */
 
@@ -25,6 +28,9 @@
  * @property {?number} bookedEndAt From check-out on, the end as booked. An early check-in moves `endAt`.
  * @property {string[]} localDates Every local date that the booking overlaps.
  * @property {?string} seriesId
+ * @property {?string} purpose A key of PURPOSE_LABELS. Null means a lesson with an instructor, and a rental without.
+ * @property {?string} destination
+ * @property {?string} note
  * @property {'requested'|'confirmed'|'checked_out'|'completed'|'cancelled'|'no_show'} status
  * @property {boolean} wasConfirmed True for a request that was confirmed before it was moved.
  * @property {string[]} keptResourceIds The aircraft or instructor that staff have decided not to replace.
@@ -55,6 +61,9 @@ export const BOOKING_DEFAULTS = {
   bookedStartAt: null,
   bookedEndAt: null,
   seriesId: null,
+  purpose: null,
+  destination: null,
+  note: null,
   wasConfirmed: false,
   keptResourceIds: [],
   isReleasedTimeClosed: false,
@@ -105,7 +114,7 @@ export const BOOKING_EVENT_DEFAULTS = { note: null, details: {} };
  * @property {string} requestId
  * @property {string} createdBy
  * @property {number} createdAt
- * @property {{ reason: string, note: ?string, shouldWaive: boolean }} cancellation
+ * @property {{ reason: string, note: ?string, shouldWaive: boolean, closure: ?object }} cancellation
  * @property {{ id: string, revision: number }[]} bookings
  * @property {string[]} recipientIds If any, the batch notifies these members of `bookings` and cancels nothing.
  * @property {number} doneCount The number of bookings that the earlier batches cancel.

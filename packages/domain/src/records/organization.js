@@ -10,6 +10,7 @@ export const DATA_FORMAT_VERSION = 2;
  * @property {number} maxBookingHours
  * @property {number} maxDaysAhead
  * @property {boolean} requiresApproval
+ * @property {?number} approvalAboveHours With `requiresApproval`, limits it to bookings that are longer than this.
  * @property {number} openingMinute Minutes after local midnight.
  * @property {number} closingMinute Minutes after local midnight.
  * @property {boolean} requiresVerification True when solo needs a verified medical and flight review.
@@ -26,6 +27,7 @@ export const ORGANIZATION_DEFAULTS = {
   maxBookingHours: 8,
   maxDaysAhead: 60,
   requiresApproval: false,
+  approvalAboveHours: null,
   openingMinute: 7 * 60,
   closingMinute: 19 * 60,
   requiresVerification: false,

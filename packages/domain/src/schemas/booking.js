@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { CANCEL_REASONS } from '../booking/cancellation.js';
+import { PURPOSE_LABELS } from '../booking/purpose.js';
 import { LIMITS } from '../limits.js';
 import {
   flagSchema,
   idSchema,
   instantSchema,
+  openedValuesSchema,
   optionalIdSchema,
   optionalLabelSchema,
   optionalNoteSchema,
@@ -12,9 +14,16 @@ import {
 
 const intervalShape = { startAt: instantSchema, endAt: instantSchema };
 
+export const bookingDetailsFormSchema = z.object({
+  purpose: z.enum(Object.keys(PURPOSE_LABELS)).nullable().default(null),
+  destination: optionalLabelSchema,
+  note: optionalNoteSchema,
+});
+
 /** `memberId` is the pilot and defaults to the caller. */
 const bookingDraftSchema = z.object({
   ...intervalShape,
+  ...bookingDetailsFormSchema.shape,
   memberId: optionalIdSchema,
   aircraftId: optionalIdSchema,
   instructorId: optionalIdSchema,
@@ -24,6 +33,11 @@ const bookingDraftSchema = z.object({
 export const createBookingSchema = bookingDraftSchema.extend({ aircraftType: optionalLabelSchema });
 
 export const bookingIdSchema = z.object({ bookingId: idSchema });
+
+export const updateBookingDetailsSchema = bookingIdSchema.extend({
+  ...bookingDetailsFormSchema.shape,
+  openedValues: openedValuesSchema,
+});
 
 /** `expectedRevision` is the revision that the caller saw. The operation fails when the booking has changed since. */
 export const bookingActionSchema = bookingIdSchema.extend({ expectedRevision: z.int().min(1).optional() });

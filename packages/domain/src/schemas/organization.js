@@ -35,6 +35,7 @@ export const updateOrganizationSchema = z
     maxBookingHours: buildIntegerSchema(1, LIMITS.maxBookingHours),
     maxDaysAhead: buildIntegerSchema(1, LIMITS.maxDaysAhead),
     requiresApproval: z.boolean(),
+    approvalAboveHours: buildIntegerSchema(1, LIMITS.maxBookingHours).nullable().optional(),
     openingMinute: minuteSchema,
     closingMinute: minuteSchema,
     requiresVerification: z.boolean().optional(),

@@ -19,6 +19,7 @@ const OPERATIONS_BY_ROLES = [
       'createSeries',
       'joinStandby',
       'leaveStandby',
+      'updateBookingDetails',
       'saveCurrencyItem',
       'deleteCurrencyItem',
       'reportSquawk',

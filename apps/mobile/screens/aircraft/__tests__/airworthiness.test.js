@@ -1,6 +1,6 @@
 import { formatDate } from '@ramplight/domain';
 import { screen, waitFor } from '@testing-library/react-native';
-import { openAircraftDetail, openGridForTomorrow, openNextBooking } from '../../../test/navigation';
+import { openAircraftDetail, openGridForTomorrow, openNextBooking, pressBookBlock } from '../../../test/navigation';
 import {
   addBookingFromNow,
   createSchoolWithPilot,
@@ -36,7 +36,7 @@ describe('booking', () => {
     await renderApp(pilot);
     await openGridForTomorrow(school);
 
-    await pressText('Tap to confirm');
+    await pressBookBlock();
 
     expect(await screen.findByText('VOR check falls due before this flight')).toBeOnTheScreen();
     expect(screen.getByLabelText('Book flight')).toBeEnabled();

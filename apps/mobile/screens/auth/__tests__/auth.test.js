@@ -139,7 +139,7 @@ describe('Session', () => {
 
     await school.callOperation(school.admin, 'updateMember', { ...pilot, memberId: pilot.id, role: 'dispatcher' });
 
-    expect(await screen.findByLabelText('0 Out now')).toBeOnTheScreen();
+    expect(await screen.findByText('0 out')).toBeOnTheScreen();
   });
 
   it('removes the query cache of a member who is deactivated', async () => {

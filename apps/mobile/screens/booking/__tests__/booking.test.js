@@ -1,9 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { openGridForTomorrow } from '../../../test/navigation';
+import { openGridForTomorrow, pressBookBlock } from '../../../test/navigation';
 import {
   addInstructor,
   createSchool,
   createSchoolWithPilot,
+  fillField,
   PASSWORD,
   pressLabel,
   pressText,
@@ -26,11 +27,65 @@ describe('Book a flight', () => {
     const { school, aircraft, pilot } = await createSchoolWithPilot();
     await renderApp(pilot);
     await openGridForTomorrow(school);
-    await pressText('Tap to confirm');
+    await pressBookBlock();
 
     await school.addBooking(await school.addPilot(), { aircraftId: aircraft.id });
 
     expect(await screen.findByText('Slot just taken')).toBeOnTheScreen();
+  });
+
+  it('offers the same time in another aircraft of the type first after "Slot just taken"', async () => {
+    const { school, aircraft, pilot } = await createSchoolWithPilot();
+    await school.addAircraft({ registration: 'N734QD' });
+    await renderApp(pilot);
+    await openGridForTomorrow(school);
+    await pressBookBlock();
+
+    await school.addBooking(await school.addPilot(), { aircraftId: aircraft.id });
+
+    await screen.findByText('Slot just taken');
+    expect((await screen.findAllByLabelText(/^Next free/))[0]).toHaveAccessibleName(/10:00 AM, N734QD$/);
+  });
+
+  it('groups the aircraft that a student cannot fly solo, and Confirm offers an instructor without choosing one', async () => {
+    const { school } = await createSchoolWithPilot();
+    await addInstructor(school);
+    await renderApp(await school.addPilot({ role: 'student', password: PASSWORD }));
+    await openGridForTomorrow(school);
+    await screen.findByText('With an instructor only');
+
+    await pressBookBlock();
+
+    expect(await screen.findByLabelText('Add Dana Ortiz, free at this time')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Instructor: None (solo)')).toBeOnTheScreen();
+  });
+
+  it('marks the pilot\'s own booking as "You"', async () => {
+    const { school, aircraft, pilot } = await createSchoolWithPilot();
+    await school.addBooking(pilot, { aircraftId: aircraft.id });
+    await renderApp(pilot);
+
+    await openGridForTomorrow(school);
+
+    expect(await screen.findByLabelText('You, N172SP, 10:00 AM – 12:00 PM')).toBeOnTheScreen();
+  });
+
+  it('saves a purpose and a destination, which can be edited afterwards', async () => {
+    const { school, pilot } = await createSchoolWithPilot();
+    await renderApp(pilot);
+    await openGridForTomorrow(school);
+    await pressBookBlock();
+    await pressLabel('Purpose: Rental');
+    await pressText('Checkride');
+    await pressLabel('Done');
+    await pressLabel('Book flight');
+    await screen.findByText('Booked and confirmed');
+
+    await pressLabel('Purpose: Checkride');
+    await fillField('Destination (optional)', 'Sedona');
+    await pressLabel('Save');
+
+    expect(await screen.findByLabelText('Purpose: Checkride · to Sedona')).toBeOnTheScreen();
   });
 
   it('lets an instructor book a ground lesson for a student', async () => {
@@ -43,7 +98,7 @@ describe('Book a flight', () => {
     await pressText('Maya Chen');
     await pressLabel(/^Aircraft:/);
     await pressText('Ground lesson');
-    await pressText('Tap to confirm');
+    await pressBookBlock();
     await pressLabel('Book lesson');
 
     await screen.findByText('Booked and confirmed');

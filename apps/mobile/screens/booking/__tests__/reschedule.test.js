@@ -1,6 +1,6 @@
 import { formatDate } from '@ramplight/domain';
 import { screen } from '@testing-library/react-native';
-import { openBooking, openGridForTomorrow, openNextBooking } from '../../../test/navigation';
+import { openBooking, openGridForTomorrow, openNextBooking, pressBookBlock } from '../../../test/navigation';
 import {
   addBookingFromNow,
   addInstructor,
@@ -21,7 +21,7 @@ beforeEach(async () => {
 async function openReschedule() {
   await openNextBooking(pilot);
   await pressText('Reschedule');
-  await screen.findByText('Booked now');
+  await screen.findByLabelText(/^Booked now/);
 }
 
 describe('Reschedule', () => {
@@ -93,7 +93,7 @@ describe('with approval on', () => {
   it('says that the weeks of a series are requested', async () => {
     await renderApp(pilot);
     await openGridForTomorrow(school);
-    await pressText('Tap to confirm');
+    await pressBookBlock();
 
     await pressLabel('Repeat weekly');
     await pressLabel('Request 4 weeks');

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { openBooking, openGridForTomorrow } from '../../../test/navigation';
+import { openBooking, openGridForTomorrow, pressBookBlock } from '../../../test/navigation';
 import {
   createSchoolWithPilot,
   fillField,
@@ -76,7 +76,7 @@ describe('an aircraft without a class', () => {
     await renderApp(pilot);
     await openGridForTomorrow(school);
 
-    await pressText('Tap to confirm');
+    await pressBookBlock();
 
     expect(await screen.findByText('Passenger currency is not checked')).toBeOnTheScreen();
     expect(screen.getByLabelText('Book flight')).toBeEnabled();

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openAircraftDetail, openGridForTomorrow } from '../../../test/navigation';
+import { openAircraftDetail, openGridForTomorrow, pressBookBlock } from '../../../test/navigation';
 import {
   addInstructor,
   createSchoolWithPilot,
@@ -41,7 +41,7 @@ it('asks a student to choose another instructor, and offers one who is current',
   await school.addPilot({ role: 'instructor', fullName: 'Kai Moore' });
   await renderApp(await addStudent());
   await openGridForTomorrow(school);
-  await pressText('Tap to confirm');
+  await pressBookBlock();
   await pressLabel(/^Instructor:/);
   await pressText('Dana Ortiz');
   expect(await screen.findByLabelText('Choose another instructor')).toBeDisabled();

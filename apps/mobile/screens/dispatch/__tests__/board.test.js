@@ -11,6 +11,7 @@ import {
   renderApp,
   waitForBooking,
 } from '../../../test/renderApp';
+import { addCompletedFlight, addOpenFlight, saveOwnItem } from '../../../test/schoolData';
 
 let school, aircraft, pilot;
 
@@ -39,29 +40,61 @@ describe('Board', () => {
     await pressLabel('Next day');
     await pressLabel('N172SP free all day');
 
-    await pressLabel('Pilot: Choose');
     await fillField('Search by name', 'Sam Adler');
     await pressLabel('Add “Sam Adler” as a walk-in');
     await pressLabel('Add Dana Ortiz, free at this time');
     await pressLabel('Book flight');
 
-    expect(await screen.findByText('Booked and confirmed')).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/^Sam Adler, N172SP.*Dana Ortiz/)).toBeOnTheScreen();
   });
 
   it("books a lesson from an instructor's row", async () => {
     const instructor = await addInstructor(school);
     await renderApp(school.admin);
     await pressLabel('Next day');
+    await pressLabel('Rows: Aircraft');
     await pressText('Instructors');
     await pressLabel('D. Ortiz free all day');
-
-    await pressLabel('Pilot: Choose pilot');
     await pressText('Maya Chen');
-    await pressText('Tap to confirm');
     await pressLabel('Book flight');
 
-    await screen.findByText('Booked and confirmed');
+    await screen.findByText('Booked');
     expect(await school.listRecords('bookings')).toMatchObject([{ memberId: pilot.id, instructorId: instructor.id }]);
+  });
+
+  it("fills in the member's usual instructor, so that a lesson takes 3 taps", async () => {
+    const instructorId = (await addInstructor(school)).id;
+    await addCompletedFlight(school, pilot, { aircraftId: aircraft.id, instructorId, hourOffset: -48 });
+    await renderApp(school.admin);
+    await pressLabel('Next day');
+
+    await pressLabel('N172SP free all day');
+    await pressText('Maya Chen');
+    await pressLabel('Book flight');
+
+    expect(await screen.findByLabelText(/^Maya Chen, N172SP.*Dana Ortiz, Confirmed$/)).toBeOnTheScreen();
+  });
+
+  it('lists the flights to go with their problem and their next action', async () => {
+    await addBookingFromNow(school, pilot, { aircraftId: aircraft.id, hourOffset: 0.5 });
+    await saveOwnItem(school, pilot, { kind: 'medical', medicalClass: 'third', expiresAt: school.getDate(-1) });
+    await renderApp(school.admin);
+
+    await pressText('1 to go');
+
+    expect(await screen.findByText('Medical expired')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Review: Maya Chen')).toBeOnTheScreen();
+  });
+
+  it('checks a flight in from the Out list, which names its destination', async () => {
+    await addOpenFlight(school, pilot, { aircraftId: aircraft.id, destination: 'Sedona' });
+    await renderApp(school.admin);
+    await pressText('1 out');
+    await screen.findByText('N172SP · Solo · to Sedona');
+
+    await pressLabel('Check in: Maya Chen');
+
+    expect(await screen.findByLabelText('Hobbs in')).toBeOnTheScreen();
   });
 
   it('extends an overdue flight from "Need attention"', async () => {

@@ -37,7 +37,7 @@ describe('Check-out and check-in', () => {
       expiresAt: school.getDate(-1),
     });
     await renderApp(school.admin);
-    await pressText('M. Chen');
+    await pressLabel(/^Maya Chen, /);
     await pressLabel('Check out');
 
     await fillField('Reason for the override', 'Saw the new certificate');
@@ -80,7 +80,7 @@ describe('Check-out and check-in', () => {
     await school.checkOut(bookingId);
     await school.checkIn(bookingId, { fuelGal: 12.5 });
     await renderApp(school.admin);
-    await pressText('M. Chen');
+    await pressLabel(/^Maya Chen, /);
     await pressText('Correct readings');
 
     await fillField('Hobbs in', '1201.7');
@@ -98,7 +98,7 @@ describe('Check-out and check-in', () => {
     await school.checkOut(bookingId);
     await school.checkIn(bookingId);
     await renderApp(school.admin);
-    await pressText('M. Chen');
+    await pressLabel(/^Maya Chen, /);
 
     await pressText('Correct readings');
     await fillField('Hobbs in', '1201.7');

@@ -1,6 +1,6 @@
 import { formatInterval } from '@ramplight/domain';
 import { screen } from '@testing-library/react-native';
-import { openBooking } from '../../../test/navigation';
+import { openBooking, openFromBoardMenu } from '../../../test/navigation';
 import {
   addBookingFromNow,
   createSchoolWithPilot,
@@ -26,7 +26,7 @@ describe('an overdue flight', () => {
 
     await pressText('Book');
 
-    expect(await screen.findByText('Not back yet')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('N172SP is not back yet')).toBeOnTheScreen();
     expect(screen.queryByText(/Patel/)).toBeNull();
   });
 
@@ -52,7 +52,7 @@ describe('an overdue flight', () => {
     await addOpenFlight(school, otherPilot, { aircraftId: aircraft.id, hourOffset: -3 });
     await renderApp(school.admin);
 
-    await pressLabel('Weather closure');
+    await openFromBoardMenu('Weather closure');
 
     expect(await screen.findByText('In the air now')).toBeOnTheScreen();
     expect(await screen.findByText('N172SP · Ravi Patel')).toBeOnTheScreen();
@@ -91,7 +91,7 @@ describe('a flight that is out since yesterday', () => {
 
     await pressLabel('Move that booking');
 
-    expect(await screen.findByText('Booked now')).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/^Booked now/)).toBeOnTheScreen();
   });
 });
 

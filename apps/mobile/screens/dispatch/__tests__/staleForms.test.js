@@ -22,7 +22,7 @@ beforeEach(async () => {
 
 async function openAction(label) {
   await renderApp(school.admin);
-  await pressText('M. Chen');
+  await pressLabel(/^Maya Chen, /);
   await pressText(label);
 }
 

@@ -76,13 +76,13 @@ describe('Notifications', () => {
     expect(await screen.findByText('Booked and confirmed')).toBeOnTheScreen();
   });
 
-  it('opens the next free times from the link of a weather cancellation', async () => {
+  it('opens a week of times from the link of a weather cancellation', async () => {
     const { school, pilot, bookingId } = await createSchoolWithBooking();
     const device = await renderApp(pilot);
 
     act(() => device.emitLink(`ramplight://open/notification?type=rebook&bookingId=${bookingId}&orgId=${school.id}`));
 
-    expect(await screen.findByText('Next free')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Next week')).toBeOnTheScreen();
   });
 });
 

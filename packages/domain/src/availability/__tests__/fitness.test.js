@@ -67,6 +67,7 @@ it('suggests an overdue aircraft no earlier than an hour from now', () => {
   const search = {
     aircraftList: [buildAircraft({ openBookingId: 'flight', openFlightDueAt: buildInstant('08:00', TODAY) })],
     pilot: buildPilot(),
+    instructors: [],
     durationMs: HOUR_MS,
     dates: [TODAY],
     maxCount: 1,

@@ -181,7 +181,7 @@ describe('findNextFreeTimes', () => {
         const search = {
           aircraftList: schedule.aircraftList,
           pilot: profilesById.get('pilot1'),
-          instructor: profilesById.get(instructorId),
+          instructors: instructorId ? [profilesById.get(instructorId)] : [],
           durationMs: slotCount * SLOT_MS,
           dates: DATES,
           maxCount: 6,
@@ -205,6 +205,7 @@ describe('findNextFreeTimes', () => {
     const search = {
       aircraftList: [buildAircraft()],
       pilot: buildPilot(),
+      instructors: [],
       durationMs: 2 * HOUR_MS,
       dates: [TOMORROW],
       maxCount: 2,

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useToday } from '../../hooks/useSession';
+import { listFlightsToGo } from '../../lib/boardRows';
+import { ChipButton, OfflineBanner, Sheet } from '../ui';
+import { AttentionList } from './AttentionList';
+
+/** How many flights are out, are still to go on `date`, and need attention. Each count opens its list. */
+export function BoardCounts({ date, bookings, attention, hasSidePanel, onAction }) {
+  const navigation = useNavigation();
+  const today = useToday();
+  const [isShowingAttention, setIsShowingAttention] = useState(false);
+  const scheduledCount = bookings ? listFlightsToGo(bookings, date, today).length : '–';
+  const attentionCount = attention.data?.items.length ?? '–';
+  const closeAttention = () => setIsShowingAttention(false);
+
+  return (
+    <>
+      <ChipButton
+        label={`${attention.data?.checkedOut.length ?? '–'} out`}
+        onPress={() => navigation.navigate('FlightList', { kind: 'out' })}
+      />
+      <ChipButton
+        label={`${scheduledCount} to go`}
+        onPress={() => navigation.navigate('FlightList', { kind: 'scheduled', date })}
+      />
+      {!hasSidePanel && (
+        <ChipButton
+          label={String(attentionCount)}
+          aria-label={`${attentionCount} Need attention`}
+          icon={attentionCount > 0 ? 'alert-circle' : 'check-circle-outline'}
+          tone={attentionCount > 0 ? 'error' : undefined}
+          onPress={() => setIsShowingAttention(true)}
+        />
+      )}
+      {isShowingAttention && (
+        <Sheet title="Need attention" onClose={closeAttention}>
+          <OfflineBanner subscription={attention} />
+          <AttentionList attention={attention} onAction={onAction} onLeave={closeAttention} />
+        </Sheet>
+      )}
+    </>
+  );
+}
