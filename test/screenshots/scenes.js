@@ -218,7 +218,7 @@ export const SHEET_SCENES = {
   'sheet-pilot': { role: 'dispatcher', steps: [tapTab('Book'), tapButton(/^Pilot/)] },
   'sheet-quick-book': {
     role: 'dispatcher',
-    steps: [tapButton('Next day'), tapFirstButton(/^N44PA free/), tapButton(/^Aisha Bello Student/)],
+    steps: [tapButton('Next day'), tapFirstButton(/^N44PA free/), chooseOption(/^Aisha Bello/)],
   },
   'sheet-purpose': { role: 'pilot', steps: [...DETAIL, tapButton(/^Purpose/)] },
   'sheet-board-menu': { role: 'dispatcher', steps: [tapButton('Board menu')] },

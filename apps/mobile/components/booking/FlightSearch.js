@@ -1,7 +1,7 @@
 import { addDaysToDate, listLocalDates, omitRetired, SUGGESTION_DAY_COUNT } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useDeferredValue } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useAvailability } from '../../hooks/useAvailability';
 import { useBookableAircraft } from '../../hooks/useBookableAircraft';
 import { useBookingSearch } from '../../hooks/useBookingSearch';
@@ -21,9 +21,13 @@ import { WeekTimes } from './WeekTimes';
 
 const PERIOD_OPTIONS = toOptions({ day: 'Day', week: 'Week' });
 
+// On a shorter screen, suggestions would leave the grid two rows.
+const MIN_HEIGHT_FOR_SUGGESTIONS = 640;
+
 // The views of a search share a `finder`: { search, aircraftList, instructors, availability, movedBooking }.
 
 function DayTimes({ finder, onSelect }) {
+  const { height } = useWindowDimensions();
   const { timeZone } = useSession();
   const { search, aircraftList, instructors, availability, movedBooking } = finder;
   const renderSuggestions = (style) => (
@@ -39,12 +43,18 @@ function DayTimes({ finder, onSelect }) {
     />
   );
   if (isTrip(search.interval, timeZone) && !search.aircraftFilter.isGroundLesson) {
-    return <TripList finder={finder} footer={renderSuggestions()} onSelect={onSelect} />;
+    return (
+      <TripList
+        finder={{ ...finder, aircraftList: listSuggestedAircraft(search.aircraftFilter, aircraftList) }}
+        footer={renderSuggestions()}
+        onSelect={onSelect}
+      />
+    );
   }
   return (
     <>
       <AvailabilityGrid finder={finder} onSelect={onSelect} />
-      {renderSuggestions(styles.suggestions)}
+      {height >= MIN_HEIGHT_FOR_SUGGESTIONS && renderSuggestions(styles.suggestions)}
     </>
   );
 }

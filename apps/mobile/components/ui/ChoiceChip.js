@@ -25,7 +25,13 @@ export function ChoiceChip({ label, isSelected, isDropdown = false, onPress, sty
       ]}
       {...touchableProps}
     >
-      <Text variant="bodyStrong" color={color} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="bodyStrong"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={isDropdown ? 1.4 : 2}
+        style={styles.label}
+      >
         {label}
       </Text>
       {isDropdown && <Icon name="chevron-down" size={18} color={color} />}
