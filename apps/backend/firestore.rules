@@ -44,6 +44,15 @@ service cloud.firestore {
         return hasRole(['instructor', 'dispatcher', 'admin']);
       }
 
+      function isMaintainer() {
+        return isStaff() || (isActiveMember() && getMember().get('canMaintain', false) == true);
+      }
+
+      function getOpenFlight(aircraftId) {
+        let aircraft = get(/databases/$(database)/documents/organizations/$(orgId)/aircraft/$(aircraftId)).data;
+        return get(/databases/$(database)/documents/organizations/$(orgId)/bookings/$(aircraft.openBookingId)).data;
+      }
+
       function isParticipant(booking) {
         return isActiveMember() && getMemberId() in booking.participantIds;
       }
@@ -110,8 +119,12 @@ service cloud.firestore {
         allow read: if isOwner(resource.data.createdBy);
       }
 
+      match /keyInstructions/{aircraftId} {
+        allow get: if isStaff() || isParticipant(getOpenFlight(aircraftId));
+      }
+
       match /aircraftEvents/{eventId} {
-        allow read: if isStaff();
+        allow read: if isMaintainer();
       }
 
       match /billingDeliveries/{bookingId} {

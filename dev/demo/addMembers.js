@@ -80,6 +80,7 @@ export async function addMembers(school) {
     pilotsWithWarnings: await addGroup('pilot', PILOTS_WITH_WARNINGS),
   };
   await addGroup('pilot', toMembers(UNINVITED_PILOTS, { userId: null, password: null, billingAccountNo: null }));
+  await addGroup('pilot', [DEMO_LOGINS.mechanic]);
   await addCurrencyRecords(school, members);
   return members;
 }

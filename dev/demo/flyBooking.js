@@ -1,4 +1,4 @@
-import { MINUTE_MS, sumHours } from '@ramplight/domain';
+import { METERS, MINUTE_MS, sumHours } from '@ramplight/domain';
 
 /** Runs `runOperations` with the school's clock at `instant`. */
 export async function runAt(school, instant, runOperations) {
@@ -10,9 +10,11 @@ export async function runAt(school, instant, runOperations) {
   }
 }
 
-export async function checkOutAtStart(school, dispatcher, bookingId) {
+/** `gapHours` is time on the meters that no flight accounts for. */
+export async function checkOutAtStart(school, dispatcher, bookingId, gapHours = 0) {
   const booking = await school.readRecord('bookings', bookingId);
-  const { hobbs, tach } = await school.readRecord('aircraft', booking.aircraftId);
+  const aircraft = await school.readRecord('aircraft', booking.aircraftId);
+  const [hobbs, tach] = METERS.map((meter) => sumHours([aircraft[meter], gapHours]));
   await runAt(school, booking.startAt, () =>
     school.callOperation(dispatcher, 'checkOutBooking', { bookingId, hobbsOut: hobbs, tachOut: tach }),
   );

@@ -13,10 +13,12 @@ import {
   addUnsentFlights,
 } from './addScenarios.js';
 import { addSchedule } from './addSchedule.js';
+import { addDiscoveryFlight, addLeftOpenBooking, addRestrictions, addSelfCheckOut } from './addUnattendedFlying.js';
 import { checkOutAtStart } from './flyBooking.js';
 import { AIRPORT, DEMO_LOGINS, DEMO_PASSWORD, FLEET, SIMULATOR } from './roster.js';
 
 const GROUNDED_REGISTRATION = 'N6158M';
+const HOBBS_GAP_HOURS = 1.2;
 
 async function addFleet(school) {
   const aircraftByRegistration = {};
@@ -62,6 +64,7 @@ export async function loadDemoSchool() {
     timezone: 'America/Denver',
     areRulesReviewed: true,
     ...AIRPORT,
+    phone: '303-555-0100',
     maxBookingHours: 72,
     recentExperienceRules: [{ aircraftType: 'Piper Seminole', dayCount: 60 }],
     admin: { ...DEMO_LOGINS.admin, password: DEMO_PASSWORD, billingAccountNo: '10400' },
@@ -78,15 +81,20 @@ export async function loadDemoSchool() {
     isEnabled: true,
     url: getBillingEndpoint('demo').url,
     token: 'demo-token',
+    guestAccountNo: '10000',
   });
   await addUnavailabilities(school, resources);
   await addPersonalBookings(school, resources);
   const inProgressBookingIds = await addFlightsInProgress(school, resources);
+  await addSelfCheckOut(school, resources);
+  await addDiscoveryFlight(school, resources);
+  await addLeftOpenBooking(school, resources);
   await addSchedule(school, resources);
-  for (const bookingId of inProgressBookingIds) {
-    await checkOutAtStart(school, resources.dispatcher, bookingId);
+  for (const [index, bookingId] of inProgressBookingIds.entries()) {
+    await checkOutAtStart(school, resources.dispatcher, bookingId, index === 0 ? HOBBS_GAP_HOURS : 0);
   }
   await addAirworthiness(school, resources);
+  await addRestrictions(school, resources);
   await settleDeliveries(school);
   await refreshOrganizationCurrency(school.context);
   await addSecondOrganization(services, resources.instructors[0]);

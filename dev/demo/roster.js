@@ -1,11 +1,18 @@
 export const DEMO_PASSWORD = 'ramplight-demo';
 
-/** One login for each role. `medicalDays` and `reviewDays` are day offsets from today; null means not recorded. */
+/** One login for each role, and a mechanic. `medicalDays` and `reviewDays` are day offsets from today; null means not recorded. */
 export const DEMO_LOGINS = {
   pilot: { fullName: 'Maya Chen', email: 'pilot@example.com', medicalDays: 22, reviewDays: -190 },
   student: { fullName: 'Lee Kim', email: 'student@example.com', medicalDays: 900, reviewDays: null },
   instructor: { fullName: 'Dana Ortiz', email: 'instructor@example.com', medicalDays: 240, reviewDays: -300 },
   dispatcher: { fullName: 'Noor Haddad', email: 'dispatcher@example.com', medicalDays: null, reviewDays: null },
+  mechanic: {
+    fullName: 'Gus Malone',
+    email: 'mechanic@example.com',
+    canMaintain: true,
+    medicalDays: 500,
+    reviewDays: -80,
+  },
   admin: { fullName: 'Avery Stone', email: 'admin@example.com' },
 };
 

@@ -1,14 +1,5 @@
-import { getBillingEndpoint } from '@ramplight/fakes/clients';
 import { addBookingFromNow } from '../support/morningSchool.js';
-import { expect, expectAccessible, test } from './fixtures.js';
-
-const BILLING_TIMEOUT = { timeout: 60_000 };
-
-async function enableBilling(school) {
-  const endpoint = getBillingEndpoint(school.id);
-  await school.callOperation(school.admin, 'saveBillingLink', { isEnabled: true, url: endpoint.url });
-  return endpoint;
-}
+import { BILLING_TIMEOUT, enableBilling, expect, expectAccessible, test } from './fixtures.js';
 
 async function checkInFromBoard(app) {
   await app.tapButton(/^Maya Chen.*Checked out$/);

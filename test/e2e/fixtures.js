@@ -1,5 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
-import { listEmails } from '@ramplight/fakes/clients';
+import { getBillingEndpoint, listEmails } from '@ramplight/fakes/clients';
 import { createEmulatorServices } from '../../apps/backend/test/createServices.js';
 import { listSeriousViolations } from '../support/accessibility.js';
 import { AppPage } from '../support/AppPage.js';
@@ -49,4 +49,13 @@ export async function waitForEmail(address, subjectPattern) {
 /** Polls, because a snackbar that is fading in has low contrast for a moment. */
 export function expectAccessible(app) {
   return expect.poll(() => listSeriousViolations(app.page)).toEqual([]);
+}
+
+export const BILLING_TIMEOUT = { timeout: 60_000 };
+
+/** Turns the billing link on. Returns its fake endpoint. */
+export async function enableBilling(school, fields) {
+  const endpoint = getBillingEndpoint(school.id);
+  await school.callOperation(school.admin, 'saveBillingLink', { isEnabled: true, url: endpoint.url, ...fields });
+  return endpoint;
 }

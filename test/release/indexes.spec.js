@@ -8,7 +8,7 @@ import { createEmulatorServices } from '../../apps/backend/test/createServices.j
 // have run the queries of the app and its operations by now, and the test adds the one that only a scheduled job runs.
 
 /** No query sorts or ranges on these fields. A shape that ends in one is equality-only and needs no composite index. */
-const EQUALITY_ONLY_FIELDS = ['active', 'kind', 'memberId', 'orgId', 'role', 'state', 'status'];
+const EQUALITY_ONLY_FIELDS = ['active', 'kind', 'memberId', 'orgId', 'readAt', 'role', 'state', 'status'];
 
 const configuration = JSON.parse(
   await readFile(new URL('../../apps/backend/firestore.indexes.json', import.meta.url), 'utf8'),

@@ -29,7 +29,14 @@ const ANY_SOLO = [
 ];
 const GRID = [tapTab('Book'), chooseDay(3), ...ANY_SOLO];
 const CONFIRM = [...GRID, tapFirstButton(/^Book N/)];
-const DETAIL = [tapButton(/^Next flight/)];
+const DETAIL = [tapTab('Schedule'), tapFirstButton(/10:00 AM – 12:00 PM N172SP · Dana/)];
+const ATTENTION = tapButton(/^\d+ Need attention/);
+const MECHANIC_AIRCRAFT = [tapTab('Aircraft'), tapButton(/^N172SP/)];
+const findPerson = (name) => [
+  tapTab('People'),
+  (app) => app.getControl('textbox', /^Search/).fill(name),
+  tapButton(new RegExp(`^${name}`)),
+];
 const SETTINGS = openFromMore('Settings');
 const AIRCRAFT = [tapTab('Aircraft'), tapButton(/^N734QD/)];
 const REPAIR = [tapTab('Aircraft'), tapButton(/^N172SP/), tapButton('Move bookings'), tapButton(/^In a week/)];
@@ -145,6 +152,21 @@ export const SCREEN_SCENES = {
   'aircraft-history': { role: 'admin', steps: [...AIRCRAFT, tapButton('See all')] },
   'repair-return-date': { role: 'admin', steps: [...AIRCRAFT, tapButton('Move bookings')] },
   repair: { role: 'admin', steps: REPAIR },
+  'self-check-out': { role: 'pilot', steps: [tapButton('Check out')], isMain: true },
+  'self-dispatchers': {
+    role: 'admin',
+    steps: [tapTab('People'), tapButton('Self check-out')],
+    isMain: true,
+    hasEmptyState: true,
+  },
+  'left-open': { role: 'dispatcher', steps: [ATTENTION, tapButton(/^Review the bookings/)], isMain: true },
+  'record-flight': { role: 'dispatcher', steps: [ATTENTION, tapButton('Record flight')], isMain: true },
+  'mechanic-aircraft-list': { role: 'mechanic', steps: [tapTab('Aircraft')] },
+  'mechanic-aircraft': { role: 'mechanic', steps: MECHANIC_AIRCRAFT },
+  'mechanic-history': { role: 'mechanic', steps: [...AIRCRAFT, tapButton('See all')] },
+  'aircraft-unsafe': { role: 'dispatcher', steps: [tapTab('Aircraft'), tapButton(/^N44PA/)] },
+  'person-guest': { role: 'dispatcher', steps: findPerson('Robin Ashby') },
+  'person-on-hold': { role: 'dispatcher', steps: findPerson('Diego Marín') },
   people: { role: 'admin', steps: [tapTab('People')], isMain: true },
   person: { role: 'admin', steps: MEMBER },
   'edit-person': { role: 'admin', steps: [...MEMBER, tapButton('Edit person')] },
@@ -219,6 +241,22 @@ export const SHEET_SCENES = {
   'sheet-quick-book': {
     role: 'dispatcher',
     steps: [tapButton('Next day'), tapFirstButton(/^N44PA free/), chooseOption(/^Aisha Bello/)],
+  },
+  'sheet-guest': { role: 'dispatcher', steps: [tapTab('People'), tapButton('Add people')] },
+  'sheet-guest-booking': {
+    role: 'dispatcher',
+    steps: [
+      tapButton('Next day'),
+      tapFirstButton(/^N5032G free/),
+      (app) => app.getControl('textbox', /^Search/).fill('Robin'),
+      chooseOption(/^Robin/),
+    ],
+  },
+  'sheet-hold': { role: 'admin', steps: [...MEMBER, tapButton('Put on hold')] },
+  'sheet-key': { role: 'admin', steps: [...AIRCRAFT, tapButton('Edit key instructions')] },
+  'sheet-mechanic-block': {
+    role: 'mechanic',
+    steps: [...MECHANIC_AIRCRAFT, tapButton('Block time'), tapButton('Add unavailable time'), tapButton('Save')],
   },
   'sheet-purpose': { role: 'pilot', steps: [...DETAIL, tapButton(/^Purpose/)] },
   'sheet-board-menu': { role: 'dispatcher', steps: [tapButton('Board menu')] },

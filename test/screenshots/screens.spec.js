@@ -7,6 +7,7 @@ import { DEMO_LOGINS, DEMO_PASSWORD } from '../../dev/demo/roster.js';
 import { listSeriousViolations } from '../support/accessibility.js';
 import { AppPage } from '../support/AppPage.js';
 import { PHONE_CONTEXT } from '../support/browser.js';
+import { addBookingFromNow, createMorningSchool } from '../support/morningSchool.js';
 import { ON_DEMAND_SCENE_NAMES, PREFETCHED_SCENE_NAMES, SCREEN_SCENES, SHEET_SCENES } from './scenes.js';
 
 const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../screenshots');
@@ -261,4 +262,38 @@ test('fleet-classes: content', async ({ page }) => {
   ];
   await openScene(page, { role: 'admin', steps }, { credentials });
   await captureState(page, 'fleet-classes.content');
+});
+
+/** Opens the check-out of a renter's flight in a new organization. Returns { app, school, renter }. */
+async function openSelfCheckOut(page) {
+  const school = await createMorningSchool(createEmulatorServices(), { phone: '303-555-0100' });
+  const { id: aircraftId } = await school.addAircraft();
+  const renter = await school.addSelfDispatcher({ password: DEMO_PASSWORD });
+  await addBookingFromNow(school, renter, { aircraftId, destination: 'Salida' });
+  await addBookingFromNow(school, await school.addPilot(), { aircraftId, hourOffset: 3 });
+  await school.callOperation(school.admin, 'saveKeyInstructions', {
+    aircraftId,
+    text: "Key box 3, code 4471\nBy the hangar's side door",
+  });
+  const app = await openScene(page, SCREEN_SCENES['self-check-out'], { credentials: renter });
+  return { app, school, renter };
+}
+
+test('in-flight: content', async ({ page }) => {
+  const { app } = await openSelfCheckOut(page);
+  await app.tapButton('Check out and get the key');
+  await expect(app.getText('Key box 3, code 4471')).toBeVisible();
+  await captureState(page, 'in-flight.content');
+  await captureSize(page, 'in-flight.small', SMALL_VIEWPORT);
+  await app.tapButton('Back');
+  await captureState(page, 'home-in-flight.content');
+});
+
+test('self-check-out-refused: content', async ({ page }) => {
+  const { app, school, renter } = await openSelfCheckOut(page);
+  await school.callOperation(school.admin, 'setHold', { memberId: renter.id, reason: 'The March invoice is unpaid.' });
+  await expect(app.getText('Your account is on hold')).toBeVisible();
+  await captureState(page, 'self-check-out-refused.content');
+  await app.tapButton('Back');
+  await captureState(page, 'home-on-hold.content');
 });

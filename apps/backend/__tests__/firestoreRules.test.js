@@ -6,7 +6,7 @@ import { setLogLevel } from 'firebase/firestore';
 
 // `owner` is the pilot whose documents are read, and `assigned` is the instructor on their booking. `inactive` is a
 // deactivated admin, `outsider` an admin of another organization, and `uninvited` an account without a membership.
-const MEMBERS = ['owner', 'assigned', ...ROLES];
+const MEMBERS = ['owner', 'assigned', ...ROLES, 'maintainer'];
 const CALLERS = [...MEMBERS, 'inactive', 'outsider', 'uninvited', 'signedOut'];
 const STAFF = ['dispatcher', 'admin'];
 const INSTRUCTORS_AND_STAFF = ['assigned', 'instructor', ...STAFF];
@@ -36,7 +36,10 @@ const READ_ACCESS = [
   [`${ORGANIZATION}/deletionRequests/owner`, ['owner', 'admin'], ['admin']],
   [`${ORGANIZATION}/requestReceipts/record`, ['owner'], []],
   [`${ORGANIZATION}/cancellationBatches/record`, ['owner'], []],
-  [`${ORGANIZATION}/aircraftEvents/record`, STAFF, STAFF],
+  [`${ORGANIZATION}/aircraftEvents/record`, [...STAFF, 'maintainer'], [...STAFF, 'maintainer']],
+  // The aircraft `record` is checked out on the booking `record`, and the aircraft `parked` is not.
+  [`${ORGANIZATION}/keyInstructions/record`, ['owner', 'assigned', ...STAFF], []],
+  [`${ORGANIZATION}/keyInstructions/parked`, STAFF, []],
   [`${ORGANIZATION}/flightCharges/record`, [], []],
   [`${ORGANIZATION}/lateReschedules/record`, [], []],
   [`${ORGANIZATION}/slots/record`, [], []],
@@ -56,7 +59,10 @@ async function seedDocuments(firestore) {
   for (const [path] of READ_ACCESS) {
     batch.set(firestore.doc(path), { memberId: 'owner', createdBy: 'owner', participantIds: ['owner', 'assigned'] });
   }
+  batch.set(firestore.doc(`${ORGANIZATION}/aircraft/record`), { openBookingId: 'record' });
+  batch.set(firestore.doc(`${ORGANIZATION}/aircraft/parked`), { openBookingId: null, hobbsBookingId: 'record' });
   const members = [
+    { caller: 'maintainer', role: 'pilot', canMaintain: true },
     ...ROLES.map((role) => ({ caller: role, role })),
     { caller: 'owner', role: 'pilot' },
     { caller: 'revoked', role: 'pilot' },
@@ -64,9 +70,9 @@ async function seedDocuments(firestore) {
     { caller: 'inactive', role: 'admin', active: false },
     { caller: 'outsider', role: 'admin', orgId: 'other', memberId: 'owner' },
   ];
-  for (const { caller, role, active = true, orgId = 'school', memberId = caller } of members) {
+  for (const { caller, role, active = true, orgId = 'school', memberId = caller, ...permissions } of members) {
     batch.set(firestore.doc(`users/${caller}-user/memberships/${orgId}`), { memberId, active: true });
-    batch.set(firestore.doc(`organizations/${orgId}/members/${memberId}`), { role, active });
+    batch.set(firestore.doc(`organizations/${orgId}/members/${memberId}`), { role, active, ...permissions });
   }
   batch.set(firestore.doc('users/revoked-user'), { tokensValidFrom: PASSWORD_CHANGED_AT });
   batch.set(firestore.doc(`${ORGANIZATION}/notifications/revoked`), { memberId: 'revoked' });

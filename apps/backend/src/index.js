@@ -11,6 +11,7 @@ import { resumeCancellations } from './bookings/bulkCancellation.js';
 import { expireRequests } from './bookings/expireRequests.js';
 import { classifyLandings } from './currency/classifyLandings.js';
 import { runCurrencyJob } from './currency/runCurrencyJob.js';
+import { alertOverdueFlights } from './dispatch/alertOverdueFlights.js';
 import { toRecord } from './firestore/records.js';
 import { serveLink } from './links/serveLink.js';
 import { sendNotificationEmail } from './notifications/sendNotificationEmail.js';
@@ -102,6 +103,10 @@ export const handleBookingSchedule = onSchedule({ schedule: 'every 10 minutes', 
   await resumeCancellations(createServices());
   await expireRequests(createServices());
 });
+
+export const handleOverdueSchedule = onSchedule({ schedule: 'every 5 minutes', timeoutSeconds: 280 }, () =>
+  alertOverdueFlights(createServices()),
+);
 
 // Each organization is processed once a day. The schedule is hourly because their mornings differ.
 export const handleCurrencySchedule = onSchedule({ schedule: '0 * * * *', timeoutSeconds: 1800 }, () =>

@@ -120,6 +120,19 @@ export class School {
     return pilot;
   }
 
+  /** Adds a pilot who may check out their own flights, with verified items. */
+  async addSelfDispatcher(fields) {
+    const pilot = await this.addPilot({ canSelfDispatch: true, ...fields });
+    await this.verifyItems(pilot);
+    return pilot;
+  }
+
+  async verifyItems(member) {
+    for (const { id } of (await this.readRecord('memberProfiles', member.id)).currency.unverifiedItems) {
+      await this.callOperation(this.admin, 'verifyCurrencyItem', { itemId: id });
+    }
+  }
+
   async addAircraft(fields = {}) {
     const input = {
       registration: 'N172SP',

@@ -28,7 +28,13 @@ async function createBookings({ school, admin, pilot, instructor, aircraftId }) 
       ...school.getInterval('11:00', '12:00', 0),
     }),
   };
+  bookingIds.flying = await school.addBooking(admin, {
+    memberId: (await school.addPilot()).id,
+    aircraftId: (await school.addAircraft({ registration: 'N9021E' })).id,
+    ...school.getInterval('11:00', '12:00', 0),
+  });
   school.now = school.getInstant('11:00', 0);
+  await school.checkOut(bookingIds.flying);
   await school.checkOut(bookingIds.checkedOut);
   await school.callOperation(admin, 'cancelBooking', { bookingId: bookingIds.cancelled, reason: 'other' });
   return bookingIds;
@@ -72,6 +78,8 @@ export async function createOperationInputs(scenario) {
     recordEndorsement: { memberId: pilot.id, aircraftType: 'Cessna 172', date: '2027-03-01' },
     reportSquawk: { aircraftId, description: 'Landing light is out' },
     joinStandby: { aircraftId, ...freeTime },
+    saveKeyInstructions: { aircraftId, text: 'Key box 3' },
+    saveGuest: { fullName: 'Gil Ward', phone: '555-0100' },
   };
   const ids = {};
   for (const [operation, input] of Object.entries(setupInputs)) {
@@ -142,6 +150,13 @@ export async function createOperationInputs(scenario) {
     verifyCurrencyItem: { itemId: ids.itemId },
     revokeEndorsement: { endorsementId: ids.endorsementId },
     createMember: { fullName: 'Sam Adler', role: 'pilot', email: 'sam@example.com' },
+    setGuest: { memberId: ids.memberId, isGuest: false },
+    setHold: { memberId: pilot.id, reason: 'Unpaid invoice' },
+    setSelfDispatch: { members: [{ memberId: pilot.id, canSelfDispatch: true }] },
+    dismissHobbsGap: { aircraftId, gapId: bookingIds.departing },
+    listAircraftFlights: { aircraftId, maxCount: 5 },
+    correctOutReadings: { bookingId: bookingIds.flying, hobbsOut: 1200.4, tachOut: 980 },
+    recordFlight: { memberId: pilot.id, instructorId: instructor.id, ...school.getInterval('10:00', '11:00', -1) },
     setAccountNo: { memberId: pilot.id, billingAccountNo: '00123' },
     inviteMembers: { memberIds: [invitee.id] },
     revokeInvite: { memberId: invitee.id },

@@ -67,7 +67,12 @@ export function useAvailability({ firstDate, dayCount, pilotId, instructorId, cl
     function findViolation(draft, storedBooking, ruleContext) {
       return findBookingViolation(
         draft,
-        { recordLookup, busyIndex: getIntervalBusyIndex(draft), storedBooking },
+        {
+          recordLookup,
+          busyIndex: getIntervalBusyIndex(draft),
+          storedBooking,
+          pilotBookings: base.data?.pilotBookings ?? [],
+        },
         ruleContext,
       );
     }

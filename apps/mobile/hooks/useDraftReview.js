@@ -1,4 +1,4 @@
-import { checkBookingEligibility, getLocalDate, SUGGESTION_DAY_COUNT } from '@ramplight/domain';
+import { checkBookingEligibility, getLocalDate, listLimitUsages, SUGGESTION_DAY_COUNT } from '@ramplight/domain';
 import { useAvailability } from './useAvailability';
 import { useBookableAircraft } from './useBookableAircraft';
 import { useRuleContext, useSession } from './useSession';
@@ -16,7 +16,7 @@ function resolveAircraft(draft, sameTypeAircraft, findViolation) {
 }
 
 /**
- * Runs the server's checks on a draft with live data. Returns the `draft` to submit, its `violation` or null, and its
+ * Runs the server's checks on a draft with live data. Returns the `draft` to submit, its `violation` or null, its `limitUsages`, and its
  * `eligibility` once the pilot is known.
  */
 export function useDraftReview(chosenDraft, { movedBooking, isFrozen }) {
@@ -31,12 +31,18 @@ export function useDraftReview(chosenDraft, { movedBooking, isFrozen }) {
   });
   // While a request is unanswered, the conflict that appears may be the caller's own new booking.
   const findViolation = (draft) => (isFrozen ? null : availability.findViolation(draft, movedBooking, ruleContext));
-  const draft = resolveAircraft(chosenDraft, sameTypeAircraft, findViolation);
+  const isDiscoveryFlight = availability.pilot?.isGuest && !movedBooking && chosenDraft.purpose === undefined;
+  const draft = {
+    ...resolveAircraft(chosenDraft, sameTypeAircraft, findViolation),
+    ...(isDiscoveryFlight && { purpose: 'discovery_flight' }),
+  };
+  const limitFacts = { pilotBookings: availability.pilotBookings, storedBooking: movedBooking };
 
   return {
     draft,
     availability,
     violation: findViolation(draft),
+    limitUsages: isFrozen || !availability.pilot ? [] : listLimitUsages(draft, limitFacts, ruleContext),
     eligibility: availability.pilot && checkBookingEligibility(draft, availability.recordLookup),
   };
 }

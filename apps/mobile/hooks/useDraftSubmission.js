@@ -9,6 +9,8 @@ export const CONFLICT_CODES = ['slot_taken', 'pilot_busy', 'resource_unavailable
 const PARTICIPANT_REASONS = {
   not_eligible: 'Not eligible for this flight',
   invalid_instructor: 'Choose another instructor',
+  member_on_hold: 'Your account is on hold',
+  booking_limit: 'Booking limit reached',
 };
 
 function getDisabledReason({ draft, violation }, movedBooking) {
@@ -44,7 +46,8 @@ export function useDraftSubmission(chosenDraft, { movedBooking, onDraftChange, o
 
   function changeDraft(changes) {
     submission.clearError();
-    const nextDraft = { ...draft, ...changes };
+    // A purpose that was not chosen follows the pilot.
+    const nextDraft = { ...draft, purpose: chosenDraft.purpose, ...changes };
     onDraftChange({ draft: nextDraft, hadConflict: Boolean(availability.findDraftConflict(nextDraft)) });
   }
 

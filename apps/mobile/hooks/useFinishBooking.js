@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-const BOOKING_FLOW_ROUTES = ['ChooseTime', 'Rebook', 'ConfirmBooking', 'WeeklySeries', 'BookingDetail'];
+const BOOKING_FLOW_ROUTES = ['ChooseTime', 'Rebook', 'ConfirmBooking', 'WeeklySeries', 'SelfCheckOut', 'BookingDetail'];
 
 /** Returns the function that shows a saved booking in place of the screens that led to it, so Back leaves the flow. */
 export function useFinishBooking() {

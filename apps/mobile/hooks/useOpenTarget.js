@@ -1,7 +1,13 @@
-import { isStaff } from '@ramplight/domain';
+import { isMaintainer, isStaff } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useSession } from './useSession';
+
+/** Home, Schedule and Currency are tabs, except for staff. A mechanic has the Aircraft tab in place of Currency. */
+function getMainRoute(screen, member) {
+  const isTab = screen === 'Currency' ? !isMaintainer(member) : !isStaff(member);
+  return isTab ? ['Tabs', { screen }, { pop: true }] : [screen];
+}
 
 /** Returns [routeName, params] for a notification's target. A target that came through a link has only strings. */
 function getTargetRoute(target, member) {
@@ -23,11 +29,14 @@ function getTargetRoute(target, member) {
     }
     case 'deletionRequests':
       return ['DeletionRequests'];
-    default: {
-      const screen = target.type === 'currency' ? 'Currency' : 'Schedule';
-      // These two are tabs, except for staff.
-      return isStaff(member) ? [screen] : ['Tabs', { screen }, { pop: true }];
-    }
+    case 'aircraft':
+      return isMaintainer(member)
+        ? ['AircraftDetail', { aircraftId: target.aircraftId }]
+        : getMainRoute('Home', member);
+    case 'home':
+      return getMainRoute('Home', member);
+    default:
+      return getMainRoute(target.type === 'currency' ? 'Currency' : 'Schedule', member);
   }
 }
 

@@ -4,11 +4,11 @@ import { findReadingErrors } from '../lib/readingErrors';
 import { useSchemaForm } from './useSchemaForm';
 import { useSession } from './useSession';
 
-/** The form of a check-in or correction. `flight` is the booking with the values typed so far. */
+/** The form of a check-in, a correction or a recorded flight. `flight` is the booking with the values typed so far. */
 export function useReadingsForm(schema, booking, defaultValues) {
-  const aircraft = useSession().aircraftById.get(booking.aircraftId);
+  const { aircraftById } = useSession();
   const form = useSchemaForm(schema, { isLongFlightConfirmed: false, ...defaultValues }, (values) =>
-    findReadingErrors({ ...booking, ...values }, aircraft),
+    findReadingErrors({ ...booking, ...values }, aircraftById.get({ ...booking, ...values }.aircraftId)),
   );
   const flight = { ...booking, ...useWatch({ control: form.control }) };
   const disabledReason =

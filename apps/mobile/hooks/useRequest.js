@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useClient, useIsOffline } from './useServices';
 import { useStableValue } from './useStableValue';
 
-/** Sends a read-only request, and again when its input changes or the connection returns. Returns { data, error, retry }. */
+/** Sends a read-only request, and again when its input changes or the connection returns. Returns { data, error, retry }. A null request is skipped. */
 export function useRequest(sendRequest, input = {}) {
   const client = useClient();
   const isOffline = useIsOffline();
@@ -13,7 +13,7 @@ export function useRequest(sendRequest, input = {}) {
   const hasData = isCurrent && outcome.data !== undefined;
 
   useEffect(() => {
-    if (isOffline || hasData) {
+    if (!sendRequest || isOffline || hasData) {
       return undefined;
     }
     let isCancelled = false;

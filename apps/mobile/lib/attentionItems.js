@@ -5,7 +5,9 @@ import {
   findNotCurrentCheck,
   isExpiredRequest,
   isInService,
+  isLeftOpen,
   isOverdue,
+  SCHEDULED_STATUSES,
 } from '@ramplight/domain';
 import { groupBy } from 'es-toolkit';
 import { listInspectionForecasts } from './inspectionForecasts';
@@ -26,7 +28,8 @@ function listNotCurrentItems({ scheduled, recordLookup, now }) {
 function listAircraftItems(aircraft, { upcomingByAircraft, squawks, today, recordLookup }) {
   const bookings = upcomingByAircraft[aircraft.id] ?? [];
   const openSquawkCount = squawks.filter(
-    ({ aircraftId, state }) => aircraftId === aircraft.id && state === 'open',
+    ({ id, aircraftId, state }) =>
+      aircraftId === aircraft.id && state === 'open' && !aircraft.unsafeSquawkIds.includes(id),
   ).length;
   const inspections =
     aircraft.status === 'retired'
@@ -46,12 +49,38 @@ function listAircraftItems(aircraft, { upcomingByAircraft, squawks, today, recor
       aircraft,
       decrease,
     })),
+    ...aircraft.hobbsGaps.map((gap) => ({ key: `hobbsGap:${gap.id}`, kind: 'hobbsGap', aircraft, gap })),
     ...inspections
       .filter(({ status, forecastDate }) => status !== 'current' || forecastDate)
       .map((inspection) => ({ key: inspection.id, kind: 'inspection', aircraft, inspection })),
     aircraft.status !== 'retired' &&
       openSquawkCount > 0 && { key: `squawks:${aircraft.id}`, kind: 'squawks', aircraft, openSquawkCount },
   ];
+}
+
+function listUnsafeItems({ squawks, recordLookup }) {
+  return squawks
+    .map((squawk) => ({
+      key: `unsafe:${squawk.id}`,
+      kind: 'unsafe',
+      squawk,
+      aircraft: recordLookup.aircraftById.get(squawk.aircraftId),
+    }))
+    .filter(({ squawk, aircraft }) => aircraft?.unsafeSquawkIds.includes(squawk.id));
+}
+
+function listBlockedItems({ blockedBookings, recordLookup, now }) {
+  return blockedBookings
+    .map(({ block, bookings }) => ({
+      key: `blocked:${block.id}`,
+      kind: 'blocked',
+      block,
+      aircraft: recordLookup.aircraftById.get(block.aircraftId),
+      bookingIds: bookings
+        .filter(({ status, endAt }) => SCHEDULED_STATUSES.includes(status) && endAt > now)
+        .map(({ id }) => id),
+    }))
+    .filter(({ bookingIds }) => bookingIds.length > 0);
 }
 
 /** Returns the first booking that an overdue flight is keeping from its aircraft. */
@@ -76,6 +105,9 @@ export function groupUpcomingByAircraft(freeBusyDays, now) {
 /** Returns what staff need to act on, most urgent kind first. */
 export function listAttentionItems(sources) {
   const { checkedOut, deliveries, fleet, unverifiedCount, now } = sources;
+  const leftOpen = sources.scheduled.filter((booking) =>
+    isLeftOpen(booking, { organization: sources.recordLookup.organization, now }),
+  );
   const requested = sources.requested.filter((booking) => !isExpiredRequest(booking, now));
   return [
     ...checkedOut
@@ -86,7 +118,10 @@ export function listAttentionItems(sources) {
         booking,
         waitingBooking: findWaitingBooking(booking, sources),
       })),
+    ...listUnsafeItems(sources),
     ...listNotCurrentItems(sources),
+    ...listBlockedItems(sources),
+    leftOpen.length > 0 && { key: 'leftOpen', kind: 'leftOpen', bookings: leftOpen },
     ...deliveries.map((delivery) => ({ key: `billing:${delivery.id}`, kind: 'billing', delivery })),
     requested.length > 0 && { key: 'requests', kind: 'requests', requested },
     unverifiedCount > 0 && { key: 'unverified', kind: 'unverified', unverifiedCount },

@@ -1,4 +1,4 @@
-import { formatDecimal, listDecreasedMeters, listMeterFields } from '@ramplight/domain';
+import { formatDecimal, listDecreasedMeters, listMeterDecreases, listMeterFields } from '@ramplight/domain';
 
 /** Returns a form error for each of `fields` that is empty. */
 export function findMissingReadings(values, fields) {
@@ -20,4 +20,10 @@ export function findReadingErrors(flight, aircraft) {
     ...Object.fromEntries(decreasedMeters),
     ...findMissingReadings(flight, listMeterFields(aircraft, 'Out', 'In')),
   };
+}
+
+/** Returns why a form's out readings cannot be saved yet, or null. */
+export function findUnconfirmedReason({ hobbsOut, tachOut, isLowReadingConfirmed }, aircraft) {
+  const hasLowReading = aircraft && listMeterDecreases(aircraft, { hobbs: hobbsOut, tach: tachOut }).length > 0;
+  return hasLowReading && !isLowReadingConfirmed ? 'Confirm the readings first' : null;
 }

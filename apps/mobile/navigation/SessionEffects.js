@@ -5,6 +5,7 @@ import { useOfflinePrefetch } from '../hooks/useOfflinePrefetch';
 import { useOpenTarget } from '../hooks/useOpenTarget';
 import { useSessionStore, useStatusStore } from '../hooks/useServices';
 import { useSession } from '../hooks/useSession';
+import { useStoredFlightKeys } from '../hooks/useStoredFlightKeys';
 
 /** The background work of a session. It is a component so that its updates do not render the tabs. */
 export function SessionEffects() {
@@ -15,6 +16,7 @@ export function SessionEffects() {
   const openTarget = useOpenTarget();
 
   useOfflinePrefetch();
+  useStoredFlightKeys();
   useLocalReminders();
   useLateReceipts();
   useEffect(() => {

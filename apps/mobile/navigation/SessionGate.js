@@ -64,7 +64,7 @@ export function SessionGate({ membership, memberships, onRefused }) {
   return (
     <SessionContext value={session}>
       {/* The key resets navigation, so a member whose role changes lands on the first screen of the new role. */}
-      <NavigationRoot key={session.member.role}>
+      <NavigationRoot key={`${session.member.role}:${session.member.canMaintain}`}>
         <MemberNavigator />
       </NavigationRoot>
     </SessionContext>

@@ -1,4 +1,4 @@
-import { isAdmin, isInstructorOrStaff, isStaff } from '@ramplight/domain';
+import { isAdmin, isInstructor, isInstructorOrStaff, isMaintainer, isStaff } from '@ramplight/domain';
 import { AircraftDetailScreen } from '../screens/aircraft/AircraftDetailScreen';
 import { AircraftHistoryScreen } from '../screens/aircraft/AircraftHistoryScreen';
 import { AircraftListScreen } from '../screens/aircraft/AircraftListScreen';
@@ -24,8 +24,11 @@ import { StudentsScreen } from '../screens/currency/StudentsScreen';
 import { UnverifiedItemsScreen } from '../screens/currency/UnverifiedItemsScreen';
 import { DispatchScreen } from '../screens/dispatch/DispatchScreen';
 import { FlightListScreen } from '../screens/dispatch/FlightListScreen';
+import { LeftOpenScreen } from '../screens/dispatch/LeftOpenScreen';
+import { RecordFlightScreen } from '../screens/dispatch/RecordFlightScreen';
 import { ReplaceResourceScreen } from '../screens/dispatch/ReplaceResourceScreen';
 import { RequestsScreen } from '../screens/dispatch/RequestsScreen';
+import { SelfCheckOutScreen } from '../screens/dispatch/SelfCheckOutScreen';
 import { WeatherClosureScreen } from '../screens/dispatch/WeatherClosureScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { NotificationsScreen } from '../screens/home/NotificationsScreen';
@@ -36,6 +39,7 @@ import { EditMemberScreen } from '../screens/members/EditMemberScreen';
 import { InviteMembersScreen } from '../screens/members/InviteMembersScreen';
 import { MemberDetailScreen } from '../screens/members/MemberDetailScreen';
 import { MemberListScreen } from '../screens/members/MemberListScreen';
+import { SelfDispatchersScreen } from '../screens/members/SelfDispatchersScreen';
 import { ReportsScreen } from '../screens/reports/ReportsScreen';
 import { BillingLinkScreen } from '../screens/settings/BillingLinkScreen';
 import { EditRulesScreen } from '../screens/settings/EditRulesScreen';
@@ -64,18 +68,24 @@ export const LINK_ROUTES = {
 const BOOK_TAB = { name: 'Book', icon: 'airplane-plus', component: BookFlightScreen };
 const MORE_TAB = { name: 'More', icon: 'dots-horizontal', component: MoreScreen };
 
+const HOME_TAB = { name: 'Home', icon: 'home-variant', component: HomeScreen };
+const SCHEDULE_TAB = { name: 'Schedule', icon: 'calendar-month-outline', component: MyScheduleScreen };
+const AIRCRAFT_TAB = { name: 'Aircraft', icon: 'airplane', component: AircraftListScreen };
+
 const PILOT_TABS = [
-  { name: 'Home', icon: 'home-variant', component: HomeScreen },
+  HOME_TAB,
   BOOK_TAB,
-  { name: 'Schedule', icon: 'calendar-month-outline', component: MyScheduleScreen },
+  SCHEDULE_TAB,
   { name: 'Currency', icon: 'shield-check', component: CurrencyScreen },
   MORE_TAB,
 ];
 
+const MECHANIC_TABS = [HOME_TAB, BOOK_TAB, SCHEDULE_TAB, AIRCRAFT_TAB, MORE_TAB];
+
 const STAFF_TABS = [
   { name: 'Dispatch', icon: 'chart-gantt', component: DispatchScreen },
   BOOK_TAB,
-  { name: 'Aircraft', icon: 'airplane', component: AircraftListScreen },
+  AIRCRAFT_TAB,
   { name: 'People', icon: 'account-group', component: MemberListScreen },
   MORE_TAB,
 ];
@@ -89,6 +99,7 @@ const MEMBER_ROUTES = {
   },
   WeeklySeries: { component: WeeklySeriesScreen, params: { draft: 'BookingDraft' } },
   BookingDetail: { component: BookingDetailScreen, params: { bookingId: 'string' } },
+  SelfCheckOut: { component: SelfCheckOutScreen, params: { booking: 'Booking' } },
   Landings: {
     component: LandingsScreen,
     params: { memberId: 'string', status: '{ kind: string, label: string, landingClass: object }' },
@@ -104,6 +115,9 @@ const INSTRUCTOR_AND_STAFF_ROUTES = {
   Students: { component: StudentsScreen },
   UnverifiedItems: { component: UnverifiedItemsScreen },
   MemberCurrency: { component: CurrencyScreen, params: { memberId: 'string' } },
+};
+
+const AVAILABILITY_ROUTES = {
   Availability: { component: AvailabilityScreen, params: { memberId: 'string=', aircraftId: 'string=' } },
   EditUnavailability: {
     component: EditUnavailabilityScreen,
@@ -111,15 +125,23 @@ const INSTRUCTOR_AND_STAFF_ROUTES = {
   },
 };
 
-const STAFF_ROUTES = {
-  Home: { component: HomeScreen },
-  Schedule: { component: MyScheduleScreen },
+const MAINTAINER_ROUTES = {
   Currency: { component: CurrencyScreen },
   AircraftDetail: { component: AircraftDetailScreen, params: { aircraftId: 'string' } },
   AircraftHistory: { component: AircraftHistoryScreen, params: { aircraftId: 'string' } },
+};
+
+const STAFF_ROUTES = {
+  Home: { component: HomeScreen },
+  Schedule: { component: MyScheduleScreen },
   MemberDetail: { component: MemberDetailScreen, params: { memberId: 'string' } },
   Requests: { component: RequestsScreen },
   FlightList: { component: FlightListScreen, params: { kind: "'out'|'scheduled'", date: 'string=' } },
+  LeftOpen: { component: LeftOpenScreen },
+  RecordFlight: {
+    component: RecordFlightScreen,
+    params: { booking: 'Booking=', aircraftId: 'string=', gap: 'HobbsGap=' },
+  },
   ReplaceResource: {
     component: ReplaceResourceScreen,
     params: { aircraftId: 'string=', instructorId: 'string=', bookingIds: 'string[]=' },
@@ -133,6 +155,7 @@ const ADMIN_ROUTES = {
   FleetClasses: { component: FleetClassesScreen },
   EditMember: { component: EditMemberScreen, params: { member: 'Member=' } },
   InviteMembers: { component: InviteMembersScreen, params: { memberIds: 'string[]=' } },
+  SelfDispatchers: { component: SelfDispatchersScreen },
   DeletionRequests: { component: DeletionRequestsScreen },
   CurrencyDefinitions: { component: CurrencyDefinitionsScreen },
   EditRules: { component: EditRulesScreen },
@@ -144,7 +167,10 @@ const ADMIN_ROUTES = {
 };
 
 export function listTabs(member) {
-  return isStaff(member) ? STAFF_TABS : PILOT_TABS;
+  if (isStaff(member)) {
+    return STAFF_TABS;
+  }
+  return member.canMaintain ? MECHANIC_TABS : PILOT_TABS;
 }
 
 /** Returns the routes that `member` can open above the route `Tabs`. */
@@ -152,6 +178,8 @@ export function getStackRoutes(member) {
   return {
     ...MEMBER_ROUTES,
     ...(isInstructorOrStaff(member) && INSTRUCTOR_AND_STAFF_ROUTES),
+    ...((isInstructor(member) || isMaintainer(member)) && AVAILABILITY_ROUTES),
+    ...(isMaintainer(member) && MAINTAINER_ROUTES),
     ...(isStaff(member) && STAFF_ROUTES),
     ...(isAdmin(member) && ADMIN_ROUTES),
   };

@@ -1,4 +1,5 @@
 export * from './aircraft/classes.js';
+export * from './aircraft/hobbsGaps.js';
 export * from './aircraft/identity.js';
 export * from './aircraft/inspectionForecast.js';
 export * from './aircraft/inspections.js';
@@ -20,6 +21,7 @@ export * from './booking/eligibility.js';
 export * from './booking/purpose.js';
 export * from './booking/recordLookup.js';
 export * from './booking/series.js';
+export * from './booking/soloLimits.js';
 export * from './booking/timeLimits.js';
 export * from './booking/usualBooking.js';
 export * from './booking/violations.js';

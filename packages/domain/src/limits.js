@@ -18,6 +18,7 @@ export const LIMITS = {
   bulkBookingCount: 5000,
   unsentFlightsPerRequest: 200,
   fleetSize: 500,
+  permissionsPerRequest: 1000,
   recentExperienceRuleCount: 100,
   seriesWeekCount: 53,
 };

@@ -7,6 +7,7 @@ import {
 } from '@ramplight/domain';
 import { createRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';
+import { assertFleetTypes } from './assertFleetTypes.js';
 import { assertUniqueRegistration } from './assertUniqueRegistration.js';
 
 export const inputSchema = aircraftFormSchema;
@@ -23,6 +24,7 @@ export function createAircraft(context, input) {
   };
   return commitRequest(context, async (transactionContext) => {
     await assertUniqueRegistration(transactionContext, aircraft);
+    await assertFleetTypes(transactionContext, [aircraft]);
     createRecord(transactionContext, 'aircraft', aircraft);
     return { aircraftId: aircraft.id };
   });

@@ -1,13 +1,20 @@
 import { aircraftIdSchema, STAFF_ROLES } from '@ramplight/domain';
+import { readRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';
-import { writeReturnToService } from './writeReturnToService.js';
+import { applyReturnToService } from './applyReturnToService.js';
+import { writeAircraftChange } from './writeAircraftChange.js';
 
 export const inputSchema = aircraftIdSchema;
 export const allowedRoles = STAFF_ROLES;
+export const allowsMaintainers = true;
 
 export function returnToService(context, { aircraftId }) {
   return commitRequest(context, async (transactionContext) => {
-    await writeReturnToService(transactionContext, aircraftId);
+    const aircraft = await readRecord(transactionContext, 'aircraft', aircraftId);
+    await writeAircraftChange(transactionContext, {
+      before: aircraft,
+      after: await applyReturnToService(transactionContext, aircraft),
+    });
     return { aircraftId };
   });
 }

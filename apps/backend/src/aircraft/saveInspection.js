@@ -19,6 +19,7 @@ import { writeAircraftChange } from './writeAircraftChange.js';
 
 export const inputSchema = saveInspectionSchema;
 export const allowedRoles = STAFF_ROLES;
+export const allowsMaintainers = true;
 
 /** A new 100-hour sign-off carries the old due time forward, so that hours flown past it shorten the next interval. */
 function getPreviousDueHours(existingStatus, { kind, isNewSignOff, lastInspectionHours, dueHours, interval }) {

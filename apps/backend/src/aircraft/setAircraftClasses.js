@@ -1,6 +1,7 @@
 import { ADMIN_ROLES, getLandingClass, setAircraftClassesSchema } from '@ramplight/domain';
 import { findRecordsById, updateRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';
+import { assertFleetTypes } from './assertFleetTypes.js';
 
 export const inputSchema = setAircraftClassesSchema;
 export const allowedRoles = ADMIN_ROLES;
@@ -14,6 +15,10 @@ export function setAircraftClasses(context, { aircraft: choices }) {
       choices.map(({ aircraftId }) => aircraftId),
     );
     const newChoices = choices.filter(({ aircraftId }) => aircraftById.get(aircraftId)?.aircraftClass === null);
+    await assertFleetTypes(
+      transactionContext,
+      newChoices.map((choice) => ({ ...aircraftById.get(choice.aircraftId), ...getLandingClass(choice) })),
+    );
     newChoices.forEach((choice) =>
       updateRecord(transactionContext, 'aircraft', { id: choice.aircraftId, ...getLandingClass(choice) }),
     );

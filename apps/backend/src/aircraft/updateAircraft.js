@@ -22,6 +22,7 @@ import {
 import { commitWithCancellations } from '../bookings/bulkCancellation.js';
 import { getCollection, queryRecords, readRecord, updateRecord } from '../firestore/records.js';
 import { assertNoGroundingSquawk } from '../squawks/assertNoGroundingSquawk.js';
+import { assertFleetTypes } from './assertFleetTypes.js';
 import { assertUniqueRegistration } from './assertUniqueRegistration.js';
 import { readTypeReferences, writeTypeRename } from './renameAircraftType.js';
 import { writeAircraftChange } from './writeAircraftChange.js';
@@ -76,10 +77,14 @@ export function updateAircraft(context, input) {
       ...values,
       ...buildMeterFields(before, values, input),
       ...getLandingClass(values),
+      classCorrectedAt: input.isClassCorrection ? context.now : before.classCorrectedAt,
       registrationKey: getRegistrationKey(values.registration),
     };
     await assertUniqueRegistration(transactionContext, after);
     assertClassCanChange(before, after);
+    if (after.type !== before.type || after.aircraftClass !== before.aircraftClass) {
+      await assertFleetTypes(transactionContext, [after]);
+    }
     const typeRename = await readTypeRename(transactionContext, { before, after }, input);
     const hasStatusChanged = after.status !== before.status;
     if (hasStatusChanged && after.status === 'available') {

@@ -1,8 +1,9 @@
-import { DomainError, isStaff } from '@ramplight/domain';
+import { DomainError, isMaintainer, isStaff } from '@ramplight/domain';
 
-/** Staff manage every unavailability, and an instructor their own. */
-export function assertCanManageUnavailability(member, { memberId }) {
-  if (!isStaff(member) && memberId !== member.id) {
+/** Staff manage every unavailability, an instructor their own, and a maintainer those of aircraft. */
+export function assertCanManageUnavailability(member, { memberId, aircraftId }) {
+  const isAllowed = aircraftId ? isMaintainer(member) : isStaff(member) || memberId === member.id;
+  if (!isAllowed) {
     throw new DomainError('forbidden', 'Caller cannot manage the unavailability', { memberId, role: member.role });
   }
 }

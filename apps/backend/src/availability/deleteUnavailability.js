@@ -5,6 +5,7 @@ import { assertCanManageUnavailability } from './assertCanManageUnavailability.j
 
 export const inputSchema = unavailabilityIdSchema;
 export const allowedRoles = INSTRUCTOR_AND_STAFF_ROLES;
+export const allowsMaintainers = true;
 
 export function deleteUnavailability(context, { unavailabilityId }) {
   return commitRequest(context, async (transactionContext) => {

@@ -5,9 +5,12 @@ import {
   getUnavailabilityFormValues,
   INSTRUCTOR_AND_STAFF_ROLES,
   isBlockedBy,
+  isStaff,
   mergeEdit,
   saveUnavailabilitySchema,
 } from '@ramplight/domain';
+import { pick } from 'es-toolkit';
+import { notifyStaffOfMaintenance } from '../aircraft/writeAircraftChange.js';
 import {
   assertBookingsReviewed,
   queueOperatorCancellation,
@@ -19,6 +22,7 @@ import { assertCanManageUnavailability } from './assertCanManageUnavailability.j
 
 export const inputSchema = saveUnavailabilitySchema;
 export const allowedRoles = INSTRUCTOR_AND_STAFF_ROLES;
+export const allowsMaintainers = true;
 
 /** Returns an instant after which no occurrence remains. Queries use it to skip finished unavailabilities. */
 function getLastEndAt({ startAt, endAt, recurrence }, timeZone) {
@@ -55,15 +59,35 @@ function buildUnavailability({ organization, requestId }, input, existingUnavail
   };
 }
 
-/** Adds or edits an unavailability. It is saved over bookings only by cancelling them, so never over a flight that is out. */
+/** It is saved over bookings only by cancelling them, so never over a flight that is out. */
+function cancelConflicts(
+  transactionContext,
+  conflicts,
+  { aircraftId, affectedBookings: { bookingIds, shouldCancel } },
+) {
+  const canCancelAll = shouldCancel && conflicts.every(({ status }) => status !== 'checked_out');
+  assertBookingsReviewed(conflicts, canCancelAll ? bookingIds : []);
+  queueOperatorCancellation(transactionContext, conflicts, { reason: aircraftId ? 'maintenance' : 'schedule_change' });
+}
+
+/** A maintainer sees only the times of the bookings, and leaves them to staff. */
+async function referConflicts(transactionContext, conflicts, { aircraft, bookingIds }) {
+  assertBookingsReviewed(
+    conflicts.map((booking) => pick(booking, ['id', 'startAt', 'endAt'])),
+    bookingIds,
+  );
+  await notifyStaffOfMaintenance(transactionContext, aircraft, conflicts);
+}
+
+/** Adds or edits an unavailability. */
 export function saveUnavailability(context, input) {
   assertCanManageUnavailability(context.member, input);
   return commitWithCancellations(context, async (transactionContext) => {
-    const [existingUnavailability, upcomingBookings] = await Promise.all([
+    const [aircraft, existingUnavailability, upcomingBookings] = await Promise.all([
+      readRecord(transactionContext, 'aircraft', input.aircraftId),
       readRecord(transactionContext, 'unavailabilities', input.unavailabilityId),
       readUpcomingBookings(transactionContext, input),
       readRecord(transactionContext, 'instructors', input.memberId),
-      readRecord(transactionContext, 'aircraft', input.aircraftId),
     ]);
     if (existingUnavailability) {
       assertCanManageUnavailability(transactionContext.member, existingUnavailability);
@@ -77,14 +101,14 @@ export function saveUnavailability(context, input) {
     const conflicts = upcomingBookings.filter((booking) =>
       isBlockedBy(booking, unavailability, transactionContext.organization.timezone),
     );
-    const { bookingIds, shouldCancel } = input.affectedBookings;
-    const canCancelAll = shouldCancel && conflicts.every(({ status }) => status !== 'checked_out');
-    assertBookingsReviewed(conflicts, canCancelAll ? bookingIds : []);
-
-    queueOperatorCancellation(transactionContext, conflicts, {
-      reason: input.aircraftId ? 'maintenance' : 'schedule_change',
-    });
-    saveRecord(transactionContext, 'unavailabilities', unavailability, existingUnavailability);
+    const isReferred = Boolean(aircraft) && !isStaff(context.member);
+    if (isReferred) {
+      await referConflicts(transactionContext, conflicts, { aircraft, bookingIds: input.affectedBookings.bookingIds });
+    } else {
+      cancelConflicts(transactionContext, conflicts, input);
+    }
+    const hasKeptBookings = isReferred && conflicts.length > 0;
+    saveRecord(transactionContext, 'unavailabilities', { ...unavailability, hasKeptBookings }, existingUnavailability);
     return { unavailabilityId: unavailability.id };
   });
 }

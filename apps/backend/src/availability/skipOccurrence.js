@@ -6,6 +6,7 @@ import { assertCanManageUnavailability } from './assertCanManageUnavailability.j
 
 export const inputSchema = skipOccurrenceSchema;
 export const allowedRoles = INSTRUCTOR_AND_STAFF_ROLES;
+export const allowsMaintainers = true;
 
 /** Frees the occurrence of a weekly unavailability that starts on the local `date`. */
 export function skipOccurrence(context, { unavailabilityId, date }) {

@@ -6,7 +6,7 @@ import {
   DomainError,
   getLocalDate,
 } from '@ramplight/domain';
-import { readRecord } from '../firestore/records.js';
+import { findRecord, readRecord } from '../firestore/records.js';
 
 /** Returns a queued delivery under a new idempotency key. Each change of `taskId` enqueues one task. */
 export function buildDelivery({ organization, now }, booking, charge) {
@@ -31,7 +31,12 @@ export async function readCurrentCharge(context, booking) {
     readRecord(context, 'members', booking.memberId),
     readRecord(context, 'aircraft', booking.aircraftId),
   ]);
-  return buildFlightCharge(member, aircraft);
+  return readCharge(context, member, aircraft);
+}
+
+export async function readCharge(context, member, aircraft) {
+  const link = member.isGuest ? await findRecord(context, 'private', 'billing') : null;
+  return buildFlightCharge(member, aircraft, link?.guestAccountNo);
 }
 
 /** Returns { booking, delivery }, and fails unless the delivery has no attempt left. */

@@ -7,5 +7,10 @@ export const allowedRoles = ADMIN_ROLES;
 /** Returns the billing link without its token. */
 export async function getBillingLink(context) {
   const link = await findRecord(context, 'private', 'billing');
-  return { isEnabled: context.organization.billingLinkEnabled, url: link?.url ?? null, hasToken: Boolean(link?.token) };
+  return {
+    isEnabled: context.organization.billingLinkEnabled,
+    url: link?.url ?? null,
+    hasToken: Boolean(link?.token),
+    guestAccountNo: link?.guestAccountNo ?? null,
+  };
 }

@@ -1,4 +1,5 @@
-import { ADMIN_ROLES, DomainError, mergeEdit, saveBillingLinkSchema } from '@ramplight/domain';
+import { ADMIN_ROLES, BILLING_LINK_DEFAULTS, DomainError, mergeEdit, saveBillingLinkSchema } from '@ramplight/domain';
+import { omit } from 'es-toolkit';
 import { findRecord, getOrganizationRef, readOrganization, setRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';
 
@@ -17,20 +18,18 @@ export function saveBillingLink(context, input) {
       readOrganization(transactionContext),
       findRecord(transactionContext, 'private', 'billing'),
     ]);
-    const values = mergeEdit(
-      input,
-      { isEnabled: organization.billingLinkEnabled, url: storedLink?.url ?? null },
-      inputSchema,
-    );
-    const { isEnabled, url } = values;
+    const storedValues = { ...BILLING_LINK_DEFAULTS, ...storedLink, isEnabled: organization.billingLinkEnabled };
+    const values = mergeEdit(input, omit(storedValues, ['token']), inputSchema);
+    const { isEnabled, url, guestAccountNo = storedValues.guestAccountNo } = values;
     // A token is typed for the address that the form shows, so it must not go to one that someone else saved.
     if (values.token && url !== input.url) {
       throw new DomainError('record_changed', 'url changed while the form was open', { storedValues: { url } });
     }
     const token = values.token ?? getRetainedToken(storedLink, values);
-    setRecord(transactionContext, 'private', { id: 'billing', url, token });
+    setRecord(transactionContext, 'private', { id: 'billing', url, token, guestAccountNo });
     transactionContext.transaction.update(getOrganizationRef(context), {
       billingLinkEnabled: isEnabled,
+      hasGuestAccount: guestAccountNo !== null,
       isBillingReviewed: true,
     });
     return { isEnabled, url, hasToken: token !== null };

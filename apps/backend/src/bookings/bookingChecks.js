@@ -3,13 +3,16 @@ import {
   buildBusyIndex,
   buildRecordLookup,
   findBookingViolation,
+  hasSoloLimits,
   indexBusyIntervals,
   isBookableInstructor,
+  isStaff,
   listBlockingResourceIds,
   mergeBusyIndexes,
 } from '@ramplight/domain';
 import { compact } from 'es-toolkit';
 import { getCollection, omitTransaction, queryRecords, readRecord } from '../firestore/records.js';
+import { readUpcomingBookings } from './affectedBookings.js';
 import { readTakenSlots } from './slots.js';
 
 /** Reads the pilot, aircraft and instructor of a draft. Returns them together with their `recordLookup`. */
@@ -47,9 +50,16 @@ function omitFlownTime(draft, storedBooking) {
   return storedBooking?.status === 'checked_out' ? { ...draft, startAt: storedBooking.endAt } : draft;
 }
 
+/** The query is part of the transaction, so two simultaneous requests cannot both take a member's last booking. */
+function readLimitedBookings(context, { memberId, instructorId }) {
+  const isLimited = hasSoloLimits(context.organization) && !instructorId && !isStaff(context.member);
+  return isLimited ? readUpcomingBookings(context, { memberId }) : [];
+}
+
 /** Reads the facts that findBookingViolation needs for `drafts`, which differ only in their times and are in order. */
 export async function readBookingFacts(context, drafts, storedBooking = null) {
-  const [records, unavailabilities, takenSlots] = await Promise.all([
+  const [pilotBookings, records, unavailabilities, takenSlots] = await Promise.all([
+    readLimitedBookings(context, drafts[0]),
     readBookingRecords(context, drafts[0]),
     readUnavailabilities(context, drafts[0]),
     readTakenSlots(
@@ -63,7 +73,7 @@ export async function readBookingFacts(context, drafts, storedBooking = null) {
     indexBusyIntervals(takenSlots),
     buildBusyIndex({ unavailabilities, range, timeZone: context.organization.timezone }),
   ]);
-  return { ...records, busyIndex, storedBooking };
+  return { ...records, busyIndex, storedBooking, pilotBookings };
 }
 
 /** Fails when `draft` breaks a booking rule, and otherwise returns the facts that it read. */

@@ -1,32 +1,34 @@
+import { getCompletedFlightsQuery } from '../aircraft/aircraftFlights.js';
 import { iteratePages } from '../firestore/iteratePages.js';
-import { getCollection, loadOrganizationContext, runTransaction, updateRecord } from '../firestore/records.js';
+import { loadOrganizationContext, runTransaction, updateRecord } from '../firestore/records.js';
 import { refreshCurrencySummary } from './currencyRecords.js';
 import { readLandingEntries } from './flightLandings.js';
 
-async function writeLandingClasses(transactionContext, flights, aircraftClass) {
+async function writeLandingClasses(transactionContext, flights, { before, after }) {
   const entries = await readLandingEntries(transactionContext, flights);
-  for (const { id } of entries.filter((entry) => entry.aircraftClass === null)) {
-    updateRecord(transactionContext, 'currencyItems', { id, aircraftClass });
+  for (const { id, hasTailwheel } of entries.filter((entry) => entry.aircraftClass === before.aircraftClass)) {
+    updateRecord(transactionContext, 'currencyItems', {
+      id,
+      aircraftClass: after.aircraftClass,
+      hasTailwheel: hasTailwheel && after.hasTailwheel,
+    });
   }
 }
 
 /**
- * When an aircraft gets its first class, gives that class to the landings flown in it until then. They do not count as
- * tailwheel landings, because nobody asked whether they were to a full stop. Safe to repeat.
+ * When an aircraft gets its first class, or an admin corrects it, gives that class to its earlier landings. None
+ * becomes a tailwheel landing, because nobody asked whether it was to a full stop. Safe to repeat.
  */
 export async function classifyLandings(services, { orgId, before, after }) {
-  if (before.aircraftClass !== null || after.aircraftClass === null) {
+  const isFirstClass = before.aircraftClass === null && after.aircraftClass !== null;
+  if (!isFirstClass && before.classCorrectedAt === after.classCorrectedAt) {
     return;
   }
   const context = await loadOrganizationContext(services, orgId);
-  const query = getCollection(context, 'bookings')
-    .where('aircraftId', '==', after.id)
-    .where('status', '==', 'completed')
-    .orderBy('endAt', 'desc');
   const memberIds = new Set();
-  for await (const flights of iteratePages(query)) {
+  for await (const flights of iteratePages(getCompletedFlightsQuery(context, after.id))) {
     await runTransaction(context, (transactionContext) =>
-      writeLandingClasses(transactionContext, flights, after.aircraftClass),
+      writeLandingClasses(transactionContext, flights, { before, after }),
     );
     flights.forEach(({ memberId }) => memberIds.add(memberId));
   }

@@ -1,17 +1,17 @@
 import {
   addFlownType,
   buildCurrencyItemFields,
-  getFlightDate,
   getInstant,
   getLandingClass,
+  getLocalDate,
   LANDING_KINDS,
 } from '@ramplight/domain';
 import { compact, isEqual, partition } from 'es-toolkit';
 import { findRecords, updateRecord } from '../firestore/records.js';
 
-/** A flight that is checked in the next morning still counts for the day on which it was flown. */
-export function getFlownDate({ completedAt, endAt }, timeZone) {
-  return getFlightDate({ endAt: Math.min(completedAt, endAt) }, timeZone);
+/** A flight counts for the day on which it began, so that a trip or a late check-in never prolongs currency. */
+export function getFlownDate({ startAt }, timeZone) {
+  return getLocalDate(startAt, timeZone);
 }
 
 /** Until it is migrated, a flight of format 1 has entries under its own id. */

@@ -10,7 +10,14 @@ import { erasePersonalData } from './erasePersonalData.js';
 export const inputSchema = memberIdSchema;
 export const allowedRoles = ADMIN_ROLES;
 
-const ANONYMIZED_FIELDS = { fullName: DELETED_MEMBER_NAME, email: null, phone: null, userId: null, isDeleted: true };
+const ANONYMIZED_FIELDS = {
+  fullName: DELETED_MEMBER_NAME,
+  email: null,
+  phone: null,
+  userId: null,
+  hold: null,
+  isDeleted: true,
+};
 
 /** Deactivates first, so that the member can add nothing while their data is being erased. */
 async function deactivateMember(transactionContext, memberId) {

@@ -62,6 +62,7 @@ export async function erasePersonalData(context, member) {
   for (const collectionPath of OWNED_COLLECTIONS) {
     await deleteMatches(getCollection(context, collectionPath).where('memberId', '==', member.id));
   }
+  await deleteMatches(getCollection(context, 'notifications').where('subjectId', '==', member.id));
   await getCollection(context, 'preferences').doc(member.id).delete();
   await deleteMatches(
     context.firestore

@@ -1,26 +1,23 @@
 import {
-  assertDecreasesConfirmed,
   assertEligible,
   assertNoViolation,
-  assertReadingsPresent,
-  checkBookingEligibility,
+  checkDeparture,
   checkOutSchema,
   DomainError,
   findAircraftDispatchError,
   findDepartureConflict,
   findInstructorViolation,
-  getDepartingFlight,
   getEarlyInterval,
   getLocalDate,
   getStartAfterCheckOut,
   HOUR_MS,
-  INSTRUCTOR_AND_STAFF_ROLES,
   isHoldingSlots,
   isOverridable,
+  isSelfDispatcher,
   isStaff,
   LIMITS,
-  listMeterDecreases,
   listMeterFields,
+  ROLES,
   SLOT_MS,
 } from '@ramplight/domain';
 import { pick } from 'es-toolkit';
@@ -28,10 +25,11 @@ import { readBookingRecords, readUnavailabilities } from '../bookings/bookingChe
 import { runBookingAction } from '../bookings/runBookingAction.js';
 import { readTakenSlots } from '../bookings/slots.js';
 import { writeBookingChange } from '../bookings/writeBookingChange.js';
-import { findRecordsById, updateRecord } from '../firestore/records.js';
+import { findRecordsById, getCollection, queryRecords, updateRecord } from '../firestore/records.js';
+import { buildOutReadingFields } from './outReadings.js';
 
 export const inputSchema = checkOutSchema;
-export const allowedRoles = INSTRUCTOR_AND_STAFF_ROLES;
+export const allowedRoles = ROLES;
 
 /** Returns the bookings that hold the aircraft or a participant between now and the booked start. */
 async function readEarlierBookings(transactionContext, booking) {
@@ -62,21 +60,30 @@ async function assertNotUnavailable(transactionContext, booking, { aircraftById 
   }
 }
 
+async function assertSquawksRead(transactionContext, { aircraftId }, { readSquawkIds }) {
+  const query = getCollection(transactionContext, 'squawks')
+    .where('aircraftId', '==', aircraftId)
+    .where('state', 'in', ['open', 'deferred']);
+  const squawks = await queryRecords(transactionContext, query);
+  if (squawks.some(({ id }) => !readSquawkIds.includes(id))) {
+    throw new DomainError('squawks_unread', 'readSquawkIds lacks an unresolved squawk', { aircraftId });
+  }
+}
+
 /** Returns the fields that change on the aircraft, or fails when it cannot leave at the readings of `input`. */
-function buildAircraftCheckOut({ now, organization }, { booking, aircraft }, input) {
-  const { hobbsOut, tachOut } = input;
-  assertReadingsPresent(pick(input, listMeterFields(aircraft, 'Out')));
-  const dispatchError = findAircraftDispatchError(aircraft, getLocalDate(now, organization.timezone), tachOut);
+function buildAircraftCheckOut(context, { booking, aircraft }, input) {
+  const dispatchError = findAircraftDispatchError(
+    aircraft,
+    getLocalDate(context.now, context.organization.timezone),
+    input.tachOut,
+  );
   if (dispatchError) {
     throw dispatchError;
   }
-  const decreases = listMeterDecreases(aircraft, { hobbs: hobbsOut, tach: tachOut }, booking.id);
-  assertDecreasesConfirmed(decreases, input);
   return {
-    id: aircraft.id,
+    ...buildOutReadingFields(context, { booking, aircraft }, input),
     openBookingId: booking.id,
     openFlightDueAt: booking.endAt,
-    meterDecreases: [...aircraft.meterDecreases, ...decreases],
   };
 }
 
@@ -85,7 +92,8 @@ export function checkOutBooking(context, input) {
   return runBookingAction(context, 'checkOut', input, async (transactionContext, booking) => {
     const { aircraft, recordLookup } = await readBookingRecords(transactionContext, booking);
     assertNoViolation(findInstructorViolation(booking, recordLookup));
-    const eligibility = checkBookingEligibility(getDepartingFlight(booking, context.now), recordLookup);
+    const eligibility = checkDeparture(booking, recordLookup, context);
+    const isSelfDispatched = isSelfDispatcher(booking, context.member);
     const canOverride = Boolean(input.overrideReason) && isStaff(context.member) && isOverridable(eligibility);
     if (!canOverride) {
       assertEligible(eligibility);
@@ -93,6 +101,9 @@ export function checkOutBooking(context, input) {
     const aircraftFields = aircraft && buildAircraftCheckOut(context, { booking, aircraft }, input);
     const startAt = getStartAfterCheckOut(booking, await readEarlierBookings(transactionContext, booking), context);
     await assertNotUnavailable(transactionContext, booking, recordLookup);
+    if (isSelfDispatched) {
+      await assertSquawksRead(transactionContext, booking, input);
+    }
     if (context.now < booking.startAt && !input.isEarlyConfirmed) {
       throw new DomainError('early_check_out_unconfirmed', 'Check-out before startAt requires isEarlyConfirmed', {
         startAt: booking.startAt,
@@ -107,6 +118,8 @@ export function checkOutBooking(context, input) {
         ...booking,
         ...(aircraft && pick(input, listMeterFields(aircraft, 'Out'))),
         status: 'checked_out',
+        isSelfDispatched,
+        checkedOutAt: context.now,
         startAt,
         bookedStartAt: booking.startAt,
         bookedEndAt: booking.endAt,

@@ -1,19 +1,25 @@
 import {
   applyCorrectionToDecreases,
-  canFly,
+  applyCorrectionToGaps,
+  assertDecreasesConfirmed,
   correctReadingsSchema,
   DomainError,
+  getDefaultInstructorTime,
   getHobbsTime,
   getInheritedCorrections,
   listDecreasedMeters,
+  listMeters,
   STAFF_ROLES,
 } from '@ramplight/domain';
+import { readPreviousFlight } from '../aircraft/aircraftFlights.js';
+import { writeAircraftChange } from '../aircraft/writeAircraftChange.js';
 import { runBookingAction } from '../bookings/runBookingAction.js';
 import { writeBookingChange } from '../bookings/writeBookingChange.js';
 import { readCurrencyRecords, writeCurrencyChanges } from '../currency/currencyRecords.js';
 import { buildLandingChanges, readLandingEntries } from '../currency/flightLandings.js';
-import { readRecord, updateRecord } from '../firestore/records.js';
+import { readRecord } from '../firestore/records.js';
 import { applyReadings } from './applyReadings.js';
+import { getMeterFields } from './flightCompletion.js';
 
 export const inputSchema = correctReadingsSchema;
 export const allowedRoles = STAFF_ROLES;
@@ -38,18 +44,40 @@ async function readNextFlightCorrection(transactionContext, { before, after }, {
       bookingId,
     });
   }
-  return { before: nextFlight, after: correctedFlight };
+  const followsHobbs =
+    nextFlight.status === 'completed' && nextFlight.instructorTime === getDefaultInstructorTime(nextFlight);
+  const instructorTime = followsHobbs ? getDefaultInstructorTime(correctedFlight) : nextFlight.instructorTime;
+  return { before: nextFlight, after: { ...correctedFlight, instructorTime } };
+}
+
+/** Returns the decreases that the correction makes, by putting an out reading below the previous flight's in reading. */
+async function readNewDecreases(transactionContext, { before, after }, aircraft) {
+  const previous = await readPreviousFlight(transactionContext, before);
+  const isNewDecrease = (meter) =>
+    previous && before[`${meter}Out`] >= previous[`${meter}In`] && after[`${meter}Out`] < previous[`${meter}In`];
+  return listMeters(aircraft)
+    .filter(isNewDecrease)
+    .map((meter) => ({
+      meter,
+      previousReading: previous[`${meter}In`],
+      previousBookingId: previous.id,
+      reading: after[`${meter}Out`],
+      bookingId: after.id,
+    }));
 }
 
 /** A meter changes only if this flight set it last. */
-function writeAircraftCorrection(transactionContext, aircraft, [flight, nextFlight]) {
-  const decreases = applyCorrectionToDecreases(aircraft.meterDecreases, flight);
-  updateRecord(transactionContext, 'aircraft', {
-    id: aircraft.id,
-    hobbs: aircraft.hobbsBookingId === flight.id ? flight.hobbsIn : aircraft.hobbs,
-    tach: aircraft.tachBookingId === flight.id && canFly(aircraft) ? flight.tachIn : aircraft.tach,
-    meterDecreases: nextFlight ? applyCorrectionToDecreases(decreases, nextFlight) : decreases,
-  });
+function applyAircraftCorrection(aircraft, flights, newDecreases) {
+  const [flight] = flights;
+  return {
+    ...aircraft,
+    ...getMeterFields(
+      flight,
+      listMeters(aircraft).filter((meter) => aircraft[`${meter}BookingId`] === flight.id),
+    ),
+    meterDecreases: [...flights.reduce(applyCorrectionToDecreases, aircraft.meterDecreases), ...newDecreases],
+    hobbsGaps: flights.reduce(applyCorrectionToGaps, aircraft.hobbsGaps),
+  };
 }
 
 function writeCorrection(transactionContext, { before, after }) {
@@ -63,25 +91,30 @@ export function correctReadings(context, input) {
     const aircraft = await readRecord(transactionContext, 'aircraft', booking.aircraftId);
     const corrections = [{ before: booking, after: applyReadings(booking, aircraft, input) }];
     if (aircraft) {
-      const [currencyRecords, storedEntries] = await Promise.all([
+      const [pilot, newDecreases, currencyRecords, storedEntries] = await Promise.all([
+        readRecord(transactionContext, 'members', booking.memberId),
+        readNewDecreases(transactionContext, corrections[0], aircraft),
         readCurrencyRecords(transactionContext, booking.memberId),
         readLandingEntries(transactionContext, [booking]),
       ]);
+      assertDecreasesConfirmed(newDecreases, input);
       if (input.nextFlight) {
         corrections.push(await readNextFlightCorrection(transactionContext, corrections[0], input.nextFlight));
       }
-      writeAircraftCorrection(
-        transactionContext,
-        aircraft,
-        corrections.map(({ after }) => after),
-      );
+      const flights = corrections.map(({ after }) => after);
+      await writeAircraftChange(transactionContext, {
+        before: aircraft,
+        after: applyAircraftCorrection(aircraft, flights, newDecreases),
+      });
       // The aircraft may have changed class since, as one does that goes on floats.
       const landingClass = storedEntries.find(({ aircraftClass }) => aircraftClass) ?? aircraft;
-      writeCurrencyChanges(
-        transactionContext,
-        currencyRecords,
-        buildLandingChanges(transactionContext, corrections[0].after, landingClass),
-      );
+      if (!pilot.isDeleted) {
+        writeCurrencyChanges(
+          transactionContext,
+          currencyRecords,
+          buildLandingChanges(transactionContext, flights[0], landingClass),
+        );
+      }
     }
     for (const correction of corrections) {
       await writeCorrection(transactionContext, correction);

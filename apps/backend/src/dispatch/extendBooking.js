@@ -1,11 +1,11 @@
-import { extendBookingSchema, INSTRUCTOR_AND_STAFF_ROLES } from '@ramplight/domain';
+import { extendBookingSchema, ROLES } from '@ramplight/domain';
 import { readValidBookingFacts } from '../bookings/bookingChecks.js';
 import { runBookingAction } from '../bookings/runBookingAction.js';
 import { writeBookingChange } from '../bookings/writeBookingChange.js';
 import { updateRecord } from '../firestore/records.js';
 
 export const inputSchema = extendBookingSchema;
-export const allowedRoles = INSTRUCTOR_AND_STAFF_ROLES;
+export const allowedRoles = ROLES;
 
 /** Moves the end of a flight that is out. The flight has left, so eligibility is not checked again. */
 export function extendBooking(context, input) {

@@ -1,4 +1,4 @@
-import { BOOKING_DEFAULTS, bookingActionSchema, INSTRUCTOR_AND_STAFF_ROLES } from '@ramplight/domain';
+import { BOOKING_DEFAULTS, bookingActionSchema, INSTRUCTOR_AND_STAFF_ROLES, removeGapsBefore } from '@ramplight/domain';
 import { pick } from 'es-toolkit';
 import { runBookingAction } from '../bookings/runBookingAction.js';
 import { writeBookingChange } from '../bookings/writeBookingChange.js';
@@ -17,11 +17,20 @@ export function undoCheckOut(context, input) {
         openBookingId: null,
         openFlightDueAt: null,
         meterDecreases,
+        hobbsGaps: removeGapsBefore(aircraft.hobbsGaps, booking.id),
       });
     }
     const after = {
       ...booking,
-      ...pick(BOOKING_DEFAULTS, ['hobbsOut', 'tachOut', 'bookedStartAt', 'bookedEndAt']),
+      ...pick(BOOKING_DEFAULTS, [
+        'hobbsOut',
+        'tachOut',
+        'bookedStartAt',
+        'bookedEndAt',
+        'isSelfDispatched',
+        'checkedOutAt',
+        'overdueAlertDueAt',
+      ]),
       status: 'confirmed',
       startAt: booking.bookedStartAt ?? booking.startAt,
       endAt: booking.bookedEndAt ?? booking.endAt,

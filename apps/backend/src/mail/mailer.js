@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { createTransport } from 'nodemailer';
 import { renderMessagePage } from './renderMessagePage.js';
 
@@ -5,7 +6,7 @@ const IMPLICIT_TLS_PORT = 465;
 const SMTP_TIMEOUT_MS = 10_000;
 
 export function createMailer({ host, port, user, password, from }) {
-  /** `url` is the target of the message's one button. */
+  /** `url` is the target of the message's one button, if it has one. */
   async function sendEmail({ to, ...message }) {
     const { subject, body, actionLabel, url, footer } = message;
     const transport = createTransport({
@@ -22,7 +23,7 @@ export function createMailer({ host, port, user, password, from }) {
       from,
       to,
       subject,
-      text: [body, `${actionLabel}: ${url}`, footer].join('\n\n'),
+      text: compact([body, url && `${actionLabel}: ${url}`, footer]).join('\n\n'),
       html: renderMessagePage(message),
     });
   }

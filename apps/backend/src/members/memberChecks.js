@@ -12,7 +12,11 @@ export async function assertUniqueMember(transactionContext, member) {
     );
     const duplicate = matches.find(({ id }) => id !== member.id);
     if (duplicate) {
-      throw new DomainError(code, 'Value belongs to another member', { field, otherMemberName: duplicate.fullName });
+      throw new DomainError(code, 'Value belongs to another member', {
+        field,
+        otherMemberName: duplicate.fullName,
+        otherMemberId: duplicate.id,
+      });
     }
   }
 }

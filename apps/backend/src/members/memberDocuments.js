@@ -1,4 +1,6 @@
 import {
+  canBeGuest,
+  DomainError,
   getLocalDate,
   isBookableInstructor,
   isInstructorCurrent,
@@ -9,7 +11,7 @@ import {
   summarizeCurrency,
 } from '@ramplight/domain';
 import { pick } from 'es-toolkit';
-import { deleteRecord, saveRecord, setRecord, updateRecord } from '../firestore/records.js';
+import { deleteRecord, readRecord, saveRecord, setRecord, updateRecord } from '../firestore/records.js';
 
 // The only writer of the documents that derive from a member: memberProfiles, instructors and the user's membership.
 
@@ -57,11 +59,13 @@ export function writeMember(transactionContext, { before, after, currency = summ
   const member = {
     ...after,
     canInstruct: isStaff(after) && after.canInstruct,
+    isGuest: after.isGuest && canBeGuest(after),
     soloEndorsed: getSoloEndorsed(transactionContext, after, currency),
   };
   saveRecord(transactionContext, 'members', member, before);
   setRecord(transactionContext, 'memberProfiles', {
-    ...pick(member, ['id', 'fullName', 'role', 'canInstruct', 'active', 'soloEndorsed']),
+    ...pick(member, ['id', 'fullName', 'role', 'canInstruct', 'active', 'soloEndorsed', 'isGuest']),
+    isOnHold: member.hold !== null,
     // Instructors are warned at check-out that the number is missing, but may not read it.
     hasAccountNo: member.billingAccountNo !== null,
     currency,
@@ -86,4 +90,20 @@ export function writeMemberCurrency(transactionContext, profile, currency) {
   if (soloEndorsed !== profile.soloEndorsed) {
     updateRecord(transactionContext, 'members', { id: profile.id, soloEndorsed });
   }
+}
+
+/** Returns { member, profile }, which writeMemberChange takes. */
+export async function readMemberRecords(transactionContext, memberId) {
+  const [member, profile] = await Promise.all([
+    readRecord(transactionContext, 'members', memberId),
+    readRecord(transactionContext, 'memberProfiles', memberId),
+  ]);
+  if (member.isDeleted) {
+    throw new DomainError('not_found', 'Member was deleted', { memberId });
+  }
+  return { member, profile };
+}
+
+export function writeMemberChange(transactionContext, { member, profile }, changes) {
+  writeMember(transactionContext, { before: member, after: { ...member, ...changes }, currency: profile.currency });
 }

@@ -7,7 +7,14 @@ import { writeNotification } from './writeNotification.js';
 
 // A change is { booking, event }: the booking after the event.
 
-const SILENT_EVENT_KINDS = ['checked_out', 'checked_in', 'billing_retried', 'billing_queued', 'billing_settled'];
+const SILENT_EVENT_KINDS = [
+  'checked_out',
+  'out_readings_corrected',
+  'checked_in',
+  'billing_retried',
+  'billing_queued',
+  'billing_settled',
+];
 
 function listRecipientIds({ booking, event }) {
   const memberIds = compact([...booking.participantIds, event.details?.from?.instructorId]);
@@ -30,7 +37,7 @@ async function readNames(context, changes) {
     findRecordsById(
       context,
       'instructors',
-      changes.map(({ event }) => event.details?.to?.instructorId),
+      changes.map(({ booking }) => booking.instructorId),
     ),
   ]);
   return { aircraftById, instructorsById, timeZone: context.organization.timezone };

@@ -1,7 +1,7 @@
 import { isChannelEnabled } from '@ramplight/domain';
 import { findRecord, getCollection, loadOrganizationContext, readRecord } from '../firestore/records.js';
 import { buildLinkUrl } from '../links/buildLinkUrl.js';
-import { buildNotificationEmailText } from '../text/userText.js';
+import { buildNotificationEmailText, buildPlainEmailText } from '../text/userText.js';
 
 function shouldSendEmail({ category }, member, preferences) {
   // Imported members have no login until they are invited, and a currency reminder must not be their first e-mail.
@@ -23,10 +23,12 @@ export async function sendNotificationEmail(services, { orgId, notificationId })
   if (!shouldSendEmail(notification, member, preferences)) {
     return;
   }
-  await context.mailer.sendEmail({
-    ...buildNotificationEmailText(context.organization, notification),
-    to: member.email,
-    url: buildLinkUrl(context, 'notification', { ...notification.target, orgId }),
-  });
+  const message = member.userId
+    ? {
+        ...buildNotificationEmailText(context.organization, notification),
+        url: buildLinkUrl(context, 'notification', { ...notification.target, orgId }),
+      }
+    : buildPlainEmailText(context.organization, notification);
+  await context.mailer.sendEmail({ ...message, to: member.email });
   await getCollection(context, 'notifications').doc(notificationId).update({ emailedAt: context.now });
 }

@@ -3,9 +3,12 @@ import * as sendPasswordResetEmail from '../accounts/sendPasswordResetEmail.js';
 import * as sendSignInLinkToEmail from '../accounts/sendSignInLinkToEmail.js';
 import * as createAircraft from '../aircraft/createAircraft.js';
 import * as deleteInspection from '../aircraft/deleteInspection.js';
+import * as dismissHobbsGap from '../aircraft/dismissHobbsGap.js';
+import * as listAircraftFlights from '../aircraft/listAircraftFlights.js';
 import * as resetMeter from '../aircraft/resetMeter.js';
 import * as returnToService from '../aircraft/returnToService.js';
 import * as saveInspection from '../aircraft/saveInspection.js';
+import * as saveKeyInstructions from '../aircraft/saveKeyInstructions.js';
 import * as setAircraftClasses from '../aircraft/setAircraftClasses.js';
 import * as updateAircraft from '../aircraft/updateAircraft.js';
 import * as closeForWeather from '../availability/closeForWeather.js';
@@ -36,12 +39,14 @@ import * as applyReplacements from '../dispatch/applyReplacements.js';
 import * as approveBooking from '../dispatch/approveBooking.js';
 import * as checkInBooking from '../dispatch/checkInBooking.js';
 import * as checkOutBooking from '../dispatch/checkOutBooking.js';
+import * as correctOutReadings from '../dispatch/correctOutReadings.js';
 import * as correctReadings from '../dispatch/correctReadings.js';
 import * as declineBooking from '../dispatch/declineBooking.js';
 import * as extendBooking from '../dispatch/extendBooking.js';
 import * as keepResource from '../dispatch/keepResource.js';
 import * as markNoShow from '../dispatch/markNoShow.js';
 import * as reassignBooking from '../dispatch/reassignBooking.js';
+import * as recordFlight from '../dispatch/recordFlight.js';
 import * as undoCheckOut from '../dispatch/undoCheckOut.js';
 import * as waiveLateCancel from '../dispatch/waiveLateCancel.js';
 import * as exportFlights from '../export/exportFlights.js';
@@ -53,7 +58,11 @@ import * as getInvite from '../invites/getInvite.js';
 import * as inviteMembers from '../invites/inviteMembers.js';
 import * as revokeInvite from '../invites/revokeInvite.js';
 import * as createMember from '../members/createMember.js';
+import * as saveGuest from '../members/saveGuest.js';
 import * as setAccountNo from '../members/setAccountNo.js';
+import * as setGuest from '../members/setGuest.js';
+import * as setHold from '../members/setHold.js';
+import * as setSelfDispatch from '../members/setSelfDispatch.js';
 import * as updateMember from '../members/updateMember.js';
 import * as updateOrganization from '../organizations/updateOrganization.js';
 import * as getMonthlyReport from '../reports/getMonthlyReport.js';
@@ -66,7 +75,7 @@ import * as leaveStandby from '../standby/leaveStandby.js';
 import * as getServerTime from './getServerTime.js';
 
 // An operation is a module that exports `inputSchema`, a handler under the operation's name and, for members,
-// `allowedRoles`.
+// `allowedRoles`. With `allowsMaintainers`, a member with `canMaintain` may call it whatever their role.
 
 export const MEMBER_OPERATIONS = {
   createAircraft,
@@ -74,6 +83,9 @@ export const MEMBER_OPERATIONS = {
   resetMeter,
   returnToService,
   saveInspection,
+  dismissHobbsGap,
+  listAircraftFlights,
+  saveKeyInstructions,
   setAircraftClasses,
   updateAircraft,
   closeForWeather,
@@ -105,6 +117,8 @@ export const MEMBER_OPERATIONS = {
   checkInBooking,
   checkOutBooking,
   correctReadings,
+  correctOutReadings,
+  recordFlight,
   declineBooking,
   extendBooking,
   keepResource,
@@ -120,6 +134,10 @@ export const MEMBER_OPERATIONS = {
   revokeInvite,
   createMember,
   setAccountNo,
+  saveGuest,
+  setGuest,
+  setHold,
+  setSelfDispatch,
   updateMember,
   updateOrganization,
   getMonthlyReport,

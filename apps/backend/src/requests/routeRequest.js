@@ -62,7 +62,7 @@ export async function routeMemberRequest(services, { auth, data }) {
   if (recordedResult) {
     return recordedResult;
   }
-  if (!operation.allowedRoles.includes(member.role)) {
+  if (!operation.allowedRoles.includes(member.role) && !(operation.allowsMaintainers && member.canMaintain)) {
     throw new DomainError('forbidden', 'Role cannot call the operation', { operation: name, role: member.role });
   }
   const parsedInput = parseInput(operation.inputSchema, input);

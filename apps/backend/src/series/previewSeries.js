@@ -14,11 +14,15 @@ function toError(violation) {
 export async function previewSeries(context, input) {
   const bookings = buildSeriesBookings(context, input, range(input.weekCount));
   const facts = await readBookingFacts(context, bookings);
-  const occurrences = bookings.map((booking, weekIndex) => ({
-    weekIndex,
-    startAt: booking.startAt,
-    endAt: booking.endAt,
-    error: toError(findBookingViolation(booking, facts, context)),
-  }));
+  const occurrences = [];
+  // Each week that can be booked counts towards the limits of the later ones.
+  const pilotBookings = [...facts.pilotBookings];
+  for (const [weekIndex, booking] of bookings.entries()) {
+    const error = toError(findBookingViolation(booking, { ...facts, pilotBookings }, context));
+    occurrences.push({ weekIndex, startAt: booking.startAt, endAt: booking.endAt, error });
+    if (!error) {
+      pilotBookings.push(booking);
+    }
+  }
   return { occurrences };
 }

@@ -1,5 +1,6 @@
 import {
   assertNoViolation,
+  findHoldViolation,
   findTimeLimitViolation,
   joinStandbySchema,
   ROLES,
@@ -13,6 +14,7 @@ export const allowedRoles = ROLES;
 
 /** Asks for a notification when the aircraft becomes free for the interval. Asking twice keeps one request. */
 export function joinStandby(context, input) {
+  assertNoViolation(findHoldViolation({ memberId: context.member.id }, {}, context));
   assertNoViolation(findTimeLimitViolation(input, {}, context));
   return commitRequest(context, async (transactionContext) => {
     await Promise.all([

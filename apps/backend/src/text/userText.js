@@ -41,6 +41,15 @@ export function buildInviteText({ name }, invitee) {
   };
 }
 
+/** For a guest, or anyone else who has no app to open. */
+export function buildPlainEmailText({ name, phone }, { title, body }) {
+  return {
+    subject: `${name}: ${title}`,
+    body,
+    footer: phone ? `Questions? Call ${name} on ${phone}.` : `Sent for ${name}.`,
+  };
+}
+
 export function buildNotificationEmailText({ name }, { title, body }) {
   return {
     subject: title,
@@ -66,6 +75,40 @@ export const DELETION_REQUEST_TEXT = {
   body: 'A member has asked for their data to be deleted.',
 };
 
+export const HOLD_TEXTS = {
+  placed: {
+    title: 'Your account is on hold',
+    body: "You can't book or check out until the front desk lifts it. The reason is on Home.",
+  },
+  lifted: { title: 'Your hold is lifted', body: 'You can book and fly again.' },
+};
+
+export function buildOverdueText({ booking, aircraft, pilot }, { timezone, phone }) {
+  return {
+    title: `${aircraft.registration} is overdue`,
+    body: compact([
+      `${pilot.fullName} was due back ${formatDateTime(booking.endAt, timezone)}.`,
+      booking.destination ? `Destination: ${booking.destination}.` : 'No destination was given.',
+      `If all is well, extend the flight or check it in${phone ? `, or call ${phone}` : ''}.`,
+    ]).join('\n'),
+  };
+}
+
+export function buildUnsafeSquawkText({ registration }, { description }) {
+  return {
+    title: `${registration} was reported unsafe to fly`,
+    body: `“${description}”\nIt can't be checked out until the squawk is reviewed.`,
+    hasFreeText: true,
+  };
+}
+
+export function buildMaintenanceText({ registration }, bookings, timeZone) {
+  return {
+    title: `Maintenance on ${registration} affects ${bookings.length === 1 ? 'a booking' : `${bookings.length} bookings`}`,
+    body: `${formatLines(bookings.map((booking) => formatInterval(booking, timeZone)))}\nMove or cancel them from Need attention.`,
+  };
+}
+
 export function buildStandbyText({ registration }, interval, { timeZone, isSwap }) {
   const swapText = isSwap ? ' You can swap your other booking for it.' : '';
   return {
@@ -89,11 +132,19 @@ const SERVICE_CHANGE_TEXTS = {
     'is out of service',
     'It is down for maintenance. You can keep the booking, move it, or cancel with no late flag.',
   ],
+  inspection: [
+    'is due for an inspection',
+    "It can't fly until that is signed off. You can keep the booking, move it, or cancel with no late flag.",
+  ],
+  review: [
+    'is waiting for a safety check',
+    "It can't be checked out until a squawk is reviewed. You can keep the booking, move it, or cancel with no late flag.",
+  ],
   retired: ['has been retired', 'Move the booking to another aircraft, or cancel with no late flag.'],
 };
 
-export function buildServiceChangeText({ registration, status }, bookings, timeZone) {
-  const [headline, advice] = SERVICE_CHANGE_TEXTS[status];
+export function buildServiceChangeText({ registration }, serviceState, bookings, timeZone) {
+  const [headline, advice] = SERVICE_CHANGE_TEXTS[serviceState];
   return {
     title: `${registration} ${headline}`,
     body: `${formatLines(bookings.map((booking) => formatInterval(booking, timeZone)))}\n${advice}`,
@@ -112,6 +163,7 @@ const CHANGE_TITLES = {
   late_cancel_waived: ['Late cancellation waived'],
   no_show: ['Booking marked as a no-show'],
   check_out_undone: ['Check-out undone'],
+  recorded: ['Flight recorded'],
   details_changed: ['Booking details changed'],
   extended: ['Booking extended'],
   corrected: ['Flight readings corrected', 'flights corrected'],
@@ -138,7 +190,13 @@ function getReassignmentTitle({ from, to }) {
   return from.instructorId === to.instructorId ? 'Aircraft changed' : 'Aircraft and instructor changed';
 }
 
-function describeChange({ booking, event }, { aircraftById, instructorsById, timeZone }) {
+/** True when the line of a change names the instructor. A guest has no app in which to look them up. */
+function namesInstructor(memberId, { booking, event }) {
+  const isNewLesson = event.kind === 'created' && booking.instructorId && booking.memberId === memberId;
+  return Boolean(isNewLesson || event.details?.to?.instructorId);
+}
+
+function describeChange(memberId, { booking, event }, { aircraftById, instructorsById, timeZone }) {
   const { from = booking } = event.details ?? {};
   const getAircraftName = ({ aircraftId }) => aircraftById.get(aircraftId)?.registration ?? 'Ground lesson';
   const instructorText = booking.instructorId
@@ -147,6 +205,7 @@ function describeChange({ booking, event }, { aircraftById, instructorsById, tim
   return compact([
     formatInterval(booking, timeZone),
     getAircraftName(booking),
+    event.kind === 'created' && namesInstructor(memberId, { booking, event }) && instructorText,
     from.aircraftId !== booking.aircraftId && `was ${getAircraftName(from)}`,
     from.instructorId !== booking.instructorId && `now ${instructorText}`,
     from.startAt !== booking.startAt && `moved from ${formatDateTime(from.startAt, timeZone)}`,
@@ -170,11 +229,11 @@ export function buildBookingChangeText(memberId, changes, names) {
   const [singularTitle, pluralTitle] = CHANGE_TITLES[kind];
   // The notes of these two are written for the pilot. Any other stays in the booking's history.
   const note = ['weather', 'declined'].includes(kind) && event.note;
-  const lines = formatLines(changes.map((change) => describeChange(change, names)));
+  const lines = formatLines(changes.map((change) => describeChange(memberId, change, names)));
   return {
     title:
       changes.length > 1 ? `${changes.length} ${pluralTitle}` : (singularTitle ?? getReassignmentTitle(event.details)),
     body: compact([lines, note && `“${note}”`, describeReason(kind, event)]).join('\n'),
-    hasFreeText: Boolean(note) || changes.some((change) => change.event.details?.to?.instructorId),
+    hasFreeText: Boolean(note) || changes.some((change) => namesInstructor(memberId, change)),
   };
 }

@@ -1,4 +1,4 @@
-import { formatDecimal, getHobbsTime, getLocalDate } from '@ramplight/domain';
+import { formatDecimal, getHobbsTime, getLocalDate, isStaff } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMemberName } from '../../hooks/useMemberName';
 import { useSession, useToday } from '../../hooks/useSession';
@@ -10,16 +10,18 @@ function FlightRow({ flight }) {
   const navigation = useNavigation();
   const today = useToday();
   const pilotName = useMemberName(flight.memberId);
+  const canOpen = isStaff(useSession().member);
   return (
     <ListRow
       leading={<Icon name="airplane-landing" color="success" />}
-      title={joinParts(pilotName, formatHours(getHobbsTime(flight)))}
+      title={joinParts(canOpen ? pilotName : 'Flight', formatHours(getHobbsTime(flight)))}
       detail={joinParts(
         formatShortDate(flight.localDates[0], today),
         `Hobbs ${formatDecimal(flight.hobbsOut)} to ${formatDecimal(flight.hobbsIn)}`,
+        !canOpen && flight.tachIn !== null && `tach ${formatDecimal(flight.tachIn)}`,
       )}
-      trailing={<Icon name="chevron-right" />}
-      onPress={() => navigation.navigate('BookingDetail', { bookingId: flight.id })}
+      trailing={canOpen && <Icon name="chevron-right" />}
+      onPress={canOpen ? () => navigation.navigate('BookingDetail', { bookingId: flight.id }) : undefined}
     />
   );
 }

@@ -1,8 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSubscription } from '../../hooks/useSubscription';
-import { mergeAircraftHistory } from '../../lib/aircraftHistory';
-import { getAircraftEventsQuery } from '../../lib/api/aircraft';
-import { getAircraftFlightsQuery } from '../../lib/api/bookings';
+import { useAircraftHistory } from '../../hooks/useAircraftHistory';
 import { Card, Hint, PendingContent, Section } from '../ui';
 import { AircraftHistoryRow } from './AircraftHistoryRow';
 
@@ -11,15 +8,12 @@ const ENTRY_COUNT = 5;
 /** The latest flights, sign-offs and meter changes of an aircraft. */
 export function AircraftHistorySection({ aircraftId }) {
   const navigation = useNavigation();
-  const subscription = useSubscription({
-    flights: getAircraftFlightsQuery(aircraftId, ENTRY_COUNT),
-    events: getAircraftEventsQuery(aircraftId, ENTRY_COUNT),
-  });
-  const entries = subscription.data && mergeAircraftHistory(subscription.data, ENTRY_COUNT);
+  const history = useAircraftHistory(aircraftId, ENTRY_COUNT);
+  const entries = history.data;
   const seeAllAction = { label: 'See all', onPress: () => navigation.navigate('AircraftHistory', { aircraftId }) };
   return (
     <Section title="History" action={entries?.length === ENTRY_COUNT && seeAllAction}>
-      {!entries && <PendingContent source={subscription} shape="rows" isCompact />}
+      {!entries && <PendingContent source={history} shape="rows" isCompact />}
       {entries?.length === 0 && <Hint>Flights, sign-offs and meter changes appear here.</Hint>}
       {entries?.length > 0 && (
         <Card isList>

@@ -19,6 +19,14 @@ export function AircraftNotices({ aircraft, block }) {
           {...describeError({ code: 'inspection_overdue', details: overdueInspection })}
         />
       )}
+      {aircraft.unsafeSquawkIds.length > 0 && (
+        <Notice
+          tone="error"
+          icon="alert-octagon-outline"
+          title="Reported unsafe to fly"
+          detail="It can't be checked out until the squawk is resolved or deferred."
+        />
+      )}
       {block && (
         <Notice
           tone="warning"

@@ -8,10 +8,10 @@ import { formatAircraftName } from '../../lib/text/bookingText';
 import { FormSheet } from '../form';
 import { SquawkFields } from './SquawkFields';
 
-export function ReportSquawkSheet({ aircraftId, onClose }) {
+export function ReportSquawkSheet({ aircraftId, isGrounding = false, onClose }) {
   const { aircraftById } = useSession();
   const offerReplacements = useOfferReplacements();
-  const form = useSchemaForm(reportSquawkSchema, { aircraftId, description: '', isGrounding: false });
+  const form = useSchemaForm(reportSquawkSchema, { aircraftId, description: '', isGrounding, isUnsafe: false });
   const submission = useSubmit(reportSquawk, {
     successMessage: 'Squawk reported',
     onSuccess(result, squawk) {

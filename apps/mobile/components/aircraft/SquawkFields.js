@@ -1,10 +1,14 @@
-import { isInstructorOrStaff } from '@ramplight/domain';
+import { canGroundAircraft } from '@ramplight/domain';
 import { useSession } from '../../hooks/useSession';
 import { SwitchField, TextField } from '../form';
+import { CallSchoolAction } from '../members/CallSchoolAction';
 import { Card, Notice } from '../ui';
 
-export function SquawkFields({ form, namePrefix = '' }) {
+/** `isSelfDispatched` is true at the check-in of a flight that its pilot checked out. */
+export function SquawkFields({ form, namePrefix = '', isSelfDispatched = false }) {
   const { member } = useSession();
+  const canGround = canGroundAircraft(member);
+  const canMarkUnsafe = member.canSelfDispatch || isSelfDispatched;
   return (
     <>
       <TextField
@@ -14,7 +18,7 @@ export function SquawkFields({ form, namePrefix = '' }) {
         hint="Everyone who books this aircraft sees it."
         multiline
       />
-      {isInstructorOrStaff(member) ? (
+      {canGround && (
         <Card isList>
           <SwitchField
             form={form}
@@ -23,12 +27,25 @@ export function SquawkFields({ form, namePrefix = '' }) {
             detail="It can't be booked or checked out until it is returned to service."
           />
         </Card>
-      ) : (
+      )}
+      {!canGround && canMarkUnsafe && (
+        <Card isList>
+          <SwitchField
+            form={form}
+            name={`${namePrefix}isUnsafe`}
+            label="Unsafe to fly"
+            detail="The school is told, and nobody can check it out until this is reviewed."
+          />
+        </Card>
+      )}
+      {!canGround && !canMarkUnsafe && (
         <Notice
           tone="warning"
           title="Unsafe to fly? Tell the front desk now."
           detail="Staff and instructors can ground the aircraft."
-        />
+        >
+          <CallSchoolAction color="warning" />
+        </Notice>
       )}
     </>
   );

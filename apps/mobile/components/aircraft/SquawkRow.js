@@ -6,10 +6,18 @@ import { ListRow, StatusChip } from '../ui';
 
 const STATE_CHIPS = {
   grounding: { label: 'Grounded', tone: 'error' },
+  unsafe: { label: 'Unsafe', tone: 'error' },
   open: { label: 'Open', tone: 'warning' },
   deferred: { label: 'Deferred', tone: 'neutral' },
   resolved: { label: 'Resolved', tone: 'success' },
 };
+
+function getStateChip({ state, isGrounding, isUnsafe }) {
+  if (state !== 'open') {
+    return STATE_CHIPS[state];
+  }
+  return isGrounding ? STATE_CHIPS.grounding : STATE_CHIPS[isUnsafe ? 'unsafe' : 'open'];
+}
 
 /** Pilots and students do not see who reported a squawk. */
 export function SquawkRow({ squawk, onPress }) {
@@ -17,13 +25,12 @@ export function SquawkRow({ squawk, onPress }) {
   const today = useToday();
   const reporterName = useMemberName(isInstructorOrStaff(member) ? squawk.reportedBy : null);
   const reportedText = `Reported ${formatRelativeDate(getLocalDate(squawk.reportedAt, timeZone), today)}`;
-  const chip = STATE_CHIPS[squawk.isGrounding && squawk.state === 'open' ? 'grounding' : squawk.state];
 
   return (
     <ListRow
       title={squawk.description}
       detail={joinParts(reportedText, reporterName, squawk.note)}
-      status={<StatusChip {...chip} />}
+      status={<StatusChip {...getStateChip(squawk)} />}
       onPress={onPress}
     />
   );

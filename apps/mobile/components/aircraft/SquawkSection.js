@@ -1,9 +1,7 @@
-import { isStaff } from '@ramplight/domain';
-import { sortBy } from 'es-toolkit';
+import { isMaintainer } from '@ramplight/domain';
+import { useAircraftSquawks } from '../../hooks/useAircraftSquawks';
 import { useSession } from '../../hooks/useSession';
 import { useSheets } from '../../hooks/useSheets';
-import { useSubscription } from '../../hooks/useSubscription';
-import { getUnresolvedSquawksQuery } from '../../lib/api/aircraft';
 import { Card, Icon, ListRow, Section } from '../ui';
 import { ReportSquawkSheet } from './ReportSquawkSheet';
 import { SquawkRow } from './SquawkRow';
@@ -13,13 +11,10 @@ import { UpdateSquawkSheet } from './UpdateSquawkSheet';
 export function SquawkSection({ aircraftId, canReport = false }) {
   const { member } = useSession();
   const { openSheet, isOpen, closeSheet, sheetValue } = useSheets();
-  const { data } = useSubscription({ squawks: getUnresolvedSquawksQuery() });
-  const squawks = sortBy(data?.squawks.filter((squawk) => squawk.aircraftId === aircraftId) ?? [], [
-    ({ reportedAt }) => -reportedAt,
-  ]);
-  const canUpdate = canReport && isStaff(member);
+  const squawks = useAircraftSquawks(aircraftId).data;
+  const canUpdate = canReport && isMaintainer(member);
 
-  if (!aircraftId || !data || (squawks.length === 0 && !canReport)) {
+  if (!aircraftId || !squawks || (squawks.length === 0 && !canReport)) {
     return null;
   }
   return (

@@ -17,7 +17,7 @@ export function BillingLinkForm({ savedLink }) {
   });
   const hasUnsentFlights = subscription.data?.unsentFlights.length > 0;
   const deliveries = subscription.data?.deliveries;
-  const form = useEditForm(saveBillingLinkSchema, pick(savedLink, ['isEnabled', 'url']), {
+  const form = useEditForm(saveBillingLinkSchema, pick(savedLink, ['isEnabled', 'url', 'guestAccountNo']), {
     token: '',
     shouldRemoveToken: false,
   });
@@ -64,6 +64,14 @@ export function BillingLinkForm({ savedLink }) {
           <SwitchField form={form} name="shouldRemoveToken" label="Remove the saved token" />
         </Card>
       )}
+      <TextField
+        form={form}
+        name="guestAccountNo"
+        label="Guest account number (optional)"
+        hint="It bills a guest who has no account number of their own."
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
       {savedLink.isEnabled && hasUnsentFlights && (
         <Card isList>
           <MenuRow

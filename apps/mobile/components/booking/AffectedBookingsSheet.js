@@ -2,16 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { formatCount } from '../../lib/text/commonText';
 import { Button, ErrorNotice, Sheet, SubmitButton } from '../ui';
 import { BookingList } from './BookingList';
+import { BusyTimeList } from './BusyTimeList';
 import { CancellationProgress } from './CancellationProgress';
 
 /**
  * Lists the bookings that a change affects, and sends it again with the decision. `canKeep` allows saving without
  * cancelling them, and `replacementParams` offers to move them instead. `verb` names the change on the buttons.
+ * With `isAnonymous`, the bookings have only their times.
  */
 export function AffectedBookingsSheet({
   submission,
   canKeep = false,
   canCancel = true,
+  isAnonymous = false,
   verb = 'save',
   subtitle = 'Cancelling waives any late flag, and everyone on them is told.',
   replacementParams,
@@ -38,7 +41,7 @@ export function AffectedBookingsSheet({
 
   return (
     <Sheet title={`This affects ${formatCount(bookings.length, 'booking')}`} subtitle={subtitle} onClose={closeReview}>
-      <BookingList bookings={bookings} onSelect={null} />
+      {isAnonymous ? <BusyTimeList bookings={bookings} /> : <BookingList bookings={bookings} onSelect={null} />}
       {replacementParams && (
         <Button icon="swap-horizontal" label="Find replacements" onPress={handleFindReplacements} />
       )}

@@ -11,6 +11,7 @@ import {
 import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { useRuleContext, useSession } from '../../hooks/useSession';
+import { ANY_INSTRUCTOR } from '../../lib/bookingDrafts';
 import { buildSearchDraft, findDraftObstacle, groupSearchAircraft } from '../../lib/searchOffers';
 import { abbreviateName, formatClock, getSurname } from '../../lib/text/commonText';
 import { Timeline } from '../timeline/Timeline';
@@ -37,7 +38,10 @@ function listBookableGroups(finder, ruleContext) {
   function addOffer(row) {
     const draft = buildSearchDraft(finder, row.resources);
     const isUnmoved = movedBooking && isSamePlacement(draft, movedBooking);
-    return { ...row, offer: isUnmoved || findDraftObstacle(draft, availability, ruleContext) ? null : draft };
+    // An aircraft is free whether or not its people are. Confirm says so when they are not.
+    const aircraftDraft = { ...draft, memberId: null, instructorId: draft.instructorId && ANY_INSTRUCTOR };
+    const obstacle = findDraftObstacle(draft.aircraftId ? aircraftDraft : draft, availability, ruleContext);
+    return { ...row, offer: isUnmoved || obstacle ? null : draft };
   }
 
   if (search.aircraftFilter.isGroundLesson) {

@@ -1,5 +1,6 @@
 import { listAllowedActions, SCHEDULED_STATUSES } from '@ramplight/domain';
 import { partition } from 'es-toolkit';
+import { usePrimaryAction } from '../../hooks/usePrimaryAction';
 import { useServices, useShowMessage } from '../../hooks/useServices';
 import { useRuleContext, useSession } from '../../hooks/useSession';
 import { ACTION_APPEARANCES, formatAircraftName } from '../../lib/text/bookingText';
@@ -11,13 +12,15 @@ const CALENDAR_MESSAGES = {
   failed: "Your calendar couldn't be opened.",
 };
 
-/** The secondary actions that the booking's state and the member's role allow. */
-export function BookingActionTiles({ booking, onAction }) {
+/** The secondary actions that the booking's state and the member's role allow. `children` are further tiles. */
+export function BookingActionTiles({ booking, onAction, children }) {
   const { device } = useServices();
   const { organization, member, timeZone, aircraftById } = useSession();
   const showMessage = useShowMessage();
+  const primaryAction = usePrimaryAction(booking);
   const actions = listAllowedActions(booking, useRuleContext()).filter(
-    (action) => !ACTION_APPEARANCES[action].isPrimary,
+    (action) =>
+      action !== primaryAction && !ACTION_APPEARANCES[action].isPrimary && !ACTION_APPEARANCES[action].isInline,
   );
   const [destructiveActions, otherActions] = partition(actions, (action) => ACTION_APPEARANCES[action].isDestructive);
   const canAddToCalendar = SCHEDULED_STATUSES.includes(booking.status) && booking.participantIds.includes(member.id);
@@ -41,13 +44,14 @@ export function BookingActionTiles({ booking, onAction }) {
     <ActionTile key={action} requiresConnection onPress={() => onAction(action)} {...ACTION_APPEARANCES[action]} />
   );
 
-  if (actions.length === 0 && !canAddToCalendar) {
+  if (actions.length === 0 && !canAddToCalendar && !children) {
     return null;
   }
   return (
     <Row>
       {otherActions.map(renderTile)}
       {canAddToCalendar && <ActionTile icon="calendar-plus" label="Add to calendar" onPress={handleAddToCalendar} />}
+      {children}
       {destructiveActions.map(renderTile)}
     </Row>
   );

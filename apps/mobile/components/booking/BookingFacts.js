@@ -1,5 +1,6 @@
 import {
   CANCEL_REASON_LABELS,
+  findActionViolation,
   formatInterval,
   getBookedInterval,
   getNoticeDeadline,
@@ -7,9 +8,11 @@ import {
   isLateChangeExcused,
   isStaff,
   SCHEDULED_STATUSES,
+  SELF_CHECK_OUT_LEAD_MS,
 } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
 import { upperFirst } from 'es-toolkit';
+import { useCallPhone } from '../../hooks/useCallPhone';
 import { useMemberName } from '../../hooks/useMemberName';
 import { useRuleContext, useSession, useToday } from '../../hooks/useSession';
 import { formatInstructorName } from '../../lib/text/bookingText';
@@ -28,11 +31,14 @@ export function BookingFacts({ booking }) {
   const navigation = useNavigation();
   const { organization, member, timeZone, aircraftById } = useSession();
   const today = useToday();
+  const ruleContext = useRuleContext();
+  const callPhone = useCallPhone();
   const pilotName = useMemberName(booking.memberId);
   const instructorName = useMemberName(booking.instructorId);
   const bookedInterval = getBookedInterval(booking);
   const isBookedTime = bookedInterval.startAt === booking.startAt && bookedInterval.endAt === booking.endAt;
-  const isExcused = isLateChangeExcused(booking, aircraftById.get(booking.aircraftId), useRuleContext());
+  const isExcused = isLateChangeExcused(booking, aircraftById.get(booking.aircraftId), ruleContext);
+  const isSelfCheckOutAhead = findActionViolation('checkOut', booking, ruleContext) === 'self_check_out_too_early';
   const isCancelled = booking.status === 'cancelled';
   const canOpenPilot = isInstructorOrStaff(member) && booking.memberId !== member.id;
   const openPilot = () =>
@@ -52,8 +58,17 @@ export function BookingFacts({ booking }) {
           value={upperFirst(formatRelativeTime(getNoticeDeadline(booking, organization), today, timeZone))}
         />
       )}
+      {isSelfCheckOutAhead && (
+        <ValueRow
+          label="Self check-out from"
+          value={upperFirst(formatRelativeTime(booking.startAt - SELF_CHECK_OUT_LEAD_MS, today, timeZone))}
+        />
+      )}
       {isCancelled && <ValueRow label="Reason" value={CANCEL_REASON_LABELS[booking.cancelReason]} />}
       {isCancelled && <ValueRow label="Late cancellation" value={formatLateCancellation(booking)} />}
+      {organization.phone && !isStaff(member) && (
+        <ValueRow label="School phone" value={organization.phone} onPress={() => callPhone(organization.phone)} />
+      )}
     </Card>
   );
 }

@@ -2,12 +2,16 @@ import { getInitialStatus, isLateReschedule } from '@ramplight/domain';
 import { compact } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 import { useRuleContext, useSession } from '../../hooks/useSession';
-import { formatAircraftName } from '../../lib/text/bookingText';
+import { formatAircraftName, LIMIT_NOUNS } from '../../lib/text/bookingText';
 import { formatCount } from '../../lib/text/commonText';
 import { Icon, Text } from '../ui';
 
+function describeUsage({ kind, count, limit }) {
+  return `This is ${LIMIT_NOUNS[kind]} ${count} of ${limit}${count > limit ? ', above the limit' : ''}.`;
+}
+
 /** What changes the outcome of submitting a draft, for beside its button. `chosenAircraftId` is the one that was tapped. */
-export function BookingTerms({ draft, movedBooking, chosenAircraftId }) {
+export function BookingTerms({ review: { draft, violation, limitUsages }, movedBooking, chosenAircraftId }) {
   const { organization, aircraftById } = useSession();
   const ruleContext = useRuleContext();
   const isLate =
@@ -25,6 +29,7 @@ export function BookingTerms({ draft, movedBooking, chosenAircraftId }) {
       'clock-alert-outline',
       `This is a late change: the booking starts within ${formatCount(organization.cancelNoticeHours, 'hour')}.`,
     ],
+    limitUsages.length > 0 && !violation && ['counter', limitUsages.map(describeUsage).join(' ')],
     getInitialStatus(draft, ruleContext) === 'requested' && [
       'information-outline',
       'This needs approval from the front desk. The time is held until they answer.',

@@ -16,6 +16,7 @@ import { AIRCRAFT_PROBLEM_LABELS } from '../../lib/text/bookingText';
 import { formatCount, toOptions } from '../../lib/text/commonText';
 import { ChoiceField, FormSheet, SwitchField, TextField } from '../form';
 import { Card, Notice } from '../ui';
+import { CancellationProgress } from './CancellationProgress';
 
 export function CancelSheet({ booking, change, onClose }) {
   const { organization, member, aircraftById } = useSession();
@@ -73,6 +74,7 @@ export function CancelSheet({ booking, change, onClose }) {
           {canWaive && <SwitchField form={form} name="shouldWaive" label="Waive the late cancellation" />}
         </Card>
       )}
+      {booking.seriesId && <CancellationProgress />}
     </FormSheet>
   );
 }

@@ -9,11 +9,15 @@ const RESULT_APPEARANCES = {
   failed: { name: 'close-circle', color: 'error' },
 };
 
-/** One eligibility check. `children` are its remedies. */
-export function CheckRow({ check, children }) {
+/** One eligibility check. `children` are its remedies, and `detail` replaces its explanation. */
+export function CheckRow({ check, detail, children }) {
   const today = useToday();
   return (
-    <ListRow leading={<Icon {...RESULT_APPEARANCES[check.result]} />} {...describeCheck(check, today)}>
+    <ListRow
+      leading={<Icon {...RESULT_APPEARANCES[check.result]} />}
+      {...describeCheck(check, today)}
+      {...(detail && { detail })}
+    >
       {children}
     </ListRow>
   );

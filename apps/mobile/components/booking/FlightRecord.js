@@ -4,34 +4,25 @@ import { formatHours } from '../../lib/text/commonText';
 import { Card, Section, ValueRow } from '../ui';
 
 function formatMeter(outReading, inReading) {
-  if (inReading === null) {
-    return `Out at ${formatDecimal(outReading)}`;
-  }
   return `${formatDecimal(outReading)} to ${formatDecimal(inReading)} · ${formatHours(subtractHours(inReading, outReading))}`;
 }
 
-/** The readings from check-out and check-in, once there are any. */
+/** The readings of a completed flight or lesson. */
 export function FlightRecord({ booking }) {
   const aircraft = useSession().aircraftById.get(booking.aircraftId);
   const hasMeters = booking.hobbsOut !== null;
   const isFlight = hasMeters && canFly(aircraft) && booking.tachOut !== null;
-  const isCompleted = booking.status === 'completed';
 
-  if (!hasMeters && !isCompleted) {
-    return null;
-  }
   return (
     <Section title={booking.aircraftId ? 'Flight' : 'Lesson'}>
       <Card isList>
         {hasMeters && <ValueRow label="Hobbs" value={formatMeter(booking.hobbsOut, booking.hobbsIn)} />}
         {isFlight && <ValueRow label="Tach" value={formatMeter(booking.tachOut, booking.tachIn)} />}
-        {isFlight && isCompleted && (
+        {isFlight && (
           <ValueRow label="Landings" value={`${booking.dayLandingCount} day · ${booking.nightLandingCount} night`} />
         )}
         {booking.fuelGal !== null && <ValueRow label="Fuel added" value={`${formatDecimal(booking.fuelGal)} gal`} />}
-        {isCompleted && booking.instructorId && (
-          <ValueRow label="Instructor time" value={formatHours(booking.instructorTime)} />
-        )}
+        {booking.instructorId && <ValueRow label="Instructor time" value={formatHours(booking.instructorTime)} />}
       </Card>
     </Section>
   );

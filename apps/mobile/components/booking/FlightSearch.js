@@ -1,4 +1,4 @@
-import { addDaysToDate, listLocalDates, omitRetired, SUGGESTION_DAY_COUNT } from '@ramplight/domain';
+import { addDaysToDate, isStaff, listLocalDates, omitRetired, SUGGESTION_DAY_COUNT } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useDeferredValue } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -11,7 +11,8 @@ import { isTrip, listSearchInstructors, listSuggestedAircraft } from '../../lib/
 import { toOptions } from '../../lib/text/commonText';
 import { SCREEN_PADDING } from '../../theme/tokens';
 import { NoAircraftState } from '../aircraft/NoAircraftState';
-import { Button, EmptyState, Inset, PendingContent, Screen, SegmentedControl } from '../ui';
+import { HoldNotice } from '../members/HoldNotice';
+import { Button, EmptyState, Hint, Inset, PendingContent, Screen, SegmentedControl } from '../ui';
 import { AvailabilityGrid } from './AvailabilityGrid';
 import { DateStrip } from './DateStrip';
 import { NextFreeTimes } from './NextFreeTimes';
@@ -113,6 +114,15 @@ export function FlightSearch({ title, initialSearch, movedBooking, closure, noti
       <WeekTimes finder={finder} onChange={updateSearch} onSelect={handleSelect} />
     ) : (
       <DayTimes finder={finder} onSelect={handleSelect} />
+    );
+  }
+
+  if (session.member.hold && !isStaff(session.member)) {
+    return (
+      <Screen title={title}>
+        <HoldNotice memberId={session.member.id} />
+        <Hint isCentered>Your bookings stay in your schedule, where you can still cancel them.</Hint>
+      </Screen>
     );
   }
 

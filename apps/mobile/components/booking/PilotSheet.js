@@ -1,60 +1,59 @@
 import { isStaff } from '@ramplight/domain';
 import { sortBy } from 'es-toolkit';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useMemberSearch } from '../../hooks/useMemberSearch';
 import { useSession } from '../../hooks/useSession';
-import { useSubmit } from '../../hooks/useSubmit';
 import { useSubscription } from '../../hooks/useSubscription';
-import { createMember, getProfilesQuery } from '../../lib/api/members';
-import { ROLE_LABELS } from '../../lib/text/commonText';
-import { Avatar, ErrorNotice, Hint, OptionList, PendingContent, SearchField, Sheet, SubmitButton } from '../ui';
+import { getProfilesQuery } from '../../lib/api/members';
+import { getRoleLabel } from '../../lib/text/memberText';
+import { GuestSheet } from '../members/GuestSheet';
+import { Avatar, Button, Hint, OptionList, PendingContent, SearchField, Sheet, StatusChip } from '../ui';
 
 const MAX_OPTION_COUNT = 30;
 
-/** Finds the member whom a booking is for. Staff can also add the typed name as a walk-in. */
-function PilotSearch({ value, onSelect }) {
+/** Finds the member whom a booking is for. Staff can also add a guest, under the typed name. */
+function PilotSearch({ value, onSelect, onAddGuest }) {
   const { member } = useSession();
   const subscription = useSubscription({ profiles: getProfilesQuery() });
   const profiles = subscription.data?.profiles;
   const activeProfiles = useMemo(() => profiles?.filter(({ active }) => active) ?? [], [profiles]);
   const { searchText, setSearchText, matches } = useMemberSearch(activeProfiles);
-  const submission = useSubmit(createMember, {
-    successMessage: 'Walk-in added',
-    onSuccess: ({ memberId }) => onSelect(memberId),
-  });
   const typedName = searchText.trim();
   const options = sortBy(matches, [({ id }) => (id === member.id ? 0 : 1)])
     .slice(0, MAX_OPTION_COUNT)
-    .map(({ id, fullName, role }) => ({
-      value: id,
-      label: fullName,
-      detail: id === member.id ? 'You' : ROLE_LABELS[role],
-      leading: <Avatar fullName={fullName} />,
+    .map((profile) => ({
+      value: profile.id,
+      label: profile.fullName,
+      detail: profile.id === member.id ? 'You' : getRoleLabel(profile),
+      leading: <Avatar fullName={profile.fullName} />,
+      status: profile.isOnHold && <StatusChip tone="error" label="On hold" />,
     }));
 
   return (
     <>
       <SearchField label="Search by name" value={searchText} onChange={setSearchText} />
+      {isStaff(member) && (
+        <Button
+          requiresConnection
+          isCompact
+          variant="outlined"
+          icon="account-plus-outline"
+          label={typedName ? `Add “${typedName}” as a guest` : 'Add a guest'}
+          onPress={() => onAddGuest(typedName)}
+        />
+      )}
       {!profiles && <PendingContent source={subscription} isCompact />}
       {options.length > 0 && <OptionList options={options} value={value} onSelect={onSelect} />}
       {matches.length > MAX_OPTION_COUNT && <Hint isCentered>Type a name to see the others.</Hint>}
       {profiles && matches.length === 0 && <Hint isCentered>Nobody by that name.</Hint>}
-      <ErrorNotice error={submission.error} />
-      {isStaff(member) && typedName !== '' && (
-        <SubmitButton
-          submission={submission}
-          variant="outlined"
-          icon="account-plus-outline"
-          label={`Add “${typedName}” as a walk-in`}
-          onPress={() => submission.submit({ fullName: typedName, role: 'pilot' })}
-        />
-      )}
     </>
   );
 }
 
 /** With `staysOpen`, a choice does not call `onClose`, and the caller replaces the sheet. */
 export function PilotSheet({ subtitle, value, staysOpen = false, onSelect, onClose }) {
+  const [guestName, setGuestName] = useState(null);
+
   function handleSelect(memberId) {
     if (!staysOpen) {
       onClose();
@@ -62,9 +61,13 @@ export function PilotSheet({ subtitle, value, staysOpen = false, onSelect, onClo
     onSelect(memberId);
   }
 
+  if (guestName !== null) {
+    return <GuestSheet initialName={guestName} onSelect={handleSelect} onClose={() => setGuestName(null)} />;
+  }
+
   return (
     <Sheet title="Who is flying?" subtitle={subtitle} isFullHeight onClose={onClose}>
-      <PilotSearch value={value} onSelect={handleSelect} />
+      <PilotSearch value={value} onSelect={handleSelect} onAddGuest={setGuestName} />{' '}
     </Sheet>
   );
 }

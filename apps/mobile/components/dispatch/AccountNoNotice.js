@@ -1,4 +1,4 @@
-import { isAdmin } from '@ramplight/domain';
+import { isAdmin, isBillable } from '@ramplight/domain';
 import { useState } from 'react';
 import { useSession } from '../../hooks/useSession';
 import { InlineActions, Notice, TextButton } from '../ui';
@@ -6,17 +6,17 @@ import { AccountNoSheet } from './AccountNoSheet';
 
 /** Warns when the pilot of a flight has no account number. An admin can set it without leaving the sheet. */
 export function AccountNoNotice({ pilot }) {
-  const { member } = useSession();
+  const { organization, member } = useSession();
   const [isEditing, setIsEditing] = useState(false);
 
   return (
     <>
-      {pilot?.hasAccountNo === false && (
+      {pilot && !isBillable(pilot, organization) && (
         <Notice
           tone="warning"
           icon="receipt-text-remove-outline"
           title={`${pilot.fullName} has no account number`}
-          detail="The flight can't be checked in until an admin sets one."
+          detail={`The flight can't be checked in until an admin sets one${pilot.isGuest ? ', or a guest account under Billing link' : ''}.`}
         >
           {isAdmin(member) && (
             <InlineActions>

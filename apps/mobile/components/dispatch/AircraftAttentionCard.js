@@ -5,7 +5,30 @@ import { formatCount, joinParts } from '../../lib/text/commonText';
 import { TextButton } from '../ui';
 import { AttentionCard } from './AttentionCard';
 
-function describeItem({ kind, aircraft: { registration }, bookingCount, inspection, openSquawkCount }, today) {
+function describeItem(item, today) {
+  const {
+    kind,
+    aircraft: { registration },
+    bookingCount,
+    inspection,
+    openSquawkCount,
+  } = item;
+  if (kind === 'unsafe') {
+    return {
+      icon: 'alert-octagon-outline',
+      tone: 'error',
+      title: `${registration} was reported unsafe`,
+      detail: `“${item.squawk.description}”\nIt can't be checked out until the squawk is reviewed.`,
+    };
+  }
+  if (kind === 'blocked') {
+    return {
+      icon: 'calendar-alert',
+      tone: 'error',
+      title: `${registration} is blocked during ${formatCount(item.bookingIds.length, 'booking')}`,
+      detail: item.block.label ?? 'Blocked for maintenance',
+    };
+  }
   if (kind === 'grounded') {
     return {
       icon: 'airplane-off',
@@ -36,8 +59,11 @@ export function AircraftAttentionCard({ item, onNavigate }) {
   const params = { aircraftId: item.aircraft.id };
   return (
     <AttentionCard {...describeItem(item, today)}>
-      {item.kind === 'grounded' && (
-        <TextButton label="Move bookings" onPress={() => onNavigate('ReplaceResource', params)} />
+      {['grounded', 'blocked'].includes(item.kind) && (
+        <TextButton
+          label="Move bookings"
+          onPress={() => onNavigate('ReplaceResource', { ...params, bookingIds: item.bookingIds })}
+        />
       )}
       <TextButton label="Open aircraft" onPress={() => onNavigate('AircraftDetail', params)} />
     </AttentionCard>

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { EmptyState, ExpandableList, PendingContent } from '../ui';
 import { AircraftAttentionCard } from './AircraftAttentionCard';
 import { BillingNotSentCard } from './BillingNotSentCard';
+import { HobbsGapCard } from './HobbsGapCard';
+import { LeftOpenCard } from './LeftOpenCard';
 import { MeterDecreaseCard } from './MeterDecreaseCard';
 import { NotCurrentCard } from './NotCurrentCard';
 import { OverdueCard } from './OverdueCard';
@@ -18,6 +20,10 @@ const CARD_BY_KIND = {
   inspection: AircraftAttentionCard,
   squawks: AircraftAttentionCard,
   meterDecrease: MeterDecreaseCard,
+  unsafe: AircraftAttentionCard,
+  blocked: AircraftAttentionCard,
+  hobbsGap: HobbsGapCard,
+  leftOpen: LeftOpenCard,
 };
 
 /** `onLeave` runs before a card opens another screen or sheet. */

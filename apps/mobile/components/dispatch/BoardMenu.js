@@ -18,6 +18,7 @@ export function BoardMenu({ date, bookings = [], timeScale: { scale, zoomTo }, o
   const rows = compact([
     date !== today && ['calendar-today', 'Go to today', () => onDateChange(today)],
     ['weather-pouring', 'Weather closure', () => navigation.navigate('WeatherClosure', { date })],
+    ['playlist-plus', 'Record a past flight', () => navigation.navigate('RecordFlight')],
     ['calendar-remove-outline', `Cancelled and no-shows (${endedBookings.length})`, () => openSheet('ended')],
     scale.slotWidth < MAX_SLOT_WIDTH && [
       'magnify-plus-outline',

@@ -8,6 +8,7 @@ import { CheckOutSheet } from './CheckOutSheet';
 import { CorrectionSheet } from './CorrectionSheet';
 import { DeclineSheet } from './DeclineSheet';
 import { ExtendSheet } from './ExtendSheet';
+import { OutReadingsSheet } from './OutReadingsSheet';
 import { ReassignSheet } from './ReassignSheet';
 import { SimpleActionSheet } from './SimpleActionSheet';
 
@@ -17,6 +18,7 @@ const SHEET_BY_ACTION = {
   checkOut: CheckOutSheet,
   checkIn: CheckInSheet,
   correctReadings: CorrectionSheet,
+  correctOutReadings: OutReadingsSheet,
   extend: ExtendSheet,
   reassign: ReassignSheet,
   addInstructor: ReassignSheet,

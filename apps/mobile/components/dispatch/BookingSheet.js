@@ -1,4 +1,4 @@
-import { formatInterval, OPEN_STATUSES } from '@ramplight/domain';
+import { formatInterval, OPEN_STATUSES, SCHEDULED_STATUSES } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useCallPhone } from '../../hooks/useCallPhone';
 import { useFlightReadiness } from '../../hooks/useFlightReadiness';
@@ -13,6 +13,7 @@ import { BillingSection } from '../billing/BillingSection';
 import { AircraftProblemNotice } from '../booking/AircraftProblemNotice';
 import { BookingActionTiles } from '../booking/BookingActionTiles';
 import { PrimaryActionButton } from '../booking/PrimaryActionButton';
+import { HoldNotice } from '../members/HoldNotice';
 import { Card, MenuRow, Notice, Row, Sheet, StatusChip } from '../ui';
 
 /** What opens on a block of the board: a summary of the booking, with the actions that its state allows. */
@@ -43,6 +44,7 @@ export function BookingSheet({ booking, onAction, onClose }) {
       <Row>
         <StatusChip label={label} tone={tone} />
         <StatusChip tone="neutral" icon="account-outline" label={instructorName ?? 'Solo'} />
+        {booking.isSelfDispatched && <StatusChip tone="neutral" icon="key-variant" label="Self check-out" />}
         {alerts.map(({ tone: alertTone, check }) => (
           <StatusChip key={check.key} tone={alertTone} icon="alert-circle" label={getCheckTitle(check)} />
         ))}
@@ -50,6 +52,7 @@ export function BookingSheet({ booking, onAction, onClose }) {
       {(booking.purpose || booking.destination || booking.note) && (
         <Notice tone="neutral" icon="text-box-outline" title={formatPurpose(booking)} detail={booking.note} />
       )}
+      {SCHEDULED_STATUSES.includes(booking.status) && <HoldNotice memberId={booking.memberId} />}
       <AircraftProblemNotice booking={booking} />
       <BookingActionTiles booking={booking} onAction={handleAction} />
       {booking.billingSyncState === 'failed' && <BillingSection booking={booking} />}

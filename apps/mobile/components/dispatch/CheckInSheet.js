@@ -4,6 +4,7 @@ import {
   formatDecimal,
   getDefaultInstructorTime,
   getHobbsTime,
+  isBillable,
   mayIncludeNight,
 } from '@ramplight/domain';
 import { useFlightReadiness } from '../../hooks/useFlightReadiness';
@@ -28,8 +29,15 @@ function describeCharge(flight) {
   return parts.filter(Boolean).join(' and ') || 'Nothing to charge';
 }
 
+function describeAccount(pilot, member) {
+  if (member?.billingAccountNo) {
+    return `account ${member.billingAccountNo}`;
+  }
+  return pilot?.hasAccountNo ? "the pilot's account" : 'the guest account';
+}
+
 export function CheckInSheet({ booking, change, onClose }) {
-  const { organization, aircraftById } = useSession();
+  const { organization, member, aircraftById } = useSession();
   const { pilot, pilotMember } = useFlightReadiness(booking);
   const now = useNow();
   const offerReplacements = useOfferReplacements();
@@ -51,7 +59,8 @@ export function CheckInSheet({ booking, change, onClose }) {
     },
   });
   const hasHobbsTime = !aircraft || (Number.isFinite(flight.hobbsIn) && flight.hobbsIn >= flight.hobbsOut);
-  const accountText = pilotMember?.billingAccountNo ? `account ${pilotMember.billingAccountNo}` : "the pilot's account";
+  const canBill = pilot && isBillable(pilot, organization);
+  const accountText = describeAccount(pilot, booking.memberId === member.id ? member : pilotMember);
   const destination = `Goes to ${accountText}${aircraft ? ` at rate ${aircraft.rateCode}` : ''}`;
 
   return (
@@ -65,7 +74,7 @@ export function CheckInSheet({ booking, change, onClose }) {
       form={form}
       submission={submission}
       submitLabel="Check in"
-      disabledReason={pilot?.hasAccountNo === false ? 'Account number needed' : disabledReason}
+      disabledReason={canBill === false ? 'Account number needed' : disabledReason}
       onSubmit={(values) => submission.submit({ ...getBookingReference(booking), ...values })}
       change={change}
       onClose={onClose}
@@ -80,13 +89,15 @@ export function CheckInSheet({ booking, change, onClose }) {
           <SwitchRow
             label="Report a squawk"
             value={Boolean(flight.squawk)}
-            onChange={(isOn) => form.setValue('squawk', isOn ? { description: '', isGrounding: false } : null)}
+            onChange={(isOn) =>
+              form.setValue('squawk', isOn ? { description: '', isGrounding: false, isUnsafe: false } : null)
+            }
           />
         </Card>
       )}
-      {flight.squawk && <SquawkFields form={form} namePrefix="squawk." />}
+      {flight.squawk && <SquawkFields form={form} namePrefix="squawk." isSelfDispatched={booking.isSelfDispatched} />}
       <AccountNoNotice pilot={pilot} />
-      {hasHobbsTime && pilot?.hasAccountNo && (
+      {hasHobbsTime && canBill && (
         <Notice
           tone="primary"
           icon="receipt-text-outline"

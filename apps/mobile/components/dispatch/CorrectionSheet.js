@@ -1,5 +1,4 @@
 import {
-  canFly,
   correctionFormSchema,
   formatDecimal,
   getInheritedCorrections,
@@ -19,8 +18,10 @@ import { useSubscription } from '../../hooks/useSubscription';
 import { getBookingReference, getNextFlightQuery } from '../../lib/api/bookings';
 import { correctReadings } from '../../lib/api/dispatch';
 import { METER_LABELS } from '../../lib/text/aircraftText';
-import { FormSheet, NumberField, SwitchField } from '../form';
-import { Card, Hint, Row } from '../ui';
+import { LowReadingNotice } from '../aircraft/LowReadingNotice';
+import { FormSheet, SwitchField } from '../form';
+import { Card, Hint } from '../ui';
+import { OutMeterFields } from './OutMeterFields';
 import { ReadingsFields } from './ReadingsFields';
 
 function describeNextFlight(nextFlight, corrections, pilotName) {
@@ -38,6 +39,7 @@ export function CorrectionSheet({ booking, change, onClose }) {
   const storedReadings = useStableValue(pick(booking, READING_FIELDS));
   const { form, flight, disabledReason } = useReadingsForm(correctionFormSchema, booking, {
     ...storedReadings,
+    isLowReadingConfirmed: false,
     shouldCorrectNextFlight: true,
   });
   const nextFlight = useSubscription({ flights: booking.aircraftId && getNextFlightQuery(booking) }).data?.flights?.[0];
@@ -77,17 +79,12 @@ export function CorrectionSheet({ booking, change, onClose }) {
       change={change}
       onClose={onClose}
     >
-      {aircraft && (
-        <Row isEven gap={12}>
-          <NumberField
-            form={form}
-            name="hobbsOut"
-            label="Hobbs out"
-            nextName={canFly(aircraft) ? 'tachOut' : 'hobbsIn'}
-          />
-          {canFly(aircraft) && <NumberField form={form} name="tachOut" label="Tach out" nextName="hobbsIn" />}
-        </Row>
-      )}
+      {aircraft && <OutMeterFields form={form} aircraft={aircraft} nextName="hobbsIn" />}
+      <LowReadingNotice
+        decreases={submission.error?.code === 'low_reading_unconfirmed' ? [submission.error.details] : []}
+        isConfirmed={flight.isLowReadingConfirmed}
+        onChange={(value) => form.setValue('isLowReadingConfirmed', value)}
+      />
       <ReadingsFields form={form} flight={flight} />
       {isInherited && (
         <Card isList>

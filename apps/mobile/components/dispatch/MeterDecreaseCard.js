@@ -11,7 +11,7 @@ export function MeterDecreaseCard({ item: { aircraft, decrease }, onNavigate }) 
       icon="counter"
       tone="warning"
       title={`${aircraft.registration}: ${formatMeterDecrease(decrease)}`}
-      detail={`Correct the flight with the wrong reading, or have an admin edit or reset the meter.${decrease.meter === 'tach' ? ' Until then, inspections count from the higher tach.' : ''}`}
+      detail={`Correct the flight with the wrong reading, or have an admin edit or reset the meter.${decrease.meter === 'tach' ? ' Until then, inspections count on from the higher tach.' : ''}`}
     >
       {renderFlightLink('Flight before', decrease.previousBookingId)}
       {renderFlightLink('Flight after', decrease.bookingId)}

@@ -1,10 +1,10 @@
-import { canFly, formatDecimal, listMeterDecreases, listMeters, subtractHours } from '@ramplight/domain';
+import { formatDecimal, listMeterDecreases, listMeters, subtractHours } from '@ramplight/domain';
 import { useWatch } from 'react-hook-form';
 import { METER_LABELS } from '../../lib/text/aircraftText';
 import { formatHours } from '../../lib/text/commonText';
 import { LowReadingNotice } from '../aircraft/LowReadingNotice';
-import { NumberField } from '../form';
-import { Notice, Row } from '../ui';
+import { Notice } from '../ui';
+import { OutMeterFields } from './OutMeterFields';
 
 /** The readings of a check-out, with a warning for each that differs from the aircraft's. */
 export function OutReadingFields({ form, aircraft }) {
@@ -15,15 +15,7 @@ export function OutReadingFields({ form, aircraft }) {
   const readings = { hobbs, tach };
   return (
     <>
-      <Row isEven gap={12}>
-        <NumberField
-          form={form}
-          name="hobbsOut"
-          label="Hobbs out"
-          nextName={canFly(aircraft) ? 'tachOut' : undefined}
-        />
-        {canFly(aircraft) && <NumberField form={form} name="tachOut" label="Tach out" />}
-      </Row>
+      <OutMeterFields form={form} aircraft={aircraft} />
       {listMeters(aircraft)
         .filter((meter) => readings[meter] > aircraft[meter])
         .map((meter) => (

@@ -9,6 +9,7 @@ import { useUsualSearch } from '../../hooks/useUsualSearch';
 import { ANY_AIRCRAFT, ANY_INSTRUCTOR } from '../../lib/bookingDrafts';
 import { findDraftObstacle } from '../../lib/searchOffers';
 import { joinParts } from '../../lib/text/commonText';
+import { BookingTerms } from '../booking/BookingTerms';
 import { DraftReview } from '../booking/DraftReview';
 import { PilotSheet } from '../booking/PilotSheet';
 import { PendingContent, Sheet, SubmitControls } from '../ui';
@@ -23,6 +24,7 @@ function DraftSheet({ initialDraft, onClose }) {
   return (
     <Sheet title="New booking" isLocked={isSubmitting} onClose={isSubmitting ? noop : onClose}>
       <DraftReview review={review} hadConflict={hadConflict} isBrief />
+      <BookingTerms review={review} chosenAircraftId={draft.aircraftId} />
       <SubmitControls {...review.submitProps} />
     </Sheet>
   );

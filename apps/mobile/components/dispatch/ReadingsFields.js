@@ -63,9 +63,10 @@ export function ReadingsFields({ form, flight, asksNightLandings = true }) {
           name="dayLandingCount"
           label={aircraft.hasTailwheel ? 'Full-stop landings' : 'Day landings'}
         />
-        {asksNightLandings && <StepperField form={form} name="nightLandingCount" label="Night landings" />}
+        {asksNightLandings && <StepperField form={form} name="nightLandingCount" label="Night, full stop" />}
       </Row>
       {aircraft.hasTailwheel && <Hint>In a tailwheel airplane, touch-and-goes don't count.</Hint>}
+      {flight.nightLandingCount > 0 && <Hint>Night means from an hour after sunset to an hour before sunrise.</Hint>}
       <Row isEven gap={12}>
         <NumberField form={form} name="fuelGal" label="Fuel added (gal)" />
         {instructorTimeField}

@@ -3,14 +3,16 @@ import { Screen } from '../ui';
 import { DiscardGuard } from './DiscardGuard';
 import { FormSubmit } from './FormSubmit';
 
-/** A screen that is one form. `onSubmit` gets the validated values, and by default submits them as they are. `progress` goes above the button. */
+/** A screen that is one form. `onSubmit` gets the validated values, and by default submits them as they are. `footerContent` goes above the button. */
 export function FormScreen({
   form,
   submission,
   submitLabel,
   submitVariant,
+  submitIcon,
   disabledReason,
-  progress,
+  change,
+  footerContent,
   onSubmit,
   children,
   ...screenProps
@@ -22,6 +24,8 @@ export function FormScreen({
       submission={submission}
       label={submitLabel}
       variant={submitVariant}
+      icon={submitIcon}
+      change={change}
       disabledReason={disabledReason}
       onSubmit={onSubmit}
     />
@@ -31,7 +35,7 @@ export function FormScreen({
     <Screen
       footer={
         <>
-          {progress}
+          {footerContent}
           {footer}
         </>
       }

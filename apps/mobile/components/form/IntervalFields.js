@@ -6,8 +6,11 @@ import { FieldError } from './FieldError';
 import { PickerField } from './PickerField';
 import { TimePicker } from './TimePicker';
 
-/** Date and time pickers for the form's `startAt` and `endAt`. Moving the start to another date moves the end with it. */
-export function IntervalFields({ form }) {
+/**
+ * Date and time pickers for the form's `startAt` and `endAt`. Moving the start to another date moves the end with it. The dates
+ * run from today on, or with `isPast` up to today.
+ */
+export function IntervalFields({ form, isPast = false }) {
   const { timeZone } = useSession();
   const today = useToday();
   const {
@@ -39,7 +42,7 @@ export function IntervalFields({ form }) {
             <DateSheet
               title={`${label} date`}
               value={wallTime.date}
-              minDate={today}
+              {...(isPast ? { maxDate: today } : { minDate: today })}
               onSelect={(date) => onChange({ ...wallTime, date })}
               onClose={closeSheet}
             />

@@ -7,6 +7,7 @@ export { FormSheet } from './FormSheet';
 export { IntervalFields } from './IntervalFields';
 export { NumberField } from './NumberField';
 export { PasswordField } from './PasswordField';
+export { PickerField } from './PickerField';
 export { SelectField } from './SelectField';
 export { StepperField } from './StepperField';
 export { SwitchField } from './SwitchField';

@@ -4,6 +4,7 @@ import { useOtherParticipantName } from '../../hooks/useOtherParticipantName';
 import { useSession, useToday } from '../../hooks/useSession';
 import { formatRelativeDate, joinParts } from '../../lib/text/commonText';
 import { BookingHero } from '../booking/BookingHero';
+import { DueBackHero } from '../booking/DueBackHero';
 
 export function NextFlightHero({ booking }) {
   const navigation = useNavigation();
@@ -11,17 +12,19 @@ export function NextFlightHero({ booking }) {
   const today = useToday();
   const otherParticipantName = useOtherParticipantName(booking, member.id);
   const relativeDate = formatRelativeDate(getLocalDate(booking.startAt, timeZone), today);
-  const caption =
-    booking.status === 'checked_out'
-      ? 'In progress'
-      : joinParts(booking.aircraftId ? 'Next flight' : 'Next lesson', relativeDate);
+  const companionText = otherParticipantName && `With ${otherParticipantName}`;
+  const openBooking = () => navigation.navigate('BookingDetail', { bookingId: booking.id });
+
+  if (booking.status === 'checked_out') {
+    return <DueBackHero booking={booking} footnote={companionText} onPress={openBooking} />;
+  }
 
   return (
     <BookingHero
       booking={booking}
-      caption={caption}
-      footnote={otherParticipantName ? `With ${otherParticipantName}` : 'Solo'}
-      onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
+      caption={joinParts(booking.aircraftId ? 'Next flight' : 'Next lesson', relativeDate)}
+      footnote={companionText ?? 'Solo'}
+      onPress={openBooking}
     />
   );
 }

@@ -1,30 +1,32 @@
 import { isAdmin } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useSession } from '../../hooks/useSession';
+import { useSheets } from '../../hooks/useSheets';
 import { Card, IconButton, MenuRow, Sheet } from '../ui';
-import { WalkInSheet } from './WalkInSheet';
+import { GuestSheet } from './GuestSheet';
 
-/** An admin adds, invites or imports members. A dispatcher adds a walk-in. */
+/** An admin adds, invites or imports members. All staff add guests. */
 export function AddMembersButton() {
   const navigation = useNavigation();
   const { member } = useSession();
-  const [isOpen, setIsOpen] = useState(false);
-  const closeSheet = () => setIsOpen(false);
+  const { openSheet, isOpen, closeSheet } = useSheets();
 
-  function openScreen(routeName) {
+  function openScreen(routeName, params) {
     closeSheet();
-    navigation.navigate(routeName);
+    navigation.navigate(routeName, params);
   }
 
   return (
     <>
-      <IconButton icon="plus" label="Add people" onPress={() => setIsOpen(true)} />
-      {isOpen && !isAdmin(member) && <WalkInSheet onClose={closeSheet} />}
-      {isOpen && isAdmin(member) && (
+      <IconButton icon="plus" label="Add people" onPress={() => openSheet(isAdmin(member) ? 'menu' : 'guest')} />
+      {isOpen('guest') && (
+        <GuestSheet onSelect={(memberId) => openScreen('MemberDetail', { memberId })} onClose={closeSheet} />
+      )}
+      {isOpen('menu') && (
         <Sheet title="Add people" onClose={closeSheet}>
           <Card isList>
             <MenuRow icon="account-plus-outline" title="Add a person" onPress={() => openScreen('EditMember')} />
+            <MenuRow icon="account-star-outline" title="Add a guest" onPress={() => openSheet('guest')} />
             <MenuRow icon="file-upload-outline" title="Import from a file" onPress={() => openScreen('Import')} />
             <MenuRow
               icon="email-multiple-outline"

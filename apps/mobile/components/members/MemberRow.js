@@ -1,6 +1,7 @@
 import { memo } from 'react';
-import { joinParts, ROLE_LABELS } from '../../lib/text/commonText';
+import { joinParts } from '../../lib/text/commonText';
 import { getSeverity, getWarningTitle, TONE_BY_STATUS } from '../../lib/text/currencyText';
+import { getRoleLabel } from '../../lib/text/memberText';
 import { Avatar, Icon, ListRow, StatusChip, Text } from '../ui';
 
 /** A member or profile in a list, with their most urgent currency `warning`. */
@@ -11,7 +12,7 @@ export const MemberRow = memo(function MemberRow({ member, warning, chipLabel, c
       title={member.fullName}
       titleColor={isSelected ? 'primary' : undefined}
       trailing={isSelected && <Icon name="chevron-right" color="primary" />}
-      detail={joinParts(ROLE_LABELS[member.role], member.billingAccountNo)}
+      detail={joinParts(getRoleLabel(member), member.billingAccountNo)}
       status={chipLabel && <StatusChip label={chipLabel} tone={chipTone} />}
       onPress={() => onSelect(member.id)}
     >

@@ -11,6 +11,7 @@ const ICON_BY_CATEGORY = {
   bookingChange: 'calendar-edit',
   currency: 'shield-alert-outline',
   standby: 'airplane-check',
+  safety: 'alert-octagon-outline',
   organization: 'account-remove-outline',
 };
 

@@ -25,7 +25,7 @@ export function getResolvedSquawksQuery(aircraftId) {
   };
 }
 
-/** The latest sign-offs, meter changes and status changes of an aircraft. Staff only. */
+/** The latest sign-offs, meter changes and status changes of an aircraft. Staff and maintainers only. */
 export function getAircraftEventsQuery(aircraftId, maxCount) {
   return {
     collectionPath: 'aircraftEvents',
@@ -33,6 +33,11 @@ export function getAircraftEventsQuery(aircraftId, maxCount) {
     order: ['at', 'desc'],
     maxCount,
   };
+}
+
+/** Where an aircraft's key is, or null. Only staff, and those who have the aircraft checked out, can read it. */
+export function getKeyInstructionsQuery(aircraftId) {
+  return { collectionPath: 'keyInstructions', id: aircraftId };
 }
 
 /** Adds an aircraft. Returns { aircraftId }. */
@@ -61,3 +66,12 @@ export const reportSquawk = defineOperation('reportSquawk');
 
 /** Defers or resolves a squawk, or grounds its aircraft. */
 export const updateSquawk = defineOperation('updateSquawk');
+
+/** Returns the latest { flights } of an aircraft, with their readings and without their people. */
+export const listAircraftFlights = defineOperation('listAircraftFlights');
+
+/** Drops a Hobbs gap that is not a flight to record. */
+export const dismissHobbsGap = defineOperation('dismissHobbsGap');
+
+/** Sets where an aircraft's key is. Empty text removes the instructions. */
+export const saveKeyInstructions = defineOperation('saveKeyInstructions');

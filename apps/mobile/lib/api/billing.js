@@ -46,7 +46,7 @@ export async function sendUnsentFlights(client, { bookingIds }) {
 /** Records that a stopped delivery was entered in the billing system by hand. */
 export const settleDelivery = defineOperation('settleDelivery');
 
-/** Returns { isEnabled, url, hasToken }. */
+/** Returns { isEnabled, url, hasToken, guestAccountNo }. */
 export const getBillingLink = defineOperation('getBillingLink');
 
 /** Saves the link and returns it as getBillingLink does. */

@@ -25,6 +25,12 @@ export const checkOutBooking = defineOperation('checkOutBooking');
 /** Returns a checked-out booking to confirmed. */
 export const undoCheckOut = defineOperation('undoCheckOut');
 
+/** Changes the out readings of a flight that is out. */
+export const correctOutReadings = defineOperation('correctOutReadings');
+
+/** Records a flight that has happened, or completes a booking that was never checked out. Returns { bookingId }. */
+export const recordFlight = defineOperation('recordFlight');
+
 /** Completes a flight and queues it for billing. */
 export const checkInBooking = defineOperation('checkInBooking');
 

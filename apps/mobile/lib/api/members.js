@@ -1,3 +1,5 @@
+import { LIMITS } from '@ramplight/domain';
+import { chunk } from 'es-toolkit';
 import { defineOperation } from './operations';
 
 const MAX_IN_FILTER_SIZE = 30;
@@ -59,6 +61,24 @@ export const updateMember = defineOperation('updateMember');
 
 /** Sets only the billing account number. */
 export const setAccountNo = defineOperation('setAccountNo');
+
+/** Adds a guest, or edits their name and contact details. Returns { memberId }. */
+export const saveGuest = defineOperation('saveGuest');
+
+/** Makes a guest a member, or marks someone without a login as a guest. */
+export const setGuest = defineOperation('setGuest');
+
+/** Puts a member on hold. A null `reason` lifts it. */
+export const setHold = defineOperation('setHold');
+
+const setSelfDispatchBatch = defineOperation('setSelfDispatch', { isBulk: true });
+
+/** Sets `canSelfDispatch` for any number of members in batches. */
+export async function setSelfDispatch(client, { members }) {
+  for (const [batchIndex, batch] of chunk(members, LIMITS.permissionsPerRequest).entries()) {
+    await setSelfDispatchBatch(client, { members: batch }, batchIndex);
+  }
+}
 
 /** Asks the admins to delete the caller's data. */
 export const requestDeletion = defineOperation('requestDeletion');

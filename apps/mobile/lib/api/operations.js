@@ -34,7 +34,8 @@ async function callFunction({ firebase }, functionName, request, timeout) {
 /** Returns the request for an operation of the signed-in member. A submission that calls it repeatedly passes `batchKey`. */
 export function defineOperation(operation, { isBulk = false } = {}) {
   function sendRequest(client, input = {}, batchKey = 0) {
-    const timeout = isBulk || input.affectedBookings?.shouldCancel ? BULK_REQUEST_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
+    const cancelsMany = input.affectedBookings?.shouldCancel || input.includesFollowing;
+    const timeout = isBulk || cancelsMany ? BULK_REQUEST_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
     const requestId = getRequestId(client, `${operation}:${batchKey}`);
     return callFunction(client, 'handleMemberRequest', { operation, orgId: client.orgId, requestId, input }, timeout);
   }

@@ -1,18 +1,19 @@
-import { formatDate, formatDecimal, isInService, METERS } from '@ramplight/domain';
+import { formatDate, formatDecimal, getServiceState, METERS, subtractHours } from '@ramplight/domain';
 import { formatCount, formatHours, formatShortDate, joinParts } from './commonText';
 
 export const AIRCRAFT_STATUS_LABELS = { available: 'Available', maintenance: 'Maintenance', retired: 'Retired' };
 
 export const METER_LABELS = { hobbs: 'Hobbs', tach: 'Tach' };
 
+const SERVICE_STATE_LABELS = { ...AIRCRAFT_STATUS_LABELS, inspection: 'Inspection', review: 'Needs review' };
+
 export function getAircraftStatusLabel(aircraft, today) {
-  const isOverdue = aircraft.status === 'available' && !isInService(aircraft, today);
-  return isOverdue ? 'Inspection' : AIRCRAFT_STATUS_LABELS[aircraft.status];
+  return SERVICE_STATE_LABELS[getServiceState(aircraft, today)];
 }
 
 /** Returns the { label, tone } of an aircraft's chip. `block` is its unavailability in progress, if any. */
 export function getAircraftChip(aircraft, today, block) {
-  if (!isInService(aircraft, today)) {
+  if (getServiceState(aircraft, today) !== 'available') {
     return {
       label: getAircraftStatusLabel(aircraft, today),
       tone: aircraft.status === 'retired' ? 'neutral' : 'error',
@@ -27,6 +28,11 @@ export function getAircraftChip(aircraft, today, block) {
 /** Returns "Hobbs went back from 1200.0 to 120.0" for a MeterDecrease. */
 export function formatMeterDecrease({ meter, previousReading, reading }) {
   return `${METER_LABELS[meter]} went back from ${formatDecimal(previousReading)} to ${formatDecimal(reading)}`;
+}
+
+/** Returns "1.2 h on the Hobbs with no flight" for a HobbsGap. */
+export function formatHobbsGap({ from, to }) {
+  return `${formatHours(subtractHours(to.hobbs, from.hobbs))} on the Hobbs with no flight`;
 }
 
 function formatMeterChange(meter, from, to) {
@@ -50,6 +56,11 @@ const AIRCRAFT_EVENT_DESCRIBERS = {
     icon: 'pencil-outline',
     title: 'Meters edited',
     detail: joinParts(...METERS.map((meter) => formatMeterChange(meter, from[meter], to[meter]))),
+  }),
+  gap_dismissed: ({ from, to }) => ({
+    icon: 'counter',
+    title: 'Hobbs gap dismissed',
+    detail: formatMeterChange('hobbs', from.hobbs, to.hobbs),
   }),
   status_changed: ({ status }) => ({
     icon: status === 'available' ? 'airplane-check' : 'airplane-off',

@@ -37,7 +37,11 @@ export function describeApproval({ isExpired }) {
 }
 
 /** By the result of findAircraftProblem. */
-export const AIRCRAFT_PROBLEM_LABELS = { out_of_service: 'out of service', not_back: 'not back yet' };
+export const AIRCRAFT_PROBLEM_LABELS = {
+  out_of_service: 'out of service',
+  under_review: 'reported unsafe',
+  not_back: 'not back yet',
+};
 
 /** Returns the { label, tone, icon } of a booking's status. */
 export function getStatusAppearance(booking, now) {
@@ -56,11 +60,17 @@ export function formatInstructorName({ instructorId }, instructorName) {
   return instructorId ? (instructorName ?? 'Former instructor') : 'None (solo)';
 }
 
+/** By the `kind` of listLimitUsages. */
+export const LIMIT_NOUNS = { future: 'solo booking', weekend: 'weekend solo booking' };
+
+/** An `isInline` action starts from the values that it changes, and has no button. */
 export const ACTION_APPEARANCES = {
   approve: { label: 'Approve', icon: 'check-circle-outline', isPrimary: true },
   checkOut: { label: 'Check out', icon: 'airplane-takeoff', isPrimary: true },
   checkIn: { label: 'Check in', icon: 'airplane-landing', isPrimary: true },
   extend: { label: 'Extend', icon: 'clock-plus-outline' },
+  correctOutReadings: { isInline: true },
+  recordFlight: { label: 'Record flight', icon: 'playlist-plus' },
   undoCheckOut: { label: 'Undo check-out', icon: 'undo' },
   reschedule: { label: 'Reschedule', icon: 'calendar-edit' },
   reassign: { label: 'Reassign', icon: 'swap-horizontal' },

@@ -3,6 +3,9 @@ import { describeRemedy, describeValidity, isLandingStatus } from './currencyTex
 
 const FIXED_FAILURES = {
   member_inactive: { title: 'Membership inactive', detail: 'An admin can make this member active again.' },
+  member_on_hold: { title: 'On hold', detail: 'The front desk can lift the hold.' },
+  account_no_missing: { title: 'No account number', detail: 'An admin needs to set yours before you can check out.' },
+  guest_solo: { title: 'Instructor required', detail: 'A guest flies with an instructor.' },
   aircraft_unavailable: { title: 'Aircraft out of service', detail: 'Choose another aircraft.' },
   no_pilot_in_command: { title: 'Choose another instructor', detail: "This instructor can't take this flight." },
   class_missing: {

@@ -1,5 +1,7 @@
 import { formatDate, formatDecimal, LIMITS } from '@ramplight/domain';
+import { compact } from 'es-toolkit';
 import { METER_LABELS } from './aircraftText';
+import { LIMIT_NOUNS } from './bookingText';
 import { formatCount } from './commonText';
 import { getFailureTitle } from './eligibilityText';
 import { getEventParticiple } from './eventText';
@@ -28,6 +30,28 @@ function describeUnavailableResource({ resource, isOverdue, isDeparture }) {
     UNAVAILABLE_TITLES[resource] ?? 'That time is unavailable',
     isDeparture ? "The flight can't leave until that ends or is lifted." : 'Choose another time.',
   ];
+}
+
+const PAST_CONFLICT_DETAIL = 'Check the times, or record, move or cancel the other booking first.';
+
+function describeTakenSlot({ resource, isPast }) {
+  return isPast
+    ? [`The ${resource} has another booking then`, PAST_CONFLICT_DETAIL]
+    : ['Slot just taken', `Someone else has booked the ${resource} for this time.`];
+}
+
+function describeBusyPilot({ isPast }) {
+  return isPast
+    ? ['The pilot has another booking then', PAST_CONFLICT_DETAIL]
+    : ['You already have a booking then', 'Nobody can hold two bookings at once. Choose another time.'];
+}
+
+function describeMeterOrder({ meter, minimum, maximum }) {
+  const sentences = compact([
+    minimum !== null && `The flight before ended at ${formatDecimal(minimum)}.`,
+    maximum !== null && `The flight after began at ${formatDecimal(maximum)}.`,
+  ]);
+  return [`${METER_LABELS[meter]} is out of order`, sentences.join(' ')];
 }
 
 const SAVE_AS_CSV = 'In your spreadsheet, choose Save As, then "CSV UTF-8", and pick that file.';
@@ -61,8 +85,8 @@ export const ERROR_MESSAGES = {
   ],
 
   // Booking
-  slot_taken: ({ resource }) => ['Slot just taken', `Someone else has booked the ${resource} for this time.`],
-  pilot_busy: () => ['You already have a booking then', 'Nobody can hold two bookings at once. Choose another time.'],
+  slot_taken: describeTakenSlot,
+  pilot_busy: describeBusyPilot,
   resource_unavailable: describeUnavailableResource,
   invalid_time_range: () => ['The end must be after the start', 'Choose a later end.'],
   time_not_on_slot: () => ['Times go in half hours', 'Choose a time on the hour or half hour.'],
@@ -89,6 +113,11 @@ export const ERROR_MESSAGES = {
 
   booking_started: () => ['This booking has already started', 'Ask your instructor or the front desk to move it.'],
   nothing_to_move: () => ['Nothing to move', 'Change the time, the aircraft or the instructor first.'],
+  member_on_hold: () => ['Your account is on hold', 'Ask the front desk to lift it.'],
+  booking_limit: ({ kind, limit }) => [
+    'Booking limit reached',
+    `You can hold ${formatCount(limit, LIMIT_NOUNS[kind])} at a time. Cancel one, or ask the front desk.`,
+  ],
 
   // Dispatch and billing
   no_show_too_early: () => ["It's too early for a no-show", 'Wait until 30 minutes after the start.'],
@@ -101,6 +130,15 @@ export const ERROR_MESSAGES = {
     "It's too early to check out",
     `A booking can leave up to ${formatCount(LIMITS.earlyCheckOutHours / 24, 'day')} early. Reschedule it instead.`,
   ],
+  self_check_out_too_early: () => ["It's too early to check out", 'You can do so from an hour before the start.'],
+  booking_ended: () => ['This booking has ended', 'Book another time to fly.'],
+  squawk_unreviewed: () => [
+    'A squawk says this aircraft is unsafe',
+    "It can't be checked out until the squawk has been reviewed.",
+  ],
+  squawks_unread: () => ['There is a new squawk', 'Read it, and confirm again.'],
+  flight_in_future: () => ["This flight hasn't happened yet", 'It must have ended by now.'],
+  meter_out_of_order: describeMeterOrder,
   low_reading_unconfirmed: ({ meter, previousReading }) => [
     `${METER_LABELS[meter]} is below its last reading, ${formatDecimal(previousReading)}`,
     'Check the reading and confirm it.',
@@ -147,6 +185,11 @@ export const ERROR_MESSAGES = {
   member_checked_out: () => ['This member is on a flight', 'Check that flight in first.'],
   inspection_limit: () => ['Too many inspections', `An aircraft can have up to ${LIMITS.inspectionsPerAircraft}.`],
   duplicate_inspection: ({ label }) => [`${label} is already tracked`, 'Sign that one off, or edit it.'],
+  simulator_type_shared: ({ registration, type }) => [
+    'A simulator needs a type of its own',
+    `${registration} would share “${type}” with an aircraft, and count towards its endorsements.`,
+  ],
+  not_a_guest: () => ['This person is now a member', 'An admin can edit their details.'],
   inspection_above_tach: ({ tach }) => ["That is above the aircraft's tach", `Enter ${formatDecimal(tach)} or less.`],
   grounding_squawk_open: () => ['A squawk still grounds this aircraft', 'Resolve or defer it first.'],
 

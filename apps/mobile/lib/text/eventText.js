@@ -1,4 +1,4 @@
-import { CANCEL_REASON_LABELS, formatDateTime, formatTime, getLocalDate } from '@ramplight/domain';
+import { CANCEL_REASON_LABELS, formatDateTime, formatDecimal, formatTime, getLocalDate } from '@ramplight/domain';
 import { formatAircraftName } from './bookingText';
 import { formatHours, joinParts } from './commonText';
 
@@ -45,6 +45,12 @@ function describeCorrection({ previousHobbsTime, hobbsTime }) {
     : `Corrected from ${formatHours(previousHobbsTime)} to ${formatHours(hobbsTime)}`;
 }
 
+function describeOutCorrection({ previousHobbsOut, hobbsOut }) {
+  return previousHobbsOut === hobbsOut
+    ? 'Out readings corrected'
+    : `Hobbs out corrected from ${formatDecimal(previousHobbsOut)} to ${formatDecimal(hobbsOut)}`;
+}
+
 /** `participle` completes "This booking was just …". `getTitle` takes the event's details and the session. */
 const EVENT_KINDS = {
   created: { icon: 'check-circle', color: 'success', participle: 'booked', getTitle: () => 'Booked and confirmed' },
@@ -82,7 +88,9 @@ const EVENT_KINDS = {
     color: 'primary',
     participle: 'checked out',
     getTitle: ({ overriddenCodes }) =>
-      overriddenCodes.length > 0 ? 'Checked out with a currency override' : 'Checked out',
+      overriddenCodes.length > 0
+        ? `Checked out with a ${overriddenCodes.includes('member_on_hold') ? 'hold' : 'currency'} override`
+        : 'Checked out',
   },
   check_out_undone: {
     icon: 'undo',
@@ -97,6 +105,13 @@ const EVENT_KINDS = {
     getTitle: ({ endAt }, { timeZone }) => `Extended to ${formatTime(endAt, timeZone)}`,
   },
   checked_in: { icon: 'airplane-landing', color: 'success', participle: 'checked in', getTitle: () => 'Checked in' },
+  recorded: { icon: 'playlist-check', color: 'success', participle: 'recorded', getTitle: () => 'Recorded afterwards' },
+  out_readings_corrected: {
+    icon: 'counter',
+    color: 'primary',
+    participle: 'corrected',
+    getTitle: describeOutCorrection,
+  },
   corrected: { icon: 'counter', color: 'primary', participle: 'corrected', getTitle: describeCorrection },
   billing_queued: {
     icon: 'receipt-text-outline',

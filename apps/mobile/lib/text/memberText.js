@@ -1,9 +1,14 @@
-/** Returns the { label, tone } of a member's login state, or null for an active member who can sign in. */
-export function getAccessChip({ active, userId, invite, email, isDeleted }, now) {
+import { ROLE_LABELS } from './commonText';
+
+/** Returns the { label, tone } of a member's standing, or null for an active member who can sign in. */
+export function getAccessChip({ active, userId, invite, email, isDeleted, isGuest, hold }, now) {
   if (!active) {
     return { label: isDeleted ? 'Deleted' : 'Inactive', tone: 'neutral' };
   }
-  if (userId) {
+  if (hold) {
+    return { label: 'On hold', tone: 'error' };
+  }
+  if (userId || isGuest) {
     return null;
   }
   if (invite) {
@@ -12,4 +17,9 @@ export function getAccessChip({ active, userId, invite, email, isDeleted }, now)
       : { label: 'Invited', tone: 'tentative' };
   }
   return { label: email ? 'Not invited' : 'No e-mail', tone: 'neutral' };
+}
+
+/** Takes a member or a profile. */
+export function getRoleLabel({ role, isGuest }) {
+  return isGuest ? 'Guest' : ROLE_LABELS[role];
 }

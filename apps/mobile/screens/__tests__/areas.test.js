@@ -83,13 +83,13 @@ it('completes a ground lesson with its booked time and no readings', async () =>
   await waitForBooking(school, bookingId, { status: 'completed', hobbsIn: null, instructorTime: 2 });
 });
 
-it('lets a dispatcher add a walk-in by name', async () => {
+it('lets a dispatcher add a guest by name', async () => {
   await renderApp(await school.addMember({ role: 'dispatcher', fullName: 'Noor Haddad', password: PASSWORD }));
   await pressText('People');
 
   await pressLabel('Add people');
   await fillField('Name', 'Sam Adler');
-  await pressLabel('Add pilot');
+  await pressLabel('Add guest');
 
   expect(await screen.findByText('Sam Adler')).toBeOnTheScreen();
 });

@@ -1,16 +1,23 @@
-import { AIRCRAFT_CLASS_LABELS, canFly, formatDecimal, isAdmin } from '@ramplight/domain';
+import {
+  AIRCRAFT_CLASS_LABELS,
+  canFly,
+  formatDecimal,
+  isAdmin,
+  isStaff,
+  SUGGESTION_DAY_COUNT,
+} from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
+import { AircraftActions } from '../../components/aircraft/AircraftActions';
 import { AircraftHistorySection } from '../../components/aircraft/AircraftHistorySection';
 import { AircraftNotices } from '../../components/aircraft/AircraftNotices';
 import { InspectionSection } from '../../components/aircraft/InspectionSection';
-import { ResetMeterSheet } from '../../components/aircraft/ResetMeterSheet';
+import { KeySection } from '../../components/aircraft/KeySection';
 import { SquawkRow } from '../../components/aircraft/SquawkRow';
 import { SquawkSection } from '../../components/aircraft/SquawkSection';
 import { BookingList } from '../../components/booking/BookingList';
+import { BusyTimeList } from '../../components/booking/BusyTimeList';
 import {
-  ActionTile,
   Card,
-  ConfirmSheet,
   Hint,
   IconButton,
   IconTile,
@@ -22,12 +29,11 @@ import {
   StatTile,
   StatusChip,
 } from '../../components/ui';
+import { useAircraftBookings } from '../../hooks/useAircraftBookings';
 import { useCurrentBlocks } from '../../hooks/useCurrentBlocks';
-import { useNow, useSession, useSessionStart, useToday } from '../../hooks/useSession';
-import { useSheets } from '../../hooks/useSheets';
+import { useSession, useToday } from '../../hooks/useSession';
 import { useSubscription } from '../../hooks/useSubscription';
-import { getResolvedSquawksQuery, returnToService } from '../../lib/api/aircraft';
-import { getAircraftBookingsQuery } from '../../lib/api/bookings';
+import { getResolvedSquawksQuery } from '../../lib/api/aircraft';
 import { getAircraftChip } from '../../lib/text/aircraftText';
 import { joinParts } from '../../lib/text/commonText';
 
@@ -40,21 +46,18 @@ export function AircraftDetailScreen({ route }) {
 export function AircraftDetail({ aircraftId }) {
   const navigation = useNavigation();
   const { member, aircraftById } = useSession();
-  const now = useNow();
+
   const today = useToday();
   const block = useCurrentBlocks().get(aircraftId);
-  const { openSheet, isOpen, closeSheet } = useSheets();
-  const subscription = useSubscription({
-    bookings: getAircraftBookingsQuery(aircraftId, useSessionStart()),
-    resolvedSquawks: getResolvedSquawksQuery(aircraftId),
-  });
+  const subscription = useAircraftBookings(aircraftId);
+  const resolvedSquawks = useSubscription({ squawks: getResolvedSquawksQuery(aircraftId) }).data?.squawks ?? [];
   const aircraft = aircraftById.get(aircraftId);
 
   if (!subscription.data) {
     return <PendingScreen title={aircraft.registration} source={subscription} shape="hero" />;
   }
-  const { resolvedSquawks } = subscription.data;
-  const bookings = subscription.data.bookings.filter(({ endAt }) => endAt > now);
+  const bookings = subscription.data;
+  const NextBookingList = isStaff(member) ? BookingList : BusyTimeList;
 
   return (
     <Screen
@@ -88,42 +91,19 @@ export function AircraftDetail({ aircraftId }) {
         <StatTile label="Hobbs" value={formatDecimal(aircraft.hobbs)} />
         {canFly(aircraft) && <StatTile label="Tach" value={formatDecimal(aircraft.tach)} />}
       </Row>
-      <Row>
-        {aircraft.status === 'maintenance' && (
-          <ActionTile
-            requiresConnection
-            icon="airplane-check"
-            label="Return to service"
-            onPress={() => openSheet('return')}
-          />
-        )}
-        {bookings.length > 0 && (
-          <ActionTile
-            icon="swap-horizontal"
-            label="Move bookings"
-            onPress={() => navigation.navigate('ReplaceResource', { aircraftId })}
-          />
-        )}
-        <ActionTile
-          icon="calendar-remove-outline"
-          label="Block time"
-          onPress={() => navigation.navigate('Availability', { aircraftId })}
-        />
-        {isAdmin(member) && (
-          <ActionTile requiresConnection icon="counter" label="Reset a meter" onPress={() => openSheet('meter')} />
-        )}
-      </Row>
+      <AircraftActions aircraft={aircraft} hasBookings={bookings.length > 0} />
       <InspectionSection aircraft={aircraft} bookings={bookings} />
       <SquawkSection aircraftId={aircraftId} canReport />
       <Section title="Next bookings">
         {bookings.length > 0 ? (
-          <BookingList bookings={bookings.slice(0, NEXT_BOOKING_COUNT)} />
+          <NextBookingList bookings={bookings.slice(0, NEXT_BOOKING_COUNT)} />
         ) : (
           <Card>
-            <Hint>Nothing is booked.</Hint>
+            <Hint>Nothing is booked{isStaff(member) ? '' : ` in the next ${SUGGESTION_DAY_COUNT} days`}.</Hint>
           </Card>
         )}
       </Section>
+      {isStaff(member) && <KeySection aircraft={aircraft} />}
       <AircraftHistorySection aircraftId={aircraftId} />
       {resolvedSquawks.length > 0 && (
         <Section title="Recently resolved">
@@ -133,18 +113,6 @@ export function AircraftDetail({ aircraftId }) {
             ))}
           </Card>
         </Section>
-      )}
-      {isOpen('meter') && <ResetMeterSheet aircraft={aircraft} onClose={closeSheet} />}
-      {isOpen('return') && (
-        <ConfirmSheet
-          title={`Return ${aircraft.registration} to service?`}
-          message="It can be booked and checked out again at once."
-          confirmLabel="Return to service"
-          request={returnToService}
-          input={{ aircraftId }}
-          successMessage="Back in service"
-          onClose={closeSheet}
-        />
       )}
     </Screen>
   );

@@ -15,7 +15,7 @@ import { TypeChangeNotice } from '../../components/aircraft/TypeChangeNotice';
 import { TypeSuggestions } from '../../components/aircraft/TypeSuggestions';
 import { AffectedBookingsSheet } from '../../components/booking/AffectedBookingsSheet';
 import { ChoiceField, FormScreen, NumberField, SelectField, SwitchField, TextField } from '../../components/form';
-import { Card, InlineActions, Row, TextButton } from '../../components/ui';
+import { Card, InlineActions, Row, SwitchRow, TextButton } from '../../components/ui';
 import { useEditForm } from '../../hooks/useEditForm';
 import { useSession } from '../../hooks/useSession';
 import { useSubmitWithReview } from '../../hooks/useSubmitWithReview';
@@ -49,8 +49,12 @@ export function EditAircraftScreen({ navigation, route }) {
   const [isLowReadingConfirmed, setIsLowReadingConfirmed] = useState(false);
   const [isResettingMeter, setIsResettingMeter] = useState(false);
   const [includesSiblings, setIncludesSiblings] = useState(false);
-  const { hobbs, tach, type, aircraftClass } = useWatch({ control: form.control });
+  const [isClassCorrection, setIsClassCorrection] = useState(false);
+  const { hobbs, tach, hasTailwheel, type, aircraftClass } = useWatch({ control: form.control });
   const hasTach = !isSimulator({ aircraftClass });
+  const isClassChanged =
+    Boolean(aircraft?.aircraftClass) &&
+    (aircraftClass !== aircraft.aircraftClass || hasTailwheel !== aircraft.hasTailwheel);
   const editedReadings = pickBy({ hobbs, tach }, (reading, meter) => reading !== form.openedValues?.[meter]);
   const decreases = aircraft ? listMeterDecreases(aircraft, editedReadings) : [];
 
@@ -81,7 +85,14 @@ export function EditAircraftScreen({ navigation, route }) {
   function handleSubmit({ openedValues, ...values }) {
     submission.submit(
       aircraft
-        ? { aircraftId: aircraft.id, changes: values, openedValues, isLowReadingConfirmed, includesSiblings }
+        ? {
+            aircraftId: aircraft.id,
+            changes: values,
+            openedValues,
+            isLowReadingConfirmed,
+            includesSiblings,
+            isClassCorrection: isClassChanged && isClassCorrection,
+          }
         : values,
     );
   }
@@ -125,17 +136,27 @@ export function EditAircraftScreen({ navigation, route }) {
         form={form}
         name="aircraftClass"
         label="Class"
-        hint={
-          aircraft?.aircraftClass && aircraftClass !== aircraft.aircraftClass
-            ? 'Landings already recorded keep their class.'
-            : 'Passenger currency goes by class.'
-        }
+        hint="Passenger currency goes by class."
         options={toOptions(AIRCRAFT_CLASS_LABELS)}
         onValueChange={handleClassChange}
       />
       {canHaveTailwheel(aircraftClass) && (
         <Card isList>
           <SwitchField form={form} name="hasTailwheel" label="Tailwheel" />
+        </Card>
+      )}
+      {isClassChanged && (
+        <Card isList>
+          <SwitchRow
+            label="It was entered wrongly"
+            detail={
+              isClassCorrection
+                ? 'Landings already recorded in it are corrected too.'
+                : 'Landings already recorded keep their class.'
+            }
+            value={isClassCorrection}
+            onChange={setIsClassCorrection}
+          />
         </Card>
       )}
       <TextField

@@ -20,6 +20,13 @@ import { WEEKDAY_LABELS } from '../../lib/text/availabilityText';
 const WEEKDAY_OPTIONS = WEEKDAY_LABELS.map((label, value) => ({ value, label }));
 const DEFAULT_MINUTES = { start: 9 * 60, end: 17 * 60 };
 
+const MECHANIC_REVIEW_PROPS = {
+  isAnonymous: true,
+  canKeep: true,
+  canCancel: false,
+  subtitle: 'The front desk is told, and moves or cancels them.',
+};
+
 function getNewValues(today, timeZone) {
   const tomorrow = addDaysToDate(today, 1);
   return {
@@ -82,6 +89,7 @@ export function EditUnavailabilityScreen({ navigation, route }) {
         <AffectedBookingsSheet
           submission={submission}
           replacementParams={isStaff(member) && { aircraftId, instructorId: memberId }}
+          {...(aircraftId && !isStaff(member) && MECHANIC_REVIEW_PROPS)}
         />
       )}
     </FormScreen>

@@ -1,4 +1,4 @@
-import { formatDate, getLocalDate, isHoldingSlots, isStaff, OPEN_STATUSES } from '@ramplight/domain';
+import { formatDate, getLocalDate, isHoldingSlots, isStaff, SCHEDULED_STATUSES } from '@ramplight/domain';
 import { SquawkSection } from '../../components/aircraft/SquawkSection';
 import { BillingSection } from '../../components/billing/BillingSection';
 import { AircraftProblemNotice } from '../../components/booking/AircraftProblemNotice';
@@ -6,7 +6,11 @@ import { BookingActionTiles } from '../../components/booking/BookingActionTiles'
 import { BookingFacts } from '../../components/booking/BookingFacts';
 import { BookingHero } from '../../components/booking/BookingHero';
 import { BookingHistory } from '../../components/booking/BookingHistory';
+import { DepartureRecord } from '../../components/booking/DepartureRecord';
+import { DueBackHero } from '../../components/booking/DueBackHero';
+import { FlightKey } from '../../components/booking/FlightKey';
 import { FlightRecord } from '../../components/booking/FlightRecord';
+import { OpenFlightTiles } from '../../components/booking/OpenFlightTiles';
 import { PrimaryActionButton } from '../../components/booking/PrimaryActionButton';
 import { BookingActionSheet } from '../../components/dispatch/BookingActionSheet';
 import { ReminderPrompt } from '../../components/notifications/ReminderPrompt';
@@ -26,7 +30,9 @@ export function BookingDetailScreen({ route }) {
   if (!booking) {
     return <PendingScreen title="Booking" source={subscription} shape="hero" />;
   }
-  const isOpen = OPEN_STATUSES.includes(booking.status);
+
+  const isParticipant = booking.participantIds.includes(member.id);
+  const isOut = booking.status === 'checked_out';
   const handleAction = (action) => startAction(action, booking);
   return (
     <Screen
@@ -34,12 +40,20 @@ export function BookingDetailScreen({ route }) {
       subscription={subscription}
       footer={primaryAction && <PrimaryActionButton action={primaryAction} onAction={handleAction} />}
     >
-      <BookingHero booking={booking} caption={formatDate(getLocalDate(booking.startAt, timeZone), 'EEEE, MMM d')} />
+      {isOut ? (
+        <DueBackHero booking={booking} />
+      ) : (
+        <BookingHero booking={booking} caption={formatDate(getLocalDate(booking.startAt, timeZone), 'EEEE, MMM d')} />
+      )}
       <AircraftProblemNotice booking={booking} />
-      <BookingActionTiles booking={booking} onAction={handleAction} />
-      {isOpen && booking.participantIds.includes(member.id) && <ReminderPrompt />}
+      {isOut && isParticipant && <FlightKey booking={booking} />}
+      <BookingActionTiles booking={booking} onAction={handleAction}>
+        {isOut && isParticipant && <OpenFlightTiles booking={booking} />}
+      </BookingActionTiles>
+      {isOut && <DepartureRecord booking={booking} onAction={handleAction} />}
+      {SCHEDULED_STATUSES.includes(booking.status) && isParticipant && <ReminderPrompt />}
       <BookingFacts booking={booking} />
-      <FlightRecord booking={booking} />
+      {booking.status === 'completed' && <FlightRecord booking={booking} />}
       {isStaff(member) && booking.billingSyncState !== 'none' && <BillingSection booking={booking} />}
       {isHoldingSlots(booking) && <SquawkSection aircraftId={booking.aircraftId} canReport />}
       <BookingHistory booking={booking} />

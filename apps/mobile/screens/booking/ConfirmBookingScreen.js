@@ -72,7 +72,7 @@ export function ConfirmBookingScreen({ navigation, route }) {
   );
   const footer = (
     <>
-      <BookingTerms draft={draft} movedBooking={movedBooking} chosenAircraftId={chosenDraft.aircraftId} />
+      <BookingTerms review={review} movedBooking={movedBooking} chosenAircraftId={chosenDraft.aircraftId} />
       <SubmitControls change={change} {...submitProps} />
     </>
   );

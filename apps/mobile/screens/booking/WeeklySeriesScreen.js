@@ -32,11 +32,17 @@ import { describeKnownConflict } from '../../lib/text/errorMessages';
 
 const DEFAULT_WEEK_COUNT = 4;
 
+const REFUSAL_CHIPS = {
+  not_eligible: { label: 'Not eligible', tone: 'error' },
+  member_on_hold: { label: 'On hold', tone: 'error' },
+  booking_limit: { label: 'Over the limit', tone: 'warning' },
+};
+
 function getOccurrenceChip(error) {
   if (!error) {
     return { label: 'Free', tone: 'success' };
   }
-  return error.code === 'not_eligible' ? { label: 'Not eligible', tone: 'error' } : { label: 'Taken', tone: 'neutral' };
+  return REFUSAL_CHIPS[error.code] ?? { label: 'Taken', tone: 'neutral' };
 }
 
 function describeOutcome({ results }, participle) {

@@ -65,7 +65,7 @@ export function WeatherClosureScreen({ navigation, route }) {
       title="Weather closure"
       form={form}
       submission={submission}
-      progress={<CancellationProgress />}
+      footerContent={<CancellationProgress />}
       submitVariant="destructive"
       submitLabel={bookings?.length > 0 ? `Cancel ${formatCount(bookings.length, 'flight')}` : 'Block this time'}
       disabledReason={(!bookings && pendingReason) || (hasNoEffect && 'No flights to cancel') || null}

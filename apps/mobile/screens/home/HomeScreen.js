@@ -1,17 +1,28 @@
-import { findAircraftProblem, getLocalMinute, isOutdatedReminder, listCurrencyStatuses } from '@ramplight/domain';
+import {
+  findAircraftProblem,
+  getLocalMinute,
+  isOutdatedReminder,
+  isSelfDispatcher,
+  listCurrencyStatuses,
+} from '@ramplight/domain';
 import { AircraftProblemNotice } from '../../components/booking/AircraftProblemNotice';
 import { BookFlightButton } from '../../components/booking/BookFlightButton';
 import { BookingList } from '../../components/booking/BookingList';
+import { FlightKey } from '../../components/booking/FlightKey';
+import { PrimaryActionButton } from '../../components/booking/PrimaryActionButton';
+import { BookingActionSheet } from '../../components/dispatch/BookingActionSheet';
 import { BookAgainSection } from '../../components/home/BookAgainSection';
 import { CurrencyWarnings } from '../../components/home/CurrencyWarnings';
 import { InAppReminders } from '../../components/home/InAppReminders';
 import { IneligibleBookingWarning } from '../../components/home/IneligibleBookingWarning';
 import { NextFlightHero } from '../../components/home/NextFlightHero';
+import { HoldNotice } from '../../components/members/HoldNotice';
 import { Card, EmptyState, IconButton, PendingScreen, Screen, Section } from '../../components/ui';
 import { useBookingAction } from '../../hooks/useBookingAction';
 import { useCurrencyFacts } from '../../hooks/useCurrencyFacts';
 import { useOpenTarget } from '../../hooks/useOpenTarget';
 import { PAGE_SIZE } from '../../hooks/usePagedSubscription';
+import { usePrimaryAction } from '../../hooks/usePrimaryAction';
 import { useRuleContext, useSession } from '../../hooks/useSession';
 import { useSubscription } from '../../hooks/useSubscription';
 import { useUpcomingBookings } from '../../hooks/useUpcomingBookings';
@@ -30,9 +41,13 @@ function getGreeting(localMinute) {
 export function HomeScreen({ navigation }) {
   const { organization, member, profile, timeZone, aircraftById } = useSession();
   const ruleContext = useRuleContext();
-  const { startAction } = useBookingAction();
+  const { startAction, actionSheetProps } = useBookingAction();
   const openTarget = useOpenTarget();
   const subscription = useUpcomingBookings(member.id);
+  const nextBooking = subscription.data?.upcoming[0];
+  const canDispatch =
+    nextBooking && isSelfDispatcher(nextBooking, member) && (!member.hold || nextBooking.status === 'checked_out');
+  const ownAction = usePrimaryAction(canDispatch ? nextBooking : undefined);
   const notifications = useSubscription({ latest: getNotificationsQuery(member.id, PAGE_SIZE) }).data?.latest ?? [];
   const statuses = listCurrencyStatuses({ ...useCurrencyFacts(), profile });
   const unread = notifications.filter(
@@ -58,7 +73,7 @@ export function HomeScreen({ navigation }) {
   const affectedBooking = bookings.find((booking) =>
     findAircraftProblem(booking, aircraftById.get(booking.aircraftId), ruleContext),
   );
-  const [nextBooking, ...laterBookings] = bookings.slice(0, NEXT_BOOKING_COUNT);
+  const laterBookings = bookings.slice(1, NEXT_BOOKING_COUNT);
 
   return (
     <Screen subscription={subscription} {...headerProps}>
@@ -74,7 +89,13 @@ export function HomeScreen({ navigation }) {
           />
         </Card>
       )}
-      <BookFlightButton />
+      {nextBooking?.status === 'checked_out' && <FlightKey booking={nextBooking} />}
+      {ownAction && <PrimaryActionButton action={ownAction} onAction={(action) => startAction(action, nextBooking)} />}
+      {member.hold ? (
+        <HoldNotice memberId={member.id} />
+      ) : (
+        <BookFlightButton variant={ownAction ? 'outlined' : 'action'} />
+      )}
       {affectedBooking && <AircraftProblemNotice booking={affectedBooking} showsDate onAction={startAction} />}
       <IneligibleBookingWarning bookings={bookings} />
       <CurrencyWarnings />
@@ -84,7 +105,8 @@ export function HomeScreen({ navigation }) {
         </Section>
       )}
       <InAppReminders notifications={unread} />
-      <BookAgainSection />
+      {!member.hold && <BookAgainSection />}
+      <BookingActionSheet {...actionSheetProps} />
     </Screen>
   );
 }

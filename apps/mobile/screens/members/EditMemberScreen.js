@@ -17,6 +17,8 @@ const NEW_MEMBER = {
   billingAccountNo: null,
   active: true,
   canInstruct: false,
+  canSelfDispatch: false,
+  canMaintain: false,
 };
 
 /** Adds a member, or edits `params.member`. A new member's page opens next, where they can be invited. */
@@ -65,6 +67,22 @@ export function EditMemberScreen({ navigation, route }) {
             name="canInstruct"
             label="Also instructs"
             detail="Can be booked as an instructor and record endorsements."
+          />
+        )}
+        {!isStaff({ role }) && (
+          <SwitchField
+            form={form}
+            name="canSelfDispatch"
+            label="Self check-out"
+            detail="Checks their own solo flights out and in."
+          />
+        )}
+        {!isStaff({ role }) && (
+          <SwitchField
+            form={form}
+            name="canMaintain"
+            label="Looks after the aircraft"
+            detail="Gets the Aircraft tab, without customers' names."
           />
         )}
         <SwitchField

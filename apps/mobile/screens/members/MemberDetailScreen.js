@@ -1,19 +1,20 @@
-import { isAdmin, isInstructor, isInvitable } from '@ramplight/domain';
+import { isAdmin, isBillable, isInvitable } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
 import { unionBy } from 'es-toolkit';
+import { useState } from 'react';
 import { BookingList } from '../../components/booking/BookingList';
 import { CancelledBookings } from '../../components/booking/CancelledBookings';
 import { PrivilegeChips } from '../../components/currency/PrivilegeChips';
+import { GuestSheet } from '../../components/members/GuestSheet';
 import { InviteActions } from '../../components/members/InviteActions';
+import { MemberActions } from '../../components/members/MemberActions';
 import {
-  ActionTile,
   Avatar,
   Card,
   Hint,
   IconButton,
   ListRow,
   PendingScreen,
-  Row,
   Screen,
   Section,
   StatusChip,
@@ -26,8 +27,8 @@ import { useSubscription } from '../../hooks/useSubscription';
 import { useUpcomingBookings } from '../../hooks/useUpcomingBookings';
 import { getPastBookingsQuery } from '../../lib/api/bookings';
 import { getMemberQuery, getProfileQuery } from '../../lib/api/members';
-import { joinParts, ROLE_LABELS } from '../../lib/text/commonText';
-import { getAccessChip } from '../../lib/text/memberText';
+import { joinParts } from '../../lib/text/commonText';
+import { getAccessChip, getRoleLabel } from '../../lib/text/memberText';
 
 const RECENT_BOOKING_COUNT = 5;
 
@@ -37,7 +38,8 @@ export function MemberDetailScreen({ route }) {
 
 export function MemberDetail({ memberId }) {
   const navigation = useNavigation();
-  const { member } = useSession();
+  const { organization, member } = useSession();
+  const [isEditingGuest, setIsEditingGuest] = useState(false);
   const callPhone = useCallPhone();
   const now = useNow();
   const subscription = useSubscription({
@@ -53,7 +55,13 @@ export function MemberDetail({ memberId }) {
   const { viewedMember, profile, past } = subscription.data;
   const accessChip = getAccessChip(viewedMember, now);
   const recentBookings = unionBy(ended, past, ({ id }) => id).slice(0, RECENT_BOOKING_COUNT);
-  const canEdit = isAdmin(member) && !viewedMember.isDeleted;
+  const canEdit = (isAdmin(member) || viewedMember.isGuest) && !viewedMember.isDeleted;
+  const canBill = isBillable(profile, organization);
+  const permissions = joinParts(
+    viewedMember.canSelfDispatch && 'Self check-out',
+    viewedMember.canMaintain && 'Maintenance',
+  );
+  const closeGuestSheet = () => setIsEditingGuest(false);
 
   return (
     <Screen
@@ -64,7 +72,9 @@ export function MemberDetail({ memberId }) {
           <IconButton
             icon="pencil-outline"
             label="Edit person"
-            onPress={() => navigation.navigate('EditMember', { member: viewedMember })}
+            onPress={() =>
+              isAdmin(member) ? navigation.navigate('EditMember', { member: viewedMember }) : setIsEditingGuest(true)
+            }
           />
         )
       }
@@ -74,7 +84,7 @@ export function MemberDetail({ memberId }) {
           leading={<Avatar fullName={viewedMember.fullName} size={52} />}
           title={viewedMember.fullName}
           titleVariant="heading"
-          detail={joinParts(ROLE_LABELS[viewedMember.role], viewedMember.canInstruct && 'also instructs')}
+          detail={joinParts(getRoleLabel(viewedMember), viewedMember.canInstruct && 'also instructs')}
           status={accessChip && <StatusChip {...accessChip} />}
         />
         <ValueRow label="E-mail" value={viewedMember.email ?? 'None'} />
@@ -85,45 +95,25 @@ export function MemberDetail({ memberId }) {
         />
         <ValueRow
           label="Account number"
-          value={viewedMember.billingAccountNo ?? 'None'}
-          valueColor={viewedMember.billingAccountNo ? 'onSurface' : 'warning'}
+          value={viewedMember.billingAccountNo ?? (canBill ? 'Guest account' : 'None')}
+          valueColor={canBill ? 'onSurface' : 'warning'}
         />
+        {permissions !== '' && <ValueRow label="Allowed" value={permissions} />}
       </Card>
       {isAdmin(member) && isInvitable(viewedMember) && <InviteActions member={viewedMember} />}
-      {viewedMember.active && (
-        <Row>
-          <ActionTile
-            requiresConnection
-            icon="airplane-plus"
-            label="Book a flight"
-            onPress={() => navigation.navigate('ChooseTime', { search: { memberId } })}
-          />
-          {isInstructor(viewedMember) && (
-            <ActionTile
-              icon="calendar-remove-outline"
-              label="Availability"
-              onPress={() => navigation.navigate('Availability', { memberId })}
-            />
-          )}
-          {isInstructor(viewedMember) && (
-            <ActionTile
-              icon="swap-horizontal"
-              label="Move lessons"
-              onPress={() => navigation.navigate('ReplaceResource', { instructorId: memberId })}
-            />
-          )}
-        </Row>
+      {viewedMember.active && <MemberActions viewedMember={viewedMember} />}
+      {!viewedMember.isGuest && (
+        <Section
+          title="Currency"
+          action={{
+            label: 'Open',
+            accessibilityLabel: 'Open currency',
+            onPress: () => navigation.navigate('MemberCurrency', { memberId }),
+          }}
+        >
+          <PrivilegeChips profile={profile} />
+        </Section>
       )}
-      <Section
-        title="Currency"
-        action={{
-          label: 'Open',
-          accessibilityLabel: 'Open currency',
-          onPress: () => navigation.navigate('MemberCurrency', { memberId }),
-        }}
-      >
-        <PrivilegeChips profile={profile} />
-      </Section>
       <Section title="Upcoming">
         {upcoming.length > 0 ? (
           <BookingList bookings={upcoming} viewerId={memberId} />
@@ -139,6 +129,7 @@ export function MemberDetail({ memberId }) {
           <BookingList bookings={recentBookings} viewerId={memberId} />
         </Section>
       )}
+      {isEditingGuest && <GuestSheet guest={viewedMember} onSelect={closeGuestSheet} onClose={closeGuestSheet} />}
     </Screen>
   );
 }

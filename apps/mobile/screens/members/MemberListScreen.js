@@ -1,4 +1,5 @@
-import { ROLES, STAFF_ROLES } from '@ramplight/domain';
+import { isAdmin, isStaff } from '@ramplight/domain';
+import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { AddMembersButton } from '../../components/members/AddMembersButton';
 import { MemberRow } from '../../components/members/MemberRow';
@@ -7,6 +8,7 @@ import {
   ChoiceChip,
   EmptyState,
   HorizontalScroller,
+  IconButton,
   PendingScreen,
   Screen,
   SearchField,
@@ -15,19 +17,21 @@ import {
 import { useCurrencyWarnings } from '../../hooks/useCurrencyWarnings';
 import { useDetailSelection } from '../../hooks/useDetailSelection';
 import { useMemberSearch } from '../../hooks/useMemberSearch';
-import { useNow } from '../../hooks/useSession';
+import { useNow, useSession } from '../../hooks/useSession';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getMembersQuery, getProfilesQuery } from '../../lib/api/members';
 import { formatCount } from '../../lib/text/commonText';
 import { getAccessChip } from '../../lib/text/memberText';
 import { MemberDetail } from './MemberDetailScreen';
 
-const ROLE_FILTERS = [
-  { label: 'All', roles: ROLES },
-  { label: 'Pilots', roles: ['pilot'] },
-  { label: 'Students', roles: ['student'] },
-  { label: 'Instructors', roles: ['instructor'] },
-  { label: 'Staff', roles: STAFF_ROLES },
+const MEMBER_FILTERS = [
+  { label: 'All', isMatch: () => true },
+  { label: 'Pilots', isMatch: ({ role, isGuest }) => role === 'pilot' && !isGuest },
+  { label: 'Students', isMatch: ({ role, isGuest }) => role === 'student' && !isGuest },
+  { label: 'Instructors', isMatch: ({ role }) => role === 'instructor' },
+  { label: 'Staff', isMatch: isStaff },
+  { label: 'Guests', isMatch: ({ isGuest }) => isGuest },
+  { label: 'On hold', isMatch: ({ hold }) => Boolean(hold) },
 ];
 
 export function MemberListScreen() {
@@ -48,12 +52,14 @@ export function MemberListScreen() {
 
 function MemberList({ selectedId, onSelect }) {
   const now = useNow();
-  const [roleFilter, setRoleFilter] = useState(ROLE_FILTERS[0]);
+  const navigation = useNavigation();
+  const isViewerAdmin = isAdmin(useSession().member);
+  const [memberFilter, setMemberFilter] = useState(MEMBER_FILTERS[0]);
   const subscription = useSubscription({ members: getMembersQuery(), profiles: getProfilesQuery() });
   const { members, profiles } = subscription.data ?? {};
   const listedMembers = useMemo(
-    () => members?.filter(({ role, isDeleted }) => !isDeleted && roleFilter.roles.includes(role)) ?? [],
-    [members, roleFilter],
+    () => members?.filter((member) => !member.isDeleted && memberFilter.isMatch(member)) ?? [],
+    [members, memberFilter],
   );
   const warnings = useCurrencyWarnings(profiles);
   const { searchText, setSearchText, matches } = useMemberSearch(listedMembers);
@@ -79,12 +85,12 @@ function MemberList({ selectedId, onSelect }) {
     <>
       <SearchField label="Search name, e-mail or account" value={searchText} onChange={setSearchText} />
       <HorizontalScroller>
-        {ROLE_FILTERS.map((filter) => (
+        {MEMBER_FILTERS.map((filter) => (
           <ChoiceChip
             key={filter.label}
             label={filter.label}
-            isSelected={filter === roleFilter}
-            onPress={() => setRoleFilter(filter)}
+            isSelected={filter === memberFilter}
+            onPress={() => setMemberFilter(filter)}
           />
         ))}
       </HorizontalScroller>
@@ -96,7 +102,18 @@ function MemberList({ selectedId, onSelect }) {
       title="People"
       isScrollable={false}
       subscription={subscription}
-      actions={<AddMembersButton />}
+      actions={
+        <>
+          {isViewerAdmin && (
+            <IconButton
+              icon="key-variant"
+              label="Self check-out"
+              onPress={() => navigation.navigate('SelfDispatchers')}
+            />
+          )}
+          <AddMembersButton />
+        </>
+      }
       toolbar={toolbar}
     >
       <CardList

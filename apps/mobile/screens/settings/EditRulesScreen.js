@@ -20,11 +20,13 @@ export function EditRulesScreen({ navigation }) {
 
   return (
     <FormScreen title="Edit rules" form={form} submission={submission} submitLabel="Save rules">
+      <TextField form={form} name="name" label="Organization name" autoCapitalize="words" nextName="phone" />
       <TextField
         form={form}
-        name="name"
-        label="Organization name"
-        autoCapitalize="words"
+        name="phone"
+        label="Phone (optional)"
+        hint="Members find it on their bookings."
+        inputMode="tel"
         nextName="cancelNoticeHours"
       />
       <NumberField
@@ -72,6 +74,21 @@ export function EditRulesScreen({ navigation }) {
           detail="An instructor or the front desk must have verified the medical and the flight review."
         />
       </Card>
+      <NumberField
+        form={form}
+        name="maxSoloBookings"
+        label="Most solo bookings per member"
+        hint="From tomorrow on. Leave it empty for no limit. Staff can exceed it."
+        isInteger
+        nextName="maxWeekendSoloBookings"
+      />
+      <NumberField
+        form={form}
+        name="maxWeekendSoloBookings"
+        label="Most of those on a weekend"
+        hint="Leave it empty for no limit."
+        isInteger
+      />
       <CoordinateFields form={form} />
       <Hint isCentered>Existing bookings stay as they are.</Hint>
     </FormScreen>

@@ -18,6 +18,7 @@ function listSections(member) {
         ...(isStaff(member) ? [] : [verificationRow]),
       ],
     ],
+    !isStaff(member) && member.canMaintain && ['My flying', [['shield-check-outline', 'My currency', 'Currency']]],
     isStaff(member) && [
       'My flying',
       [

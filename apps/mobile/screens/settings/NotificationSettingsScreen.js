@@ -47,7 +47,9 @@ export function NotificationSettingsScreen() {
           {isAdmin(member) && renderSwitch('organizationEmail', 'Deletion requests')}
         </Card>
       </Section>
-      <Hint isCentered>The bell on Home always shows these.</Hint>
+      <Hint isCentered>
+        The bell on Home always shows these. Safety alerts, such as an overdue flight, are always e-mailed.
+      </Hint>
     </Screen>
   );
 }

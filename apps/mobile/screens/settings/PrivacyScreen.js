@@ -12,7 +12,7 @@ const TOPICS = [
     icon: 'eye-outline',
     title: 'Who sees it',
     detail:
-      "Dispatchers and admins see all of it. Instructors see your name, your currency and the lessons they teach. Other pilots see only that a time is taken, and instructors' names.",
+      "Dispatchers and admins see all of it. Instructors see your name, your currency, the lessons they teach, and that you are on hold, but not why. Other pilots and mechanics see only that a time is taken, and instructors' names.",
   },
   {
     icon: 'receipt-text-outline',
@@ -24,7 +24,7 @@ const TOPICS = [
     icon: 'lock-outline',
     title: 'How it is protected',
     detail:
-      'Everything is encrypted in transit. This phone keeps a copy of your schedule and currency for offline use, until you sign out. For an instructor that includes the names and currency of their next students.',
+      'Everything is encrypted in transit. This phone keeps a copy of your schedule and currency for offline use, until you sign out. For an instructor that includes the names and currency of their next students. Key instructions stay only until check-in.',
   },
   {
     icon: 'trash-can-outline',

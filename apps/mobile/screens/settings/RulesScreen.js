@@ -1,10 +1,12 @@
 import { formatMinute, isAdmin } from '@ramplight/domain';
 import { Button, Card, Hint, IconTile, ListRow, Screen, ValueRow } from '../../components/ui';
+import { useCallPhone } from '../../hooks/useCallPhone';
 import { useSession } from '../../hooks/useSession';
 import { formatCount, joinParts } from '../../lib/text/commonText';
 
 export function RulesScreen({ navigation }) {
   const { organization, member } = useSession();
+  const callPhone = useCallPhone();
   const {
     name,
     timezone,
@@ -36,6 +38,9 @@ export function RulesScreen({ navigation }) {
           title={name}
           detail={`All times are ${timezone.split('/').at(-1).replace(/_/g, ' ')} time`}
         />
+        {organization.phone && (
+          <ValueRow label="Phone" value={organization.phone} onPress={() => callPhone(organization.phone)} />
+        )}
         <ValueRow label="Cancellation notice" value={formatCount(cancelNoticeHours, 'hour')} />
         <ValueRow label="Longest booking" value={formatCount(maxBookingHours, 'hour')} />
         <ValueRow label="Book up to" value={`${formatCount(maxDaysAhead, 'day')} ahead`} />
@@ -51,6 +56,12 @@ export function RulesScreen({ navigation }) {
           }
         />
         <ValueRow label="Opening hours" value={`${formatMinute(openingMinute)} – ${formatMinute(closingMinute)}`} />
+        {organization.maxSoloBookings && (
+          <ValueRow label="Solo bookings ahead" value={`Up to ${organization.maxSoloBookings}`} />
+        )}
+        {organization.maxWeekendSoloBookings && (
+          <ValueRow label="Weekend solo bookings" value={`Up to ${organization.maxWeekendSoloBookings}`} />
+        )}
         {organization.requiresVerification && (
           <ValueRow label="Solo needs" value="A verified medical and flight review" />
         )}

@@ -1,4 +1,6 @@
-import { groupBy, orderBy } from 'es-toolkit';
+import { groupBy, orderBy, partition, pick } from 'es-toolkit';
+import { DomainError } from '../errors.js';
+import { isSameAircraftType } from './identity.js';
 
 export const AIRCRAFT_CLASS_LABELS = {
   asel: 'Single-engine land',
@@ -57,6 +59,24 @@ export function formatLandingClass({ aircraftClass, hasTailwheel }) {
 
 export function omitRetired(fleet) {
   return fleet.filter(({ status }) => status !== 'retired');
+}
+
+/** Endorsements, recent experience and replacements go by type, so a simulator cannot have the type of an aircraft. */
+export function assertNoSharedSimulatorType(fleet) {
+  const [simulators, aircraftList] = partition(
+    fleet.filter(({ aircraftClass }) => aircraftClass !== null),
+    isSimulator,
+  );
+  const simulator = simulators.find(({ type }) =>
+    aircraftList.some((aircraft) => isSameAircraftType(aircraft.type, type)),
+  );
+  if (simulator) {
+    throw new DomainError(
+      'simulator_type_shared',
+      'A simulator has the type of an aircraft',
+      pick(simulator, ['registration', 'type']),
+    );
+  }
 }
 
 export function listUnclassedAircraft(fleet) {

@@ -1,5 +1,6 @@
 import { DomainError } from '../errors.js';
 import { isSimulator } from './classes.js';
+import { sumHours } from './meters.js';
 
 export const METERS = ['hobbs', 'tach'];
 
@@ -47,10 +48,10 @@ export function applyCorrectionToDecreases(decreases, flight) {
     .filter(({ reading, previousReading }) => reading < previousReading);
 }
 
-/** Returns the tach reading that inspections count from. A decrease gains them no hours until it is resolved. */
+/** Returns the tach reading that inspections count from. Until a decrease is resolved, they go on from the reading before it. */
 export function getInspectionTach({ tach, meterDecreases }) {
-  const previousReadings = meterDecreases
-    .filter(({ meter }) => meter === 'tach')
-    .map(({ previousReading }) => previousReading);
-  return Math.max(tach, ...previousReadings);
+  const continuedReadings = meterDecreases
+    .filter(({ meter, previousReading }) => meter === 'tach' && tach < previousReading)
+    .map(({ previousReading, reading }) => sumHours([previousReading, Math.max(0, tach - reading)]));
+  return Math.max(tach, ...continuedReadings);
 }

@@ -11,6 +11,17 @@ export function isInService(aircraft, today) {
   return aircraft.status === 'available' && !findBlockingInspection(aircraft, today);
 }
 
+/** Returns the status, or for an available aircraft that cannot be checked out, 'inspection' or 'review'. */
+export function getServiceState(aircraft, today) {
+  if (aircraft.status !== 'available') {
+    return aircraft.status;
+  }
+  if (!isInService(aircraft, today)) {
+    return 'inspection';
+  }
+  return aircraft.unsafeSquawkIds.length > 0 ? 'review' : 'available';
+}
+
 /** Returns the end of the time that a flight due at `dueAt` holds: for an overdue one, the slot boundary an hour from now. */
 function getHeldEnd(dueAt, { organization, now }) {
   return now > dueAt ? getNextSlotStart(now + OVERDUE_HOLD_MS, organization.timezone) : dueAt;
@@ -27,13 +38,16 @@ export function getOverdueHold({ openFlightDueAt }, context) {
   return isHeld ? { startAt: openFlightDueAt, endAt: getHeldEnd(openFlightDueAt, context), isOverdue: true } : null;
 }
 
-/** Returns why a scheduled booking cannot get its aircraft as things stand: 'out_of_service', 'not_back' or null. */
+/** Returns why a scheduled booking cannot get its aircraft as things stand: 'out_of_service', 'under_review', 'not_back' or null. */
 export function findAircraftProblem(booking, aircraft, context) {
   if (!aircraft || !SCHEDULED_STATUSES.includes(booking.status) || booking.endAt <= context.now) {
     return null;
   }
   if (!isInService(aircraft, getLocalDate(context.now, context.organization.timezone))) {
     return 'out_of_service';
+  }
+  if (aircraft.unsafeSquawkIds.length > 0) {
+    return 'under_review';
   }
   const hold = getOverdueHold(aircraft, context);
   return hold && hasOverlap(hold, booking) ? 'not_back' : null;

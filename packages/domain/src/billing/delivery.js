@@ -9,12 +9,18 @@ export const MAX_BILLING_ATTEMPT_COUNT = 6;
 const UNANSWERED_OUTCOMES = ['timeout', 'network_error'];
 const RETRYABLE_OUTCOMES = ['unavailable', ...UNANSWERED_OUTCOMES];
 
-/** Returns the fields of a FlightCharge from the current records. */
-export function buildFlightCharge(member, aircraft) {
-  if (!member.billingAccountNo) {
+/** True when a member's flights have an account to go to. */
+export function isBillable({ hasAccountNo, isGuest }, { hasGuestAccount }) {
+  return hasAccountNo || (isGuest && hasGuestAccount);
+}
+
+/** Returns the fields of a FlightCharge from the current records. A guest without an account number takes `guestAccountNo`. */
+export function buildFlightCharge(member, aircraft, guestAccountNo = null) {
+  const accountNo = member.billingAccountNo ?? (member.isGuest ? guestAccountNo : null);
+  if (!accountNo) {
     throw new DomainError('account_no_missing', 'Member has no billingAccountNo', { memberId: member.id });
   }
-  return { accountNo: member.billingAccountNo, rateCode: aircraft?.rateCode ?? null };
+  return { accountNo, rateCode: aircraft?.rateCode ?? null };
 }
 
 export function buildBillingBody(booking, { accountNo, rateCode }) {

@@ -1,14 +1,23 @@
+import { compact } from 'es-toolkit';
 import { findBlockingInspection } from '../aircraft/inspections.js';
 import { METERS } from '../aircraft/meterDecreases.js';
 import { buildBusyIndex, findConflict } from '../availability/busyIndex.js';
 import { DomainError } from '../errors.js';
 import { SLOT_MS } from '../time/duration.js';
 import { getSlotStart } from '../time/slots.js';
+import { isSelfDispatcher } from './actions.js';
+import { buildFailure, summarizeChecks } from './eligibility.js';
+import { checkBookingEligibility } from './recordLookup.js';
 
 /** Returns the error that keeps `aircraft` from being checked out at `tachOut`, or null. No role can override it. */
 export function findAircraftDispatchError(aircraft, today, tachOut) {
   if (aircraft.openBookingId) {
     return new DomainError('aircraft_checked_out', 'Aircraft has an open check-out', { aircraftId: aircraft.id });
+  }
+  if (aircraft.unsafeSquawkIds.length > 0) {
+    return new DomainError('squawk_unreviewed', 'Aircraft has an unsafe squawk that is not reviewed', {
+      aircraftId: aircraft.id,
+    });
   }
   const inspection = findBlockingInspection({ ...aircraft, tach: Math.max(aircraft.tach, tachOut || 0) }, today);
   if (inspection) {
@@ -17,14 +26,32 @@ export function findAircraftDispatchError(aircraft, today, tachOut) {
   return null;
 }
 
-/** Returns the booking as its eligibility is checked at `now`. A flight that leaves after its booked end cannot end on the booked date. */
+/** Returns the booking as its eligibility is checked at `now`. It starts then, and cannot end before. */
 export function getDepartingFlight(booking, now) {
-  return { ...booking, endAt: Math.max(booking.endAt, now) };
+  return { ...booking, startAt: now, endAt: Math.max(booking.endAt, now + 1) };
+}
+
+/** Returns the eligibility of a check-out by `member`. A pilot's own also needs verified items and an account number. */
+export function checkDeparture(booking, recordLookup, { organization, member, now }) {
+  const isSelfDispatch = isSelfDispatcher(booking, member);
+  const pilot = recordLookup.profilesById.get(booking.memberId);
+  const rules = isSelfDispatch ? { ...organization, requiresVerification: true } : organization;
+  const { checks } = checkBookingEligibility(getDepartingFlight(booking, now), {
+    ...recordLookup,
+    organization: rules,
+  });
+  return summarizeChecks(
+    compact([
+      pilot.isOnHold && buildFailure('pilot', 'member_on_hold'),
+      isSelfDispatch && !pilot.hasAccountNo && buildFailure('pilot', 'account_no_missing'),
+      ...checks,
+    ]),
+  );
 }
 
 /** Returns the error for the block or closure that `booking` would fly into by leaving now, or null. */
 export function findDepartureConflict(booking, { unavailabilities, aircraftById }, { organization, now }) {
-  const flight = { ...booking, startAt: now, endAt: Math.max(booking.endAt, now + 1) };
+  const flight = getDepartingFlight(booking, now);
   const busyIndex = buildBusyIndex({ unavailabilities, range: flight, timeZone: organization.timezone });
   const conflict = findConflict(busyIndex, flight, aircraftById);
   return (

@@ -42,7 +42,7 @@ function toCurrencyCheck(currencyStatus, hasInstructor) {
   return { ...currencyStatus, subject: 'pilot', result: getUnmetResult(currencyStatus, hasInstructor), code };
 }
 
-function buildFailure(subject, code) {
+export function buildFailure(subject, code) {
   return { key: code, subject, result: 'failed', code };
 }
 
@@ -131,7 +131,10 @@ const ELIGIBILITY_RULES = [
  */
 export function checkEligibility(input) {
   const flight = { ...input, soloStatuses: listFlightStatuses(input) };
-  const checks = ELIGIBILITY_RULES.flatMap((checkRule) => checkRule(flight));
+  return summarizeChecks(ELIGIBILITY_RULES.flatMap((checkRule) => checkRule(flight)));
+}
+
+export function summarizeChecks(checks) {
   const failureCodes = checks.filter((check) => check.result === 'failed').map((check) => check.code);
   return { checks, failureCodes, isEligible: failureCodes.length === 0 };
 }
@@ -156,7 +159,11 @@ export function findCommandCheck({ checks }) {
   return checks.find(({ code }) => code === 'no_pilot_in_command');
 }
 
-/** True when every failure is a currency failure, which staff can override at check-out. */
+const OVERRIDABLE_CODES = ['no_pilot_in_command', 'member_on_hold'];
+
+/** True when every failure is one of currency or a hold, which staff can override at check-out. */
 export function isOverridable({ checks }) {
-  return checks.every((check) => check.result !== 'failed' || check.blocksSolo || check.code === 'no_pilot_in_command');
+  return checks.every(
+    (check) => check.result !== 'failed' || check.blocksSolo || OVERRIDABLE_CODES.includes(check.code),
+  );
 }

@@ -1,10 +1,14 @@
+import { pick } from 'es-toolkit';
 import { findBlockingInspection } from '../aircraft/inspections.js';
 import { getOverdueHold } from '../aircraft/serviceability.js';
 import { findConflict } from '../availability/busyIndex.js';
+import { CLOSURE_SCOPES } from '../availability/unavailability.js';
 import { DomainError } from '../errors.js';
+import { isStaff } from '../roles.js';
 import { hasOverlap, listFreeIntervals } from '../time/slots.js';
 import { getLocalDate } from '../time/timeZone.js';
 import { checkBookingEligibility } from './recordLookup.js';
+import { listLimitUsages } from './soloLimits.js';
 import { findExtensionViolation, findTimeViolation } from './timeLimits.js';
 
 // Each rule takes (draft, facts, context) and returns a violation, { code, details }, or null. A conflict with a booking
@@ -71,11 +75,12 @@ function findInspectionViolation(draft, facts, { organization, now }) {
   return inspection ? { code: 'inspection_overdue', details: { resource: 'aircraft', label: inspection.label } } : null;
 }
 
-/** An overdue flight can be extended across an unavailability that has passed. */
-function omitPastUnavailabilities(busyIndex, now) {
+/** A flight can be extended across an unavailability that has passed, and through the weather that keeps it away. */
+function getExtensionBusyIndex(busyIndex, now) {
+  const isObstacle = ({ bookingId, endAt }) => bookingId || endAt > now;
   return {
     getIntervals: (resourceId) =>
-      busyIndex.getIntervals(resourceId).filter(({ bookingId, endAt }) => bookingId || endAt > now),
+      CLOSURE_SCOPES.includes(resourceId) ? [] : busyIndex.getIntervals(resourceId).filter(isObstacle),
   };
 }
 
@@ -86,7 +91,7 @@ function findConflictViolation(draft, facts, { now }) {
     recordLookup: { aircraftById },
   } = facts;
   const conflict = isExtension(facts)
-    ? findConflict(omitPastUnavailabilities(busyIndex, now), { ...draft, startAt: storedBooking.endAt }, aircraftById)
+    ? findConflict(getExtensionBusyIndex(busyIndex, now), { ...draft, startAt: storedBooking.endAt }, aircraftById)
     : findConflict(busyIndex, draft, aircraftById);
   return conflict && { code: conflict.code, details: { resource: conflict.resource }, bookingId: conflict.bookingId };
 }
@@ -98,20 +103,33 @@ function findOverdueViolation(draft, facts, context) {
   return isHeld ? { code: 'resource_unavailable', details: { resource: 'aircraft', isOverdue: true } } : null;
 }
 
+/** A hold stops what a member books themself. Staff on hold still book for others. */
+export function findHoldViolation(draft, facts, { member }) {
+  const isStopped = Boolean(member.hold) && !isExtension(facts) && (!isStaff(member) || draft.memberId === member.id);
+  return isStopped ? { code: 'member_on_hold', details: {} } : null;
+}
+
+function findLimitViolation(draft, facts, context) {
+  const usage = listLimitUsages(draft, facts, context).find(({ isExceeded }) => isExceeded);
+  return usage && !isStaff(context.member) ? { code: 'booking_limit', details: pick(usage, ['kind', 'limit']) } : null;
+}
+
 // Conflicts come last, so that an error never reveals the schedule of a member who cannot be on the booking.
 const BOOKING_RULES = [
+  findHoldViolation,
   findTimeLimitViolation,
   findParticipantViolation,
   findEligibilityViolation,
   findInspectionViolation,
   findConflictViolation,
   findOverdueViolation,
+  findLimitViolation,
 ];
 
 /**
  * Returns the first rule that a new, moved or extended booking breaks, as { code, details }, or null.
  * @param {BookingDraft} draft
- * @param {{ recordLookup: RecordLookup, busyIndex: object, storedBooking?: Booking }} facts `storedBooking` is the
+ * @param {{ recordLookup: RecordLookup, busyIndex: object, storedBooking?: Booking, pilotBookings?: Booking[] }} facts `storedBooking` is the
  *   booking that the draft changes.
  * @param {RuleContext} context
  */

@@ -1,7 +1,7 @@
 import { compact, pick } from 'es-toolkit';
 import { canFly, omitRetired } from '../aircraft/classes.js';
 import { getAircraftTypeKey, listAircraftTypes } from '../aircraft/identity.js';
-import { getEndorsementCurrency } from './endorsement.js';
+import { getEndorsementCurrency, requiresEndorsement } from './endorsement.js';
 import { getExpiryStatus, NO_EXPIRY } from './expiry.js';
 import { getFlightReviewCurrency } from './flightReview.js';
 import { CURRENCY_KIND_LABELS } from './items.js';
@@ -102,18 +102,18 @@ export function listSoloStatuses(input) {
     .sort(compareByUrgency);
 }
 
-/** A student flies solo only in a type of the fleet for which every requirement is met. */
-function hasSoloType({ profile, organization, fleet, today }) {
-  return omitRetired(fleet)
-    .filter(canFly)
-    .some(({ type }) => {
-      const rule = findRecentExperienceRule(organization, type);
-      const statuses = compact([
-        getEndorsementStatus(profile, type, today),
-        rule && getRecentExperienceStatus(profile, rule, today),
-      ]);
-      return !statuses.some(isUnmet);
-    });
+/** True when the member meets the endorsement and recent experience that at least one aircraft of the fleet requires. */
+function hasSoloAircraft({ profile, organization, fleet, today }) {
+  function isAllowed(aircraft) {
+    const rule = findRecentExperienceRule(organization, aircraft.type);
+    const statuses = compact([
+      requiresEndorsement(profile, aircraft) && getEndorsementStatus(profile, aircraft.type, today),
+      rule && getRecentExperienceStatus(profile, rule, today),
+    ]);
+    return !statuses.some(isUnmet);
+  }
+  const aircraftList = omitRetired(fleet).filter(canFly);
+  return aircraftList.length === 0 ? profile.role !== 'student' : aircraftList.some(isAllowed);
 }
 
 /** Returns what a member may do without an instructor: `canFlySolo`, and in `passengers` one { kind, className, isAllowed } for each landing status. */
@@ -121,7 +121,7 @@ export function getPrivileges(input) {
   const isBlocked = [...listDocumentStatuses(input), ...listCustomStatuses(input)].some(
     (status) => status.blocksSolo && isUnmet(status),
   );
-  const canFlySolo = !isBlocked && (input.profile.role !== 'student' || hasSoloType(input));
+  const canFlySolo = !isBlocked && hasSoloAircraft(input);
   const passengers = listLandingStatuses(input).map((status) => ({
     ...pick(status, ['kind', 'className']),
     isAllowed: canFlySolo && !isUnmet(status),

@@ -1,6 +1,6 @@
 import { DEFAULT_PREFERENCES } from '../records/notification.js';
 
-/** `category` is bookingChange, currency, flightReminder, standby or organization; `channel` is Email or Device. */
+/** `category` is that of a Notification, or flightReminder; `channel` is Email or Device. Safety e-mails cannot be turned off. */
 export function isChannelEnabled(preferences, category, channel) {
-  return { ...DEFAULT_PREFERENCES, ...preferences }[`${category}${channel}`] === true;
+  return category === 'safety' || { ...DEFAULT_PREFERENCES, ...preferences }[`${category}${channel}`] === true;
 }

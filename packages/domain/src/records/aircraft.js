@@ -17,6 +17,10 @@
  * @property {?string} openBookingId The flight that is checked out.
  * @property {?number} openFlightDueAt The end of that flight, for members who cannot read it.
  * @property {MeterDecrease[]} meterDecreases Those that staff have yet to resolve.
+ * @property {HobbsGap[]} hobbsGaps Those that staff have yet to record or dismiss.
+ * @property {string[]} unsafeSquawkIds The squawks that stop check-outs until they are reviewed.
+ * @property {boolean} hasKeyInstructions
+ * @property {?number} classCorrectedAt When an admin last corrected the class of its earlier landings.
  * @property {Inspection[]} inspections
  */
 export const AIRCRAFT_DEFAULTS = {
@@ -28,8 +32,30 @@ export const AIRCRAFT_DEFAULTS = {
   openBookingId: null,
   openFlightDueAt: null,
   meterDecreases: [],
+  hobbsGaps: [],
+  unsafeSquawkIds: [],
+  hasKeyInstructions: false,
+  classCorrectedAt: null,
   inspections: [],
 };
+
+/**
+ * Hobbs time between two flights that no booking accounts for.
+ * @typedef {object} HobbsGap
+ * @property {string} id
+ * @property {number} at When it was found.
+ * @property {?string} previousBookingId The flight before it.
+ * @property {string} bookingId The flight after it.
+ * @property {{ hobbs: number, tach: ?number }} from
+ * @property {{ hobbs: number, tach: ?number }} to
+ */
+
+/**
+ * Where an aircraft's key is, stored under the aircraft's id.
+ * @typedef {object} KeyInstructions
+ * @property {string} id
+ * @property {string} text
+ */
 
 /**
  * A confirmed reading below the one before it.
@@ -72,10 +98,11 @@ export const INSPECTION_DEFAULTS = { lastDate: null, lastInspectionHours: null, 
  * @property {string} aircraftId
  * @property {string} description
  * @property {boolean} isGrounding
+ * @property {boolean} isUnsafe True when a pilot marked it as unsafe to fly.
  * @property {'open'|'deferred'|'resolved'} state
  * @property {?string} note
  * @property {string} reportedBy
  * @property {number} reportedAt
  * @property {number} updatedAt
  */
-export const SQUAWK_DEFAULTS = { isGrounding: false, state: 'open', note: null };
+export const SQUAWK_DEFAULTS = { isGrounding: false, isUnsafe: false, state: 'open', note: null };

@@ -10,9 +10,17 @@
  * @property {number} endAt Of the first occurrence.
  * @property {?string} rrule An RFC 5545 weekly rule.
  * @property {string[]} skippedDates
+ * @property {boolean} hasKeptBookings True when it was saved over bookings, which staff then have to move.
  * @property {number} lastEndAt An instant after which no occurrence remains.
  */
-export const UNAVAILABILITY_DEFAULTS = { memberId: null, aircraftId: null, label: null, rrule: null, skippedDates: [] };
+export const UNAVAILABILITY_DEFAULTS = {
+  memberId: null,
+  aircraftId: null,
+  label: null,
+  rrule: null,
+  skippedDates: [],
+  hasKeptBookings: false,
+};
 
 /**
  * The busy times of one local date, which is its id.

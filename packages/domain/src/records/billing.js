@@ -39,5 +39,6 @@ export const BILLING_DELIVERY_DEFAULTS = {
  * @property {string} id
  * @property {?string} url
  * @property {?string} token
+ * @property {?string} guestAccountNo
  */
-export const BILLING_LINK_DEFAULTS = { url: null, token: null };
+export const BILLING_LINK_DEFAULTS = { url: null, token: null, guestAccountNo: null };

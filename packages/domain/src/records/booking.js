@@ -32,6 +32,9 @@
  * @property {?string} destination
  * @property {?string} note
  * @property {'requested'|'confirmed'|'checked_out'|'completed'|'cancelled'|'no_show'} status
+ * @property {boolean} isSelfDispatched True when its pilot checked it out without staff.
+ * @property {?number} checkedOutAt
+ * @property {?number} overdueAlertDueAt The due time for which everyone has been told that it is overdue.
  * @property {boolean} wasConfirmed True for a request that was confirmed before it was moved.
  * @property {string[]} keptResourceIds The aircraft or instructor that staff have decided not to replace.
  * @property {boolean} isReleasedTimeClosed True when its last change cleared time for maintenance or weather.
@@ -64,6 +67,9 @@ export const BOOKING_DEFAULTS = {
   purpose: null,
   destination: null,
   note: null,
+  isSelfDispatched: false,
+  checkedOutAt: null,
+  overdueAlertDueAt: null,
   wasConfirmed: false,
   keptResourceIds: [],
   isReleasedTimeClosed: false,

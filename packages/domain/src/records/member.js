@@ -6,6 +6,10 @@
  * @property {string} fullName
  * @property {'pilot'|'student'|'instructor'|'dispatcher'|'admin'} role
  * @property {boolean} canInstruct True for a dispatcher or admin who also teaches.
+ * @property {boolean} canSelfDispatch True when the member checks their own solo flights out and in.
+ * @property {boolean} canMaintain True when the member looks after the aircraft.
+ * @property {boolean} isGuest
+ * @property {?{ reason: string, at: number }} hold
  * @property {?string} email
  * @property {?string} phone
  * @property {?string} billingAccountNo
@@ -17,6 +21,10 @@
 export const MEMBER_DEFAULTS = {
   userId: null,
   canInstruct: false,
+  canSelfDispatch: false,
+  canMaintain: false,
+  isGuest: false,
+  hold: null,
   email: null,
   phone: null,
   billingAccountNo: null,
@@ -35,9 +43,17 @@ export const MEMBER_DEFAULTS = {
  * @property {boolean} active
  * @property {boolean} soloEndorsed
  * @property {boolean} hasAccountNo
+ * @property {boolean} isGuest
+ * @property {boolean} isOnHold Without the reason, which instructors may not read.
  * @property {CurrencySummary} currency
  */
-export const MEMBER_PROFILE_DEFAULTS = { canInstruct: false, soloEndorsed: false, hasAccountNo: false };
+export const MEMBER_PROFILE_DEFAULTS = {
+  canInstruct: false,
+  soloEndorsed: false,
+  hasAccountNo: false,
+  isGuest: false,
+  isOnHold: false,
+};
 
 /**
  * A member who can be booked as an instructor, stored under the member's id. Every member can read it.

@@ -2,17 +2,24 @@
  * @typedef {object} Notification
  * @property {string} id
  * @property {string} memberId The recipient.
- * @property {'bookingChange'|'currency'|'standby'|'organization'} category
+ * @property {'bookingChange'|'currency'|'standby'|'organization'|'safety'} category
  * @property {string} title
  * @property {string} body
  * @property {boolean} hasFreeText True when `body` quotes a name or a note, which a data deletion must search.
  * @property {{ type: string }} target What the app opens. Its other fields depend on `type`.
  * @property {?{ statusKey: string, expiresAt: string }} reminder The expiry that a currency reminder is about.
+ * @property {?string} subjectId Another member whom it is about, and with whose data it is deleted.
  * @property {number} createdAt
  * @property {?number} readAt
  * @property {?number} emailedAt
  */
-export const NOTIFICATION_DEFAULTS = { hasFreeText: false, reminder: null, readAt: null, emailedAt: null };
+export const NOTIFICATION_DEFAULTS = {
+  hasFreeText: false,
+  reminder: null,
+  subjectId: null,
+  readAt: null,
+  emailedAt: null,
+};
 
 /**
  * Per category, the channels that a member can turn off, stored under the member's id. The in-app list is always on.

@@ -15,6 +15,10 @@ export const DATA_FORMAT_VERSION = 2;
  * @property {number} closingMinute Minutes after local midnight.
  * @property {boolean} requiresVerification True when solo needs a verified medical and flight review.
  * @property {{ aircraftType: string, dayCount: number }[]} recentExperienceRules
+ * @property {?string} phone
+ * @property {?number} maxSoloBookings The most solo bookings from tomorrow on that a member can hold.
+ * @property {?number} maxWeekendSoloBookings The most of those that touch a weekend.
+ * @property {boolean} hasGuestAccount
  * @property {?number} latitude Of the airport, in degrees north.
  * @property {?number} longitude In degrees east.
  * @property {boolean} billingLinkEnabled
@@ -32,6 +36,10 @@ export const ORGANIZATION_DEFAULTS = {
   closingMinute: 19 * 60,
   requiresVerification: false,
   recentExperienceRules: [],
+  phone: null,
+  maxSoloBookings: null,
+  maxWeekendSoloBookings: null,
+  hasGuestAccount: false,
   latitude: null,
   longitude: null,
   billingLinkEnabled: false,

@@ -32,6 +32,7 @@ const RECORD_TYPES = {
   importJobs: { name: 'ImportJob', defaults: IMPORT_JOB_DEFAULTS },
   instructors: { name: 'Instructor', defaults: INSTRUCTOR_DEFAULTS },
   invites: { name: 'Invite', defaults: INVITE_DEFAULTS },
+  keyInstructions: { name: 'KeyInstructions' },
   lateReschedules: { name: 'LateReschedule' },
   memberProfiles: { name: 'MemberProfile', defaults: MEMBER_PROFILE_DEFAULTS },
   members: { name: 'Member', defaults: MEMBER_DEFAULTS },

@@ -40,6 +40,8 @@ export const updateAircraftSchema = aircraftIdSchema.extend({
   isLowReadingConfirmed: flagSchema,
   // Gives a changed type to every aircraft that had the old one.
   includesSiblings: flagSchema,
+  // Gives a changed class to the landings that were recorded under the old one.
+  isClassCorrection: flagSchema,
   openedValues: openedValuesSchema,
   affectedBookings: affectedBookingsSchema,
 });
@@ -51,11 +53,21 @@ export const setAircraftClassesSchema = z.object({
     .max(LIMITS.fleetSize),
 });
 
+export const saveKeyInstructionsSchema = aircraftIdSchema.extend({
+  text: optionalNoteSchema,
+  openedValues: openedValuesSchema,
+});
+
+export const dismissHobbsGapSchema = aircraftIdSchema.extend({ gapId: idSchema });
+
+export const listAircraftFlightsSchema = aircraftIdSchema.extend({ maxCount: z.int().min(1).max(1000) });
+
 export const resetMeterSchema = aircraftIdSchema.extend({ meter: z.enum(['hobbs', 'tach']), reading: meterSchema });
 
 export const squawkFormSchema = z.object({
   description: buildNoteSchema('Describe what is wrong.'),
   isGrounding: flagSchema,
+  isUnsafe: flagSchema,
 });
 
 export const reportSquawkSchema = aircraftIdSchema.extend(squawkFormSchema.shape);

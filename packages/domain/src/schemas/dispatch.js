@@ -2,7 +2,17 @@ import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import { squawkFormSchema } from './aircraft.js';
 import { bookingActionSchema } from './booking.js';
-import { buildDecimalSchema, buildIntegerSchema, flagSchema, meterSchema, optionalNoteSchema } from './common.js';
+import {
+  buildDecimalSchema,
+  buildIntegerSchema,
+  flagSchema,
+  idSchema,
+  instantSchema,
+  meterSchema,
+  optionalIdSchema,
+  optionalNoteSchema,
+  requireEndAfterStart,
+} from './common.js';
 
 // A ground lesson has no meters, so readings are nullable here and required by the operation when there is an aircraft.
 const optionalMeterSchema = meterSchema.nullable().default(null);
@@ -28,7 +38,16 @@ export const checkOutFormSchema = z.object({
   isLowReadingConfirmed: flagSchema,
 });
 
-export const checkOutSchema = bookingActionSchema.extend({ ...checkOutFormSchema.shape, isEarlyConfirmed: flagSchema });
+/** `readSquawkIds` are the squawks that a pilot who checks themself out has confirmed reading. */
+export const checkOutSchema = bookingActionSchema.extend({
+  ...checkOutFormSchema.shape,
+  isEarlyConfirmed: flagSchema,
+  readSquawkIds: z.array(idSchema).max(LIMITS.bulkBookingCount).default([]),
+});
+
+export const outReadingsFormSchema = checkOutFormSchema.omit({ overrideReason: true });
+
+export const correctOutReadingsSchema = bookingActionSchema.extend(outReadingsFormSchema.shape);
 
 const readingsFormSchema = z.object({ ...inReadingsShape, isLongFlightConfirmed: flagSchema });
 
@@ -38,6 +57,7 @@ export const checkInSchema = bookingActionSchema.extend(checkInFormSchema.shape)
 
 export const correctionFormSchema = readingsFormSchema.extend({
   ...outReadingsShape,
+  isLowReadingConfirmed: flagSchema,
   shouldCorrectNextFlight: flagSchema,
 });
 
@@ -45,5 +65,20 @@ export const correctionFormSchema = readingsFormSchema.extend({
 export const correctReadingsSchema = bookingActionSchema.extend({
   ...readingsFormSchema.shape,
   ...outReadingsShape,
+  isLowReadingConfirmed: flagSchema,
   nextFlight: bookingActionSchema.nullable().default(null),
 });
+
+/** With `bookingId`, the flight completes that booking, whose pilot it keeps. */
+export const recordFlightSchema = requireEndAfterStart(
+  readingsFormSchema.extend({
+    ...outReadingsShape,
+    bookingId: optionalIdSchema,
+    expectedRevision: bookingActionSchema.shape.expectedRevision,
+    memberId: z.string('Choose who flew.').pipe(idSchema),
+    aircraftId: optionalIdSchema,
+    instructorId: optionalIdSchema,
+    startAt: instantSchema,
+    endAt: instantSchema,
+  }),
+);

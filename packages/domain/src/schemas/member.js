@@ -5,10 +5,12 @@ import {
   affectedBookingsSchema,
   allowBlank,
   buildLabelSchema,
+  buildNoteSchema,
   emailSchema,
   flagSchema,
   idSchema,
   openedValuesSchema,
+  optionalIdSchema,
   optionalLabelSchema,
 } from './common.js';
 
@@ -22,6 +24,8 @@ export const memberFormSchema = z.object({
   billingAccountNo: optionalLabelSchema,
   active: z.boolean().default(true),
   canInstruct: flagSchema,
+  canSelfDispatch: z.boolean().optional(),
+  canMaintain: z.boolean().optional(),
 });
 
 export const updateMemberSchema = memberIdSchema.extend({
@@ -36,3 +40,25 @@ export const setAccountNoSchema = memberIdSchema.extend({
 });
 
 export const inviteMembersSchema = z.object({ memberIds: z.array(idSchema).min(1).max(LIMITS.invitesPerRequest) });
+
+export const guestFormSchema = memberFormSchema.pick({ fullName: true, email: true, phone: true });
+
+/** Without `memberId`, it adds a guest. */
+export const saveGuestSchema = guestFormSchema.extend({ memberId: optionalIdSchema, openedValues: openedValuesSchema });
+
+export const setGuestSchema = memberIdSchema.extend({ isGuest: z.boolean() });
+
+export const holdFormSchema = z.object({ reason: buildNoteSchema('Give the reason. The member sees it.') });
+
+/** A null `reason` lifts the hold. */
+export const setHoldSchema = memberIdSchema.extend({
+  reason: holdFormSchema.shape.reason.nullable(),
+  openedValues: openedValuesSchema,
+});
+
+export const setSelfDispatchSchema = z.object({
+  members: z
+    .array(memberIdSchema.extend({ canSelfDispatch: z.boolean() }))
+    .min(1)
+    .max(LIMITS.permissionsPerRequest),
+});

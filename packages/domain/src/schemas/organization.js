@@ -11,6 +11,7 @@ import {
   emailSchema,
   flagSchema,
   openedValuesSchema,
+  optionalLabelSchema,
 } from './common.js';
 
 const nameSchema = buildLabelSchema('Enter the name of the organization.');
@@ -38,6 +39,9 @@ export const updateOrganizationSchema = z
     approvalAboveHours: buildIntegerSchema(1, LIMITS.maxBookingHours).nullable().optional(),
     openingMinute: minuteSchema,
     closingMinute: minuteSchema,
+    phone: optionalLabelSchema.unwrap().optional(),
+    maxSoloBookings: buildIntegerSchema(1, 999).nullable().optional(),
+    maxWeekendSoloBookings: buildIntegerSchema(1, 999).nullable().optional(),
     requiresVerification: z.boolean().optional(),
     latitude: buildCoordinateSchema(90),
     longitude: buildCoordinateSchema(180),
@@ -70,6 +74,7 @@ export const saveBillingLinkSchema = z
     url: allowBlank(billingUrlSchema),
     token: allowBlank(billingTokenSchema),
     shouldRemoveToken: flagSchema,
+    guestAccountNo: optionalLabelSchema.unwrap().optional(),
     openedValues: openedValuesSchema,
   })
   .refine(({ isEnabled, url }) => !isEnabled || url !== null, {

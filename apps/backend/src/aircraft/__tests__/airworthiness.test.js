@@ -115,12 +115,12 @@ describe('a reading below 1200 and 980', () => {
   });
 
   it.each([
-    ['a flight', flyWithLowReadings],
-    ['an edit', () => editTach(0, { isLowReadingConfirmed: true })],
-  ])('gains the inspection no hours after %s', async (_, lowerTach) => {
+    ['a flight of 1.2 hours', flyWithLowReadings, 18.8],
+    ['an edit', () => editTach(0, { isLowReadingConfirmed: true }), 20],
+  ])('gains the inspection no hours after %s', async (_, lowerTach, remainingHours) => {
     await lowerTach();
 
-    expect(await readInspectionStatus()).toMatchObject({ remainingHours: 20 });
+    expect(await readInspectionStatus()).toMatchObject({ remainingHours });
   });
 
   it('is resolved by correcting the flight', async () => {

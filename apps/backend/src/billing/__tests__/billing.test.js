@@ -234,6 +234,7 @@ describe('the billing link', () => {
       isEnabled: true,
       url: endpoint.url,
       hasToken: true,
+      guestAccountNo: null,
     });
   });
 

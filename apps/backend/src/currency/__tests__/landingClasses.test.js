@@ -194,3 +194,33 @@ describe('recent experience', () => {
     );
   });
 });
+
+it("refuses a simulator with an airplane's type", async () => {
+  expect(await getErrorCode(school.addAircraft({ registration: 'SIM1', aircraftClass: 'simulator' }))).toBe(
+    'simulator_type_shared',
+  );
+});
+
+it('gives earlier landings the class that an admin corrects', async () => {
+  await flyAircraft(aircraftId);
+  const before = await school.readRecord('aircraft', aircraftId);
+  await school.callOperation(admin, 'updateAircraft', {
+    aircraftId,
+    changes: { aircraftClass: 'amel' },
+    isClassCorrection: true,
+  });
+
+  await classifyLandings(school.context, {
+    orgId: school.id,
+    before,
+    after: await school.readRecord('aircraft', aircraftId),
+  });
+
+  expect((await readSummary()).landingEntries).toMatchObject([{ aircraftClass: 'amel' }]);
+});
+
+it('dates the landings of a trip on its first day', async () => {
+  await flyAircraft(aircraftId, {}, { startAt: school.getInstant('22:00'), endAt: school.getInstant('02:00', 2) });
+
+  expect(await listLandings()).toMatchObject([{ lastDate: school.getDate(1) }]);
+});

@@ -64,6 +64,9 @@ describe('checkInBooking', () => {
   });
 
   it('dates the landings of a next-day check-in on the day of the flight', async () => {
+    await school.callOperation(admin, 'undoCheckOut', { bookingId });
+    school.now = school.getInstant('10:00', 0);
+    await school.checkOut(bookingId);
     school.now = school.getInstant('08:00');
 
     await school.checkIn(bookingId, { dayLandingCount: 3 });

@@ -26,17 +26,8 @@ describe('roles', () => {
     expect(await getErrorCode(updateMember(member, member, { role: 'admin' }))).toBe('forbidden');
   });
 
-  it.each([
-    [{}, null],
-    [{ role: 'admin' }, 'forbidden'],
-    [{ email: 'sam@example.com' }, 'forbidden'],
-    [{ billingAccountNo: '1' }, 'forbidden'],
-  ])('answers a dispatcher who adds a member with %j with %s', async (fields, expected) => {
-    expect(await getErrorCode(createMember(await school.addMember({ role: 'dispatcher' }), fields))).toBe(expected);
-  });
-
   it('does not replace the member whose id is the requestId', async () => {
-    const request = createMember(await school.addMember({ role: 'dispatcher' }), {}, admin.id);
+    const request = createMember(admin, {}, admin.id);
 
     expect(await getErrorCode(request)).toBe('request_id_reused');
 

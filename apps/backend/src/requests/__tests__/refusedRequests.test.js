@@ -20,6 +20,10 @@ const OPERATIONS_BY_ROLES = [
       'joinStandby',
       'leaveStandby',
       'updateBookingDetails',
+      'checkOutBooking',
+      'correctOutReadings',
+      'extendBooking',
+      'checkInBooking',
       'saveCurrencyItem',
       'deleteCurrencyItem',
       'reportSquawk',
@@ -29,10 +33,7 @@ const OPERATIONS_BY_ROLES = [
   [
     ['instructor', 'dispatcher', 'admin'],
     [
-      'checkOutBooking',
       'undoCheckOut',
-      'extendBooking',
-      'checkInBooking',
       'saveUnavailability',
       'skipOccurrence',
       'deleteUnavailability',
@@ -55,14 +56,30 @@ const OPERATIONS_BY_ROLES = [
       'settleDelivery',
       'cancelBookings',
       'keepResource',
+      'recordFlight',
+      'dismissHobbsGap',
+      'listAircraftFlights',
+      'saveKeyInstructions',
+      'saveGuest',
+      'setGuest',
+      'setHold',
       'closeForWeather',
       'saveInspection',
       'deleteInspection',
       'returnToService',
       'updateSquawk',
-      'createMember',
     ],
   ],
+];
+const MAINTAINER_OPERATIONS = [
+  'deleteInspection',
+  'deleteUnavailability',
+  'listAircraftFlights',
+  'returnToService',
+  'saveInspection',
+  'saveUnavailability',
+  'skipOccurrence',
+  'updateSquawk',
 ];
 const OVERSIZED_TEXT = 'x'.repeat(100_000);
 
@@ -72,6 +89,7 @@ let otherSchool;
 let inputs;
 let membersByRole;
 let inactiveAdmin;
+let maintainer;
 let initialDocuments;
 
 // No test may write, so all of them share one organization.
@@ -82,6 +100,7 @@ beforeAll(async () => {
   inputs = await createOperationInputs(scenario);
   membersByRole = new Map(await Promise.all(ROLES.map(async (role) => [role, await school.addMember({ role })])));
   inactiveAdmin = await school.addMember({ role: 'admin', active: false });
+  maintainer = await school.addMember({ canMaintain: true });
   initialDocuments = await readAllDocuments(school);
 });
 
@@ -110,6 +129,18 @@ function listInvalidInputs(validInput) {
   );
   return [null, 'a/b', [], ...changedInputs];
 }
+
+it('opens only the maintenance operations to a pilot with canMaintain', async () => {
+  const operations = Object.keys(MEMBER_OPERATIONS)
+    .filter((name) => !OPERATIONS_BY_ROLES[0][1].includes(name))
+    .sort();
+
+  const codes = await Promise.all(
+    operations.map((operation) => getErrorCode(school.callOperation(maintainer, operation, null))),
+  );
+
+  expect(operations.filter((_, index) => codes[index] !== 'forbidden')).toEqual(MAINTAINER_OPERATIONS);
+});
 
 it('has an input for every operation', () => {
   expect(Object.keys(inputs).sort()).toEqual(Object.keys(MEMBER_OPERATIONS).sort());

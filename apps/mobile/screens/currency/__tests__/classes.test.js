@@ -137,7 +137,7 @@ describe('Check in', () => {
 
     await openCheckIn();
 
-    expect(screen.queryAllByLabelText('Night landings: one more')).toHaveLength(expectedCount);
+    expect(screen.queryAllByLabelText('Night, full stop: one more')).toHaveLength(expectedCount);
   });
 });
 

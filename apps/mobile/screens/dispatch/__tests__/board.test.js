@@ -34,14 +34,15 @@ describe('Board', () => {
     expect(block).toHaveAccessibleName(/Not current$/);
   });
 
-  it('books free time for a walk-in with an instructor', async () => {
+  it('books free time for a guest with an instructor', async () => {
     await addInstructor(school);
     await renderApp(school.admin);
     await pressLabel('Next day');
     await pressLabel('N172SP free all day');
 
     await fillField('Search by name', 'Sam Adler');
-    await pressLabel('Add “Sam Adler” as a walk-in');
+    await pressLabel('Add “Sam Adler” as a guest');
+    await pressLabel('Add guest');
     await pressLabel('Add Dana Ortiz, free at this time');
     await pressLabel('Book flight');
 

@@ -19,12 +19,12 @@ const PILOT_ACTIONS = { requested: ['cancel'], confirmed: ['cancel'] };
 const INSTRUCTOR_ACTIONS = {
   requested: ['reschedule', 'cancel'],
   confirmed: ['checkOut', 'reschedule', 'cancel'],
-  checked_out: ['checkIn', 'extend', 'undoCheckOut'],
+  checked_out: ['checkIn', 'extend', 'correctOutReadings', 'undoCheckOut'],
 };
 const STAFF_ACTIONS = {
   requested: ['approve', 'reschedule', 'reassign', 'decline', 'cancel'],
-  confirmed: ['checkOut', 'reschedule', 'reassign', 'markNoShow', 'cancel'],
-  checked_out: ['checkIn', 'extend', 'undoCheckOut'],
+  confirmed: ['checkOut', 'recordFlight', 'reschedule', 'reassign', 'markNoShow', 'cancel'],
+  checked_out: ['checkIn', 'extend', 'correctOutReadings', 'undoCheckOut'],
   completed: ['correctReadings'],
   cancelled: ['waiveLateCancel'],
 };

@@ -2,11 +2,16 @@ import { range } from 'es-toolkit';
 import {
   buildAircraft,
   buildBooking,
+  buildContext,
+  buildInstant,
   buildLandingEntry,
   buildOrganization,
   buildPilot,
   TODAY,
 } from '../../../test/builders.js';
+import { getInspectionTach } from '../../aircraft/meterDecreases.js';
+import { checkDeparture } from '../../booking/dispatch.js';
+import { buildRecordLookup } from '../../booking/recordLookup.js';
 import { CURRENCY_ITEM_DEFAULTS } from '../../records/currency.js';
 import { summarizeBookings } from '../../reports/monthlyReport.js';
 import { listLandingStatuses } from '../landingStatuses.js';
@@ -128,4 +133,39 @@ it('reports the hours of a simulator apart', () => {
     hoursByAircraft: [{ key: 'aircraft' }],
     hoursBySimulator: [{ key: 'simulator', value: 1.5 }],
   });
+});
+
+it('gives no solo privilege when recent experience has lapsed in the only type', () => {
+  const organization = buildOrganization({ recentExperienceRules: [{ aircraftType: single.type, dayCount: 60 }] });
+
+  expect(
+    getPrivileges({ profile: buildPilot(), organization, fleet: [single], currencyDefinitions: [], today: TODAY })
+      .canFlySolo,
+  ).toBe(false);
+});
+
+it('counts the hours flown since an unresolved tach decrease towards inspections', () => {
+  expect(getInspectionTach({ tach: 25, meterDecreases: [{ meter: 'tach', previousReading: 980, reading: 0 }] })).toBe(
+    1005,
+  );
+});
+
+it('warns of night passengers when a day booking leaves the evening before', () => {
+  const organization = buildOrganization({ latitude: 40.7, longitude: -74 });
+  const profiles = [buildPilot({ landingEntries: [buildLandingEntry({ dayLandingCount: 3 })] })];
+  const recordLookup = buildRecordLookup({
+    aircraftList: [single],
+    profiles,
+    instructors: [],
+    currencyDefinitions: [],
+    organization,
+  });
+
+  const { checks } = checkDeparture(
+    buildBooking(),
+    recordLookup,
+    buildContext({ organization, now: buildInstant('21:00', TODAY) }),
+  );
+
+  expect(checks.map(({ code }) => code)).toContain('night_landings_missing');
 });

@@ -1,0 +1,10 @@
+import { assertNoGroundingSquawk } from '../squawks/assertNoGroundingSquawk.js';
+
+/** Returns an aircraft in maintenance as available. `closingSquawkId` is a squawk that the same commit closes. */
+export async function applyReturnToService(transactionContext, aircraft, closingSquawkId) {
+  if (aircraft.status !== 'maintenance') {
+    return aircraft;
+  }
+  await assertNoGroundingSquawk(transactionContext, aircraft.id, closingSquawkId);
+  return { ...aircraft, status: 'available' };
+}
