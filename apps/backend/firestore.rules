@@ -119,6 +119,21 @@ service cloud.firestore {
         allow read: if isOwner(resource.data.createdBy);
       }
 
+      function canReadStudent(memberId) {
+        let recordPath = /databases/$(database)/documents/organizations/$(orgId)/studentRecords/$(memberId);
+        return isStaff()
+          || isOwner(memberId)
+          || (hasRole(['instructor']) && get(recordPath).data.lessonCounts[getMemberId()] > 0);
+      }
+
+      match /studentRecords/{memberId} {
+        allow get: if canReadStudent(memberId);
+      }
+
+      match /lessons/{bookingId} {
+        allow read: if canReadStudent(resource.data.memberId);
+      }
+
       match /keyInstructions/{aircraftId} {
         allow get: if isStaff() || isParticipant(getOpenFlight(aircraftId));
       }

@@ -4,7 +4,14 @@ import { completeFlight, runAt } from './flyBooking.js';
 const PAST_DAY_OFFSETS = [-33, -26, -19, -12, -6, -4, -2, -1];
 const COMING_DAY_OFFSETS = [0, 1, 2, 3, 4, 5, 6, 7];
 const START_TIMES = ['08:00', '10:30', '13:00', '15:30'];
-const CONFLICT_CODES = ['slot_taken', 'pilot_busy', 'resource_unavailable'];
+const CONFLICT_CODES = [
+  'slot_taken',
+  'pilot_busy',
+  'resource_unavailable',
+  'briefing_not_free',
+  'outside_working_hours',
+  'type_not_taught',
+];
 
 /** Returns the drafts of one day. Strides through the fleet and roster vary them without random numbers. */
 function listDrafts(school, { fleet, pilots, students, instructors }, dayOffset) {
@@ -32,7 +39,7 @@ function listDrafts(school, { fleet, pilots, students, instructors }, dayOffset)
   ).filter(({ isBooked }) => isBooked);
 }
 
-/** Books a draft a few days ahead of its time. Returns null when a fixed booking or an unavailability conflicts. */
+/** Books a draft a few days ahead of its time. Returns null when its time or its instructor does not allow it. */
 async function bookIfFree(school, { member, input, variation }) {
   try {
     const bookedAt = Math.min(Date.now(), input.startAt) - (2 + (variation % 4)) * DAY_MS;

@@ -28,6 +28,7 @@ export async function completeFlight(school, dispatcher, bookingId, variation) {
   const readings = {
     hobbsIn: sumHours([hobbs, hobbsTime]),
     tachIn: sumHours([tach, hobbsTime, -0.2]),
+    groundTime: 0.3 + (variation % 2) / 5,
     fuelGal: 9 + (variation % 5),
     dayLandingCount: 1 + (variation % 4),
   };

@@ -4,6 +4,7 @@ import { attemptDelivery } from '../../apps/backend/src/billing/attemptDelivery.
 import { refreshOrganizationCurrency } from '../../apps/backend/src/currency/refreshOrganizationCurrency.js';
 import { createEmulatorServices } from '../../apps/backend/test/createServices.js';
 import { School } from '../../apps/backend/test/School.js';
+import { addEarlierLessons, addLessonNotes, addTeaching } from './addInstruction.js';
 import { addMembers } from './addMembers.js';
 import {
   addAirworthiness,
@@ -66,6 +67,7 @@ export async function loadDemoSchool() {
     ...AIRPORT,
     phone: '303-555-0100',
     maxBookingHours: 72,
+    briefingMinutes: 30,
     recentExperienceRules: [{ aircraftType: 'Piper Seminole', dayCount: 60 }],
     admin: { ...DEMO_LOGINS.admin, password: DEMO_PASSWORD, billingAccountNo: '10400' },
   });
@@ -83,6 +85,8 @@ export async function loadDemoSchool() {
     token: 'demo-token',
     guestAccountNo: '10000',
   });
+  await addTeaching(school, resources);
+  await addEarlierLessons(school, resources);
   await addUnavailabilities(school, resources);
   await addPersonalBookings(school, resources);
   const inProgressBookingIds = await addFlightsInProgress(school, resources);
@@ -93,6 +97,7 @@ export async function loadDemoSchool() {
   for (const [index, bookingId] of inProgressBookingIds.entries()) {
     await checkOutAtStart(school, resources.dispatcher, bookingId, index === 0 ? HOBBS_GAP_HOURS : 0);
   }
+  await addLessonNotes(school, resources);
   await addAirworthiness(school, resources);
   await addRestrictions(school, resources);
   await settleDeliveries(school);

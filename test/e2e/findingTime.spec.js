@@ -20,6 +20,8 @@ test("a weather closure cancels the day, and the pilot's notification opens a we
   await app.tapButton('Board menu');
   await app.tapButton('Weather closure');
 
+  await app.tapButton(/Maya Chen.*Ground$/);
+  await app.chooseOption(/^Cancel it/);
   await app.tapButton('Cancel 1 flight');
 
   await expect(app.getButton(/^Closed for weather/)).toBeVisible();

@@ -30,6 +30,10 @@ const ANY_SOLO = [
 const GRID = [tapTab('Book'), chooseDay(3), ...ANY_SOLO];
 const CONFIRM = [...GRID, tapFirstButton(/^Book N/)];
 const DETAIL = [tapTab('Schedule'), tapFirstButton(/10:00 AM – 12:00 PM N172SP · Dana/)];
+const STUDENT_CURRENCY = [...openFromMore('Students and pilots'), tapButton(/^Lee Kim/)];
+const STUDENT = [...STUDENT_CURRENCY, tapButton('Hours and lessons')];
+const WORKING_HOURS = [...openFromMore('My availability'), tapButton(/^Working hours/)];
+const CLOSURE = [tapButton('Next day'), tapButton('Board menu'), tapButton('Weather closure')];
 const ATTENTION = tapButton(/^\d+ Need attention/);
 const MECHANIC_AIRCRAFT = [tapTab('Aircraft'), tapButton(/^N172SP/)];
 const findPerson = (name) => [
@@ -54,7 +58,7 @@ export const SCREEN_SCENES = {
   'invite-invalid': { role: null, steps: [(app) => app.openLink('/open/invite?token=none')] },
   'organization-picker': { role: 'instructor', steps: openFromMore('Switch organization') },
   home: { role: 'pilot', steps: [], isMain: true, hasEmptyState: true },
-  'home-instructor': { role: 'instructor', steps: [] },
+  'home-instructor': { role: 'instructor', steps: [], isMain: true },
   notifications: { role: 'pilot', steps: [tapButton(/^Notifications/)], hasEmptyState: true },
   book: { role: 'pilot', steps: [tapTab('Book')], hasEmptyState: true },
   'book-with-instructor': {
@@ -102,7 +106,17 @@ export const SCREEN_SCENES = {
   'edit-rules': { role: 'admin', steps: [...SETTINGS, tapButton(/^Booking rules/), tapButton('Edit rules')] },
   privacy: { role: 'pilot', steps: [...SETTINGS, tapButton(/^Privacy/)] },
   students: { role: 'instructor', steps: openFromMore('Students and pilots') },
-  'student-currency': { role: 'instructor', steps: [...openFromMore('Students and pilots'), tapButton(/^Lee Kim/)] },
+  student: { role: 'instructor', steps: STUDENT, isMain: true },
+  'student-lessons': { role: 'instructor', steps: [...STUDENT, tapButton('See all')] },
+  'student-currency': { role: 'instructor', steps: STUDENT_CURRENCY },
+  'my-record': { role: 'student', steps: openFromMore('My record'), hasEmptyState: true },
+  'nothing-booked': { role: 'dispatcher', steps: openFromMore('Students with nothing booked'), hasEmptyState: true },
+  'working-hours': { role: 'instructor', steps: WORKING_HOURS, isMain: true },
+  'weather-closure-plan': {
+    role: 'dispatcher',
+    steps: [...CLOSURE, (app) => app.getText(/^Tap a flight/).scrollIntoViewIfNeeded()],
+    isMain: true,
+  },
   availability: { role: 'instructor', steps: openFromMore('My availability'), hasEmptyState: true },
   'edit-unavailability': {
     role: 'instructor',
@@ -134,7 +148,7 @@ export const SCREEN_SCENES = {
   requests: { role: 'dispatcher', steps: openFromMore('Requests to approve'), hasEmptyState: true },
   'weather-closure': {
     role: 'dispatcher',
-    steps: [tapButton('Next day'), tapButton('Board menu'), tapButton('Weather closure')],
+    steps: CLOSURE,
     hasEmptyState: true,
   },
   'aircraft-list': { role: 'admin', steps: [tapTab('Aircraft')], hasEmptyState: true },
@@ -195,6 +209,7 @@ export const ON_DEMAND_SCENE_NAMES = [
   'reschedule',
   'schedule-past',
   'students',
+  'nothing-booked',
   'student-currency',
   'availability',
   'weather-closure',
@@ -234,7 +249,7 @@ export const SHEET_SCENES = {
   },
   'sheet-endorsement': {
     role: 'instructor',
-    steps: [...openFromMore('Students and pilots'), tapButton(/^Lee Kim/), tapButton(/^Cessna 172 endorsement/)],
+    steps: [...STUDENT_CURRENCY, tapButton(/^Cessna 172 endorsement/)],
   },
   'sheet-weekly-block': { role: 'instructor', steps: [...openFromMore('My availability'), tapButton(/^Tue, Thu/)] },
   'sheet-pilot': { role: 'dispatcher', steps: [tapTab('Book'), tapButton(/^Pilot/)] },
@@ -257,6 +272,16 @@ export const SHEET_SCENES = {
   'sheet-mechanic-block': {
     role: 'mechanic',
     steps: [...MECHANIC_AIRCRAFT, tapButton('Block time'), tapButton('Add unavailable time'), tapButton('Save')],
+  },
+  'sheet-working-day': { role: 'instructor', steps: [...WORKING_HOURS, tapButton(/^Monday:/)], isMain: true },
+  'sheet-teaching-types': {
+    role: 'dispatcher',
+    steps: [...findPerson('Elena Petrova'), tapButton('Availability'), tapButton(/^Teaches in/)],
+  },
+  'sheet-closure-choice': { role: 'dispatcher', steps: [...CLOSURE, tapButton(/Maya Chen/)] },
+  'sheet-lesson-notes': {
+    role: 'instructor',
+    steps: [...STUDENT, tapButton('See all'), tapButton(/N172SP.*Dana Ortiz/), tapButton('Edit notes')],
   },
   'sheet-purpose': { role: 'pilot', steps: [...DETAIL, tapButton(/^Purpose/)] },
   'sheet-board-menu': { role: 'dispatcher', steps: [tapButton('Board menu')] },

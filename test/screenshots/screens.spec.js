@@ -297,3 +297,43 @@ test('self-check-out-refused: content', async ({ page }) => {
   await app.tapButton('Back');
   await captureState(page, 'home-on-hold.content');
 });
+
+test('instructor-day: content', async ({ page }) => {
+  const school = await createMorningSchool(createEmulatorServices(), { briefingMinutes: 30 });
+  const credentials = await school.addPilot({ role: 'instructor', fullName: 'Dana Ortiz', password: DEMO_PASSWORD });
+  const lesson = { aircraftId: (await school.addAircraft()).id, instructorId: credentials.id };
+  const bookLesson = async (fullName, hourOffset, fields) =>
+    addBookingFromNow(school, await school.addPilot({ role: 'student', fullName }), {
+      ...lesson,
+      hourOffset,
+      ...fields,
+    });
+  const student = await school.addPilot({ role: 'student', fullName: 'Lee Kim' });
+  const lastLessonId = await addBookingFromNow(school, student, { ...lesson, hourOffset: -48 });
+  for (const bookingId of [
+    await bookLesson('Nina Silva', -19 * 24),
+    lastLessonId,
+    await bookLesson('Ravi Patel', -2),
+  ]) {
+    await school.completeFlight(bookingId, { isLowReadingConfirmed: true });
+  }
+  await school.callOperation(credentials, 'saveLessonNotes', {
+    bookingId: lastLessonId,
+    nextPlan: 'Crosswind landings, then go-arounds',
+  });
+  await addBookingFromNow(school, student, { ...lesson, hourOffset: 1.5 });
+  await bookLesson('Aisha Bello', 5, { purpose: 'discovery_flight' });
+
+  const app = await openScene(page, { role: 'instructor', steps: [] }, { credentials });
+  await expect(app.getText('Nothing booked')).toBeVisible();
+  await captureState(page, 'instructor-day.content');
+  await captureSize(page, 'instructor-day.small', SMALL_VIEWPORT);
+  await school.checkOut(
+    (await school.listRecords('bookings')).find(
+      ({ memberId, status }) => memberId === student.id && status === 'confirmed',
+    ).id,
+    { isLowReadingConfirmed: true },
+  );
+  await app.tapButton('Check in');
+  await captureState(page, 'sheet-lesson-check-in.content');
+});

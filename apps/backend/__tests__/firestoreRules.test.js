@@ -40,6 +40,9 @@ const READ_ACCESS = [
   // The aircraft `record` is checked out on the booking `record`, and the aircraft `parked` is not.
   [`${ORGANIZATION}/keyInstructions/record`, ['owner', 'assigned', ...STAFF], []],
   [`${ORGANIZATION}/keyInstructions/parked`, STAFF, []],
+  // `assigned` has a lesson with `owner`, and `instructor` had one that was cancelled.
+  [`${ORGANIZATION}/studentRecords/owner`, ['owner', 'assigned', ...STAFF], []],
+  [`${ORGANIZATION}/lessons/record`, ['owner', 'assigned', ...STAFF], STAFF],
   [`${ORGANIZATION}/flightCharges/record`, [], []],
   [`${ORGANIZATION}/lateReschedules/record`, [], []],
   [`${ORGANIZATION}/slots/record`, [], []],
@@ -61,6 +64,9 @@ async function seedDocuments(firestore) {
   }
   batch.set(firestore.doc(`${ORGANIZATION}/aircraft/record`), { openBookingId: 'record' });
   batch.set(firestore.doc(`${ORGANIZATION}/aircraft/parked`), { openBookingId: null, hobbsBookingId: 'record' });
+  batch.set(firestore.doc(`${ORGANIZATION}/studentRecords/owner`), {
+    lessonCounts: { assigned: 1, instructor: 0, pilot: 1 },
+  });
   const members = [
     { caller: 'maintainer', role: 'pilot', canMaintain: true },
     ...ROLES.map((role) => ({ caller: role, role })),
@@ -139,6 +145,7 @@ describe("queries for one member's documents", () => {
     ['bookings', ['participantIds', 'array-contains', 'inactive'], STAFF],
     ['currencyItems', OWNER_FILTER, ['owner', ...INSTRUCTORS_AND_STAFF]],
     ['endorsements', OWNER_FILTER, ['owner', ...INSTRUCTORS_AND_STAFF]],
+    ['lessons', OWNER_FILTER, ['owner', 'assigned', ...STAFF]],
     ['standbyRequests', OWNER_FILTER, ['owner']],
     ['notifications', OWNER_FILTER, ['owner']],
     ['notifications', ['memberId', '==', 'inactive'], []],

@@ -13,9 +13,15 @@ async function createBookings({ school, admin, pilot, instructor, aircraftId }) 
     return bookingId;
   }
   const unsent = await completeLesson('09:00', '09:30');
+  const { bookingId: taught } = await school.callOperation(admin, 'recordFlight', {
+    memberId: pilot.id,
+    instructorId: admin.id,
+    ...school.getInterval('10:00', '11:00', -2),
+  });
   await school.callOperation(admin, 'saveBillingLink', { isEnabled: true, url: getBillingEndpoint(school.id).url });
   const bookingIds = {
     unsent,
+    taught,
     completed: await completeLesson('09:30', '10:00'),
     started: await bookGroundLesson(admin, '10:00', '11:00', 0),
     checkedOut: await bookGroundLesson(admin, '11:00', '12:00', 0),
@@ -150,6 +156,11 @@ export async function createOperationInputs(scenario) {
     verifyCurrencyItem: { itemId: ids.itemId },
     revokeEndorsement: { endorsementId: ids.endorsementId },
     createMember: { fullName: 'Sam Adler', role: 'pilot', email: 'sam@example.com' },
+    saveWorkingHours: { memberId: instructor.id, workingHours: [{ weekday: 0, startMinute: 540, endMinute: 1020 }] },
+    saveTeachingTypes: { memberId: instructor.id, teachingTypes: null },
+    saveLessonNotes: { bookingId: bookingIds.taught, summary: 'Weight and balance' },
+    setPhoneSharing: { sharesPhone: true },
+    listIdleStudents: {},
     setGuest: { memberId: ids.memberId, isGuest: false },
     setHold: { memberId: pilot.id, reason: 'Unpaid invoice' },
     setSelfDispatch: { members: [{ memberId: pilot.id, canSelfDispatch: true }] },

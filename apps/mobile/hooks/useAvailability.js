@@ -1,9 +1,11 @@
 import {
+  addFullBriefing,
   buildBusyIndex,
   findActionViolation,
   findBookingViolation,
   findConflict,
   getDayInterval,
+  getPeopleInterval,
   isInstructorOrStaff,
   isSamePlacement,
   isStaff,
@@ -64,12 +66,16 @@ export function useAvailability({ firstDate, dayCount, pilotId, instructorId, cl
       return mergeBusyIndexes(compact(listLocalDates(interval, timeZone).map((date) => getBusyIndex(date))));
     }
 
+    /** A briefing can reach into the day before or after. */
+    const getLessonBusyIndex = (draft) =>
+      getIntervalBusyIndex(getPeopleInterval(addFullBriefing(draft, recordLookup.organization)));
+
     function findViolation(draft, storedBooking, ruleContext) {
       return findBookingViolation(
         draft,
         {
           recordLookup,
-          busyIndex: getIntervalBusyIndex(draft),
+          busyIndex: getLessonBusyIndex(draft),
           storedBooking,
           pilotBookings: base.data?.pilotBookings ?? [],
         },
@@ -100,6 +106,7 @@ export function useAvailability({ firstDate, dayCount, pilotId, instructorId, cl
       recordLookup,
       findDraftConflict: (draft) => findConflict(getIntervalBusyIndex(draft), draft, recordLookup.aircraftById),
       getIntervalBusyIndex,
+      getLessonBusyIndex,
       findViolation,
       findSwappableBooking,
     };

@@ -1,4 +1,10 @@
-import { checkBookingEligibility, getLocalDate, listLimitUsages, SUGGESTION_DAY_COUNT } from '@ramplight/domain';
+import {
+  checkBookingEligibility,
+  getBriefing,
+  getLocalDate,
+  listLimitUsages,
+  SUGGESTION_DAY_COUNT,
+} from '@ramplight/domain';
 import { useAvailability } from './useAvailability';
 import { useBookableAircraft } from './useBookableAircraft';
 import { useRuleContext, useSession } from './useSession';
@@ -16,7 +22,7 @@ function resolveAircraft(draft, sameTypeAircraft, findViolation) {
 }
 
 /**
- * Runs the server's checks on a draft with live data. Returns the `draft` to submit, its `violation` or null, its `limitUsages`, and its
+ * Runs the server's checks on a draft with live data. Returns the `draft` to submit, its `violation` or null, its `briefing` and `limitUsages`, and its
  * `eligibility` once the pilot is known.
  */
 export function useDraftReview(chosenDraft, { movedBooking, isFrozen }) {
@@ -42,6 +48,13 @@ export function useDraftReview(chosenDraft, { movedBooking, isFrozen }) {
     draft,
     availability,
     violation: findViolation(draft),
+    briefing: isFrozen
+      ? null
+      : getBriefing(
+          draft,
+          { busyIndex: availability.getLessonBusyIndex(draft), storedBooking: movedBooking },
+          ruleContext,
+        ),
     limitUsages: isFrozen || !availability.pilot ? [] : listLimitUsages(draft, limitFacts, ruleContext),
     eligibility: availability.pilot && checkBookingEligibility(draft, availability.recordLookup),
   };

@@ -9,6 +9,7 @@ export const CONFLICT_CODES = ['slot_taken', 'pilot_busy', 'resource_unavailable
 const PARTICIPANT_REASONS = {
   not_eligible: 'Not eligible for this flight',
   invalid_instructor: 'Choose another instructor',
+  type_not_taught: 'Choose another instructor',
   member_on_hold: 'Your account is on hold',
   booking_limit: 'Booking limit reached',
 };

@@ -16,9 +16,10 @@ import { useSubscription } from './useSubscription';
 /** Subscribes to what the replacement rules need for `bookings`: `data` is { busyIndex, recordLookup }. */
 export function useReplacementData(bookings) {
   const { timeZone } = useSession();
-  const bookingDates = bookings.flatMap(({ localDates }) => localDates);
+  const today = useToday();
+  const bookingDates = bookings.length > 0 ? bookings.flatMap(({ localDates }) => localDates) : [today];
   // The days in between count towards an inspection.
-  const earlierDates = listDates(useToday(), SUGGESTION_DAY_COUNT).filter((date) => date < getLatestDate(bookingDates));
+  const earlierDates = listDates(today, SUGGESTION_DAY_COUNT).filter((date) => date < getLatestDate(bookingDates));
   const dates = union(bookingDates, earlierDates).sort();
   const subscription = useSubscription({
     profiles: getProfilesQuery(),

@@ -3,24 +3,40 @@ import {
   buildReminderText,
   formatTimeRange,
   getInstant,
+  getPeopleInterval,
   HOUR_MS,
   isChannelEnabled,
   NO_EXPIRY,
   REMINDER_DAY_OFFSETS,
 } from '@ramplight/domain';
-import { formatAircraftName } from './text/bookingText';
+import { upperFirst } from 'es-toolkit';
+import { formatAircraftName, formatBriefingStart } from './text/bookingText';
+import { joinParts } from './text/commonText';
 
 const FLIGHT_REMINDER_LEAD_HOURS = 2;
 const EXPIRY_REMINDER_LOCAL_MINUTE = 9 * 60;
+
+function getFirstActivity({ briefingMinutes, aircraftId }) {
+  if (briefingMinutes > 0) {
+    return 'briefing';
+  }
+  return aircraftId ? 'flight' : 'lesson';
+}
 
 function listFlightReminders({ bookings, aircraftById, organization }) {
   return bookings
     .filter((booking) => booking.status === 'confirmed')
     .map((booking) => ({
       id: `booking:${booking.id}`,
-      at: booking.startAt - FLIGHT_REMINDER_LEAD_HOURS * HOUR_MS,
-      title: `Your ${booking.aircraftId ? 'flight' : 'lesson'} is in ${FLIGHT_REMINDER_LEAD_HOURS} hours`,
-      body: `${formatTimeRange(booking, organization.timezone)} · ${formatAircraftName(booking, aircraftById)}`,
+      at: getPeopleInterval(booking).startAt - FLIGHT_REMINDER_LEAD_HOURS * HOUR_MS,
+      title: `Your ${getFirstActivity(booking)} is in ${FLIGHT_REMINDER_LEAD_HOURS} hours`,
+      body: upperFirst(
+        joinParts(
+          formatBriefingStart(booking, organization.timezone),
+          formatTimeRange(booking, organization.timezone),
+          formatAircraftName(booking, aircraftById),
+        ),
+      ),
       target: { type: 'booking', bookingId: booking.id, orgId: organization.id },
     }));
 }

@@ -51,3 +51,10 @@ export function isOtherOrganizationKey(key, orgIds) {
 export function clearOtherOrganizationEntries(userId, orgIds) {
   return clearQueryCache((key) => key.startsWith(`${userId}/`) && isOtherOrganizationKey(key, orgIds));
 }
+
+/** Removes the cache entries of a collection, except those of `storageKeys`. */
+export function clearOtherCollectionEntries(collectionName, storageKeys) {
+  return clearQueryCache(
+    (key) => key.includes(`/${collectionName}/`) && !storageKeys.some((storageKey) => key.endsWith(`/${storageKey}/`)),
+  );
+}

@@ -1,8 +1,8 @@
-import { getOverdueHold, hasOverlap, listEligibleAircraft } from '@ramplight/domain';
+import { getOverdueHold, hasOverlap, listEligibleAircraft, suitsInstructor } from '@ramplight/domain';
 import { difference, pick, sortBy } from 'es-toolkit';
 import { groupAircraftByType } from './aircraftGroups';
 
-/** Returns the draft for the searched time with `resources`, or those of `changes`. With several instructors, it takes a free one. */
+/** Returns the draft for the searched time with `resources`, or those of `changes`. With several instructors, it takes one who suits it and is free. */
 export function buildSearchDraft({ search, instructors, availability, movedBooking }, changes) {
   const draft = { id: movedBooking?.id, memberId: search.memberId, instructorId: null, ...search.interval, ...changes };
   if (draft.instructorId || instructors.length === 0) {
@@ -10,8 +10,12 @@ export function buildSearchDraft({ search, instructors, availability, movedBooki
   }
   const isFree = ({ id }) =>
     !availability.findDraftConflict({ ...pick(draft, ['id', 'startAt', 'endAt']), instructorId: id });
-  const candidates = sortBy(instructors, [({ isCurrent }) => (isCurrent ? 0 : 1)]);
-  return { ...draft, instructorId: (candidates.find(isFree) ?? candidates[0]).id };
+  const candidates = sortBy(instructors, [
+    (instructor) => (suitsInstructor(instructor, draft, availability.recordLookup) ? 0 : 1),
+    (instructor) => (isFree(instructor) ? 0 : 1),
+    ({ isCurrent }) => (isCurrent ? 0 : 1),
+  ]);
+  return { ...draft, instructorId: candidates[0].id };
 }
 
 /** Returns what keeps a draft from its time, as findConflict does, including the hold of an overdue flight. */

@@ -5,7 +5,7 @@ import { useOfflinePrefetch } from '../hooks/useOfflinePrefetch';
 import { useOpenTarget } from '../hooks/useOpenTarget';
 import { useSessionStore, useStatusStore } from '../hooks/useServices';
 import { useSession } from '../hooks/useSession';
-import { useStoredFlightKeys } from '../hooks/useStoredFlightKeys';
+import { useTemporaryPrefetch } from '../hooks/useTemporaryPrefetch';
 
 /** The background work of a session. It is a component so that its updates do not render the tabs. */
 export function SessionEffects() {
@@ -16,7 +16,7 @@ export function SessionEffects() {
   const openTarget = useOpenTarget();
 
   useOfflinePrefetch();
-  useStoredFlightKeys();
+  useTemporaryPrefetch();
   useLocalReminders();
   useLateReceipts();
   useEffect(() => {

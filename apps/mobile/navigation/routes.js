@@ -11,6 +11,7 @@ import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { AvailabilityScreen } from '../screens/availability/AvailabilityScreen';
 import { EditUnavailabilityScreen } from '../screens/availability/EditUnavailabilityScreen';
+import { WorkingHoursScreen } from '../screens/availability/WorkingHoursScreen';
 import { BookFlightScreen } from '../screens/booking/BookFlightScreen';
 import { BookingDetailScreen } from '../screens/booking/BookingDetailScreen';
 import { ConfirmBookingScreen } from '../screens/booking/ConfirmBookingScreen';
@@ -34,6 +35,9 @@ import { HomeScreen } from '../screens/home/HomeScreen';
 import { NotificationsScreen } from '../screens/home/NotificationsScreen';
 import { ExportScreen } from '../screens/import/ExportScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
+import { IdleStudentsScreen } from '../screens/instruction/IdleStudentsScreen';
+import { LessonsScreen } from '../screens/instruction/LessonsScreen';
+import { StudentScreen } from '../screens/instruction/StudentScreen';
 import { DeletionRequestsScreen } from '../screens/members/DeletionRequestsScreen';
 import { EditMemberScreen } from '../screens/members/EditMemberScreen';
 import { InviteMembersScreen } from '../screens/members/InviteMembersScreen';
@@ -104,6 +108,8 @@ const MEMBER_ROUTES = {
     component: LandingsScreen,
     params: { memberId: 'string', status: '{ kind: string, label: string, landingClass: object }' },
   },
+  Student: { component: StudentScreen, params: { memberId: 'string' } },
+  Lessons: { component: LessonsScreen, params: { memberId: 'string' } },
   Notifications: { component: NotificationsScreen },
   Settings: { component: SettingsScreen },
   NotificationSettings: { component: NotificationSettingsScreen },
@@ -113,6 +119,8 @@ const MEMBER_ROUTES = {
 
 const INSTRUCTOR_AND_STAFF_ROUTES = {
   Students: { component: StudentsScreen },
+  IdleStudents: { component: IdleStudentsScreen, params: { isWholeSchool: 'boolean' } },
+  WorkingHours: { component: WorkingHoursScreen, params: { memberId: 'string' } },
   UnverifiedItems: { component: UnverifiedItemsScreen },
   MemberCurrency: { component: CurrencyScreen, params: { memberId: 'string' } },
 };

@@ -26,6 +26,11 @@ export const ERROR_CODES = [
   'nothing_to_move',
   'member_on_hold',
   'booking_limit',
+  'outside_working_hours',
+  'type_not_taught',
+  'briefing_not_free',
+  'no_occurrence',
+  'occurrence_booked',
   // Dispatch and billing
   'no_show_too_early',
   'aircraft_checked_out',

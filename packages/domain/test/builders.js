@@ -1,5 +1,6 @@
 import { summarizeCurrency } from '../src/currency/summary.js';
 import { AIRCRAFT_DEFAULTS } from '../src/records/aircraft.js';
+import { UNAVAILABILITY_DEFAULTS } from '../src/records/availability.js';
 import { BOOKING_DEFAULTS } from '../src/records/booking.js';
 import { ORGANIZATION_DEFAULTS } from '../src/records/organization.js';
 import { getInstant } from '../src/time/timeZone.js';
@@ -81,11 +82,11 @@ export function buildBooking(fields) {
 
 export function buildUnavailability(fields) {
   return {
+    ...UNAVAILABILITY_DEFAULTS,
     id: 'block',
     resourceId: 'aircraft',
     ...buildInterval('13:00', '15:00'),
-    rrule: null,
-    skippedDates: [],
+
     ...fields,
   };
 }

@@ -7,7 +7,7 @@ import {
   readOrganization,
   updateRecord,
 } from '../firestore/records.js';
-import { writeMemberCurrency } from '../members/memberDocuments.js';
+import { writeMemberCurrency, writeTeachingTypes } from '../members/memberDocuments.js';
 
 function renameEntries(entries, { oldType, newType }) {
   return entries.map((entry) =>
@@ -25,7 +25,7 @@ export async function readTypeReferences(transactionContext) {
   return { organization, endorsements, profiles };
 }
 
-/** Moves endorsements, recent experience and its rule from `names.oldType` to `names.newType`. */
+/** Moves endorsements, instructors' types, recent experience and its rule from `names.oldType` to `names.newType`. */
 export function writeTypeRename(transactionContext, { organization, endorsements, profiles }, names) {
   for (const { id } of listEndorsementsOfType(endorsements, names.oldType)) {
     updateRecord(transactionContext, 'endorsements', { id, aircraftType: names.newType });
@@ -35,8 +35,14 @@ export function writeTypeRename(transactionContext, { organization, endorsements
       renameEntries(entries, names),
     );
     const currency = { ...profile.currency, ...renamedEntries };
+    const teachingTypes =
+      profile.teachingTypes?.map((type) => (isSameAircraftType(type, names.oldType) ? names.newType : type)) ?? null;
+    const hasRenamedType = !isEqual(teachingTypes, profile.teachingTypes);
+    if (hasRenamedType) {
+      writeTeachingTypes(transactionContext, profile, teachingTypes);
+    }
     if (!isEqual(currency, profile.currency)) {
-      writeMemberCurrency(transactionContext, profile, currency);
+      writeMemberCurrency(transactionContext, { ...profile, teachingTypes }, currency);
     }
   }
   if (findRecentExperienceRule(organization, names.oldType)) {

@@ -1,55 +1,120 @@
 import {
+  canFly,
   closeForWeatherSchema,
+  DomainError,
   getClosureSearchRange,
   isBlockedBy,
   SCHEDULED_STATUSES,
   STAFF_ROLES,
   UNAVAILABILITY_DEFAULTS,
 } from '@ramplight/domain';
-import { pick } from 'es-toolkit';
+import { intersection, pick } from 'es-toolkit';
 import { assertBookingsReviewed, queueOperatorCancellation } from '../bookings/affectedBookings.js';
 import { commitWithCancellations } from '../bookings/bulkCancellation.js';
-import { createRecord, findRecordsById, getCollection, omitTransaction, queryRecords } from '../firestore/records.js';
+import { moveBooking } from '../bookings/placeBooking.js';
+import { runBookingAction } from '../bookings/runBookingAction.js';
+import { writeBookingChange } from '../bookings/writeBookingChange.js';
+import {
+  createRecord,
+  findRecordsById,
+  getCollection,
+  omitTransaction,
+  queryRecords,
+  readRecord,
+} from '../firestore/records.js';
+import { notifyAfterBulkChange } from '../notifications/notifyParticipants.js';
+import { captureDomainError } from '../requests/captureDomainError.js';
+import { runStep } from '../requests/receipts.js';
 
 export const inputSchema = closeForWeatherSchema;
 export const allowedRoles = STAFF_ROLES;
 
-/** Cancels the flights in a time range with the late flag waived, and optionally blocks that range. */
-export function closeForWeather(context, input) {
-  const { startAt, endAt } = input;
+/** Reads the scheduled flights that `closure` applies to. */
+async function readClosedFlights(context, closure) {
+  const searchRange = getClosureSearchRange(closure);
+  const query = getCollection(context, 'bookings')
+    .where('status', 'in', SCHEDULED_STATUSES)
+    .where('startAt', '>=', searchRange.startAt)
+    .where('startAt', '<', searchRange.endAt);
+  const candidates = await queryRecords(context, query);
+  const aircraftById = await findRecordsById(
+    omitTransaction(context),
+    'aircraft',
+    candidates.map(({ aircraftId }) => aircraftId),
+  );
+  return candidates.filter((booking) => isBlockedBy(booking, closure, context.organization.timezone, aircraftById));
+}
+
+/** Keeps a flight, or moves it to a simulator or to the ground. */
+function applyDecision(context, decision, { reason, note }) {
+  return runBookingAction(context, 'reassign', decision, async (transactionContext, before) => {
+    const after = { ...before, isChangedByClosure: true };
+    const details = { closureReason: reason };
+    if (decision.choice === 'keep') {
+      await writeBookingChange(transactionContext, { before, after, event: { kind: 'kept', note, details } });
+      return;
+    }
+    if (canFly(await readRecord(transactionContext, 'aircraft', decision.aircraftId))) {
+      throw new DomainError('invalid_input', 'aircraftId is not a simulator', { aircraftId: decision.aircraftId });
+    }
+    await moveBooking(transactionContext, {
+      before,
+      after: { ...after, aircraftId: decision.aircraftId, destination: null },
+      kind: 'converted',
+      note,
+      details,
+      isReleasedTimeClosed: true,
+    });
+  });
+}
+
+/** Applies each decision in its own commit. Returns the ids of the bookings for which it succeeded. */
+async function applyDecisions(context, input) {
+  const bookingIds = [];
+  for (const decision of input.decisions) {
+    const step = runStep({ ...context, isBulk: true }, decision.bookingId, (stepContext) =>
+      applyDecision(stepContext, decision, input),
+    );
+    if (!(await captureDomainError(step))) {
+      bookingIds.push(decision.bookingId);
+    }
+  }
+  if (bookingIds.length > 0) {
+    await notifyAfterBulkChange(context, bookingIds);
+  }
+  return bookingIds;
+}
+
+/**
+ * Converts or keeps the flights of `decisions`, cancels the others in a time range with the late flag waived, and
+ * optionally blocks that range. A flight whose decision fails is never cancelled in its place: the request then fails
+ * with `bookings_affected`, before anything is cancelled or blocked.
+ */
+export async function closeForWeather(context, input) {
+  const { startAt, endAt, reason, decisions, affectedBookings } = input;
   const closure = {
     ...UNAVAILABILITY_DEFAULTS,
     id: context.requestId,
     resourceId: input.scope,
+    closureReason: reason,
     startAt,
     endAt,
     lastEndAt: endAt,
   };
-  const searchRange = getClosureSearchRange(closure);
+  const decidedIds = await applyDecisions(context, input);
+  const keptIds = decisions.filter(({ choice }) => choice === 'keep').map(({ bookingId }) => bookingId);
+  const exemptBookingIds = intersection(keptIds, decidedIds);
 
   return commitWithCancellations(context, async (transactionContext) => {
-    const query = getCollection(transactionContext, 'bookings')
-      .where('status', 'in', SCHEDULED_STATUSES)
-      .where('startAt', '>=', searchRange.startAt)
-      .where('startAt', '<', searchRange.endAt);
-    const candidates = await queryRecords(transactionContext, query);
-    const aircraftById = await findRecordsById(
-      omitTransaction(context),
-      'aircraft',
-      candidates.map(({ aircraftId }) => aircraftId),
-    );
-    const bookings = candidates.filter((booking) =>
-      isBlockedBy(booking, closure, context.organization.timezone, aircraftById),
-    );
-    assertBookingsReviewed(bookings, input.affectedBookings.bookingIds);
-
+    const bookings = await readClosedFlights(transactionContext, { ...closure, exemptBookingIds });
+    assertBookingsReviewed(bookings, affectedBookings.bookingIds);
     queueOperatorCancellation(transactionContext, bookings, {
-      reason: 'weather',
+      reason,
       note: input.note,
-      closure: pick(closure, ['resourceId', 'startAt', 'endAt']),
+      closure: pick(closure, ['resourceId', 'startAt', 'endAt', 'closureReason']),
     });
     if (input.shouldBlock) {
-      createRecord(transactionContext, 'unavailabilities', closure);
+      createRecord(transactionContext, 'unavailabilities', { ...closure, exemptBookingIds });
     }
     return { cancelledCount: bookings.length };
   });

@@ -3,11 +3,13 @@ import {
   DomainError,
   getDayInterval,
   getUnavailabilityFormValues,
+  hasOccurrence,
   INSTRUCTOR_AND_STAFF_ROLES,
   isBlockedBy,
   isStaff,
   mergeEdit,
   saveUnavailabilitySchema,
+  UNAVAILABILITY_DEFAULTS,
 } from '@ramplight/domain';
 import { pick } from 'es-toolkit';
 import { notifyStaffOfMaintenance } from '../aircraft/writeAircraftChange.js';
@@ -45,6 +47,7 @@ function getLastEndAt({ startAt, endAt, recurrence }, timeZone) {
 function buildUnavailability({ organization, requestId }, input, existingUnavailability) {
   const { memberId, aircraftId, startAt, endAt, recurrence } = input;
   return {
+    ...UNAVAILABILITY_DEFAULTS,
     id: existingUnavailability?.id ?? requestId,
     resourceId: memberId ?? aircraftId,
     memberId,
@@ -59,7 +62,7 @@ function buildUnavailability({ organization, requestId }, input, existingUnavail
   };
 }
 
-/** It is saved over bookings only by cancelling them, so never over a flight that is out. */
+/** It is saved over bookings only by cancelling them, so an aircraft's is never saved over a flight that is out. */
 function cancelConflicts(
   transactionContext,
   conflicts,
@@ -98,9 +101,13 @@ export function saveUnavailability(context, input) {
       : {};
     const values = mergeEdit(input, storedValues, inputSchema);
     const unavailability = buildUnavailability(transactionContext, values, existingUnavailability);
-    const conflicts = upcomingBookings.filter((booking) =>
-      isBlockedBy(booking, unavailability, transactionContext.organization.timezone),
-    );
+    if (!hasOccurrence(values, context)) {
+      throw new DomainError('no_occurrence', 'recurrence has no occurrence from now on', values.recurrence);
+    }
+    // An instructor who falls ill finishes the lesson that is out.
+    const conflicts = upcomingBookings
+      .filter(({ status }) => aircraft || status !== 'checked_out')
+      .filter((booking) => isBlockedBy(booking, unavailability, transactionContext.organization.timezone));
     const isReferred = Boolean(aircraft) && !isStaff(context.member);
     if (isReferred) {
       await referConflicts(transactionContext, conflicts, { aircraft, bookingIds: input.affectedBookings.bookingIds });

@@ -3,16 +3,17 @@ import { difference, pick } from 'es-toolkit';
 import { getCollection, queryRecords } from '../firestore/records.js';
 import { queueCancellation } from './bulkCancellation.js';
 
-/** Reads the open bookings of an aircraft or a member that have not ended, earliest first. */
-export function readUpcomingBookings(transactionContext, { aircraftId, memberId }) {
-  const bookings = getCollection(transactionContext, 'bookings');
+/** The open bookings of an aircraft or a member that have not ended, earliest first. */
+export function getUpcomingBookingsQuery(context, { aircraftId, memberId }) {
+  const bookings = getCollection(context, 'bookings');
   const query = aircraftId
     ? bookings.where('aircraftId', '==', aircraftId)
     : bookings.where('participantIds', 'array-contains', memberId);
-  return queryRecords(
-    transactionContext,
-    query.where('status', 'in', OPEN_STATUSES).where('endAt', '>', transactionContext.now),
-  );
+  return query.where('status', 'in', OPEN_STATUSES).where('endAt', '>', context.now);
+}
+
+export function readUpcomingBookings(transactionContext, resource) {
+  return queryRecords(transactionContext, getUpcomingBookingsQuery(transactionContext, resource));
 }
 
 /** Fails with the list of `bookings` unless `reviewedIds` shows that the caller has seen every one. */

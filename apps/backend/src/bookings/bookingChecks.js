@@ -1,19 +1,22 @@
 import {
+  addFullBriefing,
   assertNoViolation,
   buildBusyIndex,
   buildRecordLookup,
   findBookingViolation,
+  getPeopleInterval,
   hasSoloLimits,
   indexBusyIntervals,
   isBookableInstructor,
   isStaff,
   listBlockingResourceIds,
   mergeBusyIndexes,
+  NO_BRIEFING,
 } from '@ramplight/domain';
 import { compact } from 'es-toolkit';
 import { getCollection, omitTransaction, queryRecords, readRecord } from '../firestore/records.js';
 import { readUpcomingBookings } from './affectedBookings.js';
-import { readTakenSlots } from './slots.js';
+import { readSlotHolders, readTakenSlots } from './slots.js';
 
 /** Reads the pilot, aircraft and instructor of a draft. Returns them together with their `recordLookup`. */
 export async function readBookingRecords(context, { memberId, aircraftId, instructorId }) {
@@ -41,13 +44,21 @@ export async function readUnavailabilities(context, draft) {
   }
   const query = getCollection(context, 'unavailabilities')
     .where('resourceId', 'in', resourceIds)
-    .where('lastEndAt', '>', draft.startAt);
+    .where('lastEndAt', '>', getPeopleInterval(draft).startAt);
   return queryRecords(context, query);
 }
 
-/** A flight that is out can be longer than any new booking, and only its extension needs slots. */
-function omitFlownTime(draft, storedBooking) {
-  return storedBooking?.status === 'checked_out' ? { ...draft, startAt: storedBooking.endAt } : draft;
+/**
+ * Returns { slotIndex, slotHolders }: the booked time that `drafts` need. An extension needs only the added time, and
+ * the bookings that hold it, since it takes their briefing time.
+ */
+async function readBookedTimes(context, drafts, storedBooking) {
+  if (storedBooking?.status !== 'checked_out') {
+    return { slotIndex: indexBusyIntervals(await readTakenSlots(context, drafts, storedBooking)), slotHolders: [] };
+  }
+  const addedTime = { ...drafts[0], ...NO_BRIEFING, startAt: storedBooking.endAt };
+  const slotHolders = await readSlotHolders(context, await readTakenSlots(context, [addedTime], storedBooking));
+  return { slotIndex: buildBusyIndex({ knownBookings: slotHolders, unavailabilities: [] }), slotHolders };
 }
 
 /** The query is part of the transaction, so two simultaneous requests cannot both take a member's last booking. */
@@ -58,22 +69,22 @@ function readLimitedBookings(context, { memberId, instructorId }) {
 
 /** Reads the facts that findBookingViolation needs for `drafts`, which differ only in their times and are in order. */
 export async function readBookingFacts(context, drafts, storedBooking = null) {
-  const [pilotBookings, records, unavailabilities, takenSlots] = await Promise.all([
+  const briefedDrafts = drafts.map((draft) => addFullBriefing(draft, context.organization));
+  const [pilotBookings, records, unavailabilities, { slotIndex, slotHolders }] = await Promise.all([
     readLimitedBookings(context, drafts[0]),
     readBookingRecords(context, drafts[0]),
-    readUnavailabilities(context, drafts[0]),
-    readTakenSlots(
-      context,
-      drafts.map((draft) => omitFlownTime(draft, storedBooking)),
-      storedBooking,
-    ),
+    readUnavailabilities(context, briefedDrafts[0]),
+    readBookedTimes(context, briefedDrafts, storedBooking),
   ]);
-  const range = { startAt: drafts[0].startAt, endAt: drafts.at(-1).endAt };
+  const range = {
+    startAt: getPeopleInterval(briefedDrafts[0]).startAt,
+    endAt: getPeopleInterval(briefedDrafts.at(-1)).endAt,
+  };
   const busyIndex = mergeBusyIndexes([
-    indexBusyIntervals(takenSlots),
+    slotIndex,
     buildBusyIndex({ unavailabilities, range, timeZone: context.organization.timezone }),
   ]);
-  return { ...records, busyIndex, storedBooking, pilotBookings };
+  return { ...records, busyIndex, storedBooking, slotHolders, pilotBookings };
 }
 
 /** Fails when `draft` breaks a booking rule, and otherwise returns the facts that it read. */

@@ -22,7 +22,7 @@ const MAX_BATCH_WRITE_COUNT = 1000;
 const WRITE_COUNT_PER_BOOKING = 10;
 const MAX_BATCH_RECIPIENT_COUNT = 100;
 const STALE_AFTER_MS = 5 * MINUTE_MS;
-const MOVE_EVENT_KINDS = ['rescheduled', 'reassigned'];
+const MOVE_EVENT_KINDS = ['rescheduled', 'reassigned', 'converted'];
 
 function splitByWriteCount(bookings) {
   const groups = [];

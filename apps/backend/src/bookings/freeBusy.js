@@ -1,28 +1,32 @@
-import { isHoldingSlots } from '@ramplight/domain';
-import { isEqual, union } from 'es-toolkit';
+import { BRIEFING_FIELDS, getPeopleInterval, isHoldingSlots, listLocalDates } from '@ramplight/domain';
+import { compact, isEqual, pick } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
-import { getCollection } from '../firestore/records.js';
+import { mergeRecord } from '../firestore/records.js';
 
-/** Every member can read an entry, so it names the pilot only when that pilot is also a bookable instructor. */
-function buildEntry(booking, localDate) {
-  if (!booking || !isHoldingSlots(booking) || !booking.localDates.includes(localDate)) {
-    return null;
+/** Returns, by local date, the entry of a booking. Every member can read it, so it names the pilot only when that pilot is also a bookable instructor. */
+function buildEntries(booking, timeZone) {
+  if (!booking || !isHoldingSlots(booking)) {
+    return {};
   }
-  const { startAt, endAt, aircraftId, instructorId, memberId, isPilotInstructor } = booking;
-  return { startAt, endAt, aircraftId, instructorIds: [instructorId, isPilotInstructor && memberId].filter(Boolean) };
+  const entry = {
+    ...pick(booking, ['startAt', 'endAt', 'aircraftId', ...BRIEFING_FIELDS]),
+    instructorIds: compact([booking.instructorId, booking.isPilotInstructor && booking.memberId]),
+  };
+  return Object.fromEntries(
+    listLocalDates(getPeopleInterval(booking), timeZone).map((localDate) => [localDate, entry]),
+  );
 }
 
 /** Merges without reading, because a transactional read would make all bookings of one day contend. */
 export function writeFreeBusyChanges(transactionContext, { before, after }) {
-  for (const localDate of union(before?.localDates ?? [], after.localDates)) {
-    const entry = buildEntry(after, localDate);
-    if (!isEqual(entry, buildEntry(before, localDate))) {
+  const [oldEntries, newEntries] = [before, after].map((booking) =>
+    buildEntries(booking, transactionContext.organization.timezone),
+  );
+  for (const localDate of Object.keys({ ...oldEntries, ...newEntries })) {
+    const entry = newEntries[localDate];
+    if (!isEqual(entry, oldEntries[localDate])) {
       const bookings = { [after.id]: entry ?? FieldValue.delete() };
-      transactionContext.transaction.set(
-        getCollection(transactionContext, 'freeBusy').doc(localDate),
-        { bookings },
-        { merge: true },
-      );
+      mergeRecord(transactionContext, 'freeBusy', { id: localDate, bookings });
     }
   }
 }

@@ -1,4 +1,4 @@
-import { DomainError, isInstructor, isSamePlacement, PLACEMENT_FIELDS } from '@ramplight/domain';
+import { DomainError, getBriefing, isInstructor, isSamePlacement, PLACEMENT_FIELDS } from '@ramplight/domain';
 import { pick } from 'es-toolkit';
 import { deleteRecord } from '../firestore/records.js';
 import { readFulfilledStandbyIds } from '../standby/readFulfilledStandbyIds.js';
@@ -9,14 +9,14 @@ import { writeBookingChange } from './writeBookingChange.js';
 /** Checks and writes a booking with new times or resources. `change` is that of writeBookingChange. */
 async function placeBooking(transactionContext, change) {
   const { before, after } = change;
-  const [{ pilot }, standbyIds] = await Promise.all([
+  const [facts, standbyIds] = await Promise.all([
     readValidBookingFacts(transactionContext, after, before),
     readFulfilledStandbyIds(transactionContext, after),
   ]);
   standbyIds.forEach((id) => deleteRecord(transactionContext, 'standbyRequests', id));
   await writeBookingChange(transactionContext, {
     ...change,
-    after: { ...after, isPilotInstructor: isInstructor(pilot) },
+    after: { ...after, ...getBriefing(after, facts, transactionContext), isPilotInstructor: isInstructor(facts.pilot) },
   });
 }
 
@@ -34,7 +34,7 @@ export function applyResources(booking, { aircraftId = booking.aircraftId, instr
 }
 
 /** Moves a stored booking. Its event records `details` and the values before and after. */
-export function moveBooking(transactionContext, { before, after, kind, details, isReleasedTimeClosed }) {
+export function moveBooking(transactionContext, { before, after, kind, note, details, isReleasedTimeClosed }) {
   if (isSamePlacement(after, before)) {
     throw new DomainError('nothing_to_move', 'Times and resources are unchanged', { bookingId: before.id });
   }
@@ -43,6 +43,7 @@ export function moveBooking(transactionContext, { before, after, kind, details, 
     after: { ...after, keptResourceIds: [] },
     event: {
       kind,
+      note,
       details: { from: pick(before, PLACEMENT_FIELDS), to: pick(after, PLACEMENT_FIELDS), isLate: false, ...details },
     },
     isReleasedTimeClosed,

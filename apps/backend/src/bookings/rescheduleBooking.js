@@ -21,6 +21,7 @@ export function rescheduleBooking(context, input) {
       startAt: input.startAt,
       endAt: input.endAt,
       status: isStaff(transactionContext.member) ? booking.status : getInitialStatus(input, transactionContext),
+      isChangedByClosure: booking.isChangedByClosure && input.startAt === booking.startAt,
       wasConfirmed: booking.wasConfirmed || booking.status === 'confirmed',
     };
     assertCanBookFor(transactionContext.member, after);

@@ -1,6 +1,12 @@
-import { HOUR_MS, isHoldingSlots, LIMITS, listSlotStarts, SLOT_MS } from '@ramplight/domain';
+import { getPeopleInterval, HOUR_MS, isHoldingSlots, LIMITS, listSlotStarts, SLOT_MS } from '@ramplight/domain';
 import { differenceBy } from 'es-toolkit';
-import { createRecord, deleteRecord, getCollection, isAlreadyExistsError } from '../firestore/records.js';
+import {
+  deleteRecord,
+  findRecordsById,
+  getCollection,
+  isAlreadyExistsError,
+  saveRecord,
+} from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';
 
 // A slot document exists while a booking holds one aircraft or member for 30 minutes. Creating one that exists fails
@@ -13,15 +19,16 @@ function listSlots(booking) {
   if (!booking || !isHoldingSlots(booking)) {
     return [];
   }
+  const peopleInterval = getPeopleInterval(booking);
   const resources = [
-    { prefix: 'member', resourceId: booking.memberId },
-    { prefix: 'aircraft', resourceId: booking.aircraftId },
-    { prefix: 'member', resourceId: booking.instructorId },
+    { prefix: 'member', resourceId: booking.memberId, interval: peopleInterval },
+    { prefix: 'aircraft', resourceId: booking.aircraftId, interval: booking },
+    { prefix: 'member', resourceId: booking.instructorId, interval: peopleInterval },
   ];
   return resources
     .filter(({ resourceId }) => resourceId)
-    .flatMap(({ prefix, resourceId }) =>
-      listSlotStarts(booking).map((startAt) => ({ id: `${prefix}_${resourceId}_${startAt}`, resourceId, startAt })),
+    .flatMap(({ prefix, resourceId, interval }) =>
+      listSlotStarts(interval).map((startAt) => ({ id: `${prefix}_${resourceId}_${startAt}`, resourceId, startAt })),
     );
 }
 
@@ -50,11 +57,26 @@ export async function readTakenSlots(context, drafts, storedBooking) {
     .filter(({ bookingId }) => bookingId);
 }
 
-export function writeSlotChanges(transactionContext, { before, after }) {
-  subtractSlots(before, after).forEach(({ id }) => deleteRecord(transactionContext, 'slots', id));
-  subtractSlots(after, before).forEach(({ id }) =>
-    createRecord(transactionContext, 'slots', { id, bookingId: after.id }),
+/** Returns the bookings of `takenSlots`. They are read in the transaction, so their slots can be handed over. */
+export async function readSlotHolders(transactionContext, takenSlots) {
+  const bookingsById = await findRecordsById(
+    transactionContext,
+    'bookings',
+    takenSlots.map(({ bookingId }) => bookingId),
   );
+  return [...bookingsById.values()].filter(isHoldingSlots);
+}
+
+/** Writes the slots of `changes`, each { before, after }. A slot that one releases and another takes is handed over. */
+export function writeSlotChanges(transactionContext, changes) {
+  const releasedIds = new Set(changes.flatMap(({ before, after }) => subtractSlots(before, after)).map(({ id }) => id));
+  for (const { before, after } of changes) {
+    for (const { id } of subtractSlots(after, before)) {
+      const isHandedOver = releasedIds.delete(id);
+      saveRecord(transactionContext, 'slots', { id, bookingId: after.id }, isHandedOver);
+    }
+  }
+  releasedIds.forEach((id) => deleteRecord(transactionContext, 'slots', id));
 }
 
 /** commitRequest for a change of slots. When its commit finds a slot taken, it runs again, so that its checks say why. */

@@ -3,11 +3,13 @@ import {
   BOOKING_DETAIL_FIELDS,
   buildCancellation,
   getInitialStatus,
+  listBriefingCuts,
   listLocalDates,
   PLACEMENT_FIELDS,
 } from '@ramplight/domain';
 import { pick } from 'es-toolkit';
 import { createRecord, saveRecord } from '../firestore/records.js';
+import { writeStudentRecordChanges } from '../instruction/studentRecords.js';
 import { notifyParticipants } from '../notifications/notifyParticipants.js';
 import { writeFreeBusyChanges } from './freeBusy.js';
 import { writeSlotChanges } from './slots.js';
@@ -22,17 +24,15 @@ export function buildNewBooking(context, draft) {
   };
 }
 
-/**
- * Writes a booking together with its event, slots, free/busy entries and notifications. `before` is null for a new
- * booking. `event` is { kind, note, details }.
- */
-export async function writeBookingChange(transactionContext, { before, after, event, isReleasedTimeClosed = false }) {
+/** Writes everything about one change except its slots. */
+async function writeBooking(transactionContext, { before, after, event, isReleasedTimeClosed = false }) {
   const booking = {
     ...after,
     participantIds: [after.memberId, after.instructorId].filter(Boolean),
     localDates: listLocalDates(after, transactionContext.organization.timezone),
     revision: after.revision + 1,
     lastEventKind: event.kind,
+    isInStudentRecord: true,
     isReleasedTimeClosed,
     updatedAt: transactionContext.now,
   };
@@ -48,16 +48,33 @@ export async function writeBookingChange(transactionContext, { before, after, ev
     note: event.note ?? null,
     details: event.details ?? {},
   });
-  writeSlotChanges(transactionContext, { before, after: booking });
+  writeStudentRecordChanges(transactionContext, { before, after: booking });
   writeFreeBusyChanges(transactionContext, { before, after: booking });
   if (!transactionContext.isBulk) {
     await notifyParticipants(transactionContext, [{ booking, event }]);
   }
 }
 
+/**
+ * Writes a booking together with its event, slots, free/busy entries, student record and notifications. `before` is
+ * null for a new booking. `event` is { kind, note, details }. `slotHolders` lose the briefing time that it takes.
+ */
+export async function writeBookingChange(transactionContext, { slotHolders = [], ...change }) {
+  const cuts = listBriefingCuts(change.after, slotHolders).map(({ before, after }) => ({
+    before,
+    after,
+    event: { kind: after.briefingMinutes < before.briefingMinutes ? 'briefing_shortened' : 'debriefing_shortened' },
+  }));
+  const changes = [change, ...cuts];
+  writeSlotChanges(transactionContext, changes);
+  for (const bookingChange of changes) {
+    await writeBooking(transactionContext, bookingChange);
+  }
+}
+
 const OPERATOR_CLOSURE_REASONS = ['weather', 'maintenance'];
 
-/** `closure` is the { resourceId, startAt, endAt } of a weather closure, which the pilot's search for a new time avoids. */
+/** `closure` is the { resourceId, startAt, endAt } of a closure, which the pilot's search for a new time avoids. */
 export function writeCancellation(transactionContext, booking, { reason, note = null, shouldWaive, closure = null }) {
   const cancellation = buildCancellation(booking, { reason, shouldWaive }, transactionContext);
   const details = { reason, isLate: cancellation.lateCancel, isWaived: cancellation.lateCancelWaived, closure };
@@ -66,6 +83,7 @@ export function writeCancellation(transactionContext, booking, { reason, note = 
     after: { ...booking, ...cancellation },
     event: { kind: 'cancelled', note, details },
     isReleasedTimeClosed:
-      OPERATOR_CLOSURE_REASONS.includes(reason) && !booking.participantIds.includes(transactionContext.member.id),
+      (closure !== null || OPERATOR_CLOSURE_REASONS.includes(reason)) &&
+      !booking.participantIds.includes(transactionContext.member.id),
   });
 }

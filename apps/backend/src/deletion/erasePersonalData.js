@@ -1,4 +1,4 @@
-import { BOOKING_DETAIL_FIELDS } from '@ramplight/domain';
+import { BOOKING_DETAIL_FIELDS, LESSON_DEFAULTS } from '@ramplight/domain';
 import { escapeRegExp, identity } from 'es-toolkit';
 import { getCollection } from '../firestore/records.js';
 import { REDACTED_TEXT } from '../text/userText.js';
@@ -11,6 +11,8 @@ const SHARED_TEXT_FIELDS = [
   ['squawks', 'note'],
   ['unavailabilities', 'label'],
   ['importJobs', 'fileName'],
+  ['lessons', 'summary'],
+  ['lessons', 'nextPlan'],
 ];
 
 function createRedactor({ fullName, email, phone }) {
@@ -57,6 +59,14 @@ async function eraseBookingDetails(context, member, redactText) {
   }
 }
 
+/** Removes the notes of the lessons that the member took or taught. */
+async function eraseLessonNotes(context, member) {
+  for (const field of ['memberId', 'instructorId']) {
+    const { docs } = await getCollection(context, 'lessons').where(field, '==', member.id).select().get();
+    await Promise.all(docs.map(({ ref }) => ref.update(LESSON_DEFAULTS)));
+  }
+}
+
 /** Erases what the organization holds about a member outside the member's own documents. Safe to repeat. */
 export async function erasePersonalData(context, member) {
   for (const collectionPath of OWNED_COLLECTIONS) {
@@ -70,6 +80,8 @@ export async function erasePersonalData(context, member) {
       .where('orgId', '==', context.organization.id)
       .where('memberId', '==', member.id),
   );
+
+  await eraseLessonNotes(context, member);
 
   const redactText = createRedactor(member);
   await eraseEventNotes(context, member, redactText);

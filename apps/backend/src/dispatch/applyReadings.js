@@ -7,6 +7,7 @@ import {
   listDecreasedMeters,
   listMeterFields,
   READING_FIELDS,
+  sumHours,
 } from '@ramplight/domain';
 import { pick } from 'es-toolkit';
 
@@ -23,7 +24,13 @@ export function applyReadings(booking, aircraft, input) {
   const meterFields = aircraft ? listMeterFields(aircraft, 'Out', 'In') : [];
   const flight = { ...booking, ...pick(input, canFly(aircraft) ? READING_FIELDS : meterFields) };
   assertMetersAdvance(pick(flight, meterFields));
-  const after = { ...flight, instructorTime: input.instructorTime ?? getDefaultInstructorTime(flight) };
+  const groundTime = aircraft && booking.instructorId ? input.groundTime : null;
+  const instructorTime =
+    (booking.instructorId ? input.instructorTime : 0) ?? sumHours([getDefaultInstructorTime(flight), groundTime ?? 0]);
+  if (groundTime > instructorTime) {
+    throw new DomainError('invalid_input', 'groundTime exceeds instructorTime', { groundTime, instructorTime });
+  }
+  const after = { ...flight, instructorTime, groundTime };
   if (isLongerThanBooking(after) && !input.isLongFlightConfirmed) {
     throw new DomainError(
       'long_flight_unconfirmed',

@@ -1,6 +1,8 @@
 import { checkInSchema, getBookedInterval, getEndAfterCheckIn, listMeters, ROLES } from '@ramplight/domain';
 import { writeAircraftChange } from '../aircraft/writeAircraftChange.js';
 import { runBookingAction } from '../bookings/runBookingAction.js';
+import { mergeRecord } from '../firestore/records.js';
+import { assertLessonInstructor } from '../instruction/studentRecords.js';
 import { assertSquawkAllowed, writeNewSquawk } from '../squawks/writeNewSquawk.js';
 import { applyReadings } from './applyReadings.js';
 import { getMeterFields, readCompletionRecords, writeFlightCompletion } from './flightCompletion.js';
@@ -23,6 +25,9 @@ async function writeAircraftReturn(transactionContext, { aircraft, flight, squaw
 export function checkInBooking(context, input) {
   return runBookingAction(context, 'checkIn', input, async (transactionContext, booking) => {
     assertSquawkAllowed(context.member, input.squawk ?? {}, booking);
+    if (input.notes) {
+      assertLessonInstructor(context.member, booking);
+    }
     const records = await readCompletionRecords(transactionContext, booking);
     const { aircraft } = records;
     const flight = {
@@ -34,5 +39,8 @@ export function checkInBooking(context, input) {
       await writeAircraftReturn(transactionContext, { aircraft, flight, squawk: input.squawk });
     }
     await writeFlightCompletion(transactionContext, { before: booking, flight, eventKind: 'checked_in' }, records);
+    if (input.notes) {
+      mergeRecord(transactionContext, 'lessons', { id: booking.id, ...input.notes });
+    }
   });
 }

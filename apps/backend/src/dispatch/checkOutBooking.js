@@ -11,21 +11,22 @@ import {
   getLocalDate,
   getStartAfterCheckOut,
   HOUR_MS,
-  isHoldingSlots,
   isOverridable,
   isSelfDispatcher,
   isStaff,
   LIMITS,
   listMeterFields,
+  NO_BRIEFING,
+  retimeBooking,
   ROLES,
   SLOT_MS,
 } from '@ramplight/domain';
 import { pick } from 'es-toolkit';
 import { readBookingRecords, readUnavailabilities } from '../bookings/bookingChecks.js';
 import { runBookingAction } from '../bookings/runBookingAction.js';
-import { readTakenSlots } from '../bookings/slots.js';
+import { readSlotHolders, readTakenSlots } from '../bookings/slots.js';
 import { writeBookingChange } from '../bookings/writeBookingChange.js';
-import { findRecordsById, getCollection, queryRecords, updateRecord } from '../firestore/records.js';
+import { getCollection, queryRecords, updateRecord } from '../firestore/records.js';
 import { buildOutReadingFields } from './outReadings.js';
 
 export const inputSchema = checkOutSchema;
@@ -38,15 +39,10 @@ async function readEarlierBookings(transactionContext, booking) {
   }
   const takenSlots = await readTakenSlots(
     transactionContext,
-    [{ ...booking, ...getEarlyInterval(booking, transactionContext) }],
+    [{ ...booking, ...NO_BRIEFING, ...getEarlyInterval(booking, transactionContext) }],
     booking,
   );
-  const bookingsById = await findRecordsById(
-    transactionContext,
-    'bookings',
-    takenSlots.map(({ bookingId }) => bookingId),
-  );
-  return [...bookingsById.values()].filter(isHoldingSlots);
+  return readSlotHolders(transactionContext, takenSlots);
 }
 
 async function assertNotUnavailable(transactionContext, booking, { aircraftById }) {
@@ -99,7 +95,8 @@ export function checkOutBooking(context, input) {
       assertEligible(eligibility);
     }
     const aircraftFields = aircraft && buildAircraftCheckOut(context, { booking, aircraft }, input);
-    const startAt = getStartAfterCheckOut(booking, await readEarlierBookings(transactionContext, booking), context);
+    const slotHolders = await readEarlierBookings(transactionContext, booking);
+    const startAt = getStartAfterCheckOut(booking, slotHolders, context);
     await assertNotUnavailable(transactionContext, booking, recordLookup);
     if (isSelfDispatched) {
       await assertSquawksRead(transactionContext, booking, input);
@@ -114,13 +111,13 @@ export function checkOutBooking(context, input) {
     }
     await writeBookingChange(transactionContext, {
       before: booking,
+      slotHolders,
       after: {
-        ...booking,
+        ...retimeBooking(booking, { startAt }),
         ...(aircraft && pick(input, listMeterFields(aircraft, 'Out'))),
         status: 'checked_out',
         isSelfDispatched,
         checkedOutAt: context.now,
-        startAt,
         bookedStartAt: booking.startAt,
         bookedEndAt: booking.endAt,
       },

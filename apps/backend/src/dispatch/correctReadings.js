@@ -5,11 +5,14 @@ import {
   correctReadingsSchema,
   DomainError,
   getDefaultInstructorTime,
+  getFlightInstructionTime,
+  getGroundTime,
   getHobbsTime,
   getInheritedCorrections,
   listDecreasedMeters,
   listMeters,
   STAFF_ROLES,
+  sumHours,
 } from '@ramplight/domain';
 import { readPreviousFlight } from '../aircraft/aircraftFlights.js';
 import { writeAircraftChange } from '../aircraft/writeAircraftChange.js';
@@ -45,8 +48,10 @@ async function readNextFlightCorrection(transactionContext, { before, after }, {
     });
   }
   const followsHobbs =
-    nextFlight.status === 'completed' && nextFlight.instructorTime === getDefaultInstructorTime(nextFlight);
-  const instructorTime = followsHobbs ? getDefaultInstructorTime(correctedFlight) : nextFlight.instructorTime;
+    nextFlight.status === 'completed' && getFlightInstructionTime(nextFlight) === getDefaultInstructorTime(nextFlight);
+  const instructorTime = followsHobbs
+    ? sumHours([getDefaultInstructorTime(correctedFlight), getGroundTime(nextFlight)])
+    : nextFlight.instructorTime;
   return { before: nextFlight, after: { ...correctedFlight, instructorTime } };
 }
 

@@ -36,7 +36,7 @@ export function getMeterFields(flight, meters) {
 /** Completes `flight`, which has its readings, with its landings, its charge and its billing delivery. */
 export async function writeFlightCompletion(
   transactionContext,
-  { before, flight, eventKind },
+  { before, flight, slotHolders, eventKind },
   { aircraft, instructor, currencyRecords, charge },
 ) {
   const { organization, now } = transactionContext;
@@ -59,5 +59,5 @@ export async function writeFlightCompletion(
   if (organization.billingLinkEnabled) {
     createRecord(transactionContext, 'billingDeliveries', buildDelivery(transactionContext, after, charge));
   }
-  await writeBookingChange(transactionContext, { before, after, event: { kind: eventKind } });
+  await writeBookingChange(transactionContext, { before, after, slotHolders, event: { kind: eventKind } });
 }

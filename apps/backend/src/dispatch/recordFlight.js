@@ -1,15 +1,17 @@
 import {
   applyCheckOutToGaps,
   assertNoViolation,
+  buildBusyIndex,
   DomainError,
   fillGaps,
+  filterBusyIndex,
   findConflict,
   findLengthViolation,
   getNextSlotStart,
-  indexBusyIntervals,
   isInstructor,
   LIMITS,
   listMeters,
+  NO_BRIEFING,
   PLACEMENT_FIELDS,
   recordFlightSchema,
   STAFF_ROLES,
@@ -18,7 +20,7 @@ import { pick } from 'es-toolkit';
 import { readNextFlight, readPreviousFlight } from '../aircraft/aircraftFlights.js';
 import { writeAircraftChange } from '../aircraft/writeAircraftChange.js';
 import { runBookingAction } from '../bookings/runBookingAction.js';
-import { commitSlotChange, readTakenSlots } from '../bookings/slots.js';
+import { commitSlotChange, readSlotHolders, readTakenSlots } from '../bookings/slots.js';
 import { buildNewBooking } from '../bookings/writeBookingChange.js';
 import { getCollection, queryRecords } from '../firestore/records.js';
 import { applyReadings } from './applyReadings.js';
@@ -27,20 +29,29 @@ import { getMeterFields, readCompletionRecords, writeFlightCompletion } from './
 export const inputSchema = recordFlightSchema;
 export const allowedRoles = STAFF_ROLES;
 
-/** The flight has happened, so neither eligibility nor the organization's limits apply. */
-async function assertTimeIsFree(transactionContext, { flight, storedBooking, aircraft }) {
+/**
+ * Fails unless the time is free, and returns the bookings whose briefing time it takes. The flight has happened, so
+ * neither eligibility nor the organization's limits apply.
+ */
+async function claimTime(transactionContext, { flight, storedBooking, aircraft }) {
   const { organization, now } = transactionContext;
   const lengthCode = findLengthViolation(flight, { ...organization, maxBookingHours: LIMITS.maxBookingHours });
   const code = flight.endAt > getNextSlotStart(now, organization.timezone) ? 'flight_in_future' : lengthCode;
   assertNoViolation(code && { code, details: { maxBookingHours: LIMITS.maxBookingHours } });
+  const slotHolders = await readSlotHolders(
+    transactionContext,
+    await readTakenSlots(transactionContext, [flight], storedBooking),
+  );
+  const busyIndex = buildBusyIndex({ knownBookings: slotHolders, unavailabilities: [] });
   const conflict = findConflict(
-    indexBusyIntervals(await readTakenSlots(transactionContext, [flight], storedBooking)),
+    filterBusyIndex(busyIndex, ({ isBriefing }) => !isBriefing),
     flight,
   );
   assertNoViolation(conflict && { code: conflict.code, details: { resource: conflict.resource, isPast: true } });
   if (aircraft?.openBookingId && flight.endAt > aircraft.openFlightDueAt) {
     throw new DomainError('aircraft_checked_out', 'Aircraft was out on another flight', { aircraftId: aircraft.id });
   }
+  return slotHolders;
 }
 
 function assertCrew({ memberId, aircraftId, instructorId }, { member, instructor }) {
@@ -94,11 +105,12 @@ async function writeRecordedFlight(transactionContext, storedBooking, input) {
   const placedFlight = {
     ...(storedBooking ?? buildNewBooking(transactionContext, draft)),
     ...pick(input, PLACEMENT_FIELDS),
+    ...NO_BRIEFING,
   };
   const records = await readCompletionRecords(transactionContext, placedFlight);
   const { aircraft, member } = records;
   assertCrew(placedFlight, records);
-  await assertTimeIsFree(transactionContext, { flight: placedFlight, storedBooking, aircraft });
+  const slotHolders = await claimTime(transactionContext, { flight: placedFlight, storedBooking, aircraft });
   const flight = { ...applyReadings(placedFlight, aircraft, input), isPilotInstructor: isInstructor(member) };
   if (aircraft) {
     const latestMeters = await checkMeterOrder(transactionContext, flight, aircraft);
@@ -108,7 +120,11 @@ async function writeRecordedFlight(transactionContext, storedBooking, input) {
     const after = { ...aircraft, ...getMeterFields(flight, latestMeters), hobbsGaps: fillGaps(knownGaps, flight) };
     await writeAircraftChange(transactionContext, { before: aircraft, after });
   }
-  await writeFlightCompletion(transactionContext, { before: storedBooking, flight, eventKind: 'recorded' }, records);
+  await writeFlightCompletion(
+    transactionContext,
+    { before: storedBooking, flight, slotHolders, eventKind: 'recorded' },
+    records,
+  );
   return { bookingId: flight.id };
 }
 

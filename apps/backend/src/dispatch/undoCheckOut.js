@@ -1,4 +1,13 @@
-import { BOOKING_DEFAULTS, bookingActionSchema, INSTRUCTOR_AND_STAFF_ROLES, removeGapsBefore } from '@ramplight/domain';
+import {
+  addFullBriefing,
+  BOOKING_DEFAULTS,
+  bookingActionSchema,
+  fitBriefing,
+  getPeopleInterval,
+  INSTRUCTOR_AND_STAFF_ROLES,
+  listFreeIntervals,
+  removeGapsBefore,
+} from '@ramplight/domain';
 import { pick } from 'es-toolkit';
 import { runBookingAction } from '../bookings/runBookingAction.js';
 import { writeBookingChange } from '../bookings/writeBookingChange.js';
@@ -20,8 +29,16 @@ export function undoCheckOut(context, input) {
         hobbsGaps: removeGapsBefore(aircraft.hobbsGaps, booking.id),
       });
     }
+    // The briefing time comes back as far as the flight held it.
+    const bookedTimes = {
+      startAt: booking.bookedStartAt ?? booking.startAt,
+      endAt: booking.bookedEndAt ?? booking.endAt,
+    };
+    const unheldTimes = listFreeIntervals({ startAt: 0, endAt: Infinity }, [getPeopleInterval(booking)]);
     const after = {
       ...booking,
+      ...bookedTimes,
+      ...fitBriefing(addFullBriefing({ ...booking, ...bookedTimes }, context.organization), unheldTimes),
       ...pick(BOOKING_DEFAULTS, [
         'hobbsOut',
         'tachOut',
@@ -32,8 +49,6 @@ export function undoCheckOut(context, input) {
         'overdueAlertDueAt',
       ]),
       status: 'confirmed',
-      startAt: booking.bookedStartAt ?? booking.startAt,
-      endAt: booking.bookedEndAt ?? booking.endAt,
     };
     await writeBookingChange(transactionContext, { before: booking, after, event: { kind: 'check_out_undone' } });
   });

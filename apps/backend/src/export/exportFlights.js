@@ -5,6 +5,8 @@ import {
   exportFlightsSchema,
   formatTime,
   getDateRangeInterval,
+  getFlightInstructionTime,
+  getGroundTime,
   getHobbsTime,
   getLocalDate,
   getPurpose,
@@ -40,6 +42,8 @@ const COLUMNS = {
   Purpose: ({ booking }) => PURPOSE_LABELS[getPurpose(booking)],
   Destination: ({ booking }) => booking.destination,
   Note: ({ booking }) => booking.note,
+  'Flight instruction': ({ booking }) => getFlightInstructionTime(booking),
+  'Ground instruction': ({ booking }) => getGroundTime(booking),
 };
 
 async function readCollectionById(context, collectionPath) {

@@ -98,6 +98,13 @@ export function setRecord(transactionContext, collectionPath, { id, ...data }) {
   transactionContext.transaction.set(getCollection(transactionContext, collectionPath).doc(id), data);
 }
 
+/** Writes the given fields without reading the record, which need not exist. A map is merged by key. */
+export function mergeRecord(transactionContext, collectionPath, { id, ...fields }) {
+  transactionContext.transaction.set(getCollection(transactionContext, collectionPath).doc(id), fields, {
+    merge: true,
+  });
+}
+
 /** Replaces `storedRecord`, or creates the record when that is null. A new record never replaces another. */
 export function saveRecord(transactionContext, collectionPath, record, storedRecord) {
   const writeRecord = storedRecord ? setRecord : createRecord;

@@ -10,10 +10,13 @@ import {
   memberFormSchema,
   summarizeCurrency,
 } from '@ramplight/domain';
-import { pick } from 'es-toolkit';
+import { compact, pick } from 'es-toolkit';
 import { deleteRecord, readRecord, saveRecord, setRecord, updateRecord } from '../firestore/records.js';
+import { writeSharedPhone } from '../instruction/studentRecords.js';
 
 // The only writer of the documents that derive from a member: memberProfiles, instructors and the user's membership.
+
+const TEACHING_FIELDS = ['workingHours', 'teachingTypes'];
 
 export function getMembershipsCollection({ firestore }, userId) {
   return firestore.collection('users').doc(userId).collection('memberships');
@@ -36,12 +39,11 @@ function getSoloEndorsed({ now, organization }, { role }, currency) {
   return isSoloEndorsed({ role, currency }, getLocalDate(now, organization.timezone));
 }
 
-function writeInstructor(transactionContext, { id, fullName, role }, currency) {
+function writeInstructor(transactionContext, member, currency) {
   const today = getLocalDate(transactionContext.now, transactionContext.organization.timezone);
   setRecord(transactionContext, 'instructors', {
-    id,
-    fullName,
-    isCurrent: isInstructorCurrent({ role, currency }, today),
+    ...pick(member, ['id', 'fullName', ...TEACHING_FIELDS]),
+    isCurrent: isInstructorCurrent({ role: member.role, currency }, today),
   });
 }
 
@@ -64,7 +66,7 @@ export function writeMember(transactionContext, { before, after, currency = summ
   };
   saveRecord(transactionContext, 'members', member, before);
   setRecord(transactionContext, 'memberProfiles', {
-    ...pick(member, ['id', 'fullName', 'role', 'canInstruct', 'active', 'soloEndorsed', 'isGuest']),
+    ...pick(member, ['id', 'fullName', 'role', 'canInstruct', 'active', 'soloEndorsed', 'isGuest', ...TEACHING_FIELDS]),
     isOnHold: member.hold !== null,
     // Instructors are warned at check-out that the number is missing, but may not read it.
     hasAccountNo: member.billingAccountNo !== null,
@@ -75,6 +77,7 @@ export function writeMember(transactionContext, { before, after, currency = summ
   } else if (isBookableInstructor(before)) {
     deleteRecord(transactionContext, 'instructors', member.id);
   }
+  writeSharedPhone(transactionContext, { before, after: member });
   if (member.userId) {
     writeMembership(transactionContext, member);
   }
@@ -106,4 +109,11 @@ export async function readMemberRecords(transactionContext, memberId) {
 
 export function writeMemberChange(transactionContext, { member, profile }, changes) {
   writeMember(transactionContext, { before: member, after: { ...member, ...changes }, currency: profile.currency });
+}
+
+export function writeTeachingTypes(transactionContext, profile, teachingTypes) {
+  const collectionPaths = compact(['members', 'memberProfiles', isBookableInstructor(profile) && 'instructors']);
+  collectionPaths.forEach((collectionPath) =>
+    updateRecord(transactionContext, collectionPath, { id: profile.id, teachingTypes }),
+  );
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getAuthorFields, mayHaveCharged } from '@ramplight/domain';
+import { getAuthorFields, isHoldingSlots, mayHaveCharged } from '@ramplight/domain';
 import { omit } from 'es-toolkit';
 import { readCurrencyRecords, writeCurrencyChanges } from '../currency/currencyRecords.js';
 import { getAnonymousFields, getFlownDate, readLandingEntries, writeFlownType } from '../currency/flightLandings.js';
@@ -14,6 +14,7 @@ import {
   setRecord,
   updateRecord,
 } from '../firestore/records.js';
+import { writeStudentRecordChanges } from '../instruction/studentRecords.js';
 
 // Each step is { collectionPath, isAffected(record), migrateRecord(transactionContext, id) }, and changes nothing when it runs again.
 
@@ -94,7 +95,18 @@ async function migrateProfile(transactionContext, id) {
   writeCurrencyChanges(transactionContext, records, isDeleted ? { flownTypes: [] } : {});
 }
 
+async function addToStudentRecord(transactionContext, id) {
+  const before = await readRecord(transactionContext, 'bookings', id);
+  updateRecord(transactionContext, 'bookings', { id, isInStudentRecord: true });
+  writeStudentRecordChanges(transactionContext, { before, after: { ...before, isInStudentRecord: true } });
+}
+
 export const FORMAT_2_STEPS = [
+  {
+    collectionPath: 'bookings',
+    isAffected: (booking) => isHoldingSlots(booking) && !booking.isInStudentRecord,
+    migrateRecord: addToStudentRecord,
+  },
   {
     collectionPath: 'bookings',
     isAffected: ({ status, aircraftId, landingEntryId }) =>

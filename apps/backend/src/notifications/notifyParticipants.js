@@ -1,4 +1,4 @@
-import { isWeatherCancellation } from '@ramplight/domain';
+import { isClosureCancellation } from '@ramplight/domain';
 import { compact, sortBy, uniq, zipWith } from 'es-toolkit';
 import { findRecords, findRecordsById, omitTransaction } from '../firestore/records.js';
 import { commitRequest, runStep } from '../requests/receipts.js';
@@ -10,6 +10,7 @@ import { writeNotification } from './writeNotification.js';
 const SILENT_EVENT_KINDS = [
   'checked_out',
   'out_readings_corrected',
+  'debriefing_shortened',
   'checked_in',
   'billing_retried',
   'billing_queued',
@@ -45,7 +46,7 @@ async function readNames(context, changes) {
 
 function getTarget(memberId, changes) {
   const [{ booking }] = changes;
-  if (isWeatherCancellation(booking)) {
+  if (isClosureCancellation(changes[0])) {
     return { type: 'rebook', bookingId: booking.id };
   }
   const isOneOwnBooking = changes.length === 1 && booking.participantIds.includes(memberId);

@@ -53,6 +53,11 @@ import * as exportFlights from '../export/exportFlights.js';
 import * as exportMembers from '../export/exportMembers.js';
 import * as commitImport from '../import/commitImport.js';
 import * as previewImport from '../import/previewImport.js';
+import * as listIdleStudents from '../instruction/listIdleStudents.js';
+import * as saveLessonNotes from '../instruction/saveLessonNotes.js';
+import * as saveTeachingTypes from '../instruction/saveTeachingTypes.js';
+import * as saveWorkingHours from '../instruction/saveWorkingHours.js';
+import * as setPhoneSharing from '../instruction/setPhoneSharing.js';
 import * as acceptInvite from '../invites/acceptInvite.js';
 import * as getInvite from '../invites/getInvite.js';
 import * as inviteMembers from '../invites/inviteMembers.js';
@@ -130,6 +135,11 @@ export const MEMBER_OPERATIONS = {
   exportMembers,
   commitImport,
   previewImport,
+  listIdleStudents,
+  saveLessonNotes,
+  saveTeachingTypes,
+  saveWorkingHours,
+  setPhoneSharing,
   inviteMembers,
   revokeInvite,
   createMember,

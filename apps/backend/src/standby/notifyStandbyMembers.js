@@ -1,9 +1,11 @@
 import { hash } from 'node:crypto';
 import {
+  addFullBriefing,
   findActionViolation,
   findAircraftProblem,
   findBookingViolation,
   getEarliestStart,
+  getPeopleInterval,
   hasOverlap,
   isBlockedBy,
   isHoldingSlots,
@@ -86,7 +88,7 @@ async function notifyAfterRelease(services, orgId, release) {
     context,
     getCollection(context, 'standbyRequests').where('endAt', '>', context.now),
   );
-  for (const { id } of requests.filter((request) => release.isRelevant(request, context.organization.timezone))) {
+  for (const { id } of requests.filter((request) => release.isRelevant(request, context.organization))) {
     await runTransaction(context, (transactionContext) => notifyIfBookable(transactionContext, id, release));
   }
 }
@@ -95,8 +97,13 @@ async function notifyAfterRelease(services, orgId, release) {
 function listReleasedTimes(before, after) {
   const heldIds = isHoldingSlots(after) ? [after.aircraftId, ...after.participantIds] : [];
   const resourceIds = isHoldingSlots(before) ? compact([before.aircraftId, ...before.participantIds]) : [];
+  const getHeldTime = (booking, resourceId) =>
+    resourceId === booking.aircraftId ? booking : getPeopleInterval(booking);
   return resourceIds.flatMap((resourceId) =>
-    listFreeIntervals(before, heldIds.includes(resourceId) ? [after] : []).map((interval) => ({
+    listFreeIntervals(
+      getHeldTime(before, resourceId),
+      heldIds.includes(resourceId) ? [getHeldTime(after, resourceId)] : [],
+    ).map((interval) => ({
       ...interval,
       resourceId,
     })),
@@ -106,9 +113,12 @@ function listReleasedTimes(before, after) {
 /** Notifies the members who wait for time that a booking change released. */
 export async function notifyStandbyMembers(services, { orgId, before, after }) {
   const releasedTimes = after.isReleasedTimeClosed ? [] : listReleasedTimes(before, after);
-  const isRelevant = (request) =>
+  const isRelevant = (request, organization) =>
     releasedTimes.some(
-      (time) => hasOverlap(time, request) && [request.aircraftId, request.instructorId].includes(time.resourceId),
+      (time) =>
+        (time.resourceId === request.aircraftId && hasOverlap(time, request)) ||
+        (time.resourceId === request.instructorId &&
+          hasOverlap(time, getPeopleInterval(addFullBriefing(request, organization)))),
     );
   if (releasedTimes.length > 0) {
     await notifyAfterRelease(services, orgId, {
@@ -127,8 +137,8 @@ export async function notifyStandbyAfterReturnToService(services, { orgId, event
   if (!hasReturned && !hasLanded && !isSignedOff) {
     return;
   }
-  function isRelevant(request, timezone) {
-    const context = { now: services.now, organization: { timezone } };
+  function isRelevant(request, organization) {
+    const context = { now: services.now, organization };
     return (
       request.aircraftId === after.id &&
       findAircraftProblem({ ...request, status: 'requested' }, before, context) !== null
@@ -140,7 +150,7 @@ export async function notifyStandbyAfterReturnToService(services, { orgId, event
 /** Notifies the members who wait for time that an edited or deleted unavailability no longer blocks. */
 export async function notifyStandbyAfterUnavailabilityChange(services, { orgId, eventId, eventAt, before }) {
   if (before) {
-    const isRelevant = (request, timeZone) => isBlockedBy(request, before, timeZone);
+    const isRelevant = (request, { timezone }) => isBlockedBy(request, before, timezone);
     await notifyAfterRelease(services, orgId, { id: eventId, at: eventAt, isRelevant });
   }
 }

@@ -1,4 +1,13 @@
-import { CANCEL_REASON_LABELS, formatDateTime, formatInterval, isWeatherCancellation, LIMITS } from '@ramplight/domain';
+import {
+  CANCEL_REASON_LABELS,
+  formatDateTime,
+  formatInterval,
+  formatTime,
+  getPeopleInterval,
+  isClosureCancellation,
+  LIMITS,
+  SCHEDULED_STATUSES,
+} from '@ramplight/domain';
 import { compact } from 'es-toolkit';
 
 // All text that the backend shows to users.
@@ -94,6 +103,13 @@ export function buildOverdueText({ booking, aircraft, pilot }, { timezone, phone
   };
 }
 
+export function buildLessonNotesText({ startAt }, timeZone) {
+  return {
+    title: 'Your lesson has notes',
+    body: `Your instructor wrote about the lesson of ${formatDateTime(startAt, timeZone)}.`,
+  };
+}
+
 export function buildUnsafeSquawkText({ registration }, { description }) {
   return {
     title: `${registration} was reported unsafe to fly`,
@@ -167,8 +183,13 @@ const CHANGE_TITLES = {
   details_changed: ['Booking details changed'],
   extended: ['Booking extended'],
   corrected: ['Flight readings corrected', 'flights corrected'],
-  // These three are special cases of a kind.
+  briefing_shortened: ['Your briefing starts later'],
+  converted: [null, 'bookings changed by a closure'],
+  kept: ['Your flight goes ahead', 'bookings changed by a closure'],
+  // These are special cases of a kind. The first three are the reasons of a closure.
   weather: ['Cancelled for weather', 'flights cancelled for weather'],
+  airport_closed: ['Cancelled: the airport is closed', 'flights cancelled: the airport is closed'],
+  other: ['Cancelled: flying is closed', 'flights cancelled: flying is closed'],
   expired: ['Booking request expired'],
   removed: ['You are no longer on a lesson', 'lessons are no longer yours'],
 };
@@ -177,13 +198,22 @@ function getChangeKind(memberId, { booking, event }) {
   if (!booking.participantIds.includes(memberId)) {
     return 'removed';
   }
-  if (isWeatherCancellation(booking)) {
-    return 'weather';
+  if (isClosureCancellation({ booking, event })) {
+    return booking.cancelReason;
   }
   return event.kind === 'cancelled' && booking.cancelReason === 'expired' ? 'expired' : event.kind;
 }
 
-function getReassignmentTitle({ from, to }) {
+const CLOSURE_SENTENCES = {
+  weather: 'Flying is closed for weather.',
+  airport_closed: 'The airport is closed.',
+  other: 'Flying is closed.',
+};
+
+function getReassignmentTitle({ from, to, closureReason }) {
+  if (closureReason) {
+    return to.aircraftId ? 'Your lesson moves to the simulator' : 'Your lesson is now a ground lesson';
+  }
   if (from.aircraftId === to.aircraftId) {
     return 'Instructor changed';
   }
@@ -206,6 +236,10 @@ function describeChange(memberId, { booking, event }, { aircraftById, instructor
     formatInterval(booking, timeZone),
     getAircraftName(booking),
     event.kind === 'created' && namesInstructor(memberId, { booking, event }) && instructorText,
+    SCHEDULED_STATUSES.includes(booking.status) &&
+      (booking.briefingMinutes > 0 || event.kind === 'briefing_shortened') &&
+      `meet at ${formatTime(getPeopleInterval(booking).startAt, timeZone)}`,
+    event.kind === 'kept' && 'goes ahead',
     from.aircraftId !== booking.aircraftId && `was ${getAircraftName(from)}`,
     from.instructorId !== booking.instructorId && `now ${instructorText}`,
     from.startAt !== booking.startAt && `moved from ${formatDateTime(from.startAt, timeZone)}`,
@@ -216,8 +250,11 @@ function describeReason(kind, { details }) {
   if (kind === 'expired') {
     return 'Its time passed before it was approved.';
   }
-  if (kind === 'weather') {
+  if (kind in CLOSURE_SENTENCES) {
     return 'See the next free times.';
+  }
+  if (details?.closureReason) {
+    return `${CLOSURE_SENTENCES[details.closureReason]} If you would rather not come, cancel with no late flag.`;
   }
   return details?.reason ? `Reason: ${CANCEL_REASON_LABELS[details.reason]}.` : null;
 }
@@ -227,8 +264,8 @@ export function buildBookingChangeText(memberId, changes, names) {
   const [{ event }] = changes;
   const kind = getChangeKind(memberId, changes[0]);
   const [singularTitle, pluralTitle] = CHANGE_TITLES[kind];
-  // The notes of these two are written for the pilot. Any other stays in the booking's history.
-  const note = ['weather', 'declined'].includes(kind) && event.note;
+  // The notes of these kinds are written for the pilot. Any other stays in the booking's history.
+  const note = [...Object.keys(CLOSURE_SENTENCES), 'converted', 'kept', 'declined'].includes(kind) && event.note;
   const lines = formatLines(changes.map((change) => describeChange(memberId, change, names)));
   return {
     title:

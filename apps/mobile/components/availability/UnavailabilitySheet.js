@@ -1,6 +1,6 @@
 import { DAY_MS, expandUnavailability, formatDate, getLocalDate, LIMITS } from '@ramplight/domain';
 import { useState } from 'react';
-import { useNow, useSession } from '../../hooks/useSession';
+import { useNow, useSession, useToday } from '../../hooks/useSession';
 import { deleteUnavailability, skipOccurrence } from '../../lib/api/availability';
 import { describeUnavailability } from '../../lib/text/availabilityText';
 import { joinParts } from '../../lib/text/commonText';
@@ -8,14 +8,18 @@ import { ActionTile, Card, ConfirmSheet, ExpandableList, ListRow, RequestButton,
 
 const OCCURRENCE_LOOKAHEAD_MS = LIMITS.maxDaysAhead * DAY_MS;
 
-/** Edits or deletes an unavailability, or skips one date of a weekly one. */
+/** Edits or deletes an unavailability, or skips or restores one date of a weekly one. */
 export function UnavailabilitySheet({ unavailability, onEdit, onClose }) {
   const { timeZone } = useSession();
   const now = useNow();
   const [isDeleting, setIsDeleting] = useState(false);
-  const { title, detail } = describeUnavailability(unavailability, timeZone);
+  const { title, detail } = describeUnavailability(unavailability, timeZone, useToday());
   const occurrences = unavailability.rrule
-    ? expandUnavailability(unavailability, { startAt: now, endAt: now + OCCURRENCE_LOOKAHEAD_MS }, timeZone)
+    ? expandUnavailability(
+        { ...unavailability, skippedDates: [] },
+        { startAt: now, endAt: now + OCCURRENCE_LOOKAHEAD_MS },
+        timeZone,
+      )
     : [];
 
   function handleEdit() {
@@ -25,16 +29,25 @@ export function UnavailabilitySheet({ unavailability, onEdit, onClose }) {
 
   function renderOccurrence({ startAt }) {
     const date = getLocalDate(startAt, timeZone);
-    const skipButton = (
+    const isSkipped = unavailability.skippedDates.includes(date);
+    const label = isSkipped ? 'Restore' : 'Skip';
+    const button = (
       <RequestButton
-        label="Skip"
-        accessibilityLabel={`Skip ${formatDate(date)}`}
+        label={label}
+        accessibilityLabel={`${label} ${formatDate(date)}`}
         request={skipOccurrence}
-        input={{ unavailabilityId: unavailability.id, date }}
-        successMessage={`${formatDate(date)} is free to book`}
+        input={{ unavailabilityId: unavailability.id, date, isSkipped: !isSkipped }}
+        successMessage={`${formatDate(date)} is ${isSkipped ? 'blocked again' : 'free to book'}`}
       />
     );
-    return <ListRow key={date} title={formatDate(date, 'EEEE, MMM d')} trailing={skipButton} />;
+    return (
+      <ListRow
+        key={date}
+        title={formatDate(date, 'EEEE, MMM d')}
+        detail={isSkipped && 'Skipped, so it can be booked'}
+        trailing={button}
+      />
+    );
   }
 
   if (isDeleting) {

@@ -1,15 +1,17 @@
-import { formatInterval, listLocalDates } from '@ramplight/domain';
+import { formatInterval, listLocalDates, teachesIn } from '@ramplight/domain';
 import { pick, sortBy } from 'es-toolkit';
 import { useAvailability } from '../../hooks/useAvailability';
 import { useBookableAircraft } from '../../hooks/useBookableAircraft';
 import { useRuleContext, useSession } from '../../hooks/useSession';
 import { ANY_AIRCRAFT } from '../../lib/bookingDrafts';
 import { findDraftObstacle } from '../../lib/searchOffers';
+import { getFirstName, joinParts } from '../../lib/text/commonText';
 import { OptionSheet, StatusChip } from '../ui';
 
 /** Chooses the aircraft of a draft, and shows which are free at its time. */
 export function AircraftSheet({ draft, onSelect, onClose }) {
-  const { timeZone } = useSession();
+  const { timeZone, instructors } = useSession();
+  const instructor = instructors.find(({ id }) => id === draft.instructorId);
   const ruleContext = useRuleContext();
   const dates = listLocalDates(draft, timeZone);
   const availability = useAvailability({ firstDate: dates[0], dayCount: dates.length });
@@ -22,7 +24,7 @@ export function AircraftSheet({ draft, onSelect, onClose }) {
     return {
       value: id,
       label: registration,
-      detail: type,
+      detail: joinParts(type, !teachesIn(instructor, { type }) && `not with ${getFirstName(instructor.fullName)}`),
       status: <StatusChip tone={isBusy ? 'neutral' : 'success'} label={isBusy ? 'Busy' : 'Free'} />,
     };
   }

@@ -3,6 +3,7 @@ import {
   getOverdueHold,
   hasOverlap,
   HOUR_MS,
+  isOutsideWorkingHours,
   isSamePlacement,
   isStaff,
   listBusyIntervals,
@@ -23,8 +24,8 @@ import { StandbySheet } from './StandbySheet';
 // A row with `resources` can be booked, and those are the draft fields that tapping it sets. Its `offer` is the draft
 // for the searched time, if that is free.
 
-function buildInstructorRow({ id, fullName }) {
-  return { id, title: abbreviateName(fullName) };
+function buildInstructorRow(instructor) {
+  return { id: instructor.id, title: abbreviateName(instructor.fullName), instructor };
 }
 
 function describeFreeCount(rows, { startAt }, timeZone) {
@@ -41,7 +42,13 @@ function listBookableGroups(finder, ruleContext) {
     // An aircraft is free whether or not its people are. Confirm says so when they are not.
     const aircraftDraft = { ...draft, memberId: null, instructorId: draft.instructorId && ANY_INSTRUCTOR };
     const obstacle = findDraftObstacle(draft.aircraftId ? aircraftDraft : draft, availability, ruleContext);
-    return { ...row, offer: isUnmoved || obstacle ? null : draft };
+    return {
+      ...row,
+      offer:
+        isUnmoved || obstacle || isOutsideWorkingHours(row.instructor, draft, ruleContext.organization.timezone)
+          ? null
+          : draft,
+    };
   }
 
   if (search.aircraftFilter.isGroundLesson) {
@@ -85,7 +92,7 @@ export function AvailabilityGrid({ finder, onSelect }) {
   const pilotTitle = memberId === member.id ? 'You' : getSurname(availability.pilot?.fullName ?? '');
   const hasInstructorRow = instructors.length === 1 && !search.aircraftFilter.isGroundLesson;
   const participantRows = compact([
-    pilotIntervals.some(({ bookingId }) => !shownIds.has(bookingId)) && {
+    pilotIntervals.some(({ bookingId, isBriefing }) => isBriefing || !shownIds.has(bookingId)) && {
       id: memberId,
       title: pilotTitle,
       isPilot: true,

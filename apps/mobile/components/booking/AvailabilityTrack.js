@@ -2,6 +2,7 @@ import { formatTimeRange, getEarliestStart, getInstant, hasOverlap } from '@ramp
 import { useNavigation } from '@react-navigation/native';
 import { useRuleContext, useSession } from '../../hooks/useSession';
 import { BookableTime } from '../timeline/BookableTime';
+import { BriefingBlock, OffHours } from '../timeline/InstructorTimes';
 import { TimelineBlock } from '../timeline/TimelineBlock';
 import { UnavailableBlock } from '../timeline/UnavailableBlock';
 
@@ -56,6 +57,9 @@ export function AvailabilityTrack({
   }
 
   function renderBusyInterval(busyInterval, index) {
+    if (busyInterval.isBriefing) {
+      return <BriefingBlock key={index} scale={scale} interval={busyInterval} rowTitle={row.title} />;
+    }
     return busyInterval.unavailability ? (
       <UnavailableBlock key={index} scale={scale} interval={busyInterval} />
     ) : (
@@ -65,6 +69,7 @@ export function AvailabilityTrack({
 
   return (
     <>
+      <OffHours scale={scale} instructor={row.instructor} />
       {currentBooking && (
         <TimelineBlock
           scale={scale}

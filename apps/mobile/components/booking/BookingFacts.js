@@ -7,6 +7,7 @@ import {
   isInstructorOrStaff,
   isLateChangeExcused,
   isStaff,
+  OPEN_STATUSES,
   SCHEDULED_STATUSES,
   SELF_CHECK_OUT_LEAD_MS,
 } from '@ramplight/domain';
@@ -15,7 +16,7 @@ import { upperFirst } from 'es-toolkit';
 import { useCallPhone } from '../../hooks/useCallPhone';
 import { useMemberName } from '../../hooks/useMemberName';
 import { useRuleContext, useSession, useToday } from '../../hooks/useSession';
-import { formatInstructorName } from '../../lib/text/bookingText';
+import { formatBriefing, formatInstructorName } from '../../lib/text/bookingText';
 import { formatLength, formatRelativeTime } from '../../lib/text/commonText';
 import { Card, ValueRow } from '../ui';
 import { BookingPurpose } from './BookingPurpose';
@@ -39,16 +40,18 @@ export function BookingFacts({ booking }) {
   const isBookedTime = bookedInterval.startAt === booking.startAt && bookedInterval.endAt === booking.endAt;
   const isExcused = isLateChangeExcused(booking, aircraftById.get(booking.aircraftId), ruleContext);
   const isSelfCheckOutAhead = findActionViolation('checkOut', booking, ruleContext) === 'self_check_out_too_early';
+  const briefingText = formatBriefing(booking, timeZone);
   const isCancelled = booking.status === 'cancelled';
   const canOpenPilot = isInstructorOrStaff(member) && booking.memberId !== member.id;
   const openPilot = () =>
-    navigation.navigate(isStaff(member) ? 'MemberDetail' : 'MemberCurrency', { memberId: booking.memberId });
+    navigation.navigate(isStaff(member) ? 'MemberDetail' : 'Student', { memberId: booking.memberId });
 
   return (
     <Card isList>
       <ValueRow label="Pilot" value={pilotName ?? '…'} onPress={canOpenPilot ? openPilot : undefined} />
       <ValueRow label="Instructor" value={formatInstructorName(booking, instructorName)} />
       <BookingPurpose booking={booking} />
+      {briefingText && OPEN_STATUSES.includes(booking.status) && <ValueRow label="Briefing" value={briefingText} />}
       <ValueRow label="Length" value={formatLength(booking.endAt - booking.startAt)} />
       {!isBookedTime && <ValueRow label="Booked for" value={formatInterval(bookedInterval, timeZone)} />}
       {booking.seriesId && <ValueRow label="Repeats" value="Weekly" />}

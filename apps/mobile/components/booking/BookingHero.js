@@ -7,8 +7,8 @@ import { joinParts } from '../../lib/text/commonText';
 import { NARROW_SCREEN_WIDTH, RADIUS } from '../../theme/tokens';
 import { GradientFill, Icon, Row, StatusChip, Text, Touchable } from '../ui';
 
-/** The blue card that states a booking's time, aircraft and status. `title` replaces the time, and `detail` the type. */
-export function BookingHero({ booking, caption, title, detail, footnote, onPress }) {
+/** The blue card that states a booking's time, aircraft and status. `title` replaces the time, and `subtitle` the aircraft. */
+export function BookingHero({ booking, caption, title, subtitle, footnote, hasStatus = true, onPress, children }) {
   const { colors } = useTheme();
   const { timeZone, aircraftById } = useSession();
   const { label, icon } = getStatusAppearance(booking, useNow());
@@ -27,19 +27,20 @@ export function BookingHero({ booking, caption, title, detail, footnote, onPress
         <Text variant="detailStrong" color="onHeroVariant">
           {caption}
         </Text>
-        <StatusChip tone="hero" icon={icon} label={label} />
+        {hasStatus && <StatusChip tone="hero" icon={icon} label={label} />}
       </Row>
       <Text variant={width < NARROW_SCREEN_WIDTH ? 'subtitle' : 'title'} color="onHero">
         {title ?? formatTimeRange(booking, timeZone)}
       </Text>
       <Text variant="bodyStrong" color="onHero">
-        {joinParts(formatAircraftName(booking, aircraftById), detail ?? aircraftById.get(booking.aircraftId)?.type)}
+        {subtitle ?? joinParts(formatAircraftName(booking, aircraftById), aircraftById.get(booking.aircraftId)?.type)}
       </Text>
       {footnote && (
         <Text variant="detail" color="onHeroVariant">
           {footnote}
         </Text>
       )}
+      {children}
     </Touchable>
   );
 }

@@ -1,18 +1,27 @@
-import { getInitialStatus, isLateReschedule } from '@ramplight/domain';
-import { compact } from 'es-toolkit';
+import { addFullBriefing, getInitialStatus, isLateReschedule } from '@ramplight/domain';
+import { compact, isEqual, lowerFirst } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 import { useRuleContext, useSession } from '../../hooks/useSession';
-import { formatAircraftName, LIMIT_NOUNS } from '../../lib/text/bookingText';
+import { formatAircraftName, formatBriefing, LIMIT_NOUNS } from '../../lib/text/bookingText';
 import { formatCount } from '../../lib/text/commonText';
 import { Icon, Text } from '../ui';
+
+function describeBriefing(lesson, organization, timeZone) {
+  const times = formatBriefing(lesson, timeZone);
+  const isShortened = !isEqual(lesson, addFullBriefing(lesson, organization));
+  if (!times) {
+    return isShortened ? 'There is no room for a briefing.' : null;
+  }
+  return `Briefing: ${lowerFirst(times)}.${isShortened ? " The rest isn't free." : ''}`;
+}
 
 function describeUsage({ kind, count, limit }) {
   return `This is ${LIMIT_NOUNS[kind]} ${count} of ${limit}${count > limit ? ', above the limit' : ''}.`;
 }
 
 /** What changes the outcome of submitting a draft, for beside its button. `chosenAircraftId` is the one that was tapped. */
-export function BookingTerms({ review: { draft, violation, limitUsages }, movedBooking, chosenAircraftId }) {
-  const { organization, aircraftById } = useSession();
+export function BookingTerms({ review: { draft, violation, briefing, limitUsages }, movedBooking, chosenAircraftId }) {
+  const { organization, timeZone, aircraftById } = useSession();
   const ruleContext = useRuleContext();
   const isLate =
     movedBooking &&
@@ -20,7 +29,10 @@ export function BookingTerms({ review: { draft, violation, limitUsages }, movedB
       { booking: movedBooking, draft, aircraft: aircraftById.get(movedBooking.aircraftId) },
       ruleContext,
     );
+  const briefingText = briefing && !violation && describeBriefing({ ...draft, ...briefing }, organization, timeZone);
+
   const terms = compact([
+    briefingText && ['account-voice', briefingText],
     draft.aircraftId !== chosenAircraftId && [
       'swap-horizontal',
       `${formatAircraftName({ aircraftId: chosenAircraftId }, aircraftById)} was just taken, so this is for ${formatAircraftName(draft, aircraftById)}.`,

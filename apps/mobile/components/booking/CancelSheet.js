@@ -18,6 +18,13 @@ import { ChoiceField, FormSheet, SwitchField, TextField } from '../form';
 import { Card, Notice } from '../ui';
 import { CancellationProgress } from './CancellationProgress';
 
+function describeExcuse({ isChangedByClosure }, aircraftProblem) {
+  if (aircraftProblem) {
+    return `The aircraft is ${AIRCRAFT_PROBLEM_LABELS[aircraftProblem]}.`;
+  }
+  return isChangedByClosure ? 'A closure affects this booking.' : 'This request was never confirmed.';
+}
+
 export function CancelSheet({ booking, change, onClose }) {
   const { organization, member, aircraftById } = useSession();
   const ruleContext = useRuleContext();
@@ -56,13 +63,7 @@ export function CancelSheet({ booking, change, onClose }) {
         />
       )}
       {isInsideNotice && isExcused && (
-        <Notice
-          tone="primary"
-          title="The late cancellation is waived"
-          detail={
-            problem ? `The aircraft is ${AIRCRAFT_PROBLEM_LABELS[problem]}.` : 'This request was never confirmed.'
-          }
-        />
+        <Notice tone="primary" title="The late cancellation is waived" detail={describeExcuse(booking, problem)} />
       )}
       <ChoiceField form={form} name="reason" label="Reason" options={toOptions(CANCEL_REASON_LABELS, CANCEL_REASONS)} />
       <TextField form={form} name="note" label="Note (optional)" multiline />

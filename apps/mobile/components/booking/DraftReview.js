@@ -7,6 +7,7 @@ import { DraftCard } from './DraftCard';
 import { EligibilityChecks } from './EligibilityChecks';
 import { InspectionNotice } from './InspectionNotice';
 import { MoveSummary } from './MoveSummary';
+import { OffHoursNotice } from './OffHoursNotice';
 import { TimeConflict } from './TimeConflict';
 
 const GUEST_CHECK = { key: 'guest', subject: 'pilot', result: 'failed', code: 'guest_solo', blocksSolo: true };
@@ -28,6 +29,8 @@ export function DraftReview({ review, movedBooking, hadConflict, conflictActions
   return (
     <>
       <HoldNotice memberId={violation?.code === 'member_on_hold' ? member.id : draft.memberId} />
+      {violation?.code === 'type_not_taught' && <ErrorNotice error={violation} />}
+      {!violation && <OffHoursNotice draft={draft} />}
       {violation?.code === 'booking_limit' && (
         <ErrorNotice error={violation}>
           <CallSchoolAction color="error" />

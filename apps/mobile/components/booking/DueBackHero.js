@@ -3,12 +3,13 @@ import { minBy } from 'es-toolkit';
 import { useSession, useToday } from '../../hooks/useSession';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getFreeBusyQueries } from '../../lib/api/availability';
+import { formatAircraftName } from '../../lib/text/bookingText';
 import { formatRelativeDate, joinParts } from '../../lib/text/commonText';
 import { BookingHero } from './BookingHero';
 
 /** The hero of a flight that is out: when it is due back, and when its aircraft is needed next on that day. */
 export function DueBackHero({ booking, footnote, onPress }) {
-  const { timeZone } = useSession();
+  const { timeZone, aircraftById } = useSession();
   const today = useToday();
   const dueDate = getFlightDate(booking, timeZone);
   const freeBusyDay = useSubscription(getFreeBusyQueries([dueDate])).data?.[dueDate];
@@ -25,7 +26,9 @@ export function DueBackHero({ booking, footnote, onPress }) {
         dueDate !== today && formatRelativeDate(dueDate, today),
       )}
       title={formatTime(booking.endAt, timeZone)}
-      detail={booking.destination && `to ${booking.destination}`}
+      subtitle={
+        booking.destination && joinParts(formatAircraftName(booking, aircraftById), `to ${booking.destination}`)
+      }
       footnote={
         joinParts(footnote, nextBooking && `Next booking at ${formatTime(nextBooking.startAt, timeZone)}`) || null
       }

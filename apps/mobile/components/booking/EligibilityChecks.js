@@ -1,4 +1,4 @@
-import { canEnterCurrencyItem, checkBookingEligibility, findCommandCheck } from '@ramplight/domain';
+import { canEnterCurrencyItem, checkBookingEligibility, findCommandCheck, suitsInstructor } from '@ramplight/domain';
 import { pick, sortBy } from 'es-toolkit';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -28,7 +28,9 @@ export function EligibilityChecks({ eligibility, draft, availability, onChange }
       id !== draft.instructorId &&
       !findCommandCheck(checkBookingEligibility({ ...draft, instructorId: id }, availability.recordLookup)) &&
       !availability.findDraftConflict({ ...pick(draft, ['id', 'startAt', 'endAt']), instructorId: id });
-    const instructor = instructors.find(isFree);
+    const instructor = instructors
+      .filter((candidate) => suitsInstructor(candidate, draft, availability.recordLookup))
+      .find(isFree);
     if (!instructor) {
       return <Hint>No instructor is free at this time. Choose another time to fly with one.</Hint>;
     }

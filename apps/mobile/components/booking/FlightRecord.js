@@ -1,4 +1,4 @@
-import { canFly, formatDecimal, subtractHours } from '@ramplight/domain';
+import { canFly, formatDecimal, getFlightInstructionTime, getGroundTime, subtractHours } from '@ramplight/domain';
 import { useSession } from '../../hooks/useSession';
 import { formatHours } from '../../lib/text/commonText';
 import { Card, Section, ValueRow } from '../ui';
@@ -22,7 +22,12 @@ export function FlightRecord({ booking }) {
           <ValueRow label="Landings" value={`${booking.dayLandingCount} day · ${booking.nightLandingCount} night`} />
         )}
         {booking.fuelGal !== null && <ValueRow label="Fuel added" value={`${formatDecimal(booking.fuelGal)} gal`} />}
-        {booking.instructorId && <ValueRow label="Instructor time" value={formatHours(booking.instructorTime)} />}
+        {booking.instructorId && booking.aircraftId && (
+          <ValueRow label="Flight instruction" value={formatHours(getFlightInstructionTime(booking))} />
+        )}
+        {getGroundTime(booking) > 0 && (
+          <ValueRow label="Ground instruction" value={formatHours(getGroundTime(booking))} />
+        )}
       </Card>
     </Section>
   );

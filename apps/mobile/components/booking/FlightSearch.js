@@ -1,4 +1,11 @@
-import { addDaysToDate, isStaff, listLocalDates, omitRetired, SUGGESTION_DAY_COUNT } from '@ramplight/domain';
+import {
+  addDaysToDate,
+  isStaff,
+  listLocalDates,
+  omitRetired,
+  SUGGESTION_DAY_COUNT,
+  teachesIn,
+} from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useDeferredValue } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -74,8 +81,13 @@ export function FlightSearch({ title, initialSearch, movedBooking, closure, noti
     pilotId: search.memberId,
     closure,
   });
-  const aircraftList = useBookableAircraft(aircraftFilter, movedBooking?.aircraftId);
+  const filteredAircraft = useBookableAircraft(aircraftFilter, movedBooking?.aircraftId);
   const instructors = listSearchInstructors(search, session.instructors);
+  const taughtAircraft = filteredAircraft.filter((aircraft) =>
+    instructors.some((instructor) => teachesIn(instructor, aircraft)),
+  );
+  // With none left, the views keep them all and say why they cannot be booked.
+  const aircraftList = taughtAircraft.length > 0 ? taughtAircraft : filteredAircraft;
   const finder = { search, aircraftList, instructors, availability, movedBooking };
   const isReady =
     !isOffline &&

@@ -11,6 +11,7 @@ import { pick, sortBy } from 'es-toolkit';
 import { useRuleContext } from '../../hooks/useSession';
 import { getDefaultDuration } from '../../lib/bookingDrafts';
 import { BookableTime } from '../timeline/BookableTime';
+import { BriefingBlock, OffHours } from '../timeline/InstructorTimes';
 import { TimelineBlock } from '../timeline/TimelineBlock';
 import { UnavailableBlock } from '../timeline/UnavailableBlock';
 import { BoardBlock } from './BoardBlock';
@@ -27,6 +28,9 @@ export function BoardTrack({ row, scale, renderedInterval, busyIndex, recordLook
     ...listUnavailableIntervals(row.id),
     ...(isWeatherBound ? listUnavailableIntervals('all_flights') : []),
   ];
+  const briefings = aircraftId
+    ? []
+    : listBusyIntervals(busyIndex, row.id, scale.day).filter(({ isBriefing }) => isBriefing);
   // Lessons can still be booked during these, so they lie under the free time.
   const soloClosures = isWeatherBound ? listUnavailableIntervals('solo_flights') : [];
 
@@ -40,6 +44,7 @@ export function BoardTrack({ row, scale, renderedInterval, busyIndex, recordLook
 
   return (
     <>
+      <OffHours scale={scale} instructor={recordLookup.instructorsById.get(row.id)} />
       {soloClosures.map((interval, index) => (
         <UnavailableBlock key={index} scale={scale} interval={interval} isBackdrop />
       ))}
@@ -58,13 +63,20 @@ export function BoardTrack({ row, scale, renderedInterval, busyIndex, recordLook
           scale={scale}
           renderedInterval={renderedInterval}
           isPastShaded={false}
-          busyIntervals={[...blocks, ...row.bookings.map((booking) => getHeldInterval(booking, ruleContext))]}
+          busyIntervals={[
+            ...blocks,
+            ...briefings,
+            ...row.bookings.map((booking) => getHeldInterval(booking, ruleContext)),
+          ]}
           earliestStart={getEarliestStart(ruleContext)}
           durationMs={getDefaultDuration(ruleContext.organization)}
           rowTitle={row.title}
           onSelect={(interval) => onBook({ ...row.resources, ...interval })}
         />
       )}
+      {briefings.map((interval) => (
+        <BriefingBlock key={interval.startAt} scale={scale} interval={interval} rowTitle={row.title} />
+      ))}
       {blocks.map((interval, index) => (
         <UnavailableBlock
           key={index}

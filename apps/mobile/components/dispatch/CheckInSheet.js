@@ -5,6 +5,8 @@ import {
   getDefaultInstructorTime,
   getHobbsTime,
   isBillable,
+  isInstructor,
+  LESSON_DEFAULTS,
   mayIncludeNight,
 } from '@ramplight/domain';
 import { useFlightReadiness } from '../../hooks/useFlightReadiness';
@@ -17,6 +19,7 @@ import { checkInBooking } from '../../lib/api/dispatch';
 import { formatHours, joinParts } from '../../lib/text/commonText';
 import { SquawkFields } from '../aircraft/SquawkFields';
 import { FormSheet } from '../form';
+import { LessonNotesFields } from '../instruction/LessonNotesFields';
 import { Card, Notice, SwitchRow } from '../ui';
 import { AccountNoNotice } from './AccountNoNotice';
 import { ReadingsFields } from './ReadingsFields';
@@ -42,7 +45,8 @@ export function CheckInSheet({ booking, change, onClose }) {
   const now = useNow();
   const offerReplacements = useOfferReplacements();
   const aircraft = aircraftById.get(booking.aircraftId);
-  const { form, flight, disabledReason } = useReadingsForm(checkInFormSchema, booking, {
+  const canWriteNotes = booking.instructorId === member.id && isInstructor(member);
+  const { form, flight, buildInput, disabledReason } = useReadingsForm(checkInFormSchema, booking, {
     hobbsIn: null,
     tachIn: null,
     fuelGal: null,
@@ -50,6 +54,7 @@ export function CheckInSheet({ booking, change, onClose }) {
     dayLandingCount: canFly(aircraft) ? 1 : 0,
     nightLandingCount: 0,
     squawk: null,
+    notes: canWriteNotes ? LESSON_DEFAULTS : null,
   });
   const submission = useSubmit(checkInBooking, {
     successMessage: 'Checked in',
@@ -75,7 +80,7 @@ export function CheckInSheet({ booking, change, onClose }) {
       submission={submission}
       submitLabel="Check in"
       disabledReason={canBill === false ? 'Account number needed' : disabledReason}
-      onSubmit={(values) => submission.submit({ ...getBookingReference(booking), ...values })}
+      onSubmit={(values) => submission.submit({ ...getBookingReference(booking), ...buildInput(values) })}
       change={change}
       onClose={onClose}
     >
@@ -84,6 +89,7 @@ export function CheckInSheet({ booking, change, onClose }) {
         flight={flight}
         asksNightLandings={mayIncludeNight({ startAt: booking.startAt, endAt: now }, organization)}
       />
+      {canWriteNotes && <LessonNotesFields form={form} namePrefix="notes." />}
       {aircraft && (
         <Card isList>
           <SwitchRow

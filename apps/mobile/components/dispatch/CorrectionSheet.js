@@ -1,6 +1,7 @@
 import {
   correctionFormSchema,
   formatDecimal,
+  getFlightInstructionTime,
   getInheritedCorrections,
   METERS,
   READING_FIELDS,
@@ -36,8 +37,11 @@ export function CorrectionSheet({ booking, change, onClose }) {
   const navigation = useNavigation();
   const aircraft = useSession().aircraftById.get(booking.aircraftId);
   const summary = useBookingSummary(booking);
-  const storedReadings = useStableValue(pick(booking, READING_FIELDS));
-  const { form, flight, disabledReason } = useReadingsForm(correctionFormSchema, booking, {
+  const storedReadings = useStableValue({
+    ...pick(booking, READING_FIELDS),
+    ...(aircraft && { instructorTime: getFlightInstructionTime(booking) }),
+  });
+  const { form, flight, buildInput, disabledReason } = useReadingsForm(correctionFormSchema, booking, {
     ...storedReadings,
     isLowReadingConfirmed: false,
     shouldCorrectNextFlight: true,
@@ -72,7 +76,7 @@ export function CorrectionSheet({ booking, change, onClose }) {
       onSubmit={({ shouldCorrectNextFlight, ...values }) =>
         submission.submit({
           ...getBookingReference(booking),
-          ...values,
+          ...buildInput(values),
           nextFlight: isInherited && shouldCorrectNextFlight ? getBookingReference(nextFlight) : null,
         })
       }

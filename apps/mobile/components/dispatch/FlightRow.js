@@ -1,11 +1,10 @@
-import { formatTime, getLocalDate, isOverdue } from '@ramplight/domain';
-import { StyleSheet, View } from 'react-native';
+import { getLocalDate, isOverdue } from '@ramplight/domain';
 import { usePrimaryAction } from '../../hooks/usePrimaryAction';
 import { useRuleContext, useToday } from '../../hooks/useSession';
 import { findBookingProblem } from '../../lib/bookingProblems';
 import { ACTION_APPEARANCES, formatAircraftName, getNotablePurpose } from '../../lib/text/bookingText';
 import { formatElapsed, formatRelativeDate, joinParts } from '../../lib/text/commonText';
-import { Hint, ListRow, PillButton, StatusChip, Text } from '../ui';
+import { ActionRow, StatusChip, Text, TimeTile } from '../ui';
 
 function renderChip(booking) {
   if (booking.status === 'requested') {
@@ -30,17 +29,9 @@ export function FlightRow({ booking, at, showsAction, recordLookup, onAction }) 
   const action = problem?.tone === 'error' && !isOut ? 'view' : primaryAction;
   const actionLabel = action === 'view' ? 'Review' : ACTION_APPEARANCES[action].label;
   const pilotName = profilesById.get(booking.memberId).fullName;
-  const [clock, meridiem] = formatTime(at, timeZone).split(' ');
+
   const date = getLocalDate(at, timeZone);
 
-  const time = (
-    <View style={styles.time}>
-      <Text variant="figures" maxFontSizeMultiplier={1.3}>
-        {clock}
-      </Text>
-      <Hint maxFontSizeMultiplier={1.3}>{meridiem}</Hint>
-    </View>
-  );
   const detail = joinParts(
     formatAircraftName(booking, aircraftById),
     booking.instructorId ? `with ${profilesById.get(booking.instructorId).fullName}` : 'Solo',
@@ -50,36 +41,26 @@ export function FlightRow({ booking, at, showsAction, recordLookup, onAction }) 
   );
 
   return (
-    <View style={styles.row}>
-      <View style={styles.summary}>
-        <ListRow
-          leading={time}
-          title={pilotName}
-          detail={detail}
-          status={!showsAction && renderChip(booking)}
-          onPress={() => onAction('view', booking)}
-        >
-          {problem && (
-            <Text variant="detailStrong" color={problem.tone}>
-              {problem.detail}
-            </Text>
-          )}
-        </ListRow>
-      </View>
-      {showsAction && (
-        <PillButton
-          requiresConnection={action !== 'view'}
-          label={actionLabel}
-          accessibilityLabel={`${actionLabel}: ${pilotName}`}
-          onPress={() => onAction(action, booking)}
-        />
+    <ActionRow
+      leading={<TimeTile at={at} />}
+      title={pilotName}
+      detail={detail}
+      status={!showsAction && renderChip(booking)}
+      action={
+        showsAction && {
+          requiresConnection: action !== 'view',
+          label: actionLabel,
+          accessibilityLabel: `${actionLabel}: ${pilotName}`,
+          onPress: () => onAction(action, booking),
+        }
+      }
+      onPress={() => onAction('view', booking)}
+    >
+      {problem && (
+        <Text variant="detailStrong" color={problem.tone}>
+          {problem.detail}
+        </Text>
       )}
-    </View>
+    </ActionRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  summary: { flex: 1 },
-  time: { minWidth: 46 },
-});

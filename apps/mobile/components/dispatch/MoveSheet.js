@@ -8,6 +8,7 @@ import { getBookingReference, rescheduleBooking } from '../../lib/api/bookings';
 import { reassignBooking } from '../../lib/api/dispatch';
 import { rebaseDraft } from '../../lib/bookingDrafts';
 import { formatAircraftName, formatInstructorName } from '../../lib/text/bookingText';
+import { OffHoursNotice } from '../booking/OffHoursNotice';
 import { Card, ConfirmSheet, Hint, ValueRow } from '../ui';
 
 /** Confirms a booking that was dragged to another time or row. `moveErrorTitle` says why it cannot go there. */
@@ -36,6 +37,7 @@ export function MoveSheet({ booking: draggedBooking, draft: draggedDraft, moveEr
         <ValueRow label="Aircraft" value={formatAircraftName(draft, aircraftById)} />
         <ValueRow label="Instructor" value={formatInstructorName(draft, instructorName)} />
       </Card>
+      <OffHoursNotice draft={draft} />
       <Hint isCentered>Everyone on the booking is told.</Hint>
     </ConfirmSheet>
   );

@@ -1,4 +1,4 @@
-import { canFly, formatInterval, getLocalDate } from '@ramplight/domain';
+import { canFly, formatInterval, getLocalDate, teachesIn } from '@ramplight/domain';
 import { noop, union } from 'es-toolkit';
 import { useState } from 'react';
 import { useAvailability } from '../../hooks/useAvailability';
@@ -43,7 +43,13 @@ function UsualDraftSheet({ placement, memberId, onClose }) {
 
   if (!initialDraft && usualSearch && availability.isDateLoaded(date)) {
     const isFree = ({ id }) => !findDraftObstacle({ ...placement, aircraftId: id }, availability, ruleContext);
-    const freeAircraft = union(usualAircraft, allAircraft).filter(canFly).find(isFree);
+    const freeAircraft = union(usualAircraft, allAircraft)
+      .filter(
+        (aircraft) =>
+          canFly(aircraft) &&
+          teachesIn(availability.recordLookup.instructorsById.get(placement.instructorId), aircraft),
+      )
+      .find(isFree);
     const instructorId = placement.instructorId ?? usualSearch.instructorId ?? null;
     const hasInstructor = instructorId !== memberId && instructorId !== ANY_INSTRUCTOR;
     setInitialDraft({

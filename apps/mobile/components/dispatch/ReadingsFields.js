@@ -1,23 +1,34 @@
-import { canFly, getBookedHours, getDefaultInstructorTime, HOUR_MS, isLongerThanBooking } from '@ramplight/domain';
+import {
+  canFly,
+  getBookedHours,
+  getDefaultInstructorTime,
+  getFlightInstructionTime,
+  HOUR_MS,
+  isLongerThanBooking,
+} from '@ramplight/domain';
 import { useEffect, useState } from 'react';
 import { useSession } from '../../hooks/useSession';
 import { formatLength } from '../../lib/text/commonText';
 import { NumberField, StepperField, SwitchField } from '../form';
 import { Card, Hint, Notice, Row } from '../ui';
 
-/** The fields that check-in and correction share. Instructor time follows the Hobbs time until someone changes it. */
+/** The fields that check-in and correction share. Flight instruction follows the Hobbs time until someone changes it. */
 export function ReadingsFields({ form, flight, asksNightLandings = true }) {
   const aircraft = useSession().aircraftById.get(flight.aircraftId);
   const [followsHobbs, setFollowsHobbs] = useState(
-    flight.instructorTime === null || flight.instructorTime === getDefaultInstructorTime(flight),
+    flight.instructorTime === null ||
+      (aircraft ? getFlightInstructionTime(flight) : flight.instructorTime) === getDefaultInstructorTime(flight),
   );
-  const instructorTimeField = flight.instructorId && (
-    <NumberField
-      form={form}
-      name="instructorTime"
-      label="Instructor time (h)"
-      onValueChange={() => setFollowsHobbs(false)}
-    />
+  const instructionFields = flight.instructorId && (
+    <Row isEven gap={12}>
+      <NumberField
+        form={form}
+        name="instructorTime"
+        label={aircraft ? 'Flight instruction (h)' : 'Instructor time (h)'}
+        onValueChange={() => setFollowsHobbs(false)}
+      />
+      {aircraft && <NumberField form={form} name="groundTime" label="Ground instruction (h)" />}
+    </Row>
   );
   const defaultInstructorTime = flight.hobbsIn >= flight.hobbsOut ? getDefaultInstructorTime(flight) : null;
 
@@ -43,10 +54,8 @@ export function ReadingsFields({ form, flight, asksNightLandings = true }) {
   if (!canFly(aircraft)) {
     return (
       <>
-        <Row isEven gap={12}>
-          {aircraft && <NumberField form={form} name="hobbsIn" label="Hobbs in" />}
-          {instructorTimeField}
-        </Row>
+        {aircraft && <NumberField form={form} name="hobbsIn" label="Hobbs in" />}
+        {instructionFields}
         {longFlightQuestion}
       </>
     );
@@ -67,10 +76,8 @@ export function ReadingsFields({ form, flight, asksNightLandings = true }) {
       </Row>
       {aircraft.hasTailwheel && <Hint>In a tailwheel airplane, touch-and-goes don't count.</Hint>}
       {flight.nightLandingCount > 0 && <Hint>Night means from an hour after sunset to an hour before sunrise.</Hint>}
-      <Row isEven gap={12}>
-        <NumberField form={form} name="fuelGal" label="Fuel added (gal)" />
-        {instructorTimeField}
-      </Row>
+      <NumberField form={form} name="fuelGal" label="Fuel added (gal)" />
+      {instructionFields}
       {longFlightQuestion}
     </>
   );

@@ -10,7 +10,7 @@ import { TimePicker } from './TimePicker';
  * Date and time pickers for the form's `startAt` and `endAt`. Moving the start to another date moves the end with it. The dates
  * run from today on, or with `isPast` up to today.
  */
-export function IntervalFields({ form, isPast = false }) {
+export function IntervalFields({ form, isPast = false, onStartDateChange }) {
   const { timeZone } = useSession();
   const today = useToday();
   const {
@@ -26,6 +26,7 @@ export function IntervalFields({ form, isPast = false }) {
   function handleStartChange({ date, minute }) {
     const nextStartAt = getInstant(date, minute, timeZone);
     setStartAt(nextStartAt);
+    onStartDateChange?.(date);
     if (date !== start.date || nextStartAt >= endAt) {
       setEndAt(endAt + nextStartAt - startAt);
     }

@@ -2,9 +2,11 @@ import { getLocalDate } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useOtherParticipantName } from '../../hooks/useOtherParticipantName';
 import { useSession, useToday } from '../../hooks/useSession';
+import { formatBriefingStart } from '../../lib/text/bookingText';
 import { formatRelativeDate, joinParts } from '../../lib/text/commonText';
 import { BookingHero } from '../booking/BookingHero';
 import { DueBackHero } from '../booking/DueBackHero';
+import { NextLessonHero } from './NextLessonHero';
 
 export function NextFlightHero({ booking }) {
   const navigation = useNavigation();
@@ -15,6 +17,9 @@ export function NextFlightHero({ booking }) {
   const companionText = otherParticipantName && `With ${otherParticipantName}`;
   const openBooking = () => navigation.navigate('BookingDetail', { bookingId: booking.id });
 
+  if (booking.instructorId === member.id) {
+    return <NextLessonHero booking={booking} />;
+  }
   if (booking.status === 'checked_out') {
     return <DueBackHero booking={booking} footnote={companionText} onPress={openBooking} />;
   }
@@ -23,7 +28,7 @@ export function NextFlightHero({ booking }) {
     <BookingHero
       booking={booking}
       caption={joinParts(booking.aircraftId ? 'Next flight' : 'Next lesson', relativeDate)}
-      footnote={companionText ?? 'Solo'}
+      footnote={joinParts(companionText ?? 'Solo', formatBriefingStart(booking, timeZone))}
       onPress={openBooking}
     />
   );

@@ -27,11 +27,18 @@ function CalendarWeekdays() {
   );
 }
 
+function getNearestAllowedDate(date, { minDate, maxDate }) {
+  if (minDate && date < minDate) {
+    return minDate;
+  }
+  return maxDate && date > maxDate ? maxDate : date;
+}
+
 /** Picks a calendar date. With `clearLabel`, it also offers null. */
 export function DateSheet({ title, value, minDate, maxDate, clearLabel, onSelect, onClose }) {
   const { colors } = useTheme();
   const today = useToday();
-  const [monthDate, setMonthDate] = useState(value ?? today);
+  const [monthDate, setMonthDate] = useState(() => getNearestAllowedDate(value ?? today, { minDate, maxDate }));
 
   function handleSelect(date) {
     onClose();

@@ -1,3 +1,4 @@
+export { ActionRow } from './ActionRow';
 export { ActionTile } from './ActionTile';
 export { Avatar } from './Avatar';
 export { Button } from './Button';
@@ -49,5 +50,6 @@ export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export { TextButton } from './TextButton';
 export { TimeColumn } from './TimeColumn';
+export { TimeTile } from './TimeTile';
 export { Touchable } from './Touchable';
 export { ValueRow } from './ValueRow';

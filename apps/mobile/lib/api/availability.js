@@ -16,8 +16,8 @@ export const saveUnavailability = defineOperation('saveUnavailability');
 /** Deletes an unavailability or a closure. */
 export const deleteUnavailability = defineOperation('deleteUnavailability');
 
-/** Frees one date of a weekly unavailability. */
+/** Frees one date of a weekly unavailability, or blocks it again. */
 export const skipOccurrence = defineOperation('skipOccurrence');
 
-/** Cancels the flights in a range. Returns { cancelledCount }. */
+/** Converts, keeps or cancels the flights in a range. Returns { cancelledCount }. */
 export const closeForWeather = defineOperation('closeForWeather', { isBulk: true });

@@ -1,14 +1,17 @@
 import {
   CANCEL_REASON_LABELS,
+  CLOSURE_SCOPES,
   formatDate,
   formatInterval,
   formatTime,
   getDefaultPurpose,
   getLocalDate,
+  getPeopleInterval,
   getPurpose,
   isOverdue,
   PURPOSE_LABELS,
 } from '@ramplight/domain';
+import { compact, upperFirst } from 'es-toolkit';
 import { joinParts } from './commonText';
 
 const STATUS_APPEARANCES = {
@@ -81,10 +84,41 @@ export const ACTION_APPEARANCES = {
   waiveLateCancel: { label: 'Waive late cancellation', icon: 'hand-heart-outline' },
 };
 
+const CLOSURE_TITLES = {
+  all_flights: { weather: 'Closed for weather', airport_closed: 'Airport closed', other: 'Closed' },
+  solo_flights: {
+    weather: 'No solo flights: weather',
+    airport_closed: 'No solo flights: airport closed',
+    other: 'No solo flights',
+  },
+};
+
+export function getClosureTitle({ resourceId, closureReason }) {
+  return CLOSURE_TITLES[resourceId]?.[closureReason] ?? 'Closed';
+}
+
 /** Returns the title of an unavailability on a timeline or in a list. */
-export function getUnavailabilityTitle({ resourceId, aircraftId, label }) {
-  const closureTitles = { all_flights: 'Closed for weather', solo_flights: 'No solo flights: weather' };
-  return closureTitles[resourceId] ?? (aircraftId && label ? label : 'Unavailable');
+export function getUnavailabilityTitle(unavailability) {
+  const { resourceId, aircraftId, label } = unavailability;
+  if (CLOSURE_SCOPES.includes(resourceId)) {
+    return getClosureTitle(unavailability);
+  }
+  return aircraftId && label ? label : 'Unavailable';
+}
+
+/** Returns "From 9:30 AM, until 12:30 PM", or null for a booking without briefing time. */
+export function formatBriefing(booking, timeZone) {
+  const { startAt, endAt } = getPeopleInterval(booking);
+  const parts = compact([
+    startAt < booking.startAt && `from ${formatTime(startAt, timeZone)}`,
+    endAt > booking.endAt && `until ${formatTime(endAt, timeZone)}`,
+  ]);
+  return parts.length > 0 ? upperFirst(parts.join(', ')) : null;
+}
+
+/** Returns "briefing at 9:30 AM", or null for a booking without a briefing before it. */
+export function formatBriefingStart(booking, timeZone) {
+  return booking.briefingMinutes > 0 ? `briefing at ${formatTime(getPeopleInterval(booking).startAt, timeZone)}` : null;
 }
 
 /** Returns a line such as "Aircraft: N734QD, was N172SP" for each fact that differs between two versions of a booking. */

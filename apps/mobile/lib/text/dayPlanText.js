@@ -1,15 +1,18 @@
+import { getClosureTitle } from './bookingText';
 import { formatCount, formatLength, getFirstName } from './commonText';
 import { getFailureTitle } from './eligibilityText';
 
 /** Returns why a day of planDay has no time. */
-export function describeEmptyDay({ kind, failureCode }, { instructors, aircraftFilter }, aircraftById) {
+export function describeEmptyDay({ kind, failureCode, closureReason }, { instructors, aircraftFilter }, aircraftById) {
   const name = instructors.length === 1 ? getFirstName(instructors[0].fullName) : null;
   const aircraftName = aircraftById.get(aircraftFilter.aircraftId)?.registration;
   const texts = {
     past: 'No time is left today',
-    outside_hours: "It doesn't fit in the opening hours then",
+    outside_hours: `It doesn't fit in the ${instructors.some(({ workingHours }) => workingHours) ? 'working' : 'opening'} hours then`,
+    day_off: name ? `${name} doesn't work that day` : 'No instructor works that day',
+    type_not_taught: name ? `${name} doesn't teach in this type` : 'Nobody teaches in this type',
     not_eligible: getFailureTitle(failureCode),
-    closed: 'Closed for weather',
+    closed: getClosureTitle({ resourceId: 'all_flights', closureReason }),
     pilot_busy: 'Already booked that day',
     instructor_away: name ? `${name} is away` : 'Every instructor is away',
     instructor_full: name ? `Full with ${name}` : 'Every instructor is booked',

@@ -1,7 +1,7 @@
 import { formatDate, formatDecimal, LIMITS } from '@ramplight/domain';
 import { compact } from 'es-toolkit';
 import { METER_LABELS } from './aircraftText';
-import { LIMIT_NOUNS } from './bookingText';
+import { getClosureTitle, LIMIT_NOUNS } from './bookingText';
 import { formatCount } from './commonText';
 import { getFailureTitle } from './eligibilityText';
 import { getEventParticiple } from './eventText';
@@ -18,16 +18,14 @@ const STATUS_PHRASES = {
 const UNAVAILABLE_TITLES = {
   aircraft: 'The aircraft is unavailable then',
   instructor: 'The instructor is unavailable then',
-  all_flights: 'Closed for weather',
-  solo_flights: 'Solo flights are closed for weather',
 };
 
-function describeUnavailableResource({ resource, isOverdue, isDeparture }) {
+function describeUnavailableResource({ resource, closureReason, isOverdue, isDeparture }) {
   if (isOverdue) {
     return ["The aircraft isn't back yet", 'Its current flight is overdue. Choose a later time or another aircraft.'];
   }
   return [
-    UNAVAILABLE_TITLES[resource] ?? 'That time is unavailable',
+    UNAVAILABLE_TITLES[resource] ?? getClosureTitle({ resourceId: resource, closureReason }),
     isDeparture ? "The flight can't leave until that ends or is lifted." : 'Choose another time.',
   ];
 }
@@ -52,6 +50,19 @@ function describeMeterOrder({ meter, minimum, maximum }) {
     maximum !== null && `The flight after began at ${formatDecimal(maximum)}.`,
   ]);
   return [`${METER_LABELS[meter]} is out of order`, sentences.join(' ')];
+}
+
+function describeBriefingConflict({ resource, briefingMinutes, debriefingMinutes }) {
+  const parts = compact([
+    briefingMinutes && `${briefingMinutes} minutes before`,
+    debriefingMinutes && `${debriefingMinutes} minutes after`,
+  ]);
+  const causes = {
+    past: 'That would already have begun.',
+    pilot: 'You are booked then.',
+    instructor: "Your instructor isn't free then.",
+  };
+  return ['No room for the briefing', `A lesson also takes ${parts.join(' and ')}. ${causes[resource]}`];
 }
 
 const SAVE_AS_CSV = 'In your spreadsheet, choose Save As, then "CSV UTF-8", and pick that file.';
@@ -113,6 +124,17 @@ export const ERROR_MESSAGES = {
 
   booking_started: () => ['This booking has already started', 'Ask your instructor or the front desk to move it.'],
   nothing_to_move: () => ['Nothing to move', 'Change the time, the aircraft or the instructor first.'],
+  outside_working_hours: () => ["The instructor doesn't work then", 'Choose another time, or ask them to book it.'],
+  type_not_taught: ({ aircraftType }) => [
+    `The instructor doesn't teach in the ${aircraftType}`,
+    'Choose another instructor or aircraft.',
+  ],
+  briefing_not_free: describeBriefingConflict,
+  no_occurrence: () => ['This would block nothing', 'None of the chosen days is still to come before the end date.'],
+  occurrence_booked: ({ bookingCount }) => [
+    `That day now has ${formatCount(bookingCount, 'booking')}`,
+    'Add a one-off block, which lets you move or cancel what is booked.',
+  ],
   member_on_hold: () => ['Your account is on hold', 'Ask the front desk to lift it.'],
   booking_limit: ({ kind, limit }) => [
     'Booking limit reached',

@@ -1,4 +1,11 @@
-import { CANCEL_REASON_LABELS, formatDateTime, formatDecimal, formatTime, getLocalDate } from '@ramplight/domain';
+import {
+  CANCEL_REASON_LABELS,
+  CLOSURE_REASON_LABELS,
+  formatDateTime,
+  formatDecimal,
+  formatTime,
+  getLocalDate,
+} from '@ramplight/domain';
 import { formatAircraftName } from './bookingText';
 import { formatHours, joinParts } from './commonText';
 
@@ -65,6 +72,34 @@ const EVENT_KINDS = {
     getTitle: (details, session) => describeResourceChange(details, session) || 'Reassigned',
   },
   cancelled: { icon: 'close-circle', color: 'error', participle: 'cancelled', getTitle: describeCancellation },
+  converted: {
+    icon: 'weather-pouring',
+    color: 'primary',
+    participle: 'changed by a closure',
+    getTitle: ({ to, closureReason }) =>
+      joinParts(
+        to.aircraftId ? 'Moved to the simulator' : 'Turned into a ground lesson',
+        CLOSURE_REASON_LABELS[closureReason],
+      ),
+  },
+  kept: {
+    icon: 'airplane-check',
+    color: 'success',
+    participle: 'kept in a closure',
+    getTitle: () => 'Kept in spite of a closure',
+  },
+  briefing_shortened: {
+    icon: 'clock-edit-outline',
+    color: 'primary',
+    participle: 'given a shorter briefing',
+    getTitle: () => 'Briefing shortened by another flight',
+  },
+  debriefing_shortened: {
+    icon: 'clock-edit-outline',
+    color: 'primary',
+    participle: 'given a shorter debriefing',
+    getTitle: () => 'Debriefing shortened by another flight',
+  },
   details_changed: {
     icon: 'text-box-edit-outline',
     color: 'primary',

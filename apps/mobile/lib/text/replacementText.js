@@ -4,7 +4,10 @@ import { joinParts } from './commonText';
 import { getCheckTitle } from './eligibilityText';
 
 /** Describes the result of findReplacementWarning. */
-export function describeReplacementWarning({ inspection, check }) {
+export function describeReplacementWarning({ inspection, check, isOffHours }) {
+  if (isOffHours) {
+    return 'Outside their working hours';
+  }
   return inspection ? `${inspection.label} falls due first` : getCheckTitle(check);
 }
 

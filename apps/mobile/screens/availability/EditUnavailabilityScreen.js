@@ -7,6 +7,7 @@ import {
   isStaff,
   saveUnavailabilitySchema,
 } from '@ramplight/domain';
+import { isEqual } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
 import { AffectedBookingsSheet } from '../../components/booking/AffectedBookingsSheet';
 import { ChoiceField, DateField, FormScreen, IntervalFields, TextField } from '../../components/form';
@@ -58,6 +59,13 @@ export function EditUnavailabilityScreen({ navigation, route }) {
     onSuccess: () => navigation.goBack(),
   });
 
+  /** The weekday follows the start date until other days are chosen. */
+  function handleStartDateChange(date) {
+    if (isEqual(recurrence?.weekdays, [getWeekdayIndex(startDate)])) {
+      form.setValue('recurrence.weekdays', [getWeekdayIndex(date)]);
+    }
+  }
+
   function handleRepeatChange(isWeekly) {
     form.setValue('recurrence', isWeekly ? { weekdays: [getWeekdayIndex(startDate)], untilDate: null } : null, {
       shouldDirty: true,
@@ -69,7 +77,7 @@ export function EditUnavailabilityScreen({ navigation, route }) {
       {aircraftId && (
         <TextField form={form} name="label" label="Reason (optional)" hint="Everyone sees this on the grid." />
       )}
-      <IntervalFields form={form} />
+      <IntervalFields form={form} onStartDateChange={handleStartDateChange} />
       <Card isList>
         <SwitchRow label="Repeat every week" value={Boolean(recurrence)} onChange={handleRepeatChange} />
       </Card>
@@ -80,7 +88,7 @@ export function EditUnavailabilityScreen({ navigation, route }) {
             form={form}
             name="recurrence.untilDate"
             label="Until"
-            minDate={startDate}
+            minDate={startDate > today ? startDate : today}
             clearLabel="No end date"
           />
         </>

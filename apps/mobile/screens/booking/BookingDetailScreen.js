@@ -1,4 +1,11 @@
-import { formatDate, getLocalDate, isHoldingSlots, isStaff, SCHEDULED_STATUSES } from '@ramplight/domain';
+import {
+  formatDate,
+  getLocalDate,
+  isCompletedLesson,
+  isHoldingSlots,
+  isStaff,
+  SCHEDULED_STATUSES,
+} from '@ramplight/domain';
 import { SquawkSection } from '../../components/aircraft/SquawkSection';
 import { BillingSection } from '../../components/billing/BillingSection';
 import { AircraftProblemNotice } from '../../components/booking/AircraftProblemNotice';
@@ -13,6 +20,7 @@ import { FlightRecord } from '../../components/booking/FlightRecord';
 import { OpenFlightTiles } from '../../components/booking/OpenFlightTiles';
 import { PrimaryActionButton } from '../../components/booking/PrimaryActionButton';
 import { BookingActionSheet } from '../../components/dispatch/BookingActionSheet';
+import { LessonNotesSection } from '../../components/instruction/LessonNotesSection';
 import { ReminderPrompt } from '../../components/notifications/ReminderPrompt';
 import { PendingScreen, Screen } from '../../components/ui';
 import { useBooking } from '../../hooks/useBooking';
@@ -52,6 +60,7 @@ export function BookingDetailScreen({ route }) {
       </BookingActionTiles>
       {isOut && <DepartureRecord booking={booking} onAction={handleAction} />}
       {SCHEDULED_STATUSES.includes(booking.status) && isParticipant && <ReminderPrompt />}
+      {isCompletedLesson(booking) && <LessonNotesSection booking={booking} />}
       <BookingFacts booking={booking} />
       {booking.status === 'completed' && <FlightRecord booking={booking} />}
       {isStaff(member) && booking.billingSyncState !== 'none' && <BillingSection booking={booking} />}

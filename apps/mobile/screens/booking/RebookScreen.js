@@ -8,10 +8,11 @@ import { useStableValue } from '../../hooks/useStableValue';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getBookingEventsQuery } from '../../lib/api/bookings';
 import { buildSearchFromBooking, getSameTypeFilter } from '../../lib/bookingDrafts';
+import { getClosureTitle } from '../../lib/text/bookingText';
 
 const TITLE = 'Find a new time';
 
-/** Opens the week view for the length, aircraft type and instructor of a booking that was cancelled for weather. */
+/** Opens the week view for the length, aircraft type and instructor of a booking that weather or a closure cancelled. */
 export function RebookScreen({ route }) {
   const { timeZone, fleet } = useSession();
   const today = useToday();
@@ -42,7 +43,7 @@ export function RebookScreen({ route }) {
       closure={closure}
       notice={
         event?.note && (
-          <Notice tone="primary" icon="weather-pouring" title="Cancelled for weather" detail={`“${event.note}”`} />
+          <Notice tone="primary" icon="weather-pouring" title={getClosureTitle(closure)} detail={`“${event.note}”`} />
         )
       }
     />

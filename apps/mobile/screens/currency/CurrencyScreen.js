@@ -6,7 +6,7 @@ import { InstructorActions } from '../../components/currency/InstructorActions';
 import { ItemKindSheet } from '../../components/currency/ItemKindSheet';
 import { PrivilegeChips } from '../../components/currency/PrivilegeChips';
 import { RequirementSheet } from '../../components/currency/RequirementSheet';
-import { Button, EmptyState, IconButton, Notice, PendingScreen, Screen } from '../../components/ui';
+import { Button, Card, EmptyState, IconButton, MenuRow, Notice, PendingScreen, Screen } from '../../components/ui';
 import { useCurrencyFacts } from '../../hooks/useCurrencyFacts';
 import { useSession } from '../../hooks/useSession';
 import { useSheets } from '../../hooks/useSheets';
@@ -49,6 +49,15 @@ export function CurrencyScreen({ navigation, route }) {
       subscription={subscription}
       actions={<IconButton icon="plus" label="Add an item" onPress={() => openSheet('kinds')} />}
     >
+      {!isOwn && (
+        <Card isList>
+          <MenuRow
+            icon="notebook-outline"
+            title="Hours and lessons"
+            onPress={() => navigation.navigate('Student', { memberId }, { pop: true })}
+          />
+        </Card>
+      )}
       {isEmpty ? (
         <EmptyState
           icon="medical-bag"

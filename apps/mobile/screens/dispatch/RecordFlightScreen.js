@@ -23,7 +23,7 @@ export function RecordFlightScreen({ navigation, route }) {
   const ruleContext = useRuleContext();
   const { booking, change } = useOpenedBooking('recordFlight', route.params?.booking);
   const firstAircraft = aircraftById.get(booking ? booking.aircraftId : (aircraftId ?? omitRetired(fleet)[0]?.id));
-  const { form, flight, disabledReason } = useReadingsForm(
+  const { form, flight, buildInput, disabledReason } = useReadingsForm(
     recordFlightSchema,
     BOOKING_DEFAULTS,
     buildPastFlightValues({ booking, aircraft: firstAircraft, gap }, ruleContext),
@@ -60,7 +60,7 @@ export function RecordFlightScreen({ navigation, route }) {
       change={change}
       submitLabel="Record flight"
       disabledReason={pilot && !isBillable(pilot, organization) ? 'Account number needed' : disabledReason}
-      onSubmit={(values) => submission.submit({ ...values, ...(booking && getBookingReference(booking)) })}
+      onSubmit={(values) => submission.submit({ ...buildInput(values), ...(booking && getBookingReference(booking)) })}
     >
       {booking ? (
         <Card isList>

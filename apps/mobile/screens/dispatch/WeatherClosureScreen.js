@@ -1,24 +1,33 @@
 import {
   closeForWeatherSchema,
+  CLOSURE_REASON_LABELS,
   getClosureSearchRange,
   getHeldInterval,
   getInstant,
+  getKeptLessonHours,
   getSlotStart,
   HOUR_MS,
   isBlockedBy,
+  planClosure,
+  UNAVAILABILITY_DEFAULTS,
 } from '@ramplight/domain';
+import { partition } from 'es-toolkit';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { BookingList } from '../../components/booking/BookingList';
 import { CancellationProgress } from '../../components/booking/CancellationProgress';
 import { ActiveClosures } from '../../components/dispatch/ActiveClosures';
+import { ClosurePlan } from '../../components/dispatch/ClosurePlan';
 import { ChoiceField, FormScreen, IntervalFields, SwitchField, TextField } from '../../components/form';
-import { Card, Hint, PendingContent, Section } from '../../components/ui';
+import { Card, Hint, Notice, PendingContent, Section } from '../../components/ui';
+import { useReplacementData } from '../../hooks/useReplacementData';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useRuleContext, useSession, useToday } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useSubscription } from '../../hooks/useSubscription';
 import { closeForWeather } from '../../lib/api/availability';
-import { getBookingsByStatusQuery, getScheduledBookingsQuery } from '../../lib/api/bookings';
+import { getBookingReference, getBookingsByStatusQuery, getScheduledBookingsQuery } from '../../lib/api/bookings';
+import { describeKeptLessons, getClosureLabel } from '../../lib/text/closureText';
 import { formatCount, toOptions } from '../../lib/text/commonText';
 
 const SCOPE_OPTIONS = toOptions({ all_flights: 'All flights', solo_flights: 'Solo only' });
@@ -38,11 +47,13 @@ export function WeatherClosureScreen({ navigation, route }) {
   const form = useSchemaForm(closeForWeatherSchema, {
     ...defaultInterval,
     scope: 'all_flights',
+    reason: 'weather',
     shouldBlock: true,
     note: '',
   });
   const { startAt, endAt, scope, shouldBlock } = useWatch({ control: form.control });
-  const closure = { resourceId: scope, startAt, endAt };
+  const [decisionsById, setDecisionsById] = useState({});
+  const closure = { ...UNAVAILABILITY_DEFAULTS, resourceId: scope, startAt, endAt };
   const subscription = useSubscription({
     candidates: getScheduledBookingsQuery(getClosureSearchRange(closure)),
     checkedOut: getBookingsByStatusQuery('checked_out'),
@@ -53,12 +64,29 @@ export function WeatherClosureScreen({ navigation, route }) {
   const bookings = subscription.data?.candidates.filter((booking) =>
     isBlockedBy(booking, closure, timeZone, aircraftById),
   );
+  const factSource = useReplacementData(bookings ?? []);
+  const plan = bookings && factSource.data && planClosure({ bookings, decisionsById, ...factSource.data }, ruleContext);
   const submission = useSubmit(closeForWeather, {
-    successMessage: 'Closed for weather',
+    successMessage: 'Closure saved',
     onSuccess: () => navigation.goBack(),
   });
+  const keptHours = getKeptLessonHours(plan ?? []);
   const hasNoEffect = bookings?.length === 0 && !shouldBlock;
-  const pendingReason = subscription.error ? "The flights didn't load" : 'Finding the flights…';
+  const pendingSource = bookings ? factSource : subscription;
+  const pendingReason = pendingSource.error ? "The flights didn't load" : 'Finding the flights…';
+
+  function submitClosure(values) {
+    const [cancelled, others] = partition(plan, ({ choice }) => choice === 'cancel');
+    submission.submit({
+      ...values,
+      decisions: others.map(({ booking, choice, aircraftId }) => ({
+        ...getBookingReference(booking),
+        choice,
+        aircraftId,
+      })),
+      affectedBookings: { bookingIds: cancelled.map(({ booking }) => booking.id), shouldCancel: true },
+    });
+  }
 
   return (
     <FormScreen
@@ -67,18 +95,22 @@ export function WeatherClosureScreen({ navigation, route }) {
       submission={submission}
       footerContent={<CancellationProgress />}
       submitVariant="destructive"
-      submitLabel={bookings?.length > 0 ? `Cancel ${formatCount(bookings.length, 'flight')}` : 'Block this time'}
-      disabledReason={(!bookings && pendingReason) || (hasNoEffect && 'No flights to cancel') || null}
-      onSubmit={(values) =>
-        submission.submit({
-          ...values,
-          affectedBookings: { bookingIds: bookings.map(({ id }) => id), shouldCancel: true },
-        })
-      }
+      submitLabel={getClosureLabel(plan ?? [])}
+      disabledReason={(!plan && pendingReason) || (hasNoEffect && 'No flights to cancel') || null}
+      onSubmit={submitClosure}
     >
       <ActiveClosures />
+      {keptHours > 0 && (
+        <Notice
+          tone="success"
+          icon="school-outline"
+          title={`Keeps ${formatCount(keptHours, 'lesson hour')}`}
+          detail={describeKeptLessons(plan)}
+        />
+      )}
       <IntervalFields form={form} />
       <ChoiceField form={form} name="scope" label="Close for" options={SCOPE_OPTIONS} />
+      <ChoiceField form={form} name="reason" label="Reason" options={toOptions(CLOSURE_REASON_LABELS)} />
       <Card isList>
         <SwitchField form={form} name="shouldBlock" label="Block new bookings in this time" />
       </Card>
@@ -94,15 +126,15 @@ export function WeatherClosureScreen({ navigation, route }) {
           <Hint>These aren't cancelled or told. Open one to reach its pilot.</Hint>
         </Section>
       )}
-      <Section title="Flights to cancel">
-        {!bookings && <PendingContent source={subscription} shape="rows" isCompact />}
-        {bookings?.length > 0 && <BookingList bookings={bookings} onSelect={null} />}
-        {bookings && (
-          <Hint>
-            {bookings.length > 0
-              ? 'Late cancellations are waived. Each pilot is told and offered the next free times.'
-              : 'No flights are booked in this time.'}
-          </Hint>
+      <Section title={plan?.length > 0 ? formatCount(plan.length, 'flight') : 'Flights'}>
+        {!plan && <PendingContent source={pendingSource} shape="rows" isCompact />}
+        {plan?.length === 0 && <Hint>No flights are booked in this time.</Hint>}
+        {plan?.length > 0 && (
+          <ClosurePlan
+            plan={plan}
+            facts={factSource.data}
+            onDecision={(bookingId, decision) => setDecisionsById({ ...decisionsById, [bookingId]: decision })}
+          />
         )}
       </Section>
     </FormScreen>

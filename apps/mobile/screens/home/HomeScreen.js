@@ -1,10 +1,12 @@
 import {
   findAircraftProblem,
   getLocalMinute,
+  isInstructor,
   isOutdatedReminder,
   isSelfDispatcher,
   listCurrencyStatuses,
 } from '@ramplight/domain';
+import { difference } from 'es-toolkit';
 import { AircraftProblemNotice } from '../../components/booking/AircraftProblemNotice';
 import { BookFlightButton } from '../../components/booking/BookFlightButton';
 import { BookingList } from '../../components/booking/BookingList';
@@ -13,9 +15,12 @@ import { PrimaryActionButton } from '../../components/booking/PrimaryActionButto
 import { BookingActionSheet } from '../../components/dispatch/BookingActionSheet';
 import { BookAgainSection } from '../../components/home/BookAgainSection';
 import { CurrencyWarnings } from '../../components/home/CurrencyWarnings';
+import { IdleStudentsSection } from '../../components/home/IdleStudentsSection';
 import { InAppReminders } from '../../components/home/InAppReminders';
 import { IneligibleBookingWarning } from '../../components/home/IneligibleBookingWarning';
 import { NextFlightHero } from '../../components/home/NextFlightHero';
+import { TodaysLessons } from '../../components/home/TodaysLessons';
+import { PhoneSharingPrompt } from '../../components/instruction/PhoneSharing';
 import { HoldNotice } from '../../components/members/HoldNotice';
 import { Card, EmptyState, IconButton, PendingScreen, Screen, Section } from '../../components/ui';
 import { useBookingAction } from '../../hooks/useBookingAction';
@@ -23,10 +28,11 @@ import { useCurrencyFacts } from '../../hooks/useCurrencyFacts';
 import { useOpenTarget } from '../../hooks/useOpenTarget';
 import { PAGE_SIZE } from '../../hooks/usePagedSubscription';
 import { usePrimaryAction } from '../../hooks/usePrimaryAction';
-import { useRuleContext, useSession } from '../../hooks/useSession';
+import { useRuleContext, useSession, useToday } from '../../hooks/useSession';
 import { useSubscription } from '../../hooks/useSubscription';
 import { useUpcomingBookings } from '../../hooks/useUpcomingBookings';
 import { getNotificationsQuery } from '../../lib/api/notifications';
+import { listTodaysLessons } from '../../lib/instructorLessons';
 import { getFirstName } from '../../lib/text/commonText';
 
 const NEXT_BOOKING_COUNT = 3;
@@ -38,6 +44,14 @@ function getGreeting(localMinute) {
   return localMinute < 17 * 60 ? 'Good afternoon' : 'Good evening';
 }
 
+/** True for the member's lesson of today, and for a flight that they check out themself. */
+function isDispatchedFromHome(booking, member, today) {
+  if (booking.instructorId === member.id) {
+    return booking.localDates[0] <= today;
+  }
+  return isSelfDispatcher(booking, member) && (!member.hold || booking.status === 'checked_out');
+}
+
 export function HomeScreen({ navigation }) {
   const { organization, member, profile, timeZone, aircraftById } = useSession();
   const ruleContext = useRuleContext();
@@ -45,9 +59,10 @@ export function HomeScreen({ navigation }) {
   const openTarget = useOpenTarget();
   const subscription = useUpcomingBookings(member.id);
   const nextBooking = subscription.data?.upcoming[0];
-  const canDispatch =
-    nextBooking && isSelfDispatcher(nextBooking, member) && (!member.hold || nextBooking.status === 'checked_out');
-  const ownAction = usePrimaryAction(canDispatch ? nextBooking : undefined);
+  const today = useToday();
+  const ownAction = usePrimaryAction(
+    nextBooking && isDispatchedFromHome(nextBooking, member, today) ? nextBooking : undefined,
+  );
   const notifications = useSubscription({ latest: getNotificationsQuery(member.id, PAGE_SIZE) }).data?.latest ?? [];
   const statuses = listCurrencyStatuses({ ...useCurrencyFacts(), profile });
   const unread = notifications.filter(
@@ -73,7 +88,8 @@ export function HomeScreen({ navigation }) {
   const affectedBooking = bookings.find((booking) =>
     findAircraftProblem(booking, aircraftById.get(booking.aircraftId), ruleContext),
   );
-  const laterBookings = bookings.slice(1, NEXT_BOOKING_COUNT);
+  const todaysLessons = listTodaysLessons(subscription.data, member, today);
+  const laterBookings = difference(bookings.slice(1), todaysLessons).slice(0, NEXT_BOOKING_COUNT - 1);
 
   return (
     <Screen subscription={subscription} {...headerProps}>
@@ -91,19 +107,21 @@ export function HomeScreen({ navigation }) {
       )}
       {nextBooking?.status === 'checked_out' && <FlightKey booking={nextBooking} />}
       {ownAction && <PrimaryActionButton action={ownAction} onAction={(action) => startAction(action, nextBooking)} />}
-      {member.hold ? (
-        <HoldNotice memberId={member.id} />
-      ) : (
+      <HoldNotice memberId={member.id} />
+      {!member.hold && !(ownAction && todaysLessons.length > 0) && (
         <BookFlightButton variant={ownAction ? 'outlined' : 'action'} />
       )}
+      {todaysLessons.length > 0 && <TodaysLessons lessons={todaysLessons} />}
       {affectedBooking && <AircraftProblemNotice booking={affectedBooking} showsDate onAction={startAction} />}
       <IneligibleBookingWarning bookings={bookings} />
       <CurrencyWarnings />
+      {isInstructor(member) && <IdleStudentsSection />}
       {laterBookings.length > 0 && (
         <Section title="Coming up" action={{ label: 'See all', onPress: () => openTarget({ type: 'schedule' }) }}>
           <BookingList bookings={laterBookings} viewerId={member.id} />
         </Section>
       )}
+      <PhoneSharingPrompt bookings={bookings} />
       <InAppReminders notifications={unread} />
       {!member.hold && <BookAgainSection />}
       <BookingActionSheet {...actionSheetProps} />

@@ -14,6 +14,7 @@ import {
   Hint,
   IconButton,
   ListRow,
+  MenuRow,
   PendingScreen,
   Screen,
   Section,
@@ -114,6 +115,13 @@ export function MemberDetail({ memberId }) {
           <PrivilegeChips profile={profile} />
         </Section>
       )}
+      <Card isList>
+        <MenuRow
+          icon="notebook-outline"
+          title="Hours and lessons"
+          onPress={() => navigation.navigate('Student', { memberId })}
+        />
+      </Card>
       <Section title="Upcoming">
         {upcoming.length > 0 ? (
           <BookingList bookings={upcoming} viewerId={memberId} />

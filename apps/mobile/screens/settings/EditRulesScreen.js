@@ -1,13 +1,15 @@
 import { updateOrganizationSchema } from '@ramplight/domain';
 import { pick } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
-import { FormScreen, NumberField, SwitchField, TextField, TimeField } from '../../components/form';
+import { ChoiceField, FormScreen, NumberField, SwitchField, TextField, TimeField } from '../../components/form';
 import { CoordinateFields } from '../../components/settings/CoordinateFields';
 import { Card, Hint, Row } from '../../components/ui';
 import { useEditForm } from '../../hooks/useEditForm';
 import { useSession } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
 import { updateOrganization } from '../../lib/api/organizations';
+
+const BRIEFING_OPTIONS = [0, 30, 60].map((value) => ({ value, label: value ? `${value} min` : 'None' }));
 
 export function EditRulesScreen({ navigation }) {
   const { organization } = useSession();
@@ -74,6 +76,9 @@ export function EditRulesScreen({ navigation }) {
           detail="An instructor or the front desk must have verified the medical and the flight review."
         />
       </Card>
+      <ChoiceField form={form} name="briefingMinutes" label="Briefing before a lesson" options={BRIEFING_OPTIONS} />
+      <ChoiceField form={form} name="debriefingMinutes" label="Briefing after a lesson" options={BRIEFING_OPTIONS} />
+      <Hint>It holds the student and the instructor, and leaves the aircraft free.</Hint>
       <NumberField
         form={form}
         name="maxSoloBookings"

@@ -33,6 +33,7 @@ function listSections(member) {
       [
         ['calendar-question', 'Requests to approve', 'Requests'],
         verificationRow,
+        ['calendar-question-outline', 'Students with nothing booked', 'IdleStudents', { isWholeSchool: true }],
         ['weather-pouring', 'Weather closure', 'WeatherClosure'],
       ],
     ],
@@ -66,6 +67,11 @@ export function MoreScreen({ navigation }) {
         {memberships.length > 1 && (
           <MenuRow icon="swap-horizontal" title="Switch organization" onPress={() => selectOrganization(null)} />
         )}
+        <MenuRow
+          icon="notebook-outline"
+          title="My record"
+          onPress={() => navigation.navigate('Student', { memberId: member.id })}
+        />
         <MenuRow icon="cog-outline" title="Settings" onPress={() => navigation.navigate('Settings')} />
       </Card>
       {listSections(member).map(([sectionTitle, rows]) => (

@@ -6,13 +6,13 @@ const TOPICS = [
     icon: 'card-account-details-outline',
     title: 'What is collected',
     detail:
-      'Your name, e-mail address, phone number and account number; your bookings and flights; and your medical class and dates, flight reviews, landings and endorsements.',
+      'Your name, e-mail address, phone number and account number; your bookings, flights and lesson notes; and your medical class and dates, flight reviews, landings and endorsements.',
   },
   {
     icon: 'eye-outline',
     title: 'Who sees it',
     detail:
-      "Dispatchers and admins see all of it. Instructors see your name, your currency, the lessons they teach, and that you are on hold, but not why. Other pilots and mechanics see only that a time is taken, and instructors' names.",
+      "Dispatchers and admins see all of it. Instructors see your name, your currency, the lessons they teach, and that you are on hold, but not why. Those who teach you also see your hours and lesson notes, and your phone number if you share it. Other pilots and mechanics see only that a time is taken, and instructors' names.",
   },
   {
     icon: 'receipt-text-outline',
@@ -24,7 +24,7 @@ const TOPICS = [
     icon: 'lock-outline',
     title: 'How it is protected',
     detail:
-      'Everything is encrypted in transit. This phone keeps a copy of your schedule and currency for offline use, until you sign out. For an instructor that includes the names and currency of their next students. Key instructions stay only until check-in.',
+      'Everything is encrypted in transit. This phone keeps a copy of your schedule and currency for offline use, until you sign out. For an instructor that includes the names and currency of their next students, and the latest notes on those of today. Key instructions stay only until check-in.',
   },
   {
     icon: 'trash-can-outline',

@@ -56,6 +56,12 @@ export function RulesScreen({ navigation }) {
           }
         />
         <ValueRow label="Opening hours" value={`${formatMinute(openingMinute)} – ${formatMinute(closingMinute)}`} />
+        {organization.briefingMinutes > 0 && (
+          <ValueRow label="Briefing before a lesson" value={`${organization.briefingMinutes} minutes`} />
+        )}
+        {organization.debriefingMinutes > 0 && (
+          <ValueRow label="Briefing after a lesson" value={`${organization.debriefingMinutes} minutes`} />
+        )}
         {organization.maxSoloBookings && (
           <ValueRow label="Solo bookings ahead" value={`Up to ${organization.maxSoloBookings}`} />
         )}

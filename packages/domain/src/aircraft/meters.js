@@ -2,7 +2,7 @@ import { DomainError } from '../errors.js';
 import { HOUR_MS } from '../time/duration.js';
 
 // Meter arithmetic uses integer hundredths, so 1201.3 - 1200.1 is exactly 1.2.
-function toHundredths(hours) {
+export function toHundredths(hours) {
   return Math.round(hours * 100);
 }
 
@@ -57,10 +57,23 @@ export function getDefaultInstructorTime(booking) {
   return booking.aircraftId ? getHobbsTime(booking) : getBookedHours(booking);
 }
 
-/** True when a meter or the instructor time is more than the booked length, which suggests a typing error. */
+/** Returns the instruction on the ground. Without an aircraft, that is all of the instructor time. */
+export function getGroundTime({ aircraftId, instructorTime, groundTime }) {
+  return (aircraftId ? groundTime : instructorTime) ?? 0;
+}
+
+/** Returns the instruction in the aircraft or simulator. */
+export function getFlightInstructionTime(booking) {
+  return subtractHours(booking.instructorTime ?? 0, getGroundTime(booking));
+}
+
+/** True when a meter or either kind of instruction is more than the booked length, which suggests a typing error. */
 export function isLongerThanBooking(booking) {
   const tachTime = booking.tachIn === null ? 0 : subtractHours(booking.tachIn, booking.tachOut);
-  return Math.max(getHobbsTime(booking), tachTime, booking.instructorTime ?? 0) > getBookedHours(booking);
+  return (
+    Math.max(getHobbsTime(booking), tachTime, getFlightInstructionTime(booking), getGroundTime(booking)) >
+    getBookedHours(booking)
+  );
 }
 
 export function assertReadingsPresent(readings) {

@@ -1,8 +1,10 @@
 import { isHoldingSlots } from '../booking/actions.js';
+import { listBriefingIntervals } from '../booking/briefing.js';
 import { hasOverlap } from '../time/slots.js';
-import { expandUnavailability, listClosureScopes } from './unavailability.js';
+import { CLOSURE_SCOPES, expandUnavailability, listClosureScopes } from './unavailability.js';
 
-// A busy index is { getIntervals(resourceId) }. Each interval has either `bookingId` or `unavailability`.
+// A busy index is { getIntervals(resourceId) }. Each interval has either `bookingId` or `unavailability`, and a booking's
+// briefing time has `isBriefing`.
 
 function addToGroup(groups, key, value) {
   if (!groups.has(key)) {
@@ -24,18 +26,23 @@ export function buildBusyIndex({ freeBusyDays = [], knownBookings = [], unavaila
   // A booking that crosses midnight is in several free/busy documents, so entries are collected by booking id.
   const entries = new Map();
   for (const freeBusyDay of freeBusyDays) {
-    for (const [bookingId, { startAt, endAt, aircraftId, instructorIds }] of Object.entries(freeBusyDay.bookings)) {
-      entries.set(bookingId, { startAt, endAt, resourceIds: [aircraftId, ...instructorIds] });
+    for (const [bookingId, entry] of Object.entries(freeBusyDay.bookings)) {
+      entries.set(bookingId, { entry, memberIds: entry.instructorIds });
     }
   }
-  for (const { id, startAt, endAt, aircraftId, participantIds } of knownBookings.filter(isHoldingSlots)) {
-    entries.set(id, { startAt, endAt, resourceIds: [aircraftId, ...participantIds] });
+  for (const booking of knownBookings.filter(isHoldingSlots)) {
+    entries.set(booking.id, { entry: booking, memberIds: booking.participantIds });
   }
 
   const bookedByResource = new Map();
-  for (const [bookingId, { startAt, endAt, resourceIds }] of entries) {
-    for (const resourceId of resourceIds.filter(Boolean)) {
-      addToGroup(bookedByResource, resourceId, { bookingId, startAt, endAt });
+  for (const [bookingId, { entry, memberIds }] of entries) {
+    for (const resourceId of [entry.aircraftId, ...memberIds].filter(Boolean)) {
+      addToGroup(bookedByResource, resourceId, { bookingId, startAt: entry.startAt, endAt: entry.endAt });
+    }
+    for (const interval of listBriefingIntervals(entry)) {
+      memberIds.forEach((memberId) =>
+        addToGroup(bookedByResource, memberId, { bookingId, ...interval, isBriefing: true }),
+      );
     }
   }
 
@@ -66,9 +73,27 @@ export function indexBusyIntervals(intervals) {
   return { getIntervals: (resourceId) => intervals.filter((interval) => interval.resourceId === resourceId) };
 }
 
-/** A draft with an `id` moves an existing booking, which cannot conflict with itself. */
+/** Returns a busy index with those intervals of `busyIndex` for which `isKept(interval, resourceId)` is true. */
+export function filterBusyIndex(busyIndex, isKept) {
+  return {
+    getIntervals: (resourceId) => busyIndex.getIntervals(resourceId).filter((interval) => isKept(interval, resourceId)),
+  };
+}
+
+/** A draft with an `id` moves an existing booking, which conflicts neither with itself nor with a closure that kept it. */
 function isConflicting(interval, draft) {
-  return hasOverlap(interval, draft) && (!interval.bookingId || interval.bookingId !== draft.id);
+  const { bookingId, unavailability } = interval;
+  return (
+    hasOverlap(interval, draft) &&
+    (unavailability ? !unavailability.exemptBookingIds.includes(draft.id) : bookingId !== draft.id)
+  );
+}
+
+/** Returns what the caller is told of a conflict. */
+export function getConflictDetails({ resource, interval }) {
+  return CLOSURE_SCOPES.includes(resource)
+    ? { resource, closureReason: interval.unavailability.closureReason }
+    : { resource };
 }
 
 function findResourceConflict(busyIndex, resource, resourceId, draft) {

@@ -7,6 +7,7 @@ import { getLocalDate } from '../time/timeZone.js';
 import { listBusyIntervals } from './busyIndex.js';
 import { getSpanBusyIndex, listCandidateIntervals, listEligibleAircraft, listStartTimes } from './nextFree.js';
 import { listClosureScopes } from './unavailability.js';
+import { findWorkingDay, teachesIn } from './workingHours.js';
 
 /** By part of the day, the `startMinutes` of a TimeSearch. */
 export const DAY_PARTS = {
@@ -34,9 +35,19 @@ function findFailureCode(search, date, { organization }) {
   return checkEligibility(flight).failureCodes[0];
 }
 
-/** Returns { kind } for what keeps a search from every start on `date`. The kind `not_eligible` has a `failureCode`. */
+/** Returns { kind } for what keeps a search from every start on `date`. The kind `not_eligible` has a `failureCode`, and `closed` a `closureReason`. */
 function findEmptyReason(search, date, context) {
   const intervals = listCandidateIntervals(search, date, context);
+  const isEveryInstructor = (test) => search.instructors.length > 0 && search.instructors.every(test);
+  if (
+    search.aircraftList &&
+    isEveryInstructor((instructor) => !search.aircraftList.some((aircraft) => teachesIn(instructor, aircraft)))
+  ) {
+    return { kind: 'type_not_taught' };
+  }
+  if (isEveryInstructor((instructor) => instructor.workingHours && !findWorkingDay(instructor, date))) {
+    return { kind: 'day_off' };
+  }
   if (intervals.length === 0) {
     return { kind: date === getLocalDate(context.now, context.organization.timezone) ? 'past' : 'outside_hours' };
   }
@@ -57,8 +68,12 @@ function findEmptyReason(search, date, context) {
   const scopes = aircraftList?.some(canFly)
     ? listClosureScopes({ aircraftId: aircraftList[0].id, instructorId: instructors[0]?.id })
     : [];
+  const closedScope = scopes.find((scope) => isAlwaysBusy(scope));
+  if (closedScope) {
+    const [{ unavailability }] = listBusyIntervals(busyIndex, closedScope, intervals[0]);
+    return { kind: 'closed', closureReason: unavailability.closureReason };
+  }
   const tests = {
-    closed: () => scopes.some((scope) => isAlwaysBusy(scope)),
     instructor_away: () => areAllBusy(instructors, ({ unavailability }) => unavailability),
     pilot_busy: () => pilot && isAlwaysBusy(pilot.id, ({ bookingId }) => bookingId),
     instructor_full: () => areAllBusy(instructors),

@@ -1,4 +1,5 @@
-import { compact, memoize, range, uniqBy } from 'es-toolkit';
+import { compact, memoize, range, uniq, uniqBy } from 'es-toolkit';
+import { findBriefingObstacle } from '../booking/briefing.js';
 import { checkEligibility } from '../booking/eligibility.js';
 import { buildRecordLookup } from '../booking/recordLookup.js';
 import { getEarliestStart, getLastBookableDate } from '../booking/timeLimits.js';
@@ -7,6 +8,7 @@ import { DAY_MINUTES, DAY_MS, MINUTE_MS, SLOT_MS } from '../time/duration.js';
 import { listLocalDates } from '../time/slots.js';
 import { getInstant } from '../time/timeZone.js';
 import { findConflict, mergeBusyIndexes } from './busyIndex.js';
+import { findWorkingDay, teachesIn } from './workingHours.js';
 
 export const SUGGESTION_DAY_COUNT = 14;
 
@@ -47,19 +49,33 @@ export function listEligibleAircraft(
   });
 }
 
-/** Returns the intervals of the search's length that lie in the opening hours. One that is longer than those only starts in them. */
-export function listCandidateIntervals({ durationMs, startMinutes = [0, DAY_MINUTES] }, date, context) {
+/**
+ * Returns the starts to suggest with `instructor`, who can be null: those in their working hours, or without any in the
+ * opening hours. A booking that is longer than the opening hours only starts in them.
+ */
+function listSuggestedStarts({ durationMs, startMinutes = [0, DAY_MINUTES] }, instructor, date, context) {
   const { openingMinute, closingMinute, timezone } = context.organization;
-  const [openingAt, closingAt, fromAt, untilAt] = [openingMinute, closingMinute, ...startMinutes].map((minute) =>
+  const hours = instructor?.workingHours
+    ? findWorkingDay(instructor, date)
+    : { startMinute: openingMinute, endMinute: closingMinute };
+  if (!hours) {
+    return [];
+  }
+  const [openingAt, closingAt, fromAt, untilAt] = [hours.startMinute, hours.endMinute, ...startMinutes].map((minute) =>
     getInstant(date, minute, timezone),
   );
-  const latestStart = closingAt - (durationMs > closingAt - openingAt ? SLOT_MS : durationMs);
-  const starts = range(
-    Math.max(openingAt, fromAt, getEarliestStart(context)),
-    Math.min(latestStart + 1, untilAt),
-    SLOT_MS,
-  );
-  return starts.map((startAt) => ({ startAt, endAt: startAt + durationMs }));
+  const onlyStartsInHours = !instructor?.workingHours && durationMs > closingAt - openingAt;
+  const latestStart = closingAt - (onlyStartsInHours ? SLOT_MS : durationMs);
+  return range(Math.max(openingAt, fromAt, getEarliestStart(context)), Math.min(latestStart + 1, untilAt), SLOT_MS);
+}
+
+/** Returns the intervals of the search's length that can be suggested with any of its instructors, in order. */
+export function listCandidateIntervals(search, date, context) {
+  const crews = search.instructors.length > 0 ? search.instructors : [null];
+  const starts = uniq(crews.flatMap((instructor) => listSuggestedStarts(search, instructor, date, context)));
+  return starts
+    .sort((first, second) => first - second)
+    .map((startAt) => ({ startAt, endAt: startAt + search.durationMs }));
 }
 
 /** Returns how many days after its date a suggested booking of this length can reach. */
@@ -70,6 +86,11 @@ export function countFollowingDays(durationMs, { openingMinute, closingMinute })
 export function getSpanBusyIndex({ getBusyIndex }, intervals, timeZone) {
   const span = { startAt: intervals[0].startAt, endAt: intervals.at(-1).endAt };
   return mergeBusyIndexes(compact(listLocalDates(span, timeZone).map((date) => getBusyIndex(date))));
+}
+
+/** Free instructors who share this key can take the same aircraft. */
+function getQualificationKey(instructor) {
+  return `${instructor?.isCurrent}:${JSON.stringify(instructor?.teachingTypes)}`;
 }
 
 /** Returns the function that gives the first bookable draft for an interval on `date`, or undefined. */
@@ -86,10 +107,11 @@ function createDraftFinder(search, { date, busyIndex }, context) {
     (instructor) => {
       const eligibleAircraft =
         aircraftList && pilot ? listEligibleAircraft({ ...search, instructor, organization }, date) : aircraftList;
-      return eligibleAircraft?.map(({ id }) => id) ?? [null];
+      return eligibleAircraft?.filter((aircraft) => teachesIn(instructor, aircraft)).map(({ id }) => id) ?? [null];
     },
-    { getCacheKey: (instructor) => instructor?.isCurrent },
+    { getCacheKey: getQualificationKey },
   );
+  const listStarts = memoize((instructor) => listSuggestedStarts(search, instructor, date, context));
   // The cheap test spares most candidates the full check.
   const isFree = (draft) => !findConflict(busyIndex, draft, recordLookup.aircraftById);
   const isBookable = (draft) =>
@@ -103,11 +125,17 @@ function createDraftFinder(search, { date, busyIndex }, context) {
       instructorId: null,
       ...interval,
     };
+    // A suggestion has its full briefing time, even for those who could book with less.
+    const hasBriefingTime = (instructorId) =>
+      !findBriefingObstacle({ ...draft, instructorId, aircraftId: aircraftList?.[0]?.id }, busyIndex, context);
     const freeInstructors = instructors.filter(
-      ({ id }) => id !== draft.memberId && isFree({ ...draft, instructorId: id }),
+      (instructor) =>
+        instructor.id !== draft.memberId &&
+        listStarts(instructor).includes(draft.startAt) &&
+        isFree({ ...draft, instructorId: instructor.id }) &&
+        hasBriefingTime(instructor.id),
     );
-    // Free instructors differ only in whether they are current, so one of each kind is tried.
-    const candidates = instructors.length > 0 ? uniqBy(freeInstructors, ({ isCurrent }) => isCurrent) : [null];
+    const candidates = instructors.length > 0 ? uniqBy(freeInstructors, getQualificationKey) : [null];
     for (const instructor of isFree(draft) ? candidates : []) {
       const buildDraft = (aircraftId) => ({ ...draft, aircraftId, instructorId: instructor?.id ?? null });
       const aircraftId = listAircraftIds(instructor).find((id) => isBookable(buildDraft(id)));

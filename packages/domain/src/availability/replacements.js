@@ -4,6 +4,7 @@ import { findInspectionBeforeFlight } from '../aircraft/inspectionForecast.js';
 import { checkBookingEligibility } from '../booking/recordLookup.js';
 import { findBookingViolation } from '../booking/violations.js';
 import { indexBusyIntervals, mergeBusyIndexes } from './busyIndex.js';
+import { isOutsideWorkingHours, suitsInstructor } from './workingHours.js';
 
 // `field` is the booking field to replace: 'aircraftId' or 'instructorId'.
 
@@ -19,11 +20,15 @@ function isValidReplacement({ booking, field, busyIndex, recordLookup }, replace
 
 /**
  * Returns what makes an allowed replacement a poor choice, or null: { inspection } for an aircraft whose inspection the
- * booking would run into, and { check } for an instructor who is not current.
+ * booking would run into, { check } for an instructor who is not current, and { isOffHours } for one who does not
+ * work then.
  */
 export function findReplacementWarning(search, replacementId, context) {
   const { booking, field, recordLookup } = search;
   if (field === 'instructorId') {
+    if (isOutsideWorkingHours(recordLookup.instructorsById.get(replacementId), booking, recordLookup.timeZone)) {
+      return { isOffHours: true };
+    }
     const { checks } = checkBookingEligibility({ ...booking, instructorId: replacementId }, recordLookup);
     const check = checks.find(({ subject, result }) => subject === 'instructor' && result !== 'passed');
     return check ? { check } : null;
@@ -52,7 +57,7 @@ export function reserveReplacements(busyIndex, proposals) {
 
 /**
  * Returns { booking, replacementId, warning } for each booking, with null where nothing fits. A proposed aircraft has
- * the type of the original, and a replacement without a warning comes first. `overrides` maps booking ids to the
+ * the type of the original, a proposed instructor works then, and a replacement without a warning comes first. `overrides` maps booking ids to the
  * replacements that staff chose, which proposals then avoid. A checkride gets the first choice.
  */
 export function proposeReplacements({ bookings, field, busyIndex, recordLookup, overrides = {} }, context) {
@@ -62,8 +67,10 @@ export function proposeReplacements({ bookings, field, busyIndex, recordLookup, 
   for (const proposal of partition(openProposals, ({ booking }) => booking.purpose === 'checkride').flat()) {
     const { booking } = proposal;
     const search = { booking, field, busyIndex: reserveReplacements(busyIndex, proposals), recordLookup };
-    const equivalentIds = listCandidateIds(field, recordLookup).filter(
-      (id) => field === 'instructorId' || isSameAircraftType(getAircraftType(id), getAircraftType(booking.aircraftId)),
+    const equivalentIds = listCandidateIds(field, recordLookup).filter((id) =>
+      field === 'instructorId'
+        ? suitsInstructor(recordLookup.instructorsById.get(id), booking, recordLookup)
+        : isSameAircraftType(getAircraftType(id), getAircraftType(booking.aircraftId)),
     );
     const validIds = equivalentIds.filter((id) => isValidReplacement(search, id, context));
     proposal.replacementId = validIds.find((id) => !findReplacementWarning(search, id, context)) ?? validIds[0] ?? null;

@@ -1,7 +1,7 @@
 import { isSimulator } from '../aircraft/classes.js';
 import { LIMITS } from '../limits.js';
 import { DAY_MS, HOUR_MS } from '../time/duration.js';
-import { expandRecurrence, parseWeeklyRule } from '../time/recurrence.js';
+import { buildWeeklyRule, expandRecurrence, parseWeeklyRule } from '../time/recurrence.js';
 import { hasOverlap } from '../time/slots.js';
 import { fromFloatingTime, getLocalDate, toFloatingTime } from '../time/timeZone.js';
 
@@ -36,6 +36,16 @@ export function expandUnavailability(unavailability, range, timeZone) {
     .filter((interval) => !skippedDates.includes(getLocalDate(interval.startAt, timeZone)));
 }
 
+/** False for a weekly rule that has no occurrence from `now` on, skipped or not. */
+export function hasOccurrence({ startAt, endAt, recurrence }, { organization: { timezone }, now }) {
+  if (!recurrence) {
+    return true;
+  }
+  const fromAt = Math.max(startAt, now);
+  const rule = { startAt, endAt, rrule: buildWeeklyRule(recurrence, timezone), skippedDates: [] };
+  return expandUnavailability(rule, { startAt: fromAt, endAt: fromAt + WEEK_MS + DAY_MS }, timezone).length > 0;
+}
+
 /** Returns an unavailability in the shape of its form. */
 export function getUnavailabilityFormValues({ label, startAt, endAt, rrule }, timeZone) {
   return { label, startAt, endAt, recurrence: rrule ? parseWeeklyRule(rrule, timeZone) : null };
@@ -62,6 +72,7 @@ export function getClosureSearchRange(closure) {
 export function isBlockedBy(booking, unavailability, timeZone, aircraftById) {
   return (
     listBlockingResourceIds(booking, aircraftById).includes(unavailability.resourceId) &&
+    !unavailability.exemptBookingIds.includes(booking.id) &&
     expandUnavailability(unavailability, booking, timeZone).length > 0
   );
 }

@@ -12,6 +12,7 @@ export const CANCEL_REASON_LABELS = {
   maintenance: 'Maintenance',
   schedule_change: 'Schedule change',
   other: 'Other',
+  airport_closed: 'Airport closed',
   declined: 'Declined',
   expired: 'Expired',
 };
@@ -25,10 +26,10 @@ export function isInsideNoticePeriod(booking, { organization, now }) {
   return now > getNoticeDeadline(booking, organization);
 }
 
-/** True when the pilot is not at fault: the booking was never confirmed, or cannot get its aircraft. */
+/** True when the pilot is not at fault: the booking was never confirmed, a closure changed it, or it cannot get its aircraft. */
 export function isLateChangeExcused(booking, aircraft, context) {
   const isUnconfirmed = booking.status === 'requested' && !booking.wasConfirmed;
-  return isUnconfirmed || findAircraftProblem(booking, aircraft, context) !== null;
+  return isUnconfirmed || booking.isChangedByClosure || findAircraftProblem(booking, aircraft, context) !== null;
 }
 
 /** True for a pilot's own move of `booking` to another day inside the notice period. `aircraft` is the booked one. */
@@ -51,7 +52,10 @@ export function buildCancellation(booking, { reason, shouldWaive }, { organizati
   return { status: 'cancelled', cancelReason: reason, lateCancel, lateCancelWaived: lateCancel && shouldWaive };
 }
 
-/** True for a flight whose last event cancelled it for weather. */
-export function isWeatherCancellation({ lastEventKind, cancelReason, aircraftId }) {
-  return lastEventKind === 'cancelled' && cancelReason === 'weather' && Boolean(aircraftId);
+/** True when `event` cancelled a flight for weather or by a closure, so that its pilot needs another time. */
+export function isClosureCancellation({ booking, event }) {
+  return (
+    event.kind === 'cancelled' &&
+    Boolean(event.details.closure || (booking.cancelReason === 'weather' && booking.aircraftId))
+  );
 }

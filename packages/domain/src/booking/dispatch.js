@@ -1,10 +1,10 @@
 import { compact } from 'es-toolkit';
 import { findBlockingInspection } from '../aircraft/inspections.js';
 import { METERS } from '../aircraft/meterDecreases.js';
-import { buildBusyIndex, findConflict } from '../availability/busyIndex.js';
+import { buildBusyIndex, findConflict, getConflictDetails } from '../availability/busyIndex.js';
 import { DomainError } from '../errors.js';
 import { SLOT_MS } from '../time/duration.js';
-import { getSlotStart } from '../time/slots.js';
+import { getSlotStart, hasOverlap } from '../time/slots.js';
 import { isSelfDispatcher } from './actions.js';
 import { buildFailure, summarizeChecks } from './eligibility.js';
 import { checkBookingEligibility } from './recordLookup.js';
@@ -57,7 +57,7 @@ export function findDepartureConflict(booking, { unavailabilities, aircraftById 
   return (
     conflict &&
     new DomainError(conflict.code, 'Flight overlaps an unavailability', {
-      resource: conflict.resource,
+      ...getConflictDetails(conflict),
       isDeparture: true,
     })
   );
@@ -69,10 +69,11 @@ export function getEarlyInterval({ startAt }, { organization, now }) {
 }
 
 /**
- * Returns the start of a booking once it is checked out. `earlierBookings` hold its aircraft or participants in its
- * early interval: it starts after the completed ones, and an open one refuses it.
+ * Returns the start of a booking once it is checked out. `slotHolders` hold its aircraft or participants in its
+ * early interval: it starts after the completed ones, and an open one refuses it. Their briefing time does neither.
  */
-export function getStartAfterCheckOut(booking, earlierBookings, context) {
+export function getStartAfterCheckOut(booking, slotHolders, context) {
+  const earlierBookings = slotHolders.filter((holder) => hasOverlap(holder, getEarlyInterval(booking, context)));
   const openBooking = earlierBookings.find(({ status }) => status !== 'completed');
   if (openBooking) {
     const resource = booking.aircraftId && openBooking.aircraftId === booking.aircraftId ? 'aircraft' : 'participant';

@@ -1,12 +1,14 @@
 import { pick } from 'es-toolkit';
 import { findBlockingInspection } from '../aircraft/inspections.js';
 import { getOverdueHold } from '../aircraft/serviceability.js';
-import { findConflict } from '../availability/busyIndex.js';
+import { filterBusyIndex, findConflict, getConflictDetails } from '../availability/busyIndex.js';
 import { CLOSURE_SCOPES } from '../availability/unavailability.js';
+import { isOutsideWorkingHours, teachesIn } from '../availability/workingHours.js';
 import { DomainError } from '../errors.js';
 import { isStaff } from '../roles.js';
 import { hasOverlap, listFreeIntervals } from '../time/slots.js';
 import { getLocalDate } from '../time/timeZone.js';
+import { BRIEFING_FIELDS, findBriefingObstacle, keepsBriefing } from './briefing.js';
 import { checkBookingEligibility } from './recordLookup.js';
 import { listLimitUsages } from './soloLimits.js';
 import { findExtensionViolation, findTimeViolation } from './timeLimits.js';
@@ -75,13 +77,49 @@ function findInspectionViolation(draft, facts, { organization, now }) {
   return inspection ? { code: 'inspection_overdue', details: { resource: 'aircraft', label: inspection.label } } : null;
 }
 
-/** A flight can be extended across an unavailability that has passed, and through the weather that keeps it away. */
-function getExtensionBusyIndex(busyIndex, now) {
-  const isObstacle = ({ bookingId, endAt }) => bookingId || endAt > now;
-  return {
-    getIntervals: (resourceId) =>
-      CLOSURE_SCOPES.includes(resourceId) ? [] : busyIndex.getIntervals(resourceId).filter(isObstacle),
-  };
+/** True when the caller decides on the instructor's time, and so is bound by neither working hours nor briefing time. */
+export function canOverrideInstructorTime({ instructorId }, member) {
+  return isStaff(member) || member.id === instructorId;
+}
+
+function findTeachingViolation(draft, facts, { member }) {
+  const { storedBooking, recordLookup } = facts;
+  const instructor = recordLookup.instructorsById.get(draft.instructorId);
+  const aircraft = recordLookup.aircraftById.get(draft.aircraftId);
+  if (!instructor || isExtension(facts)) {
+    return null;
+  }
+  if (!teachesIn(instructor, aircraft)) {
+    return { code: 'type_not_taught', details: { aircraftType: aircraft.type } };
+  }
+  const isAgreed = hasSameTimes(draft, storedBooking) && storedBooking.instructorId === instructor.id;
+  const isRefused =
+    !isAgreed &&
+    !canOverrideInstructorTime(draft, member) &&
+    isOutsideWorkingHours(instructor, draft, recordLookup.timeZone);
+  return isRefused ? { code: 'outside_working_hours', details: {} } : null;
+}
+
+function findBriefingViolation(draft, facts, context) {
+  const isExempt =
+    isExtension(facts) || keepsBriefing(draft, facts.storedBooking) || canOverrideInstructorTime(draft, context.member);
+  const obstacle = !isExempt && findBriefingObstacle(draft, facts.busyIndex, context);
+  return obstacle
+    ? {
+        code: 'briefing_not_free',
+        details: { resource: obstacle.resource, ...pick(context.organization, BRIEFING_FIELDS) },
+      }
+    : null;
+}
+
+/**
+ * A flight can be extended into briefing time, through the weather that keeps it away, and across a block that has
+ * passed or that began while it was out.
+ */
+function getExtensionBusyIndex({ busyIndex, storedBooking }, now) {
+  return filterBusyIndex(busyIndex, ({ bookingId, isBriefing, startAt, endAt }, resourceId) =>
+    bookingId ? !isBriefing : !CLOSURE_SCOPES.includes(resourceId) && endAt > now && startAt >= storedBooking.endAt,
+  );
 }
 
 function findConflictViolation(draft, facts, { now }) {
@@ -91,9 +129,9 @@ function findConflictViolation(draft, facts, { now }) {
     recordLookup: { aircraftById },
   } = facts;
   const conflict = isExtension(facts)
-    ? findConflict(getExtensionBusyIndex(busyIndex, now), { ...draft, startAt: storedBooking.endAt }, aircraftById)
+    ? findConflict(getExtensionBusyIndex(facts, now), { ...draft, startAt: storedBooking.endAt }, aircraftById)
     : findConflict(busyIndex, draft, aircraftById);
-  return conflict && { code: conflict.code, details: { resource: conflict.resource }, bookingId: conflict.bookingId };
+  return conflict && { code: conflict.code, details: getConflictDetails(conflict), bookingId: conflict.bookingId };
 }
 
 function findOverdueViolation(draft, facts, context) {
@@ -119,10 +157,12 @@ const BOOKING_RULES = [
   findHoldViolation,
   findTimeLimitViolation,
   findParticipantViolation,
+  findTeachingViolation,
   findEligibilityViolation,
   findInspectionViolation,
   findConflictViolation,
   findOverdueViolation,
+  findBriefingViolation,
   findLimitViolation,
 ];
 

@@ -11,6 +11,8 @@
  * @property {?string} rrule An RFC 5545 weekly rule.
  * @property {string[]} skippedDates
  * @property {boolean} hasKeptBookings True when it was saved over bookings, which staff then have to move.
+ * @property {string} closureReason Of a closure: a key of CLOSURE_REASON_LABELS.
+ * @property {string[]} exemptBookingIds The flights that staff kept in spite of a closure.
  * @property {number} lastEndAt An instant after which no occurrence remains.
  */
 export const UNAVAILABILITY_DEFAULTS = {
@@ -20,6 +22,8 @@ export const UNAVAILABILITY_DEFAULTS = {
   rrule: null,
   skippedDates: [],
   hasKeptBookings: false,
+  closureReason: 'weather',
+  exemptBookingIds: [],
 };
 
 /**
@@ -34,6 +38,8 @@ export const FREE_BUSY_DAY_DEFAULTS = { bookings: {} };
  * @typedef {object} FreeBusyEntry
  * @property {number} startAt
  * @property {number} endAt
+ * @property {number} [briefingMinutes]
+ * @property {number} [debriefingMinutes]
  * @property {?string} aircraftId
  * @property {string[]} instructorIds The booking's instructor, and its pilot if that member is an instructor.
  */

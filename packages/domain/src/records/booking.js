@@ -24,6 +24,8 @@
  * @property {boolean} isPilotInstructor
  * @property {number} startAt
  * @property {number} endAt
+ * @property {number} briefingMinutes For which it holds its people before `startAt`.
+ * @property {number} debriefingMinutes For which it holds its people after `endAt`.
  * @property {?number} bookedStartAt From check-out on, the start as booked. An early check-out moves `startAt`.
  * @property {?number} bookedEndAt From check-out on, the end as booked. An early check-in moves `endAt`.
  * @property {string[]} localDates Every local date that the booking overlaps.
@@ -38,6 +40,8 @@
  * @property {boolean} wasConfirmed True for a request that was confirmed before it was moved.
  * @property {string[]} keptResourceIds The aircraft or instructor that staff have decided not to replace.
  * @property {boolean} isReleasedTimeClosed True when its last change cleared time for maintenance or weather.
+ * @property {boolean} isChangedByClosure True once a closure has converted or kept it, until it moves to another time.
+ * @property {boolean} isInStudentRecord False until a booking of format 1 has been changed or migrated.
  * @property {?string} cancelReason A key of CANCEL_REASON_LABELS.
  * @property {boolean} lateCancel
  * @property {boolean} lateCancelWaived
@@ -46,7 +50,8 @@
  * @property {?number} tachOut
  * @property {?number} tachIn
  * @property {?number} fuelGal
- * @property {?number} instructorTime In hours.
+ * @property {?number} instructorTime In hours, in flight and on the ground.
+ * @property {?number} groundTime With an aircraft, the part of `instructorTime` that was on the ground.
  * @property {number} dayLandingCount
  * @property {number} nightLandingCount
  * @property {?string} landingEntryId The random prefix of its landing entries' ids. Nothing on them leads back here.
@@ -61,6 +66,8 @@ export const BOOKING_DEFAULTS = {
   aircraftId: null,
   instructorId: null,
   isPilotInstructor: false,
+  briefingMinutes: 0,
+  debriefingMinutes: 0,
   bookedStartAt: null,
   bookedEndAt: null,
   seriesId: null,
@@ -73,6 +80,8 @@ export const BOOKING_DEFAULTS = {
   wasConfirmed: false,
   keptResourceIds: [],
   isReleasedTimeClosed: false,
+  isChangedByClosure: false,
+  isInStudentRecord: false,
   cancelReason: null,
   lateCancel: false,
   lateCancelWaived: false,
@@ -82,6 +91,7 @@ export const BOOKING_DEFAULTS = {
   tachIn: null,
   fuelGal: null,
   instructorTime: null,
+  groundTime: null,
   dayLandingCount: 0,
   nightLandingCount: 0,
   landingEntryId: null,

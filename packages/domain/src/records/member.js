@@ -10,6 +10,9 @@
  * @property {boolean} canMaintain True when the member looks after the aircraft.
  * @property {boolean} isGuest
  * @property {?{ reason: string, at: number }} hold
+ * @property {?WorkingDay[]} workingHours Of an instructor. Null sets no limit.
+ * @property {?string[]} teachingTypes Of an instructor. Null stands for every type.
+ * @property {?boolean} sharesPhone Whether their instructors see `phone`. Null until they have been asked.
  * @property {?string} email
  * @property {?string} phone
  * @property {?string} billingAccountNo
@@ -25,6 +28,9 @@ export const MEMBER_DEFAULTS = {
   canMaintain: false,
   isGuest: false,
   hold: null,
+  workingHours: null,
+  teachingTypes: null,
+  sharesPhone: null,
   email: null,
   phone: null,
   billingAccountNo: null,
@@ -45,6 +51,8 @@ export const MEMBER_DEFAULTS = {
  * @property {boolean} hasAccountNo
  * @property {boolean} isGuest
  * @property {boolean} isOnHold Without the reason, which instructors may not read.
+ * @property {?WorkingDay[]} workingHours
+ * @property {?string[]} teachingTypes
  * @property {CurrencySummary} currency
  */
 export const MEMBER_PROFILE_DEFAULTS = {
@@ -53,6 +61,8 @@ export const MEMBER_PROFILE_DEFAULTS = {
   hasAccountNo: false,
   isGuest: false,
   isOnHold: false,
+  workingHours: null,
+  teachingTypes: null,
 };
 
 /**
@@ -61,8 +71,17 @@ export const MEMBER_PROFILE_DEFAULTS = {
  * @property {string} id
  * @property {string} fullName
  * @property {boolean} isCurrent False when their recorded medical or flight review has expired as of today.
+ * @property {?WorkingDay[]} workingHours
+ * @property {?string[]} teachingTypes
  */
-export const INSTRUCTOR_DEFAULTS = { isCurrent: true };
+export const INSTRUCTOR_DEFAULTS = { isCurrent: true, workingHours: null, teachingTypes: null };
+
+/**
+ * @typedef {object} WorkingDay
+ * @property {number} weekday 0 is Monday.
+ * @property {number} startMinute Minutes after local midnight.
+ * @property {number} endMinute
+ */
 
 /**
  * A login's link to a member, stored under the organization's id.

@@ -13,6 +13,8 @@ export const DATA_FORMAT_VERSION = 2;
  * @property {?number} approvalAboveHours With `requiresApproval`, limits it to bookings that are longer than this.
  * @property {number} openingMinute Minutes after local midnight.
  * @property {number} closingMinute Minutes after local midnight.
+ * @property {number} briefingMinutes Before a lesson.
+ * @property {number} debriefingMinutes After a lesson.
  * @property {boolean} requiresVerification True when solo needs a verified medical and flight review.
  * @property {{ aircraftType: string, dayCount: number }[]} recentExperienceRules
  * @property {?string} phone
@@ -34,6 +36,8 @@ export const ORGANIZATION_DEFAULTS = {
   approvalAboveHours: null,
   openingMinute: 7 * 60,
   closingMinute: 19 * 60,
+  briefingMinutes: 0,
+  debriefingMinutes: 0,
   requiresVerification: false,
   recentExperienceRules: [],
   phone: null,

@@ -12,6 +12,7 @@ import {
 import { INSTRUCTOR_DEFAULTS, MEMBER_DEFAULTS, MEMBER_PROFILE_DEFAULTS } from './member.js';
 import { DEFAULT_PREFERENCES, NOTIFICATION_DEFAULTS } from './notification.js';
 import { IMPORT_JOB_DEFAULTS, ORGANIZATION_DEFAULTS } from './organization.js';
+import { LESSON_DEFAULTS, STUDENT_RECORD_DEFAULTS } from './student.js';
 
 /** By collection name, the name of its typedef and the values of the fields that a document may lack. */
 const RECORD_TYPES = {
@@ -34,6 +35,7 @@ const RECORD_TYPES = {
   invites: { name: 'Invite', defaults: INVITE_DEFAULTS },
   keyInstructions: { name: 'KeyInstructions' },
   lateReschedules: { name: 'LateReschedule' },
+  lessons: { name: 'Lesson', defaults: LESSON_DEFAULTS },
   memberProfiles: { name: 'MemberProfile', defaults: MEMBER_PROFILE_DEFAULTS },
   members: { name: 'Member', defaults: MEMBER_DEFAULTS },
   memberships: { name: 'Membership' },
@@ -44,6 +46,7 @@ const RECORD_TYPES = {
   slots: { name: 'Slot' },
   squawks: { name: 'Squawk', defaults: SQUAWK_DEFAULTS },
   standbyRequests: { name: 'StandbyRequest', defaults: STANDBY_REQUEST_DEFAULTS },
+  studentRecords: { name: 'StudentRecord', defaults: STUDENT_RECORD_DEFAULTS },
   unavailabilities: { name: 'Unavailability', defaults: UNAVAILABILITY_DEFAULTS },
   users: { name: 'User' },
 };

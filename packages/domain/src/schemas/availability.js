@@ -1,6 +1,9 @@
 import { z } from 'zod';
+import { CLOSURE_REASON_LABELS } from '../availability/closurePlan.js';
 import { CLOSURE_SCOPES } from '../availability/unavailability.js';
+import { LIMITS } from '../limits.js';
 import { HOUR_MS } from '../time/duration.js';
+import { bookingActionSchema, hasDistinctBookingIds } from './booking.js';
 import {
   affectedBookingsSchema,
   dateSchema,
@@ -24,7 +27,10 @@ const weeklyRecurrenceSchema = z.object({
 
 export const unavailabilityIdSchema = z.object({ unavailabilityId: idSchema });
 
-export const skipOccurrenceSchema = unavailabilityIdSchema.extend({ date: dateSchema });
+export const skipOccurrenceSchema = unavailabilityIdSchema.extend({
+  date: dateSchema,
+  isSkipped: z.boolean().default(true),
+});
 
 export const saveUnavailabilitySchema = requireEndAfterStart(
   z.object({
@@ -45,11 +51,18 @@ export const saveUnavailabilitySchema = requireEndAfterStart(
     message: 'A weekly block lasts one day at most.',
   });
 
+const closureDecisionSchema = bookingActionSchema
+  .extend({ choice: z.enum(['keep', 'simulator', 'ground']), aircraftId: optionalIdSchema })
+  .refine(({ choice, aircraftId }) => (choice === 'simulator') === (aircraftId !== null), { path: ['aircraftId'] });
+
+/** `affectedBookings` are the flights to cancel, and `decisions` say what becomes of the others. */
 export const closeForWeatherSchema = requireEndAfterStart(
   z.object({
     startAt: instantSchema,
     endAt: instantSchema,
     scope: z.enum(CLOSURE_SCOPES),
+    reason: z.enum(Object.keys(CLOSURE_REASON_LABELS)).default('weather'),
+    decisions: z.array(closureDecisionSchema).max(LIMITS.bulkBookingCount).refine(hasDistinctBookingIds).default([]),
     shouldBlock: z.boolean(),
     note: optionalNoteSchema,
     affectedBookings: affectedBookingsSchema,

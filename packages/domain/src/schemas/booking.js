@@ -70,7 +70,7 @@ export const createSeriesSchema = bookingDraftSchema.extend({
   weekIndexes: z.array(z.int().min(0).lt(LIMITS.seriesWeekCount)).min(1).max(LIMITS.seriesWeekCount),
 });
 
-function hasDistinctBookingIds(replacements) {
+export function hasDistinctBookingIds(replacements) {
   return new Set(replacements.map(({ bookingId }) => bookingId)).size === replacements.length;
 }
 

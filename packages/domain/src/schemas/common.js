@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { hasAtMostTwoDecimals } from '../aircraft/meters.js';
 import { LIMITS } from '../limits.js';
+import { DAY_MINUTES, SLOT_MINUTES } from '../time/duration.js';
 
 // The messages in these schemas appear under form fields, so they are written for users.
 
@@ -17,6 +18,9 @@ export const dateSchema = z.iso
   .date('Choose a date.')
   .refine((date) => date >= MIN_DATE && date < MAX_DATE, 'Choose a date between 1950 and 2099.');
 export const optionalDateSchema = dateSchema.nullable().default(null);
+
+/** A wall time on a slot boundary, as minutes after 00:00. */
+export const minuteSchema = z.int().min(0).max(DAY_MINUTES).multipleOf(SLOT_MINUTES);
 
 export const flagSchema = z.boolean().default(false);
 

@@ -25,6 +25,7 @@ const inReadingsShape = {
   tachIn: optionalMeterSchema,
   fuelGal: buildDecimalSchema(9999).nullable().default(null),
   instructorTime: buildDecimalSchema(LIMITS.maxBookingHours).nullable().default(null),
+  groundTime: buildDecimalSchema(LIMITS.maxBookingHours).nullable().default(null),
   dayLandingCount: landingCountSchema,
   nightLandingCount: landingCountSchema,
 };
@@ -51,7 +52,12 @@ export const correctOutReadingsSchema = bookingActionSchema.extend(outReadingsFo
 
 const readingsFormSchema = z.object({ ...inReadingsShape, isLongFlightConfirmed: flagSchema });
 
-export const checkInFormSchema = readingsFormSchema.extend({ squawk: squawkFormSchema.nullable().default(null) });
+export const lessonNotesFormSchema = z.object({ summary: optionalNoteSchema, nextPlan: optionalNoteSchema });
+
+export const checkInFormSchema = readingsFormSchema.extend({
+  notes: lessonNotesFormSchema.nullable().default(null),
+  squawk: squawkFormSchema.nullable().default(null),
+});
 
 export const checkInSchema = bookingActionSchema.extend(checkInFormSchema.shape);
 

@@ -1,7 +1,6 @@
 import { isNil } from 'es-toolkit';
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
-import { DAY_MINUTES, SLOT_MINUTES } from '../time/duration.js';
 import { isValidTimeZone } from '../time/timeZone.js';
 import {
   allowBlank,
@@ -10,12 +9,13 @@ import {
   dateSchema,
   emailSchema,
   flagSchema,
+  minuteSchema,
   openedValuesSchema,
   optionalLabelSchema,
 } from './common.js';
 
 const nameSchema = buildLabelSchema('Enter the name of the organization.');
-const minuteSchema = z.int().min(0).max(DAY_MINUTES).multipleOf(SLOT_MINUTES);
+const briefingMinutesSchema = z.literal([0, 30, 60]).optional();
 
 function buildCoordinateSchema(maxDegrees) {
   const message = `Enter degrees from -${maxDegrees} to ${maxDegrees}, such as 39.57.`;
@@ -42,6 +42,8 @@ export const updateOrganizationSchema = z
     phone: optionalLabelSchema.unwrap().optional(),
     maxSoloBookings: buildIntegerSchema(1, 999).nullable().optional(),
     maxWeekendSoloBookings: buildIntegerSchema(1, 999).nullable().optional(),
+    briefingMinutes: briefingMinutesSchema,
+    debriefingMinutes: briefingMinutesSchema,
     requiresVerification: z.boolean().optional(),
     latitude: buildCoordinateSchema(90),
     longitude: buildCoordinateSchema(180),

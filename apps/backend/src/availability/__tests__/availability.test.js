@@ -55,13 +55,17 @@ describe('unavailability', () => {
     });
   });
 
-  it('is never saved over a flight that is out', async () => {
+  it('is never saved over an aircraft that is out', async () => {
     const bookingId = await bookLesson(school.getInterval('13:00', '15:00'));
     await school.checkOut(bookingId);
 
     expect(
       await getErrorCode(
-        saveUnavailability(admin, { affectedBookings: { bookingIds: [bookingId], shouldCancel: true } }),
+        saveUnavailability(admin, {
+          memberId: null,
+          aircraftId,
+          affectedBookings: { bookingIds: [bookingId], shouldCancel: true },
+        }),
       ),
     ).toBe('bookings_affected');
   });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { NO_BRIEFING } from '@ramplight/domain';
 import { range } from 'es-toolkit';
 import { addPilots, createScenario, getErrorCode, listErrorCodes, setUpServices } from '../../../test/scenario.js';
 
@@ -29,7 +30,7 @@ describe('createBooking', () => {
     const interval = school.getInterval('22:00', '25:00');
     const bookingId = await school.addBooking(pilot, { aircraftId, ...interval });
 
-    const bookings = { [bookingId]: { ...interval, aircraftId, instructorIds: [] } };
+    const bookings = { [bookingId]: { ...interval, ...NO_BRIEFING, aircraftId, instructorIds: [] } };
     expect(await school.listRecords('freeBusy')).toEqual([
       { id: '2027-03-11', bookings },
       { id: '2027-03-12', bookings },

@@ -1,5 +1,6 @@
 import {
-  hasOverlap,
+  BRIEFING_FIELDS,
+  getPeopleInterval,
   HOUR_MS,
   isBlockedBy,
   isOverdue,
@@ -9,7 +10,7 @@ import {
   SCHEDULED_STATUSES,
   SLOT_MS,
 } from '@ramplight/domain';
-import { differenceBy, isEqual, range } from 'es-toolkit';
+import { countBy, differenceBy, isEqual, pick, pickBy, range, uniq } from 'es-toolkit';
 import * as fc from 'fast-check';
 import { addPilots, createScenario, getErrorCode, listEvents, setUpServices } from '../../../test/scenario.js';
 import { captureDomainError } from '../../requests/captureDomainError.js';
@@ -52,7 +53,10 @@ const commandArbitrary = fc.record({
 const services = setUpServices();
 
 async function createResources() {
-  const { school, pilot, instructor, aircraftId } = await createScenario(services);
+  const { school, pilot, instructor, aircraftId } = await createScenario(services, {
+    briefingMinutes: 30,
+    debriefingMinutes: 60,
+  });
   const [secondPilot, thirdPilot] = await addPilots(school, 2);
   const flyingInstructor = await school.addPilot({ role: 'instructor' });
   const secondAircraft = await school.addAircraft({ registration: 'N734KT' });
@@ -135,38 +139,46 @@ function runCommand({ school, pilotIds, aircraftIds, instructorIds }, bookings, 
   });
 }
 
-function listResourceKeys({ aircraftId, memberId, instructorId }) {
-  return [`aircraft_${aircraftId}`, ...[memberId, instructorId].filter(Boolean).map((id) => `member_${id}`)];
+/** Returns the id of each slot that a booking holds: its aircraft for the flight, and its people for the briefing too. */
+function listSlotIds(booking) {
+  const listIds = (key, interval) => listSlotStarts(interval).map((startAt) => `${key}_${startAt}`);
+  return [
+    ...listIds(`aircraft_${booking.aircraftId}`, booking),
+    ...booking.participantIds.flatMap((id) => listIds(`member_${id}`, getPeopleInterval(booking))),
+  ];
 }
 
 function expectNoOverlap(bookings) {
-  for (const booking of bookings) {
-    const otherKeys = bookings
-      .filter((other) => other !== booking && hasOverlap(other, booking))
-      .flatMap(listResourceKeys);
-    expect(listResourceKeys(booking).filter((key) => otherKeys.includes(key))).toEqual([]);
-  }
+  const slotIds = bookings.flatMap(listSlotIds);
+  expect(slotIds).toEqual(uniq(slotIds));
 }
 
 async function expectSlotsToMatch(school, bookings) {
-  const expectedSlots = bookings.flatMap((booking) =>
-    listResourceKeys(booking).flatMap((key) =>
-      listSlotStarts(booking).map((startAt) => `${key}_${startAt}:${booking.id}`),
-    ),
-  );
+  const expectedSlots = bookings.flatMap((booking) => listSlotIds(booking).map((id) => `${id}:${booking.id}`));
   const slots = (await school.listRecords('slots')).map(({ id, bookingId }) => `${id}:${bookingId}`);
   expect(slots.sort()).toEqual(expectedSlots.sort());
 }
 
+async function expectLessonCountsToMatch(school, bookings) {
+  const lessons = bookings.filter(({ instructorId }) => instructorId);
+  const storedCounts = (await school.listRecords('studentRecords')).flatMap(({ id, lessonCounts }) =>
+    Object.entries(pickBy(lessonCounts, Boolean)).map(([instructorId, count]) => [`${id}:${instructorId}`, count]),
+  );
+  expect(Object.fromEntries(storedCounts)).toEqual(
+    countBy(lessons, ({ memberId, instructorId }) => `${memberId}:${instructorId}`),
+  );
+}
+
 async function expectFreeBusyToMatch({ school, instructorIds }, bookings) {
-  const expectedEntries = bookings.flatMap(({ id, startAt, endAt, aircraftId, instructorId, memberId }) => {
+  const expectedEntries = bookings.flatMap(({ id, instructorId, memberId, ...booking }) => {
     const entry = {
-      startAt,
-      endAt,
-      aircraftId,
+      ...pick(booking, ['startAt', 'endAt', 'aircraftId', ...BRIEFING_FIELDS]),
       instructorIds: [instructorId, memberId].filter((memberId) => memberId && instructorIds.includes(memberId)),
     };
-    return listLocalDates(entry, school.organization.timezone).map((date) => [`${date}:${id}`, entry]);
+    return listLocalDates(getPeopleInterval(entry), school.organization.timezone).map((date) => [
+      `${date}:${id}`,
+      entry,
+    ]);
   });
   const entries = (await school.listRecords('freeBusy')).flatMap((day) =>
     Object.entries(day.bookings).map(([id, entry]) => [`${day.id}:${id}`, entry]),
@@ -174,15 +186,20 @@ async function expectFreeBusyToMatch({ school, instructorIds }, bookings) {
   expect(Object.fromEntries(entries)).toEqual(Object.fromEntries(expectedEntries));
 }
 
-/** One closure or unavailability cancels any number of bookings, so `changeCount` does not count their events. */
+/** One closure or unavailability cancels any number of bookings, and a flight can shorten others' briefings, so `changeCount` counts neither. */
 async function expectOneEventPerChange(school, bookings, changeCount) {
   const histories = await Promise.all(bookings.map(({ id }) => listEvents(school, id)));
   expect(histories.map((events) => events.map(({ revision }) => revision))).toEqual(
     bookings.map(({ revision }) => range(1, revision + 1)),
   );
-  expect(histories.flat().filter(({ details }) => !['weather', 'maintenance'].includes(details.reason))).toHaveLength(
-    changeCount,
-  );
+  expect(
+    histories
+      .flat()
+      .filter(
+        ({ kind, details }) =>
+          !['weather', 'maintenance'].includes(details.reason) && !kind.endsWith('briefing_shortened'),
+      ),
+  ).toHaveLength(changeCount);
 }
 
 async function expectNoBlockedBooking(school, bookings) {
@@ -245,6 +262,7 @@ describe('random concurrent booking and dispatch operations', () => {
         const heldBookings = bookings.filter(({ status }) => status !== 'cancelled' && status !== 'no_show');
         expectNoOverlap(heldBookings);
         await expectSlotsToMatch(school, heldBookings);
+        await expectLessonCountsToMatch(school, heldBookings);
         await expectNoBlockedBooking(school, heldBookings);
         await expectOpenFlightsToMatch(school, heldBookings);
         await expectFreeBusyToMatch(resources, heldBookings);

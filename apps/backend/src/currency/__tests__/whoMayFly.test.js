@@ -69,6 +69,8 @@ describe('an instructor whose medical has expired', () => {
       id: instructor.id,
       fullName: 'Dana Ruiz',
       isCurrent: false,
+      workingHours: null,
+      teachingTypes: null,
     });
   });
 });

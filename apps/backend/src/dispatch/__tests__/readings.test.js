@@ -9,6 +9,7 @@ const READINGS = {
   tachIn: 981.2,
   fuelGal: 12.5,
   instructorTime: 1.8,
+  groundTime: 0.3,
   dayLandingCount: 2,
   nightLandingCount: 1,
 };

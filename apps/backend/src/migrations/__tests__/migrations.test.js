@@ -1,4 +1,11 @@
-import { DATA_FORMAT_VERSION, getLandingClassKey, LANDING_KINDS } from '@ramplight/domain';
+import {
+  DATA_FORMAT_VERSION,
+  getHobbsTime,
+  getLandingClassKey,
+  getStudentTotals,
+  LANDING_KINDS,
+  sumHours,
+} from '@ramplight/domain';
 import { noop, uniq } from 'es-toolkit';
 import { loadFormat1School } from '../../../test/loadDocuments.js';
 import { readAllDocuments } from '../../../test/readAllDocuments.js';
@@ -108,4 +115,16 @@ it('counts stored flights as recent experience', async () => {
 
   const { currency } = (await school.listRecords('memberProfiles')).find(({ role }) => role === 'student');
   expect(currency.flownTypes).toEqual([{ aircraftType: 'Cessna 172', date: '2027-03-08' }]);
+});
+
+it("fills the students' totals from their stored flights", async () => {
+  const flights = (await school.listRecords('bookings')).filter(({ status }) => status === 'completed');
+
+  await runMigration();
+
+  const totals = (await school.listRecords('studentRecords')).map((record) => getStudentTotals(record, new Map()));
+  expect(flights).not.toEqual([]);
+  expect(sumHours(totals.flatMap(({ dualHours, soloHours }) => [dualHours, soloHours]))).toBe(
+    sumHours(flights.map(getHobbsTime)),
+  );
 });

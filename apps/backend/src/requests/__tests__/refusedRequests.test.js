@@ -28,6 +28,7 @@ const OPERATIONS_BY_ROLES = [
       'deleteCurrencyItem',
       'reportSquawk',
       'requestDeletion',
+      'setPhoneSharing',
     ],
   ],
   [
@@ -40,6 +41,9 @@ const OPERATIONS_BY_ROLES = [
       'recordEndorsement',
       'revokeEndorsement',
       'verifyCurrencyItem',
+      'saveWorkingHours',
+      'saveLessonNotes',
+      'listIdleStudents',
     ],
   ],
   [
@@ -64,6 +68,7 @@ const OPERATIONS_BY_ROLES = [
       'setGuest',
       'setHold',
       'closeForWeather',
+      'saveTeachingTypes',
       'saveInspection',
       'deleteInspection',
       'returnToService',
