@@ -4,6 +4,7 @@ import { attemptDelivery } from '../../apps/backend/src/billing/attemptDelivery.
 import { refreshOrganizationCurrency } from '../../apps/backend/src/currency/refreshOrganizationCurrency.js';
 import { createEmulatorServices } from '../../apps/backend/test/createServices.js';
 import { School } from '../../apps/backend/test/School.js';
+import { addImports, addLateReschedule } from './addImports.js';
 import { addEarlierLessons, addLessonNotes, addTeaching } from './addInstruction.js';
 import { addMembers } from './addMembers.js';
 import {
@@ -93,6 +94,8 @@ export async function loadDemoSchool() {
   await addSelfCheckOut(school, resources);
   await addDiscoveryFlight(school, resources);
   await addLeftOpenBooking(school, resources);
+  await addImports(school);
+  await addLateReschedule(school, resources);
   await addSchedule(school, resources);
   for (const [index, bookingId] of inProgressBookingIds.entries()) {
     await checkOutAtStart(school, resources.dispatcher, bookingId, index === 0 ? HOBBS_GAP_HOURS : 0);

@@ -1,3 +1,5 @@
+import { DAY_MS } from '@ramplight/domain';
+
 // A scene is a role and the steps that lead from its first screen.
 
 const tapTab = (name) => (app) => app.tapTab(name);
@@ -47,7 +49,31 @@ const REPAIR = [tapTab('Aircraft'), tapButton(/^N172SP/), tapButton('Move bookin
 const MEMBER = [tapTab('People'), tapButton(/^Alex Novak/)];
 const BOARD_BOOKING = [tapButton('Next day'), tapButton(/^Maya Chen, N172SP, 10:00/)];
 const OUT_BOOKING = [tapButton(/^Tom Brooks.*Checked out/)];
-const IMPORT_COLUMNS = [...openFromMore('Import people'), (app) => app.pickCsvFile(IMPORT_FILE)];
+const IMPORT_COLUMNS = [...openFromMore('Import'), (app) => app.pickCsvFile(IMPORT_FILE)];
+
+const importFile = (tabName, lines) => [
+  ...openFromMore('Import'),
+  tapTab(tabName),
+  (app) => app.pickCsvFile(lines.join('\n')),
+];
+const IMPORT_DATE = new Date(Date.now() + 150 * DAY_MS).toISOString().slice(0, 10);
+const IMPORT_AIRCRAFT = importFile('Aircraft', [
+  'Tail number,Make,Model,Rate code,Hobbs,Tach,Last annual',
+  'N61RL,Diamond,DA40,DA40,812.4,790.1,2026-09-14',
+  'N62RL,Diamond,DA40,DA40,1204.0,1150.6,2026-11-02',
+]);
+const IMPORT_BOOKINGS = [
+  ...importFile('Bookings', [
+    'Date,Start,End,Aircraft,Customer,CFI',
+    `${IMPORT_DATE},8:00 AM,9:45 AM,N172SP,Lee Kim,D. Ortiz`,
+    `${IMPORT_DATE},9:45 AM,11:30 AM,N172SP,Maya Chen,D. Ortiz`,
+    `${IMPORT_DATE},1:15 PM,3:00 PM,N734QD,Maya Chen,`,
+    `${IMPORT_DATE},2:00 PM,4:00 PM,N734QD,Tom Brooks,`,
+    '2026-01-05,2:00 PM,4:00 PM,N734QD,Tom Brooks,',
+  ]),
+  tapButton('Continue'),
+];
+const REPORT = [...openFromMore('Reports'), tapButton('Previous month')];
 
 /** `isMain` adds the 320-point size, `isTablet` runs it on a tablet, and `hasEmptyState` repeats the scene in an organization without data. */
 export const SCREEN_SCENES = {
@@ -193,9 +219,20 @@ export const SCREEN_SCENES = {
   'currency-items': { role: 'admin', steps: openFromMore('Currency items'), hasEmptyState: true },
   'billing-link': { role: 'admin', steps: openFromMore('Billing link'), hasEmptyState: true },
   'unsent-flights': { role: 'admin', steps: [...openFromMore('Billing link'), tapButton(/^Unsent flights/)] },
-  reports: { role: 'admin', steps: [...openFromMore('Reports'), tapButton('Previous month')], hasEmptyState: true },
+  reports: { role: 'admin', steps: REPORT, hasEmptyState: true, isMain: true },
+  'report-dates': { role: 'admin', steps: [...REPORT, tapButton(/^Dates: /)] },
+  'report-instruction': { role: 'admin', steps: [...REPORT, tapButton(/Hours taught$/)] },
+  'report-late': { role: 'admin', steps: [...REPORT, tapButton(/Late cancels$/)], isMain: true },
   export: { role: 'admin', steps: openFromMore('Export') },
-  import: { role: 'admin', steps: openFromMore('Import people') },
+  import: { role: 'admin', steps: openFromMore('Import') },
+  'import-header': {
+    role: 'admin',
+    steps: importFile('People', ['Omar Farouk,Student,20231', 'Ingrid Solheim,Renter,20232']),
+  },
+  'import-aircraft': { role: 'admin', steps: [...IMPORT_AIRCRAFT, tapButton('Continue')] },
+  'import-bookings': { role: 'admin', steps: IMPORT_BOOKINGS, isMain: true },
+  'import-bookings-ready': { role: 'admin', steps: [...IMPORT_BOOKINGS, tapTab(/^Ready/)] },
+  'import-booking-row': { role: 'admin', steps: [...IMPORT_BOOKINGS, tapFirstButton('Fix')] },
   'import-columns': { role: 'admin', steps: IMPORT_COLUMNS },
   'import-preview': { role: 'admin', steps: [...IMPORT_COLUMNS, tapButton('Continue')], isMain: true },
 };

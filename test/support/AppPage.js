@@ -74,12 +74,13 @@ export class AppPage {
     await this.tapButton(name);
   }
 
-  async pickCsvFile(text) {
-    const [fileChooser] = await Promise.all([
-      this.page.waitForEvent('filechooser'),
-      this.tapButton('Choose a CSV file'),
-    ]);
-    await fileChooser.setFiles({ name: 'customers.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
+  pickCsvFile(text) {
+    return this.pickFile('export.csv', Buffer.from(text));
+  }
+
+  async pickFile(name, buffer) {
+    const [fileChooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tapButton('Choose a file')]);
+    await fileChooser.setFiles({ name, mimeType: 'application/octet-stream', buffer });
   }
 
   chooseStripDate(date) {

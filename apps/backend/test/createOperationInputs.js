@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { getBillingEndpoint } from '@ramplight/fakes/clients';
 import { attemptDelivery } from '../src/billing/attemptDelivery.js';
 import { previewCsv } from './importCsv.js';
+
+const MARCH = { firstDate: '2027-03-01', lastDate: '2027-03-31' };
 
 /** Creates a booking for each status that an operation starts from. Moves the clock to 11:00 today. */
 async function createBookings({ school, admin, pilot, instructor, aircraftId }) {
@@ -39,7 +42,15 @@ async function createBookings({ school, admin, pilot, instructor, aircraftId }) 
     aircraftId: (await school.addAircraft({ registration: 'N9021E' })).id,
     ...school.getInterval('11:00', '12:00', 0),
   });
+  const latePilot = await school.addPilot();
+  const bookLatePilot = (...times) =>
+    school.addBooking(admin, { memberId: latePilot.id, aircraftId, ...school.getInterval(...times, 0) });
+  bookingIds.noShow = await bookLatePilot('09:00', '10:00');
+  bookingIds.rescheduleId = randomUUID();
+  const lateMove = { bookingId: await bookLatePilot('18:00', '19:00'), ...school.getInterval('18:00', '19:00', 5) };
+  await school.callOperation(latePilot, 'rescheduleBooking', lateMove, bookingIds.rescheduleId);
   school.now = school.getInstant('11:00', 0);
+  await school.callOperation(admin, 'markNoShow', { bookingId: bookingIds.noShow });
   await school.checkOut(bookingIds.flying);
   await school.checkOut(bookingIds.checkedOut);
   await school.callOperation(admin, 'cancelBooking', { bookingId: bookingIds.cancelled, reason: 'other' });
@@ -176,7 +187,11 @@ export async function createOperationInputs(scenario) {
     previewImport: { fileName: 'people.csv', contentBase64: btoa('Name\nLena Wu') },
     commitImport: { importJobId, rows },
     exportMembers: {},
-    exportFlights: { firstDate: '2027-03-01', lastDate: '2027-03-31' },
-    getMonthlyReport: { month: '2027-03' },
+    exportFlights: MARCH,
+    getReport: MARCH,
+    listReportEntries: { ...MARCH, filter: { figure: 'ground' } },
+    exportReport: { ...MARCH, list: 'instructors' },
+    waiveNoShow: { bookingId: bookingIds.noShow },
+    waiveLateReschedule: { rescheduleId: bookingIds.rescheduleId },
   };
 }

@@ -1,42 +1,49 @@
 import { validateImportRows } from '@ramplight/domain';
-import { partition } from 'es-toolkit';
+import { difference, partition } from 'es-toolkit';
 import { useMemo, useState } from 'react';
-import { getMembersQuery } from '../lib/api/members';
-import { useToday } from './useSession';
-import { useSubscription } from './useSubscription';
+import { useImportFacts } from './useImportFacts';
+
+const listRowNumbers = (rows) => rows.map(({ rowNumber }) => rowNumber);
 
 /**
- * Applies the user's edits to a preview's rows and validates them against the live members. `data` is
- * { invalidRows, validRows, excludedRows }. An edit holds only the changed fields, so it survives a change of columns.
+ * Applies the user's edits to a preview's rows and validates them against the live data. `data` is { includedRows,
+ * invalidRows, validRows, excludedRows }. An edit holds only the changed fields, so it survives a change of columns.
  */
-export function useImportRows(preview) {
-  const today = useToday();
-  const subscription = useSubscription({ members: getMembersQuery() });
+export function useImportRows({ kind, rows: previewRows }) {
   const [editsByRowNumber, setEditsByRowNumber] = useState({});
   const [excludedRowNumbers, setExcludedRowNumbers] = useState([]);
-  const existingMembers = subscription.data?.members;
+  const rows = useMemo(
+    () => previewRows.map((row) => ({ ...row, ...editsByRowNumber[row.rowNumber] })),
+    [previewRows, editsByRowNumber],
+  );
+  const subscription = useImportFacts(kind, rows);
+  const facts = subscription.data;
 
   const data = useMemo(() => {
-    if (!preview || !existingMembers) {
+    if (!facts) {
       return undefined;
     }
     const excludedSet = new Set(excludedRowNumbers);
-    const rows = preview.rows.map((row) => ({ ...row, ...editsByRowNumber[row.rowNumber] }));
-    const [excludedRows, includedRows] = partition(rows, ({ rowNumber }) => excludedSet.has(rowNumber));
-    const [invalidRows, validRows] = partition(
-      validateImportRows(includedRows, { existingMembers, today }),
-      ({ errors }) => errors.length > 0,
-    );
-    return { invalidRows, validRows, excludedRows, includedRows };
-  }, [preview, existingMembers, today, editsByRowNumber, excludedRowNumbers]);
+    const [excludedRows, otherRows] = partition(rows, ({ rowNumber }) => excludedSet.has(rowNumber));
+    const includedRows = validateImportRows(kind, otherRows, facts);
+    const [invalidRows, validRows] = partition(includedRows, ({ errors }) => errors.length > 0);
+    return { includedRows, invalidRows, validRows, excludedRows };
+  }, [kind, rows, facts, excludedRowNumbers]);
+
+  function editRows(editedRows, getChanges) {
+    const entries = editedRows.map((row) => [
+      row.rowNumber,
+      { ...editsByRowNumber[row.rowNumber], ...getChanges(row) },
+    ]);
+    setEditsByRowNumber({ ...editsByRowNumber, ...Object.fromEntries(entries) });
+  }
 
   return {
     ...subscription,
     data,
     hasChanges: excludedRowNumbers.length > 0 || Object.keys(editsByRowNumber).length > 0,
-    editRow: (rowNumber, changes) =>
-      setEditsByRowNumber({ ...editsByRowNumber, [rowNumber]: { ...editsByRowNumber[rowNumber], ...changes } }),
-    excludeRows: (rows) => setExcludedRowNumbers([...excludedRowNumbers, ...rows.map(({ rowNumber }) => rowNumber)]),
-    restoreRow: (row) => setExcludedRowNumbers(excludedRowNumbers.filter((rowNumber) => rowNumber !== row.rowNumber)),
+    editRows,
+    excludeRows: (excludedRows) => setExcludedRowNumbers([...excludedRowNumbers, ...listRowNumbers(excludedRows)]),
+    restoreRow: (row) => setExcludedRowNumbers(difference(excludedRowNumbers, [row.rowNumber])),
   };
 }

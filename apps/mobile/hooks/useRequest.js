@@ -2,7 +2,10 @@ import { useEffect, useState } from 'react';
 import { useClient, useIsOffline } from './useServices';
 import { useStableValue } from './useStableValue';
 
-/** Sends a read-only request, and again when its input changes or the connection returns. Returns { data, error, retry }. A null request is skipped. */
+/**
+ * Sends a read-only request, and again when its input changes or the connection returns. Returns { data, error, retry },
+ * and during a retry the `previousData` of the same input. A null request is skipped.
+ */
 export function useRequest(sendRequest, input = {}) {
   const client = useClient();
   const isOffline = useIsOffline();
@@ -29,6 +32,7 @@ export function useRequest(sendRequest, input = {}) {
 
   return {
     data: isCurrent ? outcome.data : undefined,
+    previousData: outcome?.input === stableInput ? outcome.data : undefined,
     error: isCurrent ? outcome.error : null,
     retry: () => setAttemptCount(attemptCount + 1),
   };

@@ -44,6 +44,7 @@ import { InviteMembersScreen } from '../screens/members/InviteMembersScreen';
 import { MemberDetailScreen } from '../screens/members/MemberDetailScreen';
 import { MemberListScreen } from '../screens/members/MemberListScreen';
 import { SelfDispatchersScreen } from '../screens/members/SelfDispatchersScreen';
+import { ReportEntriesScreen } from '../screens/reports/ReportEntriesScreen';
 import { ReportsScreen } from '../screens/reports/ReportsScreen';
 import { BillingLinkScreen } from '../screens/settings/BillingLinkScreen';
 import { EditRulesScreen } from '../screens/settings/EditRulesScreen';
@@ -169,9 +170,13 @@ const ADMIN_ROUTES = {
   EditRules: { component: EditRulesScreen },
   BillingLink: { component: BillingLinkScreen },
   UnsentFlights: { component: UnsentFlightsScreen },
-  Import: { component: ImportScreen },
+  Import: { component: ImportScreen, params: { kind: 'string=' } },
   Export: { component: ExportScreen },
   Reports: { component: ReportsScreen },
+  ReportEntries: {
+    component: ReportEntriesScreen,
+    params: { title: 'string', dateRange: '{ firstDate, lastDate }', filter: '{ figure }' },
+  },
 };
 
 export function listTabs(member) {

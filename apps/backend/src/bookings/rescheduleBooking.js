@@ -3,6 +3,7 @@ import {
   getInitialStatus,
   isLateReschedule,
   isStaff,
+  LATE_RESCHEDULE_DEFAULTS,
   rescheduleBookingSchema,
   ROLES,
 } from '@ramplight/domain';
@@ -30,7 +31,13 @@ export function rescheduleBooking(context, input) {
     await moveBooking(transactionContext, { before: booking, after, kind: 'rescheduled', details: { isLate } });
     if (isLate) {
       const { id: bookingId, memberId, startAt } = booking;
-      createRecord(transactionContext, 'lateReschedules', { id: context.requestId, bookingId, memberId, startAt });
+      createRecord(transactionContext, 'lateReschedules', {
+        ...LATE_RESCHEDULE_DEFAULTS,
+        id: context.requestId,
+        bookingId,
+        memberId,
+        startAt,
+      });
     }
   });
 }

@@ -2,7 +2,7 @@ import {
   ADMIN_ROLES,
   AIRCRAFT_CLASS_LABELS,
   DomainError,
-  exportFlightsSchema,
+  dateRangeSchema,
   formatTime,
   getDateRangeInterval,
   getFlightInstructionTime,
@@ -17,7 +17,7 @@ import { keyBy, partition } from 'es-toolkit';
 import { findRecordsById, getCollection, queryRecords } from '../firestore/records.js';
 import { formatCsv } from './formatCsv.js';
 
-export const inputSchema = exportFlightsSchema;
+export const inputSchema = dateRangeSchema;
 export const allowedRoles = ADMIN_ROLES;
 
 const COLUMNS = {

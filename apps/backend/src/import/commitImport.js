@@ -1,56 +1,107 @@
 import { hash } from 'node:crypto';
-import { ADMIN_ROLES, commitImportSchema, DomainError, validateImportRows } from '@ramplight/domain';
+import {
+  addProblems,
+  ADMIN_ROLES,
+  commitImportSchema,
+  DomainError,
+  validateBookingRows,
+  validateImportRows,
+} from '@ramplight/domain';
+import { identity } from 'es-toolkit';
+import { commitSlotChange } from '../bookings/slots.js';
 import { readRecord, runTransaction, updateRecord } from '../firestore/records.js';
-import { writeReceipt } from '../requests/receipts.js';
-import { readValidationOptions, summarizeRowErrors } from './importJobs.js';
-import { assertRowsWithinLimit } from './parseMemberCsv.js';
-import { writeImportedMember } from './writeImportedMember.js';
+import { readImportedKeys, readImportFacts, readScheduleFacts, summarizeRowErrors } from './importFacts.js';
+import { mapWithinDocumentLimit } from './parseMemberFile.js';
+import { writeAircraftRows } from './writeAircraftRows.js';
+import { writeBookingRows } from './writeBookingRows.js';
+import { writeMemberRows } from './writeMemberRows.js';
 
 export const inputSchema = commitImportSchema;
 export const allowedRoles = ADMIN_ROLES;
 
+const WRITERS = { people: writeMemberRows, aircraft: writeAircraftRows, bookings: writeBookingRows };
+
 /** Ids derive from the job, so a repeated commit can return them. Hashing keeps them from being sequential. */
-function listMemberIds(importJobId, memberCount) {
-  return Array.from({ length: memberCount }, (_, index) => hash('sha256', `${importJobId}:${index}`).slice(0, 24));
+function getRecordId({ importJobId, partIndex }, index) {
+  return hash('sha256', `${importJobId}:${partIndex}:${index}`).slice(0, 24);
 }
 
-function buildResult({ id, importedCount }) {
-  return { importedCount, memberIds: listMemberIds(id, importedCount) };
+function buildResult(input) {
+  const memberIds =
+    input.kind === 'people' ? input.rows.map((row, index) => row.memberId ?? getRecordId(input, index)) : [];
+  return { importedCount: input.rows.length, memberIds };
 }
 
-/** Returns { result } or, after storing them in the job and writing nothing else, the row { errors }. */
-async function attemptCommit(transactionContext, { importJobId, rows }) {
-  const job = await readRecord(transactionContext, 'importJobs', importJobId);
-  if (job.state === 'committed') {
-    return { result: buildResult(job) };
+async function readValidatedRows(transactionContext, { kind, rows }) {
+  const facts = await readImportFacts(transactionContext);
+  if (kind !== 'bookings') {
+    return { facts, rows: validateImportRows(kind, rows, facts) };
   }
-  const options = await readValidationOptions(transactionContext);
-  const errors = summarizeRowErrors(validateImportRows(rows, options));
+  const [scheduleFacts, importedKeys] = await Promise.all([
+    readScheduleFacts(transactionContext, rows),
+    readImportedKeys(transactionContext),
+  ]);
+  const validatedRows = validateBookingRows(rows, { ...facts, ...scheduleFacts });
+  return {
+    facts,
+    rows: validatedRows.map((row) =>
+      importedKeys.has(row.importKey) ? addProblems(row, [{ code: 'already_imported' }]) : row,
+    ),
+  };
+}
+
+async function writeImport(transactionContext, input) {
+  const job = await readRecord(transactionContext, 'importJobs', input.importJobId);
+  if (job.state === 'committed' && input.partIndex < Math.max(job.partCount, 1)) {
+    return buildResult(input);
+  }
+  const { facts, rows } = await readValidatedRows(transactionContext, input);
+  const errors = summarizeRowErrors(rows);
   if (errors.length > 0) {
-    updateRecord(transactionContext, 'importJobs', { id: importJobId, state: 'failed', errors });
-    return { errors };
-  }
-  const committedJob = { id: importJobId, state: 'committed', errors, importedCount: rows.length };
-  const result = buildResult(committedJob);
-  rows.forEach((row, index) =>
-    writeImportedMember(transactionContext, { memberId: result.memberIds[index], row, today: options.today }),
-  );
-  updateRecord(transactionContext, 'importJobs', committedJob);
-  writeReceipt(transactionContext, result);
-  return { result };
-}
-
-/** Validates the rows again and writes all of them in one commit, or none. A job imports once. */
-export async function commitImport(context, input) {
-  assertRowsWithinLimit(input.rows);
-  const { result, errors } = await runTransaction(context, (transactionContext) =>
-    attemptCommit(transactionContext, input),
-  );
-  if (errors) {
     throw new DomainError('import_has_errors', 'Rows failed validation', {
-      errorRowCount: errors.length,
+      errors,
       firstRowNumber: errors[0].rowNumber,
     });
   }
-  return result;
+  await WRITERS[input.kind](
+    transactionContext,
+    rows.map((row, index) => ({ ...row, newId: getRecordId(input, index) })),
+    facts,
+  );
+  updateRecord(transactionContext, 'importJobs', {
+    id: job.id,
+    state: 'committed',
+    errors: [],
+    importedCount: job.importedCount + rows.length,
+    partCount: input.partIndex + 1,
+  });
+  return buildResult(input);
+}
+
+function recordFailure(context, importJobId, errors) {
+  return runTransaction(context, async (transactionContext) => {
+    const { state } = await readRecord(transactionContext, 'importJobs', importJobId);
+    updateRecord(transactionContext, 'importJobs', {
+      id: importJobId,
+      state: state === 'committed' ? state : 'failed',
+      errors,
+    });
+  });
+}
+
+/** Validates the rows again and writes all of them in one commit, or none. Each part of a job imports once. */
+export async function commitImport(context, input) {
+  if (input.kind === 'people') {
+    mapWithinDocumentLimit(input.rows, identity);
+  }
+  try {
+    return await commitSlotChange({ ...context, isBulk: true }, (transactionContext) =>
+      writeImport(transactionContext, input),
+    );
+  } catch (error) {
+    if (error.code === 'import_has_errors') {
+      await recordFailure(context, input.importJobId, error.details.errors);
+    }
+    throw error;
+  }
 }

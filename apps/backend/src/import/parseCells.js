@@ -1,21 +1,28 @@
-import { LIMITS } from '@ramplight/domain';
+import { hasVisibleText, LIMITS } from '@ramplight/domain';
+import { round } from 'es-toolkit';
 import { normalizeWords } from './matchColumns.js';
 
+/** Of several roles in one cell, the first in this list wins. */
 const ROLE_PATTERNS = [
+  ['instructor', /^((chief|certified|certificated)?(flight)?instructor|(cfii?|mei)+|fi)s?$/],
+  ['student', /^(student(pilot)?|trainee|learner)s?$/],
+  ['dispatcher', /^(dispatch(er)?|frontdesk)s?$/],
   [
     'pilot',
-    /^(((private|commercial|rental|renter|sport)?pilot)|renter|rental|customer|client|(club)?member|owner|ppl|cpl|atp)s?$/,
+    /^(((private|commercial|rental|renter|sport)?pilot)|renter|rental|customer|client|(club)?member|owner|ppl|cpl|atp|mechanic)s?$/,
   ],
-  ['student', /^(student(pilot)?|trainee|learner)s?$/],
-  ['instructor', /^((chief|certified|certificated)?(flight)?instructor|(cfii?|mei)+|fi)s?$/],
-  ['dispatcher', /^(dispatch(er)?|frontdesk)s?$/],
   ['admin', /^admin(istrator)?s?$/],
 ];
 
 const BOOLEAN_PATTERNS = [
   [true, /^(yes|y|true|t|1|x|active|enabled|current)$/],
-  [false, /^(no|n|false|f|0|inactive|notactive|disabled|archived|former|suspended)$/],
+  [
+    false,
+    /^(no|n|false|f|0|inactive|notactive|disabled|archived|former|suspended|deleted|pending|deactivated|terminated)$/,
+  ],
 ];
+
+const MAX_ROLE_COUNT = 10;
 
 const MEDICAL_CLASS_PATTERNS = [
   ['first', /^(class)?(1|1st|first|i)(class)?(medical)?$/],
@@ -38,15 +45,34 @@ export function clearEmptyMarker(cell) {
 }
 
 /** Returns the value whose pattern matches, `emptyValue` for an empty cell, or else the cell's own text. */
-function parseKeyword(cell, patterns, emptyValue) {
+export function parseKeyword(cell, patterns, emptyValue) {
   if (!cell) {
     return emptyValue;
   }
   return patterns.find(([, pattern]) => pattern.test(normalizeWords(cell)))?.[0] ?? cell;
 }
 
-export function parseRole(cell) {
-  return parseKeyword(cell, ROLE_PATTERNS, 'pilot');
+/** Returns { role, isMechanic } for a cell with any number of roles. Without a known one, `role` is the cell's text. */
+export function parseRoles(cell) {
+  const words = [cell, ...cell.split(/[,;/|&+\n]| and /i, MAX_ROLE_COUNT)].map(normalizeWords);
+  const role = ROLE_PATTERNS.find(([, pattern]) => words.some((word) => pattern.test(word)))?.[0];
+  return { role: role ?? (cell || 'pilot'), isMechanic: words.includes('mechanic') };
+}
+
+const GROUPED_NUMBER = /^\d{1,3}([, '’]\d{3})+(\.\d+)?$/;
+const DECIMAL_COMMA_NUMBER = /^\d{1,3}([. '’]\d{3})+,\d+$/;
+
+/** Reads a meter such as 3412.6, "3,412.6 h" or 3.412,6. Returns null for an empty cell, and the text of any other. */
+export function parseHours(cell) {
+  const text = cell.replace(/ ?(h|hrs?|hours?)\.?$/i, '');
+  let digits = text.replace(',', '.');
+  if (GROUPED_NUMBER.test(text)) {
+    digits = text.replace(/[^\d.]/g, '');
+  } else if (DECIMAL_COMMA_NUMBER.test(text)) {
+    digits = text.replace(/[^\d,]/g, '').replace(',', '.');
+  }
+  // Three decimals could be a thousands group. More than that are a spreadsheet's rounding error.
+  return /^\d+(\.(\d{0,2}|\d{4,}))?$/.test(digits) ? round(Number(digits), 2) : cell || null;
 }
 
 export function parseBoolean(cell, emptyValue) {
@@ -68,7 +94,7 @@ function reorderLastFirst(name) {
 export function parseName({ fullName, firstName, lastName }) {
   const hasBothParts = Boolean(firstName && lastName);
   const name = fullName && !hasBothParts ? reorderLastFirst(fullName) : `${firstName} ${lastName}`;
-  return name.replace(/\s+/g, ' ').trim() || null;
+  return hasVisibleText(name) ? name.replace(/\s+/g, ' ').trim() : null;
 }
 
 /** Splits at semicolons, line breaks and the " ::: " of Google Contacts, and optionally at commas. */

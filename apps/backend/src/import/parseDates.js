@@ -1,8 +1,24 @@
+import { addDaysToDate } from '@ramplight/domain';
+import { endOfMonth } from 'date-fns/endOfMonth';
 import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 
-const TIME_SUFFIX = /[T ]\d{1,2}:\d{2}.*$/;
+const TIME_SUFFIX = /(T|,? (at )?)\d{1,2}(:\d{2}| ?[ap]m\b).*$/i;
+const WEEKDAY_PREFIX = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /i;
+
+// A spreadsheet counts days from this date. Five digits cover the years 1927 to 2173.
+const SERIAL_EPOCH = '1899-12-30';
+const SERIAL_NUMBER = /^(\d{5})([.,]\d+)?$/;
+
+const MONTH_PATTERNS = [
+  [/^\d{1,2} \d{4}$/, 'M yyyy'],
+  [/^\d{4} \d{1,2}$/, 'yyyy M'],
+  [/^[a-z]{3,} \d{4}$/i, 'MMMM yyyy'],
+];
+
+// Excel writes a month as Mar-28, and a day without a year as 28-Mar.
+const SHORT_MONTH = /^[a-z]{3}-\d{2}$/i;
 const DAY_OR_MONTH_FIRST = /^(\d{1,2}) (\d{1,2}) (\d{2}|\d{4})$/;
 
 // Two-digit years resolve to the century nearest this date, which gives 1975 to 2074.
@@ -12,6 +28,7 @@ const REFERENCE_DATE = new Date(2025, 0, 1);
 function normalizeDateText(text) {
   return text
     .replace(TIME_SUFFIX, '')
+    .replace(WEEKDAY_PREFIX, '')
     .replace(/(\d)(st|nd|rd|th)\b/i, '$1')
     .replace(/\bsept\b/i, 'Sep')
     .replace(/[\s.,/-]+/g, ' ')
@@ -31,15 +48,24 @@ function findPattern(text, dateOrder) {
   return patterns.find(([shape]) => shape.test(text))?.[1] ?? null;
 }
 
-/** Returns YYYY-MM-DD, null for an empty cell, or the original text when it is not a date in `dateOrder`. */
-export function parseDateCell(cell, dateOrder) {
-  if (!cell) {
-    return null;
+/**
+ * Returns YYYY-MM-DD, or the original text when it is not a date in `dateOrder`. A month alone is a date only with
+ * `monthDay`, which is 'first' or 'last'.
+ */
+export function parseDateCell(cell, dateOrder, monthDay) {
+  const serialMatch = SERIAL_NUMBER.exec(cell);
+  if (serialMatch) {
+    return addDaysToDate(SERIAL_EPOCH, Number(serialMatch[1]));
   }
   const text = normalizeDateText(cell);
-  const pattern = findPattern(text, dateOrder);
+  const monthPattern =
+    monthDay && (SHORT_MONTH.test(cell) ? 'MMM yy' : MONTH_PATTERNS.find(([shape]) => shape.test(text))?.[1]);
+  const pattern = monthPattern || findPattern(text, dateOrder);
   const date = pattern && parse(text, pattern, REFERENCE_DATE);
-  return isValid(date) ? format(date, 'yyyy-MM-dd') : cell;
+  if (!isValid(date)) {
+    return cell;
+  }
+  return format(monthPattern && monthDay === 'last' ? endOfMonth(date) : date, 'yyyy-MM-dd');
 }
 
 /**

@@ -49,6 +49,8 @@ import * as reassignBooking from '../dispatch/reassignBooking.js';
 import * as recordFlight from '../dispatch/recordFlight.js';
 import * as undoCheckOut from '../dispatch/undoCheckOut.js';
 import * as waiveLateCancel from '../dispatch/waiveLateCancel.js';
+import * as waiveLateReschedule from '../dispatch/waiveLateReschedule.js';
+import * as waiveNoShow from '../dispatch/waiveNoShow.js';
 import * as exportFlights from '../export/exportFlights.js';
 import * as exportMembers from '../export/exportMembers.js';
 import * as commitImport from '../import/commitImport.js';
@@ -70,7 +72,9 @@ import * as setHold from '../members/setHold.js';
 import * as setSelfDispatch from '../members/setSelfDispatch.js';
 import * as updateMember from '../members/updateMember.js';
 import * as updateOrganization from '../organizations/updateOrganization.js';
-import * as getMonthlyReport from '../reports/getMonthlyReport.js';
+import * as exportReport from '../reports/exportReport.js';
+import * as getReport from '../reports/getReport.js';
+import * as listReportEntries from '../reports/listReportEntries.js';
 import * as createSeries from '../series/createSeries.js';
 import * as previewSeries from '../series/previewSeries.js';
 import * as reportSquawk from '../squawks/reportSquawk.js';
@@ -131,6 +135,8 @@ export const MEMBER_OPERATIONS = {
   reassignBooking,
   undoCheckOut,
   waiveLateCancel,
+  waiveLateReschedule,
+  waiveNoShow,
   exportFlights,
   exportMembers,
   commitImport,
@@ -150,7 +156,9 @@ export const MEMBER_OPERATIONS = {
   setSelfDispatch,
   updateMember,
   updateOrganization,
-  getMonthlyReport,
+  exportReport,
+  getReport,
+  listReportEntries,
   createSeries,
   previewSeries,
   reportSquawk,

@@ -177,6 +177,8 @@ const CHANGE_TITLES = {
   reassigned: [null, 'bookings changed'],
   cancelled: ['Booking cancelled', 'bookings cancelled'],
   late_cancel_waived: ['Late cancellation waived'],
+  late_reschedule_waived: ['Late reschedule waived'],
+  no_show_waived: ['No-show waived'],
   no_show: ['Booking marked as a no-show'],
   check_out_undone: ['Check-out undone'],
   recorded: ['Flight recorded'],

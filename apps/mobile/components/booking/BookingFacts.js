@@ -69,6 +69,7 @@ export function BookingFacts({ booking }) {
       )}
       {isCancelled && <ValueRow label="Reason" value={CANCEL_REASON_LABELS[booking.cancelReason]} />}
       {isCancelled && <ValueRow label="Late cancellation" value={formatLateCancellation(booking)} />}
+      {booking.isNoShowWaived && <ValueRow label="No-show" value="Waived" />}
       {organization.phone && !isStaff(member) && (
         <ValueRow label="School phone" value={organization.phone} onPress={() => callPhone(organization.phone)} />
       )}

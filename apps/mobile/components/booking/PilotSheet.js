@@ -67,7 +67,7 @@ export function PilotSheet({ subtitle, value, staysOpen = false, onSelect, onClo
 
   return (
     <Sheet title="Who is flying?" subtitle={subtitle} isFullHeight onClose={onClose}>
-      <PilotSearch value={value} onSelect={handleSelect} onAddGuest={setGuestName} />{' '}
+      <PilotSearch value={value} onSelect={handleSelect} onAddGuest={setGuestName} />
     </Sheet>
   );
 }

@@ -26,6 +26,7 @@ const SHEET_BY_ACTION = {
   undoCheckOut: SimpleActionSheet,
   markNoShow: SimpleActionSheet,
   waiveLateCancel: SimpleActionSheet,
+  waiveNoShow: SimpleActionSheet,
 };
 
 function LiveBookingSheet({ booking, ...sheetProps }) {

@@ -1,8 +1,9 @@
 import { useBookingSummary } from '../../hooks/useBookingSummary';
 import { getBookingReference } from '../../lib/api/bookings';
-import { approveBooking, markNoShow, undoCheckOut, waiveLateCancel } from '../../lib/api/dispatch';
+import { approveBooking, markNoShow, undoCheckOut } from '../../lib/api/dispatch';
 import { describeApproval } from '../../lib/text/bookingText';
 import { ConfirmSheet } from '../ui';
+import { WAIVER_CONFIRMATIONS } from './waiverConfirmations';
 
 const CONFIRMATIONS = {
   approve: {
@@ -27,13 +28,7 @@ const CONFIRMATIONS = {
     request: markNoShow,
     isDestructive: true,
   },
-  waiveLateCancel: {
-    title: 'Waive the late cancellation?',
-    message: 'It stays in the history, marked as waived.',
-    confirmLabel: 'Waive',
-    successMessage: 'Late cancellation waived',
-    request: waiveLateCancel,
-  },
+  ...WAIVER_CONFIRMATIONS,
 };
 
 /** Confirms an action that takes no input. */

@@ -1,76 +1,53 @@
-import { IMPORT_FIELD_LABELS, IMPORT_ROLES, importRowSchema, MEDICAL_CLASS_LABELS } from '@ramplight/domain';
-import { isEqual, omit, pickBy, union } from 'es-toolkit';
-import { Fragment } from 'react';
+import { getNextSlotStart, hasReadableTimes, HOUR_MS, IMPORT_ROW_SCHEMAS, omitProblems } from '@ramplight/domain';
+import { difference, isEqual, pick, pickBy, union } from 'es-toolkit';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useToday } from '../../hooks/useSession';
-import { ROLE_LABELS, toOptions } from '../../lib/text/commonText';
-import { describeRowError } from '../../lib/text/importText';
-import { ChoiceField, DateField, EmailField, FormSheet, TextField } from '../form';
+import { useNow, useSession } from '../../hooks/useSession';
+import { describeRowProblem } from '../../lib/text/importProblemText';
+import { FormSheet } from '../form';
 import { Notice } from '../ui';
+import { ImportRowField } from './ImportRowField';
 
-const BOOLEAN_OPTIONS = [
-  { value: true, label: 'Yes' },
-  { value: false, label: 'No' },
-];
-const MEDICAL_CLASS_OPTIONS = [...toOptions(MEDICAL_CLASS_LABELS), { value: null, label: 'None' }];
-const BASIC_FIELDS = ['fullName', 'email', 'billingAccountNo', 'role'];
+const BASIC_FIELDS = {
+  people: ['fullName', 'email', 'billingAccountNo', 'role'],
+  aircraft: ['registration', 'type', 'aircraftClass', 'rateCode', 'hobbs', 'tach'],
+  bookings: ['memberId', 'aircraftId', 'instructorId', 'startAt'],
+};
 
-/** Edits the basic fields of an import row, and each other field that has an error. */
-export function EditRowSheet({ row, onSave, onClose }) {
-  const today = useToday();
-  const form = useSchemaForm(importRowSchema, omit(row, ['errors', 'errorCodes']));
-  const errorFields = row.errors.flatMap(({ field }) =>
-    field === 'medicalExpiresAt' ? [field, 'medicalClass'] : [field],
+/** The fields to show for a problem, where they are not just its own. `startAt` edits both times. */
+const FIELDS_BY_PROBLEM_FIELD = { medicalExpiresAt: ['medicalExpiresAt', 'medicalClass'], endAt: ['startAt'] };
+
+/** A booking's row opens with the ids that its text was matched to. */
+function getRowValues(row) {
+  const matchedFields = difference(
+    ['memberId', 'aircraftId', 'instructorId'],
+    row.errors.map(({ field }) => field),
+  );
+  return { memberId: null, ...omitProblems(row), ...pick(row.draft ?? {}, matchedFields) };
+}
+
+/** The time pickers need instants, so unreadable times open on the next slot. */
+function getFallbackInterval(row, now, timeZone) {
+  const startAt = Number.isFinite(row.startAt) ? row.startAt : getNextSlotStart(now, timeZone);
+  return { startAt, endAt: startAt + 2 * HOUR_MS };
+}
+
+/** Edits the basic fields of an import row, and each other field that has a problem. */
+export function EditRowSheet({ kind, row, onSave, onClose }) {
+  const { timeZone } = useSession();
+  const now = useNow();
+  const rowValues = getRowValues(row);
+  const form = useSchemaForm(IMPORT_ROW_SCHEMAS[kind], {
+    ...rowValues,
+    ...(kind === 'bookings' && !hasReadableTimes(row) && getFallbackInterval(row, now, timeZone)),
+  });
+  const problemFields = [...row.errors, ...row.warnings].flatMap(
+    ({ field }) => FIELDS_BY_PROBLEM_FIELD[field] ?? field ?? [],
   );
 
   function handleSubmit(values) {
-    onSave(pickBy(values, (value, field) => field in row && !isEqual(value, row[field])));
+    const changes = pickBy(values, (value, field) => !isEqual(value, rowValues[field]));
+    onSave(changes.startAt || changes.endAt ? { ...changes, fileInterval: null } : changes);
     onClose();
-  }
-
-  function renderEndorsement(endorsement, index) {
-    return (
-      <Fragment key={index}>
-        <TextField form={form} name={`endorsements.${index}.aircraftType`} label="Endorsed type" />
-        <DateField
-          form={form}
-          name={`endorsements.${index}.date`}
-          label={IMPORT_FIELD_LABELS.endorsementDate}
-          maxDate={today}
-          clearLabel="None"
-        />
-        <DateField
-          form={form}
-          name={`endorsements.${index}.expiresAt`}
-          label={IMPORT_FIELD_LABELS.endorsementExpiresAt}
-          clearLabel="None"
-        />
-      </Fragment>
-    );
-  }
-
-  function renderField(name) {
-    const fieldProps = { form, name, label: IMPORT_FIELD_LABELS[name] };
-    const options = {
-      role: toOptions(ROLE_LABELS, IMPORT_ROLES),
-      active: BOOLEAN_OPTIONS,
-      canInstruct: BOOLEAN_OPTIONS,
-      medicalClass: MEDICAL_CLASS_OPTIONS,
-    }[name];
-    if (options) {
-      return <ChoiceField key={name} options={options} {...fieldProps} />;
-    }
-    if (name === 'medicalExpiresAt' || name === 'flightReviewLastDate') {
-      return <DateField key={name} clearLabel="None" {...fieldProps} />;
-    }
-    if (name === 'endorsements') {
-      return row.endorsements.map(renderEndorsement);
-    }
-    return name === 'email' ? (
-      <EmailField key={name} autoComplete="off" {...fieldProps} />
-    ) : (
-      <TextField key={name} autoCorrect={false} {...fieldProps} />
-    );
   }
 
   return (
@@ -82,9 +59,11 @@ export function EditRowSheet({ row, onSave, onClose }) {
       onClose={onClose}
     >
       {row.errors.map((error, index) => (
-        <Notice key={index} tone="error" title={describeRowError(error)} />
+        <Notice key={index} tone="error" title={describeRowProblem(error, timeZone)} />
       ))}
-      {union(errorFields, BASIC_FIELDS).map(renderField)}
+      {union(problemFields, BASIC_FIELDS[kind]).map((name) => (
+        <ImportRowField key={name} form={form} name={name} row={row} />
+      ))}
     </FormSheet>
   );
 }

@@ -1,12 +1,26 @@
-import { IMPORT_FIELD_LABELS } from '@ramplight/domain';
+import { getImportFieldLabels } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
 import { omit, partition } from 'es-toolkit';
 import { useState } from 'react';
+import { useSession } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
 import { previewSource } from '../../lib/importFiles';
-import { joinParts } from '../../lib/text/commonText';
+import { formatCount, joinParts } from '../../lib/text/commonText';
 import { listDateOrderOptions } from '../../lib/text/importText';
-import { Button, Card, ErrorNotice, Hint, Icon, ListRow, OptionList, OptionSheet, Screen, Section } from '../ui';
+import {
+  Button,
+  Card,
+  ErrorNotice,
+  Hint,
+  Icon,
+  ListRow,
+  Notice,
+  OptionList,
+  OptionSheet,
+  Screen,
+  Section,
+} from '../ui';
+import { ImportLayout } from './ImportLayout';
 
 const MAX_SAMPLE_LENGTH = 60;
 
@@ -18,14 +32,16 @@ function buildColumnOption({ index, header, samples }) {
   };
 }
 
-/** Shows which column feeds each field. A change, or an answer about a date order, reads the file again. */
+/** Shows which column feeds each field. Any change, or an answer about a date order, reads the file again. */
 export function ImportColumns({ preview, onPreview, onContinue }) {
-  const { source, columns, columnMapping, dateQuestions, mappingError } = preview;
+  const { kind, source, columns, columnMapping, dateQuestions, layoutError } = preview;
+  const fieldLabels = getImportFieldLabels(kind, useSession().currencyDefinitions);
   const navigation = useNavigation();
   const [editedField, setEditedField] = useState(null);
   const submission = useSubmit(previewSource, { onSuccess: (nextPreview) => onPreview(nextPreview) });
   const columnOptions = columns.map(buildColumnOption);
-  const [matchedFields, otherFields] = partition(Object.keys(IMPORT_FIELD_LABELS), (field) => field in columnMapping);
+  const [matchedFields, otherFields] = partition(Object.keys(fieldLabels), (field) => field in columnMapping);
+  const ignoredColumns = columnOptions.filter(({ value }) => !Object.values(columnMapping).includes(value));
   const hasOpenQuestion = dateQuestions.some(({ dateOrder }) => !dateOrder);
 
   function handleColumnSelect(columnIndex) {
@@ -39,7 +55,7 @@ export function ImportColumns({ preview, onPreview, onContinue }) {
     return (
       <ListRow
         key={field}
-        title={IMPORT_FIELD_LABELS[field]}
+        title={fieldLabels[field]}
         detail={column && `From “${column.label}”`}
         detailColor="primary"
         trailing={<Icon name="chevron-down" />}
@@ -58,7 +74,7 @@ export function ImportColumns({ preview, onPreview, onContinue }) {
         label="Continue"
         isLoading={submission.isSubmitting}
         disabledReason={
-          (mappingError && 'Choose the name column') || (hasOpenQuestion && 'Answer the date question') || null
+          (layoutError && 'Answer the question above') || (hasOpenQuestion && 'Answer the date question') || null
         }
         onPress={onContinue}
       />
@@ -66,9 +82,13 @@ export function ImportColumns({ preview, onPreview, onContinue }) {
   );
   return (
     <Screen title="Check the columns" footer={footer}>
-      <ErrorNotice error={mappingError} />
+      <ErrorNotice error={layoutError} />
+      <ImportLayout
+        preview={preview}
+        onChange={(choice) => submission.submit({ ...source, ...choice, columnMapping: null, dateOrders: {} })}
+      />
       {dateQuestions.map(({ field, sample, dateOrder }) => (
-        <Section key={field} title={`${IMPORT_FIELD_LABELS[field]}: which day is ${sample}?`}>
+        <Section key={field} title={`${fieldLabels[field]}: which day is ${sample}?`}>
           <OptionList
             options={listDateOrderOptions(sample)}
             value={dateOrder}
@@ -78,12 +98,19 @@ export function ImportColumns({ preview, onPreview, onContinue }) {
           />
         </Section>
       ))}
+      {ignoredColumns.length > 0 && (
+        <Notice
+          tone="neutral"
+          title={`${formatCount(ignoredColumns.length, 'column is', 'columns are')} ignored`}
+          detail={ignoredColumns.map(({ label }) => label).join(', ')}
+        />
+      )}
       {matchedFields.length > 0 && (
         <Section title="Matched">
           <Card isList>{matchedFields.map(renderField)}</Card>
         </Section>
       )}
-      {otherFields.length > 0 && (
+      {columns.length > 0 && otherFields.length > 0 && (
         <Section title="Not matched">
           <Card isList>{otherFields.map(renderField)}</Card>
         </Section>
@@ -92,11 +119,11 @@ export function ImportColumns({ preview, onPreview, onContinue }) {
         variant="outlined"
         icon="file-replace-outline"
         label="Choose another file"
-        onPress={() => navigation.replace('Import')}
+        onPress={() => navigation.replace('Import', { kind })}
       />
       {editedField && (
         <OptionSheet
-          title={IMPORT_FIELD_LABELS[editedField]}
+          title={fieldLabels[editedField]}
           subtitle="Choose its column"
           options={[{ value: null, label: "Don't import" }, ...columnOptions]}
           value={columnMapping[editedField] ?? null}

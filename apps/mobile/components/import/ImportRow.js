@@ -1,55 +1,69 @@
-import { formatDate, LIMITS } from '@ramplight/domain';
-import { joinParts, ROLE_LABELS } from '../../lib/text/commonText';
-import { describeRowError } from '../../lib/text/importText';
-import { Icon, InlineActions, ListRow, TextButton } from '../ui';
+import { getMissingValues } from '@ramplight/domain';
+import { useSession } from '../../hooks/useSession';
+import { findMatchId } from '../../lib/importFixes';
+import { describeRowProblem } from '../../lib/text/importProblemText';
+import { describeValidRow, getRowTitle } from '../../lib/text/importText';
+import { Icon, InlineActions, ListRow, Text, TextButton } from '../ui';
 
-const GROUP_ICONS = {
-  invalidRows: { name: 'alert-circle', color: 'error' },
-  validRows: { name: 'check-circle', color: 'success' },
-  excludedRows: { name: 'minus-circle-outline' },
-};
-
-function describeValidRow({
-  role,
-  active,
-  email,
-  billingAccountNo,
-  medicalExpiresAt,
-  flightReviewLastDate,
-  endorsements,
-}) {
-  const formatDatePart = (label, date) => date && `${label} ${formatDate(date, 'MMM d, yyyy')}`;
-  return joinParts(
-    ROLE_LABELS[role],
-    !active && 'Inactive',
-    email,
-    billingAccountNo,
-    formatDatePart('Medical through', medicalExpiresAt),
-    formatDatePart('Review', flightReviewLastDate),
-    ...endorsements.map(({ aircraftType }) => aircraftType),
-  );
+function getIconProps({ errors, warnings }) {
+  if (errors.length > 0) {
+    return { name: 'alert-circle', color: 'error' };
+  }
+  return warnings.length > 0 ? { name: 'alert-outline', color: 'warning' } : { name: 'check-circle', color: 'success' };
 }
 
-/** `group` is invalidRows, validRows or excludedRows. */
-export function ImportRow({ row, group, onEdit, onExclude, onRestore }) {
-  const details = {
-    invalidRows: () => row.errors.map(describeRowError).join('\n'),
-    validRows: () => describeValidRow(row),
-    excludedRows: () => row.email,
-  };
+/** The choices for a person who seems to be a member already, or to be on another row too. */
+function MatchActions({ row, rowEditor }) {
+  const matchId = findMatchId(row);
+  const otherRowNumber = row.warnings.find((warning) => warning.otherRowNumber)?.otherRowNumber;
+  const setMemberId = (memberId) => rowEditor.editRows([row], () => ({ memberId }));
+
+  function handleMerge() {
+    const otherRows = rowEditor.data.includedRows.filter(({ rowNumber }) => rowNumber === otherRowNumber);
+    rowEditor.editRows(otherRows, (otherRow) => getMissingValues(otherRow, row));
+    rowEditor.excludeRows([row]);
+  }
+
+  if (row.memberId) {
+    return <TextButton label="Don't fill in" onPress={() => setMemberId(null)} />;
+  }
+  if (matchId) {
+    return <TextButton label="Same person: fill in" onPress={() => setMemberId(matchId)} />;
+  }
+  return otherRowNumber ? <TextButton label="Same person: merge" onPress={handleMerge} /> : null;
+}
+
+/** `rowEditor` comes from useImportRows. */
+export function ImportRow({ kind, row, isExcluded, rowEditor, onEdit }) {
+  const session = useSession();
+  const describeProblems = (problems) =>
+    problems.map((problem) => describeRowProblem(problem, session.timeZone)).join('\n');
+  const isValid = row.errors.length === 0;
+
+  if (isExcluded) {
+    return (
+      <ListRow leading={<Icon name="minus-circle-outline" />} title={getRowTitle(row)} detail={row.email}>
+        <InlineActions>
+          <TextButton label="Put back" onPress={() => rowEditor.restoreRow(row)} />
+        </InlineActions>
+      </ListRow>
+    );
+  }
   return (
     <ListRow
-      leading={<Icon {...GROUP_ICONS[group]} />}
-      title={joinParts(`Row ${row.rowNumber}`, row.fullName?.slice(0, LIMITS.nameLength))}
-      detail={details[group]()}
+      leading={<Icon {...getIconProps(row)} />}
+      title={getRowTitle(row)}
+      detail={isValid ? describeValidRow(kind, row, session) : describeProblems(row.errors)}
     >
+      {isValid && row.warnings.length > 0 && (
+        <Text variant="detail" color="warning">
+          {describeProblems(row.warnings)}
+        </Text>
+      )}
       <InlineActions>
-        {group !== 'excludedRows' && <TextButton label={group === 'invalidRows' ? 'Fix' : 'Edit'} onPress={onEdit} />}
-        {group === 'excludedRows' ? (
-          <TextButton label="Put back" onPress={onRestore} />
-        ) : (
-          <TextButton label="Leave out" onPress={onExclude} />
-        )}
+        <TextButton label={isValid ? 'Edit' : 'Fix'} onPress={onEdit} />
+        {kind === 'people' && <MatchActions row={row} rowEditor={rowEditor} />}
+        <TextButton label="Leave out" onPress={() => rowEditor.excludeRows([row])} />
       </InlineActions>
     </ListRow>
   );

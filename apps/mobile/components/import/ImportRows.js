@@ -1,32 +1,22 @@
-import { omit } from 'es-toolkit';
+import { formatDate, getLocalDate, omitProblems, takeFirstPart } from '@ramplight/domain';
+import { partition } from 'es-toolkit';
 import { useState } from 'react';
-import { formatCount, joinParts } from '../../lib/text/commonText';
-import {
-  Card,
-  CardList,
-  EmptyState,
-  ErrorNotice,
-  Hint,
-  IconTile,
-  InlineActions,
-  ListRow,
-  Notice,
-  PendingScreen,
-  Screen,
-  SegmentedControl,
-  SubmitButton,
-  TextButton,
-} from '../ui';
+import { useSession } from '../../hooks/useSession';
+import { formatCount } from '../../lib/text/commonText';
+import { formatImportCount } from '../../lib/text/importText';
+import { CardList, EmptyState, ErrorNotice, Hint, PendingScreen, Screen, SegmentedControl, SubmitButton } from '../ui';
+import { BulkFixes } from './BulkFixes';
 import { EditRowSheet } from './EditRowSheet';
 import { ImportRow } from './ImportRow';
+import { ImportSummary } from './ImportSummary';
 
 const TAB_LABELS = { invalidRows: 'To fix', validRows: 'Ready', excludedRows: 'Left out' };
 
 const EMPTY_STATES = {
   invalidRows: { icon: 'check', tone: 'success', title: 'Nothing to fix' },
   validRows: {
-    icon: 'account-off-outline',
-    title: 'Nobody new to import',
+    icon: 'file-hidden',
+    title: 'Nothing new to import',
     detail: 'Every row is left out or still needs a fix.',
   },
   excludedRows: { icon: 'check', title: 'Nothing is left out' },
@@ -36,13 +26,26 @@ function getDisabledReason({ invalidRows, validRows }) {
   if (invalidRows.length > 0) {
     return `Fix ${formatCount(invalidRows.length, 'row')} to import`;
   }
-  return validRows.length === 0 ? 'Nobody to import' : null;
+  return validRows.length === 0 ? 'Nothing to import' : null;
+}
+
+/** Rows with a warning come first, so that they are seen before the import. */
+function buildValidSections(rows) {
+  const [warnedRows, otherRows] = partition(rows, ({ warnings }) => warnings.length > 0);
+  return warnedRows.length === 0
+    ? [{ items: rows }]
+    : [
+        { title: 'Worth a look', items: warnedRows },
+        { title: 'No warnings', items: otherRows },
+      ];
 }
 
 /** The preview: rows to fix first, and the confirmation. `rowEditor` comes from useImportRows. */
-export function ImportRows({ title, preview, rowEditor, submission, onEditColumns }) {
+export function ImportRows({ title, preview, rowEditor, earlierCount, submission, onEditColumns }) {
+  const { timeZone } = useSession();
   const [chosenTab, setChosenTab] = useState(null);
   const [editedRow, setEditedRow] = useState(null);
+  const { kind, importJobId, partIndex = 0 } = preview;
   const groups = rowEditor.data;
 
   if (!groups) {
@@ -52,51 +55,55 @@ export function ImportRows({ title, preview, rowEditor, submission, onEditColumn
   const tabs = Object.keys(TAB_LABELS).filter(
     (name) => name !== 'excludedRows' || name === tab || groups.excludedRows.length > 0,
   );
-  const existingRows = groups.invalidRows.filter(({ errors }) => errors.some(({ otherMemberName }) => otherMemberName));
-  const matchedCount = new Set(Object.values(preview.columnMapping)).size;
+  const disabledReason = getDisabledReason(groups);
+  const partRows =
+    kind === 'bookings' && !disabledReason ? takeFirstPart(groups.includedRows, timeZone) : groups.includedRows;
+  const remainingCount = groups.includedRows.length - partRows.length;
+
+  // After a lost reply, the live data can show the rows as duplicates of themselves.
   const handleConfirm = () =>
-    submission.submit({
-      importJobId: preview.importJobId,
-      rows: groups.includedRows.map((row) => omit(row, ['errors', 'errorCodes'])),
-    });
+    submission.submit(
+      submission.isUnresolved && disabledReason
+        ? submission.input
+        : { kind, importJobId, partIndex, rows: partRows.map(omitProblems), remainingCount },
+    );
 
   const header = (
     <>
-      <Card isList>
-        <ListRow
-          leading={<IconTile icon="file-delimited-outline" />}
-          title={preview.source.fileName}
-          detail={joinParts(
-            formatCount(preview.rows.length, 'row'),
-            `${matchedCount} of ${preview.columns.length} columns matched`,
-          )}
-          trailing={<TextButton label="Columns" onPress={onEditColumns} />}
-        />
-      </Card>
+      <ImportSummary
+        preview={preview}
+        rows={groups.includedRows}
+        earlierCount={earlierCount}
+        onEditColumns={onEditColumns}
+      />
       <SegmentedControl
         options={tabs.map((name) => ({ value: name, label: `${TAB_LABELS[name]} (${groups[name].length})` }))}
         value={tab}
         onChange={setChosenTab}
       />
-      {tab === 'invalidRows' && existingRows.length > 0 && (
-        <Notice
-          tone="neutral"
-          title={`${formatCount(existingRows.length, 'row matches', 'rows match')} people you already have`}
-        >
-          <InlineActions>
-            <TextButton label="Leave out everyone already here" onPress={() => rowEditor.excludeRows(existingRows)} />
-          </InlineActions>
-        </Notice>
+      {tab !== 'excludedRows' && (
+        <BulkFixes
+          kind={kind}
+          rows={groups[tab]}
+          listName={tab === 'invalidRows' ? 'errors' : 'warnings'}
+          rowEditor={rowEditor}
+        />
       )}
     </>
   );
   const footer = (
     <>
       <ErrorNotice error={submission.error} />
+      {remainingCount > 0 && (
+        <Hint isCentered>
+          This part runs through {formatDate(getLocalDate(partRows.at(-1).startAt, timeZone), 'MMM d')}.{' '}
+          {formatImportCount(remainingCount, kind)} will follow.
+        </Hint>
+      )}
       <SubmitButton
         submission={submission}
-        label={`Import ${formatCount(groups.validRows.length, 'person', 'people')}`}
-        disabledReason={getDisabledReason(groups)}
+        label={`Import ${formatImportCount(partRows.length, kind)}`}
+        disabledReason={disabledReason}
         onPress={handleConfirm}
       />
     </>
@@ -106,24 +113,25 @@ export function ImportRows({ title, preview, rowEditor, submission, onEditColumn
     <Screen title={title} isScrollable={false} footer={footer}>
       <CardList
         header={header}
-        sections={[{ items: groups[tab] }]}
+        sections={tab === 'validRows' ? buildValidSections(groups.validRows) : [{ items: groups[tab] }]}
         getKey={({ rowNumber }) => rowNumber}
         renderRow={(row) => (
           <ImportRow
+            kind={kind}
             row={row}
-            group={tab}
+            isExcluded={tab === 'excludedRows'}
+            rowEditor={rowEditor}
             onEdit={() => setEditedRow(row)}
-            onExclude={() => rowEditor.excludeRows([row])}
-            onRestore={() => rowEditor.restoreRow(row)}
           />
         )}
         emptyState={<EmptyState isCompact {...EMPTY_STATES[tab]} />}
-        footer={<Hint isCentered>Nothing is saved until you confirm.</Hint>}
+        footer={<Hint isCentered>These rows are not saved until you confirm.</Hint>}
       />
       {editedRow && (
         <EditRowSheet
+          kind={kind}
           row={editedRow}
-          onSave={(changes) => rowEditor.editRow(editedRow.rowNumber, changes)}
+          onSave={(changes) => rowEditor.editRows([editedRow], () => changes)}
           onClose={() => setEditedRow(null)}
         />
       )}

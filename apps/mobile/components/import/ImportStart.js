@@ -1,11 +1,23 @@
+import { useState } from 'react';
 import { useSession, useToday } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getImportJobsQuery } from '../../lib/api/imports';
 import { pickAndPreviewFile, shareFile } from '../../lib/importFiles';
 import { formatCount, formatRelativeTime, joinParts } from '../../lib/text/commonText';
-import { IMPORT_TEMPLATE } from '../../lib/text/importText';
-import { Button, Card, EmptyState, ErrorNotice, ListRow, Screen, Section, StatusChip, SubmitButton } from '../ui';
+import { buildImportTemplate, formatImportCount, IMPORT_KIND_TEXTS } from '../../lib/text/importText';
+import {
+  Button,
+  Card,
+  EmptyState,
+  ErrorNotice,
+  ListRow,
+  Screen,
+  Section,
+  SegmentedControl,
+  StatusChip,
+  SubmitButton,
+} from '../ui';
 
 const JOB_CHIPS = {
   committed: { label: 'Imported', tone: 'success' },
@@ -13,15 +25,18 @@ const JOB_CHIPS = {
   failed: { label: 'Failed', tone: 'error' },
 };
 
-export function ImportStart({ title, onPreview }) {
+const KIND_OPTIONS = Object.entries(IMPORT_KIND_TEXTS).map(([value, { label }]) => ({ value, label }));
+
+export function ImportStart({ initialKind, onPreview }) {
+  const [kind, setKind] = useState(initialKind);
   const { timeZone } = useSession();
   const today = useToday();
   const jobs = useSubscription({ jobs: getImportJobsQuery() }).data?.jobs ?? [];
   const submission = useSubmit(pickAndPreviewFile, { onSuccess: (preview) => onPreview(preview) });
   const templateSubmission = useSubmit(shareFile);
 
-  function renderJob({ id, fileName, state, rows, importedCount, createdAt }) {
-    const countText = state === 'committed' ? formatCount(importedCount, 'person', 'people') : formatCount(rows, 'row');
+  function renderJob({ id, kind: jobKind, fileName, state, rows, importedCount, createdAt }) {
+    const countText = state === 'committed' ? formatImportCount(importedCount, jobKind) : formatCount(rows, 'row');
     return (
       <ListRow
         key={id}
@@ -38,26 +53,27 @@ export function ImportStart({ title, onPreview }) {
       <SubmitButton
         submission={submission}
         icon="file-upload-outline"
-        label="Choose a CSV file"
-        onPress={submission.submit}
+        label="Choose a file"
+        onPress={() => submission.submit({ kind })}
       />
     </>
   );
   return (
-    <Screen title={title} footer={footer}>
+    <Screen title="Import" footer={footer}>
+      <SegmentedControl options={KIND_OPTIONS} value={kind} onChange={setKind} />
       <Card>
         <EmptyState
           isCompact
-          icon="file-delimited-outline"
-          title="Bring the file you already have"
-          detail="An export from your old scheduler, accounting software or contacts works. Include medicals, flight reviews and endorsements, and pilots can book solo on day one."
+          icon={IMPORT_KIND_TEXTS[kind].icon}
+          title="Bring your CSV or Excel file"
+          detail={IMPORT_KIND_TEXTS[kind].introduction}
         >
           <Button
             isCompact
             variant="outlined"
             icon="share-variant-outline"
             label="Share a template"
-            onPress={() => templateSubmission.submit(IMPORT_TEMPLATE)}
+            onPress={() => templateSubmission.submit(buildImportTemplate(kind))}
           />
         </EmptyState>
       </Card>

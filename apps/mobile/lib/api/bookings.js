@@ -86,12 +86,12 @@ export function getBookingsByStatusQuery(status) {
   return { collectionPath: 'bookings', filters: [['status', '==', status]], order: ['startAt'] };
 }
 
-/** The requested and confirmed bookings that start in a range. Staff only. */
-export function getScheduledBookingsQuery({ startAt, endAt }) {
+/** The bookings that start in a range, by default the requested and confirmed ones. Staff only. */
+export function getScheduledBookingsQuery({ startAt, endAt }, statuses = SCHEDULED_STATUSES) {
   return {
     collectionPath: 'bookings',
     filters: [
-      ['status', 'in', SCHEDULED_STATUSES],
+      ['status', 'in', statuses],
       ['startAt', '>=', startAt],
       ['startAt', '<', endAt],
     ],

@@ -49,5 +49,11 @@ export const markNoShow = defineOperation('markNoShow');
 /** Waives the late flag of a cancelled booking. */
 export const waiveLateCancel = defineOperation('waiveLateCancel');
 
+/** Waives a no-show. */
+export const waiveNoShow = defineOperation('waiveNoShow');
+
+/** Waives one late move of a booking. */
+export const waiveLateReschedule = defineOperation('waiveLateReschedule');
+
 /** Records whether a booking stays with its aircraft or instructor when the schedule is repaired. */
 export const keepResource = defineOperation('keepResource');

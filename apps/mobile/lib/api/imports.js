@@ -7,7 +7,7 @@ export function getImportJobsQuery() {
   return { collectionPath: 'importJobs', order: ['createdAt', 'desc'], maxCount: RECENT_IMPORT_COUNT };
 }
 
-/** Reads a file. Returns { importJobId, rows, columns, columnMapping, dateQuestions }. */
+/** Reads a file. Returns { importJobId, rows } and the file's layout: its sheets, header row, columns and skipped rows. */
 export const previewImport = defineOperation('previewImport', { isBulk: true });
 
 /** Writes all rows or none. Returns { importedCount, memberIds }. */

@@ -1,9 +1,10 @@
-import { applyRecordDefaults } from '@ramplight/domain';
+import { applyRecordDefaults, sortByName } from '@ramplight/domain';
 import { collection, doc, limit, onSnapshot, orderBy, query, where } from 'firebase/firestore';
 import { ApiError } from './ApiError';
 
 // A query is plain data: { collectionPath, id } for one document, or { collectionPath, filters, order, maxCount } for a
 // list. With `storageKey`, its result is also kept on the phone, unless its `ownerId` names another member.
+// `isSortedByName` refines an order by `fullName`, in which Firestore compares bytes, to that of a dictionary.
 
 // A snapshot is also marked as cached for a moment while Firestore confirms that a document left the result.
 const DISCONNECT_DELAY_MS = 2500;
@@ -47,17 +48,22 @@ function applyChanges(records, querySnapshot) {
  */
 export function listenToQuery(firestore, queryDefinition, { onData, onError }) {
   let records = [];
+  let sortedRecords = [];
   let disconnectTimer;
 
   function handleSnapshot(snapshot) {
     clearTimeout(disconnectTimer);
     if (!queryDefinition.id) {
+      const previousRecords = records;
       records = applyChanges(records, snapshot);
+      if (records !== previousRecords) {
+        sortedRecords = queryDefinition.isSortedByName ? sortByName(records) : records;
+      }
     }
     if (snapshot.metadata.fromCache) {
       disconnectTimer = setTimeout(() => onError(new ApiError('unreachable')), DISCONNECT_DELAY_MS);
     } else {
-      onData(queryDefinition.id ? toRecord(snapshot) : records);
+      onData(queryDefinition.id ? toRecord(snapshot) : sortedRecords);
     }
   }
 

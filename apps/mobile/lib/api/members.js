@@ -3,6 +3,7 @@ import { chunk } from 'es-toolkit';
 import { defineOperation } from './operations';
 
 const MAX_IN_FILTER_SIZE = 30;
+const BY_NAME = { order: ['fullName'], isSortedByName: true };
 
 /** The caller's own member document. */
 export function getOwnMemberQuery(memberId) {
@@ -16,7 +17,7 @@ export function getMemberQuery(memberId) {
 
 /** Every member by name. Staff only. */
 export function getMembersQuery() {
-  return { collectionPath: 'members', order: ['fullName'] };
+  return { collectionPath: 'members', ...BY_NAME };
 }
 
 /** One member's name, role and currency summary. */
@@ -35,12 +36,12 @@ export function getStudentProfilesQuery(memberIds) {
 
 /** Every profile by name. Instructors and staff only. */
 export function getProfilesQuery() {
-  return { collectionPath: 'memberProfiles', order: ['fullName'] };
+  return { collectionPath: 'memberProfiles', ...BY_NAME };
 }
 
 /** The names of the instructors who can be booked. */
 export function getInstructorsQuery() {
-  return { collectionPath: 'instructors', order: ['fullName'], storageKey: 'all' };
+  return { collectionPath: 'instructors', ...BY_NAME, storageKey: 'all' };
 }
 
 /** A member's own deletion request, or null. */

@@ -12,6 +12,3 @@ export function getOrganizationQuery(orgId) {
 
 /** Changes the name and rules. */
 export const updateOrganization = defineOperation('updateOrganization');
-
-/** Returns the hours and cancellations of a month (YYYY-MM). */
-export const getMonthlyReport = defineOperation('getMonthlyReport', { isBulk: true });

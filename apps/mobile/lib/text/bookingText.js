@@ -82,6 +82,7 @@ export const ACTION_APPEARANCES = {
   cancel: { label: 'Cancel', icon: 'close-circle-outline', isDestructive: true },
   correctReadings: { label: 'Correct readings', icon: 'counter' },
   waiveLateCancel: { label: 'Waive late cancellation', icon: 'hand-heart-outline' },
+  waiveNoShow: { label: 'Waive no-show', icon: 'hand-heart-outline' },
 };
 
 const CLOSURE_TITLES = {

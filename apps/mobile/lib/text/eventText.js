@@ -112,6 +112,24 @@ const EVENT_KINDS = {
     participle: 'waived',
     getTitle: () => 'Late cancellation waived',
   },
+  late_reschedule_waived: {
+    icon: 'hand-heart-outline',
+    color: 'success',
+    participle: 'waived',
+    getTitle: () => 'Late reschedule waived',
+  },
+  no_show_waived: {
+    icon: 'hand-heart-outline',
+    color: 'success',
+    participle: 'waived',
+    getTitle: () => 'No-show waived',
+  },
+  imported: {
+    icon: 'file-upload-outline',
+    color: 'primary',
+    participle: 'imported',
+    getTitle: () => 'Imported from a file',
+  },
   no_show: {
     icon: 'account-off-outline',
     color: 'warning',

@@ -1,38 +1,90 @@
-import { formatDate, IMPORT_FIELD_LABELS, LIMITS } from '@ramplight/domain';
-import { toOptions } from './commonText';
+import {
+  AIRCRAFT_CLASS_LABELS,
+  formatDate,
+  formatDecimal,
+  formatTimeRange,
+  getLocalDate,
+  IMPORT_FIELD_LABELS,
+  LIMITS,
+} from '@ramplight/domain';
+import { AIRCRAFT_STATUS_LABELS } from './aircraftText';
+import { formatAircraftName, formatInstructorName } from './bookingText';
+import { formatCount, joinParts, ROLE_LABELS, toOptions } from './commonText';
 
-const FIELD_LABELS = { ...IMPORT_FIELD_LABELS, endorsements: 'Endorsement' };
-
-function describeOwner({ otherRowNumber, otherMemberName }) {
-  return otherRowNumber ? `is also on row ${otherRowNumber}` : `already belongs to ${otherMemberName}`;
-}
-
-const ROW_ERROR_MESSAGES = {
-  missing_name: () => 'The name is missing.',
-  invalid_email: ({ value }) => `“${value}” is not an e-mail address.`,
-  duplicate_email: (error) => `${error.value} ${describeOwner(error)}.`,
-  duplicate_account_no: (error) => `Account number ${error.value} ${describeOwner(error)}.`,
-  duplicate_name: ({ value }) =>
-    `${value} is already a member. If this is someone else, add an e-mail address or account number.`,
-  unknown_role: ({ value }) => `“${value}” is not a role. Choose one.`,
-  admin_role: () => "A file can't create an admin. Choose another role and change it afterwards.",
-  invalid_boolean: ({ field, value }) => `${FIELD_LABELS[field]}: “${value}” is not yes or no.`,
-  unknown_medical_class: ({ value }) => `“${value}” is not a medical class.`,
-  missing_medical_expiry: () => 'The medical has a class but no expiry date.',
-  medical_too_long: ({ value }) => `No medical lasts until ${formatDate(value, 'MMM d, yyyy')}. Check the year.`,
-  missing_aircraft_type: ({ value }) => `The endorsement says “${value}”. Enter the aircraft type that it is for.`,
-  missing_endorsement_date: ({ value }) => `A student's ${value} endorsement needs its date.`,
-  invalid_date: ({ field, value }) => `${FIELD_LABELS[field]}: “${value}” is not a date.`,
-  date_in_future: ({ field, value }) => `${FIELD_LABELS[field]}: ${formatDate(value, 'MMM d, yyyy')} is in the future.`,
-  invalid_character: ({ field }) =>
-    `${FIELD_LABELS[field]} has a character that couldn't be read. Retype it, or save the file as “CSV UTF-8” and pick it again.`,
-  text_too_long: ({ field }) => `${FIELD_LABELS[field]} is longer than ${LIMITS.nameLength} characters.`,
-  rounded_number: ({ field, value }) =>
-    `${FIELD_LABELS[field]}: a spreadsheet rounded this to “${value}”. Type the full number.`,
+/** In the order in which a school imports them: endorsements name aircraft types, and bookings name both. */
+export const IMPORT_KIND_TEXTS = {
+  aircraft: {
+    label: 'Aircraft',
+    nouns: ['aircraft', 'aircraft'],
+    icon: 'airplane',
+    summary: 'Registrations, meters and inspections',
+    introduction:
+      'One row an aircraft, with its registration, type, Hobbs and tach. Add the class, the rate code and the last inspections if you have them.',
+    outcome: 'They can be booked now.',
+    templateFields: [
+      'registration',
+      'type',
+      'aircraftClass',
+      'rateCode',
+      'hobbs',
+      'tach',
+      'annualDate',
+      'hundredHourTach',
+      'transponderDate',
+      'staticDate',
+      'eltDate',
+    ],
+  },
+  people: {
+    label: 'People',
+    nouns: ['person', 'people'],
+    icon: 'account-group',
+    summary: 'Pilots, students and instructors',
+    introduction:
+      'An export from your old scheduler, accounting software or contacts works. Include medicals, flight reviews and endorsements, and pilots can book solo on day one.',
+    outcome: 'Staff can book for them now. Nobody has been e-mailed yet.',
+    templateFields: [
+      'fullName',
+      'email',
+      'phone',
+      'role',
+      'billingAccountNo',
+      'active',
+      'medicalClass',
+      'medicalExpiresAt',
+      'flightReviewLastDate',
+      'endorsedTypes',
+      'endorsementDate',
+    ],
+  },
+  bookings: {
+    label: 'Bookings',
+    nouns: ['booking', 'bookings'],
+    icon: 'calendar-month-outline',
+    summary: 'Everything that is still to be flown',
+    introduction:
+      'Import aircraft and people first, then the schedule from your old system. Past and cancelled bookings are left out for you.',
+    outcome: 'They are on the schedule. Nobody has been e-mailed.',
+    templateFields: [
+      'startDate',
+      'startTime',
+      'endTime',
+      'registration',
+      'pilotName',
+      'pilotEmail',
+      'instructorName',
+      'note',
+    ],
+  },
 };
 
-export function describeRowError(error) {
-  return ROW_ERROR_MESSAGES[error.code]?.(error) ?? 'This row has a problem.';
+export function formatImportCount(count, kind) {
+  return formatCount(count, ...IMPORT_KIND_TEXTS[kind].nouns);
+}
+
+export function buildImportTemplate(kind) {
+  const headers = IMPORT_KIND_TEXTS[kind].templateFields.map((field) => IMPORT_FIELD_LABELS[kind][field]);
+  return { fileName: `${kind}-template.csv`, text: `${headers.join(',')}\r\n` };
 }
 
 /** Returns how a date such as "05/04/2026" reads in each order, as picker options. */
@@ -42,21 +94,66 @@ export function listDateOrderOptions(sample) {
   return toOptions({ month_first: formatDay(firstPart, secondPart), day_first: formatDay(secondPart, firstPart) });
 }
 
-const TEMPLATE_FIELDS = [
-  'fullName',
-  'email',
-  'phone',
-  'role',
-  'billingAccountNo',
-  'active',
-  'medicalClass',
-  'medicalExpiresAt',
-  'flightReviewLastDate',
-  'endorsedTypes',
-  'endorsementDate',
-];
+/** Says which rows of a file of bookings the preview has left out, or returns '' if none. */
+export function describeOmittedRows({ past, cancelled, imported } = {}) {
+  return joinParts(
+    past && `${past} past`,
+    cancelled && `${cancelled} cancelled`,
+    imported && `${imported} imported before`,
+  );
+}
 
-export const IMPORT_TEMPLATE = {
-  fileName: 'people-template.csv',
-  text: `${TEMPLATE_FIELDS.map((field) => IMPORT_FIELD_LABELS[field]).join(',')}\r\n`,
-};
+export function getRowTitle({ rowNumber, fullName, pilotName, pilotEmail, registration }) {
+  return joinParts(
+    `Row ${rowNumber}`,
+    (fullName ?? pilotName ?? pilotEmail ?? registration)?.slice(0, LIMITS.nameLength),
+  );
+}
+
+const formatDatePart = (label, date) => date && `${label} ${formatDate(date, 'MMM d, yyyy')}`;
+const formatMeterPart = (label, reading) => reading !== null && `${label} ${formatDecimal(reading)}`;
+
+function describeMemberRow(row) {
+  return joinParts(
+    row.memberId ? 'Already here: empty fields are filled in' : ROLE_LABELS[row.role],
+    !row.memberId && row.canMaintain && 'Mechanic',
+    !row.memberId && !row.active && 'Inactive',
+    row.email,
+    row.billingAccountNo,
+    formatDatePart('Medical through', row.medicalExpiresAt),
+    formatDatePart('Review', row.flightReviewLastDate),
+    ...row.endorsements.map(({ aircraftType }) => aircraftType),
+    row.customItems.length > 0 && formatCount(row.customItems.length, 'other item'),
+  );
+}
+
+function describeAircraftRow(row) {
+  return joinParts(
+    row.type,
+    AIRCRAFT_CLASS_LABELS[row.aircraftClass],
+    row.status !== 'available' && AIRCRAFT_STATUS_LABELS[row.status],
+    row.rateCode,
+    formatMeterPart('Hobbs', row.hobbs),
+    formatMeterPart('Tach', row.tach),
+    formatDatePart('Annual', row.annualDate),
+    formatMeterPart('100-hour at', row.hundredHourTach),
+  );
+}
+
+export function formatRowInterval(interval, timeZone) {
+  return `${formatDate(getLocalDate(interval.startAt, timeZone), 'EEE, MMM d, yyyy')}, ${formatTimeRange(interval, timeZone)}`;
+}
+
+function describeBookingRow({ draft, fileInterval }, { timeZone, aircraftById, instructors }) {
+  return joinParts(
+    formatRowInterval(draft, timeZone),
+    fileInterval && `${formatTimeRange(fileInterval, timeZone)} in the file`,
+    formatAircraftName(draft, aircraftById),
+    formatInstructorName(draft, instructors.find(({ id }) => id === draft.instructorId)?.fullName),
+  );
+}
+
+/** Says what a valid row will store. */
+export function describeValidRow(kind, row, session) {
+  return { people: describeMemberRow, aircraft: describeAircraftRow, bookings: describeBookingRow }[kind](row, session);
+}

@@ -9,6 +9,7 @@ import {
 import { pick, pickBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { CopySettingsButton } from '../../components/aircraft/CopySettingsButton';
 import { LowReadingNotice } from '../../components/aircraft/LowReadingNotice';
 import { ResetMeterSheet } from '../../components/aircraft/ResetMeterSheet';
 import { TypeChangeNotice } from '../../components/aircraft/TypeChangeNotice';
@@ -106,6 +107,7 @@ export function EditAircraftScreen({ navigation, route }) {
       disabledReason={decreases.length > 0 && !isLowReadingConfirmed ? 'Confirm the readings first' : null}
       onSubmit={handleSubmit}
     >
+      {!aircraft && fleet.length > 0 && <CopySettingsButton form={form} />}
       <TextField
         form={form}
         name="registration"

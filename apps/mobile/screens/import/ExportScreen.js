@@ -1,4 +1,4 @@
-import { exportFlightsSchema } from '@ramplight/domain';
+import { dateRangeSchema } from '@ramplight/domain';
 import { DateField } from '../../components/form';
 import { ErrorNotice, Hint, Screen, Section, SubmitButton } from '../../components/ui';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -24,7 +24,7 @@ async function shareFlights(client, dateRange) {
 export function ExportScreen() {
   const today = useToday();
   const showMessage = useShowMessage();
-  const form = useSchemaForm(exportFlightsSchema, { firstDate: `${today.slice(0, 7)}-01`, lastDate: today });
+  const form = useSchemaForm(dateRangeSchema, { firstDate: `${today.slice(0, 7)}-01`, lastDate: today });
   const membersSubmission = useSubmit(shareMembers);
   const flightsSubmission = useSubmit(shareFlights, {
     onSuccess: (rowCount) => rowCount === 0 && showMessage('No flights were completed in that range.'),

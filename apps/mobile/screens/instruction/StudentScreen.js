@@ -86,7 +86,6 @@ export function StudentScreen({ navigation, route }) {
     >
       <Card isList>
         <View>
-          {' '}
           <ListRow
             leading={<Avatar fullName={profile.fullName} size={44} />}
             title={profile.fullName}
@@ -95,7 +94,7 @@ export function StudentScreen({ navigation, route }) {
               record.phone &&
               !isOwn && <IconButton icon="phone" label={`Call ${firstName}`} onPress={() => callPhone(record.phone)} />
             }
-          />{' '}
+          />
           <CurrencyChips profile={profile} />
         </View>
       </Card>

@@ -1,38 +1,54 @@
-import { formatDate, getCalendarMonthEnd } from '@ramplight/domain';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MonthlyReport } from '../../components/reports/MonthlyReport';
-import { IconButton, PendingContent, Screen, Text } from '../../components/ui';
-import { useRequest } from '../../hooks/useRequest';
+import { DateRangeSheet } from '../../components/reports/DateRangeSheet';
+import { ReportSummary } from '../../components/reports/ReportSummary';
+import { ChipButton, IconButton, PendingContent, Screen } from '../../components/ui';
+import { useReportRequest } from '../../hooks/useReportRequest';
 import { useToday } from '../../hooks/useSession';
-import { getMonthlyReport } from '../../lib/api/organizations';
+import { useSheets } from '../../hooks/useSheets';
+import { getReport } from '../../lib/api/reports';
+import { formatReportRange, getMonthRange } from '../../lib/dateRanges';
 
 export function ReportsScreen() {
   const today = useToday();
-  const [monthOffset, setMonthOffset] = useState(0);
-  const monthDate = getCalendarMonthEnd(today, monthOffset);
-  const request = useRequest(getMonthlyReport, { month: monthDate.slice(0, 7) });
+  const [dateRange, setDateRange] = useState(() => getMonthRange(today));
+  const { openSheet, isOpen, closeSheet } = useSheets();
+  const request = useReportRequest(getReport, dateRange);
+  const rangeText = formatReportRange(dateRange);
 
   return (
     <Screen title="Reports">
-      <View style={styles.monthPicker}>
-        <IconButton icon="chevron-left" label="Previous month" onPress={() => setMonthOffset(monthOffset - 1)} />
-        <Text role="heading" variant="subtitle" isCentered style={styles.month}>
-          {formatDate(monthDate, 'MMMM yyyy')}
-        </Text>
+      <View style={styles.rangePicker}>
+        <IconButton
+          icon="chevron-left"
+          label="Previous month"
+          onPress={() => setDateRange(getMonthRange(dateRange.firstDate, -1))}
+        />
+        <ChipButton
+          icon="calendar-month-outline"
+          label={rangeText}
+          aria-label={`Dates: ${rangeText}`}
+          style={styles.range}
+          onPress={() => openSheet('dates')}
+        />
         <IconButton
           icon="chevron-right"
           label="Next month"
-          isDisabled={monthOffset === 0}
-          onPress={() => setMonthOffset(monthOffset + 1)}
+          isDisabled={dateRange.lastDate >= today}
+          onPress={() => setDateRange(getMonthRange(dateRange.lastDate, 1))}
         />
       </View>
-      {request.data ? <MonthlyReport report={request.data} /> : <PendingContent source={request} shape="hero" />}
+      {request.data ? (
+        <ReportSummary report={request.data} dateRange={dateRange} />
+      ) : (
+        <PendingContent source={request} shape="hero" />
+      )}
+      {isOpen('dates') && <DateRangeSheet dateRange={dateRange} onSelect={setDateRange} onClose={closeSheet} />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  monthPicker: { flexDirection: 'row', alignItems: 'center' },
-  month: { flex: 1 },
+  rangePicker: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  range: { flex: 1 },
 });

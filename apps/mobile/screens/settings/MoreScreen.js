@@ -43,7 +43,7 @@ function listSections(member) {
         ['chart-bar', 'Reports', 'Reports'],
         ['receipt-text-outline', 'Billing link', 'BillingLink'],
         ['file-document-outline', 'Currency items', 'CurrencyDefinitions'],
-        ['file-upload-outline', 'Import people', 'Import'],
+        ['file-upload-outline', 'Import', 'Import'],
         ['file-download-outline', 'Export', 'Export'],
         ['account-remove-outline', 'Deletion requests', 'DeletionRequests'],
       ],

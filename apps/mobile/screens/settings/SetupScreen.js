@@ -1,4 +1,5 @@
-import { Button, Card, Icon, IconTile, ListRow, MenuRow, ProgressBar, Screen, Text } from '../../components/ui';
+import { ImportSteps } from '../../components/settings/ImportSteps';
+import { Button, Card, Icon, IconTile, ListRow, ProgressBar, Screen, Text } from '../../components/ui';
 import { useSession } from '../../hooks/useSession';
 import { useSetupSteps } from '../../hooks/useSetupSteps';
 
@@ -26,14 +27,7 @@ export function SetupScreen({ navigation }) {
           />
         ))}
       </Card>
-      <Card isList>
-        <MenuRow
-          icon="file-upload-outline"
-          title="Switching from another system?"
-          detail="Import everyone from a file"
-          onPress={() => navigation.navigate('Import')}
-        />
-      </Card>
+      <ImportSteps />
     </Screen>
   );
 }

@@ -8,6 +8,9 @@ import { getInstant, getLocalDate } from '../time/timeZone.js';
 export const SCHEDULED_STATUSES = ['requested', 'confirmed'];
 export const OPEN_STATUSES = [...SCHEDULED_STATUSES, 'checked_out'];
 
+/** The statuses of a booking that occupies its aircraft and participants. */
+export const HOLDING_STATUSES = [...OPEN_STATUSES, 'completed'];
+
 const NO_SHOW_DELAY_MS = 30 * MINUTE_MS;
 
 export const SELF_CHECK_OUT_LEAD_MS = HOUR_MS;
@@ -28,6 +31,7 @@ const ACTION_RULES = {
   cancel: { statuses: SCHEDULED_STATUSES, participants: ['pilot', 'instructor'] },
   correctReadings: { statuses: ['completed'], participants: [] },
   waiveLateCancel: { statuses: ['cancelled'], participants: [] },
+  waiveNoShow: { statuses: ['no_show'], participants: [] },
 };
 
 /** True while the booking occupies its aircraft and participants. */
@@ -71,6 +75,7 @@ const ACTION_CONDITIONS = {
   recordFlight: ({ startAt }, { now }) => now < startAt + NO_SHOW_DELAY_MS && 'flight_in_future',
   reschedule: ({ memberId, startAt }, { member, now }) =>
     now > startAt && memberId === member.id && !isStaff(member) && 'booking_started',
+  waiveNoShow: ({ isNoShowWaived }) => isNoShowWaived && 'invalid_transition',
   markNoShow: ({ startAt }, { now }) => now < startAt + NO_SHOW_DELAY_MS && 'no_show_too_early',
   waiveLateCancel: ({ lateCancel, lateCancelWaived }) => (!lateCancel || lateCancelWaived) && 'invalid_transition',
 };

@@ -30,6 +30,7 @@
  * @property {?number} bookedEndAt From check-out on, the end as booked. An early check-in moves `endAt`.
  * @property {string[]} localDates Every local date that the booking overlaps.
  * @property {?string} seriesId
+ * @property {?string} importKey A hash of the row that it was imported from.
  * @property {?string} purpose A key of PURPOSE_LABELS. Null means a lesson with an instructor, and a rental without.
  * @property {?string} destination
  * @property {?string} note
@@ -45,6 +46,7 @@
  * @property {?string} cancelReason A key of CANCEL_REASON_LABELS.
  * @property {boolean} lateCancel
  * @property {boolean} lateCancelWaived
+ * @property {boolean} isNoShowWaived
  * @property {?number} hobbsOut
  * @property {?number} hobbsIn
  * @property {?number} tachOut
@@ -71,6 +73,7 @@ export const BOOKING_DEFAULTS = {
   bookedStartAt: null,
   bookedEndAt: null,
   seriesId: null,
+  importKey: null,
   purpose: null,
   destination: null,
   note: null,
@@ -85,6 +88,7 @@ export const BOOKING_DEFAULTS = {
   cancelReason: null,
   lateCancel: false,
   lateCancelWaived: false,
+  isNoShowWaived: false,
   hobbsOut: null,
   hobbsIn: null,
   tachOut: null,
@@ -121,7 +125,9 @@ export const BOOKING_EVENT_DEFAULTS = { note: null, details: {} };
  * @property {string} bookingId
  * @property {string} memberId
  * @property {number} startAt The start before the move.
+ * @property {boolean} isWaived
  */
+export const LATE_RESCHEDULE_DEFAULTS = { isWaived: false };
 
 /**
  * The part of a bulk cancellation that fits one commit, which deletes it. Ids sort in the order in which batches run.

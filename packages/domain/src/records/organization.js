@@ -55,14 +55,16 @@ export const ORGANIZATION_DEFAULTS = {
  * @typedef {object} ImportJob
  * @property {string} id
  * @property {string} orgId
+ * @property {'people'|'aircraft'|'bookings'} kind
  * @property {string} fileName
  * @property {number} rows
  * @property {{ rowNumber: number, errorCodes: string[] }[]} errors
  * @property {number} importedCount
+ * @property {number} partCount The commits so far. Only bookings take more than one.
  * @property {'previewed'|'committed'|'failed'} state
  * @property {number} createdAt
  */
-export const IMPORT_JOB_DEFAULTS = { errors: [], importedCount: 0 };
+export const IMPORT_JOB_DEFAULTS = { kind: 'people', errors: [], importedCount: 0, partCount: 0 };
 
 /**
  * The proof that a request, or one step of it, was committed. Its id is the request id, followed by the step key.

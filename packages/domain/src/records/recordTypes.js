@@ -2,7 +2,7 @@ import { EMAIL_RATE_LIMIT_DEFAULTS, INVITE_DEFAULTS } from './account.js';
 import { AIRCRAFT_DEFAULTS, INSPECTION_DEFAULTS, SQUAWK_DEFAULTS } from './aircraft.js';
 import { FREE_BUSY_DAY_DEFAULTS, STANDBY_REQUEST_DEFAULTS, UNAVAILABILITY_DEFAULTS } from './availability.js';
 import { BILLING_DELIVERY_DEFAULTS, BILLING_LINK_DEFAULTS } from './billing.js';
-import { BOOKING_DEFAULTS, BOOKING_EVENT_DEFAULTS } from './booking.js';
+import { BOOKING_DEFAULTS, BOOKING_EVENT_DEFAULTS, LATE_RESCHEDULE_DEFAULTS } from './booking.js';
 import {
   CURRENCY_DEFINITION_DEFAULTS,
   CURRENCY_ITEM_DEFAULTS,
@@ -34,7 +34,7 @@ const RECORD_TYPES = {
   instructors: { name: 'Instructor', defaults: INSTRUCTOR_DEFAULTS },
   invites: { name: 'Invite', defaults: INVITE_DEFAULTS },
   keyInstructions: { name: 'KeyInstructions' },
-  lateReschedules: { name: 'LateReschedule' },
+  lateReschedules: { name: 'LateReschedule', defaults: LATE_RESCHEDULE_DEFAULTS },
   lessons: { name: 'Lesson', defaults: LESSON_DEFAULTS },
   memberProfiles: { name: 'MemberProfile', defaults: MEMBER_PROFILE_DEFAULTS },
   members: { name: 'Member', defaults: MEMBER_DEFAULTS },

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { hasAtMostTwoDecimals } from '../aircraft/meters.js';
 import { LIMITS } from '../limits.js';
+import { hasVisibleText } from '../names.js';
 import { DAY_MINUTES, SLOT_MINUTES } from '../time/duration.js';
 
 // The messages in these schemas appear under form fields, so they are written for users.
@@ -38,7 +39,7 @@ export function allowBlank(schema) {
 }
 
 export function buildLabelSchema(missingMessage) {
-  return buildTextSchema(LIMITS.nameLength, missingMessage).min(1, missingMessage);
+  return buildTextSchema(LIMITS.nameLength, missingMessage).refine(hasVisibleText, missingMessage);
 }
 
 export function buildNoteSchema(missingMessage) {

@@ -6,7 +6,6 @@ import {
   allowBlank,
   buildIntegerSchema,
   buildLabelSchema,
-  dateSchema,
   emailSchema,
   flagSchema,
   minuteSchema,
@@ -82,13 +81,4 @@ export const saveBillingLinkSchema = z
   .refine(({ isEnabled, url }) => !isEnabled || url !== null, {
     path: ['url'],
     message: 'Enter the address of your billing system.',
-  });
-
-export const monthlyReportSchema = z.object({ month: z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/) });
-
-export const exportFlightsSchema = z
-  .object({ firstDate: dateSchema, lastDate: dateSchema })
-  .refine(({ firstDate, lastDate }) => lastDate >= firstDate, {
-    path: ['lastDate'],
-    message: 'Choose a date on or after the first.',
   });

@@ -148,10 +148,9 @@ describe('a simulator', () => {
     const simulator = await addSimulator();
     await flyAircraft(simulator.id);
 
-    expect(await school.callOperation(admin, 'getMonthlyReport', { month: '2027-03' })).toMatchObject({
-      hobbsTime: 0,
-      hoursBySimulator: [{ key: simulator.id, value: 1.5 }],
-    });
+    expect(
+      await school.callOperation(admin, 'getReport', { firstDate: '2027-03-01', lastDate: '2027-03-31' }),
+    ).toMatchObject({ flightCount: 0, hobbsTime: 0, simulatorHours: 1.5 });
   });
 });
 

@@ -56,6 +56,8 @@ const OPERATIONS_BY_ROLES = [
       'markNoShow',
       'correctReadings',
       'waiveLateCancel',
+      'waiveLateReschedule',
+      'waiveNoShow',
       'retryBilling',
       'settleDelivery',
       'cancelBookings',

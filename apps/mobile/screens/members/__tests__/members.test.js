@@ -43,8 +43,8 @@ describe('Import and export', () => {
       readBase64: jest.fn().mockResolvedValue(Buffer.from(text).toString('base64')),
     };
     device.files.pickFile.mockResolvedValue(file);
-    await openFromMore('Import people');
-    await pressLabel('Choose a CSV file');
+    await openFromMore('Import');
+    await pressLabel('Choose a file');
     return file;
   }
 
@@ -58,6 +58,29 @@ describe('Import and export', () => {
     await pressLabel('Send 1 invite');
 
     expect(await screen.findByText('1 invite sent')).toBeOnTheScreen();
+  });
+
+  it('fills in a member who is already here', async () => {
+    await pickFile(`Name,Email,Phone\nMaya Chen,${pilot.email},555-0142`);
+    await pressLabel('Continue');
+
+    await pressText('Fill in their empty fields');
+    await pressLabel('Import 1 person');
+    await screen.findByText('1 person imported');
+
+    expect(await school.readRecord('members', pilot.id)).toMatchObject({ phone: '555-0142' });
+  });
+
+  it('asks for the header row of a file that has none', async () => {
+    await pickFile('Lee Kim,Student\nOmar Haddad,Pilot');
+
+    await pressText('No header row');
+    await pressText('Name');
+    await pressText('Column 1');
+    await screen.findByText('From “Column 1”');
+    await pressLabel('Continue');
+
+    expect(await screen.findByLabelText('Import 2 people')).toBeOnTheScreen();
   });
 
   it('lets the admin choose the name column when no header matches', async () => {

@@ -27,6 +27,7 @@ const STAFF_ACTIONS = {
   checked_out: ['checkIn', 'extend', 'correctOutReadings', 'undoCheckOut'],
   completed: ['correctReadings'],
   cancelled: ['waiveLateCancel'],
+  no_show: ['waiveNoShow'],
 };
 const dispatcher = buildPilot({ id: 'dispatcher', role: 'dispatcher' });
 

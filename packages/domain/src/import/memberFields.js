@@ -1,48 +1,21 @@
 import { getLatestMedicalExpiry, MEDICAL_CLASSES } from '../currency/medical.js';
-import { LIMITS } from '../limits.js';
-import { dateSchema, emailSchema } from '../schemas/common.js';
+import { hasVisibleText } from '../names.js';
+import { emailSchema } from '../schemas/common.js';
+import { checkBoolean, checkDate, checkText, listFieldErrors } from './rowChecks.js';
 
 /** A file never creates an admin. */
 export const IMPORT_ROLES = ['pilot', 'student', 'instructor', 'dispatcher'];
-
-const REPLACEMENT_CHARACTER = '\uFFFD';
 
 // A spreadsheet shows a long number as 1.23457E+11 and saves that text, which has lost digits.
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d+$/i;
 // A column such as "Solo endorsed" may hold a flag, but an endorsement is for one aircraft type.
 const AFFIRMATIVE_FLAG = /^(yes|y|true|t|x|1)$/i;
 
-// Each check returns an error code or null.
-
-function checkText(value) {
-  if (typeof value !== 'string') {
-    return null;
-  }
-  if (value.includes(REPLACEMENT_CHARACTER)) {
-    return 'invalid_character';
-  }
-  return value.length > LIMITS.nameLength ? 'text_too_long' : null;
-}
-
-function checkDate(value, latestDate) {
-  if (value === null) {
-    return null;
-  }
-  if (!dateSchema.safeParse(value).success) {
-    return 'invalid_date';
-  }
-  return latestDate && value > latestDate ? 'date_in_future' : null;
-}
-
 function checkRole(role) {
   if (role === 'admin') {
     return 'admin_role';
   }
   return IMPORT_ROLES.includes(role) ? null : 'unknown_role';
-}
-
-function checkBoolean(value) {
-  return typeof value === 'boolean' ? null : 'invalid_boolean';
 }
 
 function checkMedicalExpiry({ medicalClass, medicalExpiresAt }, today) {
@@ -54,13 +27,14 @@ function checkMedicalExpiry({ medicalClass, medicalExpiresAt }, today) {
 }
 
 const FIELD_CHECKS = {
-  fullName: (row) => (row.fullName ? null : 'missing_name'),
+  fullName: (row) => (row.fullName && hasVisibleText(row.fullName) ? null : 'missing_name'),
   email: (row) => (!row.email || emailSchema.safeParse(row.email).success ? null : 'invalid_email'),
   phone: (row) => (SCIENTIFIC_NOTATION.test(row.phone) ? 'rounded_number' : null),
   billingAccountNo: (row) => (SCIENTIFIC_NOTATION.test(row.billingAccountNo) ? 'rounded_number' : null),
   role: (row) => checkRole(row.role),
   active: (row) => checkBoolean(row.active),
   canInstruct: (row) => checkBoolean(row.canInstruct),
+  canMaintain: (row) => checkBoolean(row.canMaintain),
   medicalClass: (row) =>
     !row.medicalClass || MEDICAL_CLASSES.includes(row.medicalClass) ? null : 'unknown_medical_class',
   medicalExpiresAt: checkMedicalExpiry,
@@ -78,13 +52,17 @@ function checkEndorsement({ aircraftType, date, expiresAt }, role, today) {
   ].map((result) => ({ ...result, field: 'endorsements' }));
 }
 
-/** Returns { code, field, value } for each value of an import row that is not valid on its own. */
-export function listFieldErrors(row, today) {
-  const fieldResults = Object.entries(FIELD_CHECKS).map(([field, checkField]) => ({
-    code: checkText(row[field]) ?? checkField(row, today),
-    field,
-    value: row[field],
-  }));
-  const endorsementResults = row.endorsements.flatMap((endorsement) => checkEndorsement(endorsement, row.role, today));
-  return [...fieldResults, ...endorsementResults].filter((result) => result.code);
+function checkCustomItem({ definitionId, date }, { currencyDefinitions, today }) {
+  const definition = currencyDefinitions.find(({ id }) => id === definitionId);
+  const code = definition ? checkDate(date, definition.validity === 'date' ? null : today) : 'unknown_item';
+  return { code, field: 'customItems', value: date, label: definition?.label };
+}
+
+/** Returns an error for each value of a person's row that is not valid on its own. */
+export function listMemberFieldErrors(row, { currencyDefinitions, today }) {
+  const itemResults = [
+    ...row.endorsements.flatMap((endorsement) => checkEndorsement(endorsement, row.role, today)),
+    ...row.customItems.map((item) => checkCustomItem(item, { currencyDefinitions, today })),
+  ];
+  return [...listFieldErrors(row, FIELD_CHECKS, today), ...itemResults.filter(({ code }) => code)];
 }

@@ -1,0 +1,266 @@
+import { IMPORT_ROW_SCHEMAS, LIMITS } from '@ramplight/domain';
+import { range } from 'es-toolkit';
+import { parseMemberFile } from '../parseMemberFile.js';
+
+const CLEAN_TEXT =
+  'Name,Email,Role,Account number\nInés Duarte,ines@example.com,pilot,00417\nOmar Haddad,omar@example.com,student,418\n';
+const CLEAN_ROWS = [
+  { fullName: 'Inés Duarte', email: 'ines@example.com', role: 'pilot', billingAccountNo: '00417', errorCodes: [] },
+  { fullName: 'Omar Haddad', email: 'omar@example.com', role: 'student', billingAccountNo: '418', errorCodes: [] },
+];
+
+function parseText(text, options) {
+  return parseMemberFile(Buffer.from(text), { today: '2027-03-10', ...options });
+}
+
+/** Returns the row of a file that has a name and one other cell. */
+async function parseCell(header, cell) {
+  return (await parseText(`Name,${header}\nLena Wu,"${cell}"`)).rows[0];
+}
+
+describe('file layout', () => {
+  it.each([
+    ['semicolons', (text) => text.replaceAll(',', ';')],
+    ['tabs', (text) => text.replaceAll(',', '\t')],
+    ['CRLF line endings', (text) => text.replaceAll('\n', '\r\n')],
+    ['CR line endings', (text) => text.replaceAll('\n', '\r')],
+    ['a byte-order mark', (text) => `\uFEFF${text}`],
+    ['a sep= line', (text) => `sep=,\n${text}`],
+    ['title rows', (text) => `Summit Aero, Inc.\nCustomer list\n\n${text}`],
+    ['blank rows', (text) => text.replaceAll('\n', '\n,,,\n\n')],
+    ['extra columns', (text) => text.replace(/^.+$/gm, ',$&,notes')],
+    ['columns in reverse order', (text) => text.replace(/^.+$/gm, (line) => line.split(',').reverse().join(','))],
+    ['other header wording', (text) => text.replace(/^.+/, 'CUSTOMER,E-mail address (main),User Type,Acct #')],
+    ['padded cells', (text) => text.replaceAll(',', '\u00A0, ')],
+    ['a repeated header', (text) => `${text}${text.split('\n')[0]}`],
+    ['a report footer', (text) => `${text}TOTAL,,,\nPrinted at 10:42 AM\n`],
+    ['separator lines', (text) => `\`\`\`\n${text}=====,-----\n\`\`\`\n`],
+  ])('reads a file with %s like the clean file', async (_, changeText) => {
+    expect((await parseText(changeText(CLEAN_TEXT))).rows).toMatchObject(CLEAN_ROWS);
+  });
+
+  it('numbers rows as a spreadsheet does', async () => {
+    const { rows } = await parseText('People\n\nName,Notes\nLena Wu,"two\nlines"\n\nOmar Haddad,');
+
+    expect(rows.map(({ rowNumber }) => rowNumber)).toEqual([4, 6]);
+  });
+
+  it('uses any column as the account number', async () => {
+    expect(
+      (await parseText(CLEAN_TEXT, { columnMapping: { fullName: 0, billingAccountNo: 0 } })).rows[0].billingAccountNo,
+    ).toBe('Inés Duarte');
+  });
+
+  it.each([
+    ['Medical (class)', { medicalClass: 1 }],
+    ['Medical (exam date)', {}],
+    ['Flight review (due)', {}],
+    ['Flight review (MM/DD/YYYY)', { flightReviewLastDate: 1 }],
+  ])('matches the header %s as %j', async (header, expected) => {
+    expect((await parseText(`Name,${header}\nLena Wu,`)).columnMapping).toEqual({ fullName: 0, ...expected });
+  });
+
+  it.each([
+    ['an empty file', ' \n', 'file_empty'],
+    ['a header without rows', 'Name,Email\n', 'file_empty'],
+    ['a header with only a footer', 'Name,Email\nTotal,0', 'file_empty'],
+    ['a workbook', Buffer.from('504b030414000600', 'hex'), 'file_is_workbook'],
+    ['UTF-16', Buffer.from(CLEAN_TEXT, 'utf16le'), 'file_not_utf8'],
+    ['an unclosed quote', 'Name\n"Lena Wu\nOmar Haddad', 'file_unclosed_quote'],
+    ['an unquoted comma in a name', 'Name,Account\nWu, Lena,417', 'file_extra_cells'],
+    ['a file without a name column', 'Email\nlena@example.com', 'column_missing'],
+    ['a file without a header', 'Lena Wu,Student,Active\nOmar Haddad,Pilot,Active', 'header_row_unknown'],
+    ['millions of empty lines between rows', `Name${'\n'.repeat(4_000_000)}Lena Wu`, 'file_too_many_rows'],
+    ['a file past the size limit', 'a'.repeat(LIMITS.importFileBytes + 1), 'file_too_large'],
+  ])('refuses %s', async (_, content, code) => {
+    await expect(parseText(content)).rejects.toMatchObject({ code });
+  });
+
+  it('says how many rows fit', async () => {
+    const text = ['Name', ...range(2501).map((index) => `Pilot ${index}`)].join('\n');
+
+    await expect(parseText(text)).rejects.toMatchObject({
+      code: 'import_too_large',
+      details: { rowCount: 2501, fittingRowCount: 2500 },
+    });
+  });
+
+  it('does not take a row of values for the header', async () => {
+    const text = 'Name,Kind,Standing\nLena Wu,Renter,Good\nOmar Haddad,Student,Active';
+
+    expect((await parseText(text)).rows).toHaveLength(2);
+  });
+
+  it('reads every row of a file that is said to have no header', async () => {
+    const options = { headerRowNumber: 0, columnMapping: { fullName: 0 } };
+
+    expect((await parseText('Lena Wu,Student\nOmar Haddad,Pilot', options)).rows).toHaveLength(2);
+  });
+
+  it('lists the totals and page numbers that it skips', async () => {
+    expect(await parseText(`${CLEAN_TEXT}Total Students,2\nPage 1 of 1`)).toMatchObject({
+      rows: CLEAN_ROWS,
+      skippedRows: [{ rowNumber: 4 }, { rowNumber: 5 }],
+    });
+  });
+});
+
+describe('cells', () => {
+  it.each([
+    ['Name\n"Wu, Lena"', 'Lena Wu'],
+    ['Name\n"Hale, Tom, Jr."', 'Tom Hale, Jr.'],
+    ['Name\n"Aerial Maps, LLC"', 'Aerial Maps, LLC'],
+    ['Name\n李明', '李明'],
+    ['Last name,First name\nWu,Lena', 'Lena Wu'],
+    ['Last name,First name\nNull,Chris', 'Chris Null'],
+    ['Customer,First Name,Last Name\nAerial Maps,,', 'Aerial Maps'],
+  ])('reads the name in %j', async (text, fullName) => {
+    expect((await parseText(text)).rows).toMatchObject([{ fullName }]);
+  });
+
+  it.each([
+    ['Role', 'CFI', { role: 'instructor' }],
+    ['Role', 'Renter', { role: 'pilot' }],
+    ['Role', 'Student Pilot', { role: 'student' }],
+    ['Role', '', { role: 'pilot' }],
+    ['Role', 'Student, Instructor', { role: 'instructor' }],
+    ['Role', 'Renter;Student', { role: 'student' }],
+    ['Role', 'Staff,Renter', { role: 'pilot' }],
+    ['Role', 'Mechanic', { role: 'pilot', canMaintain: true }],
+    ['Instructor', 'Yes', { role: 'instructor' }],
+    ['Mechanic', 'Y', { canMaintain: true }],
+    ['Certificate Type', 'Student', { role: 'student' }],
+    ['Status', 'Pending', { active: false }],
+    ['Account', '=""00123""', { billingAccountNo: '00123' }],
+    ['Medical expires', '46843', { medicalExpiresAt: '2028-03-31' }],
+    ['Medical expires', '02/2028', { medicalExpiresAt: '2028-02-29' }],
+    ['Last FAA Flight Review', 'May 2026', { flightReviewLastDate: '2026-05-01' }],
+    ['Active Status', 'Not-active', { active: false }],
+    ['E-mail 1 - Value', 'lena@example.com ::: wu@example.com', { email: 'lena@example.com' }],
+    ['Main Email', 'Lena <Lena@Example.com>; wu@example.com', { email: 'lena@example.com' }],
+    ['Email', 'N/A', { email: null }],
+    ['Phone', 'NULL', { phone: null }],
+    ['Endorsed types', 'C172, PA-28', { endorsements: [{ aircraftType: 'C172' }, { aircraftType: 'PA-28' }] }],
+    ['Solo endorsed', 'No', { endorsements: [] }],
+  ])('reads %s "%s"', async (header, cell, expected) => {
+    expect(await parseCell(header, cell)).toMatchObject({ ...expected, errorCodes: [] });
+  });
+
+  it.each([
+    ['Email', 'lena@', 'invalid_email'],
+    ['Email', 'lena,wu@example.com', 'invalid_email'],
+    ['Role', 'Line crew', 'unknown_role'],
+    ['Endorsed types', 'A;'.repeat(490), 'text_too_long'],
+    ['Role', 'Administrator', 'admin_role'],
+    ['Active', 'maybe', 'invalid_boolean'],
+    ['Account', '1.23457E+11', 'rounded_number'],
+    ['Medical class', '3rd', 'missing_medical_expiry'],
+    ['Medical expires', '2028-02-30', 'invalid_date'],
+    ['Last BFR', '2027-03-11', 'date_in_future'],
+    ['Solo endorsed', 'Yes', 'missing_aircraft_type'],
+  ])('reports %s "%s" as %s', async (header, cell, code) => {
+    expect((await parseCell(header, cell)).errorCodes).toEqual([code]);
+  });
+
+  it('reports an undecodable character in its own row', async () => {
+    expect((await parseText(Buffer.from(CLEAN_TEXT, 'latin1'))).rows).toMatchObject([
+      { errorCodes: ['invalid_character'] },
+      { errorCodes: [] },
+    ]);
+  });
+
+  it('reports a row without a name', async () => {
+    expect((await parseText('Name,Email\n,lena@example.com')).rows[0].errorCodes).toEqual(['missing_name']);
+  });
+
+  it('names the earlier row of each duplicate', async () => {
+    expect((await parseText(`${CLEAN_TEXT}Lena Wu,INES@example.com,pilot,418`)).rows[2].errors).toMatchObject([
+      { code: 'duplicate_email', otherRowNumber: 2 },
+      { code: 'duplicate_account_no', otherRowNumber: 3 },
+    ]);
+  });
+
+  it.each([
+    ['Medical expires', ' 1:11'],
+    ['Endorsed types', 'C172;'],
+    ['Phone', '555;'],
+  ])('shortens a very long %s cell to a row error that can be edited', async (header, fragment) => {
+    const row = await parseCell(header, `${fragment.repeat(20_000)}\nx`);
+
+    expect(row.errorCodes).toEqual(['text_too_long']);
+    expect(IMPORT_ROW_SCHEMAS.people.safeParse(row).success).toBe(true);
+  });
+});
+
+describe('people who may be here already', () => {
+  const members = [{ id: 'lena', fullName: 'Lena Wu', email: 'wu@example.com', billingAccountNo: null }];
+
+  it('warns about two rows that nothing tells apart', async () => {
+    expect((await parseText('Name\nLena Wu\nLena Wu')).rows[1]).toMatchObject({
+      errors: [],
+      warnings: [{ code: 'possible_duplicate', otherRowNumber: 2 }],
+    });
+  });
+
+  it('offers a namesake whom the row does not contradict', async () => {
+    expect((await parseText('Name,Account\nLena Wu,417', { members })).rows[0].warnings).toMatchObject([
+      { code: 'possible_duplicate', matchId: 'lena' },
+    ]);
+  });
+
+  it('does not match a child to the parent whose address they share', async () => {
+    const [error] = (await parseText('Name,Email\nTim Wu,wu@example.com', { members })).rows[0].errors;
+
+    expect(error.code).toBe('duplicate_email');
+    expect(error).not.toHaveProperty('matchId');
+  });
+});
+
+it('only warns about an endorsement for no type in the fleet', async () => {
+  expect(
+    (await parseText('Name,Endorsements\nLena Wu,Complex', { fleet: [{ type: 'Cessna 172' }] })).rows,
+  ).toMatchObject([{ errors: [], warnings: [{ code: 'unknown_aircraft_type' }] }]);
+});
+
+it('refuses a name of invisible characters', async () => {
+  expect((await parseText('Name,Email\n\u2060\u3164,lena@example.com')).rows[0].errorCodes).toEqual(['missing_name']);
+});
+
+describe('dates', () => {
+  const parseDates = (cells, options) =>
+    parseText(['Name,Medical expires', ...cells.map((cell) => `Lena Wu,${cell}`)].join('\n'), options);
+
+  it.each([
+    '2028-03-31',
+    '2028/3/31',
+    '3/31/2028',
+    '31.03.28',
+    '31-Mar-28',
+    'March 31st, 2028',
+    '20280331',
+    '2028-03-31T00:00:00Z',
+    '3/31/2028 12:00 AM',
+  ])('reads %s', async (cell) => {
+    expect((await parseCell('Medical expires', cell)).medicalExpiresAt).toBe('2028-03-31');
+  });
+
+  it.each([
+    ['31/03/2028', '2028-04-05'],
+    ['03/31/2028', '2028-05-04'],
+  ])('reads 05/04/2028 above %s as %s', async (otherCell, expected) => {
+    expect((await parseDates(['05/04/2028', otherCell])).rows[0].medicalExpiresAt).toBe(expected);
+  });
+
+  it('asks when day and month cannot be told apart', async () => {
+    expect(await parseDates(['05/04/2028'])).toMatchObject({
+      dateQuestions: [{ field: 'medicalExpiresAt', sample: '05/04/2028' }],
+      rows: [{ errorCodes: ['invalid_date'] }],
+    });
+  });
+
+  it('uses the answer', async () => {
+    expect(
+      (await parseDates(['05/04/2028'], { dateOrders: { medicalExpiresAt: 'day_first' } })).rows[0].medicalExpiresAt,
+    ).toBe('2028-04-05');
+  });
+});

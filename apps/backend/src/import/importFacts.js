@@ -1,0 +1,53 @@
+import { getLocalDate, getScheduleRange, HOLDING_STATUSES, SLOT_MS } from '@ramplight/domain';
+import { getCollection, omitTransaction, queryRecords } from '../firestore/records.js';
+
+const readCollection = (context, collectionPath) => queryRecords(context, getCollection(context, collectionPath));
+
+/** Reads what validating people and aircraft needs. */
+export async function readImportFacts(context) {
+  const [members, fleet, currencyDefinitions] = await Promise.all(
+    ['members', 'aircraft', 'currencyDefinitions'].map((collectionPath) => readCollection(context, collectionPath)),
+  );
+  const { organization, member, now } = context;
+  return {
+    members,
+    fleet,
+    currencyDefinitions,
+    organization,
+    member,
+    now,
+    timeZone: organization.timezone,
+    today: getLocalDate(now, organization.timezone),
+  };
+}
+
+/** Reads what validating the booking `rows` needs besides. */
+export async function readScheduleFacts(context, rows) {
+  const range = getScheduleRange(rows);
+  const bookingsQuery =
+    range &&
+    getCollection(context, 'bookings')
+      .where('status', 'in', HOLDING_STATUSES)
+      .where('startAt', '>=', range.startAt)
+      .where('startAt', '<', range.endAt);
+  const [profiles, bookings, unavailabilities] = await Promise.all([
+    // Eligibility only warns, so a profile needs no lock.
+    readCollection(omitTransaction(context), 'memberProfiles'),
+    bookingsQuery ? queryRecords(context, bookingsQuery) : [],
+    queryRecords(context, getCollection(context, 'unavailabilities').where('lastEndAt', '>', context.now - SLOT_MS)),
+  ]);
+  return { profiles, bookings, unavailabilities };
+}
+
+/** Reads the keys of the rows that earlier imports have booked. */
+export async function readImportedKeys(context) {
+  const query = getCollection(context, 'bookings').where('importKey', '>', '').select('importKey');
+  return new Set((await query.get()).docs.map((snapshot) => snapshot.get('importKey')));
+}
+
+/** Returns the `errors` of an ImportJob: row numbers and codes, and no personal data. */
+export function summarizeRowErrors(rows) {
+  return rows
+    .filter(({ errorCodes }) => errorCodes.length > 0)
+    .map(({ rowNumber, errorCodes }) => ({ rowNumber, errorCodes }));
+}
