@@ -51,6 +51,14 @@ export default [
       'import/no-restricted-paths': ['error', DIRECTION_OPTIONS],
       'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true }, 'newlines-between': 'never' }],
       'no-nested-ternary': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "JSXElement:not([openingElement.name.name=/^(Text|Hint)$/]) > JSXExpressionContainer > Literal[value=' ']",
+          message: 'React Native renders a string only inside Text.',
+        },
+      ],
       'no-unused-vars': ['error', { args: 'after-used', ignoreRestSiblings: true }],
       'prefer-const': 'error',
       'react/no-unescaped-entities': ['error', { forbid: ['>', '}'] }],

@@ -222,7 +222,7 @@ export const SCREEN_SCENES = {
   reports: { role: 'admin', steps: REPORT, hasEmptyState: true, isMain: true },
   'report-dates': { role: 'admin', steps: [...REPORT, tapButton(/^Dates: /)] },
   'report-instruction': { role: 'admin', steps: [...REPORT, tapButton(/Hours taught$/)] },
-  'report-late': { role: 'admin', steps: [...REPORT, tapButton(/Late cancels$/)], isMain: true },
+  'report-late': { role: 'admin', steps: [...REPORT, tapButton(/No-shows$/)], isMain: true },
   export: { role: 'admin', steps: openFromMore('Export') },
   import: { role: 'admin', steps: openFromMore('Import') },
   'import-header': {

@@ -1,10 +1,9 @@
 import {
+  canOverrideDeparture,
   checkOutFormSchema,
   findAircraftDispatchError,
   findDepartureConflict,
   hasCoordinates,
-  isOverridable,
-  isStaff,
   listMeterFields,
 } from '@ramplight/domain';
 import { pick } from 'es-toolkit';
@@ -47,7 +46,7 @@ export function useCheckOut(booking, { extraInput, onSuccess }) {
   const aircraft = aircraftById.get(booking.aircraftId);
   const isEarly = ruleContext.now < booking.startAt;
   const isIneligible = eligibility?.isEligible === false;
-  const requiresOverride = isIneligible && isStaff(member) && isOverridable(eligibility);
+  const requiresOverride = isIneligible && canOverrideDeparture(eligibility, booking, member);
 
   const meters = useStableValue({
     aircraftId: aircraft?.id,

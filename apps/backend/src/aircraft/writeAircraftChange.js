@@ -22,10 +22,9 @@ export async function notifyStaffOfMaintenance(transactionContext, aircraft, boo
   }
 }
 
-async function notifyOfServiceChange(transactionContext, aircraft, serviceState) {
+/** Tells the participants of `bookings` that their aircraft is in `serviceState`, or 'blocked'. */
+export function notifyBookedMembers(transactionContext, { aircraft, serviceState, bookings }) {
   const { member, organization } = transactionContext;
-  const upcomingBookings = await readUpcomingBookings(omitTransaction(transactionContext), { aircraftId: aircraft.id });
-  const bookings = upcomingBookings.filter(({ status }) => SCHEDULED_STATUSES.includes(status));
   for (const memberId of without(uniq(bookings.flatMap(({ participantIds }) => participantIds)), member.id)) {
     const ownBookings = bookings.filter(({ participantIds }) => participantIds.includes(memberId));
     writeNotification(transactionContext, {
@@ -35,6 +34,12 @@ async function notifyOfServiceChange(transactionContext, aircraft, serviceState)
       target: { type: 'booking', bookingId: ownBookings[0].id },
     });
   }
+}
+
+async function notifyOfServiceChange(transactionContext, aircraft, serviceState) {
+  const upcomingBookings = await readUpcomingBookings(omitTransaction(transactionContext), { aircraftId: aircraft.id });
+  const bookings = upcomingBookings.filter(({ status }) => SCHEDULED_STATUSES.includes(status));
+  notifyBookedMembers(transactionContext, { aircraft, serviceState, bookings });
   if (serviceState !== 'available') {
     await notifyStaffOfMaintenance(transactionContext, aircraft, bookings);
   }

@@ -12,7 +12,7 @@ import {
   UNAVAILABILITY_DEFAULTS,
 } from '@ramplight/domain';
 import { pick } from 'es-toolkit';
-import { notifyStaffOfMaintenance } from '../aircraft/writeAircraftChange.js';
+import { notifyBookedMembers, notifyStaffOfMaintenance } from '../aircraft/writeAircraftChange.js';
 import {
   assertBookingsReviewed,
   queueOperatorCancellation,
@@ -80,6 +80,11 @@ async function referConflicts(transactionContext, conflicts, { aircraft, booking
     bookingIds,
   );
   await notifyStaffOfMaintenance(transactionContext, aircraft, conflicts);
+  notifyBookedMembers(transactionContext, {
+    aircraft,
+    serviceState: 'blocked',
+    bookings: conflicts.filter(({ status }) => status !== 'checked_out'),
+  });
 }
 
 /** Adds or edits an unavailability. */

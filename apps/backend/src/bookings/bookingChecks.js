@@ -3,6 +3,7 @@ import {
   assertNoViolation,
   buildBusyIndex,
   buildRecordLookup,
+  findAircraftProblem,
   findBookingViolation,
   getPeopleInterval,
   hasSoloLimits,
@@ -92,4 +93,13 @@ export async function readValidBookingFacts(context, draft, storedBooking) {
   const facts = await readBookingFacts(context, [draft], storedBooking);
   assertNoViolation(findBookingViolation(draft, facts, context));
   return facts;
+}
+
+/** Returns the result of findAircraftProblem for a stored booking. */
+export async function readAircraftProblem(context, booking) {
+  const [aircraft, unavailabilities] = await Promise.all([
+    readRecord(context, 'aircraft', booking.aircraftId),
+    readUnavailabilities(context, booking),
+  ]);
+  return findAircraftProblem(booking, aircraft, context, unavailabilities);
 }

@@ -6,7 +6,8 @@ import {
   isStaff,
   ROLES,
 } from '@ramplight/domain';
-import { getCollection, queryRecords, readRecord } from '../firestore/records.js';
+import { getCollection, queryRecords } from '../firestore/records.js';
+import { readAircraftProblem } from './bookingChecks.js';
 import { queueCancellation, runWithCancellations } from './bulkCancellation.js';
 import { runBookingAction } from './runBookingAction.js';
 import { writeCancellation } from './writeBookingChange.js';
@@ -28,8 +29,8 @@ async function readFollowingBookings(transactionContext, { seriesId, memberId, s
 }
 
 async function readCancellation(transactionContext, booking, { reason, note, shouldWaive }) {
-  const aircraft = await readRecord(transactionContext, 'aircraft', booking.aircraftId);
-  return { reason, note, shouldWaive: shouldWaive || isLateChangeExcused(booking, aircraft, transactionContext) };
+  const aircraftProblem = await readAircraftProblem(transactionContext, booking);
+  return { reason, note, shouldWaive: shouldWaive || isLateChangeExcused(booking, aircraftProblem) };
 }
 
 async function cancelSingleBooking(transactionContext, booking, input) {

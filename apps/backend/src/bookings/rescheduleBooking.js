@@ -7,7 +7,8 @@ import {
   rescheduleBookingSchema,
   ROLES,
 } from '@ramplight/domain';
-import { createRecord, readRecord } from '../firestore/records.js';
+import { createRecord } from '../firestore/records.js';
+import { readAircraftProblem } from './bookingChecks.js';
 import { applyResources, moveBooking } from './placeBooking.js';
 import { runBookingAction } from './runBookingAction.js';
 
@@ -26,8 +27,8 @@ export function rescheduleBooking(context, input) {
       wasConfirmed: booking.wasConfirmed || booking.status === 'confirmed',
     };
     assertCanBookFor(transactionContext.member, after);
-    const aircraft = await readRecord(transactionContext, 'aircraft', booking.aircraftId);
-    const isLate = isLateReschedule({ booking, draft: after, aircraft }, context);
+    const aircraftProblem = await readAircraftProblem(transactionContext, booking);
+    const isLate = isLateReschedule({ booking, draft: after, aircraftProblem }, context);
     await moveBooking(transactionContext, { before: booking, after, kind: 'rescheduled', details: { isLate } });
     if (isLate) {
       const { id: bookingId, memberId, startAt } = booking;

@@ -1,6 +1,7 @@
 import {
   assertEligible,
   assertNoViolation,
+  canOverrideDeparture,
   checkDeparture,
   checkOutSchema,
   DomainError,
@@ -11,9 +12,7 @@ import {
   getLocalDate,
   getStartAfterCheckOut,
   HOUR_MS,
-  isOverridable,
   isSelfDispatcher,
-  isStaff,
   LIMITS,
   listMeterFields,
   NO_BRIEFING,
@@ -90,7 +89,7 @@ export function checkOutBooking(context, input) {
     assertNoViolation(findInstructorViolation(booking, recordLookup));
     const eligibility = checkDeparture(booking, recordLookup, context);
     const isSelfDispatched = isSelfDispatcher(booking, context.member);
-    const canOverride = Boolean(input.overrideReason) && isStaff(context.member) && isOverridable(eligibility);
+    const canOverride = Boolean(input.overrideReason) && canOverrideDeparture(eligibility, booking, context.member);
     if (!canOverride) {
       assertEligible(eligibility);
     }

@@ -1,5 +1,6 @@
 import {
   applyCheckOutToGaps,
+  applyCorrectionToGaps,
   assertDecreasesConfirmed,
   assertReadingsPresent,
   listMeterDecreases,
@@ -13,9 +14,14 @@ export function buildOutReadingFields({ now }, { booking, aircraft }, input) {
   assertReadingsPresent(readings);
   const decreases = listMeterDecreases(aircraft, { hobbs: input.hobbsOut, tach: input.tachOut }, booking.id);
   assertDecreasesConfirmed(decreases, input);
+  const flight = { ...booking, ...readings };
   return {
     id: aircraft.id,
     meterDecreases: [...aircraft.meterDecreases.filter(({ bookingId }) => bookingId !== booking.id), ...decreases],
-    hobbsGaps: applyCheckOutToGaps(aircraft, { ...booking, ...readings }, now),
+    // A gap that staff have dealt with stays away unless its reading changes.
+    hobbsGaps:
+      flight.hobbsOut === booking.hobbsOut
+        ? applyCorrectionToGaps(aircraft.hobbsGaps, flight)
+        : applyCheckOutToGaps(aircraft, flight, now),
   };
 }

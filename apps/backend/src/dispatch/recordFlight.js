@@ -77,7 +77,7 @@ async function readMeterChanges(transactionContext, aircraftId, fromAt) {
     events.some((event) => isChangeOf(meter, event) && event.at >= startAt && event.at <= endAt);
 }
 
-/** Fails unless the readings lie between those of the flights before and after. Returns the meters for which this flight is the latest. */
+/** Fails unless the readings lie between those of the flights before and after. Returns the meters for which this is the latest completed flight. */
 async function checkMeterOrder(transactionContext, flight, aircraft) {
   const [previous, next] = await Promise.all([
     readPreviousFlight(transactionContext, flight),
@@ -96,7 +96,9 @@ async function checkMeterOrder(transactionContext, flight, aircraft) {
     }
   }
   const isLatest = (meter) =>
-    !next && flight[`${meter}In`] >= aircraft[meter] && !wasChanged(meter, flight.endAt, Infinity);
+    next?.status !== 'completed' &&
+    flight[`${meter}In`] >= aircraft[meter] &&
+    !wasChanged(meter, flight.endAt, Infinity);
   return listMeters(aircraft).filter(isLatest);
 }
 
@@ -114,9 +116,11 @@ async function writeRecordedFlight(transactionContext, storedBooking, input) {
   const flight = { ...applyReadings(placedFlight, aircraft, input), isPilotInstructor: isInstructor(member) };
   if (aircraft) {
     const latestMeters = await checkMeterOrder(transactionContext, flight, aircraft);
-    const knownGaps = latestMeters.includes('hobbs')
-      ? applyCheckOutToGaps(aircraft, flight, transactionContext.now)
-      : aircraft.hobbsGaps;
+    // The check-out of a flight that is out has already recorded the gap before it.
+    const knownGaps =
+      latestMeters.includes('hobbs') && !aircraft.openBookingId
+        ? applyCheckOutToGaps(aircraft, flight, transactionContext.now)
+        : aircraft.hobbsGaps;
     const after = { ...aircraft, ...getMeterFields(flight, latestMeters), hobbsGaps: fillGaps(knownGaps, flight) };
     await writeAircraftChange(transactionContext, { before: aircraft, after });
   }

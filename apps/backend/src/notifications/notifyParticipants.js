@@ -1,4 +1,4 @@
-import { isClosureCancellation } from '@ramplight/domain';
+import { isClosureCancellation, SCHEDULED_STATUSES } from '@ramplight/domain';
 import { compact, sortBy, uniq, zipWith } from 'es-toolkit';
 import { findRecords, findRecordsById, omitTransaction } from '../firestore/records.js';
 import { commitRequest, runStep } from '../requests/receipts.js';
@@ -19,7 +19,10 @@ const SILENT_EVENT_KINDS = [
 
 function listRecipientIds({ booking, event }) {
   const memberIds = compact([...booking.participantIds, event.details?.from?.instructorId]);
-  return SILENT_EVENT_KINDS.includes(event.kind) ? [] : uniq(memberIds);
+  const isPastBriefing =
+    event.kind === 'briefing_shortened' &&
+    (!SCHEDULED_STATUSES.includes(booking.status) || booking.startAt <= booking.updatedAt);
+  return SILENT_EVENT_KINDS.includes(event.kind) || isPastBriefing ? [] : uniq(memberIds);
 }
 
 /** Returns the members whom `changes` concern, except the one who made them. */

@@ -1,6 +1,7 @@
 import {
   CANCEL_REASON_LABELS,
   formatDateTime,
+  formatDecimal,
   formatInterval,
   formatTime,
   getPeopleInterval,
@@ -87,7 +88,7 @@ export const DELETION_REQUEST_TEXT = {
 export const HOLD_TEXTS = {
   placed: {
     title: 'Your account is on hold',
-    body: "You can't book or check out until the front desk lifts it. The reason is on Home.",
+    body: "You can't book or check out until the front desk lifts it.",
   },
   lifted: { title: 'Your hold is lifted', body: 'You can book and fly again.' },
 };
@@ -100,6 +101,13 @@ export function buildOverdueText({ booking, aircraft, pilot }, { timezone, phone
       booking.destination ? `Destination: ${booking.destination}.` : 'No destination was given.',
       `If all is well, extend the flight or check it in${phone ? `, or call ${phone}` : ''}.`,
     ]).join('\n'),
+  };
+}
+
+export function buildLateInspectionText({ registration }, { label }, tachOut) {
+  return {
+    title: `${registration} is out past an inspection`,
+    body: `Its tach was corrected to ${formatDecimal(tachOut)} after check-out. Overdue: ${label}. It must not fly until that is signed off.`,
   };
 }
 
@@ -156,6 +164,10 @@ const SERVICE_CHANGE_TEXTS = {
     'is waiting for a safety check',
     "It can't be checked out until a squawk is reviewed. You can keep the booking, move it, or cancel with no late flag.",
   ],
+  blocked: [
+    'is blocked for maintenance',
+    "It can't be checked out then. You can move the booking, or cancel with no late flag.",
+  ],
   retired: ['has been retired', 'Move the booking to another aircraft, or cancel with no late flag.'],
 };
 
@@ -193,6 +205,7 @@ const CHANGE_TITLES = {
   airport_closed: ['Cancelled: the airport is closed', 'flights cancelled: the airport is closed'],
   other: ['Cancelled: flying is closed', 'flights cancelled: flying is closed'],
   expired: ['Booking request expired'],
+  kept_request: ['Your request is still waiting for approval', 'bookings changed by a closure'],
   removed: ['You are no longer on a lesson', 'lessons are no longer yours'],
 };
 
@@ -202,6 +215,9 @@ function getChangeKind(memberId, { booking, event }) {
   }
   if (isClosureCancellation({ booking, event })) {
     return booking.cancelReason;
+  }
+  if (event.kind === 'kept' && booking.status === 'requested') {
+    return 'kept_request';
   }
   return event.kind === 'cancelled' && booking.cancelReason === 'expired' ? 'expired' : event.kind;
 }
@@ -241,7 +257,7 @@ function describeChange(memberId, { booking, event }, { aircraftById, instructor
     SCHEDULED_STATUSES.includes(booking.status) &&
       (booking.briefingMinutes > 0 || event.kind === 'briefing_shortened') &&
       `meet at ${formatTime(getPeopleInterval(booking).startAt, timeZone)}`,
-    event.kind === 'kept' && 'goes ahead',
+    event.kind === 'kept' && (booking.status === 'requested' ? 'not cancelled' : 'goes ahead'),
     from.aircraftId !== booking.aircraftId && `was ${getAircraftName(from)}`,
     from.instructorId !== booking.instructorId && `now ${instructorText}`,
     from.startAt !== booking.startAt && `moved from ${formatDateTime(from.startAt, timeZone)}`,
@@ -253,7 +269,7 @@ function describeReason(kind, { details }) {
     return 'Its time passed before it was approved.';
   }
   if (kind in CLOSURE_SENTENCES) {
-    return 'See the next free times.';
+    return 'You are welcome to book another time.';
   }
   if (details?.closureReason) {
     return `${CLOSURE_SENTENCES[details.closureReason]} If you would rather not come, cancel with no late flag.`;
@@ -267,7 +283,8 @@ export function buildBookingChangeText(memberId, changes, names) {
   const kind = getChangeKind(memberId, changes[0]);
   const [singularTitle, pluralTitle] = CHANGE_TITLES[kind];
   // The notes of these kinds are written for the pilot. Any other stays in the booking's history.
-  const note = [...Object.keys(CLOSURE_SENTENCES), 'converted', 'kept', 'declined'].includes(kind) && event.note;
+  const note =
+    [...Object.keys(CLOSURE_SENTENCES), 'converted', 'kept', 'kept_request', 'declined'].includes(kind) && event.note;
   const lines = formatLines(changes.map((change) => describeChange(memberId, change, names)));
   return {
     title:

@@ -5,12 +5,14 @@ import { AIRCRAFT_PROBLEM_LABELS, formatAircraftName } from '../../lib/text/book
 import { InlineActions, Notice, TextButton } from '../ui';
 
 const PILOT_ADVICE = {
+  blocked: "It can't be checked out during the block. You can move this booking, or cancel with no late flag.",
   under_review: "It can't be checked out until that is reviewed. You can wait, move, or cancel with no late flag.",
   out_of_service: 'You can keep this booking, move it, or cancel with no late flag.',
   not_back: 'The flight before this one is overdue. You can wait, move it, or cancel with no late flag.',
 };
 
 const OPERATOR_ADVICE = {
+  blocked: "It can't be checked out during the block. Cancelling has no late flag.",
   under_review: "It can't be checked out until the squawk is reviewed. Cancelling has no late flag.",
   out_of_service: "It can't be checked out until it is back. Cancelling has no late flag.",
   not_back: 'The flight before this one is overdue. Cancelling has no late flag.',

@@ -13,6 +13,7 @@ import {
 } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
 import { upperFirst } from 'es-toolkit';
+import { useAircraftProblem } from '../../hooks/useAircraftProblem';
 import { useCallPhone } from '../../hooks/useCallPhone';
 import { useMemberName } from '../../hooks/useMemberName';
 import { useRuleContext, useSession, useToday } from '../../hooks/useSession';
@@ -30,7 +31,7 @@ function formatLateCancellation({ lateCancel, lateCancelWaived }) {
 
 export function BookingFacts({ booking }) {
   const navigation = useNavigation();
-  const { organization, member, timeZone, aircraftById } = useSession();
+  const { organization, member, timeZone } = useSession();
   const today = useToday();
   const ruleContext = useRuleContext();
   const callPhone = useCallPhone();
@@ -38,7 +39,7 @@ export function BookingFacts({ booking }) {
   const instructorName = useMemberName(booking.instructorId);
   const bookedInterval = getBookedInterval(booking);
   const isBookedTime = bookedInterval.startAt === booking.startAt && bookedInterval.endAt === booking.endAt;
-  const isExcused = isLateChangeExcused(booking, aircraftById.get(booking.aircraftId), ruleContext);
+  const isExcused = isLateChangeExcused(booking, useAircraftProblem(booking));
   const isSelfCheckOutAhead = findActionViolation('checkOut', booking, ruleContext) === 'self_check_out_too_early';
   const briefingText = formatBriefing(booking, timeZone);
   const isCancelled = booking.status === 'cancelled';

@@ -1,6 +1,7 @@
 import { addFullBriefing, getInitialStatus, isLateReschedule } from '@ramplight/domain';
 import { compact, isEqual, lowerFirst } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
+import { useAircraftProblemFinder } from '../../hooks/useAircraftProblem';
 import { useRuleContext, useSession } from '../../hooks/useSession';
 import { formatAircraftName, formatBriefing, LIMIT_NOUNS } from '../../lib/text/bookingText';
 import { formatCount } from '../../lib/text/commonText';
@@ -23,12 +24,10 @@ function describeUsage({ kind, count, limit }) {
 export function BookingTerms({ review: { draft, violation, briefing, limitUsages }, movedBooking, chosenAircraftId }) {
   const { organization, timeZone, aircraftById } = useSession();
   const ruleContext = useRuleContext();
+  const findProblem = useAircraftProblemFinder();
   const isLate =
     movedBooking &&
-    isLateReschedule(
-      { booking: movedBooking, draft, aircraft: aircraftById.get(movedBooking.aircraftId) },
-      ruleContext,
-    );
+    isLateReschedule({ booking: movedBooking, draft, aircraftProblem: findProblem(movedBooking) }, ruleContext);
   const briefingText = briefing && !violation && describeBriefing({ ...draft, ...briefing }, organization, timeZone);
 
   const terms = compact([

@@ -26,12 +26,12 @@ function describeExcuse({ isChangedByClosure }, aircraftProblem) {
 }
 
 export function CancelSheet({ booking, change, onClose }) {
-  const { organization, member, aircraftById } = useSession();
+  const { organization, member } = useSession();
   const ruleContext = useRuleContext();
   const isInsideNotice = isInsideNoticePeriod(booking, ruleContext);
-  const isExcused = isLateChangeExcused(booking, aircraftById.get(booking.aircraftId), ruleContext);
-  const isLate = isInsideNotice && !isExcused;
   const problem = useAircraftProblem(booking);
+  const isExcused = isLateChangeExcused(booking, problem);
+  const isLate = isInsideNotice && !isExcused;
   const summary = useBookingSummary(booking);
   const form = useSchemaForm(cancellationFormSchema, {
     reason: null,

@@ -20,6 +20,7 @@ import { formatHours, joinParts } from '../../lib/text/commonText';
 import { SquawkFields } from '../aircraft/SquawkFields';
 import { FormSheet } from '../form';
 import { LessonNotesFields } from '../instruction/LessonNotesFields';
+import { SaveTypedNotesButton } from '../instruction/SaveTypedNotesButton';
 import { Card, Notice, SwitchRow } from '../ui';
 import { AccountNoNotice } from './AccountNoNotice';
 import { ReadingsFields } from './ReadingsFields';
@@ -82,6 +83,10 @@ export function CheckInSheet({ booking, change, onClose }) {
       disabledReason={canBill === false ? 'Account number needed' : disabledReason}
       onSubmit={(values) => submission.submit({ ...getBookingReference(booking), ...buildInput(values) })}
       change={change}
+      footer={
+        canWriteNotes &&
+        !submission.isUnresolved && <SaveTypedNotesButton form={form} bookingId={booking.id} onSaved={onClose} />
+      }
       onClose={onClose}
     >
       <ReadingsFields

@@ -7,6 +7,7 @@ import { useSubmit } from '../../hooks/useSubmit';
 import { getBookingReference } from '../../lib/api/bookings';
 import { correctOutReadings } from '../../lib/api/dispatch';
 import { findMissingReadings, findUnconfirmedReason } from '../../lib/readingErrors';
+import { OverdueInspectionNotice } from '../booking/OverdueInspectionNotice';
 import { FormSheet } from '../form';
 import { OutReadingFields } from './OutReadingFields';
 
@@ -34,6 +35,7 @@ export function OutReadingsSheet({ booking, change, onClose }) {
       onClose={onClose}
     >
       <OutReadingFields form={form} aircraft={aircraft} />
+      <OverdueInspectionNotice aircraftId={aircraft.id} tachOut={values.tachOut} />
     </FormSheet>
   );
 }

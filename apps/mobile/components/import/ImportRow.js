@@ -28,9 +28,9 @@ function MatchActions({ row, rowEditor }) {
     return <TextButton label="Don't fill in" onPress={() => setMemberId(null)} />;
   }
   if (matchId) {
-    return <TextButton label="Same person: fill in" onPress={() => setMemberId(matchId)} />;
+    return <TextButton label="Same person" onPress={() => setMemberId(matchId)} />;
   }
-  return otherRowNumber ? <TextButton label="Same person: merge" onPress={handleMerge} /> : null;
+  return otherRowNumber ? <TextButton label="Same person" onPress={handleMerge} /> : null;
 }
 
 /** `rowEditor` comes from useImportRows. */

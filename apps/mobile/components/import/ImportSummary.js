@@ -17,7 +17,7 @@ export function ImportSummary({ preview, rows, earlierCount, onEditColumns }) {
           detail={joinParts(
             formatCount(preview.rows.length, 'row'),
             preview.skippedRowCount > 0 && `${preview.skippedRowCount} skipped`,
-            `${matchedCount} of ${preview.columns.length} columns matched`,
+            `${matchedCount} of ${preview.columns.length} columns`,
           )}
           trailing={<TextButton label="Columns" onPress={onEditColumns} />}
         >

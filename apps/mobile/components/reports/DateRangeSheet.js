@@ -1,4 +1,5 @@
 import { dateRangeSchema } from '@ramplight/domain';
+import { chunk } from 'es-toolkit';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useToday } from '../../hooks/useSession';
 import { getMonthRange, getYearRange } from '../../lib/dateRanges';
@@ -22,11 +23,13 @@ export function DateRangeSheet({ dateRange, onSelect, onClose }) {
 
   return (
     <FormSheet title="Dates" form={form} submitLabel="Show report" onSubmit={handleSelect} onClose={onClose}>
-      <Row>
-        {Object.entries(presets).map(([label, range]) => (
-          <ChipButton key={label} label={label} onPress={() => handleSelect(range)} />
-        ))}
-      </Row>
+      {chunk(Object.entries(presets), 2).map((rowPresets, index) => (
+        <Row key={index} isEven>
+          {rowPresets.map(([label, range]) => (
+            <ChipButton key={label} label={label} onPress={() => handleSelect(range)} />
+          ))}
+        </Row>
+      ))}
       <DateField form={form} name="firstDate" label="From" />
       <DateField form={form} name="lastDate" label="Through" />
     </FormSheet>

@@ -19,7 +19,7 @@ function listTotals({
     ['flights', 'Flights', flightCount],
     ['flights', 'Hours flown', formatDecimal(hobbsTime)],
     ['instruction', 'Hours taught', formatDecimal(instruction.hours)],
-    ['simulator', 'Simulator hours', formatDecimal(simulatorHours)],
+    ['simulator', 'Sim hours', formatDecimal(simulatorHours)],
     ['ground', 'Ground lessons', groundLessonCount],
     ['cancelled', 'Cancelled', cancelledCount],
     ['lateCancel', 'Late cancels', lateness.lateCancelCount],

@@ -43,6 +43,7 @@ export function describeApproval({ isExpired }) {
 export const AIRCRAFT_PROBLEM_LABELS = {
   out_of_service: 'out of service',
   under_review: 'reported unsafe',
+  blocked: 'blocked for maintenance',
   not_back: 'not back yet',
 };
 

@@ -4,6 +4,7 @@ import { describeRemedy, describeValidity, isLandingStatus } from './currencyTex
 const FIXED_FAILURES = {
   member_inactive: { title: 'Membership inactive', detail: 'An admin can make this member active again.' },
   member_on_hold: { title: 'On hold', detail: 'The front desk can lift the hold.' },
+  instructor_on_hold: { title: 'Your account is on hold', detail: 'The front desk can check this lesson out.' },
   account_no_missing: { title: 'No account number', detail: 'An admin needs to set yours before you can check out.' },
   guest_solo: { title: 'Instructor required', detail: 'A guest flies with an instructor.' },
   aircraft_unavailable: { title: 'Aircraft out of service', detail: 'Choose another aircraft.' },

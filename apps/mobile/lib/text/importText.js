@@ -8,7 +8,7 @@ import {
   LIMITS,
 } from '@ramplight/domain';
 import { AIRCRAFT_STATUS_LABELS } from './aircraftText';
-import { formatAircraftName, formatInstructorName } from './bookingText';
+import { formatAircraftName } from './bookingText';
 import { formatCount, joinParts, ROLE_LABELS, toOptions } from './commonText';
 
 /** In the order in which a school imports them: endorsements name aircraft types, and bookings name both. */
@@ -149,7 +149,7 @@ function describeBookingRow({ draft, fileInterval }, { timeZone, aircraftById, i
     formatRowInterval(draft, timeZone),
     fileInterval && `${formatTimeRange(fileInterval, timeZone)} in the file`,
     formatAircraftName(draft, aircraftById),
-    formatInstructorName(draft, instructors.find(({ id }) => id === draft.instructorId)?.fullName),
+    instructors.find(({ id }) => id === draft.instructorId)?.fullName ?? 'Solo',
   );
 }
 

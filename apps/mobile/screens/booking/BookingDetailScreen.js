@@ -18,6 +18,7 @@ import { DueBackHero } from '../../components/booking/DueBackHero';
 import { FlightKey } from '../../components/booking/FlightKey';
 import { FlightRecord } from '../../components/booking/FlightRecord';
 import { OpenFlightTiles } from '../../components/booking/OpenFlightTiles';
+import { OverdueInspectionNotice } from '../../components/booking/OverdueInspectionNotice';
 import { PrimaryActionButton } from '../../components/booking/PrimaryActionButton';
 import { BookingActionSheet } from '../../components/dispatch/BookingActionSheet';
 import { LessonNotesSection } from '../../components/instruction/LessonNotesSection';
@@ -54,6 +55,7 @@ export function BookingDetailScreen({ route }) {
         <BookingHero booking={booking} caption={formatDate(getLocalDate(booking.startAt, timeZone), 'EEEE, MMM d')} />
       )}
       <AircraftProblemNotice booking={booking} />
+      {isOut && <OverdueInspectionNotice aircraftId={booking.aircraftId} tachOut={booking.tachOut} />}
       {isOut && isParticipant && <FlightKey booking={booking} />}
       <BookingActionTiles booking={booking} onAction={handleAction}>
         {isOut && isParticipant && <OpenFlightTiles booking={booking} />}

@@ -93,7 +93,18 @@ export function WeatherClosureScreen({ navigation, route }) {
       title="Weather closure"
       form={form}
       submission={submission}
-      footerContent={<CancellationProgress />}
+      footerContent={
+        <>
+          <CancellationProgress />
+          {submission.error?.code === 'bookings_affected' && (
+            <Notice
+              tone="warning"
+              title="The closure isn't in place yet"
+              detail="Lessons that have left the list were already changed, and their pilots told."
+            />
+          )}
+        </>
+      }
       submitVariant="destructive"
       submitLabel={getClosureLabel(plan ?? [])}
       disabledReason={(!plan && pendingReason) || (hasNoEffect && 'No flights to cancel') || null}

@@ -1,5 +1,4 @@
 import {
-  findAircraftProblem,
   getLocalMinute,
   isInstructor,
   isOutdatedReminder,
@@ -19,10 +18,12 @@ import { IdleStudentsSection } from '../../components/home/IdleStudentsSection';
 import { InAppReminders } from '../../components/home/InAppReminders';
 import { IneligibleBookingWarning } from '../../components/home/IneligibleBookingWarning';
 import { NextFlightHero } from '../../components/home/NextFlightHero';
+import { SelfCheckOutWarning } from '../../components/home/SelfCheckOutWarning';
 import { TodaysLessons } from '../../components/home/TodaysLessons';
 import { PhoneSharingPrompt } from '../../components/instruction/PhoneSharing';
 import { HoldNotice } from '../../components/members/HoldNotice';
 import { Card, EmptyState, IconButton, PendingScreen, Screen, Section } from '../../components/ui';
+import { useAircraftProblemFinder } from '../../hooks/useAircraftProblem';
 import { useBookingAction } from '../../hooks/useBookingAction';
 import { useCurrencyFacts } from '../../hooks/useCurrencyFacts';
 import { useOpenTarget } from '../../hooks/useOpenTarget';
@@ -53,7 +54,8 @@ function isDispatchedFromHome(booking, member, today) {
 }
 
 export function HomeScreen({ navigation }) {
-  const { organization, member, profile, timeZone, aircraftById } = useSession();
+  const findProblem = useAircraftProblemFinder();
+  const { organization, member, profile, timeZone } = useSession();
   const ruleContext = useRuleContext();
   const { startAction, actionSheetProps } = useBookingAction();
   const openTarget = useOpenTarget();
@@ -85,9 +87,7 @@ export function HomeScreen({ navigation }) {
     return <PendingScreen source={subscription} shape="hero" {...headerProps} />;
   }
   const bookings = subscription.data.upcoming;
-  const affectedBooking = bookings.find((booking) =>
-    findAircraftProblem(booking, aircraftById.get(booking.aircraftId), ruleContext),
-  );
+  const affectedBooking = bookings.find(findProblem);
   const todaysLessons = listTodaysLessons(subscription.data, member, today);
   const laterBookings = difference(bookings.slice(1), todaysLessons).slice(0, NEXT_BOOKING_COUNT - 1);
 
@@ -114,6 +114,7 @@ export function HomeScreen({ navigation }) {
       {todaysLessons.length > 0 && <TodaysLessons lessons={todaysLessons} />}
       {affectedBooking && <AircraftProblemNotice booking={affectedBooking} showsDate onAction={startAction} />}
       <IneligibleBookingWarning bookings={bookings} />
+      <SelfCheckOutWarning bookings={bookings} />
       <CurrencyWarnings />
       {isInstructor(member) && <IdleStudentsSection />}
       {laterBookings.length > 0 && (

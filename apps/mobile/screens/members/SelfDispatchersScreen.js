@@ -1,4 +1,4 @@
-import { isStaff } from '@ramplight/domain';
+import { indexById, isStaff, listDocumentStatuses } from '@ramplight/domain';
 import { useMemo, useState } from 'react';
 import { DiscardGuard } from '../../components/form';
 import {
@@ -14,17 +14,39 @@ import {
   TextButton,
 } from '../../components/ui';
 import { useMemberSearch } from '../../hooks/useMemberSearch';
+import { useSession, useToday } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useSubscription } from '../../hooks/useSubscription';
-import { getMembersQuery, setSelfDispatch } from '../../lib/api/members';
+import { getMembersQuery, getProfilesQuery, setSelfDispatch } from '../../lib/api/members';
 import { formatCount } from '../../lib/text/commonText';
 import { getRoleLabel } from '../../lib/text/memberText';
 
 const TITLE = 'Self check-out';
 
+/** Returns what keeps a member from checking out alone even when they are allowed to, or null. */
+function findObstacle(profile, organization, today) {
+  if (!profile.hasAccountNo) {
+    return 'No account number';
+  }
+  const statuses = listDocumentStatuses({
+    profile,
+    organization: { ...organization, requiresVerification: true },
+    today,
+  });
+  return statuses.some(({ isUnverified }) => isUnverified) ? 'Not verified' : null;
+}
+
+function ObstacleChip({ profile }) {
+  const { organization } = useSession();
+  const today = useToday();
+  const obstacle = profile && findObstacle(profile, organization, today);
+  return obstacle && <StatusChip tone="warning" label={obstacle} />;
+}
+
 /** Chooses who may check their own solo flights out and in. Only the ticks that were changed are saved. */
 export function SelfDispatchersScreen({ navigation }) {
-  const subscription = useSubscription({ members: getMembersQuery() });
+  const subscription = useSubscription({ members: getMembersQuery(), profiles: getProfilesQuery() });
+  const profilesById = useMemo(() => indexById(subscription.data?.profiles ?? []), [subscription.data]);
   const [choicesById, setChoicesById] = useState({});
   const members = subscription.data?.members;
   const candidates = useMemo(
@@ -53,7 +75,7 @@ export function SelfDispatchersScreen({ navigation }) {
     <CheckboxRow
       title={member.fullName}
       detail={getRoleLabel(member)}
-      status={!member.billingAccountNo && <StatusChip tone="warning" label="No account number" />}
+      status={<ObstacleChip profile={profilesById.get(member.id)} />}
       isChecked={isAllowed(member)}
       onChange={(isChecked) => setAllowed([member], isChecked)}
     />

@@ -1,3 +1,4 @@
+import { isBlockedBy } from '../availability/unavailability.js';
 import { SCHEDULED_STATUSES } from '../booking/actions.js';
 import { HOUR_MS } from '../time/duration.js';
 import { getNextSlotStart, hasOverlap } from '../time/slots.js';
@@ -38,8 +39,11 @@ export function getOverdueHold({ openFlightDueAt }, context) {
   return isHeld ? { startAt: openFlightDueAt, endAt: getHeldEnd(openFlightDueAt, context), isOverdue: true } : null;
 }
 
-/** Returns why a scheduled booking cannot get its aircraft as things stand: 'out_of_service', 'under_review', 'not_back' or null. */
-export function findAircraftProblem(booking, aircraft, context) {
+/**
+ * Returns why a scheduled booking cannot get its aircraft as things stand: 'out_of_service', 'under_review', 'blocked'
+ * (by one of `unavailabilities`), 'not_back' or null.
+ */
+export function findAircraftProblem(booking, aircraft, context, unavailabilities = []) {
   if (!aircraft || !SCHEDULED_STATUSES.includes(booking.status) || booking.endAt <= context.now) {
     return null;
   }
@@ -48,6 +52,10 @@ export function findAircraftProblem(booking, aircraft, context) {
   }
   if (aircraft.unsafeSquawkIds.length > 0) {
     return 'under_review';
+  }
+  const blocks = unavailabilities.filter(({ aircraftId }) => aircraftId === aircraft.id);
+  if (blocks.some((block) => isBlockedBy(booking, block, context.organization.timezone))) {
+    return 'blocked';
   }
   const hold = getOverdueHold(aircraft, context);
   return hold && hasOverlap(hold, booking) ? 'not_back' : null;

@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import { isHoldingSlots } from '../booking/actions.js';
 import { listBriefingIntervals } from '../booking/briefing.js';
 import { hasOverlap } from '../time/slots.js';
@@ -119,12 +120,15 @@ function findClosureConflict(busyIndex, draft, aircraftById) {
   return conflicts.find(Boolean) ?? null;
 }
 
-/** Returns { code, resource, bookingId, interval } for the first conflict of a booking draft, or null when its time is free. */
-export function findConflict(busyIndex, draft, aircraftById) {
+/**
+ * Returns { code, resource, bookingId, interval } for the first conflict of a booking draft, or null when its time is
+ * free. With `ignoresExemption`, a closure that kept the booking applies to it again.
+ */
+export function findConflict(busyIndex, draft, aircraftById, { ignoresExemption = false } = {}) {
   return (
     findPilotConflict(busyIndex, draft) ??
     findResourceConflict(busyIndex, 'aircraft', draft.aircraftId, draft) ??
     findResourceConflict(busyIndex, 'instructor', draft.instructorId, draft) ??
-    findClosureConflict(busyIndex, draft, aircraftById)
+    findClosureConflict(busyIndex, ignoresExemption ? omit(draft, ['id']) : draft, aircraftById)
   );
 }

@@ -39,18 +39,22 @@ export function reserveSimulators(busyIndex, plan) {
 
 /**
  * Returns { booking, choice, aircraftId } for each booking that a closure affects. `decisionsById` are those that staff
- * made. Any other lesson gets a free simulator or else the ground. A checkride, a discovery flight or a trip cannot be
+ * made, and apply while they are possible. Any other lesson gets a free simulator or else the ground. A checkride, a discovery flight or a trip cannot be
  * had there, and is cancelled.
  */
 export function planClosure({ bookings, busyIndex, recordLookup, decisionsById = {} }, context) {
-  const plan = bookings.map((booking) => ({
-    booking,
-    choice: 'cancel',
-    aircraftId: null,
-    ...decisionsById[booking.id],
-  }));
+  function findDecision(booking) {
+    const decision = decisionsById[booking.id];
+    const isOffered = ({ aircraftId }) => aircraftId === decision.aircraftId;
+    const isStale =
+      decision &&
+      isConversion(decision) &&
+      !listConversions({ booking, busyIndex, recordLookup }, context).some(isOffered);
+    return isStale ? undefined : decision;
+  }
+  const plan = bookings.map((booking) => ({ booking, choice: 'cancel', aircraftId: null, ...findDecision(booking) }));
   const isProposable = ({ booking }) =>
-    !decisionsById[booking.id] &&
+    !findDecision(booking) &&
     getPurpose(booking) === 'lesson' &&
     listLocalDates(booking, recordLookup.timeZone).length === 1;
 

@@ -1,4 +1,3 @@
-import { findAircraftProblem } from '../aircraft/serviceability.js';
 import { isStaff } from '../roles.js';
 import { HOUR_MS } from '../time/duration.js';
 import { getLocalDate } from '../time/timeZone.js';
@@ -27,22 +26,19 @@ export function isInsideNoticePeriod(booking, { organization, now }) {
 }
 
 /** True when the pilot is not at fault: the booking was never confirmed, a closure changed it, or it cannot get its aircraft. */
-export function isLateChangeExcused(booking, aircraft, context) {
+export function isLateChangeExcused(booking, aircraftProblem) {
   const isUnconfirmed = booking.status === 'requested' && !booking.wasConfirmed;
-  return isUnconfirmed || booking.isChangedByClosure || findAircraftProblem(booking, aircraft, context) !== null;
+  return isUnconfirmed || booking.isChangedByClosure || aircraftProblem !== null;
 }
 
-/** True for a pilot's own move of `booking` to another day inside the notice period. `aircraft` is the booked one. */
-export function isLateReschedule({ booking, draft, aircraft }, context) {
+/** True for a pilot's own move of `booking` to another day inside the notice period. */
+export function isLateReschedule({ booking, draft, aircraftProblem }, context) {
   const { member, organization } = context;
   const isOtherDay =
     getLocalDate(draft.startAt, organization.timezone) !== getLocalDate(booking.startAt, organization.timezone);
   const isByPilot = member.id === booking.memberId && !isStaff(member);
   return (
-    isByPilot &&
-    isOtherDay &&
-    isInsideNoticePeriod(booking, context) &&
-    !isLateChangeExcused(booking, aircraft, context)
+    isByPilot && isOtherDay && isInsideNoticePeriod(booking, context) && !isLateChangeExcused(booking, aircraftProblem)
   );
 }
 

@@ -3,11 +3,17 @@ import { findBlockingInspection } from '../aircraft/inspections.js';
 import { METERS } from '../aircraft/meterDecreases.js';
 import { buildBusyIndex, findConflict, getConflictDetails } from '../availability/busyIndex.js';
 import { DomainError } from '../errors.js';
+import { isAdmin, isStaff } from '../roles.js';
 import { SLOT_MS } from '../time/duration.js';
 import { getSlotStart, hasOverlap } from '../time/slots.js';
 import { isSelfDispatcher } from './actions.js';
-import { buildFailure, summarizeChecks } from './eligibility.js';
+import { buildFailure, isOverridable, summarizeChecks } from './eligibility.js';
 import { checkBookingEligibility } from './recordLookup.js';
+
+/** Returns the required inspection that is overdue when the aircraft leaves at `tachOut`, if any. */
+export function findDepartureInspection(aircraft, today, tachOut) {
+  return findBlockingInspection({ ...aircraft, tach: Math.max(aircraft.tach, tachOut || 0) }, today);
+}
 
 /** Returns the error that keeps `aircraft` from being checked out at `tachOut`, or null. No role can override it. */
 export function findAircraftDispatchError(aircraft, today, tachOut) {
@@ -19,7 +25,7 @@ export function findAircraftDispatchError(aircraft, today, tachOut) {
       aircraftId: aircraft.id,
     });
   }
-  const inspection = findBlockingInspection({ ...aircraft, tach: Math.max(aircraft.tach, tachOut || 0) }, today);
+  const inspection = findDepartureInspection(aircraft, today, tachOut);
   if (inspection) {
     return new DomainError('inspection_overdue', 'Required inspection is overdue', { label: inspection.label });
   }
@@ -43,10 +49,20 @@ export function checkDeparture(booking, recordLookup, { organization, member, no
   return summarizeChecks(
     compact([
       pilot.isOnHold && buildFailure('pilot', 'member_on_hold'),
+      member.hold &&
+        member.id === booking.instructorId &&
+        !isStaff(member) &&
+        buildFailure('instructor', 'instructor_on_hold'),
       isSelfDispatch && !pilot.hasAccountNo && buildFailure('pilot', 'account_no_missing'),
       ...checks,
     ]),
   );
+}
+
+/** True when `member` may override the failures of checkDeparture. Only an admin decides on their own hold. */
+export function canOverrideDeparture(eligibility, booking, member) {
+  const isOwnHold = booking.memberId === member.id && Boolean(member.hold);
+  return isStaff(member) && isOverridable(eligibility) && (!isOwnHold || isAdmin(member));
 }
 
 /** Returns the error for the block or closure that `booking` would fly into by leaving now, or null. */

@@ -2,7 +2,6 @@ import { pick } from 'es-toolkit';
 import { findBlockingInspection } from '../aircraft/inspections.js';
 import { getOverdueHold } from '../aircraft/serviceability.js';
 import { filterBusyIndex, findConflict, getConflictDetails } from '../availability/busyIndex.js';
-import { CLOSURE_SCOPES } from '../availability/unavailability.js';
 import { isOutsideWorkingHours, teachesIn } from '../availability/workingHours.js';
 import { DomainError } from '../errors.js';
 import { isStaff } from '../roles.js';
@@ -92,9 +91,9 @@ function findTeachingViolation(draft, facts, { member }) {
   if (!teachesIn(instructor, aircraft)) {
     return { code: 'type_not_taught', details: { aircraftType: aircraft.type } };
   }
-  const isAgreed = hasSameTimes(draft, storedBooking) && storedBooking.instructorId === instructor.id;
+
   const isRefused =
-    !isAgreed &&
+    !isAsAgreed(draft, storedBooking) &&
     !canOverrideInstructorTime(draft, member) &&
     isOutsideWorkingHours(instructor, draft, recordLookup.timeZone);
   return isRefused ? { code: 'outside_working_hours', details: {} } : null;
@@ -114,15 +113,24 @@ function findBriefingViolation(draft, facts, context) {
 
 /**
  * A flight can be extended into briefing time, through the weather that keeps it away, and across a block that has
- * passed or that began while it was out.
+ * passed, or one of its instructor that began while it was out.
  */
 function getExtensionBusyIndex({ busyIndex, storedBooking }, now) {
-  return filterBusyIndex(busyIndex, ({ bookingId, isBriefing, startAt, endAt }, resourceId) =>
-    bookingId ? !isBriefing : !CLOSURE_SCOPES.includes(resourceId) && endAt > now && startAt >= storedBooking.endAt,
+  const isBlocking = ({ startAt, endAt }, resourceId) =>
+    endAt > now &&
+    (resourceId === storedBooking.aircraftId ||
+      (resourceId === storedBooking.instructorId && startAt >= storedBooking.endAt));
+  return filterBusyIndex(busyIndex, (interval, resourceId) =>
+    interval.bookingId ? !interval.isBriefing : isBlocking(interval, resourceId),
   );
 }
 
-function findConflictViolation(draft, facts, { now }) {
+/** True when the draft has the times and the instructor that the stored booking was agreed with. */
+function isAsAgreed(draft, storedBooking) {
+  return hasSameTimes(draft, storedBooking) && storedBooking.instructorId === draft.instructorId;
+}
+
+function findConflictViolation(draft, facts, { member, now }) {
   const {
     busyIndex,
     storedBooking,
@@ -130,7 +138,9 @@ function findConflictViolation(draft, facts, { now }) {
   } = facts;
   const conflict = isExtension(facts)
     ? findConflict(getExtensionBusyIndex(facts, now), { ...draft, startAt: storedBooking.endAt }, aircraftById)
-    : findConflict(busyIndex, draft, aircraftById);
+    : findConflict(busyIndex, draft, aircraftById, {
+        ignoresExemption: !isStaff(member) && !isAsAgreed(draft, storedBooking),
+      });
   return conflict && { code: conflict.code, details: getConflictDetails(conflict), bookingId: conflict.bookingId };
 }
 

@@ -33,6 +33,38 @@ it("leaves the bookings under a maintainer's block to staff, who are told", asyn
   expect(await listNotifications(school, admin)).toMatchObject([{ title: 'Maintenance on N172SP affects a booking' }]);
 });
 
+describe("a booking under a maintainer's block", () => {
+  const blockBooking = (input) =>
+    blockTomorrow({ affectedBookings: { bookingIds: [bookingId], shouldCancel: false }, ...input });
+
+  it('is made known to its pilot', async () => {
+    await blockBooking();
+
+    expect(await listNotifications(school, pilot)).toMatchObject([{ title: 'N172SP is blocked for maintenance' }]);
+  });
+
+  it('is cancelled with the late flag waived', async () => {
+    await blockBooking();
+    school.now = school.getInstant('09:00');
+
+    await school.callOperation(pilot, 'cancelBooking', { bookingId, reason: 'maintenance' });
+
+    expect(await school.readRecord('bookings', bookingId)).toMatchObject({ lateCancel: true, lateCancelWaived: true });
+  });
+
+  it('cannot be extended further into the block', async () => {
+    school.now = school.getInstant('10:00');
+    await school.checkOut(bookingId);
+    await blockBooking(school.getInterval('11:30', '18:00', 0));
+
+    expect(
+      await getErrorCode(
+        school.callOperation(admin, 'extendBooking', { bookingId, endAt: school.getInstant('13:00', 0) }),
+      ),
+    ).toBe('resource_unavailable');
+  });
+});
+
 it('lets a maintainer block no instructor', async () => {
   expect(await getErrorCode(blockTomorrow({ aircraftId: null, memberId: instructor.id }))).toBe('forbidden');
 });

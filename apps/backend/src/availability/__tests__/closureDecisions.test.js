@@ -54,6 +54,28 @@ it('lets a kept flight leave during the closure', async () => {
   expect(await getErrorCode(school.checkOut(bookingId))).toBeNull();
 });
 
+it.each([
+  ['its time', () => school.getInterval('15:00', '17:00', 0)],
+  ['its instructor', () => ({ ...school.getInterval('14:00', '16:00', 0), instructorId: null })],
+])('does not exempt a kept flight when its pilot changes %s', async (_, buildChanges) => {
+  await closeDay({ choice: 'keep' });
+
+  expect(await getErrorCode(school.callOperation(pilot, 'rescheduleBooking', { bookingId, ...buildChanges() }))).toBe(
+    'resource_unavailable',
+  );
+});
+
+it('does not tell the pilot of a kept request that it goes ahead', async () => {
+  await school.callOperation(admin, 'updateOrganization', { ...school.organization, requiresApproval: true });
+  await school.callOperation(pilot, 'rescheduleBooking', { bookingId, ...school.getInterval('15:00', '17:00', 0) });
+
+  await closeDay({ choice: 'keep' });
+
+  expect(await listNotifications(school, pilot)).toMatchObject([
+    { title: 'Your request is still waiting for approval' },
+  ]);
+});
+
 it('does not exempt a kept flight from a later closure', async () => {
   await closeDay({ choice: 'keep' });
 

@@ -1,4 +1,4 @@
-import { getHobbsTime } from '@ramplight/domain';
+import { getHobbsTime, INSPECTION_PRESETS } from '@ramplight/domain';
 import { createScenario, getErrorCode, listNotifications, setUpServices } from '../../../test/scenario.js';
 import { captureDomainError } from '../../requests/captureDomainError.js';
 
@@ -158,4 +158,49 @@ it('lets no other pilot stop an aircraft with an unsafe squawk', async () => {
       school.callOperation(await school.addPilot(), 'reportSquawk', { aircraftId, description: 'Odd', isUnsafe: true }),
     ),
   ).toBe('forbidden');
+});
+
+it('tells staff when a corrected tach is past a required inspection', async () => {
+  await school.callOperation(admin, 'saveInspection', {
+    aircraftId,
+    ...INSPECTION_PRESETS.hundred_hour,
+    kind: 'hundred_hour',
+    isRequired: true,
+    lastInspectionHours: 881,
+  });
+  await checkOut();
+
+  await callAsPilot('correctOutReadings', { hobbsOut: 1202, tachOut: 981.6 });
+
+  expect(await listNotifications(school, admin)).toContainEqual(
+    expect.objectContaining({ title: 'N172SP is out past an inspection' }),
+  );
+});
+
+describe('a Hobbs gap before a flight that is out', () => {
+  beforeEach(() => checkOut({ hobbsOut: 1201.5, tachOut: 981 }));
+
+  it('is not billed twice when it is recorded and the check-out is undone', async () => {
+    await school.callOperation(admin, 'recordFlight', {
+      memberId: pilot.id,
+      aircraftId,
+      ...school.getInterval('06:00', '08:00', 0),
+      hobbsOut: 1200,
+      hobbsIn: 1201.5,
+      tachOut: 980,
+      tachIn: 981,
+    });
+
+    await school.callOperation(admin, 'undoCheckOut', { bookingId });
+
+    expect(await readAircraft()).toMatchObject({ hobbs: 1201.5, tach: 981, hobbsGaps: [] });
+  });
+
+  it('stays dismissed when only the tach is corrected', async () => {
+    await school.callOperation(admin, 'dismissHobbsGap', { aircraftId, gapId: bookingId });
+
+    await callAsPilot('correctOutReadings', { hobbsOut: 1201.5, tachOut: 981.2 });
+
+    expect((await readAircraft()).hobbsGaps).toEqual([]);
+  });
 });

@@ -156,3 +156,18 @@ it('applies working hours and the length limit to the flight time only', async (
 
   expect(await getErrorCode(bookLesson(pilot, '09:00', '17:00'))).toBeNull();
 });
+
+it('tells nobody when a recorded flight shortens the briefing of a lesson that is over', async () => {
+  await school.completeFlight(await bookLesson(pilot, '10:00', '12:00'));
+  school.now = school.getInstant('13:00');
+
+  await school.callOperation(admin, 'recordFlight', {
+    memberId: otherPilot.id,
+    instructorId: instructor.id,
+    aircraftId: null,
+    instructorTime: 1,
+    ...school.getInterval('09:00', '10:00', 0),
+  });
+
+  expect(await listNotifications(school, pilot)).toEqual([]);
+});

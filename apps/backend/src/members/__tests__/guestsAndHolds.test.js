@@ -120,3 +120,25 @@ describe('a member on hold', () => {
     expect(await getErrorCode(school.addBooking(pilot, laterBooking()))).toBeNull();
   });
 });
+
+describe('a hold on whoever checks out', () => {
+  async function checkOutOnHold(member, bookingId) {
+    await school.callOperation(admin, 'setHold', { memberId: member.id, reason: 'Unpaid invoice' });
+    const input = { bookingId, hobbsOut: 1200, tachOut: 980, isEarlyConfirmed: true, overrideReason: 'Agreed' };
+    return getErrorCode(school.callOperation(member, 'checkOutBooking', input));
+  }
+
+  it("stops an instructor's check-out of a lesson", async () => {
+    const bookingId = await school.addBooking(pilot, { aircraftId, instructorId: instructor.id });
+
+    expect(await checkOutOnHold(instructor, bookingId)).toBe('not_eligible');
+  });
+
+  it('cannot be overridden by a dispatcher for their own flight', async () => {
+    const flyingDispatcher = await school.addPilot({ role: 'dispatcher' });
+
+    expect(await checkOutOnHold(flyingDispatcher, await school.addBooking(flyingDispatcher, { aircraftId }))).toBe(
+      'not_eligible',
+    );
+  });
+});

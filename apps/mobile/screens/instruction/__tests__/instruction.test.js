@@ -2,6 +2,7 @@ import { addDaysToDate, formatDate, getCalendarMonthEnd, getWeekdayIndex } from 
 import { screen, waitFor } from '@testing-library/react-native';
 import { openBoardForTomorrow, openBooking } from '../../../test/navigation';
 import {
+  addBookingFromNow,
   addInstructor,
   closeApp,
   createSchoolWithPilot,
@@ -86,6 +87,21 @@ it('asks once about the phone number', async () => {
 
   await waitFor(() => expect(screen.queryByText('May your instructors call you?')).toBeNull());
   expect(await school.readRecord('studentRecords', student.id)).toMatchObject({ phone: null });
+});
+
+it('saves the notes of a check-in that the desk has done first', async () => {
+  const bookingId = await addBookingFromNow(school, pilot, lesson);
+  await school.checkOut(bookingId);
+  await openBooking(school, instructor, bookingId);
+  await pressLabel('Check in');
+  await fillField('Next time', 'Steep turns');
+  await school.checkIn(bookingId);
+
+  await pressLabel('Save notes');
+
+  await waitFor(async () =>
+    expect(await school.readRecord('lessons', bookingId)).toMatchObject({ nextPlan: 'Steep turns' }),
+  );
 });
 
 it('keeps the ground time through a correction', async () => {

@@ -121,3 +121,14 @@ it('allows self check-out for several members at once', async () => {
   await waitForMember(pilot.id, { canSelfDispatch: true });
   await waitForMember(student.id, { canSelfDispatch: true });
 });
+
+it('warns a pilot on Home that unverified items will stop their own check-out', async () => {
+  await school.callOperation(school.admin, 'setSelfDispatch', {
+    members: [{ memberId: pilot.id, canSelfDispatch: true }],
+  });
+  await school.addBooking(pilot, { aircraftId: aircraft.id });
+
+  await renderApp(pilot);
+
+  expect(await screen.findByText(/^Medical not verified/)).toBeOnTheScreen();
+});

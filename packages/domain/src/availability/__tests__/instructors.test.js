@@ -142,6 +142,12 @@ describe('planClosure', () => {
     expect(listChoices(lessons)).toEqual(['simulator', 'ground', 'simulator']);
   });
 
+  it('replaces a choice that is no longer possible', () => {
+    expect(buildPlan([lessons[0]], { [lessons[0].id]: { choice: 'simulator', aircraftId: 'removed' } })).toMatchObject([
+      { aircraftId: 'simulator' },
+    ]);
+  });
+
   it('proposes around what staff have chosen', () => {
     expect(listChoices(lessons, { overlapping: { choice: 'simulator', aircraftId: 'simulator' } })).toEqual([
       'ground',
