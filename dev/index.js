@@ -1,5 +1,6 @@
 import { App } from '@ramplight/mobile/App';
 import { createFirebaseClients } from '@ramplight/mobile/firebase/createFirebaseClients';
+import { refreshInBackground } from '@ramplight/mobile/stores/refreshInBackground';
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import { connectEmulators, EMULATOR_FIREBASE_OPTIONS } from './entry/connectEmulators.js';
@@ -11,4 +12,5 @@ const { device, persistence, bundleHost } =
 const firebase = createFirebaseClients({ options: EMULATOR_FIREBASE_OPTIONS, persistence });
 connectEmulators(firebase, bundleHost);
 
+device.background.registerRefresh(() => refreshInBackground({ firebase, device }));
 registerRootComponent(() => <App firebase={firebase} device={device} />);

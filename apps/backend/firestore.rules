@@ -98,7 +98,7 @@ service cloud.firestore {
         allow create, update: if isOwner(memberId) && isTokenCurrent()
           && request.resource.data.keys().hasOnly([
             'bookingChangeEmail', 'currencyEmail', 'currencyDevice', 'flightReminderDevice', 'standbyEmail',
-            'organizationEmail'
+            'organizationEmail', 'announcementEmail', 'updateDevice'
           ])
           && request.resource.data.values().hasOnly([true, false]);
       }
@@ -150,8 +150,16 @@ service cloud.firestore {
         allow read: if hasRole(['admin']);
       }
 
+      // A member can still ask for deletion once they are inactive.
       match /deletionRequests/{memberId} {
-        allow read: if hasRole(['admin']) || isOwner(memberId);
+        allow read: if hasRole(['admin']) || (request.auth != null && getMemberId() == memberId);
+      }
+
+      match /announcements/{announcementId} {
+        allow read: if isStaff()
+          || (resource.data.audience == 'everyone' && isActiveMember())
+          || (resource.data.audience == 'students' && hasRole(['student']))
+          || (resource.data.audience == 'instructors' && hasRole(['instructor']));
       }
     }
   }

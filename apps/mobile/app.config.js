@@ -62,6 +62,8 @@ module.exports = {
     [
       'expo-build-properties',
       {
+        // An app that is built with the iOS 27 SDK does not start without the scene life cycle.
+        ios: { enableSceneSupport: true },
         android: {
           extraMavenRepos: [
             require.resolve('@notifee/react-native/package.json').replace(/package\.json$/, 'android/libs'),
@@ -69,6 +71,8 @@ module.exports = {
         },
       },
     ],
+    'expo-background-task',
+    require.resolve('./plugins/withDataExtractionRules.js'),
     require.resolve('./plugins/withNotificationIcon.js'),
   ],
 };

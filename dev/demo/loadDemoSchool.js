@@ -4,6 +4,7 @@ import { attemptDelivery } from '../../apps/backend/src/billing/attemptDelivery.
 import { refreshOrganizationCurrency } from '../../apps/backend/src/currency/refreshOrganizationCurrency.js';
 import { createEmulatorServices } from '../../apps/backend/test/createServices.js';
 import { School } from '../../apps/backend/test/School.js';
+import { addAnnouncements } from './addAnnouncements.js';
 import { addImports, addLateReschedule } from './addImports.js';
 import { addEarlierLessons, addLessonNotes, addTeaching } from './addInstruction.js';
 import { addMembers } from './addMembers.js';
@@ -103,6 +104,7 @@ export async function loadDemoSchool() {
   await addLessonNotes(school, resources);
   await addAirworthiness(school, resources);
   await addRestrictions(school, resources);
+  await addAnnouncements(school, resources);
   await settleDeliveries(school);
   await refreshOrganizationCurrency(school.context);
   await addSecondOrganization(services, resources.instructors[0]);

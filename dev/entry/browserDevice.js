@@ -59,6 +59,7 @@ async function requestPermission() {
 async function ignoreCall() {}
 
 export const browserDevice = {
+  background: { registerRefresh: ignoreCall },
   calendar: { addEvent },
   connectivity: { subscribeToConnectivity },
   files: { pickFile, shareCsv: async ({ fileName, text }) => downloadFile(fileName, 'text/csv', text) },
@@ -67,11 +68,16 @@ export const browserDevice = {
     subscribeToLinks,
     callPhoneNumber: () => Promise.reject(new Error('A browser cannot dial')),
     openSettings: ignoreCall,
+    markLinkConsumed: ignoreCall,
+    openUrl: async (url) => window.open(url.replace(/^webcal/, 'http')),
+    shareUrl: async (url) => window.prompt('Copy this link', url),
   },
   notifications: {
     hasPermission: async () => localStorage.getItem(PERMISSION_STORAGE_KEY) === 'granted',
     requestPermission,
     setReminders: async (reminders) => console.info('Pending local notifications:', reminders),
+    keepRemindersOf: ignoreCall,
+    showUpdates: ignoreCall,
     clearAll: ignoreCall,
     subscribeToPresses: () => () => {},
   },

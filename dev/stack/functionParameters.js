@@ -7,6 +7,8 @@ export function getFunctionParameters(ports, host) {
   return {
     LINK_BASE_URL: `http://${host}:${ports.functions}/${PROJECT_ID}/us-central1/handleLinkRequest`,
     SERVICE_ACCOUNT_EMAIL: `functions@${PROJECT_ID}.example.com`,
+    MAX_INSTANCES: '20',
+    PRIVACY_CONTACT: 'privacy@example.com',
     SMTP_HOST: LOOPBACK_HOST,
     SMTP_PORT: String(ports.smtp),
     SMTP_USER: 'development',

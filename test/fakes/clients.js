@@ -15,6 +15,16 @@ export function listEmails(address) {
   return requestJson(`${process.env.INBOX_URL}/${encodeURIComponent(address)}`);
 }
 
+function setMailboxResponse(address, responseCode) {
+  return requestJson(`${process.env.INBOX_URL}/${encodeURIComponent(address)}`, { responseCode });
+}
+
+/** A mailbox that is down fails temporarily. */
 export function setMailboxDown(address, isDown) {
-  return requestJson(`${process.env.INBOX_URL}/${encodeURIComponent(address)}`, { isDown });
+  return setMailboxResponse(address, isDown ? 451 : null);
+}
+
+/** An unknown mailbox fails permanently. */
+export function setMailboxUnknown(address, isUnknown) {
+  return setMailboxResponse(address, isUnknown ? 550 : null);
 }

@@ -4,15 +4,13 @@ import { json } from 'node:stream/consumers';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-const TEMPORARY_FAILURE_CODE = 451;
-
 /**
  * Starts an SMTP server that keeps its messages, and an HTTP inbox for them: GET /<address> returns the messages, and
- * PUT /<address> { isDown } makes delivery to that address fail.
+ * PUT /<address> { responseCode } makes delivery to that address fail with that SMTP code, or succeed again with null.
  */
 export async function startSmtpServer({ port, inboxPort, certificate, onEmail }) {
   const emails = [];
-  const isDownByAddress = new Map();
+  const responseCodesByAddress = new Map();
 
   async function storeEmail(stream, session) {
     const { subject, text, html } = await simpleParser(stream);
@@ -21,7 +19,7 @@ export async function startSmtpServer({ port, inboxPort, certificate, onEmail })
       subject,
       text,
       html,
-      link: /https?:\/\/\S+\/open\/\S+/.exec(text)?.[0],
+      link: /https?:\/\/\S+\/(open|delete)\/\S+/.exec(text)?.[0],
     };
     emails.push(email);
     onEmail?.(email);
@@ -31,12 +29,10 @@ export async function startSmtpServer({ port, inboxPort, certificate, onEmail })
     ...certificate,
     disableReverseLookup: true,
     onAuth: (credentials, session, callback) => callback(null, { user: credentials.username }),
-    onRcptTo: ({ address }, session, callback) =>
-      callback(
-        isDownByAddress.get(address)
-          ? Object.assign(new Error('Service unavailable'), { responseCode: TEMPORARY_FAILURE_CODE })
-          : null,
-      ),
+    onRcptTo({ address }, session, callback) {
+      const responseCode = responseCodesByAddress.get(address);
+      callback(responseCode ? Object.assign(new Error('Recipient is not accepted'), { responseCode }) : null);
+    },
     onData: (stream, session, callback) => storeEmail(stream, session).then(() => callback(), callback),
   });
   smtpServer.on('error', (error) => console.warn(`SMTP connection failed: ${error.message}`));
@@ -44,7 +40,7 @@ export async function startSmtpServer({ port, inboxPort, certificate, onEmail })
   const inboxServer = createServer(async (request, response) => {
     const address = decodeURIComponent(request.url.slice(1));
     if (request.method === 'PUT') {
-      isDownByAddress.set(address, (await json(request)).isDown);
+      responseCodesByAddress.set(address, (await json(request)).responseCode);
     }
     response.end(JSON.stringify(emails.filter(({ to }) => to === address)));
   });

@@ -1,6 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, test } from '@playwright/test';
+import { difference, omit } from 'es-toolkit';
 import { execa } from 'execa';
 import { DEMO_PASSWORD } from '../../dev/demo/roster.js';
 import { PROJECT_ID } from '../../dev/stack/ports.js';
@@ -40,4 +41,18 @@ test('the functions bundle has no development login or project id', async () => 
   const bundle = await readFile(path.join(ROOT_DIRECTORY, 'apps/backend/dist/index.js'), 'utf8');
 
   expect(DEVELOPMENT_VALUES.test(bundle)).toBe(false);
+});
+
+test('the functions bundle pins the versions of the repository', async () => {
+  async function listLockedVersions(directory) {
+    const { packages } = JSON.parse(await readFile(path.join(ROOT_DIRECTORY, directory, 'package-lock.json'), 'utf8'));
+    return Object.entries(omit(packages, [''])).map(
+      ([location, { version }]) => `${location.split('node_modules/').at(-1)}@${version}`,
+    );
+  }
+  const deployedVersions = await listLockedVersions('apps/backend/dist');
+
+  expect(deployedVersions).toContainEqual(expect.stringMatching(/^@google-cloud\/firestore@/));
+  expect(deployedVersions).not.toContainEqual(expect.stringMatching(/^react-native@/));
+  expect(difference(deployedVersions, await listLockedVersions('.'))).toEqual([]);
 });

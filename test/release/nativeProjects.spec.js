@@ -63,3 +63,20 @@ test('iOS has permission texts for the calendar only', async () => {
 test('iOS is associated with the link host', async () => {
   expect(await readGeneratedFile('ios/Ramplight/Ramplight.entitlements')).toContain('applinks:links.example.com');
 });
+
+test('iOS adopts the scene life cycle', async () => {
+  expect(await readGeneratedFile('ios/Ramplight/Info.plist')).toContain('UIApplicationSceneManifest');
+});
+
+test('iOS may run the background refresh', async () => {
+  expect(await readGeneratedFile('ios/Ramplight/Info.plist')).toMatch(/UIBackgroundModes.*processing/s);
+});
+
+test("Android does not transfer the app's data to another device", async () => {
+  expect(await readGeneratedFile(ANDROID_MANIFEST)).toContain(
+    'android:dataExtractionRules="@xml/data_extraction_rules"',
+  );
+  expect(await readGeneratedFile('android/app/src/main/res/xml/data_extraction_rules.xml')).toMatch(
+    /<device-transfer>.*<exclude domain="database"/,
+  );
+});

@@ -1,16 +1,8 @@
+import { getMorningTimeZone } from '../../apps/backend/test/getMorningTimeZone.js';
 import { School } from '../../apps/backend/test/School.js';
 import { getSlotStart, HOUR_MS } from '@ramplight/domain';
 
 export const PASSWORD = 'test-password';
-
-const LOCAL_HOUR = 8;
-
-/** Returns a zone without daylight saving in which it is now between 08:00 and 09:00. */
-function getMorningTimeZone() {
-  const offsetHours = ((LOCAL_HOUR - new Date().getUTCHours() + 36) % 24) - 12;
-  // Etc/GMT names have the inverted sign.
-  return `Etc/GMT${offsetHours > 0 ? '-' : '+'}${Math.abs(offsetHours)}`;
-}
 
 /** UI tests run on the real clock. Choosing the zone makes them independent of the time of day. */
 export function createMorningSchool(services, fields) {

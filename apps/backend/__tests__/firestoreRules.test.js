@@ -43,6 +43,11 @@ const READ_ACCESS = [
   // `assigned` has a lesson with `owner`, and `instructor` had one that was cancelled.
   [`${ORGANIZATION}/studentRecords/owner`, ['owner', 'assigned', ...STAFF], []],
   [`${ORGANIZATION}/lessons/record`, ['owner', 'assigned', ...STAFF], STAFF],
+  [`${ORGANIZATION}/announcements/everyone`, MEMBERS, STAFF],
+  [`${ORGANIZATION}/announcements/students`, ['student', ...STAFF], STAFF],
+  [`${ORGANIZATION}/announcements/instructors`, INSTRUCTORS_AND_STAFF, STAFF],
+  [`${ORGANIZATION}/deletionRequests/inactive`, ['admin', 'inactive'], ['admin']],
+  ['emailConfirmations/record', [], []],
   [`${ORGANIZATION}/flightCharges/record`, [], []],
   [`${ORGANIZATION}/lateReschedules/record`, [], []],
   [`${ORGANIZATION}/slots/record`, [], []],
@@ -61,6 +66,9 @@ async function seedDocuments(firestore) {
   const batch = firestore.batch();
   for (const [path] of READ_ACCESS) {
     batch.set(firestore.doc(path), { memberId: 'owner', createdBy: 'owner', participantIds: ['owner', 'assigned'] });
+  }
+  for (const audience of ['everyone', 'students', 'instructors']) {
+    batch.set(firestore.doc(`${ORGANIZATION}/announcements/${audience}`), { audience });
   }
   batch.set(firestore.doc(`${ORGANIZATION}/aircraft/record`), { openBookingId: 'record' });
   batch.set(firestore.doc(`${ORGANIZATION}/aircraft/parked`), { openBookingId: null, hobbsBookingId: 'record' });
@@ -146,6 +154,7 @@ describe("queries for one member's documents", () => {
     ['currencyItems', OWNER_FILTER, ['owner', ...INSTRUCTORS_AND_STAFF]],
     ['endorsements', OWNER_FILTER, ['owner', ...INSTRUCTORS_AND_STAFF]],
     ['lessons', OWNER_FILTER, ['owner', 'assigned', ...STAFF]],
+    ['announcements', ['audience', 'in', ['everyone', 'students']], ['student', ...STAFF]],
     ['standbyRequests', OWNER_FILTER, ['owner']],
     ['notifications', OWNER_FILTER, ['owner']],
     ['notifications', ['memberId', '==', 'inactive'], []],

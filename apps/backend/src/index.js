@@ -3,6 +3,7 @@ import { onDocumentCreated, onDocumentUpdated, onDocumentWritten } from 'firebas
 import { onCall, onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { onTaskDispatched } from 'firebase-functions/tasks';
+import { setGlobalOptions } from 'firebase-functions/v2/options';
 import { sendAccountEmail } from './accounts/sendAccountEmail.js';
 import { attemptDelivery } from './billing/attemptDelivery.js';
 import { enqueueDelivery } from './billing/enqueueDelivery.js';
@@ -13,17 +14,19 @@ import { classifyLandings } from './currency/classifyLandings.js';
 import { runCurrencyJob } from './currency/runCurrencyJob.js';
 import { alertOverdueFlights } from './dispatch/alertOverdueFlights.js';
 import { toRecord } from './firestore/records.js';
-import { serveLink } from './links/serveLink.js';
+import { serveWebRequest } from './links/serveWebRequest.js';
 import { sendNotificationEmail } from './notifications/sendNotificationEmail.js';
-import { getListValue, parameters } from './parameters.js';
+import { parameters } from './parameters.js';
 import { routeMemberRequest, routePublicRequest } from './requests/routeRequest.js';
 import { toHttpsError } from './requests/toHttpsError.js';
-import { createBillingServices, createMailServices, createServices } from './services.js';
+import { createBillingServices, createMailServices, createServices, createWebServices } from './services.js';
 import {
   notifyStandbyAfterReturnToService,
   notifyStandbyAfterUnavailabilityChange,
   notifyStandbyMembers,
 } from './standby/notifyStandbyMembers.js';
+
+setGlobalOptions({ maxInstances: parameters.maxInstances, serviceAccount: parameters.serviceAccountEmail });
 
 const secrets = [parameters.smtpPassword];
 
@@ -46,11 +49,7 @@ export const handlePublicRequest = onCall((request) =>
 );
 
 export const handleLinkRequest = onRequest((request, response) =>
-  serveLink(request, response, {
-    appIdentifier: parameters.appIdentifier.value(),
-    appleTeamId: parameters.appleTeamId.value(),
-    androidFingerprints: getListValue(parameters.androidCertificateFingerprints),
-  }),
+  serveWebRequest(createWebServices(), request, response),
 );
 
 export const handleAccountEmailCreated = onDocumentCreated(

@@ -4,6 +4,8 @@ import { defineInt, defineSecret, defineString } from 'firebase-functions/params
 export const parameters = {
   linkBaseUrl: defineString('LINK_BASE_URL'),
   serviceAccountEmail: defineString('SERVICE_ACCOUNT_EMAIL'),
+  maxInstances: defineInt('MAX_INSTANCES', { default: 20 }),
+  privacyContact: defineString('PRIVACY_CONTACT', { default: '' }),
   smtpHost: defineString('SMTP_HOST'),
   smtpPort: defineInt('SMTP_PORT', { default: 587 }),
   smtpUser: defineString('SMTP_USER'),

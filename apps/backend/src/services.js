@@ -14,7 +14,12 @@ const getAdminApp = once(() => initializeApp({ serviceAccountId: parameters.serv
 /** Returns the dependencies and the clock of one invocation. Tests pass their own. */
 export function createServices() {
   const app = getAdminApp();
-  return { firestore: getFirestore(app), auth: getAuth(app), now: Date.now() };
+  return {
+    firestore: getFirestore(app),
+    auth: getAuth(app),
+    linkBaseUrl: parameters.linkBaseUrl.value(),
+    now: Date.now(),
+  };
 }
 
 export function createConfiguredMailer() {
@@ -29,7 +34,17 @@ export function createConfiguredMailer() {
 
 /** Only for functions that are bound to the SMTP_PASSWORD secret. */
 export function createMailServices() {
-  return { ...createServices(), mailer: createConfiguredMailer(), linkBaseUrl: parameters.linkBaseUrl.value() };
+  return { ...createServices(), mailer: createConfiguredMailer() };
+}
+
+export function createWebServices() {
+  return {
+    ...createServices(),
+    appIdentifier: parameters.appIdentifier.value(),
+    appleTeamId: parameters.appleTeamId.value(),
+    androidFingerprints: getListValue(parameters.androidCertificateFingerprints),
+    privacyContact: parameters.privacyContact.value(),
+  };
 }
 
 export function createBillingServices() {

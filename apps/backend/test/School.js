@@ -68,7 +68,10 @@ export class School {
   callPublicOperation(operation, input, { user, requestId = randomUUID() } = {}) {
     const { organization, ...services } = this.context;
     return routePublicRequest(services, {
-      auth: user && { uid: user.userId, token: { email: user.email } },
+      auth: user && {
+        uid: user.userId,
+        token: { email: user.email, auth_time: (user.signedInAt ?? services.now) / 1000 },
+      },
       data: { operation, requestId, input },
     });
   }

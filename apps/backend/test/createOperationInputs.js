@@ -96,6 +96,13 @@ export async function createOperationInputs(scenario) {
     reportSquawk: { aircraftId, description: 'Landing light is out' },
     joinStandby: { aircraftId, ...freeTime },
     saveKeyInstructions: { aircraftId, text: 'Key box 3' },
+    saveAnnouncement: {
+      text: 'Runway 8 is closed',
+      audience: 'everyone',
+      lastDate: school.getDate(3),
+      shouldEmail: true,
+    },
+    saveCalendarFeed: { token: randomUUID() },
     saveGuest: { fullName: 'Gil Ward', phone: '555-0100' },
   };
   const ids = {};
@@ -183,6 +190,10 @@ export async function createOperationInputs(scenario) {
     inviteMembers: { memberIds: [invitee.id] },
     revokeInvite: { memberId: invitee.id },
     requestDeletion: {},
+    withdrawDeletion: {},
+    recordDeletionRequest: { memberId: pilot.id },
+    removeDeletionRequest: { memberId: otherAdmin.id },
+    deleteAnnouncement: { announcementId: ids.announcementId },
     completeDeletion: { memberId: otherAdmin.id },
     previewImport: { fileName: 'people.csv', contentBase64: btoa('Name\nLena Wu') },
     commitImport: { importJobId, rows },

@@ -1,3 +1,4 @@
+import * as background from './background';
 import * as calendar from './calendar';
 import * as connectivity from './connectivity';
 import * as files from './files';
@@ -5,4 +6,12 @@ import * as haptics from './haptics';
 import * as links from './links';
 import { createNotifications } from './notifications';
 
-export const phoneDevice = { calendar, connectivity, files, haptics, links, notifications: createNotifications() };
+export const phoneDevice = {
+  background,
+  calendar,
+  connectivity,
+  files,
+  haptics,
+  links,
+  notifications: createNotifications(),
+};

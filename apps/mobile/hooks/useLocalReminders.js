@@ -1,7 +1,7 @@
 import { listCurrencyStatuses } from '@ramplight/domain';
 import { useEffect } from 'react';
 import { getPreferencesQuery } from '../lib/api/notifications';
-import { planReminders } from '../lib/planReminders';
+import { planReminders, toPhoneClock } from '../lib/planReminders';
 import { useCurrencyFacts } from './useCurrencyFacts';
 import { useServices, useSessionStore, useStatusStore } from './useServices';
 import { useNow, useSession } from './useSession';
@@ -26,11 +26,12 @@ export function useLocalReminders() {
     isReady ? planReminders({ ...data, bookings, currencyStatuses, aircraftById, organization, now }) : null,
   );
 
+  // The adapter schedules the reminders again when this changes.
+  const phoneUtcOffset = new Date(now).getTimezoneOffset();
+
   useEffect(() => {
     if (reminders) {
-      // The phone fires a reminder by its own clock.
-      const phoneReminders = reminders.map((reminder) => ({ ...reminder, at: reminder.at - clockOffsetMs }));
-      device.notifications.setReminders(phoneReminders, organization.id);
+      device.notifications.setReminders(toPhoneClock(reminders, clockOffsetMs), organization.id);
     }
-  }, [device, reminders, clockOffsetMs, organization.id]);
+  }, [device, reminders, clockOffsetMs, organization.id, phoneUtcOffset]);
 }

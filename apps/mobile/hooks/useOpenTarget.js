@@ -29,6 +29,8 @@ function getTargetRoute(target, member) {
     }
     case 'deletionRequests':
       return ['DeletionRequests'];
+    case 'member':
+      return isStaff(member) ? ['MemberDetail', { memberId: target.memberId }] : getMainRoute('Home', member);
     case 'aircraft':
       return isMaintainer(member)
         ? ['AircraftDetail', { aircraftId: target.aircraftId }]

@@ -10,7 +10,8 @@ const EARLIER_ATTEMPT_MESSAGE = 'Your first try was saved after all. What you ch
 /**
  * Sends a request from lib/api. Returns a submission: { submit(input), isSubmitting, isUnresolved, input, error,
  * clearError }. `isUnresolved` is true from the tap until the server has answered, across failed attempts.
- * `successMessage` is text or a function of the result. `onSuccess` gets (result, input). If the user has left
+ * `successMessage` is text or a function of the result, which may return false.
+ * `onSuccess` gets (result, input). If the user has left
  * by the time of the reply, no callback runs and the snackbar reports the outcome.
  */
 export function useSubmit(sendRequest, { successMessage, onSuccess, onError } = {}) {
@@ -52,10 +53,11 @@ export function useSubmit(sendRequest, { successMessage, onSuccess, onError } = 
   }
 
   function reportSuccess({ result, input }, isEarlierAttempt) {
+    const message = typeof successMessage === 'function' ? successMessage(result) : successMessage;
     if (isEarlierAttempt) {
       showMessage(EARLIER_ATTEMPT_MESSAGE);
-    } else if (successMessage) {
-      showMessage(typeof successMessage === 'function' ? successMessage(result) : successMessage);
+    } else if (message) {
+      showMessage(message);
       client.device.haptics.signalSuccess();
     }
     if (isMountedRef.current) {

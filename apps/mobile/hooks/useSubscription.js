@@ -2,6 +2,7 @@ import { compact, zipObject } from 'es-toolkit';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
+import { getAbsolutePath } from '../lib/api/listenToQuery';
 import { useServices, useSessionStore } from './useServices';
 import { useSession } from './useSession';
 import { useStableValue } from './useStableValue';
@@ -12,12 +13,15 @@ function buildCacheKey(query, { userId, orgId, memberId }) {
   if (!query) {
     return null;
   }
-  const { collectionPath } = query;
-  const absolutePath = collectionPath.startsWith('/') ? collectionPath : `/organizations/${orgId}/${collectionPath}`;
+
   const isOtherMembers = memberId && query.ownerId && query.ownerId !== memberId;
   return JSON.stringify({
     userId,
-    query: { ...query, collectionPath: absolutePath, storageKey: isOtherMembers ? undefined : query.storageKey },
+    query: {
+      ...query,
+      collectionPath: getAbsolutePath(query, orgId),
+      storageKey: isOtherMembers ? undefined : query.storageKey,
+    },
   });
 }
 

@@ -1,4 +1,4 @@
-const LINK_PATTERN = /\/open\/(invite|sign-in|reset-password|notification)\?([^#]*)/;
+const LINK_PATTERN = /\/open\/(invite|sign-in|reset-password|change-email|notification)\?([^#]*)/;
 
 /** Reads an e-mailed link in its https or ramplight form. Returns { name, parameters, url }, or null for another URL. */
 export function parseLink(url) {

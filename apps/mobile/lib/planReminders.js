@@ -1,6 +1,7 @@
 import {
   addDaysToDate,
   buildReminderText,
+  formatTime,
   formatTimeRange,
   getInstant,
   getPeopleInterval,
@@ -10,10 +11,12 @@ import {
   REMINDER_DAY_OFFSETS,
 } from '@ramplight/domain';
 import { upperFirst } from 'es-toolkit';
-import { formatAircraftName, formatBriefingStart } from './text/bookingText';
+import { formatAircraftName } from './text/bookingText';
 import { joinParts } from './text/commonText';
 
 const FLIGHT_REMINDER_LEAD_HOURS = 2;
+// Android can deliver a reminder this late, so it stays planned for that long, and names a time of day.
+const MAX_DELIVERY_DELAY_MS = HOUR_MS;
 const EXPIRY_REMINDER_LOCAL_MINUTE = 9 * 60;
 
 function getFirstActivity({ briefingMinutes, aircraftId }) {
@@ -29,13 +32,9 @@ function listFlightReminders({ bookings, aircraftById, organization }) {
     .map((booking) => ({
       id: `booking:${booking.id}`,
       at: getPeopleInterval(booking).startAt - FLIGHT_REMINDER_LEAD_HOURS * HOUR_MS,
-      title: `Your ${getFirstActivity(booking)} is in ${FLIGHT_REMINDER_LEAD_HOURS} hours`,
+      title: `Your ${getFirstActivity(booking)} is at ${formatTime(getPeopleInterval(booking).startAt, organization.timezone)}`,
       body: upperFirst(
-        joinParts(
-          formatBriefingStart(booking, organization.timezone),
-          formatTimeRange(booking, organization.timezone),
-          formatAircraftName(booking, aircraftById),
-        ),
+        joinParts(formatTimeRange(booking, organization.timezone), formatAircraftName(booking, aircraftById)),
       ),
       target: { type: 'booking', bookingId: booking.id, orgId: organization.id },
     }));
@@ -64,6 +63,11 @@ export function planReminders({ preferences, now, ...sources }) {
     ...(isChannelEnabled(preferences, 'flightReminder', 'Device') ? listFlightReminders(sources) : []),
     ...(isChannelEnabled(preferences, 'currency', 'Device') ? listExpiryReminders(sources) : []),
   ]
-    .filter(({ at }) => at > now)
+    .filter(({ at }) => at > now - MAX_DELIVERY_DELAY_MS)
     .sort((first, second) => first.at - second.at);
+}
+
+/** Returns `reminders` by the phone's own clock, which is the one that fires them. */
+export function toPhoneClock(reminders, clockOffsetMs) {
+  return reminders.map((reminder) => ({ ...reminder, at: reminder.at - clockOffsetMs }));
 }

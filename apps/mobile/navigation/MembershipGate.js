@@ -1,3 +1,4 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useEffect, useMemo, useState } from 'react';
 import { useServices, useSessionStore } from '../hooks/useServices';
 import { useSubscription } from '../hooks/useSubscription';
@@ -42,6 +43,7 @@ export function MembershipGate({ userId }) {
     () => memberships?.filter((candidate) => candidate.active && candidate !== refusedMembership),
     [memberships, refusedMembership],
   );
+  const formerMemberships = useMemo(() => memberships?.filter(({ active }) => !active), [memberships]);
   const activeOrgIds = useMemo(() => activeMemberships?.map(({ id }) => id), [activeMemberships]);
   const membership = activeMemberships && chooseMembership(activeMemberships, linkedOrgId, selectedOrgId);
 
@@ -53,7 +55,11 @@ export function MembershipGate({ userId }) {
   }, [membership, selectedOrgId, selectOrganization]);
 
   if (activeMemberships && !membership) {
-    return <OrganizationPickerScreen memberships={activeMemberships} />;
+    return (
+      <BottomSheetModalProvider>
+        <OrganizationPickerScreen memberships={activeMemberships} formerMemberships={formerMemberships} />
+      </BottomSheetModalProvider>
+    );
   }
   if (!membership || membership.id !== selectedOrgId) {
     return <StartupScreen source={subscription} />;

@@ -1,4 +1,5 @@
 import { useBackPress } from '../hooks/useBackPress';
+import { useConsumeLink } from '../hooks/useConsumeLink';
 import { useSessionStore } from '../hooks/useServices';
 import { AuthNavigator } from './AuthNavigator';
 import { MembershipGate } from './MembershipGate';
@@ -10,6 +11,7 @@ export function RootNavigator() {
   const userId = useSessionStore((state) => state.user?.id);
   const pendingLink = useSessionStore((state) => state.pendingLink);
   const closeLink = useSessionStore((state) => state.closeLink);
+  const consumeLink = useConsumeLink();
   const LinkScreen = LINK_ROUTES[pendingLink?.name]?.component;
   useBackPress(closeLink, Boolean(LinkScreen));
 
@@ -17,7 +19,7 @@ export function RootNavigator() {
     return null;
   }
   if (LinkScreen) {
-    return <LinkScreen key={pendingLink.url} link={pendingLink} onClose={closeLink} />;
+    return <LinkScreen key={pendingLink.url} link={pendingLink} onComplete={consumeLink} onClose={closeLink} />;
   }
   return userId ? <MembershipGate key={userId} userId={userId} /> : <AuthNavigator />;
 }

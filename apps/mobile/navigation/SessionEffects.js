@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useConsumeLink } from '../hooks/useConsumeLink';
 import { useLateReceipts } from '../hooks/useLateReceipts';
 import { useLocalReminders } from '../hooks/useLocalReminders';
 import { useOfflinePrefetch } from '../hooks/useOfflinePrefetch';
@@ -10,7 +11,7 @@ import { useTemporaryPrefetch } from '../hooks/useTemporaryPrefetch';
 /** The background work of a session. It is a component so that its updates do not render the tabs. */
 export function SessionEffects() {
   const pendingLink = useSessionStore((state) => state.pendingLink);
-  const closeLink = useSessionStore((state) => state.closeLink);
+  const consumeLink = useConsumeLink();
   const hasOpenSheet = useStatusStore((state) => state.openSheetCount > 0);
   const { organization } = useSession();
   const openTarget = useOpenTarget();
@@ -24,11 +25,11 @@ export function SessionEffects() {
     if (pendingLink?.name !== 'notification' || hasOpenSheet) {
       return;
     }
-    closeLink();
+    consumeLink();
     if (pendingLink.parameters.orgId === organization.id) {
       openTarget(pendingLink.parameters);
     }
-  }, [pendingLink, hasOpenSheet, closeLink, openTarget, organization.id]);
+  }, [pendingLink, hasOpenSheet, consumeLink, openTarget, organization.id]);
 
   return null;
 }

@@ -3,10 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useStatusStore } from '../hooks/useServices';
 import { SessionContext } from '../hooks/useSession';
 import { useSubscription } from '../hooks/useSubscription';
-import { getFleetQuery } from '../lib/api/aircraft';
-import { getCurrencyDefinitionsQuery } from '../lib/api/currency';
-import { getInstructorsQuery, getOwnMemberQuery, getProfileQuery } from '../lib/api/members';
-import { getOrganizationQuery } from '../lib/api/organizations';
+import { getSessionQueries } from '../lib/api/session';
 import { StartupScreen } from '../screens/auth/StartupScreen';
 import { MemberNavigator } from './MemberNavigator';
 import { NavigationRoot } from './NavigationRoot';
@@ -35,14 +32,7 @@ function buildSession(data, memberships, sessionDate) {
 
 /** Loads what useSession provides, from the query cache first, and then shows the signed-in screens. */
 export function SessionGate({ membership, memberships, onRefused }) {
-  const subscription = useSubscription({
-    organization: getOrganizationQuery(membership.id),
-    member: getOwnMemberQuery(membership.memberId),
-    profile: getProfileQuery(membership.memberId),
-    fleet: getFleetQuery(),
-    instructors: getInstructorsQuery(),
-    currencyDefinitions: getCurrencyDefinitionsQuery(),
-  });
+  const subscription = useSubscription(getSessionQueries(membership));
   const { data } = subscription;
   const sessionDate = useSessionDate(data?.organization.timezone);
   const session = useMemo(
@@ -50,7 +40,6 @@ export function SessionGate({ membership, memberships, onRefused }) {
     [data, memberships, sessionDate],
   );
 
-  // Every active member may read all of the above.
   const isRefused = subscription.errors.some(({ code }) => code === 'forbidden');
   useEffect(() => {
     if (isRefused) {

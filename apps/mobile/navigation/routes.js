@@ -4,8 +4,10 @@ import { AircraftHistoryScreen } from '../screens/aircraft/AircraftHistoryScreen
 import { AircraftListScreen } from '../screens/aircraft/AircraftListScreen';
 import { EditAircraftScreen } from '../screens/aircraft/EditAircraftScreen';
 import { FleetClassesScreen } from '../screens/aircraft/FleetClassesScreen';
+import { AnnouncementsScreen } from '../screens/announcements/AnnouncementsScreen';
 import { AcceptInviteScreen } from '../screens/auth/AcceptInviteScreen';
 import { CompleteSignInScreen } from '../screens/auth/CompleteSignInScreen';
+import { ConfirmEmailScreen } from '../screens/auth/ConfirmEmailScreen';
 import { RequestLinkScreen } from '../screens/auth/RequestLinkScreen';
 import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
@@ -47,6 +49,7 @@ import { SelfDispatchersScreen } from '../screens/members/SelfDispatchersScreen'
 import { ReportEntriesScreen } from '../screens/reports/ReportEntriesScreen';
 import { ReportsScreen } from '../screens/reports/ReportsScreen';
 import { BillingLinkScreen } from '../screens/settings/BillingLinkScreen';
+import { CalendarFeedScreen } from '../screens/settings/CalendarFeedScreen';
 import { EditRulesScreen } from '../screens/settings/EditRulesScreen';
 import { MoreScreen } from '../screens/settings/MoreScreen';
 import { NotificationSettingsScreen } from '../screens/settings/NotificationSettingsScreen';
@@ -68,6 +71,7 @@ export const LINK_ROUTES = {
   invite: { component: AcceptInviteScreen, params: { token: 'string' } },
   'sign-in': { component: CompleteSignInScreen, params: { oobCode: 'string' } },
   'reset-password': { component: ResetPasswordScreen, params: { oobCode: 'string' } },
+  'change-email': { component: ConfirmEmailScreen, params: { token: 'string' } },
 };
 
 const BOOK_TAB = { name: 'Book', icon: 'airplane-plus', component: BookFlightScreen };
@@ -114,6 +118,7 @@ const MEMBER_ROUTES = {
   Notifications: { component: NotificationsScreen },
   Settings: { component: SettingsScreen },
   NotificationSettings: { component: NotificationSettingsScreen },
+  CalendarFeed: { component: CalendarFeedScreen },
   Rules: { component: RulesScreen },
   Privacy: { component: PrivacyScreen },
 };
@@ -145,6 +150,7 @@ const STAFF_ROUTES = {
   Schedule: { component: MyScheduleScreen },
   MemberDetail: { component: MemberDetailScreen, params: { memberId: 'string' } },
   Requests: { component: RequestsScreen },
+  Announcements: { component: AnnouncementsScreen },
   FlightList: { component: FlightListScreen, params: { kind: "'out'|'scheduled'", date: 'string=' } },
   LeftOpen: { component: LeftOpenScreen },
   RecordFlight: {

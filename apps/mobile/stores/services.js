@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { subscribeToUser } from '../lib/api/auth';
 import { measureClockOffset, resetConnection } from '../lib/api/connection';
 import { parseLink } from '../lib/parseLink';
-import { clearQueryCache } from '../lib/queryCache';
+import { clearQueryCache, writeSeenUntil } from '../lib/queryCache';
 import { createSessionStore, readClock } from './sessionStore';
 import { createStatusStore } from './statusStore';
 import { createSubscriptionCache } from './subscriptionCache';
@@ -107,6 +107,18 @@ function trackSession({ firebase, device, sessionStore }) {
   ];
 }
 
+/** What arrives while the app is on screen is not shown again by the background refresh. */
+function trackSeenNotifications({ sessionStore }) {
+  function markSeen() {
+    const { user } = sessionStore.getState();
+    if (user) {
+      writeSeenUntil(user.id, readClock(sessionStore));
+    }
+  }
+  const subscription = AppState.addEventListener('change', markSeen);
+  return [() => subscription.remove()];
+}
+
 /** Connects the stores to Firebase Auth and the device. Returns the function that disconnects them. */
 export function startServices(services) {
   const runAll = (callbacks) => callbacks.forEach((callback) => callback());
@@ -114,6 +126,7 @@ export function startServices(services) {
   const sessionCleanups = Promise.resolve(services.sessionStore.persist.rehydrate()).then(() => [
     ...trackClock(services),
     ...trackSession(services),
+    ...trackSeenNotifications(services),
   ]);
   return () => {
     runAll(statusCleanups);

@@ -30,7 +30,7 @@ module.exports = class EmulatorEnvironment extends ReactNativeEnvironment {
     await super.setup();
     const { createEmulatorServices } = await import('../../backend/test/createServices.js');
     const { createMorningSchool, ...schoolHelpers } = await import('../../../test/support/morningSchool.js');
-    const { getBillingEndpoint, listEmails } = await import('@ramplight/fakes/clients');
+    const fakeClients = await import('@ramplight/fakes/clients');
     this.clearTimers = trackTimers(this.global);
     // Without keep-alive: a request on a reused connection can fail, and WebChannel then waits up to 15 seconds.
     this.httpAgent = new Agent();
@@ -39,8 +39,7 @@ module.exports = class EmulatorEnvironment extends ReactNativeEnvironment {
     this.services = createEmulatorServices();
     this.global.backend = {
       ...schoolHelpers,
-      getBillingEndpoint,
-      listEmails,
+      ...fakeClients,
       createSchool: (fields) => createMorningSchool(this.services, fields),
     };
   }

@@ -8,12 +8,19 @@ function createEventSource() {
 }
 
 /** Returns device adapters that record their calls, with `emit…` functions that play the phone's part. */
-export function createFakeDevice({ isOffline = false, hasNotificationPermission = false } = {}) {
+export function createFakeDevice({ isOffline = false, hasNotificationPermission = false, launchUrl = null } = {}) {
   const [connectivity, links, presses] = [createEventSource(), createEventSource(), createEventSource()];
 
   function subscribeToConnectivity(listener) {
     listener(isOffline);
     return connectivity.subscribe(listener);
+  }
+
+  function subscribeToLinks(listener) {
+    if (launchUrl) {
+      listener(launchUrl);
+    }
+    return links.subscribe(listener);
   }
 
   return {
@@ -22,7 +29,10 @@ export function createFakeDevice({ isOffline = false, hasNotificationPermission 
     files: { pickFile: jest.fn(), shareCsv: jest.fn() },
     haptics: { signalSuccess: jest.fn(), signalSelection: jest.fn() },
     links: {
-      subscribeToLinks: links.subscribe,
+      subscribeToLinks,
+      markLinkConsumed: jest.fn(),
+      openUrl: jest.fn().mockResolvedValue(),
+      shareUrl: jest.fn().mockResolvedValue(),
       callPhoneNumber: jest.fn().mockResolvedValue(),
       openSettings: jest.fn(),
     },
@@ -30,6 +40,8 @@ export function createFakeDevice({ isOffline = false, hasNotificationPermission 
       hasPermission: jest.fn().mockResolvedValue(hasNotificationPermission),
       requestPermission: jest.fn().mockResolvedValue(true),
       setReminders: jest.fn(),
+      keepRemindersOf: jest.fn(),
+      showUpdates: jest.fn(),
       clearAll: jest.fn(),
       subscribeToPresses: presses.subscribe,
     },

@@ -8,7 +8,8 @@ import { App } from '../App';
 import { createFirebaseClients } from '../firebase/createFirebaseClients';
 import { createFakeDevice } from './createFakeDevice';
 
-export const { addBookingFromNow, createSchool, getBillingEndpoint, listEmails, PASSWORD } = globalThis.backend;
+export const { addBookingFromNow, createSchool, getBillingEndpoint, listEmails, PASSWORD, setMailboxUnknown } =
+  globalThis.backend;
 
 function createEmulatorClients() {
   const firebase = createFirebaseClients({
@@ -40,13 +41,18 @@ afterEach(async () => {
   await AsyncStorage.clear();
 });
 
-/** Renders the whole app against the emulators, signed in as `member` unless that is null. Returns its fake device. */
-export async function renderApp(member, deviceOptions = {}) {
+/** Returns the { firebase, device } of a phone on which `member` is signed in, unless that is null. */
+export async function createPhone(member, deviceOptions) {
   const firebase = createEmulatorClients();
-  const device = createFakeDevice(deviceOptions);
   if (member) {
     await signInWithEmailAndPassword(firebase.auth, member.email, member.password);
   }
+  return { firebase, device: createFakeDevice(deviceOptions) };
+}
+
+/** Renders the whole app against the emulators, signed in as `member` unless that is null. Returns its fake device. */
+export async function renderApp(member, deviceOptions = {}) {
+  const { firebase, device } = await createPhone(member, deviceOptions);
   if (deviceOptions.isOffline) {
     await disableNetwork(firebase.firestore);
   }

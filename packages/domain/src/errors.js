@@ -82,6 +82,12 @@ export const ERROR_CODES = [
   'not_invitable',
   'already_member',
   'email_not_sent',
+  'email_refused',
+  'email_in_use',
+  'link_expired',
+  'recent_sign_in_required',
+  'deletion_started',
+  'end_date_passed',
   'email_rate_limited',
   // Import and export
   'file_empty',

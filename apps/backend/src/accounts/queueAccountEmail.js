@@ -2,10 +2,10 @@ import { hash } from 'node:crypto';
 import { DomainError, HOUR_MS, LIMITS } from '@ramplight/domain';
 
 /**
- * Queues a sign-in link or password reset e-mail for a trigger to send. The address is not looked up here, so neither
+ * Queues an AccountEmail for a trigger to send. The address is not looked up here, so neither
  * the reply, its timing nor the rate limit reveals whether it is known.
  */
-export function queueAccountEmail({ firestore, requestId, now }, { kind, email }) {
+export function queueAccountEmail({ firestore, requestId, now }, { kind, email, userId = null }) {
   const emailRef = firestore.collection('accountEmails').doc(requestId);
   const rateLimitRef = firestore.collection('emailRateLimits').doc(hash('sha256', email));
   // A TTL policy on `deleteAt` removes both documents. It requires a timestamp, not a number.
@@ -23,7 +23,7 @@ export function queueAccountEmail({ firestore, requestId, now }, { kind, email }
       });
     }
     transaction.set(rateLimitRef, { requests: [...requests, { requestId, at: now }], deleteAt });
-    transaction.set(emailRef, { kind, email, deleteAt });
+    transaction.set(emailRef, { kind, email, userId, deleteAt });
     return {};
   });
 }

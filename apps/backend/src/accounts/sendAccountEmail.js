@@ -1,19 +1,12 @@
 import { pick } from 'es-toolkit';
+import * as logger from 'firebase-functions/logger';
+import { findMembersByEmail } from '../deletion/findMembersByEmail.js';
+import { toRecord } from '../firestore/records.js';
 import { buildLinkUrl } from '../links/buildLinkUrl.js';
+import { isPermanentFailure } from '../mail/mailer.js';
 import { ACCOUNT_EMAIL_TEXTS } from '../text/userText.js';
+import { createConfirmation } from './emailConfirmations.js';
 import { findAccount } from './findAccount.js';
-
-const EMAIL_KINDS = {
-  sign_in: {
-    linkName: 'sign-in',
-    generateLink: ({ auth, linkBaseUrl }, email) =>
-      auth.generateSignInWithEmailLink(email, { url: linkBaseUrl, handleCodeInApp: true }),
-  },
-  password_reset: {
-    linkName: 'reset-password',
-    generateLink: ({ auth }, email) => auth.generatePasswordResetLink(email),
-  },
-};
 
 /** Returns the parameters that the client SDK reads. Firebase may nest the action URL in a `link` parameter. */
 function getActionParameters(firebaseLink) {
@@ -24,18 +17,70 @@ function getActionParameters(firebaseLink) {
   return pick(Object.fromEntries(searchParams), ['mode', 'oobCode', 'apiKey']);
 }
 
-/** Sends a queued account e-mail if its address belongs to a member. Throwing makes the trigger retry. */
+async function hasMemberLogin(services, { email }) {
+  return Boolean((await findAccount(services, email))?.isMember);
+}
+
+/** For each kind of AccountEmail, whether it is sent, if not always, and its link, if it has one. */
+const EMAIL_KINDS = {
+  sign_in: {
+    shouldSend: hasMemberLogin,
+    async createUrl(services, { email }) {
+      const firebaseLink = await services.auth.generateSignInWithEmailLink(email, {
+        url: services.linkBaseUrl,
+        handleCodeInApp: true,
+      });
+      return buildLinkUrl(services, 'sign-in', getActionParameters(firebaseLink));
+    },
+  },
+  password_reset: {
+    shouldSend: hasMemberLogin,
+    createUrl: async (services, { email }) =>
+      buildLinkUrl(
+        services,
+        'reset-password',
+        getActionParameters(await services.auth.generatePasswordResetLink(email)),
+      ),
+  },
+  email_change: {
+    async createUrl(services, accountEmail) {
+      const { email: previousEmail } = await services.auth.getUser(accountEmail.userId);
+      return buildLinkUrl(services, 'change-email', {
+        token: await createConfirmation(services, { ...accountEmail, previousEmail }),
+      });
+    },
+  },
+  email_changed: {},
+  deletion: {
+    shouldSend: async (services, { email }) => (await findMembersByEmail(services, email)).length > 0,
+    createUrl: async (services, accountEmail) =>
+      `${services.linkBaseUrl}/delete/confirm?token=${await createConfirmation(services, accountEmail)}`,
+  },
+};
+
+async function deliverEmail(services, accountEmail) {
+  const { kind, email } = accountEmail;
+  const url = await EMAIL_KINDS[kind].createUrl?.(services, accountEmail);
+  try {
+    await services.mailer.sendEmail({ ...ACCOUNT_EMAIL_TEXTS[kind], to: email, url });
+  } catch (error) {
+    if (!isPermanentFailure(error)) {
+      throw error;
+    }
+    logger.warn(`Account e-mail was rejected: kind=${kind}, responseCode=${error.responseCode}`);
+  }
+}
+
+/** Sends a queued account e-mail. Throwing makes the trigger retry. */
 export async function sendAccountEmail(services, { emailId }) {
-  const snapshot = await services.firestore.collection('accountEmails').doc(emailId).get();
-  if (!snapshot.exists) {
+  const emailRef = services.firestore.collection('accountEmails').doc(emailId);
+  const accountEmail = toRecord(await emailRef.get());
+  if (!accountEmail) {
     return;
   }
-  const { kind, email, deleteAt } = snapshot.data();
-  const account = await findAccount(services, email);
-  if (account?.isMember && services.now < deleteAt.toMillis()) {
-    const { linkName, generateLink } = EMAIL_KINDS[kind];
-    const url = buildLinkUrl(services, linkName, getActionParameters(await generateLink(services, email)));
-    await services.mailer.sendEmail({ ...ACCOUNT_EMAIL_TEXTS[kind], to: email, url });
+  const { shouldSend = () => true } = EMAIL_KINDS[accountEmail.kind];
+  if (services.now < accountEmail.deleteAt.toMillis() && (await shouldSend(services, accountEmail))) {
+    await deliverEmail(services, accountEmail);
   }
-  await snapshot.ref.delete();
+  await emailRef.delete();
 }

@@ -16,6 +16,7 @@ import {
 } from '@ramplight/domain';
 import { pick } from 'es-toolkit';
 import { readRecord, updateRecord } from '../firestore/records.js';
+import { readPresentMember } from '../members/memberDocuments.js';
 import { assertRequestIdUnused, commitRequest } from '../requests/receipts.js';
 import { assertItemEditable } from './assertItemEditable.js';
 import { readCurrencyRecords, writeCurrencyChanges } from './currencyRecords.js';
@@ -79,6 +80,7 @@ export function saveCurrencyItem(context, formInput) {
     const today = getLocalDate(context.now, context.organization.timezone);
     assertDateNotInFuture(item.lastDate, today);
     assertMedicalExpiryPossible(item, today);
+    await readPresentMember(transactionContext, input.memberId);
     writeCurrencyChanges(transactionContext, await readCurrencyRecords(transactionContext, input.memberId), {
       savedItems: [item],
     });

@@ -1,5 +1,10 @@
-import { ADMIN_ROLES, DomainError, memberIdSchema } from '@ramplight/domain';
-import { queueOperatorCancellation, readUpcomingBookings } from '../bookings/affectedBookings.js';
+import { ADMIN_ROLES, completeDeletionSchema, DomainError, MEMBER_DEFAULTS } from '@ramplight/domain';
+import { omit } from 'es-toolkit';
+import {
+  assertBookingsReviewed,
+  queueOperatorCancellation,
+  readUpcomingBookings,
+} from '../bookings/affectedBookings.js';
 import { commitWithCancellations } from '../bookings/bulkCancellation.js';
 import { getCollection, queryRecords, readRecord, runTransaction, updateRecord } from '../firestore/records.js';
 import { assertNotLastAdmin } from '../members/memberChecks.js';
@@ -7,20 +12,17 @@ import { getMembershipRef, hasAnyMembership, writeMember } from '../members/memb
 import { DELETED_MEMBER_NAME } from '../text/userText.js';
 import { erasePersonalData } from './erasePersonalData.js';
 
-export const inputSchema = memberIdSchema;
+export const inputSchema = completeDeletionSchema;
 export const allowedRoles = ADMIN_ROLES;
 
 const ANONYMIZED_FIELDS = {
+  ...omit(MEMBER_DEFAULTS, ['billingAccountNo']),
   fullName: DELETED_MEMBER_NAME,
-  email: null,
-  phone: null,
-  userId: null,
-  hold: null,
   isDeleted: true,
 };
 
-/** Deactivates first, so that the member can add nothing while their data is being erased. */
-async function deactivateMember(transactionContext, memberId) {
+/** Deactivates first, so that nobody can add to the member's data while it is being erased. */
+async function deactivateMember(transactionContext, { memberId, affectedBookings }) {
   const openFlightsQuery = getCollection(transactionContext, 'bookings')
     .where('participantIds', 'array-contains', memberId)
     .where('status', '==', 'checked_out');
@@ -28,13 +30,19 @@ async function deactivateMember(transactionContext, memberId) {
     readRecord(transactionContext, 'members', memberId),
     queryRecords(transactionContext, openFlightsQuery),
     readUpcomingBookings(transactionContext, { memberId }),
+    // The request may have just been withdrawn.
+    readRecord(transactionContext, 'deletionRequests', memberId),
   ]);
   await assertNotLastAdmin(transactionContext, before);
   if (openFlights.length > 0) {
     throw new DomainError('member_checked_out', 'Member is on a flight that is checked out', { memberId });
   }
+  assertBookingsReviewed(
+    upcomingBookings.filter(({ instructorId }) => instructorId === memberId),
+    affectedBookings.shouldCancel ? affectedBookings.bookingIds : [],
+  );
   queueOperatorCancellation(transactionContext, upcomingBookings, { reason: 'other' });
-  const after = { ...before, active: false, invite: null };
+  const after = { ...before, active: false, invite: null, isDeleted: true };
   writeMember(transactionContext, { before, after });
   return { memberId };
 }
@@ -44,6 +52,7 @@ async function removeLogin(context, userId) {
   if (await hasAnyMembership(context, userId)) {
     return;
   }
+  await context.firestore.collection('users').doc(userId).delete();
   try {
     await context.auth.deleteUser(userId);
   } catch (error) {
@@ -54,12 +63,13 @@ async function removeLogin(context, userId) {
 }
 
 /** The name and user id are removed last, so a run that was interrupted can find everything again. */
-export async function completeDeletion(context, { memberId }) {
+export async function completeDeletion(context, input) {
+  const { memberId } = input;
   const request = await readRecord(context, 'deletionRequests', memberId);
   if (request.state === 'done') {
     return { memberId };
   }
-  await commitWithCancellations(context, (transactionContext) => deactivateMember(transactionContext, memberId));
+  await commitWithCancellations(context, (transactionContext) => deactivateMember(transactionContext, input));
   const member = await readRecord(context, 'members', memberId);
   await erasePersonalData(context, member);
   if (member.userId) {

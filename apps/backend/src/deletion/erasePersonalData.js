@@ -1,70 +1,112 @@
-import { BOOKING_DETAIL_FIELDS, LESSON_DEFAULTS } from '@ramplight/domain';
-import { escapeRegExp, identity } from 'es-toolkit';
+import { LESSON_DEFAULTS } from '@ramplight/domain';
+import { compact } from 'es-toolkit';
 import { getCollection } from '../firestore/records.js';
-import { REDACTED_TEXT } from '../text/userText.js';
+import { createRedactors } from './redactors.js';
 
 const OWNED_COLLECTIONS = ['currencyItems', 'endorsements', 'notifications', 'standbyRequests', 'unavailabilities'];
 
-/** Free text that stays because the operator needs it, and from which the member's details are removed. */
+/** Free text that stays because the operator needs it: its collection, its field, and the field that names its author. */
 const SHARED_TEXT_FIELDS = [
-  ['squawks', 'description'],
-  ['squawks', 'note'],
+  ['squawks', 'description', 'reportedBy'],
+  ['squawks', 'note', 'notedBy'],
+  ['announcements', 'text', 'authorId'],
   ['unavailabilities', 'label'],
+  ['keyInstructions', 'text'],
+  ['members', 'hold.reason'],
   ['importJobs', 'fileName'],
   ['lessons', 'summary'],
   ['lessons', 'nextPlan'],
 ];
 
-function createRedactor({ fullName, email, phone }) {
-  const alternatives = [email, fullName, phone].filter(Boolean).map(escapeRegExp).join('|');
-  const pattern = new RegExp(`(?<![\\p{L}\\p{N}])(?:${alternatives})(?![\\p{L}\\p{N}])`, 'giu');
-  return (text) => text?.replace(pattern, REDACTED_TEXT) ?? null;
-}
+const CLEARED_BOOKING_FIELDS = { purpose: null, destination: null, note: null, importKey: null };
 
 async function deleteMatches(query) {
   const { docs } = await query.select().get();
   await Promise.all(docs.map(({ ref }) => ref.delete()));
 }
 
-async function rewriteField(query, field, getNewText) {
+/** Returns { ref, field, text, isOwn } for each text that `field` holds among the results of `query`. */
+async function readTexts(query, field, isOwnSnapshot) {
   const { docs } = await query.get();
-  const changedDocs = docs.filter((snapshot) => getNewText(snapshot.data()) !== snapshot.get(field));
-  await Promise.all(changedDocs.map((snapshot) => snapshot.ref.update({ [field]: getNewText(snapshot.data()) })));
+  return docs
+    .filter((snapshot) => snapshot.get(field))
+    .map((snapshot) => ({ ref: snapshot.ref, field, text: snapshot.get(field), isOwn: isOwnSnapshot(snapshot) }));
 }
 
-/** Removes the notes that the member wrote or that are on their bookings, and redacts all others. */
-async function eraseEventNotes(context, member, redactText) {
-  const { docs } = await getCollection(context, 'bookings')
+async function rewriteTexts(texts, getNewText) {
+  const changedTexts = texts.filter((entry) => getNewText(entry) !== entry.text);
+  await Promise.all(changedTexts.map((entry) => entry.ref.update({ [entry.field]: getNewText(entry) })));
+}
+
+/** Removes what the member's bookings were for, and the notes of the lessons that they took or taught. Returns those bookings' ids. */
+async function eraseOwnBookingText(context, member) {
+  const fields = Object.keys(CLEARED_BOOKING_FIELDS);
+  const { docs: bookings } = await getCollection(context, 'bookings')
     .where('participantIds', 'array-contains', member.id)
-    .select()
+    .select(...fields)
     .get();
-  const bookingIds = new Set(docs.map(({ id }) => id));
+  await Promise.all(
+    bookings
+      .filter((booking) => fields.some((field) => booking.get(field)))
+      .map(({ ref }) => ref.update(CLEARED_BOOKING_FIELDS)),
+  );
+  for (const field of ['memberId', 'instructorId']) {
+    const { docs: lessons } = await getCollection(context, 'lessons').where(field, '==', member.id).select().get();
+    await Promise.all(lessons.map(({ ref }) => ref.update(LESSON_DEFAULTS)));
+  }
+  return new Set(bookings.map(({ id }) => id));
+}
+
+async function readSharedTexts(context, member) {
+  const isWrittenByMember = (authorField) => (snapshot) =>
+    Boolean(authorField) && snapshot.get(authorField) === member.id;
+  const lists = await Promise.all([
+    ...SHARED_TEXT_FIELDS.map(([collectionPath, field, authorField]) =>
+      readTexts(
+        getCollection(context, collectionPath).select(...compact([field, authorField])),
+        field,
+        isWrittenByMember(authorField),
+      ),
+    ),
+    ...['destination', 'note'].map((field) =>
+      readTexts(
+        getCollection(context, 'bookings').where(field, '!=', null).select(field, 'createdBy'),
+        field,
+        isWrittenByMember('createdBy'),
+      ),
+    ),
+  ]);
+  return lists.flat();
+}
+
+/** A note in a booking's history is the member's own when they wrote it or were on the booking. */
+function readEventNotes(context, member, bookingIds) {
   const query = context.firestore
     .collectionGroup('events')
     .where('orgId', '==', context.organization.id)
     .where('note', '!=', null);
-  await rewriteField(query, 'note', ({ actorId, bookingId, note }) =>
-    actorId === member.id || bookingIds.has(bookingId) ? null : redactText(note),
+  return readTexts(
+    query,
+    'note',
+    (event) => event.get('actorId') === member.id || bookingIds.has(event.get('bookingId')),
   );
 }
 
-/** Removes what the member's bookings were for, and redacts the text of all others. */
-async function eraseBookingDetails(context, member, redactText) {
-  for (const field of BOOKING_DETAIL_FIELDS) {
-    const query = getCollection(context, 'bookings').where(field, '!=', null).select(field, 'participantIds');
-    const keepText = field === 'purpose' ? identity : redactText;
-    await rewriteField(query, field, (booking) =>
-      booking.participantIds.includes(member.id) ? null : keepText(booking[field]),
-    );
-  }
-}
+async function redactFreeText(context, member, bookingIds) {
+  const { redactText, redactOwnText } = createRedactors(member);
+  const redactEntry = ({ text, isOwn }) => (isOwn ? redactOwnText(text) : redactText(text));
+  const [sharedTexts, eventNotes] = await Promise.all([
+    readSharedTexts(context, member),
+    readEventNotes(context, member, bookingIds),
+  ]);
+  const ownTexts = [...sharedTexts, ...eventNotes].filter(({ text, isOwn }) => isOwn && redactOwnText(text) !== text);
+  const notificationsQuery = getCollection(context, 'notifications').where('hasFreeText', '==', true);
+  const quotesOwnText = (notification) => ownTexts.some(({ text }) => notification.get('body').includes(text));
 
-/** Removes the notes of the lessons that the member took or taught. */
-async function eraseLessonNotes(context, member) {
-  for (const field of ['memberId', 'instructorId']) {
-    const { docs } = await getCollection(context, 'lessons').where(field, '==', member.id).select().get();
-    await Promise.all(docs.map(({ ref }) => ref.update(LESSON_DEFAULTS)));
-  }
+  // Notifications come first, because a repeated run finds their quotations by the original text.
+  await rewriteTexts(await readTexts(notificationsQuery, 'body', quotesOwnText), redactEntry);
+  await rewriteTexts(eventNotes, ({ text, isOwn }) => (isOwn ? null : redactText(text)));
+  await rewriteTexts(sharedTexts, redactEntry);
 }
 
 /** Erases what the organization holds about a member outside the member's own documents. Safe to repeat. */
@@ -80,15 +122,5 @@ export async function erasePersonalData(context, member) {
       .where('orgId', '==', context.organization.id)
       .where('memberId', '==', member.id),
   );
-
-  await eraseLessonNotes(context, member);
-
-  const redactText = createRedactor(member);
-  await eraseEventNotes(context, member, redactText);
-  await eraseBookingDetails(context, member, redactText);
-  const quotingNotifications = getCollection(context, 'notifications').where('hasFreeText', '==', true);
-  await rewriteField(quotingNotifications, 'body', ({ body }) => redactText(body));
-  for (const [collectionPath, field] of SHARED_TEXT_FIELDS) {
-    await rewriteField(getCollection(context, collectionPath).select(field), field, (data) => redactText(data[field]));
-  }
+  await redactFreeText(context, member, await eraseOwnBookingText(context, member));
 }

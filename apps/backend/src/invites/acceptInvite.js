@@ -1,38 +1,43 @@
 import { acceptInviteSchema, DomainError } from '@ramplight/domain';
 import { findAccount } from '../accounts/findAccount.js';
+import { hashToken } from '../accounts/tokens.js';
 import { readRecord, runTransaction, toRecord, updateRecord } from '../firestore/records.js';
 import { getMembershipRef, writeMembership } from '../members/memberDocuments.js';
-import { assertInviteOpen, getInviteRef, hashToken, loadInvite } from './inviteTokens.js';
+import { assertInviteOpen, getInviteRef, loadInvite } from './inviteTokens.js';
 
 export const inputSchema = acceptInviteSchema;
 
+/** A client cannot choose a user id, so this prefix shows that an invite created the login. */
+const INVITED_USER_PREFIX = 'invited-';
+
 /**
- * Creates the invitee's login. The token proves ownership of the address, so an account under that address without a
- * membership is replaced: whoever created it loses their password and sessions.
+ * Returns the id of the invitee's login, which gets `password`. The token proves ownership of the address, so an
+ * account that has no membership and came from no invite is replaced: its creator loses their password and sessions.
+ * One that came from an invite is kept, because another request may be about to give it a membership.
  */
-async function createLogin({ auth }, { token, password, email, account }) {
+async function createLogin(context, { token, password, email, account }) {
+  const { auth } = context;
   if (!password) {
     throw new DomainError('invalid_input', 'password is required to create the account');
   }
-  // The id derives from the token, so a retry after an interruption finds the same user.
-  const userId = hashToken(`user:${token}`).slice(0, 32);
-  if (account?.userId === userId) {
-    await auth.updateUser(userId, { password });
-    return userId;
+  if (account?.userId.startsWith(INVITED_USER_PREFIX)) {
+    await auth.updateUser(account.userId, { password });
+    return account.userId;
   }
   if (account) {
-    await auth.deleteUser(account.userId);
+    await auth.deleteUsers([account.userId]);
   }
+  const userId = INVITED_USER_PREFIX + hashToken(`user:${token}`).slice(0, 32);
   try {
     await auth.createUser({ uid: userId, email, password, emailVerified: true });
+    return userId;
   } catch (error) {
-    // A simultaneous request with the same token may have created this user.
-    const { users } = await auth.getUsers([{ uid: userId }]);
-    if (users.length === 0) {
+    const simultaneousAccount = await findAccount(context, email);
+    if (!simultaneousAccount?.userId.startsWith(INVITED_USER_PREFIX)) {
       throw error;
     }
+    return createLogin(context, { token, password, email, account: simultaneousAccount });
   }
-  return userId;
 }
 
 async function resolveUserId(context, { email }, input) {

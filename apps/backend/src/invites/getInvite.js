@@ -1,8 +1,8 @@
-import { inviteTokenSchema } from '@ramplight/domain';
+import { linkTokenSchema } from '@ramplight/domain';
 import { findAccount } from '../accounts/findAccount.js';
 import { assertInviteOpen, loadInvite } from './inviteTokens.js';
 
-export const inputSchema = inviteTokenSchema;
+export const inputSchema = linkTokenSchema;
 
 /** Returns what the Accept invite screen shows to the holder of an open invite. */
 export async function getInvite(publicContext, { token }) {

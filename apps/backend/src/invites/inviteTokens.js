@@ -1,10 +1,6 @@
-import { hash } from 'node:crypto';
 import { DomainError } from '@ramplight/domain';
+import { hashToken } from '../accounts/tokens.js';
 import { loadOrganizationContext, readRecord, toRecord } from '../firestore/records.js';
-
-export function hashToken(token) {
-  return hash('sha256', token);
-}
 
 export function getInviteRef({ firestore }, tokenHash) {
   return firestore.collection('invites').doc(tokenHash);

@@ -5,6 +5,16 @@ import { renderMessagePage } from './renderMessagePage.js';
 const IMPLICIT_TLS_PORT = 465;
 const SMTP_TIMEOUT_MS = 10_000;
 
+/** True when the mail server has permanently refused the recipient's address. */
+export function isAddressRefused({ responseCode, command }) {
+  return responseCode >= 500 && command === 'RCPT TO';
+}
+
+/** True when repeating the message cannot succeed. A refused login or sender can, once the parameters are corrected. */
+export function isPermanentFailure(error) {
+  return isAddressRefused(error) || (error.responseCode >= 500 && error.command === 'DATA');
+}
+
 export function createMailer({ host, port, user, password, from }) {
   /** `url` is the target of the message's one button, if it has one. */
   async function sendEmail({ to, ...message }) {

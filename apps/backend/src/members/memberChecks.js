@@ -10,7 +10,7 @@ export async function assertUniqueMember(transactionContext, member) {
       transactionContext,
       getCollection(transactionContext, 'members').where(field, '==', member[field]),
     );
-    const duplicate = matches.find(({ id }) => id !== member.id);
+    const duplicate = matches.find(({ id, isDeleted }) => id !== member.id && !isDeleted);
     if (duplicate) {
       throw new DomainError(code, 'Value belongs to another member', {
         field,

@@ -61,6 +61,7 @@ export function writeMember(transactionContext, { before, after, currency = summ
   const member = {
     ...after,
     canInstruct: isStaff(after) && after.canInstruct,
+    calendarFeed: after.active ? after.calendarFeed : null,
     isGuest: after.isGuest && canBeGuest(after),
     soloEndorsed: getSoloEndorsed(transactionContext, after, currency),
   };
@@ -95,15 +96,21 @@ export function writeMemberCurrency(transactionContext, profile, currency) {
   }
 }
 
-/** Returns { member, profile }, which writeMemberChange takes. */
-export async function readMemberRecords(transactionContext, memberId) {
-  const [member, profile] = await Promise.all([
-    readRecord(transactionContext, 'members', memberId),
-    readRecord(transactionContext, 'memberProfiles', memberId),
-  ]);
+/** Returns a member, and fails for one who is deleted. */
+export async function readPresentMember(transactionContext, memberId) {
+  const member = await readRecord(transactionContext, 'members', memberId);
   if (member.isDeleted) {
     throw new DomainError('not_found', 'Member was deleted', { memberId });
   }
+  return member;
+}
+
+/** Returns { member, profile }, which writeMemberChange takes. */
+export async function readMemberRecords(transactionContext, memberId) {
+  const [member, profile] = await Promise.all([
+    readPresentMember(transactionContext, memberId),
+    readRecord(transactionContext, 'memberProfiles', memberId),
+  ]);
   return { member, profile };
 }
 

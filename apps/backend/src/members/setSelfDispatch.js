@@ -14,7 +14,8 @@ export function setSelfDispatch(context, { members }) {
       members.map(({ memberId }) => memberId),
     );
     const changes = members.filter(
-      ({ memberId, canSelfDispatch }) => membersById.get(memberId)?.canSelfDispatch === !canSelfDispatch,
+      ({ memberId, canSelfDispatch }) =>
+        membersById.get(memberId)?.canSelfDispatch === !canSelfDispatch && !membersById.get(memberId).isDeleted,
     );
     changes.forEach(({ memberId, canSelfDispatch }) =>
       updateRecord(transactionContext, 'members', { id: memberId, canSelfDispatch }),

@@ -1,12 +1,4 @@
-import {
-  ADMIN_ROLES,
-  DomainError,
-  isAdmin,
-  isInstructor,
-  memberFormSchema,
-  mergeEdit,
-  updateMemberSchema,
-} from '@ramplight/domain';
+import { ADMIN_ROLES, isAdmin, isInstructor, memberFormSchema, mergeEdit, updateMemberSchema } from '@ramplight/domain';
 import {
   assertBookingsReviewed,
   queueOperatorCancellation,
@@ -16,7 +8,7 @@ import { commitWithCancellations } from '../bookings/bulkCancellation.js';
 import { writeFreeBusyChanges } from '../bookings/freeBusy.js';
 import { readRecord, updateRecord } from '../firestore/records.js';
 import { assertNotLastAdmin, assertUniqueMember } from './memberChecks.js';
-import { writeMember } from './memberDocuments.js';
+import { readPresentMember, writeMember } from './memberDocuments.js';
 
 export const inputSchema = updateMemberSchema;
 export const allowedRoles = ADMIN_ROLES;
@@ -46,13 +38,11 @@ function syncPilotInstructorFlags(transactionContext, bookings, member) {
 export function updateMember(context, { memberId, affectedBookings, ...input }) {
   return commitWithCancellations(context, async (transactionContext) => {
     const [before, profile, upcomingBookings] = await Promise.all([
-      readRecord(transactionContext, 'members', memberId),
+      readPresentMember(transactionContext, memberId),
       readRecord(transactionContext, 'memberProfiles', memberId),
       readUpcomingBookings(transactionContext, { memberId }),
     ]);
-    if (before.isDeleted) {
-      throw new DomainError('not_found', 'Member was deleted', { memberId });
-    }
+
     const fields = mergeEdit(input, before, memberFormSchema);
     const after = {
       ...before,

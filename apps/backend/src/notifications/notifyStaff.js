@@ -3,11 +3,11 @@ import { compact, uniq, without } from 'es-toolkit';
 import { getCollection, omitTransaction, queryRecords } from '../firestore/records.js';
 import { writeNotification } from './writeNotification.js';
 
-/** Returns the ids of the active staff and, with `includesMaintainers`, of the members with `canMaintain`. */
-export async function readStaffIds(context, { includesMaintainers = false } = {}) {
+/** Returns the ids of the active members in `roles` and, with `includesMaintainers`, of the members with `canMaintain`. */
+export async function readStaffIds(context, { roles = STAFF_ROLES, includesMaintainers = false } = {}) {
   const members = getCollection(context, 'members');
   const queries = compact([
-    members.where('role', 'in', STAFF_ROLES),
+    members.where('role', 'in', roles),
     includesMaintainers && members.where('canMaintain', '==', true),
   ]);
   const matches = await Promise.all(queries.map((query) => queryRecords(omitTransaction(context), query)));

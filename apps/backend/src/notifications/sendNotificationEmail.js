@@ -1,6 +1,9 @@
 import { isChannelEnabled } from '@ramplight/domain';
+import * as logger from 'firebase-functions/logger';
 import { findRecord, getCollection, loadOrganizationContext, readRecord } from '../firestore/records.js';
 import { buildLinkUrl } from '../links/buildLinkUrl.js';
+import { isAddressRefused, isPermanentFailure } from '../mail/mailer.js';
+import { recordRefusedEmail } from '../members/recordRefusedEmail.js';
 import { buildNotificationEmailText, buildPlainEmailText } from '../text/userText.js';
 
 function shouldSendEmail({ category }, member, preferences) {
@@ -9,7 +12,7 @@ function shouldSendEmail({ category }, member, preferences) {
   return isReachable && isChannelEnabled(preferences, category, 'Email');
 }
 
-/** E-mails a notification if its member allows it. An SMTP failure throws, which makes the trigger retry. */
+/** E-mails a notification if its member allows it. A temporary SMTP failure throws, which makes the trigger retry. */
 export async function sendNotificationEmail(services, { orgId, notificationId }) {
   const context = await loadOrganizationContext(services, orgId);
   const notification = await findRecord(context, 'notifications', notificationId);
@@ -29,6 +32,22 @@ export async function sendNotificationEmail(services, { orgId, notificationId })
         url: buildLinkUrl(context, 'notification', { ...notification.target, orgId }),
       }
     : buildPlainEmailText(context.organization, notification);
-  await context.mailer.sendEmail({ ...message, to: member.email });
+  try {
+    await context.mailer.sendEmail({ ...message, to: member.email });
+  } catch (error) {
+    if (isAddressRefused(error)) {
+      await recordRefusedEmail(context, member);
+    } else if (isPermanentFailure(error)) {
+      logger.error(
+        `Notification e-mail was rejected: notificationId=${notificationId}, responseCode=${error.responseCode}`,
+      );
+    } else {
+      throw error;
+    }
+    return;
+  }
   await getCollection(context, 'notifications').doc(notificationId).update({ emailedAt: context.now });
+  if (member.refusedEmail) {
+    await getCollection(context, 'members').doc(member.id).update({ refusedEmail: null });
+  }
 }

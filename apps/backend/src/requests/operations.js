@@ -1,4 +1,6 @@
+import * as confirmEmailChange from '../accounts/confirmEmailChange.js';
 import * as recordTokenRevocation from '../accounts/recordTokenRevocation.js';
+import * as requestEmailChange from '../accounts/requestEmailChange.js';
 import * as sendPasswordResetEmail from '../accounts/sendPasswordResetEmail.js';
 import * as sendSignInLinkToEmail from '../accounts/sendSignInLinkToEmail.js';
 import * as createAircraft from '../aircraft/createAircraft.js';
@@ -11,6 +13,8 @@ import * as saveInspection from '../aircraft/saveInspection.js';
 import * as saveKeyInstructions from '../aircraft/saveKeyInstructions.js';
 import * as setAircraftClasses from '../aircraft/setAircraftClasses.js';
 import * as updateAircraft from '../aircraft/updateAircraft.js';
+import * as deleteAnnouncement from '../announcements/deleteAnnouncement.js';
+import * as saveAnnouncement from '../announcements/saveAnnouncement.js';
 import * as closeForWeather from '../availability/closeForWeather.js';
 import * as deleteUnavailability from '../availability/deleteUnavailability.js';
 import * as saveUnavailability from '../availability/saveUnavailability.js';
@@ -25,6 +29,7 @@ import * as cancelBookings from '../bookings/cancelBookings.js';
 import * as createBooking from '../bookings/createBooking.js';
 import * as rescheduleBooking from '../bookings/rescheduleBooking.js';
 import * as updateBookingDetails from '../bookings/updateBookingDetails.js';
+import * as saveCalendarFeed from '../calendar/saveCalendarFeed.js';
 import * as deleteCurrencyDefinition from '../currency/deleteCurrencyDefinition.js';
 import * as deleteCurrencyItem from '../currency/deleteCurrencyItem.js';
 import * as recordEndorsement from '../currency/recordEndorsement.js';
@@ -34,7 +39,10 @@ import * as saveCurrencyItem from '../currency/saveCurrencyItem.js';
 import * as saveRecentExperienceRule from '../currency/saveRecentExperienceRule.js';
 import * as verifyCurrencyItem from '../currency/verifyCurrencyItem.js';
 import * as completeDeletion from '../deletion/completeDeletion.js';
+import * as recordDeletionRequest from '../deletion/recordDeletionRequest.js';
+import * as removeDeletionRequest from '../deletion/removeDeletionRequest.js';
 import * as requestDeletion from '../deletion/requestDeletion.js';
+import * as withdrawDeletion from '../deletion/withdrawDeletion.js';
 import * as applyReplacements from '../dispatch/applyReplacements.js';
 import * as approveBooking from '../dispatch/approveBooking.js';
 import * as checkInBooking from '../dispatch/checkInBooking.js';
@@ -64,6 +72,7 @@ import * as acceptInvite from '../invites/acceptInvite.js';
 import * as getInvite from '../invites/getInvite.js';
 import * as inviteMembers from '../invites/inviteMembers.js';
 import * as revokeInvite from '../invites/revokeInvite.js';
+import * as getPolicyUrl from '../links/getPolicyUrl.js';
 import * as createMember from '../members/createMember.js';
 import * as saveGuest from '../members/saveGuest.js';
 import * as setAccountNo from '../members/setAccountNo.js';
@@ -84,7 +93,8 @@ import * as leaveStandby from '../standby/leaveStandby.js';
 import * as getServerTime from './getServerTime.js';
 
 // An operation is a module that exports `inputSchema`, a handler under the operation's name and, for members,
-// `allowedRoles`. With `allowsMaintainers`, a member with `canMaintain` may call it whatever their role.
+// `allowedRoles`. With `allowsMaintainers`, a member with `canMaintain` may call it whatever their role, and with
+// `allowsInactive`, so may an inactive member.
 
 export const MEMBER_OPERATIONS = {
   createAircraft,
@@ -121,6 +131,12 @@ export const MEMBER_OPERATIONS = {
   verifyCurrencyItem,
   completeDeletion,
   requestDeletion,
+  withdrawDeletion,
+  recordDeletionRequest,
+  removeDeletionRequest,
+  saveAnnouncement,
+  deleteAnnouncement,
+  saveCalendarFeed,
   applyReplacements,
   approveBooking,
   checkInBooking,
@@ -171,6 +187,9 @@ export const PUBLIC_OPERATIONS = {
   sendPasswordResetEmail,
   sendSignInLinkToEmail,
   recordTokenRevocation,
+  requestEmailChange,
+  confirmEmailChange,
+  getPolicyUrl,
   acceptInvite,
   getInvite,
   getServerTime,

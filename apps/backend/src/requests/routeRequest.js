@@ -30,7 +30,7 @@ function parseInput(schema, value) {
 }
 
 /** Reads the caller and, in the same round trip as the organization, the receipt of an earlier attempt. */
-async function loadRequestRecords(firestore, { orgId, requestId }, userId) {
+async function loadRequestRecords(firestore, { operation, orgId, requestId }, userId) {
   const context = { firestore, organization: { id: orgId }, requestId };
   const snapshots = await firestore.getAll(
     getOrganizationRef(context),
@@ -39,7 +39,7 @@ async function loadRequestRecords(firestore, { orgId, requestId }, userId) {
   );
   const [organization, membership, receipt] = snapshots.map(toRecord);
   const member = membership && (await findRecord(context, 'members', membership.memberId));
-  if (!member?.active) {
+  if (!member || !(member.active || MEMBER_OPERATIONS[operation].allowsInactive)) {
     throw new DomainError('forbidden', 'Caller is not an active member', { orgId });
   }
   return { organization, member, receipt };
@@ -73,6 +73,8 @@ export async function routeMemberRequest(services, { auth, data }) {
 export async function routePublicRequest(services, { auth, data }) {
   const { operation: name, requestId, input } = parseInput(publicRequestSchema, data);
   const operation = PUBLIC_OPERATIONS[name];
-  const user = auth ? { id: auth.uid, email: auth.token.email } : null;
+  const user = auth
+    ? { id: auth.uid, email: auth.token.email, signedInAt: auth.token.auth_time * 1000, rawToken: auth.rawToken }
+    : null;
   return operation[name]({ ...services, user, requestId }, parseInput(operation.inputSchema, input));
 }

@@ -24,7 +24,13 @@ export function updateSquawk(context, input) {
     }
     await writeAircraftChange(transactionContext, { before: aircraft, after });
     const stateFields = state === 'grounding' ? { state: 'open', isGrounding: true } : { state };
-    updateRecord(transactionContext, 'squawks', { id: squawkId, ...stateFields, note, updatedAt: context.now });
+    updateRecord(transactionContext, 'squawks', {
+      id: squawkId,
+      ...stateFields,
+      note,
+      notedBy: note === squawk.note ? squawk.notedBy : context.member.id,
+      updatedAt: context.now,
+    });
     return { squawkId };
   });
 }

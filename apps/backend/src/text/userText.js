@@ -11,12 +11,12 @@ import {
 } from '@ramplight/domain';
 import { compact } from 'es-toolkit';
 
-// All text that the backend shows to users.
+// The text of e-mails and notifications. That of the web pages is in pageText.js.
 
 export const DELETED_MEMBER_NAME = 'Former member';
 export const REDACTED_TEXT = '[removed]';
 
-// The text of an e-mail or a page is { subject, body, actionLabel, footer }.
+// The text of an e-mail is { subject, body, actionLabel, footer }.
 
 const ACCOUNT_EMAIL_FOOTER = "The link works once. If you didn't ask for it, you can ignore this e-mail.";
 
@@ -27,19 +27,29 @@ export const ACCOUNT_EMAIL_TEXTS = {
     actionLabel: 'Sign in',
     footer: ACCOUNT_EMAIL_FOOTER,
   },
+  email_change: {
+    subject: 'Confirm your new Ramplight address',
+    body: 'Open this link on your phone within an hour to sign in with this address from now on.',
+    actionLabel: 'Use this address',
+    footer: ACCOUNT_EMAIL_FOOTER,
+  },
+  email_changed: {
+    subject: 'Your Ramplight address has changed',
+    body: 'You now sign in with another address, and this one no longer works.',
+    footer: "If that wasn't you, call your flight school now.",
+  },
+  deletion: {
+    subject: 'Confirm the deletion of your Ramplight data',
+    body: 'Open this link within an hour to send the request to your flight school.',
+    actionLabel: 'Continue',
+    footer: ACCOUNT_EMAIL_FOOTER,
+  },
   password_reset: {
     subject: 'Reset your Ramplight password',
     body: 'Open this link on your phone to choose a new password.',
     actionLabel: 'Choose a new password',
     footer: ACCOUNT_EMAIL_FOOTER,
   },
-};
-
-export const LINK_PAGE_TEXT = {
-  subject: 'Continue in the app',
-  body: "If Ramplight doesn't open by itself, tap the button.",
-  actionLabel: 'Open Ramplight',
-  footer: 'This link works on a phone or tablet that has Ramplight installed.',
 };
 
 export function buildInviteText({ name }, invitee) {
@@ -84,6 +94,22 @@ export const DELETION_REQUEST_TEXT = {
   title: 'Data deletion requested',
   body: 'A member has asked for their data to be deleted.',
 };
+
+export const RECORDED_DELETION_TEXTS = {
+  opened: {
+    title: 'Your data will be deleted',
+    body: 'An admin has recorded your request. If that is a mistake, tell the front desk.',
+  },
+  removed: { title: 'Your deletion request was withdrawn', body: 'Your data stays. You can ask again at any time.' },
+};
+
+export function buildRefusedEmailText({ fullName, email }) {
+  return { title: 'An e-mail address is refused', body: `${fullName} gets no e-mails at ${email}. Check the address.` };
+}
+
+export function buildAnnouncementText({ name }, { text }) {
+  return { title: `News from ${name}`, body: text, hasFreeText: true };
+}
 
 export const HOLD_TEXTS = {
   placed: {

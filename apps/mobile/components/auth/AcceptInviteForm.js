@@ -7,8 +7,11 @@ import { ROLE_LABELS } from '../../lib/text/commonText';
 import { PasswordField } from '../form';
 import { Card, EmptyState, ErrorNotice, Hint, Screen, SubmitButton, ValueRow } from '../ui';
 
-/** A new user chooses a password, a signed-out member enters theirs, and a signed-in member only confirms. */
-export function AcceptInviteForm({ title, token, invite, isSignedIn, onClose }) {
+/**
+ * A new user chooses a password, a signed-out member enters theirs, and a signed-in member only confirms.
+ * `onAccountFound` is called when the address has got an account since `invite` was read.
+ */
+export function AcceptInviteForm({ title, token, invite, isSignedIn, onAccountFound, onComplete, onClose }) {
   const { organizationName, fullName, email, role, hasAccount } = invite;
   const selectOrganization = useSessionStore((state) => state.selectOrganization);
   const requiresPassword = !hasAccount || !isSignedIn;
@@ -17,8 +20,9 @@ export function AcceptInviteForm({ title, token, invite, isSignedIn, onClose }) 
     successMessage: `Welcome to ${organizationName}`,
     onSuccess({ orgId }) {
       selectOrganization(orgId);
-      onClose();
+      onComplete();
     },
+    onError: ({ code }) => code === 'invite_requires_sign_in' && onAccountFound(),
   });
   const submitPassword = ({ password }) => submission.submit({ token, email, password, hasAccount });
   const handleSubmit = requiresPassword ? form.handleSubmit(submitPassword) : () => submitPassword({ password: null });

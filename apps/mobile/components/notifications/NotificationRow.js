@@ -12,7 +12,8 @@ const ICON_BY_CATEGORY = {
   currency: 'shield-alert-outline',
   standby: 'airplane-check',
   safety: 'alert-octagon-outline',
-  organization: 'account-remove-outline',
+  organization: 'account-alert-outline',
+  announcement: 'bullhorn-outline',
 };
 
 /** Opens its target and marks itself as read. */

@@ -1,16 +1,12 @@
-import { useState } from 'react';
-import { useSession, useToday } from '../../hooks/useSession';
+import { useSheets } from '../../hooks/useSheets';
 import { useSubscription } from '../../hooks/useSubscription';
-import { getDeletionRequestQuery, requestDeletion } from '../../lib/api/members';
-import { formatRelativeTime } from '../../lib/text/commonText';
-import { ConfirmSheet, Icon, ListRow, MenuRow } from '../ui';
+import { getDeletionRequestQuery, requestDeletion, withdrawDeletion } from '../../lib/api/members';
+import { ConfirmSheet, Icon, InlineActions, ListRow, MenuRow, RequestButton } from '../ui';
 
-/** Offers "Request data deletion", or shows the state of the member's request. */
-export function DeletionRow() {
-  const { organization, member, timeZone } = useSession();
-  const today = useToday();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const request = useSubscription({ request: getDeletionRequestQuery(member.id) }).data?.request;
+/** Offers "Request data deletion", or shows the member's request. It needs no session, so an inactive member can use it. */
+export function DeletionRow({ orgId, organizationName, memberId }) {
+  const { openSheet, isOpen, closeSheet } = useSheets();
+  const request = useSubscription({ request: getDeletionRequestQuery(orgId, memberId) }).data?.request;
 
   return (
     <>
@@ -18,20 +14,35 @@ export function DeletionRow() {
         <ListRow
           leading={<Icon name="timer-sand" color="warning" />}
           title="Deletion requested"
-          detail={`Sent ${formatRelativeTime(request.requestedAt, today, timeZone)}. An admin will complete it.`}
-        />
+          detail={`An admin at ${organizationName} will complete it.`}
+        >
+          <InlineActions>
+            <RequestButton
+              label="Withdraw"
+              request={withdrawDeletion}
+              input={{ orgId }}
+              successMessage="Request withdrawn"
+            />
+          </InlineActions>
+        </ListRow>
       ) : (
-        <MenuRow icon="trash-can-outline" title="Request data deletion" onPress={() => setIsConfirming(true)} />
+        <MenuRow
+          icon="trash-can-outline"
+          title="Request data deletion"
+          detail={organizationName}
+          onPress={() => openSheet('confirm')}
+        />
       )}
-      {isConfirming && (
+      {isOpen('confirm') && (
         <ConfirmSheet
           title="Request data deletion?"
-          message={`An admin at ${organization.name} will remove your name, contact details, currency and notes, cancel your future bookings and end your access. Completed flights stay for billing, without your name.`}
+          message={`An admin at ${organizationName} will remove your name, contact details, currency and notes, cancel your future bookings and end your access. Completed flights stay for billing, without your name.`}
           confirmLabel="Send request"
           isDestructive
           request={requestDeletion}
+          input={{ orgId }}
           successMessage="Request sent"
-          onClose={() => setIsConfirming(false)}
+          onClose={closeSheet}
         />
       )}
     </>

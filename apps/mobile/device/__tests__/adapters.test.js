@@ -1,17 +1,23 @@
-import notifee, { AlarmType, AuthorizationStatus, EventType } from '@notifee/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { range } from 'es-toolkit';
+import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { createEventInCalendarAsync, requestCalendarPermissionsAsync } from 'expo-calendar/legacy';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { notificationAsync } from 'expo-haptics';
 import * as Linking from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
+import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 import { phoneDevice } from '../phoneDevice';
 
 jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'));
+jest.mock('expo-background-task', () => ({
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registerTaskAsync: jest.fn(),
+}));
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-calendar/legacy');
 jest.mock('expo-document-picker');
 jest.mock('expo-file-system', () => ({ File: jest.fn(), Paths: { cache: 'file:///cache' } }));
@@ -19,9 +25,27 @@ jest.mock('expo-haptics');
 jest.mock('expo-linking');
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-const { calendar, connectivity, files, haptics, links, notifications } = phoneDevice;
+const { background, calendar, connectivity, files, haptics, links } = phoneDevice;
 
-afterEach(() => jest.clearAllMocks());
+afterEach(async () => {
+  jest.clearAllMocks();
+  await AsyncStorage.clear();
+});
+
+describe('background', () => {
+  it('registers the task that it defines', () => {
+    background.registerRefresh(jest.fn());
+
+    expect(registerTaskAsync).toHaveBeenCalledWith(defineTask.mock.lastCall[0], { minimumInterval: 30 });
+  });
+
+  it('reports a failed refresh to the system', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    background.registerRefresh(() => Promise.reject(new Error('Timeout')));
+
+    expect(await defineTask.mock.lastCall[1]()).toBe(BackgroundTaskResult.Failed);
+  });
+});
 
 describe('calendar', () => {
   const event = {
@@ -124,93 +148,21 @@ describe('links', () => {
     expect(url).toBe('ramplight://open/invite?token=t');
   });
 
+  it('does not repeat a consumed launch link on Android', async () => {
+    const url = 'ramplight://open/invite?token=t';
+    const listener = jest.fn();
+    Linking.getInitialURL.mockResolvedValue(url);
+    await links.markLinkConsumed(url);
+
+    links.subscribeToLinks(listener);
+    await new Promise(setImmediate);
+
+    expect(listener.mock.calls).toEqual(Platform.select({ ios: [[url]], android: [] }));
+  });
+
   it('dials a number without its formatting and extension', () => {
     links.callPhoneNumber('+1 (303) 555-0101 ext. 4');
 
     expect(Linking.openURL).toHaveBeenCalledWith('tel:+13035550101');
-  });
-});
-
-describe('notifications', () => {
-  const reminder = {
-    id: 'r1',
-    title: 'Medical expires today',
-    body: 'Add your new medical.',
-    at: Date.now() + 3_600_000,
-    target: { type: 'currency', orgId: 'o1' },
-  };
-
-  const listScheduledIds = () => notifee.createTriggerNotification.mock.calls.map(([{ id }]) => id);
-
-  beforeEach(() => notifee.getTriggerNotifications.mockResolvedValue([]));
-
-  it('schedules only the earliest 64 reminders', async () => {
-    const reminders = range(100, 0, -1).map((index) => ({ ...reminder, id: `r${index}`, at: reminder.at + index }));
-
-    await notifications.setReminders(reminders, 'o1');
-
-    expect(listScheduledIds()).toEqual(range(1, 65).map((index) => `r${index}`));
-  });
-
-  it("replaces one organization's reminders and keeps another's", async () => {
-    const buildPending = (orgId) => ({
-      notification: { id: orgId, data: { orgId } },
-      trigger: { timestamp: reminder.at },
-    });
-    notifee.getTriggerNotifications.mockResolvedValue([buildPending('o1'), buildPending('o2')]);
-
-    await notifications.setReminders([], 'o1');
-
-    expect(listScheduledIds()).toEqual(['o2']);
-  });
-
-  it("schedules a reminder that passes Notifee's own validation, with an inexact alarm", async () => {
-    const validateNotification = jest.requireActual(
-      '@notifee/react-native/dist/validators/validateNotification',
-    ).default;
-    const validateTrigger = jest.requireActual('@notifee/react-native/dist/validators/validateTrigger').default;
-
-    await notifications.setReminders([reminder]);
-
-    const [notification, trigger] = notifee.createTriggerNotification.mock.lastCall;
-    expect(validateNotification(notification)).toMatchObject({ id: 'r1', data: reminder.target });
-    expect(validateTrigger(trigger)).toMatchObject({
-      timestamp: reminder.at,
-      alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
-    });
-  });
-
-  it('clears only after an earlier update has finished scheduling', async () => {
-    notifications.setReminders([reminder]);
-
-    await notifications.clearAll();
-
-    expect(notifee.cancelAllNotifications.mock.invocationCallOrder[0]).toBeGreaterThan(
-      notifee.createTriggerNotification.mock.invocationCallOrder[0],
-    );
-  });
-
-  it.each([
-    ['DENIED', false],
-    ['NOT_DETERMINED', false],
-    ['AUTHORIZED', true],
-    ['PROVISIONAL', true],
-  ])('reads the status %s as hasPermission=%s', async (status, expected) => {
-    notifee.getNotificationSettings.mockResolvedValue({ authorizationStatus: AuthorizationStatus[status] });
-
-    expect(await notifications.hasPermission()).toBe(expected);
-  });
-
-  it('reports the target of a pressed notification', async () => {
-    const listener = jest.fn();
-    notifee.getInitialNotification.mockResolvedValue(null);
-    notifications.subscribeToPresses(listener);
-
-    await notifee.onForegroundEvent.mock.lastCall[0]({
-      type: EventType.PRESS,
-      detail: { notification: { data: reminder.target } },
-    });
-
-    expect(listener).toHaveBeenCalledWith(reminder.target);
   });
 });

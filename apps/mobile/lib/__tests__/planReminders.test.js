@@ -39,3 +39,9 @@ it('leaves out the kind that the preferences turn off', () => {
 
   expect(reminders.map(({ id }) => id)).toEqual(['booking:b1']);
 });
+
+it('names the time of day, which stays true when the reminder is late', () => {
+  const booking = { ...buildBooking(1), aircraftId: 'a1', briefingMinutes: 30, debriefingMinutes: 0 };
+
+  expect(planReminders(buildInput({ bookings: [booking] }))).toMatchObject([{ title: 'Your briefing is at 6:30 AM' }]);
+});

@@ -51,18 +51,62 @@ async function renewSession(client, credentials) {
   );
 }
 
+/** Returns { email } for the code of a reset link that still works. A truncated link can lack its code. */
+export async function verifyResetLink({ firebase }, { oobCode }) {
+  if (!oobCode) {
+    throw new ApiError('link_expired');
+  }
+  return { email: await awaitAuthCall(firebaseAuth.verifyPasswordResetCode(firebase.auth, oobCode)) };
+}
+
 /** Sets the password with the code of an e-mailed reset link, then signs in. */
-export async function resetPassword(client, { oobCode, password }) {
-  const email = await awaitAuthCall(firebaseAuth.verifyPasswordResetCode(client.firebase.auth, oobCode));
+export async function resetPassword(client, { oobCode, email, password }) {
   await awaitAuthCall(firebaseAuth.confirmPasswordReset(client.firebase.auth, oobCode, password));
   await renewSession(client, { email, password });
 }
 
+/** Checks the signed-in user's password, and returns that user. */
+async function reauthenticateUser({ firebase }, currentPassword) {
+  const user = firebase.auth.currentUser;
+  const credential = firebaseAuth.EmailAuthProvider.credential(user.email, currentPassword);
+  try {
+    await awaitAuthCall(firebaseAuth.reauthenticateWithCredential(user, credential));
+  } catch (error) {
+    throw error.code === 'wrong_credentials' ? new ApiError('wrong_current_password', { cause: error }) : error;
+  }
+  return user;
+}
+
+const sendEmailChangeLink = definePublicOperation('requestEmailChange');
+
+/** E-mails the new address the link that confirms it. */
+export async function requestEmailChange(client, { currentPassword, email }) {
+  await reauthenticateUser(client, currentPassword);
+  await sendEmailChangeLink(client, { email });
+}
+
+const applyEmailChange = definePublicOperation('confirmEmailChange');
+
+/** A new address revokes every session of its login, so this one ends too. Returns { email }. */
+export async function confirmEmailChange(client, { token }) {
+  const { email, userId } = await applyEmailChange(client, { token });
+  await client.firebase.auth.authStateReady();
+  if (client.firebase.auth.currentUser?.uid === userId) {
+    await signOut(client);
+  }
+  return { email };
+}
+
+const getPolicyUrl = definePublicOperation('getPolicyUrl');
+
+/** Opens the privacy policy in the browser. */
+export async function openPrivacyPolicy(client) {
+  await client.device.links.openUrl((await getPolicyUrl(client)).url);
+}
+
 /** Changes the signed-in user's password after checking the current one. */
 export async function changePassword(client, { currentPassword, password }) {
-  const user = client.firebase.auth.currentUser;
-  const credential = firebaseAuth.EmailAuthProvider.credential(user.email, currentPassword);
-  await awaitAuthCall(firebaseAuth.reauthenticateWithCredential(user, credential));
+  const user = await reauthenticateUser(client, currentPassword);
   await awaitAuthCall(firebaseAuth.updatePassword(user, password));
   await renewSession(client, { email: user.email, password });
 }

@@ -1,6 +1,7 @@
 import { applyRecordDefaults, sortByName } from '@ramplight/domain';
 import { collection, doc, limit, onSnapshot, orderBy, query, where } from 'firebase/firestore';
 import { ApiError } from './ApiError';
+import { rejectAfterTimeout } from './timeout';
 
 // A query is plain data: { collectionPath, id } for one document, or { collectionPath, filters, order, maxCount } for a
 // list. With `storageKey`, its result is also kept on the phone, unless its `ownerId` names another member.
@@ -82,4 +83,22 @@ export function listenToQuery(firestore, queryDefinition, { onData, onError }) {
     clearTimeout(disconnectTimer);
     unsubscribe();
   };
+}
+
+/** Returns the first result of a query that the server confirms. */
+export function readQuery(firestore, queryDefinition) {
+  let unsubscribe;
+  const result = new Promise((resolve, reject) => {
+    unsubscribe = listenToQuery(firestore, queryDefinition, {
+      onData: resolve,
+      // The listener recovers from `unreachable` by itself, which a phone that has just woken up needs.
+      onError: (error) => error.code !== 'unreachable' && reject(error),
+    });
+  });
+  return rejectAfterTimeout(result).finally(unsubscribe);
+}
+
+/** Returns the absolute form of a query's path. One with a leading slash is not relative to an organization. */
+export function getAbsolutePath({ collectionPath }, orgId) {
+  return collectionPath.startsWith('/') ? collectionPath : `/organizations/${orgId}/${collectionPath}`;
 }

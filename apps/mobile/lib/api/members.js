@@ -44,9 +44,9 @@ export function getInstructorsQuery() {
   return { collectionPath: 'instructors', ...BY_NAME, storageKey: 'all' };
 }
 
-/** A member's own deletion request, or null. */
-export function getDeletionRequestQuery(memberId) {
-  return { collectionPath: 'deletionRequests', id: memberId };
+/** A member's deletion request, or null. It names the organization, because an inactive member has none open. */
+export function getDeletionRequestQuery(orgId, memberId) {
+  return { collectionPath: `/organizations/${orgId}/deletionRequests`, id: memberId };
 }
 
 /** The deletion requests that an admin has yet to complete. */
@@ -81,8 +81,25 @@ export async function setSelfDispatch(client, { members }) {
   }
 }
 
-/** Asks the admins to delete the caller's data. */
-export const requestDeletion = defineOperation('requestDeletion');
+/** Returns a request that takes its organization from the input `orgId`, and not from the open session. */
+function takeOrgId(sendRequest) {
+  return (client, { orgId }) => sendRequest({ ...client, orgId });
+}
 
-/** Erases and anonymizes a member who asked for it. */
+/** Asks the admins to delete the caller's data. */
+export const requestDeletion = takeOrgId(defineOperation('requestDeletion'));
+
+/** Withdraws the caller's request. */
+export const withdrawDeletion = takeOrgId(defineOperation('withdrawDeletion'));
+
+/** Records the request of someone who asked outside the app. */
+export const recordDeletionRequest = defineOperation('recordDeletionRequest');
+
+/** Withdraws a request on its member's behalf. */
+export const removeDeletionRequest = defineOperation('removeDeletionRequest');
+
+/** Replaces the token of the caller's calendar feed, or with null ends the feed. Returns { baseUrl }. */
+export const saveCalendarFeed = defineOperation('saveCalendarFeed');
+
+/** Erases and anonymizes a member who asked for it. Can fail with `bookings_affected`. */
 export const completeDeletion = defineOperation('completeDeletion', { isBulk: true });

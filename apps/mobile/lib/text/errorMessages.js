@@ -213,6 +213,8 @@ export const ERROR_MESSAGES = {
   duplicate_email: ({ otherMemberName }) => ['That e-mail address is taken', `It belongs to ${otherMemberName}.`],
   duplicate_account_no: ({ otherMemberName }) => ['That account number is taken', `It belongs to ${otherMemberName}.`],
   last_admin: () => ['This is the only admin', 'Make someone else who can sign in an admin first.'],
+  deletion_started: () => ['The deletion has started', "It can't be withdrawn any more."],
+  end_date_passed: () => ['That end date has passed', 'Choose today or a later date.'],
   member_checked_out: () => ['This member is on a flight', 'Check that flight in first.'],
   inspection_limit: () => ['Too many inspections', `An aircraft can have up to ${LIMITS.inspectionsPerAircraft}.`],
   duplicate_inspection: ({ label }) => [`${label} is already tracked`, 'Sign that one off, or edit it.'],
@@ -239,7 +241,14 @@ export const ERROR_MESSAGES = {
     'They need an e-mail address, an active membership and no login yet.',
   ],
   already_member: () => ["You're already a member here", 'Sign in to continue.'],
-  email_not_sent: () => ["The e-mail couldn't be sent", 'Check the address and try again.'],
+  email_not_sent: () => ["The e-mail couldn't be sent", 'The mail server did not take it. Try again in a moment.'],
+  email_refused: () => ['That address is refused', 'Check its spelling, or ask for another one.'],
+  email_in_use: () => ['That address already has an account', 'Sign in with it, or choose another address.'],
+  recent_sign_in_required: () => ['That took too long', 'Enter your password and send it again.'],
+  wrong_current_password: () => [
+    'Your current password is wrong',
+    'If you forgot it, sign out and tap “Forgot password?”.',
+  ],
 
   // Import and export
   file_empty: () => ['There is nothing to import', 'It needs a header row and at least one row below it.'],

@@ -1,12 +1,19 @@
 import { ROLE_LABELS } from './commonText';
 
+export function isEmailRefused({ email, refusedEmail }) {
+  return Boolean(email) && email === refusedEmail;
+}
+
 /** Returns the { label, tone } of a member's standing, or null for an active member who can sign in. */
-export function getAccessChip({ active, userId, invite, email, isDeleted, isGuest, hold }, now) {
+export function getAccessChip({ active, userId, invite, email, refusedEmail, isDeleted, isGuest, hold }, now) {
   if (!active) {
     return { label: isDeleted ? 'Deleted' : 'Inactive', tone: 'neutral' };
   }
   if (hold) {
     return { label: 'On hold', tone: 'error' };
+  }
+  if (isEmailRefused({ email, refusedEmail })) {
+    return { label: 'E-mail refused', tone: 'warning' };
   }
   if (userId || isGuest) {
     return null;

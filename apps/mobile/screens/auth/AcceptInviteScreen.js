@@ -15,7 +15,7 @@ const ICON_BY_ERROR_CODE = {
   invite_revoked: 'email-remove-outline',
 };
 
-export function AcceptInviteScreen({ link, onClose }) {
+export function AcceptInviteScreen({ link, onComplete, onClose }) {
   const { token } = link.parameters;
   const user = useSessionStore((state) => state.user);
   const request = useRequest(getInvite, { token });
@@ -48,5 +48,15 @@ export function AcceptInviteScreen({ link, onClose }) {
       </Screen>
     );
   }
-  return <AcceptInviteForm title={TITLE} token={token} invite={invite} isSignedIn={Boolean(user)} onClose={onClose} />;
+  return (
+    <AcceptInviteForm
+      title={TITLE}
+      token={token}
+      invite={invite}
+      isSignedIn={Boolean(user)}
+      onAccountFound={request.retry}
+      onComplete={onComplete}
+      onClose={onClose}
+    />
+  );
 }

@@ -9,14 +9,14 @@ import { useSubmit } from '../../hooks/useSubmit';
 import { signInWithLink } from '../../lib/api/auth';
 
 /** Signs in with an e-mailed link: at once on the phone that asked for it, and after asking for the address elsewhere. */
-export function CompleteSignInScreen({ link, onClose }) {
+export function CompleteSignInScreen({ link, onComplete, onClose }) {
   const rememberedEmail = useSessionStore((state) => state.signInLinkEmail);
   const rememberSignInLinkEmail = useSessionStore((state) => state.rememberSignInLinkEmail);
   const form = useSchemaForm(emailFormSchema, { email: rememberedEmail ?? '' });
   const submission = useSubmit(signInWithLink, {
     onSuccess() {
       rememberSignInLinkEmail(null);
-      onClose();
+      onComplete();
     },
   });
   const handleSubmit = form.handleSubmit(({ email }) => submission.submit({ email, url: link.url }));

@@ -1,8 +1,9 @@
+import { FormerMemberships } from '../../components/auth/FormerMemberships';
 import { SignOutButton } from '../../components/auth/SignOutButton';
 import { Card, EmptyState, Hint, Icon, IconTile, ListRow, Screen } from '../../components/ui';
 import { useSessionStore } from '../../hooks/useServices';
 
-export function OrganizationPickerScreen({ memberships }) {
+export function OrganizationPickerScreen({ memberships, formerMemberships }) {
   const email = useSessionStore((state) => state.user?.email);
   const selectOrganization = useSessionStore((state) => state.selectOrganization);
 
@@ -16,6 +17,7 @@ export function OrganizationPickerScreen({ memberships }) {
         >
           <SignOutButton />
         </EmptyState>
+        <FormerMemberships memberships={formerMemberships} />
       </Screen>
     );
   }
@@ -33,6 +35,7 @@ export function OrganizationPickerScreen({ memberships }) {
         ))}
       </Card>
       <Hint isCentered>You can switch at any time under More.</Hint>
+      <FormerMemberships memberships={formerMemberships} />
       <SignOutButton />
     </Screen>
   );

@@ -1,27 +1,43 @@
 import { newPasswordFormSchema } from '@ramplight/domain';
 import { RequestLinkForm } from '../../components/auth/RequestLinkForm';
 import { PasswordField } from '../../components/form';
-import { ErrorNotice, Screen, SubmitButton } from '../../components/ui';
+import { ErrorNotice, PendingScreen, Screen, SubmitButton, Text } from '../../components/ui';
+import { useRequest } from '../../hooks/useRequest';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSubmit } from '../../hooks/useSubmit';
-import { resetPassword } from '../../lib/api/auth';
+import { resetPassword, verifyResetLink } from '../../lib/api/auth';
 
-export function ResetPasswordScreen({ link, onClose }) {
+const TITLE = 'Choose a new password';
+
+export function ResetPasswordScreen({ link, onComplete, onClose }) {
+  const { oobCode } = link.parameters;
+  const request = useRequest(verifyResetLink, { oobCode });
   const form = useSchemaForm(newPasswordFormSchema, { password: '' });
-  const submission = useSubmit(resetPassword, { successMessage: 'Password changed', onSuccess: onClose });
-  const handleSubmit = form.handleSubmit(({ password }) =>
-    submission.submit({ oobCode: link.parameters.oobCode, password }),
-  );
+  const submission = useSubmit(resetPassword, { successMessage: 'Password changed', onSuccess: onComplete });
+  const linkError = [request.error, submission.error].find((error) => error?.code === 'link_expired');
 
-  if (submission.error?.code === 'link_expired') {
-    return <RequestLinkForm kind="passwordReset" notice={<ErrorNotice error={submission.error} />} onBack={onClose} />;
+  if (linkError) {
+    return (
+      <RequestLinkForm
+        kind="passwordReset"
+        defaultEmail={request.data?.email}
+        notice={<ErrorNotice error={linkError} />}
+        onBack={onClose}
+      />
+    );
   }
+  if (!request.data) {
+    return <PendingScreen title={TITLE} onBack={onClose} source={request} shape="form" />;
+  }
+  const { email } = request.data;
+  const handleSubmit = form.handleSubmit(({ password }) => submission.submit({ oobCode, email, password }));
   return (
     <Screen
-      title="Choose a new password"
+      title={TITLE}
       onBack={onClose}
       footer={<SubmitButton submission={submission} label="Save and sign in" onPress={handleSubmit} />}
     >
+      <Text color="onSurfaceVariant">For {email}</Text>
       <PasswordField form={form} isNew label="New password" onSubmit={handleSubmit} />
       <ErrorNotice error={submission.error} />
     </Screen>

@@ -6,10 +6,10 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandHero } from '../../components/auth/BrandHero';
 import { EmailField, PasswordField } from '../../components/form';
-import { Button, ErrorNotice, Hint, SubmitButton, TextButton } from '../../components/ui';
+import { Button, ErrorNotice, Hint, RequestButton, SubmitButton, TextButton } from '../../components/ui';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSubmit } from '../../hooks/useSubmit';
-import { signInWithPassword } from '../../lib/api/auth';
+import { openPrivacyPolicy, signInWithPassword } from '../../lib/api/auth';
 import { SCREEN_PADDING } from '../../theme/tokens';
 
 // Keeps the Sign in button visible below the focused password field.
@@ -46,6 +46,7 @@ export function SignInScreen({ navigation }) {
         <Hint isCentered style={styles.hint}>
           New here? Open the invite from your flight school.
         </Hint>
+        <RequestButton label="Privacy policy" request={openPrivacyPolicy} style={styles.policy} />
       </View>
     </KeyboardAwareScrollView>
   );
@@ -62,4 +63,5 @@ const styles = StyleSheet.create({
   },
   forgotPassword: { alignSelf: 'flex-end', marginVertical: -10 },
   hint: { paddingTop: 10 },
+  policy: { alignSelf: 'center', marginTop: -10 },
 });

@@ -12,6 +12,7 @@ import { BookingList } from '../../components/booking/BookingList';
 import { FlightKey } from '../../components/booking/FlightKey';
 import { PrimaryActionButton } from '../../components/booking/PrimaryActionButton';
 import { BookingActionSheet } from '../../components/dispatch/BookingActionSheet';
+import { AnnouncementBanners } from '../../components/home/AnnouncementBanners';
 import { BookAgainSection } from '../../components/home/BookAgainSection';
 import { CurrencyWarnings } from '../../components/home/CurrencyWarnings';
 import { IdleStudentsSection } from '../../components/home/IdleStudentsSection';
@@ -93,6 +94,7 @@ export function HomeScreen({ navigation }) {
 
   return (
     <Screen subscription={subscription} {...headerProps}>
+      <AnnouncementBanners />
       {nextBooking ? (
         <NextFlightHero booking={nextBooking} />
       ) : (

@@ -20,7 +20,7 @@ import { useSubscription } from '../../hooks/useSubscription';
 import { inviteMembers } from '../../lib/api/invites';
 import { getMembersQuery } from '../../lib/api/members';
 import { formatCount } from '../../lib/text/commonText';
-import { getAccessChip } from '../../lib/text/memberText';
+import { getAccessChip, isEmailRefused } from '../../lib/text/memberText';
 
 const TITLE = 'Invite people';
 
@@ -33,7 +33,8 @@ export function InviteMembersScreen({ navigation, route }) {
   const [failedCount, setFailedCount] = useState(0);
   const countSent = (results) => results.filter(({ error }) => !error).length;
   const submission = useSubmit(inviteMembers, {
-    successMessage: (results) => `${formatCount(countSent(results), 'invite')} sent`,
+    successMessage: (results) =>
+      countSent(results) === results.length && `${formatCount(results.length, 'invite')} sent`,
     onSuccess: (results) =>
       countSent(results) === results.length ? navigation.goBack() : setFailedCount(results.length - countSent(results)),
   });
@@ -72,7 +73,7 @@ export function InviteMembersScreen({ navigation, route }) {
         isChecked={isSelected(member)}
         title={member.fullName}
         detail={member.email}
-        status={member.invite && <StatusChip {...getAccessChip(member, now)} />}
+        status={(member.invite || isEmailRefused(member)) && <StatusChip {...getAccessChip(member, now)} />}
         onChange={(isChecked) => setIsSelectedById({ ...isSelectedById, [member.id]: isChecked })}
       />
     );
@@ -85,7 +86,7 @@ export function InviteMembersScreen({ navigation, route }) {
         <Notice
           tone="error"
           title={`${formatCount(failedCount, 'invite')} couldn't be sent`}
-          detail="They are still ticked. Check the addresses and try again."
+          detail="Only those are still ticked. Check the addresses and try again."
         />
       )}
       <SubmitButton

@@ -8,6 +8,7 @@ import { PrivilegeChips } from '../../components/currency/PrivilegeChips';
 import { GuestSheet } from '../../components/members/GuestSheet';
 import { InviteActions } from '../../components/members/InviteActions';
 import { MemberActions } from '../../components/members/MemberActions';
+import { RecordDeletionRow } from '../../components/members/RecordDeletionRow';
 import {
   Avatar,
   Card,
@@ -15,6 +16,7 @@ import {
   IconButton,
   ListRow,
   MenuRow,
+  Notice,
   PendingScreen,
   Screen,
   Section,
@@ -29,7 +31,7 @@ import { useUpcomingBookings } from '../../hooks/useUpcomingBookings';
 import { getPastBookingsQuery } from '../../lib/api/bookings';
 import { getMemberQuery, getProfileQuery } from '../../lib/api/members';
 import { joinParts } from '../../lib/text/commonText';
-import { getAccessChip, getRoleLabel } from '../../lib/text/memberText';
+import { getAccessChip, getRoleLabel, isEmailRefused } from '../../lib/text/memberText';
 
 const RECENT_BOOKING_COUNT = 5;
 
@@ -101,6 +103,14 @@ export function MemberDetail({ memberId }) {
         />
         {permissions !== '' && <ValueRow label="Allowed" value={permissions} />}
       </Card>
+      {isEmailRefused(viewedMember) && (
+        <Notice
+          tone="warning"
+          icon="email-alert-outline"
+          title="This address is refused"
+          detail="Their mail server turned our last e-mail down. Check the spelling, or ask for another address."
+        />
+      )}
       {isAdmin(member) && isInvitable(viewedMember) && <InviteActions member={viewedMember} />}
       {viewedMember.active && <MemberActions viewedMember={viewedMember} />}
       {!viewedMember.isGuest && (
@@ -136,6 +146,11 @@ export function MemberDetail({ memberId }) {
         <Section title="Recent">
           <BookingList bookings={recentBookings} viewerId={memberId} />
         </Section>
+      )}
+      {isAdmin(member) && !viewedMember.isDeleted && (
+        <Card isList>
+          <RecordDeletionRow member={viewedMember} />
+        </Card>
       )}
       {isEditingGuest && <GuestSheet guest={viewedMember} onSelect={closeGuestSheet} onClose={closeGuestSheet} />}
     </Screen>

@@ -35,6 +35,7 @@ function listSections(member) {
         verificationRow,
         ['calendar-question-outline', 'Students with nothing booked', 'IdleStudents', { isWholeSchool: true }],
         ['weather-pouring', 'Weather closure', 'WeatherClosure'],
+        ['bullhorn-outline', 'Announcements', 'Announcements'],
       ],
     ],
     isAdmin(member) && [

@@ -37,6 +37,7 @@ export function NotificationSettingsScreen() {
         <Card isList>
           {renderSwitch('flightReminderDevice', 'Upcoming flights', '2 hours before each one')}
           {renderSwitch('currencyDevice', 'Currency running out', 'At 30 days, 7 days and on the day')}
+          {renderSwitch('updateDevice', 'Changes and news', 'When your phone lets the app check. E-mail is faster.')}
         </Card>
       </Section>
       <Section title="By e-mail">
@@ -44,7 +45,8 @@ export function NotificationSettingsScreen() {
           {renderSwitch('bookingChangeEmail', 'Changes to my bookings', 'When someone else makes them')}
           {renderSwitch('currencyEmail', 'Currency reminders', 'At 30 days, 7 days and on the day')}
           {renderSwitch('standbyEmail', 'Standby', 'When a time that I wait for is free')}
-          {isAdmin(member) && renderSwitch('organizationEmail', 'Deletion requests')}
+          {renderSwitch('announcementEmail', 'Announcements', 'When the school e-mails one')}
+          {isAdmin(member) && renderSwitch('organizationEmail', 'Deletion requests and refused addresses')}
         </Card>
       </Section>
       <Hint isCentered>

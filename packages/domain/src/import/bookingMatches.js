@@ -25,7 +25,7 @@ export function matchPilot({ memberId, pilotName, pilotEmail, pilotAccountNo }, 
   const owners = compact([
     memberIndex.email.get(pilotEmail ?? pilotName?.toLowerCase()),
     memberIndex.billingAccountNo.get(pilotAccountNo ?? pilotName),
-  ]).filter(({ isDeleted }) => !isDeleted);
+  ]);
   const namesakes = listMembersNamed(memberIndex, pilotName);
   const isOwnerNamed = owners.some((owner) => namesakes.includes(owner));
   return value

@@ -58,11 +58,11 @@ export function createRepeatFinder() {
   };
 }
 
-/** Indexes members by e-mail address and by account number, and those who are not deleted by name. */
+/** Indexes the members who are not deleted by e-mail address, by account number and by name. */
 export function indexMembers(members) {
-  const indexBy = (field) =>
-    new Map(members.filter((member) => member[field]).map((member) => [member[field], member]));
   const presentMembers = members.filter(({ isDeleted }) => !isDeleted);
+  const indexBy = (field) =>
+    new Map(presentMembers.filter((member) => member[field]).map((member) => [member[field], member]));
   return {
     email: indexBy('email'),
     billingAccountNo: indexBy('billingAccountNo'),

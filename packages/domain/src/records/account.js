@@ -9,12 +9,26 @@
 export const INVITE_DEFAULTS = { acceptedRequestId: null };
 
 /**
- * A queued sign-in link or password reset e-mail.
+ * A queued e-mail about an account.
  * @typedef {object} AccountEmail
  * @property {string} id
- * @property {'sign_in'|'password_reset'} kind
+ * @property {'sign_in'|'password_reset'|'email_change'|'email_changed'|'deletion'} kind
  * @property {string} email
+ * @property {?string} userId The login whose address is to change.
  * @property {Date} deleteAt The expiry for the TTL policy.
+ */
+export const ACCOUNT_EMAIL_DEFAULTS = { userId: null };
+
+/**
+ * What the holder of an e-mailed token may confirm, stored under the SHA-256 hash of that token.
+ * @typedef {object} EmailConfirmation
+ * @property {string} id
+ * @property {'email_change'|'deletion'} kind
+ * @property {string} email The address that the token was sent to.
+ * @property {?string} userId The login whose address is to change.
+ * @property {?string} previousEmail Its address when the token was sent.
+ * @property {number} createdAt
+ * @property {Date} deleteAt The expiry, also for the TTL policy.
  */
 
 /**

@@ -101,8 +101,9 @@ export const INSPECTION_DEFAULTS = { lastDate: null, lastInspectionHours: null, 
  * @property {boolean} isUnsafe True when a pilot marked it as unsafe to fly.
  * @property {'open'|'deferred'|'resolved'} state
  * @property {?string} note
+ * @property {?string} notedBy Who wrote `note`.
  * @property {string} reportedBy
  * @property {number} reportedAt
  * @property {number} updatedAt
  */
-export const SQUAWK_DEFAULTS = { isGrounding: false, isUnsafe: false, state: 'open', note: null };
+export const SQUAWK_DEFAULTS = { isGrounding: false, isUnsafe: false, state: 'open', note: null, notedBy: null };

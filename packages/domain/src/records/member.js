@@ -19,7 +19,9 @@
  * @property {boolean} active
  * @property {boolean} soloEndorsed
  * @property {?{ tokenHash: string, expiresAt: number }} invite The open invite.
- * @property {boolean} isDeleted
+ * @property {?string} refusedEmail The address at which the last e-mail to them failed permanently.
+ * @property {?{ tokenHash: string, createdAt: number }} calendarFeed
+ * @property {boolean} isDeleted True from the start of their deletion.
  */
 export const MEMBER_DEFAULTS = {
   userId: null,
@@ -36,6 +38,8 @@ export const MEMBER_DEFAULTS = {
   billingAccountNo: null,
   soloEndorsed: false,
   invite: null,
+  refusedEmail: null,
+  calendarFeed: null,
   isDeleted: false,
 };
 

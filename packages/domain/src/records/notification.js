@@ -2,7 +2,7 @@
  * @typedef {object} Notification
  * @property {string} id
  * @property {string} memberId The recipient.
- * @property {'bookingChange'|'currency'|'standby'|'organization'|'safety'} category
+ * @property {'bookingChange'|'currency'|'standby'|'organization'|'safety'|'announcement'} category
  * @property {string} title
  * @property {string} body
  * @property {boolean} hasFreeText True when `body` quotes a name or a note, which a data deletion must search.
@@ -31,6 +31,8 @@ export const NOTIFICATION_DEFAULTS = {
  * @property {boolean} flightReminderDevice
  * @property {boolean} standbyEmail
  * @property {boolean} organizationEmail
+ * @property {boolean} announcementEmail
+ * @property {boolean} updateDevice Whether the phone shows the notifications that arrive while the app is closed.
  */
 export const DEFAULT_PREFERENCES = {
   bookingChangeEmail: true,
@@ -39,4 +41,6 @@ export const DEFAULT_PREFERENCES = {
   flightReminderDevice: true,
   standbyEmail: true,
   organizationEmail: true,
+  announcementEmail: true,
+  updateDevice: true,
 };

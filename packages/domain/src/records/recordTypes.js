@@ -1,5 +1,6 @@
-import { EMAIL_RATE_LIMIT_DEFAULTS, INVITE_DEFAULTS } from './account.js';
+import { ACCOUNT_EMAIL_DEFAULTS, EMAIL_RATE_LIMIT_DEFAULTS, INVITE_DEFAULTS } from './account.js';
 import { AIRCRAFT_DEFAULTS, INSPECTION_DEFAULTS, SQUAWK_DEFAULTS } from './aircraft.js';
+import { ANNOUNCEMENT_DEFAULTS } from './announcement.js';
 import { FREE_BUSY_DAY_DEFAULTS, STANDBY_REQUEST_DEFAULTS, UNAVAILABILITY_DEFAULTS } from './availability.js';
 import { BILLING_DELIVERY_DEFAULTS, BILLING_LINK_DEFAULTS } from './billing.js';
 import { BOOKING_DEFAULTS, BOOKING_EVENT_DEFAULTS, LATE_RESCHEDULE_DEFAULTS } from './booking.js';
@@ -16,15 +17,17 @@ import { LESSON_DEFAULTS, STUDENT_RECORD_DEFAULTS } from './student.js';
 
 /** By collection name, the name of its typedef and the values of the fields that a document may lack. */
 const RECORD_TYPES = {
-  accountEmails: { name: 'AccountEmail' },
+  accountEmails: { name: 'AccountEmail', defaults: ACCOUNT_EMAIL_DEFAULTS },
   aircraft: { name: 'Aircraft', defaults: AIRCRAFT_DEFAULTS },
   aircraftEvents: { name: 'AircraftEvent' },
+  announcements: { name: 'Announcement', defaults: ANNOUNCEMENT_DEFAULTS },
   billingDeliveries: { name: 'BillingDelivery', defaults: BILLING_DELIVERY_DEFAULTS },
   bookings: { name: 'Booking', defaults: BOOKING_DEFAULTS },
   cancellationBatches: { name: 'CancellationBatch' },
   currencyDefinitions: { name: 'CurrencyDefinition', defaults: CURRENCY_DEFINITION_DEFAULTS },
   currencyItems: { name: 'CurrencyItem', defaults: CURRENCY_ITEM_DEFAULTS },
   deletionRequests: { name: 'DeletionRequest' },
+  emailConfirmations: { name: 'EmailConfirmation' },
   emailRateLimits: { name: 'EmailRateLimit', defaults: EMAIL_RATE_LIMIT_DEFAULTS },
   endorsements: { name: 'Endorsement', defaults: ENDORSEMENT_DEFAULTS },
   events: { name: 'BookingEvent', defaults: BOOKING_EVENT_DEFAULTS },

@@ -16,7 +16,12 @@ export const newPasswordFormSchema = z.object({ password: newPasswordSchema });
 
 export const changePasswordFormSchema = newPasswordFormSchema.extend({ currentPassword: currentPasswordSchema });
 
-export const inviteTokenSchema = z.object({ token: z.string().min(1).max(200) });
+export const linkTokenSchema = z.object({ token: z.string().min(1).max(200) });
 
 /** `password` creates the account. A signed-in caller omits it. */
-export const acceptInviteSchema = inviteTokenSchema.extend({ password: newPasswordSchema.nullable().default(null) });
+export const acceptInviteSchema = linkTokenSchema.extend({ password: newPasswordSchema.nullable().default(null) });
+
+export const changeEmailFormSchema = emailFormSchema.extend({ currentPassword: currentPasswordSchema });
+
+/** The app draws the token, so that no stored reply holds it. */
+export const saveCalendarFeedSchema = z.object({ token: z.uuidv4().nullable() });

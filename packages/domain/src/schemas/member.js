@@ -39,6 +39,8 @@ export const setAccountNoSchema = memberIdSchema.extend({
   openedValues: openedValuesSchema,
 });
 
+export const completeDeletionSchema = memberIdSchema.extend({ affectedBookings: affectedBookingsSchema });
+
 export const inviteMembersSchema = z.object({ memberIds: z.array(idSchema).min(1).max(LIMITS.invitesPerRequest) });
 
 export const guestFormSchema = memberFormSchema.pick({ fullName: true, email: true, phone: true });

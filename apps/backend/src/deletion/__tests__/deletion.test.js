@@ -1,3 +1,4 @@
+import { previewCsv } from '../../../test/importCsv.js';
 import { readAllDocuments } from '../../../test/readAllDocuments.js';
 import { readLatestLink } from '../../../test/readLatestLink.js';
 import { createScenario, getErrorCode, listNotifications, NOW, setUpServices } from '../../../test/scenario.js';
@@ -14,7 +15,7 @@ let member;
 
 beforeEach(async () => {
   ({ school, admin, pilot, instructor, aircraftId } = await createScenario(services));
-  member = await school.addPilot({ fullName: 'Zelda Quist', phone: '555-0177', password: 'correct-horse' });
+  member = await school.addPilot({ fullName: 'Zelda Quist', phone: '303-555-0177', password: 'correct-horse' });
   await school.callOperation(member, 'requestDeletion');
 });
 
@@ -67,6 +68,42 @@ describe('requestDeletion', () => {
     expect(await listNotifications(school, admin)).toMatchObject([{ title: 'Data deletion requested' }]);
   });
 
+  it('is open to an inactive member', async () => {
+    const inactiveMember = await school.addMember({ active: false });
+
+    await school.callOperation(inactiveMember, 'requestDeletion');
+
+    expect(await school.readRecord('deletionRequests', inactiveMember.id)).toMatchObject({ state: 'open' });
+  });
+
+  it('is recorded by an admin for a guest', async () => {
+    const { memberId } = await school.callOperation(admin, 'saveGuest', { fullName: 'Gil Ward' });
+
+    await school.callOperation(admin, 'recordDeletionRequest', { memberId });
+
+    expect(await school.readRecord('deletionRequests', memberId)).toMatchObject({ state: 'open' });
+  });
+
+  it('tells a member for whom an admin records it', async () => {
+    await school.callOperation(admin, 'recordDeletionRequest', { memberId: pilot.id });
+
+    expect(await listNotifications(school, pilot)).toMatchObject([{ title: 'Your data will be deleted' }]);
+  });
+
+  it('cannot be completed once it is withdrawn', async () => {
+    await school.callOperation(member, 'withdrawDeletion');
+
+    expect(await getErrorCode(completeDeletion())).toBe('not_found');
+  });
+
+  it('cannot be withdrawn once it is completed', async () => {
+    await completeDeletion();
+
+    expect(await getErrorCode(school.callOperation(admin, 'removeDeletionRequest', { memberId: member.id }))).toBe(
+      'deletion_started',
+    );
+  });
+
   it('refuses the last admin', async () => {
     expect(await getErrorCode(school.callOperation(admin, 'requestDeletion'))).toBe('last_admin');
   });
@@ -82,6 +119,59 @@ describe('completeDeletion', () => {
     await completeDeletion();
 
     expect(await listPathsWithPersonalData()).toEqual([]);
+  });
+
+  it.each([
+    ['member', 'Questions: Zelda, (303) 555-0177', 'Questions: [removed], [removed]'],
+    ['member', 'Call ms. quist on +1 303.555.0177', 'Call ms. [removed] on [removed]'],
+    ['pilot', 'Zelda Brown has 5550177, not 555-01770', 'Zelda Brown has [removed], not 555-01770'],
+  ])('redacts the squawk that the %s wrote as "%s"', async (author, description, expected) => {
+    await school.callOperation({ member, pilot }[author], 'reportSquawk', { aircraftId, description });
+
+    await completeDeletion();
+
+    expect(await school.listRecords('squawks')).toMatchObject([{ description: expected }]);
+  });
+
+  it('leaves no first name in what a dispatcher wrote, or in the notifications that quote it', async () => {
+    const text = 'Ask Zelda';
+    await school.callOperation(admin, 'updateMember', { ...member, memberId: member.id, role: 'dispatcher' });
+    const { squawkId } = await school.callOperation(member, 'reportSquawk', {
+      aircraftId,
+      description: text,
+      isUnsafe: true,
+    });
+    await school.callOperation(member, 'updateSquawk', { squawkId, state: 'resolved', note: text });
+    await school.addBooking(member, { memberId: pilot.id, aircraftId, note: text });
+    await school.callOperation(member, 'saveAnnouncement', {
+      text,
+      audience: 'everyone',
+      lastDate: school.getDate(),
+      shouldEmail: true,
+    });
+
+    await completeDeletion();
+
+    expect(JSON.stringify(await readAllDocuments(school))).not.toContain('Zelda');
+  });
+
+  it("redacts key instructions and another member's hold", async () => {
+    await school.callOperation(admin, 'saveKeyInstructions', { aircraftId, text: `Call ${member.phone}` });
+    await school.callOperation(admin, 'setHold', { memberId: pilot.id, reason: `Owes ${member.fullName}` });
+
+    await completeDeletion();
+
+    expect(await listPathsWithPersonalData()).toEqual([]);
+  });
+
+  it("lists an instructor's lessons before it cancels them", async () => {
+    await school.callOperation(admin, 'updateMember', { ...member, memberId: member.id, role: 'instructor' });
+    const bookingId = await school.addBooking(pilot, { aircraftId, instructorId: member.id });
+
+    await expect(completeDeletion()).rejects.toMatchObject({
+      code: 'bookings_affected',
+      details: { bookings: [{ id: bookingId }] },
+    });
   });
 
   it('removes the invite that the member accepted', async () => {
@@ -158,6 +248,38 @@ describe('completeDeletion', () => {
 });
 
 describe('a deleted member', () => {
+  it('leaves their account number free', async () => {
+    await completeDeletion();
+
+    expect(
+      await getErrorCode(
+        school.callOperation(admin, 'setAccountNo', { memberId: pilot.id, billingAccountNo: member.billingAccountNo }),
+      ),
+    ).toBeNull();
+  });
+
+  it('leaves their account number free for an import', async () => {
+    await completeDeletion();
+
+    expect((await previewCsv(school, `Name,Account\nZelda Quist,${member.billingAccountNo}`)).rows[0].errors).toEqual(
+      [],
+    );
+  });
+
+  it.each([
+    ['admin', 'setAccountNo', { billingAccountNo: '417' }],
+    ['admin', 'saveCurrencyItem', { kind: 'flight_review', lastDate: '2027-03-01' }],
+    ['instructor', 'recordEndorsement', { aircraftType: 'Cessna 172', date: '2027-03-01' }],
+  ])("refuses the %s's %s", async (role, operation, input) => {
+    await completeDeletion();
+
+    expect(
+      await getErrorCode(
+        school.callOperation({ admin, instructor }[role], operation, { ...input, memberId: member.id }),
+      ),
+    ).toBe('not_found');
+  });
+
   it('cannot be restored by an edit', async () => {
     await completeDeletion();
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@ramplight/domain';
-import { setMailboxDown } from '@ramplight/fakes/clients';
+import { setMailboxDown, setMailboxUnknown } from '@ramplight/fakes/clients';
 import { takeErrorLog } from '../../../test/errorLog.js';
 import { readAllDocuments } from '../../../test/readAllDocuments.js';
 import { readLatestLink } from '../../../test/readLatestLink.js';
@@ -47,6 +47,31 @@ describe('inviteMembers', () => {
       expect(await inviteMember(await school.addMember(fields))).toMatchObject({ error: { code: 'not_invitable' } });
     },
   );
+
+  it('does not report success to a retry while the first attempt still waits for SMTP', async () => {
+    const requestId = randomUUID();
+    const sendRequest = () => school.callOperation(admin, 'inviteMembers', { memberIds: [invitee.id] }, requestId);
+    let retry;
+    async function sendEmail() {
+      if (!retry) {
+        retry = sendRequest();
+        await retry;
+      }
+      throw new Error('Timeout');
+    }
+    school.services = { ...services, mailer: { sendEmail } };
+
+    await sendRequest();
+
+    expect((await retry).results).toMatchObject([{ error: { code: 'email_not_sent' } }]);
+    expect(takeErrorLog()).toHaveLength(2);
+  });
+
+  it('names an address that is refused', async () => {
+    await setMailboxUnknown(invitee.email, true);
+
+    expect(await inviteMember(invitee)).toMatchObject({ error: { code: 'email_refused' } });
+  });
 
   it('keeps the previous invite valid when SMTP is down', async () => {
     await setMailboxDown(invitee.email, true);
@@ -108,6 +133,23 @@ describe('acceptInvite', () => {
     const requestId = randomUUID();
 
     expect(await listErrorCodes([acceptInvite({ requestId }), acceptInvite({ requestId })])).toEqual([]);
+  });
+
+  it("gives one login to two organizations' invites that are accepted at once", async () => {
+    const otherSchool = await School.create(services, { now: NOW });
+    const { id } = await otherSchool.addMember({ userId: null, email: invitee.email });
+    await otherSchool.callOperation(otherSchool.admin, 'inviteMembers', { memberIds: [id] });
+    const otherInput = { ...(await readLatestLink(invitee.email)), password: 'correct-horse' };
+    async function createUser(properties) {
+      await services.auth.createUser(properties);
+      await otherSchool.callPublicOperation('acceptInvite', otherInput);
+    }
+    school.services = { ...services, auth: Object.assign(Object.create(services.auth), { createUser }) };
+
+    await acceptInvite();
+
+    const { uid } = await services.auth.getUserByEmail(invitee.email);
+    expect([await readInviteeUserId(), (await otherSchool.readRecord('members', id)).userId]).toEqual([uid, uid]);
   });
 
   it('accepts one of two simultaneous requests', async () => {

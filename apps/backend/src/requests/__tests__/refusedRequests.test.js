@@ -28,6 +28,8 @@ const OPERATIONS_BY_ROLES = [
       'deleteCurrencyItem',
       'reportSquawk',
       'requestDeletion',
+      'withdrawDeletion',
+      'saveCalendarFeed',
       'setPhoneSharing',
     ],
   ],
@@ -70,6 +72,8 @@ const OPERATIONS_BY_ROLES = [
       'setGuest',
       'setHold',
       'closeForWeather',
+      'saveAnnouncement',
+      'deleteAnnouncement',
       'saveTeachingTypes',
       'saveInspection',
       'deleteInspection',
@@ -88,6 +92,7 @@ const MAINTAINER_OPERATIONS = [
   'skipOccurrence',
   'updateSquawk',
 ];
+const INACTIVE_MEMBER_OPERATIONS = ['requestDeletion', 'withdrawDeletion'];
 const OVERSIZED_TEXT = 'x'.repeat(100_000);
 
 const services = setUpServices();
@@ -166,7 +171,7 @@ describe.each(Object.keys(MEMBER_OPERATIONS))('%s', (operation) => {
   it('refuses every other role, an inactive member and a member of another organization', async () => {
     const callers = [
       otherSchool.admin,
-      inactiveAdmin,
+      ...(INACTIVE_MEMBER_OPERATIONS.includes(operation) ? [] : [inactiveAdmin]),
       ...difference(ROLES, allowedRoles).map((role) => membersByRole.get(role)),
     ];
 
@@ -201,7 +206,7 @@ it.each([
   );
 });
 
-const INPUTLESS_OPERATIONS = ['getServerTime', 'recordTokenRevocation'];
+const INPUTLESS_OPERATIONS = ['getPolicyUrl', 'getServerTime', 'recordTokenRevocation'];
 
 it.each(difference(Object.keys(PUBLIC_OPERATIONS), INPUTLESS_OPERATIONS))(
   '%s refuses malformed and oversized input',

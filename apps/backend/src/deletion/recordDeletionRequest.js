@@ -1,0 +1,11 @@
+import { ADMIN_ROLES, memberIdSchema } from '@ramplight/domain';
+import { commitRequest } from '../requests/receipts.js';
+import { openDeletionRequest } from './deletionRequests.js';
+
+export const inputSchema = memberIdSchema;
+export const allowedRoles = ADMIN_ROLES;
+
+/** Records the request of someone who asked outside the app. */
+export function recordDeletionRequest(context, { memberId }) {
+  return commitRequest(context, (transactionContext) => openDeletionRequest(transactionContext, memberId));
+}

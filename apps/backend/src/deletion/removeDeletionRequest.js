@@ -1,0 +1,11 @@
+import { ADMIN_ROLES, memberIdSchema } from '@ramplight/domain';
+import { commitRequest } from '../requests/receipts.js';
+import { closeDeletionRequest } from './deletionRequests.js';
+
+export const inputSchema = memberIdSchema;
+export const allowedRoles = ADMIN_ROLES;
+
+/** Withdraws a request on its member's behalf. */
+export function removeDeletionRequest(context, { memberId }) {
+  return commitRequest(context, (transactionContext) => closeDeletionRequest(transactionContext, memberId));
+}
