@@ -5,9 +5,9 @@ import { refreshOrganizationCurrency } from '../../apps/backend/src/currency/ref
 import { createEmulatorServices } from '../../apps/backend/test/createServices.js';
 import { School } from '../../apps/backend/test/School.js';
 import { addAnnouncements } from './addAnnouncements.js';
-import { addImports, addLateReschedule } from './addImports.js';
 import { addEarlierLessons, addLessonNotes, addTeaching } from './addInstruction.js';
 import { addMembers } from './addMembers.js';
+import { addDeletionRequest, addImports, addLateReschedule } from './addOfficeWork.js';
 import {
   addAirworthiness,
   addFlightsInProgress,
@@ -105,6 +105,7 @@ export async function loadDemoSchool() {
   await addAirworthiness(school, resources);
   await addRestrictions(school, resources);
   await addAnnouncements(school, resources);
+  await addDeletionRequest(school);
   await settleDeliveries(school);
   await refreshOrganizationCurrency(school.context);
   await addSecondOrganization(services, resources.instructors[0]);

@@ -51,6 +51,7 @@ test('calendar feed: it follows a booking that is moved, and ends with its repla
   await app.tapButton('Back');
   await app.tapButton(/^Calendar feed/);
   await app.tapButton('Replace my link');
+  await app.tapButton('Replace link');
   await expect(app.getText('Keep it private')).toBeVisible();
   expect((await fetch(url)).status).toBe(404);
 });

@@ -95,7 +95,7 @@ async function clearNotifications() {
 /** Returns the notification that started the app on Android, unless it is only repeated from Recents. */
 async function takeAndroidLaunchNotification() {
   const notification = (await notifee.getInitialNotification())?.notification;
-  const key = notification ? `${notification.id}:${notification.title}` : null;
+  const key = notification ? `${notification.id}:${notification.title}:${notification.body}` : null;
   if ((await launchRecord.isConsumed(key)) || !key) {
     return null;
   }

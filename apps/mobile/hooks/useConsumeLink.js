@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useServices } from './useServices';
 
-/** Returns the function that closes the pending link once it has been acted on. A notification press has no URL. */
+/** Returns the function that closes the pending link once it is acted on or found dead. A notification press has no URL. */
 export function useConsumeLink() {
   const { device, sessionStore } = useServices();
   return useCallback(() => {

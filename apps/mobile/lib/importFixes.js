@@ -14,6 +14,7 @@ const REPEATABLE_CODES = [
   'unknown_class',
   'missing_class',
   'unknown_status',
+  'unconfirmed_status',
   'unknown_person',
   'unknown_aircraft',
 ];
@@ -40,6 +41,7 @@ export function listFieldOptions(field, { fleet, instructors }) {
       noneOption,
     ],
     instructorId: [...instructors.map(({ id, fullName }) => ({ value: id, label: fullName })), noneOption],
+    unconfirmedStatus: [{ value: null, label: 'Import as confirmed' }],
     active: BOOLEAN_OPTIONS,
     canInstruct: BOOLEAN_OPTIONS,
     canMaintain: BOOLEAN_OPTIONS,

@@ -1,8 +1,9 @@
-import { DomainError, HOUR_MS, linkTokenSchema } from '@ramplight/domain';
+import { DomainError, linkTokenSchema } from '@ramplight/domain';
 import { getCollection, queryRecords, readRecord, runTransaction, updateRecord } from '../firestore/records.js';
 import { getMembershipsCollection } from '../members/memberDocuments.js';
 import { readConfirmation } from './emailConfirmations.js';
 import { findAccount } from './findAccount.js';
+import { queueAccountNotice } from './queueAccountEmail.js';
 
 export const inputSchema = linkTokenSchema;
 
@@ -15,10 +16,7 @@ async function changeLoginEmail(context, user, { id, email, previousEmail, creat
     throw new DomainError('email_in_use', 'Another login has the address');
   }
   await context.auth.updateUser(user.uid, { email, emailVerified: true });
-  await context.firestore
-    .collection('accountEmails')
-    .doc(id)
-    .set({ kind: 'email_changed', email: previousEmail, userId: null, deleteAt: new Date(context.now + HOUR_MS) });
+  await queueAccountNotice(context, { id, kind: 'email_changed', email: previousEmail });
 }
 
 /** A contact address follows the login, unless an admin has set another one or another member has the new one. */

@@ -1,6 +1,14 @@
 import { hash } from 'node:crypto';
 import { DomainError, HOUR_MS, LIMITS } from '@ramplight/domain';
 
+/** Queues an AccountEmail that the server itself has caused, so no rate limit applies. */
+export function queueAccountNotice({ firestore, now }, { id, kind, email }) {
+  return firestore
+    .collection('accountEmails')
+    .doc(id)
+    .set({ kind, email, userId: null, deleteAt: new Date(now + HOUR_MS) });
+}
+
 /**
  * Queues an AccountEmail for a trigger to send. The address is not looked up here, so neither
  * the reply, its timing nor the rate limit reveals whether it is known.

@@ -51,6 +51,7 @@ const EMAIL_KINDS = {
     },
   },
   email_changed: {},
+  deleted: {},
   deletion: {
     shouldSend: async (services, { email }) => (await findMembersByEmail(services, email)).length > 0,
     createUrl: async (services, accountEmail) =>

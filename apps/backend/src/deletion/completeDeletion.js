@@ -1,5 +1,6 @@
 import { ADMIN_ROLES, completeDeletionSchema, DomainError, MEMBER_DEFAULTS } from '@ramplight/domain';
 import { omit } from 'es-toolkit';
+import { queueAccountNotice } from '../accounts/queueAccountEmail.js';
 import {
   assertBookingsReviewed,
   queueOperatorCancellation,
@@ -74,6 +75,13 @@ export async function completeDeletion(context, input) {
   await erasePersonalData(context, member);
   if (member.userId) {
     await removeLogin(context, member.userId);
+  }
+  if (member.email) {
+    await queueAccountNotice(context, {
+      id: `${context.organization.id}-${memberId}`,
+      kind: 'deleted',
+      email: member.email,
+    });
   }
   await runTransaction(context, async (transactionContext) => {
     writeMember(transactionContext, { before: member, after: { ...member, ...ANONYMIZED_FIELDS } });

@@ -9,7 +9,7 @@ import { DELETION_REQUEST_TEXT, RECORDED_DELETION_TEXTS } from '../text/userText
 /** Tells a member what an admin has done with their request. A request from the web has no caller. */
 function notifySubject(transactionContext, memberId, text) {
   if (transactionContext.member && transactionContext.member.id !== memberId) {
-    writeNotification(transactionContext, { memberId, category: 'bookingChange', ...text, target: { type: 'home' } });
+    writeNotification(transactionContext, { memberId, category: 'account', ...text, target: { type: 'home' } });
   }
 }
 

@@ -37,7 +37,9 @@ const PURPOSE_PATTERNS = [
   ['maintenance_flight', /^(maintenance|ferry)flight$/],
 ];
 
-const CANCELLED_STATUS = /cancel|delet|noshow|declin|denied|reject|void/;
+const CANCELLED_STATUS = /^(?!not).*(cancel|delet|noshow|declin|denied|reject|void)/;
+const CONFIRMED_STATUS = /^(confirmed|approved|booked|scheduled|reserved|active|open|ok|notcancell?ed|)$/;
+const UTC_HEADER = /\b(utc|gmt|zulu)\b|\(z\)/i;
 const NO_RESOURCE = /^(solo|no (instructor|aircraft)|ground( lesson| school)?)$/i;
 
 // An end before its start is on the next day only if that makes a plausible night flight.
@@ -53,9 +55,10 @@ function parseInterval(record, timeZone) {
   return { startAt: start.instant, endAt: nextDayEnd - start.instant <= MAX_OVERNIGHT_MS ? nextDayEnd : end.instant };
 }
 
-function parseRow(record, { timeZone, isStatusFlag }) {
+function parseRow(record, timeZone) {
   const { rowNumber, getCell } = record;
   const getResource = (field) => getCell(field).replace(NO_RESOURCE, '');
+  const status = normalizeWords(getCell('status'));
   const purpose = parseKeyword(getCell('purpose'), PURPOSE_PATTERNS, null);
   return {
     rowNumber,
@@ -69,9 +72,8 @@ function parseRow(record, { timeZone, isStatusFlag }) {
     pilotEmail: parseEmail(getCell('pilotEmail')),
     pilotAccountNo: getCell('pilotAccountNo') || null,
     instructorName: parseName({ fullName: getResource('instructorName'), firstName: '', lastName: '' }),
-    isCancelled:
-      CANCELLED_STATUS.test(normalizeWords(getCell('status'))) ||
-      (isStatusFlag && parseBoolean(getCell('status'), false) !== false),
+    isCancelled: CANCELLED_STATUS.test(status) || parseBoolean(getCell('isCancelled'), false) !== false,
+    unconfirmedStatus: CONFIRMED_STATUS.test(status) ? null : getCell('status'),
     purpose: Object.hasOwn(PURPOSE_LABELS, purpose) ? purpose : null,
     destination: getCell('destination') || null,
     note: getCell('note') || null,
@@ -113,7 +115,10 @@ function roundTimes(rows, timeZone) {
 
 /** The key lets a second import recognize the row, whatever has become of its booking since. */
 function addImportKey(row) {
-  return { ...row, importKey: hash('sha256', JSON.stringify([row.startAt, ...listResourceKeys(row)])).slice(0, 32) };
+  return {
+    ...row,
+    importKey: hash('sha256', JSON.stringify([row.startAt, row.endAt, ...listResourceKeys(row)])).slice(0, 32),
+  };
 }
 
 /**
@@ -122,10 +127,9 @@ function addImportKey(row) {
  */
 export async function parseBookingFile(bytes, { timeZone, ...options }) {
   const { records, layout } = await readColumns(bytes, FORMAT, options);
-  const statusHeader = layout.columns.find(({ index }) => index === layout.columnMapping.status)?.header ?? '';
-  const rows = records.map((record) =>
-    addImportKey(parseRow(record, { timeZone, isStatusFlag: /cancel/i.test(statusHeader) })),
-  );
+  const timeIndexes = FORMAT.dateFields.map((field) => layout.columnMapping[field]);
+  const isInUtc = layout.columns.some(({ index, header }) => timeIndexes.includes(index) && UTC_HEADER.test(header));
+  const rows = records.map((record) => addImportKey(parseRow(record, isInUtc ? 'UTC' : timeZone)));
   return {
     ...layout,
     rows: roundTimes(rows, timeZone).map((row) => addProblems(row, listBookingFieldErrors(row, timeZone))),

@@ -5,9 +5,12 @@ import { renderMessagePage } from './renderMessagePage.js';
 const IMPLICIT_TLS_PORT = 465;
 const SMTP_TIMEOUT_MS = 10_000;
 
+// A server can also refuse the login (530), the sender (5.1.7, 5.1.8) or relaying (5.7.x) in its answer to a recipient.
+const SENDER_FAULT = /^530|^\d{3}[ -]5\.(7\.\d+|1\.[78])\b/;
+
 /** True when the mail server has permanently refused the recipient's address. */
-export function isAddressRefused({ responseCode, command }) {
-  return responseCode >= 500 && command === 'RCPT TO';
+export function isAddressRefused({ responseCode, command, response }) {
+  return responseCode >= 500 && command === 'RCPT TO' && !SENDER_FAULT.test(response);
 }
 
 /** True when repeating the message cannot succeed. A refused login or sender can, once the parameters are corrected. */

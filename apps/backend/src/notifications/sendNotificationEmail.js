@@ -8,7 +8,10 @@ import { buildNotificationEmailText, buildPlainEmailText } from '../text/userTex
 
 function shouldSendEmail({ category }, member, preferences) {
   // Imported members have no login until they are invited, and a currency reminder must not be their first e-mail.
-  const isReachable = member.active && Boolean(member.email) && (category !== 'currency' || Boolean(member.userId));
+  const isReachable =
+    (member.active || category === 'account') &&
+    Boolean(member.email) &&
+    (category !== 'currency' || Boolean(member.userId));
   return isReachable && isChannelEnabled(preferences, category, 'Email');
 }
 
@@ -29,7 +32,8 @@ export async function sendNotificationEmail(services, { orgId, notificationId })
   const message = member.userId
     ? {
         ...buildNotificationEmailText(context.organization, notification),
-        url: buildLinkUrl(context, 'notification', { ...notification.target, orgId }),
+        // The id tells the app a new link from one that Android repeats.
+        url: buildLinkUrl(context, 'notification', { ...notification.target, orgId, notificationId }),
       }
     : buildPlainEmailText(context.organization, notification);
   try {

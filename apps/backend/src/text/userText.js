@@ -38,6 +38,11 @@ export const ACCOUNT_EMAIL_TEXTS = {
     body: 'You now sign in with another address, and this one no longer works.',
     footer: "If that wasn't you, call your flight school now.",
   },
+  deleted: {
+    subject: 'Your Ramplight data was deleted',
+    body: 'Your flight school has completed your request. Completed flights stay for billing, without your name.',
+    footer: 'If you asked more than one school, each tells you separately.',
+  },
   deletion: {
     subject: 'Confirm the deletion of your Ramplight data',
     body: 'Open this link within an hour to send the request to your flight school.',

@@ -4,7 +4,7 @@ import { buildFix, findMatchId, isAlreadyStored, listFieldOptions, listRepeatedP
 import { formatCount } from '../../lib/text/commonText';
 import { describeRowProblem, ROW_FIELD_LABELS } from '../../lib/text/importProblemText';
 import { PilotSheet } from '../booking/PilotSheet';
-import { ActionRow, Card, ExpandableList, InlineActions, Notice, OptionSheet, TextButton } from '../ui';
+import { ActionRow, Button, Card, ExpandableList, InlineActions, Notice, OptionSheet, TextButton } from '../ui';
 
 const VISIBLE_PROBLEM_COUNT = 4;
 
@@ -15,10 +15,18 @@ function ChoiceSheet({ problem, rows, rowEditor, onClose }) {
     onSelect: (choice) => rowEditor.editRows(rows, (row) => buildFix(row, problem, choice)),
     onClose,
   };
-  return problem.field === 'memberId' ? (
-    <PilotSheet {...sheetProps} />
-  ) : (
-    <OptionSheet title={ROW_FIELD_LABELS[problem.field]} options={options} {...sheetProps} />
+  function handleExclude() {
+    onClose();
+    rowEditor.excludeRows(rows);
+  }
+
+  if (problem.field === 'memberId') {
+    return <PilotSheet {...sheetProps} />;
+  }
+  return (
+    <OptionSheet title={ROW_FIELD_LABELS[problem.field]} options={options} {...sheetProps}>
+      <Button variant="outlined" label={`Leave out ${formatCount(rows.length, 'row')}`} onPress={handleExclude} />
+    </OptionSheet>
   );
 }
 

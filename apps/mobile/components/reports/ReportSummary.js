@@ -34,11 +34,11 @@ const describeHours = (hours, ...details) => ({
   detail: joinParts(...details),
 });
 
-function describeLateness({ count, lateCancelCount, lateRescheduleCount, noShowCount, waivedCount }) {
+function describeLateness({ unwaivedCount, lateCancelCount, lateRescheduleCount, noShowCount, waivedCount }) {
   const formatPart = (partCount, ...nouns) => partCount > 0 && formatCount(partCount, ...nouns);
   return {
-    value: count,
-    valueText: count,
+    value: unwaivedCount,
+    valueText: `${unwaivedCount} not waived`,
     detail: joinParts(
       formatPart(lateCancelCount, 'late cancel'),
       formatPart(lateRescheduleCount, 'late move'),

@@ -10,6 +10,7 @@ export const ROW_FIELD_LABELS = {
   memberId: 'Pilot',
   instructorId: 'Instructor',
   aircraftId: 'Aircraft',
+  unconfirmedStatus: 'Status',
   startAt: 'Start',
   endAt: 'End',
 };
@@ -86,6 +87,7 @@ const BOOKING_MESSAGES = {
   invalid_time_range: () => 'It ends before it starts.',
   time_not_on_slot: () => 'Its times must be on the half hour.',
   booking_too_long: () => 'It is longer than a booking may be.',
+  unconfirmed_status: ({ value }) => `Its status is “${value}”. Confirm it, or leave it out.`,
   own_instructor: () => 'The pilot and the instructor are the same person.',
   nothing_booked: () => 'It has no aircraft and no instructor.',
   start_in_past: () => 'Its start has passed.',

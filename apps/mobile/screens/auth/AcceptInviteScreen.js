@@ -24,9 +24,10 @@ export function AcceptInviteScreen({ link, onComplete, onClose }) {
 
   if (errorIcon) {
     return (
-      <Screen title={TITLE} onBack={onClose}>
+      <Screen title={TITLE} onBack={onComplete}>
+        {' '}
         <EmptyState icon={errorIcon} tone="warning" {...describeError(request.error)}>
-          <Button label={user ? 'Back to the app' : 'Go to sign in'} onPress={onClose} />
+          <Button label={user ? 'Back to the app' : 'Go to sign in'} onPress={onComplete} />
         </EmptyState>
       </Screen>
     );

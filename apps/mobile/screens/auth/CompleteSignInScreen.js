@@ -34,7 +34,7 @@ export function CompleteSignInScreen({ link, onComplete, onClose }) {
         kind="signIn"
         defaultEmail={form.getValues('email')}
         notice={<ErrorNotice error={submission.error} />}
-        onBack={onClose}
+        onBack={onComplete}
       />
     );
   }

@@ -25,14 +25,15 @@ export function ConfirmEmailScreen({ link, onComplete, onClose }) {
   }
   if (['link_expired', 'invalid_input'].includes(submission.error?.code)) {
     return (
-      <Screen title={TITLE} onBack={onClose}>
+      <Screen title={TITLE} onBack={onComplete}>
+        {' '}
         <EmptyState
           icon="link-variant-off"
           tone="warning"
           title="This link no longer works"
           detail="It is valid for an hour. Ask for a new one under Settings, Change e-mail."
         >
-          <Button label="Back to the app" onPress={onClose} />
+          <Button label="Back to the app" onPress={onComplete} />
         </EmptyState>
       </Screen>
     );
@@ -52,7 +53,7 @@ export function ConfirmEmailScreen({ link, onComplete, onClose }) {
       <EmptyState
         icon="email-sync-outline"
         title="Use your new address?"
-        detail="You will be signed out on every phone, and sign in with the address that this link was sent to."
+        detail="You will be signed out on every phone, and sign in with the new address."
       />
     </Screen>
   );

@@ -22,7 +22,7 @@ export function ResetPasswordScreen({ link, onComplete, onClose }) {
         kind="passwordReset"
         defaultEmail={request.data?.email}
         notice={<ErrorNotice error={linkError} />}
-        onBack={onClose}
+        onBack={onComplete}
       />
     );
   }

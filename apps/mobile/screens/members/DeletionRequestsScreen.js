@@ -25,7 +25,7 @@ export function DeletionRequestsScreen() {
         <EmptyState
           icon="shield-account-outline"
           title="No open requests"
-          detail="When a member asks for their data to be deleted, it appears here."
+          detail="When a member asks for their data to be deleted, it appears here. You can also record a request on their page."
         />
       )}
     </Screen>

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { CalendarLinkCard } from '../../components/settings/CalendarLinkCard';
-import { Button, Card, ConfirmSheet, EmptyState, Hint, Screen, SubmitControls } from '../../components/ui';
+import { Button, Card, ConfirmSheet, EmptyState, Hint, Screen, Sheet, SubmitControls, Text } from '../../components/ui';
 import { useSession, useToday } from '../../hooks/useSession';
 import { useSheets } from '../../hooks/useSheets';
 import { useSubmit } from '../../hooks/useSubmit';
@@ -15,18 +15,17 @@ export function CalendarFeedScreen() {
   // The server keeps only a hash, so the link is known only on the screen that created it.
   const [url, setUrl] = useState(null);
   const submission = useSubmit(saveCalendarFeed, {
-    onSuccess: ({ baseUrl }, { token }) => setUrl(`${baseUrl}/${token}.ics`),
+    onSuccess({ baseUrl }, { token }) {
+      setUrl(`${baseUrl}/${token}.ics`);
+      closeSheet();
+    },
   });
   const feed = member.calendarFeed;
   const hasUrl = Boolean(feed && url);
 
-  const footer = !hasUrl && (
-    <SubmitControls
-      submission={submission}
-      icon="link-variant"
-      label={feed ? 'Replace my link' : 'Create my link'}
-      onPress={() => submission.submit(submission.isUnresolved ? submission.input : { token: randomUUID() })}
-    />
+  const handleCreate = () => submission.submit(submission.isUnresolved ? submission.input : { token: randomUUID() });
+  const footer = !feed && (
+    <SubmitControls submission={submission} icon="link-variant" label="Create my link" onPress={handleCreate} />
   );
   return (
     <Screen title="Calendar feed" footer={footer}>
@@ -41,11 +40,20 @@ export function CalendarFeedScreen() {
             title={feed ? 'Your feed is on' : 'Your flights, in your calendar'}
             detail={
               feed
-                ? `Its link was created ${formatRelativeTime(feed.createdAt, today, timeZone)}, and can't be shown again. A new link stops the old one.`
+                ? `Its link was created ${formatRelativeTime(feed.createdAt, today, timeZone)}, and can't be shown again. `
                 : 'Subscribe once, and bookings appear, move and disappear by themselves in Apple Calendar, Google Calendar or Outlook.'
             }
           />
         </Card>
+      )}
+      {feed && !hasUrl && (
+        <Button
+          requiresConnection
+          variant="outlined"
+          icon="link-variant"
+          label="Replace my link"
+          onPress={() => openSheet('replace')}
+        />
       )}
       {feed && (
         <Button requiresConnection variant="outlinedDestructive" label="Turn off" onPress={() => openSheet('end')} />
@@ -53,6 +61,12 @@ export function CalendarFeedScreen() {
       <Hint isCentered>
         Your calendar decides how often it checks, which can be once a day. For a late change, trust this app.
       </Hint>
+      {isOpen('replace') && (
+        <Sheet title="Replace your link?" onClose={closeSheet}>
+          <Text>The old link stops working, so each calendar that uses it needs the new one.</Text>
+          <SubmitControls submission={submission} label="Replace link" onPress={handleCreate} />
+        </Sheet>
+      )}
       {isOpen('end') && (
         <ConfirmSheet
           title="Turn the feed off?"

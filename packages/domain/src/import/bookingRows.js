@@ -28,6 +28,7 @@ const FIELD_CHECKS = {
   instructorName: () => null,
   registration: () => null,
   destination: () => null,
+  unconfirmedStatus: (row) => (row.unconfirmedStatus ? 'unconfirmed_status' : null),
   startAt: (row) => checkInstant(row.startAt),
   endAt: (row) => checkInstant(row.endAt),
 };

@@ -58,6 +58,7 @@ export const IMPORT_FIELD_LABELS = {
     pilotAccountNo: 'Account number',
     instructorName: 'Instructor',
     status: 'Status',
+    isCancelled: 'Cancelled',
     purpose: 'Purpose',
     destination: 'Destination',
     note: 'Note',

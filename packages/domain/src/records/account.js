@@ -12,7 +12,7 @@ export const INVITE_DEFAULTS = { acceptedRequestId: null };
  * A queued e-mail about an account.
  * @typedef {object} AccountEmail
  * @property {string} id
- * @property {'sign_in'|'password_reset'|'email_change'|'email_changed'|'deletion'} kind
+ * @property {'sign_in'|'password_reset'|'email_change'|'email_changed'|'deletion'|'deleted'} kind
  * @property {string} email
  * @property {?string} userId The login whose address is to change.
  * @property {Date} deleteAt The expiry for the TTL policy.

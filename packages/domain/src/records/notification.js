@@ -2,7 +2,7 @@
  * @typedef {object} Notification
  * @property {string} id
  * @property {string} memberId The recipient.
- * @property {'bookingChange'|'currency'|'standby'|'organization'|'safety'|'announcement'} category
+ * @property {'bookingChange'|'currency'|'standby'|'organization'|'safety'|'announcement'|'account'} category
  * @property {string} title
  * @property {string} body
  * @property {boolean} hasFreeText True when `body` quotes a name or a note, which a data deletion must search.

@@ -69,7 +69,7 @@ function summarizeInstruction(lessons) {
 function summarizeLateness(entries) {
   const lateEntries = entries.filter(REPORT_FILTERS.late);
   return {
-    count: lateEntries.length,
+    unwaivedCount: lateEntries.filter((entry) => !isWaivedEntry(entry)).length,
     lateCancelCount: countEntries(entries, 'lateCancel'),
     lateRescheduleCount: countEntries(entries, 'lateReschedule'),
     noShowCount: countEntries(entries, 'noShow'),
@@ -107,7 +107,7 @@ export function summarizeEntries(entries, dateRange, organization) {
     lateness: summarizeLateness(entries),
     aircraft: summarizeBy(select('booked'), 'aircraftId', summarizeAircraft, 'hours'),
     instructors: summarizeBy(select('instruction'), 'instructorId', summarizeInstruction, 'hours'),
-    people: summarizeBy(select('late'), 'memberId', summarizeLateness, 'count'),
+    people: summarizeBy(select('late'), 'memberId', summarizeLateness, 'unwaivedCount'),
     reasons: summarizeBy(select('cancelled'), 'cancelReason', ({ length }) => ({ count: length }), 'count'),
   };
 }

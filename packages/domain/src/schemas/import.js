@@ -88,6 +88,7 @@ const bookingRowSchema = z.object({
   aircraftId: idSchema.nullable().optional(),
   instructorId: idSchema.nullable().optional(),
   purpose: bookingDetailsFormSchema.shape.purpose,
+  unconfirmedStatus: cellSchema,
   destination: cellSchema,
   note: cellSchema,
 });

@@ -66,3 +66,26 @@ it('does not round a real overlap away', async () => {
     getInterval('09:30', '11:00'),
   ]);
 });
+
+it.each([
+  ['Confirmed,No', { isCancelled: false, errorCodes: [] }],
+  ['Not cancelled,', { isCancelled: false, errorCodes: [] }],
+  ['Confirmed,Yes', { isCancelled: true }],
+  ['Late cancel,', { isCancelled: true }],
+  ['Waitlisted,', { isCancelled: false, errorCodes: ['unconfirmed_status'] }],
+])('reads the status and the cancelled flag "%s"', async (cells, expected) => {
+  expect(
+    await parseRows(`Pilot,Date,Start,End,Status,Cancelled\nLena Wu,2027-03-13,13:00,15:00,${cells}`),
+  ).toMatchObject([expected]);
+});
+
+it('reads times in UTC when their header says so', async () => {
+  const text = 'Pilot,Start (UTC),End (UTC)\nLena Wu,2027-03-13 20:00,2027-03-13 22:00';
+  const options = {
+    timeZone: 'America/Denver',
+    headerRowNumber: 1,
+    columnMapping: { pilotName: 0, startTime: 1, endTime: 2 },
+  };
+
+  expect((await parseBookingFile(Buffer.from(text), options)).rows).toMatchObject([getInterval('13:00', '15:00')]);
+});

@@ -58,3 +58,14 @@ it('counts cancellations and no-shows', () => {
     lateness: { lateCancelCount: 2, waivedCount: 1, noShowCount: 1 },
   });
 });
+
+it('ranks people by what is not waived, since a closure is late too', () => {
+  const closedFlight = { memberId: 'grounded', status: 'cancelled', lateCancel: true, lateCancelWaived: true };
+
+  expect(
+    summarizeBookings([closedFlight, closedFlight, { memberId: 'absent', status: 'no_show' }]).people,
+  ).toMatchObject([
+    { id: 'absent', unwaivedCount: 1 },
+    { id: 'grounded', unwaivedCount: 0 },
+  ]);
+});

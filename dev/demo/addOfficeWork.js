@@ -24,6 +24,16 @@ export async function addImports(school) {
   );
 }
 
+export async function addDeletionRequest(school) {
+  const { id: memberId } = await school.addMember({
+    fullName: 'Walt Pruitt',
+    userId: null,
+    active: false,
+    email: null,
+  });
+  await school.callOperation(school.admin, 'recordDeletionRequest', { memberId });
+}
+
 /** Has a pilot move a flight of three days ago at short notice, for the report. */
 export async function addLateReschedule(school, { pilots: [, pilot], aircraftByRegistration }) {
   const aircraftId = aircraftByRegistration.N9021E.id;
