@@ -25,7 +25,6 @@ export function AcceptInviteScreen({ link, onComplete, onClose }) {
   if (errorIcon) {
     return (
       <Screen title={TITLE} onBack={onComplete}>
-        {' '}
         <EmptyState icon={errorIcon} tone="warning" {...describeError(request.error)}>
           <Button label={user ? 'Back to the app' : 'Go to sign in'} onPress={onComplete} />
         </EmptyState>

@@ -26,7 +26,6 @@ export function ConfirmEmailScreen({ link, onComplete, onClose }) {
   if (['link_expired', 'invalid_input'].includes(submission.error?.code)) {
     return (
       <Screen title={TITLE} onBack={onComplete}>
-        {' '}
         <EmptyState
           icon="link-variant-off"
           tone="warning"
