@@ -18,6 +18,14 @@ function describeIndex({ collectionGroup, queryScope, fields }) {
   return `${collectionGroup} ${queryScope}: ${fields.map(({ fieldPath, order, arrayConfig }) => `${fieldPath} ${arrayConfig ?? order}`).join(', ')}`;
 }
 
+/** An index on one field is declared as an override of that field. */
+function listDeclaredIndexes() {
+  const singleFieldIndexes = configuration.fieldOverrides.flatMap(({ collectionGroup, fieldPath, indexes }) =>
+    indexes.map(({ queryScope, ...mode }) => ({ collectionGroup, queryScope, fields: [{ fieldPath, ...mode }] })),
+  );
+  return [...configuration.indexes, ...singleFieldIndexes];
+}
+
 async function listQueriedIndexes() {
   const projectPath = `projects/${process.env.GCLOUD_PROJECT}`;
   const response = await fetch(
@@ -31,7 +39,7 @@ async function listQueriedIndexes() {
   }));
 }
 
-test('every query that needs a composite index has one', async () => {
+test('every query that needs a declared index has one', async () => {
   await reconcileDeliveries({ ...createEmulatorServices(), now: Date.now() });
 
   const requiredIndexes = (await listQueriedIndexes()).filter(
@@ -39,5 +47,5 @@ test('every query that needs a composite index has one', async () => {
   );
 
   expect(requiredIndexes).not.toEqual([]);
-  expect(difference(requiredIndexes.map(describeIndex), configuration.indexes.map(describeIndex))).toEqual([]);
+  expect(difference(requiredIndexes.map(describeIndex), listDeclaredIndexes().map(describeIndex))).toEqual([]);
 });
