@@ -72,6 +72,14 @@ service cloud.firestore {
         allow read: if isInstructorOrStaff() || isOwner(memberId);
       }
 
+      match /roster/{partId} {
+        allow read: if isInstructorOrStaff();
+      }
+
+      match /daySummaries/{date} {
+        allow read: if isStaff();
+      }
+
       match /bookings/{bookingId} {
         allow read: if isStaff() || isParticipant(resource.data);
 

@@ -1,6 +1,6 @@
 import { isStaff, listDates, SUGGESTION_DAY_COUNT } from '@ramplight/domain';
 import { sortBy } from 'es-toolkit';
-import { getFreeBusyQueries } from '../lib/api/availability';
+import { getFreeBusyRangeQuery } from '../lib/api/availability';
 import { getAircraftBookingsQuery } from '../lib/api/bookings';
 import { groupUpcomingByAircraft } from '../lib/attentionItems';
 import { useNow, useSession, useSessionStart, useToday } from './useSession';
@@ -15,7 +15,7 @@ export function useAircraftBookings(aircraftId) {
   const subscription = useSubscription(
     canReadBookings
       ? { bookings: getAircraftBookingsQuery(aircraftId, sessionStart) }
-      : getFreeBusyQueries(listDates(today, SUGGESTION_DAY_COUNT)),
+      : { days: getFreeBusyRangeQuery(listDates(today, SUGGESTION_DAY_COUNT)) },
   );
 
   if (!subscription.data) {
@@ -24,6 +24,6 @@ export function useAircraftBookings(aircraftId) {
 
   const bookings = canReadBookings
     ? subscription.data.bookings.filter(({ endAt }) => endAt > now)
-    : sortBy(groupUpcomingByAircraft(Object.values(subscription.data), now)[aircraftId] ?? [], ['startAt']);
+    : sortBy(groupUpcomingByAircraft(subscription.data.days, now)[aircraftId] ?? [], ['startAt']);
   return { ...subscription, data: bookings };
 }

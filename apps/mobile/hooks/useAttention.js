@@ -1,18 +1,37 @@
-import { addDaysToDate, getDateRangeInterval, isBlockedBy, listDates, SUGGESTION_DAY_COUNT } from '@ramplight/domain';
+import { isBlockedBy, listDates, SCHEDULED_STATUSES, SUGGESTION_DAY_COUNT } from '@ramplight/domain';
+import { sortBy, uniqBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { getUnresolvedSquawksQuery } from '../lib/api/aircraft';
-import { getFreeBusyQueries, getUnavailabilitiesQuery } from '../lib/api/availability';
+import { getFreeBusyRangeQuery, getUnavailabilitiesQuery } from '../lib/api/availability';
 import { getStoppedDeliveriesQuery } from '../lib/api/billing';
-import { getAircraftBookingsQuery, getBookingsByStatusQuery, getScheduledBookingsQuery } from '../lib/api/bookings';
-import { getProfilesQuery } from '../lib/api/members';
-import { groupUpcomingByAircraft, listAttentionItems } from '../lib/attentionItems';
+import { getAircraftBookingsQuery, getDaySummaryQueries } from '../lib/api/bookings';
+import { groupUpcomingByAircraft, listAttentionItems, listNotCurrentItems } from '../lib/attentionItems';
 import { listUnverifiedItems } from '../lib/currencyRecords';
-import { LEFT_OPEN_DAY_COUNT } from '../lib/pastFlights';
+import { listSummaryBookings } from '../lib/daySummaries';
+import { usePendingBookings } from './usePendingBookings';
 import { useRecordLookup } from './useRecordLookup';
+import { useBookingProfiles } from './useRoster';
 import { useNow, useSession, useSessionStart, useToday } from './useSession';
-import { useSubscription } from './useSubscription';
+import { combineSubscriptions, useSubscription } from './useSubscription';
 
-const CURRENCY_LOOKAHEAD_DAYS = 2;
+const CURRENCY_DAY_COUNT = 3;
+
+/** Subscribes to the summaries of the requested and confirmed bookings from `today` on, earliest first. */
+function useScheduledBookings(today) {
+  const { timeZone } = useSession();
+  const subscription = useSubscription(getDaySummaryQueries(listDates(today, CURRENCY_DAY_COUNT)));
+  const bookings = useMemo(() => {
+    const summaries = Object.values(subscription.partialData).flatMap((summary) =>
+      listSummaryBookings(summary, timeZone),
+    );
+    const scheduled = summaries.filter(({ status }) => SCHEDULED_STATUSES.includes(status));
+    return sortBy(
+      uniqBy(scheduled, ({ id }) => id),
+      ['startAt'],
+    );
+  }, [subscription.partialData, timeZone]);
+  return { ...subscription, bookings };
+}
 
 /** Subscribes to the bookings that lie in a block which a maintainer saved over them. Returns { block, bookings } for each. */
 function useBlockedBookings() {
@@ -46,43 +65,37 @@ function useBlockedBookings() {
  */
 export function useAttention() {
   const session = useSession();
-  const { organization, fleet, timeZone } = session;
+  const { organization, fleet } = session;
   const now = useNow();
   const today = useToday();
-  const subscription = useSubscription({
-    checkedOut: getBookingsByStatusQuery('checked_out'),
-    requested: getBookingsByStatusQuery('requested'),
-    scheduled: getScheduledBookingsQuery(
-      getDateRangeInterval(
-        addDaysToDate(today, -LEFT_OPEN_DAY_COUNT),
-        addDaysToDate(today, CURRENCY_LOOKAHEAD_DAYS),
-        timeZone,
-      ),
-    ),
-    deliveries: getStoppedDeliveriesQuery(),
-    squawks: getUnresolvedSquawksQuery(),
-    profiles: getProfilesQuery(),
-  });
-  const freeBusyByDate = useSubscription(getFreeBusyQueries(listDates(today, SUGGESTION_DAY_COUNT))).partialData;
+  const pending = usePendingBookings();
+  const scheduled = useScheduledBookings(today);
+  const profiles = useBookingProfiles(scheduled.bookings);
+  const records = useSubscription({ deliveries: getStoppedDeliveriesQuery(), squawks: getUnresolvedSquawksQuery() });
+  const freeBusyDays = useSubscription({ days: getFreeBusyRangeQuery(listDates(today, SUGGESTION_DAY_COUNT)) }).data
+    ?.days;
   const blockedBookings = useBlockedBookings();
-  const recordLookup = useRecordLookup(subscription.data?.profiles);
-
-  const profiles = organization.requiresVerification ? subscription.data?.profiles : null;
+  const recordLookup = useRecordLookup(profiles.data);
   const unverifiedCount = useMemo(
-    () => listUnverifiedItems(profiles ?? [], session, today).length,
-    [profiles, session, today],
+    () => (organization.requiresVerification ? listUnverifiedItems(profiles.data ?? [], session, today).length : 0),
+    [organization, profiles.data, session, today],
+  );
+  // Checking every booking of three days is the slow part, and does not depend on the clock.
+  const notCurrentItems = useMemo(
+    () => listNotCurrentItems(scheduled.bookings, recordLookup),
+    [scheduled.bookings, recordLookup],
   );
 
-  const data = useMemo(() => {
-    if (!subscription.data) {
-      return undefined;
-    }
-    const upcomingByAircraft = groupUpcomingByAircraft(Object.values(freeBusyByDate), now);
-    return {
-      checkedOut: subscription.data.checkedOut,
-      items: listAttentionItems({
-        ...subscription.data,
-        upcomingByAircraft,
+  const items = useMemo(
+    () =>
+      pending.data &&
+      records.data &&
+      listAttentionItems({
+        ...pending.data,
+        ...records.data,
+        scheduled: scheduled.bookings,
+        upcomingByAircraft: groupUpcomingByAircraft(freeBusyDays ?? [], now),
+        notCurrentItems,
         blockedBookings,
         unverifiedCount,
         fleet,
@@ -90,8 +103,19 @@ export function useAttention() {
         now,
         today,
       }),
-    };
-  }, [subscription.data, freeBusyByDate, blockedBookings, unverifiedCount, fleet, recordLookup, now, today]);
-
-  return { ...subscription, data };
+    [
+      pending.data,
+      records.data,
+      scheduled.bookings,
+      freeBusyDays,
+      notCurrentItems,
+      blockedBookings,
+      unverifiedCount,
+      fleet,
+      recordLookup,
+      now,
+      today,
+    ],
+  );
+  return combineSubscriptions([pending, scheduled, profiles, records], { items, checkedOut: pending.data?.checkedOut });
 }

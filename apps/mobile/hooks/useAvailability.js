@@ -15,29 +15,30 @@ import {
 } from '@ramplight/domain';
 import { compact, memoize } from 'es-toolkit';
 import { useMemo } from 'react';
-import { getFreeBusyQueries, getUnavailabilitiesQuery } from '../lib/api/availability';
-import { getUpcomingBookingsQuery } from '../lib/api/bookings';
+import { getUnavailabilitiesQuery } from '../lib/api/availability';
+import { getScheduleQuery } from '../lib/api/bookings';
 import { getProfileQuery } from '../lib/api/members';
+import { useFreeBusyDays } from './useFreeBusyDays';
 import { useRecordLookup } from './useRecordLookup';
 import { useSession, useSessionStart } from './useSession';
 import { useSubscription } from './useSubscription';
 
 /**
- * Subscribes to the busy times of `dayCount` dates from `firstDate`, with one listener a date, so that moving by a day
- * reads one document. `getBusyIndex(date)` returns undefined until that date has loaded. `pilotId` adds that member's
- * profile as `pilot`, and their bookings where the caller may read them. `instructorId` adds that profile
- * likewise, and `closure` an unavailability that is not stored.
+ * Subscribes to the busy times of `dayCount` dates from `firstDate`, as useFreeBusyDays does. `getBusyIndex(date)`
+ * returns undefined until that date has loaded. `pilotId` adds that member's profile as `pilot`, and their bookings
+ * where the caller may read them. `instructorId` adds that profile likewise, and `closure` an unavailability that is
+ * not stored.
  */
-export function useAvailability({ firstDate, dayCount, pilotId, instructorId, closure }) {
+export function useAvailability({ firstDate, dayCount, isOneQuery, pilotId, instructorId, closure }) {
   const { member, timeZone } = useSession();
   const sessionStart = useSessionStart();
   const canReadBookings = pilotId === member.id || (pilotId && isStaff(member));
   const base = useSubscription({
     unavailabilities: getUnavailabilitiesQuery(sessionStart),
     pilot: pilotId ? getProfileQuery(pilotId) : null,
-    pilotBookings: canReadBookings ? getUpcomingBookingsQuery(pilotId, sessionStart) : null,
+    pilotBookings: canReadBookings ? getScheduleQuery(pilotId, sessionStart) : null,
   });
-  const days = useSubscription(getFreeBusyQueries(listDates(firstDate, dayCount)));
+  const days = useFreeBusyDays(listDates(firstDate, dayCount), isOneQuery);
 
   const pilot = base.data?.pilot;
   const instructor = useSubscription({
@@ -46,9 +47,9 @@ export function useAvailability({ firstDate, dayCount, pilotId, instructorId, cl
   const recordLookup = useRecordLookup(useMemo(() => compact([pilot, instructor]), [pilot, instructor]));
 
   return useMemo(() => {
-    const isDateLoaded = (date) => Boolean(base.data) && days.partialData[date] !== undefined;
+    const isDateLoaded = (date) => Boolean(base.data) && days.daysByDate[date] !== undefined;
     const getBusyIndex = memoize((date) => {
-      const freeBusyDay = days.partialData[date];
+      const freeBusyDay = days.daysByDate[date];
       if (!isDateLoaded(date)) {
         return undefined;
       }
@@ -111,4 +112,9 @@ export function useAvailability({ firstDate, dayCount, pilotId, instructorId, cl
       findSwappableBooking,
     };
   }, [base, days, closure, recordLookup, timeZone]);
+}
+
+/** Returns the `dayCount` that covers `interval` and the day after, into which a debriefing can reach. */
+export function countDatesToLoad(interval, timeZone) {
+  return listLocalDates(interval, timeZone).length + 1;
 }

@@ -9,54 +9,64 @@ import {
 import { unionBy } from 'es-toolkit';
 import { useDeferredValue, useMemo } from 'react';
 import { getUnavailabilitiesQuery } from '../lib/api/availability';
-import { getBookingsByStatusQuery, getDayBookingsQuery } from '../lib/api/bookings';
-import { getProfilesQuery } from '../lib/api/members';
+import { getDayBookingsQuery, getDaySummaryQueries } from '../lib/api/bookings';
+import { listSummaryBookings } from '../lib/daySummaries';
+import { usePendingBookings } from './usePendingBookings';
 import { useRecordLookup } from './useRecordLookup';
+import { useBookingProfiles } from './useRoster';
 import { useRuleContext, useSession, useSessionStart } from './useSession';
 import { useStableValue } from './useStableValue';
-import { usePrefetch, useSubscription } from './useSubscription';
+import { combineSubscriptions, usePrefetch, useSubscription } from './useSubscription';
 
 const EMPTY_LIST = [];
 
+/** Subscribes to the bookings of `date` as `data`. Until they arrive, it holds the day's summary, with `isSummary`. */
+function useDayBookings(date) {
+  const { timeZone } = useSession();
+  // Deferred, so that the new day is drawn before anything starts to load.
+  const drawnDate = useDeferredValue(date);
+  usePrefetch(getDaySummaryQueries(listDates(addDaysToDate(drawnDate, -1), 3)));
+  const summary = useSubscription(getDaySummaryQueries([date])).data?.[date];
+  const subscription = useSubscription({ bookings: getDayBookingsQuery(date) });
+  const bookings = subscription.data?.bookings;
+
+  const data = useMemo(
+    () => bookings ?? (summary === undefined ? undefined : listSummaryBookings(summary, timeZone)),
+    [bookings, summary, timeZone],
+  );
+  return { ...subscription, data, isSummary: !bookings };
+}
+
 /**
- * Subscribes to one day of the board: `data` is { bookings, recordLookup, busyIndex }. Its bookings include the overdue
- * flights of earlier days. The adjacent days are prefetched.
+ * Subscribes to one day of the board: `data` is { bookings, isSummary, recordLookup, busyIndex }. Its bookings include
+ * the overdue flights of earlier days.
  */
 export function useBoardDay(date) {
   const { timeZone } = useSession();
   const ruleContext = useRuleContext();
-  const subscription = useSubscription({
-    bookings: getDayBookingsQuery(date),
-    checkedOut: getBookingsByStatusQuery('checked_out'),
-    profiles: getProfilesQuery(),
-    unavailabilities: getUnavailabilitiesQuery(useSessionStart()),
-  });
-  // Deferred, so that the new day is drawn before the next one starts to load.
-  const drawnDate = useDeferredValue(date);
-  usePrefetch(
-    Object.fromEntries(
-      listDates(addDaysToDate(drawnDate, -1), 3).map((nearbyDate) => [nearbyDate, getDayBookingsQuery(nearbyDate)]),
-    ),
-  );
-  const {
-    bookings: dayBookings = EMPTY_LIST,
-    checkedOut = EMPTY_LIST,
-    profiles,
-    unavailabilities = EMPTY_LIST,
-  } = subscription.partialData;
+  const day = useDayBookings(date);
+  const pending = usePendingBookings();
+  const blocks = useSubscription({ unavailabilities: getUnavailabilitiesQuery(useSessionStart()) });
+
   const dayStartAt = getInstant(date, 0, timeZone);
   const earlierFlights = useStableValue(
-    checkedOut.filter(
+    (pending.data?.checkedOut ?? EMPTY_LIST).filter(
       (booking) => booking.endAt <= dayStartAt && getHeldInterval(booking, ruleContext).endAt > dayStartAt,
     ),
   );
-  const bookings = useMemo(() => unionBy(dayBookings, earlierFlights, ({ id }) => id), [dayBookings, earlierFlights]);
-  const recordLookup = useRecordLookup(profiles);
+  const bookings = useMemo(() => unionBy(day.data ?? [], earlierFlights, ({ id }) => id), [day.data, earlierFlights]);
+  const profiles = useBookingProfiles(bookings);
+  const recordLookup = useRecordLookup(profiles.data);
+  const unavailabilities = blocks.data?.unavailabilities ?? EMPTY_LIST;
   const busyIndex = useMemo(
     () =>
       buildBusyIndex({ knownBookings: bookings, unavailabilities, range: getDayInterval(date, timeZone), timeZone }),
     [bookings, unavailabilities, date, timeZone],
   );
-
-  return { ...subscription, data: subscription.data && { bookings, recordLookup, busyIndex } };
+  return combineSubscriptions([day, pending, blocks, profiles], {
+    bookings,
+    isSummary: day.isSummary,
+    recordLookup,
+    busyIndex,
+  });
 }

@@ -1,5 +1,5 @@
 import { ApiError } from '../lib/api/ApiError';
-import { getBookingQuery, getPastBookingsQuery, getScheduleQueries } from '../lib/api/bookings';
+import { getBookingQuery, getPastBookingsQuery, getScheduleQuery } from '../lib/api/bookings';
 import { PAGE_SIZE } from './usePagedSubscription';
 import { useIsOffline } from './useServices';
 import { useSession, useSessionStart } from './useSession';
@@ -15,7 +15,7 @@ export function useBooking(bookingId) {
     Object.values(partialData)
       .flat()
       .find((booking) => booking?.id === bookingId);
-  const scheduledBooking = findBooking(useSubscription(getScheduleQueries(member.id, sessionStart)));
+  const scheduledBooking = findBooking(useSubscription({ bookings: getScheduleQuery(member.id, sessionStart) }));
   const past = useSubscription({
     bookings: isDisconnected && !scheduledBooking ? getPastBookingsQuery(member.id, sessionStart, PAGE_SIZE) : null,
   });

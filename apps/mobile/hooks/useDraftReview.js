@@ -1,11 +1,5 @@
-import {
-  checkBookingEligibility,
-  getBriefing,
-  getLocalDate,
-  listLimitUsages,
-  SUGGESTION_DAY_COUNT,
-} from '@ramplight/domain';
-import { useAvailability } from './useAvailability';
+import { checkBookingEligibility, getBriefing, getLocalDate, listLimitUsages } from '@ramplight/domain';
+import { countDatesToLoad, useAvailability } from './useAvailability';
 import { useBookableAircraft } from './useBookableAircraft';
 import { useRuleContext, useSession } from './useSession';
 
@@ -31,7 +25,7 @@ export function useDraftReview(chosenDraft, { movedBooking, isFrozen }) {
   const ruleContext = useRuleContext();
   const availability = useAvailability({
     firstDate: getLocalDate(chosenDraft.startAt, timeZone),
-    dayCount: SUGGESTION_DAY_COUNT,
+    dayCount: countDatesToLoad(chosenDraft, timeZone),
     pilotId: chosenDraft.memberId,
     instructorId: chosenDraft.instructorId,
   });

@@ -1,4 +1,5 @@
 import { isStaff } from '@ramplight/domain';
+import { mapValues, omit } from 'es-toolkit';
 import { getUnresolvedSquawksQuery } from '../lib/api/aircraft';
 import { getRecentFlightsQuery } from '../lib/api/bookings';
 import { getCurrencyRecordQueries } from '../lib/api/currency';
@@ -8,9 +9,12 @@ import { usePrefetch } from './useSubscription';
 
 /** Keeps the cache entries of the member's currency, students and last flights, and of the squawks, current, whether or not a screen shows them. */
 export function useOfflinePrefetch() {
-  const { member, sessionDate } = useSession();
+  const { member, profile, sessionDate } = useSession();
+  // The profile summarizes the currency records, so its listener tells when to read them again.
+  const toSingleRead = (query) => ({ ...query, isReadOnce: true, version: profile.currency });
+  const currencyQueries = omit(getCurrencyRecordQueries(member.id, sessionDate), ['profile']);
   usePrefetch({
-    ...getCurrencyRecordQueries(member.id, sessionDate),
+    ...mapValues(currencyQueries, toSingleRead),
     students: useStudentProfilesQuery(true),
     recentFlights: isStaff(member) ? null : getRecentFlightsQuery(member.id),
     squawks: getUnresolvedSquawksQuery(),

@@ -8,10 +8,10 @@ import {
 import { union } from 'es-toolkit';
 import { useMemo } from 'react';
 import { getFreeBusyQueries, getUnavailabilitiesQuery } from '../lib/api/availability';
-import { getProfilesQuery } from '../lib/api/members';
 import { useRecordLookup } from './useRecordLookup';
+import { useBookingProfiles } from './useRoster';
 import { useSession, useSessionStart, useToday } from './useSession';
-import { useSubscription } from './useSubscription';
+import { combineSubscriptions, useSubscription } from './useSubscription';
 
 /** Subscribes to what the replacement rules need for `bookings`: `data` is { busyIndex, recordLookup }. */
 export function useReplacementData(bookings) {
@@ -21,18 +21,18 @@ export function useReplacementData(bookings) {
   // The days in between count towards an inspection.
   const earlierDates = listDates(today, SUGGESTION_DAY_COUNT).filter((date) => date < getLatestDate(bookingDates));
   const dates = union(bookingDates, earlierDates).sort();
+  const profiles = useBookingProfiles(bookings);
   const subscription = useSubscription({
-    profiles: getProfilesQuery(),
     unavailabilities: getUnavailabilitiesQuery(useSessionStart()),
     ...getFreeBusyQueries(dates),
   });
-  const recordLookup = useRecordLookup(subscription.data?.profiles);
+  const recordLookup = useRecordLookup(profiles.data);
 
   const data = useMemo(() => {
     if (!subscription.data) {
       return undefined;
     }
-    const { profiles, unavailabilities, ...freeBusyByDate } = subscription.data;
+    const { unavailabilities, ...freeBusyByDate } = subscription.data;
     const loadedDates = Object.keys(freeBusyByDate);
     const range = getDateRangeInterval(loadedDates[0], loadedDates.at(-1), timeZone);
     return {
@@ -46,5 +46,5 @@ export function useReplacementData(bookings) {
     };
   }, [subscription.data, recordLookup, timeZone]);
 
-  return { ...subscription, data };
+  return combineSubscriptions([subscription, profiles], profiles.isComplete ? data : undefined);
 }

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
-import { useClient, useIsOffline } from './useServices';
+import { useClient } from './useClient';
+import { useIsOffline } from './useServices';
 import { useStableValue } from './useStableValue';
 
 /**

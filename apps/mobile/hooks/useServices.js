@@ -1,4 +1,4 @@
-import { createContext, use, useMemo } from 'react';
+import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 
 export const ServicesContext = createContext(null);
@@ -22,11 +22,4 @@ export function useIsOffline() {
 /** Returns the function that shows a message in the snackbar. */
 export function useShowMessage() {
   return useStatusStore((state) => state.showMessage);
-}
-
-/** Returns the first argument of every request in lib/api. */
-export function useClient() {
-  const { firebase, device } = useServices();
-  const orgId = useSessionStore((state) => state.orgId);
-  return useMemo(() => ({ firebase, device, orgId }), [firebase, device, orgId]);
 }

@@ -1,12 +1,12 @@
-import { getProfilesQuery } from '../lib/api/members';
+import { useRoster } from './useRoster';
 import { useSession } from './useSession';
-import { useSubscription } from './useSubscription';
+import { combineSubscriptions } from './useSubscription';
 
-/** Returns the first admin's checklist. The member step counts as done while the members load, so it never flashes. */
+/** Subscribes to the first admin's checklist as `data`. */
 export function useSetupSteps() {
   const { organization, fleet } = useSession();
-  const profiles = useSubscription({ profiles: getProfilesQuery() }).data?.profiles;
-  return [
+  const roster = useRoster();
+  const steps = [
     {
       routeName: 'EditAircraft',
       icon: 'airplane',
@@ -19,7 +19,7 @@ export function useSetupSteps() {
       icon: 'account-group',
       title: 'Add your people',
       detail: 'Pilots, students and instructors',
-      isDone: profiles?.length !== 1,
+      isDone: roster.data?.length > 1,
     },
     {
       routeName: 'EditRules',
@@ -36,4 +36,5 @@ export function useSetupSteps() {
       isDone: organization.isBillingReviewed,
     },
   ];
+  return combineSubscriptions([roster], steps);
 }

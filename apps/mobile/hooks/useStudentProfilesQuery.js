@@ -1,6 +1,6 @@
 import { isInstructor } from '@ramplight/domain';
 import { uniq } from 'es-toolkit';
-import { getUpcomingBookingsQuery } from '../lib/api/bookings';
+import { getScheduleQuery } from '../lib/api/bookings';
 import { getStudentProfilesQuery } from '../lib/api/members';
 import { useSession, useSessionStart } from './useSession';
 import { useSubscription } from './useSubscription';
@@ -10,7 +10,7 @@ export function useStudentProfilesQuery(isEnabled) {
   const { member } = useSession();
   const sessionStart = useSessionStart();
   const bookings = useSubscription({
-    bookings: isEnabled && isInstructor(member) ? getUpcomingBookingsQuery(member.id, sessionStart) : null,
+    bookings: isEnabled && isInstructor(member) ? getScheduleQuery(member.id, sessionStart) : null,
   }).data?.bookings;
   return bookings ? getStudentProfilesQuery(uniq([member.id, ...bookings.map(({ memberId }) => memberId)])) : null;
 }

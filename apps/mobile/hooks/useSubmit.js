@@ -3,7 +3,8 @@ import { isOutcomeUnknown } from '../lib/api/ApiError';
 import { signOut } from '../lib/api/auth';
 import { Submission } from '../lib/Submission';
 import { formatErrorSentence } from '../lib/text/errorMessages';
-import { useClient, useShowMessage, useStatusStore } from './useServices';
+import { useClient } from './useClient';
+import { useShowMessage, useStatusStore } from './useServices';
 
 const EARLIER_ATTEMPT_MESSAGE = 'Your first try was saved after all. What you changed since was not.';
 

@@ -88,3 +88,12 @@ export function useOldestUpdate() {
     Math.min(...Object.values(entries).map((entry) => entry.updatedAt ?? Infinity)),
   );
 }
+
+/** Returns one subscription for several. It has `data` once each of them has its own. */
+export function combineSubscriptions(subscriptions, data) {
+  return {
+    data: subscriptions.every((subscription) => subscription.data) ? data : undefined,
+    error: subscriptions.find(({ error }) => error)?.error ?? null,
+    retry: () => subscriptions.forEach((subscription) => subscription.retry()),
+  };
+}

@@ -1,7 +1,7 @@
 import { SCHEDULED_STATUSES } from '@ramplight/domain';
-import { groupBy, sortBy, unionBy } from 'es-toolkit';
+import { groupBy, sortBy } from 'es-toolkit';
 import { useMemo } from 'react';
-import { getScheduleQueries } from '../lib/api/bookings';
+import { getScheduleQuery } from '../lib/api/bookings';
 import { useNow, useSessionStart } from './useSession';
 import { useSubscription } from './useSubscription';
 
@@ -18,16 +18,13 @@ function getListName({ status, endAt }, now) {
  */
 export function useUpcomingBookings(memberId) {
   const now = useNow();
-  const subscription = useSubscription(getScheduleQueries(memberId, useSessionStart()));
+  const subscription = useSubscription({ bookings: getScheduleQuery(memberId, useSessionStart()) });
 
   return useMemo(() => {
     if (!subscription.data) {
       return subscription;
     }
-    const bookings = sortBy(
-      unionBy(subscription.data.upcoming, subscription.data.checkedOut, ({ id }) => id),
-      ['startAt'],
-    );
+    const bookings = sortBy(subscription.data.bookings, ['startAt']);
     const { upcoming = [], cancelled = [], ended = [] } = groupBy(bookings, (booking) => getListName(booking, now));
     return { ...subscription, data: { upcoming, cancelled, ended: ended.reverse() } };
   }, [subscription, now]);

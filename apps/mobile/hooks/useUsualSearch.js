@@ -1,9 +1,9 @@
 import { getUsualBooking, isStaff } from '@ramplight/domain';
-import { getRecentFlightsQuery } from '../lib/api/bookings';
 import { getProfileQuery } from '../lib/api/members';
 import { ANY_INSTRUCTOR, filterBookableAircraft } from '../lib/bookingDrafts';
+import { useRecentFlights } from './useRecentFlights';
 import { useSession, useToday } from './useSession';
-import { useSubscription } from './useSubscription';
+import { combineSubscriptions, useSubscription } from './useSubscription';
 
 /**
  * Returns the { durationMs, aircraftFilter, instructorId } that a member usually books, as far as those can still be
@@ -13,13 +13,13 @@ export function useUsualSearch(memberId) {
   const { organization, member, fleet, instructors, aircraftById } = useSession();
   const today = useToday();
   const canRead = memberId === member.id || (memberId && isStaff(member));
-  const { data, error } = useSubscription({
-    flights: canRead ? getRecentFlightsQuery(memberId) : null,
-    profile: canRead ? getProfileQuery(memberId) : null,
-  });
-  if (!data?.flights?.length) {
+  const flights = useRecentFlights(canRead ? memberId : null);
+  const pilot = useSubscription({ profile: canRead ? getProfileQuery(memberId) : null });
+  const { data, error } = combineSubscriptions([flights, pilot], { flights: flights.data, ...pilot.data });
+  if (!data?.flights.length) {
     return data || error ? {} : undefined;
   }
+
   const { role } = data.profile;
   const { durationMs, aircraftType, instructorId } = getUsualBooking(
     { flights: data.flights, role, aircraftById },

@@ -5,7 +5,6 @@ import {
   findNotCurrentCheck,
   isExpiredRequest,
   isInService,
-  isLeftOpen,
   isOverdue,
   SCHEDULED_STATUSES,
 } from '@ramplight/domain';
@@ -14,9 +13,9 @@ import { listInspectionForecasts } from './inspectionForecasts';
 
 // An attention item is { key, kind } and the records that its card shows.
 
-function listNotCurrentItems({ scheduled, recordLookup, now }) {
+export function listNotCurrentItems(scheduled, recordLookup) {
   return scheduled
-    .filter((booking) => booking.endAt > now && recordLookup.profilesById.has(booking.memberId))
+    .filter((booking) => recordLookup.profilesById.has(booking.memberId))
     .map((booking) => {
       const eligibility = checkBookingEligibility(booking, recordLookup);
       const check = findCommandCheck(eligibility) ?? findNotCurrentCheck(eligibility);
@@ -104,10 +103,7 @@ export function groupUpcomingByAircraft(freeBusyDays, now) {
 
 /** Returns what staff need to act on, most urgent kind first. */
 export function listAttentionItems(sources) {
-  const { checkedOut, deliveries, fleet, unverifiedCount, now } = sources;
-  const leftOpen = sources.scheduled.filter((booking) =>
-    isLeftOpen(booking, { organization: sources.recordLookup.organization, now }),
-  );
+  const { checkedOut, leftOpen, notCurrentItems, deliveries, fleet, unverifiedCount, now } = sources;
   const requested = sources.requested.filter((booking) => !isExpiredRequest(booking, now));
   return [
     ...checkedOut
@@ -119,7 +115,7 @@ export function listAttentionItems(sources) {
         waitingBooking: findWaitingBooking(booking, sources),
       })),
     ...listUnsafeItems(sources),
-    ...listNotCurrentItems(sources),
+    ...notCurrentItems.filter(({ booking }) => booking.endAt > now),
     ...listBlockedItems(sources),
     leftOpen.length > 0 && { key: 'leftOpen', kind: 'leftOpen', bookings: leftOpen },
     ...deliveries.map((delivery) => ({ key: `billing:${delivery.id}`, kind: 'billing', delivery })),

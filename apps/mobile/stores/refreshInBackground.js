@@ -1,6 +1,6 @@
 import { DAY_MS, getLocalDate, indexById, isChannelEnabled, listCurrencyStatuses } from '@ramplight/domain';
 import { isNil, omitBy, sortBy, zipObject } from 'es-toolkit';
-import { getScheduleQueries } from '../lib/api/bookings';
+import { getScheduleQuery } from '../lib/api/bookings';
 import { getAbsolutePath, readQuery } from '../lib/api/listenToQuery';
 import { getNotificationsQuery, getPreferencesQuery } from '../lib/api/notifications';
 import { getMembershipsQuery } from '../lib/api/organizations';
@@ -41,7 +41,7 @@ async function refreshQueries(context, orgId, queries) {
 function readOrganizationData(context, membership) {
   return refreshQueries(context, membership.id, {
     ...getSessionQueries(membership),
-    ...getScheduleQueries(membership.memberId, context.now - DAY_MS),
+    upcoming: getScheduleQuery(membership.memberId, context.now - DAY_MS),
     preferences: getPreferencesQuery(membership.memberId),
     notifications: getNotificationsQuery(membership.memberId, NOTIFICATION_COUNT),
   });

@@ -15,16 +15,18 @@ import {
   NO_BRIEFING,
 } from '@ramplight/domain';
 import { compact } from 'es-toolkit';
-import { getCollection, omitTransaction, queryRecords, readRecord } from '../firestore/records.js';
+import { getCollection, omitTransaction, queryRecords, readRecord, readRecords } from '../firestore/records.js';
 import { readUpcomingBookings } from './affectedBookings.js';
 import { readSlotHolders, readTakenSlots } from './slots.js';
 
 /** Reads the pilot, aircraft and instructor of a draft. Returns them together with their `recordLookup`. */
 export async function readBookingRecords(context, { memberId, aircraftId, instructorId }) {
-  const [pilot, aircraft, instructor, currencyDefinitions] = await Promise.all([
-    readRecord(context, 'memberProfiles', memberId),
-    readRecord(context, 'aircraft', aircraftId),
-    readRecord(context, 'memberProfiles', instructorId),
+  const [[pilot, aircraft, instructor], currencyDefinitions] = await Promise.all([
+    readRecords(context, [
+      ['memberProfiles', memberId],
+      ['aircraft', aircraftId],
+      ['memberProfiles', instructorId],
+    ]),
     // Like the organization's other rules, these need no lock, so the read does not wait for the transaction to begin.
     queryRecords(omitTransaction(context), getCollection(context, 'currencyDefinitions')),
   ]);

@@ -11,7 +11,7 @@ import { pick } from 'es-toolkit';
 import { createRecord, saveRecord } from '../firestore/records.js';
 import { writeStudentRecordChanges } from '../instruction/studentRecords.js';
 import { notifyParticipants } from '../notifications/notifyParticipants.js';
-import { writeFreeBusyChanges } from './freeBusy.js';
+import { writeDayDocuments } from './dayDocuments.js';
 import { writeSlotChanges } from './slots.js';
 
 export function buildNewBooking(context, draft) {
@@ -24,7 +24,7 @@ export function buildNewBooking(context, draft) {
   };
 }
 
-/** Writes everything about one change except its slots. */
+/** Writes everything about one change except its slots and day documents. */
 async function writeBooking(transactionContext, { before, after, event, isReleasedTimeClosed = false }) {
   const booking = {
     ...after,
@@ -49,27 +49,32 @@ async function writeBooking(transactionContext, { before, after, event, isReleas
     details: event.details ?? {},
   });
   writeStudentRecordChanges(transactionContext, { before, after: booking });
-  writeFreeBusyChanges(transactionContext, { before, after: booking });
+
   if (!transactionContext.isBulk) {
     await notifyParticipants(transactionContext, [{ booking, event }]);
   }
 }
 
 /**
- * Writes a booking together with its event, slots, free/busy entries, student record and notifications. `before` is
- * null for a new booking. `event` is { kind, note, details }. `slotHolders` lose the briefing time that it takes.
+ * Writes bookings together with their events, slots, day documents, student records and notifications. A change is
+ * { before, after, event }, where `before` is null for a new booking and `event` is { kind, note, details }.
  */
-export async function writeBookingChange(transactionContext, { slotHolders = [], ...change }) {
+export async function writeBookingChanges(transactionContext, changes) {
+  writeSlotChanges(transactionContext, changes);
+  writeDayDocuments(transactionContext, changes);
+  for (const change of changes) {
+    await writeBooking(transactionContext, change);
+  }
+}
+
+/** Writes one change. `slotHolders` lose the briefing time that it takes. */
+export function writeBookingChange(transactionContext, { slotHolders = [], ...change }) {
   const cuts = listBriefingCuts(change.after, slotHolders).map(({ before, after }) => ({
     before,
     after,
     event: { kind: after.briefingMinutes < before.briefingMinutes ? 'briefing_shortened' : 'debriefing_shortened' },
   }));
-  const changes = [change, ...cuts];
-  writeSlotChanges(transactionContext, changes);
-  for (const bookingChange of changes) {
-    await writeBooking(transactionContext, bookingChange);
-  }
+  return writeBookingChanges(transactionContext, [change, ...cuts]);
 }
 
 const OPERATOR_CLOSURE_REASONS = ['weather', 'maintenance'];

@@ -7,7 +7,8 @@ import {
   LANDING_KINDS,
 } from '@ramplight/domain';
 import { compact, isEqual, partition } from 'es-toolkit';
-import { findRecords, updateRecord } from '../firestore/records.js';
+import { findRecords } from '../firestore/records.js';
+import { writeFlownTypes } from '../members/memberDocuments.js';
 
 /** A flight counts for the day on which it began, so that a trip or a late check-in never prolongs currency. */
 export function getFlownDate({ startAt }, timeZone) {
@@ -55,6 +56,6 @@ export function buildLandingChanges({ organization, member }, booking, landingCl
 export function writeFlownType(transactionContext, profile, flownType) {
   const flownTypes = profile && addFlownType(profile.currency.flownTypes, flownType);
   if (profile && !isEqual(flownTypes, profile.currency.flownTypes)) {
-    updateRecord(transactionContext, 'memberProfiles', { id: profile.id, 'currency.flownTypes': flownTypes });
+    writeFlownTypes(transactionContext, profile, flownTypes);
   }
 }

@@ -7,10 +7,12 @@ import {
   isInstructorCurrent,
   isSoloEndorsed,
   listCurrencyStatuses,
+  listRosterProfiles,
 } from '@ramplight/domain';
 import { iteratePages } from '../firestore/iteratePages.js';
 import { getCollection, queryRecords, readRecord, runTransaction } from '../firestore/records.js';
 import { writeMemberCurrency } from '../members/memberDocuments.js';
+import { refreshRosterEntries } from '../members/roster.js';
 import { writeNotification } from '../notifications/writeNotification.js';
 
 /** The id is the same for each member, item, expiry date and offset, so a repeated run finds the reminder. */
@@ -43,13 +45,14 @@ async function refreshDerivedFlags(transactionContext, memberId) {
 /** Recomputes `soloEndorsed` and each instructor's `isCurrent`, and creates the reminders that are due on the organization's local date. */
 export async function refreshOrganizationCurrency(context) {
   const today = getLocalDate(context.now, context.organization.timezone);
-  const [currencyDefinitions, fleet, instructors] = await Promise.all(
-    ['currencyDefinitions', 'aircraft', 'instructors'].map((name) =>
+  const [currencyDefinitions, fleet, instructors, rosterParts] = await Promise.all(
+    ['currencyDefinitions', 'aircraft', 'instructors', 'roster'].map((name) =>
       queryRecords(context, getCollection(context, name)),
     ),
   );
   const facts = { organization: context.organization, currencyDefinitions, fleet, today };
   const instructorsById = indexById(instructors);
+  const rosterById = indexById(listRosterProfiles(rosterParts));
   const isStale = (profile) =>
     profile.soloEndorsed !== isSoloEndorsed(profile, today) ||
     (instructorsById.has(profile.id) &&
@@ -59,6 +62,12 @@ export async function refreshOrganizationCurrency(context) {
     for (const { id } of profiles.filter(isStale)) {
       await runTransaction(context, (transactionContext) => refreshDerivedFlags(transactionContext, id));
     }
+    // An import that was interrupted after its commit leaves its people off the roster.
+    await refreshRosterEntries(
+      context,
+      profiles.map(({ id }) => id).filter((id) => !rosterById.has(id)),
+    );
+
     const reminders = profiles.flatMap((profile) => listDueReminders(profile, facts));
     if (reminders.length > 0) {
       await runTransaction(context, (transactionContext) => writeNewReminders(transactionContext, reminders));

@@ -47,16 +47,19 @@ export async function findRecord(context, collectionPath, id) {
   return toRecord(await readSnapshot(context, getCollection(context, collectionPath).doc(id)));
 }
 
-/** Returns the record, or null when `id` is null. Fails with `not_found` when it does not exist. */
-export async function readRecord(context, collectionPath, id) {
-  if (id === null) {
-    return null;
-  }
-  const record = await findRecord(context, collectionPath, id);
-  if (!record) {
+/** Returns the record for each [collectionPath, id] of `keys`, or null for a null id. Fails with `not_found` when one does not exist. */
+export async function readRecords(context, keys) {
+  const givenKeys = keys.filter(([, id]) => id !== null);
+  const records = await findRecords(context, givenKeys);
+  const [collectionPath, id] = givenKeys[records.indexOf(null)] ?? [];
+  if (collectionPath) {
     throw new DomainError('not_found', 'Document does not exist', { collectionPath, id });
   }
-  return record;
+  return keys.map((key) => records[givenKeys.indexOf(key)] ?? null);
+}
+
+export async function readRecord(context, collectionPath, id) {
+  return (await readRecords(context, [[collectionPath, id]]))[0];
 }
 
 /** Returns the record or null for each [collectionPath, id] of `keys`, in one round trip. */

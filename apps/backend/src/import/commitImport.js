@@ -10,6 +10,7 @@ import {
 import { identity } from 'es-toolkit';
 import { commitSlotChange } from '../bookings/slots.js';
 import { readRecord, runTransaction, updateRecord } from '../firestore/records.js';
+import { refreshRosterEntries } from '../members/roster.js';
 import { readImportedKeys, readImportFacts, readScheduleFacts, summarizeRowErrors } from './importFacts.js';
 import { mapWithinDocumentLimit } from './parseMemberFile.js';
 import { writeAircraftRows } from './writeAircraftRows.js';
@@ -95,9 +96,11 @@ export async function commitImport(context, input) {
     mapWithinDocumentLimit(input.rows, identity);
   }
   try {
-    return await commitSlotChange({ ...context, isBulk: true }, (transactionContext) =>
+    const result = await commitSlotChange({ ...context, isBulk: true }, (transactionContext) =>
       writeImport(transactionContext, input),
     );
+    await refreshRosterEntries(context, result.memberIds);
+    return result;
   } catch (error) {
     if (error.code === 'import_has_errors') {
       await recordFailure(context, input.importJobId, error.details.errors);

@@ -1,5 +1,5 @@
 import { indexById, isInstructor, takeFirstPart } from '@ramplight/domain';
-import { buildNewBooking, writeBookingChange } from '../bookings/writeBookingChange.js';
+import { buildNewBooking, writeBookingChanges } from '../bookings/writeBookingChange.js';
 import { buildTooLargeError } from './readColumns.js';
 
 /** Books each valid row as confirmed, with no briefing time and no notification. */
@@ -9,12 +9,13 @@ export async function writeBookingRows(transactionContext, rows, { members, time
     throw buildTooLargeError(rows.length, fittingRowCount);
   }
   const membersById = indexById(members);
-  for (const { newId, draft, importKey } of rows) {
+  const changes = rows.map(({ newId, draft, importKey }) => {
     const after = {
       ...buildNewBooking(transactionContext, { ...draft, id: newId }),
       importKey,
       isPilotInstructor: isInstructor(membersById.get(draft.memberId)),
     };
-    await writeBookingChange(transactionContext, { before: null, after, event: { kind: 'imported' } });
-  }
+    return { before: null, after, event: { kind: 'imported' } };
+  });
+  await writeBookingChanges(transactionContext, changes);
 }

@@ -118,6 +118,7 @@ export async function writeMemberRows(transactionContext, rows, { members, curre
       }),
       ...pick(stored.profile?.currency ?? {}, ['landingEntries', 'flownTypes']),
     };
-    writeMember(transactionContext, { before, after, currency });
+    // The largest import leaves no room in its commit for the new members' roster entries.
+    writeMember(transactionContext, { before, after, currency, skipsRoster: !before });
   }
 }

@@ -13,8 +13,9 @@ import {
 import { compact, pick } from 'es-toolkit';
 import { deleteRecord, readRecord, saveRecord, setRecord, updateRecord } from '../firestore/records.js';
 import { writeSharedPhone } from '../instruction/studentRecords.js';
+import { writeRosterEntry } from './roster.js';
 
-// The only writer of the documents that derive from a member: memberProfiles, instructors and the user's membership.
+// The only writer of the documents that derive from a member: memberProfiles, roster, instructors and membership.
 
 const TEACHING_FIELDS = ['workingHours', 'teachingTypes'];
 
@@ -56,8 +57,14 @@ export function writeMembership(transactionContext, { id, userId, active }) {
   });
 }
 
-/** Writes a member with its derived documents. `before` is null for a new member. */
-export function writeMember(transactionContext, { before, after, currency = summarizeCurrency() }) {
+/**
+ * Writes a member with its derived documents. `before` is null for a new member. With `skipsRoster`, the caller runs
+ * refreshRosterEntries after the commit.
+ */
+export function writeMember(
+  transactionContext,
+  { before, after, currency = summarizeCurrency(), skipsRoster = false },
+) {
   const member = {
     ...after,
     canInstruct: isStaff(after) && after.canInstruct,
@@ -66,13 +73,18 @@ export function writeMember(transactionContext, { before, after, currency = summ
     soloEndorsed: getSoloEndorsed(transactionContext, after, currency),
   };
   saveRecord(transactionContext, 'members', member, before);
-  setRecord(transactionContext, 'memberProfiles', {
+  const profile = {
     ...pick(member, ['id', 'fullName', 'role', 'canInstruct', 'active', 'soloEndorsed', 'isGuest', ...TEACHING_FIELDS]),
     isOnHold: member.hold !== null,
     // Instructors are warned at check-out that the number is missing, but may not read it.
     hasAccountNo: member.billingAccountNo !== null,
     currency,
-  });
+  };
+  setRecord(transactionContext, 'memberProfiles', profile);
+  if (!skipsRoster) {
+    writeRosterEntry(transactionContext, profile);
+  }
+
   if (isBookableInstructor(member)) {
     writeInstructor(transactionContext, member, currency);
   } else if (isBookableInstructor(before)) {
@@ -84,9 +96,19 @@ export function writeMember(transactionContext, { before, after, currency = summ
   }
 }
 
+function updateProfile(transactionContext, profile, fields) {
+  updateRecord(transactionContext, 'memberProfiles', { id: profile.id, ...fields });
+  writeRosterEntry(transactionContext, profile, fields);
+}
+
+export function writeFlownTypes(transactionContext, profile, flownTypes) {
+  updateRecord(transactionContext, 'memberProfiles', { id: profile.id, 'currency.flownTypes': flownTypes });
+  writeRosterEntry(transactionContext, profile, { currency: { flownTypes } });
+}
+
 export function writeMemberCurrency(transactionContext, profile, currency) {
   const soloEndorsed = getSoloEndorsed(transactionContext, profile, currency);
-  updateRecord(transactionContext, 'memberProfiles', { id: profile.id, currency, soloEndorsed });
+  updateProfile(transactionContext, profile, { currency, soloEndorsed });
   // Every member listens to the instructors, and a write that changes nothing reaches no listener.
   if (isBookableInstructor(profile)) {
     writeInstructor(transactionContext, profile, currency);
@@ -119,7 +141,8 @@ export function writeMemberChange(transactionContext, { member, profile }, chang
 }
 
 export function writeTeachingTypes(transactionContext, profile, teachingTypes) {
-  const collectionPaths = compact(['members', 'memberProfiles', isBookableInstructor(profile) && 'instructors']);
+  updateProfile(transactionContext, profile, { teachingTypes });
+  const collectionPaths = compact(['members', isBookableInstructor(profile) && 'instructors']);
   collectionPaths.forEach((collectionPath) =>
     updateRecord(transactionContext, collectionPath, { id: profile.id, teachingTypes }),
   );

@@ -5,7 +5,7 @@ import {
   readUpcomingBookings,
 } from '../bookings/affectedBookings.js';
 import { commitWithCancellations } from '../bookings/bulkCancellation.js';
-import { writeFreeBusyChanges } from '../bookings/freeBusy.js';
+import { writeDayDocuments } from '../bookings/dayDocuments.js';
 import { readRecord, updateRecord } from '../firestore/records.js';
 import { assertNotLastAdmin, assertUniqueMember } from './memberChecks.js';
 import { readPresentMember, writeMember } from './memberDocuments.js';
@@ -30,7 +30,7 @@ function syncPilotInstructorFlags(transactionContext, bookings, member) {
   );
   for (const booking of staleBookings) {
     updateRecord(transactionContext, 'bookings', { id: booking.id, isPilotInstructor });
-    writeFreeBusyChanges(transactionContext, { before: booking, after: { ...booking, isPilotInstructor } });
+    writeDayDocuments(transactionContext, [{ before: booking, after: { ...booking, isPilotInstructor } }]);
   }
 }
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getAuthorFields, isHoldingSlots, mayHaveCharged } from '@ramplight/domain';
 import { omit } from 'es-toolkit';
+import { writeDaySummaries } from '../bookings/dayDocuments.js';
 import { readCurrencyRecords, writeCurrencyChanges } from '../currency/currencyRecords.js';
 import { getAnonymousFields, getFlownDate, readLandingEntries, writeFlownType } from '../currency/flightLandings.js';
 import {
@@ -15,6 +16,7 @@ import {
   updateRecord,
 } from '../firestore/records.js';
 import { writeStudentRecordChanges } from '../instruction/studentRecords.js';
+import { writeRosterEntry } from '../members/roster.js';
 
 // Each step is { collectionPath, isAffected(record), migrateRecord(transactionContext, id) }, and changes nothing when it runs again.
 
@@ -92,6 +94,7 @@ async function migrateProfile(transactionContext, id) {
     readRecord(transactionContext, 'members', id),
     readCurrencyRecords(transactionContext, id),
   ]);
+  writeRosterEntry(transactionContext, records.profile);
   writeCurrencyChanges(transactionContext, records, isDeleted ? { flownTypes: [] } : {});
 }
 
@@ -101,7 +104,13 @@ async function addToStudentRecord(transactionContext, id) {
   writeStudentRecordChanges(transactionContext, { before, after: { ...before, isInStudentRecord: true } });
 }
 
+async function addToDaySummaries(transactionContext, id) {
+  const after = await readRecord(transactionContext, 'bookings', id);
+  writeDaySummaries(transactionContext, [{ before: null, after }]);
+}
+
 export const FORMAT_2_STEPS = [
+  { collectionPath: 'bookings', isAffected: isHoldingSlots, migrateRecord: addToDaySummaries },
   {
     collectionPath: 'bookings',
     isAffected: (booking) => isHoldingSlots(booking) && !booking.isInStudentRecord,

@@ -1,7 +1,7 @@
 import { DomainError, idSchema } from '@ramplight/domain';
 import { z } from 'zod';
 import { assertTokenNotRevoked } from '../accounts/assertTokenNotRevoked.js';
-import { findRecord, getOrganizationRef, toRecord } from '../firestore/records.js';
+import { findRecord, getCollection, getOrganizationRef, toRecord } from '../firestore/records.js';
 import { getMembershipRef } from '../members/memberDocuments.js';
 import { MEMBER_OPERATIONS, PUBLIC_OPERATIONS } from './operations.js';
 import { getReceiptRef, getRecordedResult, getRequestHash, runOnce } from './receipts.js';
@@ -16,6 +16,8 @@ const publicRequestSchema = z.object({
 const memberRequestSchema = publicRequestSchema.extend({
   operation: z.enum(Object.keys(MEMBER_OPERATIONS)),
   orgId: idSchema,
+  // Naming the caller's own member saves a round trip. The membership decides who the caller is.
+  memberId: idSchema.optional(),
 });
 
 function parseInput(schema, value) {
@@ -29,16 +31,19 @@ function parseInput(schema, value) {
   return data;
 }
 
-/** Reads the caller and, in the same round trip as the organization, the receipt of an earlier attempt. */
-async function loadRequestRecords(firestore, { operation, orgId, requestId }, userId) {
+/** Reads the organization, the caller and the receipt of an earlier attempt. */
+async function loadRequestRecords(firestore, { operation, orgId, memberId, requestId }, userId) {
   const context = { firestore, organization: { id: orgId }, requestId };
   const snapshots = await firestore.getAll(
     getOrganizationRef(context),
     getMembershipRef(context, userId),
     getReceiptRef(context),
+    ...(memberId ? [getCollection(context, 'members').doc(memberId)] : []),
   );
-  const [organization, membership, receipt] = snapshots.map(toRecord);
-  const member = membership && (await findRecord(context, 'members', membership.memberId));
+  const [organization, membership, receipt, namedMember] = snapshots.map(toRecord);
+  const member =
+    membership &&
+    (membership.memberId === memberId ? namedMember : await findRecord(context, 'members', membership.memberId));
   if (!member || !(member.active || MEMBER_OPERATIONS[operation].allowsInactive)) {
     throw new DomainError('forbidden', 'Caller is not an active member', { orgId });
   }

@@ -1,7 +1,6 @@
-import { describeTypeChange, getEndorsementStatus, isUnmet, requiresEndorsement } from '@ramplight/domain';
+import { describeTypeChange, getEndorsementStatus, isUnmet, requiresEndorsement, sortByName } from '@ramplight/domain';
+import { useRoster } from '../../hooks/useRoster';
 import { useSession, useToday } from '../../hooks/useSession';
-import { useSubscription } from '../../hooks/useSubscription';
-import { getProfilesQuery } from '../../lib/api/members';
 import { formatCount } from '../../lib/text/commonText';
 import { Card, Notice, SwitchRow } from '../ui';
 
@@ -12,15 +11,12 @@ function listAffectedProfiles(profiles, { aircraft, newType, today }) {
   const isEndorsed = (profile, aircraftType) => !isUnmet(getEndorsementStatus(profile, aircraftType, today));
   return profiles.filter(
     (profile) =>
-      profile.active &&
-      requiresEndorsement(profile, aircraft) &&
-      isEndorsed(profile, aircraft.type) &&
-      !isEndorsed(profile, newType),
+      requiresEndorsement(profile, aircraft) && isEndorsed(profile, aircraft.type) && !isEndorsed(profile, newType),
   );
 }
 
 function formatNames(profiles) {
-  const names = profiles
+  const names = sortByName(profiles)
     .slice(0, MAX_NAME_COUNT)
     .map(({ fullName }) => fullName)
     .join(', ');
@@ -32,7 +28,7 @@ export function TypeChangeNotice({ aircraft, newType, includesSiblings, onInclud
   const { fleet } = useSession();
   const today = useToday();
   const change = newType.trim() ? describeTypeChange({ aircraft, fleet, newType, includesSiblings }) : null;
-  const profiles = useSubscription({ profiles: change && getProfilesQuery() }).data?.profiles ?? [];
+  const profiles = useRoster().data ?? [];
   if (!change) {
     return null;
   }

@@ -1,4 +1,4 @@
-import { useClient } from '../../hooks/useServices';
+import { useClient } from '../../hooks/useClient';
 import { signOut } from '../../lib/api/auth';
 import { Button } from '../ui';
 

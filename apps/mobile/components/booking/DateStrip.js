@@ -22,6 +22,7 @@ export function DateStrip({ value, onChange }) {
   const [isChoosingDate, setIsChoosingDate] = useState(false);
   const listRef = useRef(null);
   const scrollOffsetRef = useRef(0);
+  const contentWidthRef = useRef(0);
   const dates = useMemo(() => listDates(today, organization.maxDaysAhead + 1), [today, organization.maxDaysAhead]);
   const selectedOffset = countDaysBetween(today, value) * DAY_WIDTH;
 
@@ -33,6 +34,14 @@ export function DateStrip({ value, onChange }) {
     }
   }, [selectedOffset, width]);
   useEffect(revealSelection, [revealSelection]);
+
+  // The height changes too, when a date that names its month scrolls into view.
+  function handleContentSizeChange(contentWidth) {
+    if (contentWidth !== contentWidthRef.current) {
+      contentWidthRef.current = contentWidth;
+      revealSelection();
+    }
+  }
 
   function handleScroll({ nativeEvent }) {
     scrollOffsetRef.current = nativeEvent.contentOffset.x;
@@ -54,7 +63,7 @@ export function DateStrip({ value, onChange }) {
         getItemLayout={getItemLayout}
         windowSize={3}
         onScroll={handleScroll}
-        onContentSizeChange={revealSelection}
+        onContentSizeChange={handleContentSizeChange}
         style={styles.strip}
         contentContainerStyle={styles.content}
       />

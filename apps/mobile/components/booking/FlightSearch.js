@@ -1,19 +1,20 @@
 import {
   addDaysToDate,
+  countDaysBetween,
+  getLatestDate,
   isStaff,
   listLocalDates,
   omitRetired,
-  SUGGESTION_DAY_COUNT,
   teachesIn,
 } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useDeferredValue } from 'react';
+import { useCallback } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useAvailability } from '../../hooks/useAvailability';
+import { countDatesToLoad, useAvailability } from '../../hooks/useAvailability';
 import { useBookableAircraft } from '../../hooks/useBookableAircraft';
 import { useBookingSearch } from '../../hooks/useBookingSearch';
 import { useIsOffline } from '../../hooks/useServices';
-import { useSession } from '../../hooks/useSession';
+import { useSession, useToday } from '../../hooks/useSession';
 import { isTrip, listSearchInstructors, listSuggestedAircraft } from '../../lib/bookingDrafts';
 import { toOptions } from '../../lib/text/commonText';
 import { SCREEN_PADDING } from '../../theme/tokens';
@@ -25,7 +26,7 @@ import { DateStrip } from './DateStrip';
 import { NextFreeTimes } from './NextFreeTimes';
 import { SearchFilters } from './SearchFilters';
 import { TripList } from './TripList';
-import { WeekTimes } from './WeekTimes';
+import { WEEK_DAY_COUNT, WeekTimes } from './WeekTimes';
 
 const PERIOD_OPTIONS = toOptions({ day: 'Day', week: 'Week' });
 
@@ -34,13 +35,26 @@ const MIN_HEIGHT_FOR_SUGGESTIONS = 640;
 
 // The views of a search share a `finder`: { search, aircraftList, instructors, availability, movedBooking }.
 
-function DayTimes({ finder, onSelect }) {
+/** The days beside the shown ones are loaded too, so that a step to either side draws at once. */
+function useLoadedDates({ date, period, interval }) {
+  const { timeZone } = useSession();
+  const today = useToday();
+  const firstDate = getLatestDate([today, addDaysToDate(date, -1)]);
+  const laterDayCount = period === 'week' ? WEEK_DAY_COUNT : 0;
+  return {
+    firstDate,
+    dayCount: countDaysBetween(firstDate, date) + laterDayCount + countDatesToLoad(interval, timeZone),
+  };
+}
+
+function DayTimes({ finder, closure, onSelect }) {
   const { height } = useWindowDimensions();
   const { timeZone } = useSession();
-  const { search, aircraftList, instructors, availability, movedBooking } = finder;
+  const { search, aircraftList, instructors, movedBooking } = finder;
   const renderSuggestions = (style) => (
     <NextFreeTimes
-      availability={availability}
+      pilotId={search.memberId}
+      closure={closure}
       firstDate={search.date}
       durationMs={search.durationMs}
       aircraftList={listSuggestedAircraft(search.aircraftFilter, aircraftList)}
@@ -74,10 +88,8 @@ export function FlightSearch({ title, initialSearch, movedBooking, closure, noti
   const isOffline = useIsOffline();
   const [search, updateSearch] = useBookingSearch(initialSearch);
   const { date, period, aircraftFilter } = search;
-  // The day before and the days that "Next free" searches stay loaded, so changing the date draws at once.
   const availability = useAvailability({
-    firstDate: addDaysToDate(useDeferredValue(date), -1),
-    dayCount: SUGGESTION_DAY_COUNT + 1,
+    ...useLoadedDates(search),
     pilotId: search.memberId,
     closure,
   });
@@ -125,7 +137,7 @@ export function FlightSearch({ title, initialSearch, movedBooking, closure, noti
     return period === 'week' ? (
       <WeekTimes finder={finder} onChange={updateSearch} onSelect={handleSelect} />
     ) : (
-      <DayTimes finder={finder} onSelect={handleSelect} />
+      <DayTimes finder={finder} closure={closure} onSelect={handleSelect} />
     );
   }
 

@@ -20,7 +20,7 @@ export function InspectionNotice({ draft }) {
   const ruleContext = useRuleContext();
   const today = useToday();
   const dayCount = clamp(countDaysBetween(today, getLocalDate(draft.startAt, timeZone)) + 1, 1, SUGGESTION_DAY_COUNT);
-  const { getIntervalBusyIndex, recordLookup } = useAvailability({ firstDate: today, dayCount });
+  const { getIntervalBusyIndex, recordLookup } = useAvailability({ firstDate: today, dayCount, isOneQuery: true });
   const aircraft = recordLookup.aircraftById.get(draft.aircraftId);
   const busyIndex = getIntervalBusyIndex(getDateRangeInterval(today, addDaysToDate(today, dayCount - 1), timeZone));
   const inspection =

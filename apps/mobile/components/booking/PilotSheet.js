@@ -1,10 +1,9 @@
-import { isStaff } from '@ramplight/domain';
+import { isStaff, sortByName } from '@ramplight/domain';
 import { sortBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useMemberSearch } from '../../hooks/useMemberSearch';
+import { useRoster } from '../../hooks/useRoster';
 import { useSession } from '../../hooks/useSession';
-import { useSubscription } from '../../hooks/useSubscription';
-import { getProfilesQuery } from '../../lib/api/members';
 import { getRoleLabel } from '../../lib/text/memberText';
 import { GuestSheet } from '../members/GuestSheet';
 import { Avatar, Button, Hint, OptionList, PendingContent, SearchField, Sheet, StatusChip } from '../ui';
@@ -14,9 +13,9 @@ const MAX_OPTION_COUNT = 30;
 /** Finds the member whom a booking is for. Staff can also add a guest, under the typed name. */
 function PilotSearch({ value, onSelect, onAddGuest }) {
   const { member } = useSession();
-  const subscription = useSubscription({ profiles: getProfilesQuery() });
-  const profiles = subscription.data?.profiles;
-  const activeProfiles = useMemo(() => profiles?.filter(({ active }) => active) ?? [], [profiles]);
+  const subscription = useRoster();
+  const profiles = subscription.data;
+  const activeProfiles = useMemo(() => sortByName(profiles ?? []), [profiles]);
   const { searchText, setSearchText, matches } = useMemberSearch(activeProfiles);
   const typedName = searchText.trim();
   const options = sortBy(matches, [({ id }) => (id === member.id ? 0 : 1)])

@@ -33,7 +33,7 @@ export function TimeConflict({ error, draft, movedBooking, availability, wasFree
         {children && <InlineActions>{children}</InlineActions>}
       </Notice>
       <NextFreeTimes
-        availability={availability}
+        pilotId={draft.memberId}
         firstDate={getLocalDate(draft.startAt, timeZone)}
         firstDrafts={aircraft ? sameTimeDrafts.slice(0, 2) : []}
         durationMs={draft.endAt - draft.startAt}

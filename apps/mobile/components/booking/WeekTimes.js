@@ -19,7 +19,7 @@ import { Card, Hint, IconButton, Inset, PendingContent, SegmentedControl, Text }
 import { WeekDayRow } from './WeekDayRow';
 
 const DAY_PART_LABELS = { any: 'Any time', morning: 'Morning', afternoon: 'Afternoon', evening: 'Evening' };
-const WEEK_DAY_COUNT = 7;
+export const WEEK_DAY_COUNT = 7;
 
 function findNearestDraft(plans, date) {
   const openPlans = plans.filter(({ drafts }) => drafts.length > 0);

@@ -40,7 +40,7 @@ export function Board({ boardDay, rowKind, timeScale, focusAt, onAction, onBook 
   const { gesture, previewStyle, drag, clearDrag } = useBookingDrag({
     rows: layout.rows,
     scale,
-    isEnabled: !isOffline,
+    isEnabled: !isOffline && !boardDay.isSummary,
   });
   // Releasing a dragged block must not also count as a tap on it.
   const handleAction = drag ? noop : onAction;

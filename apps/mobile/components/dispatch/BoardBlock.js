@@ -35,6 +35,9 @@ function listProgressTexts(booking, now, timeZone) {
       'Out',
     ];
   }
+  if (booking.status === 'completed' && booking.isSummary) {
+    return ['Done'];
+  }
   if (booking.status === 'completed') {
     return [`Done · ${formatHours(booking.aircraftId ? getHobbsTime(booking) : booking.instructorTime)}`, 'Done'];
   }

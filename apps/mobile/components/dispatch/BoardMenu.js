@@ -10,16 +10,20 @@ import { BookingListSheet } from './BookingListSheet';
 const ZOOM_FACTOR = 2.5;
 
 /** The button for the board's less frequent actions, among them the equivalents of pinching. */
-export function BoardMenu({ date, bookings = [], timeScale: { scale, zoomTo }, onDateChange, onAction }) {
+export function BoardMenu({ date, boardDay, timeScale: { scale, zoomTo }, onDateChange, onAction }) {
   const navigation = useNavigation();
   const today = useToday();
   const { openSheet, isOpen, closeSheet } = useSheets();
-  const endedBookings = bookings.filter((booking) => !isHoldingSlots(booking));
+  const endedBookings = boardDay?.bookings.filter((booking) => !isHoldingSlots(booking)) ?? [];
   const rows = compact([
     date !== today && ['calendar-today', 'Go to today', () => onDateChange(today)],
     ['weather-pouring', 'Weather closure', () => navigation.navigate('WeatherClosure', { date })],
     ['playlist-plus', 'Record a past flight', () => navigation.navigate('RecordFlight')],
-    ['calendar-remove-outline', `Cancelled and no-shows (${endedBookings.length})`, () => openSheet('ended')],
+    boardDay?.isSummary === false && [
+      'calendar-remove-outline',
+      `Cancelled and no-shows (${endedBookings.length})`,
+      () => openSheet('ended'),
+    ],
     scale.slotWidth < MAX_SLOT_WIDTH && [
       'magnify-plus-outline',
       'Zoom in',

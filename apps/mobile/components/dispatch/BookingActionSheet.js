@@ -1,7 +1,7 @@
+import { useLiveBooking } from '../../hooks/useLiveBooking';
 import { useOpenedBooking } from '../../hooks/useOpenedBooking';
-import { useSubscription } from '../../hooks/useSubscription';
-import { getBookingQuery } from '../../lib/api/bookings';
 import { CancelSheet } from '../booking/CancelSheet';
+import { PendingContent, Sheet } from '../ui';
 import { BookingSheet } from './BookingSheet';
 import { CheckInSheet } from './CheckInSheet';
 import { CheckOutSheet } from './CheckOutSheet';
@@ -29,15 +29,26 @@ const SHEET_BY_ACTION = {
   waiveNoShow: SimpleActionSheet,
 };
 
-function LiveBookingSheet({ booking, ...sheetProps }) {
-  const liveBooking = useSubscription({ booking: getBookingQuery(booking.id) }).data?.booking;
-  return <BookingSheet booking={liveBooking ?? booking} {...sheetProps} />;
-}
-
 function OpenedBookingSheet({ action, booking, ...sheetProps }) {
   const opened = useOpenedBooking(action === 'addInstructor' ? 'reassign' : action, booking);
   const ActionSheet = SHEET_BY_ACTION[action];
   return <ActionSheet action={action} {...opened} {...sheetProps} />;
+}
+
+function LoadedBookingSheet({ action, booking, ...sheetProps }) {
+  const subscription = useLiveBooking(booking);
+  if (!subscription.data) {
+    return (
+      <Sheet title="Booking" onClose={sheetProps.onClose}>
+        <PendingContent source={subscription} shape="rows" isCompact />
+      </Sheet>
+    );
+  }
+  return action === 'view' ? (
+    <BookingSheet booking={subscription.data} {...sheetProps} />
+  ) : (
+    <OpenedBookingSheet action={action} booking={booking.isSummary ? subscription.data : booking} {...sheetProps} />
+  );
 }
 
 /** Shows the sheet for the action from useBookingAction. The action `view` only displays the booking. */
@@ -45,6 +56,5 @@ export function BookingActionSheet({ action, booking, ...sheetProps }) {
   if (!action) {
     return null;
   }
-  const BoundSheet = action === 'view' ? LiveBookingSheet : OpenedBookingSheet;
-  return <BoundSheet key={`${action}:${booking.id}`} action={action} booking={booking} {...sheetProps} />;
+  return <LoadedBookingSheet key={`${action}:${booking.id}`} action={action} booking={booking} {...sheetProps} />;
 }

@@ -1,6 +1,7 @@
 import { formatTime } from '@ramplight/domain';
 import { compact } from 'es-toolkit';
 import { useCallPhone } from '../../hooks/useCallPhone';
+import { useLiveBooking } from '../../hooks/useLiveBooking';
 import { useMemberName } from '../../hooks/useMemberName';
 import { useNow, useSession, useToday } from '../../hooks/useSession';
 import { useSubscription } from '../../hooks/useSubscription';
@@ -15,6 +16,7 @@ export function OverdueCard({ item: { booking, waitingBooking }, onAction }) {
   const now = useNow();
   const today = useToday();
   const waitingName = useMemberName(waitingBooking?.memberId);
+  const movableBooking = useLiveBooking(waitingBooking).data;
   const callPhone = useCallPhone();
   const pilot = useSubscription({ pilot: getMemberQuery(booking.memberId) }).data?.pilot;
 
@@ -37,11 +39,11 @@ export function OverdueCard({ item: { booking, waitingBooking }, onAction }) {
       {pilot?.phone && <TextButton label="Call" onPress={() => callPhone(pilot.phone)} />}
       <TextButton requiresConnection label="Extend" onPress={() => onAction('extend', booking)} />
       <TextButton requiresConnection label="Check in" onPress={() => onAction('checkIn', booking)} />
-      {waitingName && (
+      {waitingName && movableBooking && (
         <TextButton
           requiresConnection
           label={`Move ${getFirstName(waitingName)}`}
-          onPress={() => onAction('reschedule', waitingBooking)}
+          onPress={() => onAction('reschedule', movableBooking)}
         />
       )}
     </AttentionCard>

@@ -1,13 +1,11 @@
-import { formatDateTime, formatInterval, getBookedHours, HOUR_MS, SUGGESTION_DAY_COUNT } from '@ramplight/domain';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { formatDateTime, formatInterval, getBookedHours, HOUR_MS } from '@ramplight/domain';
+import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
-import { useAvailability } from '../../hooks/useAvailability';
 import { useBookableAircraft } from '../../hooks/useBookableAircraft';
 import { useNextFreeTimes } from '../../hooks/useNextFreeTimes';
+import { useRecentFlights } from '../../hooks/useRecentFlights';
 import { useIsOffline } from '../../hooks/useServices';
 import { useSession, useToday } from '../../hooks/useSession';
-import { useSubscription } from '../../hooks/useSubscription';
-import { getRecentFlightsQuery } from '../../lib/api/bookings';
 import { formatAircraftName } from '../../lib/text/bookingText';
 import { formatLength, joinParts } from '../../lib/text/commonText';
 import { Card, Icon, IconTile, ListRow, Section } from '../ui';
@@ -19,11 +17,12 @@ function BookAgainOffer({ lastFlight }) {
   const today = useToday();
   const instructor = instructors.find(({ id }) => id === lastFlight.instructorId);
   const durationMs = Math.min(getBookedHours(lastFlight), organization.maxBookingHours) * HOUR_MS;
-  const availability = useAvailability({ firstDate: today, dayCount: SUGGESTION_DAY_COUNT, pilotId: member.id });
+
   const aircraftList = useBookableAircraft({ aircraftId: lastFlight.aircraftId });
   const draft = useNextFreeTimes({
-    availability,
+    pilotId: member.id,
     firstDate: today,
+    isOneQuery: true,
     durationMs,
     aircraftList,
     instructors: compact([instructor]),
@@ -57,9 +56,6 @@ function BookAgainOffer({ lastFlight }) {
 export function BookAgainSection() {
   const { member } = useSession();
   const isOffline = useIsOffline();
-  // The offer listens to 14 days of free/busy data, which is wasted while Home is out of view.
-  const isFocused = useIsFocused();
-  const lastFlight = useSubscription({ flights: isFocused ? getRecentFlightsQuery(member.id) : null }).data
-    ?.flights?.[0];
+  const lastFlight = useRecentFlights(member.id).data?.[0];
   return lastFlight?.aircraftId && !isOffline ? <BookAgainOffer lastFlight={lastFlight} /> : null;
 }

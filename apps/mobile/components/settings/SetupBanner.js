@@ -7,7 +7,7 @@ import { Notice } from '../ui';
 /** Leads to the fleet's missing classes, and then to the checklist until every step is done. */
 export function SetupBanner() {
   const navigation = useNavigation();
-  const steps = useSetupSteps();
+  const steps = useSetupSteps().data ?? [];
   const nextStep = steps.find(({ isDone }) => !isDone);
   const doneCount = steps.filter(({ isDone }) => isDone).length;
 

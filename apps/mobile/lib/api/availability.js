@@ -5,6 +5,17 @@ export function getFreeBusyQueries(dates) {
   return Object.fromEntries(dates.map((date) => [date, { collectionPath: 'freeBusy', id: date }]));
 }
 
+/** The busy times of those of the consecutive `dates` on which anything is booked. */
+export function getFreeBusyRangeQuery(dates) {
+  return {
+    collectionPath: 'freeBusy',
+    filters: [
+      ['__name__', '>=', dates[0]],
+      ['__name__', '<=', dates.at(-1)],
+    ],
+  };
+}
+
 /** The unavailabilities, including closures, that have an occurrence after `fromAt`. */
 export function getUnavailabilitiesQuery(fromAt) {
   return { collectionPath: 'unavailabilities', filters: [['lastEndAt', '>', fromAt]] };

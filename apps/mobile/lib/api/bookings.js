@@ -11,14 +11,12 @@ export function getBookingEventsQuery(bookingId) {
   return { collectionPath: `bookings/${bookingId}/events`, order: ['revision', 'desc'] };
 }
 
-/** A member's bookings, as pilot or instructor, that end after `fromAt`, earliest first. */
-export function getUpcomingBookingsQuery(memberId, fromAt) {
+/** A member's bookings, as pilot or instructor, that end after `fromAt` or are still checked out, earliest first. */
+export function getScheduleQuery(memberId, fromAt) {
   return {
     collectionPath: 'bookings',
-    filters: [
-      ['participantIds', 'array-contains', memberId],
-      ['endAt', '>', fromAt],
-    ],
+    filters: [['participantIds', 'array-contains', memberId]],
+    anyOf: [[['endAt', '>', fromAt]], [['status', '==', 'checked_out']]],
     order: ['endAt'],
     ownerId: memberId,
     storageKey: 'upcoming',
@@ -40,25 +38,7 @@ export function getPastBookingsQuery(memberId, untilAt, maxCount) {
   };
 }
 
-/** A member's flights that are checked out, however long ago they were due back. */
-function getCheckedOutBookingsQuery(memberId) {
-  return {
-    collectionPath: 'bookings',
-    filters: [
-      ['participantIds', 'array-contains', memberId],
-      ['status', '==', 'checked_out'],
-    ],
-    ownerId: memberId,
-    storageKey: 'checkedOut',
-  };
-}
-
-/** The named queries of a member's current schedule. */
-export function getScheduleQueries(memberId, fromAt) {
-  return { upcoming: getUpcomingBookingsQuery(memberId, fromAt), checkedOut: getCheckedOutBookingsQuery(memberId) };
-}
-
-const RECENT_FLIGHT_COUNT = 5;
+export const RECENT_FLIGHT_COUNT = 5;
 
 /** The last flights that a member completed as the pilot, latest first. */
 export function getRecentFlightsQuery(memberId) {
@@ -73,6 +53,7 @@ export function getRecentFlightsQuery(memberId) {
     maxCount: RECENT_FLIGHT_COUNT,
     ownerId: memberId,
     storageKey: 'recent',
+    isReadOnce: true,
   };
 }
 
@@ -81,9 +62,32 @@ export function getDayBookingsQuery(date) {
   return { collectionPath: 'bookings', filters: [['localDates', 'array-contains', date]] };
 }
 
-/** Every booking with a status, earliest first. Staff only. */
-export function getBookingsByStatusQuery(status) {
-  return { collectionPath: 'bookings', filters: [['status', '==', status]], order: ['startAt'] };
+/** By date, the query for that local date's DaySummary. Its result is null when nothing is booked. Staff only. */
+export function getDaySummaryQueries(dates) {
+  return Object.fromEntries(dates.map((date) => [date, { collectionPath: 'daySummaries', id: date }]));
+}
+
+/**
+ * The bookings that wait for the desk: those that are out, the requests that end after `startAt`, and the confirmed
+ * ones that ended within the range. Staff only.
+ */
+export function getPendingBookingsQuery({ startAt, endAt }) {
+  return {
+    collectionPath: 'bookings',
+    anyOf: [
+      [['status', '==', 'checked_out']],
+      [
+        ['status', '==', 'requested'],
+        ['endAt', '>', startAt],
+      ],
+      [
+        ['status', '==', 'confirmed'],
+        ['endAt', '>', startAt],
+        ['endAt', '<=', endAt],
+      ],
+    ],
+    order: ['endAt'],
+  };
 }
 
 /** The bookings that start in a range, by default the requested and confirmed ones. Staff only. */

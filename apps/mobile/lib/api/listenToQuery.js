@@ -1,21 +1,28 @@
 import { applyRecordDefaults, sortByName } from '@ramplight/domain';
-import { collection, doc, limit, onSnapshot, orderBy, query, where } from 'firebase/firestore';
+import { and, or, collection, doc, limit, onSnapshot, orderBy, query, where } from 'firebase/firestore';
 import { ApiError } from './ApiError';
 import { rejectAfterTimeout } from './timeout';
 
 // A query is plain data: { collectionPath, id } for one document, or { collectionPath, filters, order, maxCount } for a
-// list. With `storageKey`, its result is also kept on the phone, unless its `ownerId` names another member.
+// list. `anyOf` holds further lists of filters, of which one must match.
+// With `storageKey`, its result is also kept on the phone, unless its `ownerId` names another member.
+// With `isReadOnce`, its listener stops at the first result; a changed `version` reads it again.
 // `isSortedByName` refines an order by `fullName`, in which Firestore compares bytes, to that of a dictionary.
 
 // A snapshot is also marked as cached for a moment while Firestore confirms that a document left the result.
 const DISCONNECT_DELAY_MS = 2500;
 
-function buildReference(firestore, { collectionPath, id, filters = [], order, maxCount }) {
+function buildConditions(filters) {
+  return filters.map((filter) => where(...filter));
+}
+
+function buildReference(firestore, { collectionPath, id, filters = [], anyOf = [], order, maxCount }) {
   if (id) {
     return doc(firestore, collectionPath, id);
   }
+  const alternatives = anyOf.map((alternative) => and(...buildConditions(alternative)));
   const constraints = [
-    ...filters.map((filter) => where(...filter)),
+    and(...buildConditions(filters), or(...alternatives)),
     order && orderBy(...order),
     maxCount && limit(maxCount),
   ];
@@ -65,6 +72,9 @@ export function listenToQuery(firestore, queryDefinition, { onData, onError }) {
       disconnectTimer = setTimeout(() => onError(new ApiError('unreachable')), DISCONNECT_DELAY_MS);
     } else {
       onData(queryDefinition.id ? toRecord(snapshot) : sortedRecords);
+      if (queryDefinition.isReadOnce) {
+        unsubscribe();
+      }
     }
   }
 

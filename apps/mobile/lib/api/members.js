@@ -25,16 +25,26 @@ export function getProfileQuery(memberId) {
   return { collectionPath: 'memberProfiles', id: memberId, ownerId: memberId, storageKey: 'own' };
 }
 
-/** The profiles of an instructor's next students, stored so that lessons show their names offline. */
-export function getStudentProfilesQuery(memberIds) {
-  return {
-    collectionPath: 'memberProfiles',
-    filters: [['__name__', 'in', memberIds.slice(0, MAX_IN_FILTER_SIZE)]],
-    storageKey: 'students',
-  };
+function getProfilesByIdQuery(memberIds) {
+  return { collectionPath: 'memberProfiles', filters: [['__name__', 'in', memberIds]] };
 }
 
-/** Every profile by name. Instructors and staff only. */
+/** The queries that together give the profiles of `memberIds`. */
+export function listProfileQueries(memberIds) {
+  return chunk(memberIds, MAX_IN_FILTER_SIZE).map(getProfilesByIdQuery);
+}
+
+/** The profiles of an instructor's next students, stored so that lessons show their names offline. */
+export function getStudentProfilesQuery(memberIds) {
+  return { ...getProfilesByIdQuery(memberIds.slice(0, MAX_IN_FILTER_SIZE)), storageKey: 'students' };
+}
+
+/** The parts of the roster. Instructors and staff only. */
+export function getRosterQuery() {
+  return { collectionPath: 'roster' };
+}
+
+/** Every profile by name, former members included. Instructors and staff only. */
 export function getProfilesQuery() {
   return { collectionPath: 'memberProfiles', ...BY_NAME };
 }

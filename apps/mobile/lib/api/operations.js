@@ -3,7 +3,7 @@ import { httpsCallable } from 'firebase/functions';
 import { ApiError } from './ApiError';
 import { BULK_REQUEST_TIMEOUT_MS, REQUEST_TIMEOUT_MS } from './timeout';
 
-// A request is a function of (client, input), where `client` is { firebase, device, orgId, requestIds }. `requestIds` is
+// A request is a function of (client, input), where `client` is { firebase, device, orgId, memberId, requestIds }. `requestIds` is
 // the Map in which a submission keeps the id of each of its calls. Without it, every call gets a new id.
 
 function getRequestId({ requestIds = new Map() }, callKey) {
@@ -37,7 +37,8 @@ export function defineOperation(operation, { isBulk = false } = {}) {
     const cancelsMany = input.affectedBookings?.shouldCancel || input.includesFollowing;
     const timeout = isBulk || cancelsMany ? BULK_REQUEST_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
     const requestId = getRequestId(client, `${operation}:${batchKey}`);
-    return callFunction(client, 'handleMemberRequest', { operation, orgId: client.orgId, requestId, input }, timeout);
+    const { orgId, memberId } = client;
+    return callFunction(client, 'handleMemberRequest', { operation, orgId, memberId, requestId, input }, timeout);
   }
   return sendRequest;
 }

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { ROLE_LABELS } from './commonText';
 
 export function isEmailRefused({ email, refusedEmail }) {
@@ -29,4 +30,13 @@ export function getAccessChip({ active, userId, invite, email, refusedEmail, isD
 /** Takes a member or a profile. */
 export function getRoleLabel({ role, isGuest }) {
   return isGuest ? 'Guest' : ROLE_LABELS[role];
+}
+
+/** Returns "No e-mail, phone or account number yet" for what a member lacks, or null. */
+export function describeMissingDetails({ email, phone, isDeleted }, canBill) {
+  const names = compact([!email && 'e-mail', !phone && 'phone', !canBill && 'account number']);
+  if (isDeleted || names.length === 0) {
+    return null;
+  }
+  return `No ${compact([names.slice(0, -1).join(', '), names.at(-1)]).join(' or ')} yet`;
 }

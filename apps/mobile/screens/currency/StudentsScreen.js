@@ -1,24 +1,21 @@
+import { sortByName } from '@ramplight/domain';
 import { groupBy, sortBy } from 'es-toolkit';
 import { useCallback, useMemo } from 'react';
 import { MemberRow } from '../../components/members/MemberRow';
 import { CardList, EmptyState, PendingScreen, Screen, SearchField } from '../../components/ui';
 import { useCurrencyWarnings } from '../../hooks/useCurrencyWarnings';
 import { useMemberSearch } from '../../hooks/useMemberSearch';
+import { useRoster } from '../../hooks/useRoster';
 import { useSession } from '../../hooks/useSession';
-import { useSubscription } from '../../hooks/useSubscription';
-import { getProfilesQuery } from '../../lib/api/members';
 import { getSeverity } from '../../lib/text/currencyText';
 
 const TITLE = 'Students and pilots';
 
 export function StudentsScreen({ navigation }) {
   const { member } = useSession();
-  const subscription = useSubscription({ profiles: getProfilesQuery() });
-  const profiles = subscription.data?.profiles;
-  const members = useMemo(
-    () => profiles?.filter(({ id, active }) => active && id !== member.id) ?? [],
-    [profiles, member.id],
-  );
+  const subscription = useRoster();
+  const profiles = subscription.data;
+  const members = useMemo(() => sortByName(profiles ?? []).filter(({ id }) => id !== member.id), [profiles, member.id]);
   const warnings = useCurrencyWarnings(members);
   const { searchText, setSearchText, matches } = useMemberSearch(members);
   const handleSelect = useCallback((memberId) => navigation.navigate('MemberCurrency', { memberId }), [navigation]);

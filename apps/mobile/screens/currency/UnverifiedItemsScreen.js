@@ -1,10 +1,9 @@
-import { CURRENCY_KIND_LABELS } from '@ramplight/domain';
+import { CURRENCY_KIND_LABELS, sortByName } from '@ramplight/domain';
 import { StyleSheet, View } from 'react-native';
 import { VerifyButton } from '../../components/currency/VerifyButton';
 import { CardList, EmptyState, Hint, IconTile, ListRow, PendingScreen, Row, Screen } from '../../components/ui';
+import { useRoster } from '../../hooks/useRoster';
 import { useSession, useToday } from '../../hooks/useSession';
-import { useSubscription } from '../../hooks/useSubscription';
-import { getProfilesQuery } from '../../lib/api/members';
 import { listUnverifiedItems } from '../../lib/currencyRecords';
 import { joinParts } from '../../lib/text/commonText';
 import { CURRENCY_ICONS, getRecordTitle } from '../../lib/text/currencyText';
@@ -14,11 +13,11 @@ const TITLE = 'Items to verify';
 export function UnverifiedItemsScreen({ navigation }) {
   const session = useSession();
   const today = useToday();
-  const subscription = useSubscription({ profiles: getProfilesQuery() });
+  const subscription = useRoster();
   if (!subscription.data) {
     return <PendingScreen title={TITLE} source={subscription} />;
   }
-  const entries = listUnverifiedItems(subscription.data.profiles, session, today);
+  const entries = listUnverifiedItems(sortByName(subscription.data), session, today);
 
   function renderEntry({ profile, item }) {
     const label = session.definitionsById.get(item.definitionId)?.label ?? CURRENCY_KIND_LABELS[item.kind];

@@ -132,7 +132,7 @@ export function DispatchScreen() {
       {renderStep('chevron-right', 'Next', 1)}
       <BoardMenu
         date={date}
-        bookings={bookings}
+        boardDay={subscription.data}
         timeScale={timeScale}
         onDateChange={handleDateChange}
         onAction={startAction}

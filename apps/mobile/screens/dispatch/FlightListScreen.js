@@ -4,11 +4,12 @@ import { BookingActionSheet } from '../../components/dispatch/BookingActionSheet
 import { FlightRow } from '../../components/dispatch/FlightRow';
 import { CardList, EmptyState, PendingScreen, Screen } from '../../components/ui';
 import { useBookingAction } from '../../hooks/useBookingAction';
+import { usePendingBookings } from '../../hooks/usePendingBookings';
 import { useRecordLookup } from '../../hooks/useRecordLookup';
+import { useBookingProfiles } from '../../hooks/useRoster';
 import { useNow, useToday } from '../../hooks/useSession';
-import { useSubscription } from '../../hooks/useSubscription';
-import { getBookingsByStatusQuery, getDayBookingsQuery } from '../../lib/api/bookings';
-import { getProfilesQuery } from '../../lib/api/members';
+import { combineSubscriptions, useSubscription } from '../../hooks/useSubscription';
+import { getDayBookingsQuery } from '../../lib/api/bookings';
 import { listFlightsToGo, listShownBookings } from '../../lib/boardRows';
 
 function listOutSections(bookings, now) {
@@ -40,11 +41,12 @@ export function FlightListScreen({ route }) {
   const { kind, date = today } = route.params;
   const isOut = kind === 'out';
   const { startAction, actionSheetProps } = useBookingAction();
-  const subscription = useSubscription({
-    bookings: isOut ? getBookingsByStatusQuery('checked_out') : getDayBookingsQuery(date),
-    profiles: getProfilesQuery(),
-  });
-  const recordLookup = useRecordLookup(subscription.data?.profiles);
+  const pending = usePendingBookings();
+  const day = useSubscription({ bookings: isOut ? null : getDayBookingsQuery(date) });
+  const listedBookings = (isOut ? pending.data?.checkedOut : day.data?.bookings) ?? [];
+  const profiles = useBookingProfiles(listedBookings);
+  const recordLookup = useRecordLookup(profiles.data);
+  const subscription = combineSubscriptions([pending, day, profiles], { bookings: listedBookings });
   const title = isOut ? 'Out now' : `To go · ${formatDate(date)}`;
   if (!subscription.data) {
     return <PendingScreen title={title} source={subscription} />;

@@ -1,12 +1,9 @@
-import { addDaysToDate, getDateRangeInterval, isLeftOpen } from '@ramplight/domain';
 import { StyleSheet, View } from 'react-native';
 import { BookingRow } from '../../components/booking/BookingRow';
 import { BookingActionSheet } from '../../components/dispatch/BookingActionSheet';
 import { CardList, EmptyState, Hint, InlineActions, PendingScreen, Screen, TextButton } from '../../components/ui';
 import { useBookingAction } from '../../hooks/useBookingAction';
-import { useRuleContext, useSession, useToday } from '../../hooks/useSession';
-import { useSubscription } from '../../hooks/useSubscription';
-import { getScheduledBookingsQuery } from '../../lib/api/bookings';
+import { usePendingBookings } from '../../hooks/usePendingBookings';
 import { LEFT_OPEN_DAY_COUNT } from '../../lib/pastFlights';
 import { ACTION_APPEARANCES } from '../../lib/text/bookingText';
 
@@ -14,21 +11,14 @@ const TITLE = 'Not flown';
 
 /** The bookings of the past days that were never checked out. */
 export function LeftOpenScreen() {
-  const { timeZone } = useSession();
-  const today = useToday();
-  const ruleContext = useRuleContext();
   const { startAction, actionSheetProps } = useBookingAction();
-  const subscription = useSubscription({
-    bookings: getScheduledBookingsQuery(
-      getDateRangeInterval(addDaysToDate(today, -LEFT_OPEN_DAY_COUNT), addDaysToDate(today, -1), timeZone),
-    ),
-  });
+  const subscription = usePendingBookings();
 
   if (!subscription.data) {
     return <PendingScreen title={TITLE} source={subscription} />;
   }
 
-  const bookings = subscription.data.bookings.filter((booking) => isLeftOpen(booking, ruleContext)).reverse();
+  const bookings = [...subscription.data.leftOpen].reverse();
 
   function renderBooking(booking) {
     const renderAction = (action) => (

@@ -17,7 +17,7 @@ import { useMemberName } from '../../hooks/useMemberName';
 import { useNow, useSession, useSessionStart } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useSubscription } from '../../hooks/useSubscription';
-import { getAircraftBookingsQuery, getBookingReference, getUpcomingBookingsQuery } from '../../lib/api/bookings';
+import { getAircraftBookingsQuery, getBookingReference, getScheduleQuery } from '../../lib/api/bookings';
 import { applyReplacements } from '../../lib/api/dispatch';
 
 const TITLE = 'Repair the schedule';
@@ -34,7 +34,7 @@ export function ReplaceResourceScreen({ navigation, route }) {
   const subscription = useSubscription({
     bookings: aircraftId
       ? getAircraftBookingsQuery(aircraftId, sessionStart)
-      : getUpcomingBookingsQuery(instructorId, sessionStart),
+      : getScheduleQuery(instructorId, sessionStart),
   });
   const [outcomes, setOutcomes] = useState(null);
   const aircraft = useSession().aircraftById.get(aircraftId);

@@ -5,16 +5,16 @@ import { BookingRow } from '../../components/booking/BookingRow';
 import { BookingActionSheet } from '../../components/dispatch/BookingActionSheet';
 import { CardList, EmptyState, PendingScreen, RequestButton, Row, Screen, TextButton } from '../../components/ui';
 import { useBookingAction } from '../../hooks/useBookingAction';
+import { usePendingBookings } from '../../hooks/usePendingBookings';
 import { useNow } from '../../hooks/useSession';
-import { useSubscription } from '../../hooks/useSubscription';
-import { getBookingReference, getBookingsByStatusQuery } from '../../lib/api/bookings';
+import { getBookingReference } from '../../lib/api/bookings';
 import { approveBooking } from '../../lib/api/dispatch';
 import { describeApproval } from '../../lib/text/bookingText';
 
 const TITLE = 'Requests to approve';
 
 export function RequestsScreen() {
-  const subscription = useSubscription({ requested: getBookingsByStatusQuery('requested') });
+  const subscription = usePendingBookings();
   const now = useNow();
   const { startAction, actionSheetProps } = useBookingAction();
 

@@ -20,13 +20,14 @@ import { ActiveClosures } from '../../components/dispatch/ActiveClosures';
 import { ClosurePlan } from '../../components/dispatch/ClosurePlan';
 import { ChoiceField, FormScreen, IntervalFields, SwitchField, TextField } from '../../components/form';
 import { Card, Hint, Notice, PendingContent, Section } from '../../components/ui';
+import { usePendingBookings } from '../../hooks/usePendingBookings';
 import { useReplacementData } from '../../hooks/useReplacementData';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useRuleContext, useSession, useToday } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useSubscription } from '../../hooks/useSubscription';
 import { closeForWeather } from '../../lib/api/availability';
-import { getBookingReference, getBookingsByStatusQuery, getScheduledBookingsQuery } from '../../lib/api/bookings';
+import { getBookingReference, getScheduledBookingsQuery } from '../../lib/api/bookings';
 import { describeKeptLessons, getClosureLabel } from '../../lib/text/closureText';
 import { formatCount, toOptions } from '../../lib/text/commonText';
 
@@ -56,9 +57,8 @@ export function WeatherClosureScreen({ navigation, route }) {
   const closure = { ...UNAVAILABILITY_DEFAULTS, resourceId: scope, startAt, endAt };
   const subscription = useSubscription({
     candidates: getScheduledBookingsQuery(getClosureSearchRange(closure)),
-    checkedOut: getBookingsByStatusQuery('checked_out'),
   });
-  const openFlights = (subscription.partialData.checkedOut ?? []).filter((booking) =>
+  const openFlights = (usePendingBookings().data?.checkedOut ?? []).filter((booking) =>
     isBlockedBy({ ...booking, ...getHeldInterval(booking, ruleContext) }, closure, timeZone, aircraftById),
   );
   const bookings = subscription.data?.candidates.filter((booking) =>

@@ -13,6 +13,7 @@ import {
   Avatar,
   Card,
   Hint,
+  Icon,
   IconButton,
   ListRow,
   MenuRow,
@@ -31,7 +32,7 @@ import { useUpcomingBookings } from '../../hooks/useUpcomingBookings';
 import { getPastBookingsQuery } from '../../lib/api/bookings';
 import { getMemberQuery, getProfileQuery } from '../../lib/api/members';
 import { joinParts } from '../../lib/text/commonText';
-import { getAccessChip, getRoleLabel, isEmailRefused } from '../../lib/text/memberText';
+import { describeMissingDetails, getAccessChip, getRoleLabel, isEmailRefused } from '../../lib/text/memberText';
 
 const RECENT_BOOKING_COUNT = 5;
 
@@ -64,23 +65,16 @@ export function MemberDetail({ memberId }) {
     viewedMember.canSelfDispatch && 'Self check-out',
     viewedMember.canMaintain && 'Maintenance',
   );
+  const missingText = describeMissingDetails(viewedMember, canBill);
+  const handleEdit = () =>
+    isAdmin(member) ? navigation.navigate('EditMember', { member: viewedMember }) : setIsEditingGuest(true);
   const closeGuestSheet = () => setIsEditingGuest(false);
 
   return (
     <Screen
       title="Person"
       subscription={subscription}
-      actions={
-        canEdit && (
-          <IconButton
-            icon="pencil-outline"
-            label="Edit person"
-            onPress={() =>
-              isAdmin(member) ? navigation.navigate('EditMember', { member: viewedMember }) : setIsEditingGuest(true)
-            }
-          />
-        )
-      }
+      actions={canEdit && <IconButton icon="pencil-outline" label="Edit person" onPress={handleEdit} />}
     >
       <Card isList>
         <ListRow
@@ -90,17 +84,21 @@ export function MemberDetail({ memberId }) {
           detail={joinParts(getRoleLabel(viewedMember), viewedMember.canInstruct && 'also instructs')}
           status={accessChip && <StatusChip {...accessChip} />}
         />
-        <ValueRow label="E-mail" value={viewedMember.email ?? 'None'} />
-        <ValueRow
-          label="Phone"
-          value={viewedMember.phone ?? 'None'}
-          onPress={viewedMember.phone ? () => callPhone(viewedMember.phone) : undefined}
-        />
-        <ValueRow
-          label="Account number"
-          value={viewedMember.billingAccountNo ?? (canBill ? 'Guest account' : 'None')}
-          valueColor={canBill ? 'onSurface' : 'warning'}
-        />
+        {viewedMember.email && <ValueRow label="E-mail" value={viewedMember.email} />}
+        {viewedMember.phone && (
+          <ValueRow label="Phone" value={viewedMember.phone} onPress={() => callPhone(viewedMember.phone)} />
+        )}
+        {canBill && <ValueRow label="Account number" value={viewedMember.billingAccountNo ?? 'Guest account'} />}
+        {missingText && (
+          <ListRow
+            leading={<Icon name="card-account-details-outline" color={canBill ? 'onSurfaceVariant' : 'warning'} />}
+            title={missingText}
+            titleVariant="body"
+            titleColor={canBill ? 'onSurfaceVariant' : 'warning'}
+            trailing={canEdit && <Icon name="chevron-right" />}
+            onPress={canEdit ? handleEdit : undefined}
+          />
+        )}
         {permissions !== '' && <ValueRow label="Allowed" value={permissions} />}
       </Card>
       {isEmailRefused(viewedMember) && (

@@ -17,9 +17,10 @@ import {
 import { useCurrencyWarnings } from '../../hooks/useCurrencyWarnings';
 import { useDetailSelection } from '../../hooks/useDetailSelection';
 import { useMemberSearch } from '../../hooks/useMemberSearch';
+import { useRoster } from '../../hooks/useRoster';
 import { useNow, useSession } from '../../hooks/useSession';
 import { useSubscription } from '../../hooks/useSubscription';
-import { getMembersQuery, getProfilesQuery } from '../../lib/api/members';
+import { getMembersQuery } from '../../lib/api/members';
 import { formatCount } from '../../lib/text/commonText';
 import { getAccessChip } from '../../lib/text/memberText';
 import { MemberDetail } from './MemberDetailScreen';
@@ -55,13 +56,13 @@ function MemberList({ selectedId, onSelect }) {
   const navigation = useNavigation();
   const isViewerAdmin = isAdmin(useSession().member);
   const [memberFilter, setMemberFilter] = useState(MEMBER_FILTERS[0]);
-  const subscription = useSubscription({ members: getMembersQuery(), profiles: getProfilesQuery() });
-  const { members, profiles } = subscription.data ?? {};
+  const subscription = useSubscription({ members: getMembersQuery() });
+  const members = subscription.data?.members;
   const listedMembers = useMemo(
     () => members?.filter((member) => !member.isDeleted && memberFilter.isMatch(member)) ?? [],
     [members, memberFilter],
   );
-  const warnings = useCurrencyWarnings(profiles);
+  const warnings = useCurrencyWarnings(useRoster().data);
   const { searchText, setSearchText, matches } = useMemberSearch(listedMembers);
 
   function renderMember(member) {
@@ -69,7 +70,7 @@ function MemberList({ selectedId, onSelect }) {
     return (
       <MemberRow
         member={member}
-        warning={member.active ? warnings.get(member.id) : undefined}
+        warning={warnings.get(member.id)}
         chipLabel={chip?.label}
         chipTone={chip?.tone}
         isSelected={member.id === selectedId}

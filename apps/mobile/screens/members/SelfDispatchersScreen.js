@@ -14,10 +14,11 @@ import {
   TextButton,
 } from '../../components/ui';
 import { useMemberSearch } from '../../hooks/useMemberSearch';
+import { useRoster } from '../../hooks/useRoster';
 import { useSession, useToday } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
 import { useSubscription } from '../../hooks/useSubscription';
-import { getMembersQuery, getProfilesQuery, setSelfDispatch } from '../../lib/api/members';
+import { getMembersQuery, setSelfDispatch } from '../../lib/api/members';
 import { formatCount } from '../../lib/text/commonText';
 import { getRoleLabel } from '../../lib/text/memberText';
 
@@ -45,8 +46,9 @@ function ObstacleChip({ profile }) {
 
 /** Chooses who may check their own solo flights out and in. Only the ticks that were changed are saved. */
 export function SelfDispatchersScreen({ navigation }) {
-  const subscription = useSubscription({ members: getMembersQuery(), profiles: getProfilesQuery() });
-  const profilesById = useMemo(() => indexById(subscription.data?.profiles ?? []), [subscription.data]);
+  const subscription = useSubscription({ members: getMembersQuery() });
+  const profiles = useRoster().data;
+  const profilesById = useMemo(() => indexById(profiles ?? []), [profiles]);
   const [choicesById, setChoicesById] = useState({});
   const members = subscription.data?.members;
   const candidates = useMemo(

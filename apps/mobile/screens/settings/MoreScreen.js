@@ -42,6 +42,7 @@ function listSections(member) {
       'Organization',
       [
         ['chart-bar', 'Reports', 'Reports'],
+        ['clipboard-text-outline', 'Rules', 'EditRules'],
         ['receipt-text-outline', 'Billing link', 'BillingLink'],
         ['file-document-outline', 'Currency items', 'CurrencyDefinitions'],
         ['file-upload-outline', 'Import', 'Import'],

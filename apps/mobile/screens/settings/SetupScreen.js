@@ -1,11 +1,16 @@
 import { ImportSteps } from '../../components/settings/ImportSteps';
-import { Button, Card, Icon, IconTile, ListRow, ProgressBar, Screen, Text } from '../../components/ui';
+import { Button, Card, Icon, IconTile, ListRow, PendingScreen, ProgressBar, Screen, Text } from '../../components/ui';
 import { useSession } from '../../hooks/useSession';
 import { useSetupSteps } from '../../hooks/useSetupSteps';
 
 export function SetupScreen({ navigation }) {
   const { organization } = useSession();
-  const steps = useSetupSteps();
+  const subscription = useSetupSteps();
+  if (!subscription.data) {
+    return <PendingScreen title="Setup" source={subscription} />;
+  }
+
+  const steps = subscription.data;
   const doneCount = steps.filter(({ isDone }) => isDone).length;
   const isComplete = doneCount === steps.length;
 

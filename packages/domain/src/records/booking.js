@@ -105,6 +105,25 @@ export const BOOKING_DEFAULTS = {
 };
 
 /**
+ * What staff need of the bookings that hold time on one local date, which is its id. It has no text.
+ * @typedef {object} DaySummary
+ * @property {string} id
+ * @property {Object<string, object>} bookings By booking id, the BOOKING_SUMMARY_FIELDS.
+ */
+export const DAY_SUMMARY_DEFAULTS = { bookings: {} };
+
+export const BOOKING_SUMMARY_FIELDS = [
+  'memberId',
+  'aircraftId',
+  'instructorId',
+  'startAt',
+  'endAt',
+  'briefingMinutes',
+  'debriefingMinutes',
+  'status',
+];
+
+/**
  * @typedef {object} BookingEvent
  * @property {string} id The id of the request that caused it.
  * @property {string} orgId

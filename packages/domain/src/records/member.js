@@ -70,6 +70,19 @@ export const MEMBER_PROFILE_DEFAULTS = {
 };
 
 /**
+ * One of the documents that together hold the profiles of all active members.
+ * @typedef {object} RosterPart
+ * @property {string} id
+ * @property {Object<string, MemberProfile>} profiles By member id.
+ */
+export const ROSTER_PART_DEFAULTS = { profiles: {} };
+
+/** An entry lacks its `id` while only a change, and not yet the whole profile, has been copied to it. */
+export function listRosterProfiles(rosterParts) {
+  return rosterParts.flatMap(({ profiles }) => Object.values(profiles)).filter(({ id }) => id);
+}
+
+/**
  * A member who can be booked as an instructor, stored under the member's id. Every member can read it.
  * @typedef {object} Instructor
  * @property {string} id

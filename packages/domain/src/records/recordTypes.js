@@ -1,16 +1,17 @@
+import { mapValues } from 'es-toolkit';
 import { ACCOUNT_EMAIL_DEFAULTS, EMAIL_RATE_LIMIT_DEFAULTS, INVITE_DEFAULTS } from './account.js';
 import { AIRCRAFT_DEFAULTS, INSPECTION_DEFAULTS, SQUAWK_DEFAULTS } from './aircraft.js';
 import { ANNOUNCEMENT_DEFAULTS } from './announcement.js';
 import { FREE_BUSY_DAY_DEFAULTS, STANDBY_REQUEST_DEFAULTS, UNAVAILABILITY_DEFAULTS } from './availability.js';
 import { BILLING_DELIVERY_DEFAULTS, BILLING_LINK_DEFAULTS } from './billing.js';
-import { BOOKING_DEFAULTS, BOOKING_EVENT_DEFAULTS, LATE_RESCHEDULE_DEFAULTS } from './booking.js';
+import { BOOKING_DEFAULTS, BOOKING_EVENT_DEFAULTS, DAY_SUMMARY_DEFAULTS, LATE_RESCHEDULE_DEFAULTS } from './booking.js';
 import {
   CURRENCY_DEFINITION_DEFAULTS,
   CURRENCY_ITEM_DEFAULTS,
   CURRENCY_SUMMARY_DEFAULTS,
   ENDORSEMENT_DEFAULTS,
 } from './currency.js';
-import { INSTRUCTOR_DEFAULTS, MEMBER_DEFAULTS, MEMBER_PROFILE_DEFAULTS } from './member.js';
+import { INSTRUCTOR_DEFAULTS, MEMBER_DEFAULTS, MEMBER_PROFILE_DEFAULTS, ROSTER_PART_DEFAULTS } from './member.js';
 import { DEFAULT_PREFERENCES, NOTIFICATION_DEFAULTS } from './notification.js';
 import { IMPORT_JOB_DEFAULTS, ORGANIZATION_DEFAULTS } from './organization.js';
 import { LESSON_DEFAULTS, STUDENT_RECORD_DEFAULTS } from './student.js';
@@ -26,6 +27,7 @@ const RECORD_TYPES = {
   cancellationBatches: { name: 'CancellationBatch' },
   currencyDefinitions: { name: 'CurrencyDefinition', defaults: CURRENCY_DEFINITION_DEFAULTS },
   currencyItems: { name: 'CurrencyItem', defaults: CURRENCY_ITEM_DEFAULTS },
+  daySummaries: { name: 'DaySummary', defaults: DAY_SUMMARY_DEFAULTS },
   deletionRequests: { name: 'DeletionRequest' },
   emailConfirmations: { name: 'EmailConfirmation' },
   emailRateLimits: { name: 'EmailRateLimit', defaults: EMAIL_RATE_LIMIT_DEFAULTS },
@@ -46,6 +48,7 @@ const RECORD_TYPES = {
   organizations: { name: 'Organization', defaults: ORGANIZATION_DEFAULTS },
   preferences: { name: 'Preferences', defaults: DEFAULT_PREFERENCES },
   requestReceipts: { name: 'RequestReceipt' },
+  roster: { name: 'RosterPart', defaults: ROSTER_PART_DEFAULTS },
   slots: { name: 'Slot' },
   squawks: { name: 'Squawk', defaults: SQUAWK_DEFAULTS },
   standbyRequests: { name: 'StandbyRequest', defaults: STANDBY_REQUEST_DEFAULTS },
@@ -78,6 +81,9 @@ export function applyRecordDefaults(collectionPath, storedRecord) {
   }
   if (name === 'MemberProfile') {
     record.currency = { ...CURRENCY_SUMMARY_DEFAULTS, ...record.currency };
+  }
+  if (name === 'RosterPart') {
+    record.profiles = mapValues(record.profiles, (profile) => applyRecordDefaults('memberProfiles', profile));
   }
   return record;
 }

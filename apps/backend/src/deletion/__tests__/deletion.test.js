@@ -121,7 +121,7 @@ describe('completeDeletion', () => {
     await completeFlight();
     await addFreeText();
     await school.callOperation(admin, 'updateMember', { ...member, memberId: member.id, role: 'instructor' });
-    expect(await listPathsWithPersonalData()).toHaveLength(8);
+    expect(await listPathsWithPersonalData()).toHaveLength(9);
 
     await completeDeletion();
 

@@ -1,79 +1,30 @@
-import { DAY_MS } from '@ramplight/domain';
-
-// A scene is a role and the steps that lead from its first screen.
-
-const tapTab = (name) => (app) => app.tapTab(name);
-const tapButton = (name) => (app) => app.tapButton(name);
-const tapFirstButton = (name) => (app) => app.tapFirstButton(name);
-const openFromMore = (name) => [tapTab('More'), tapButton(name)];
-const chooseDay = (dayOffset) => (app) => app.getControl('radiogroup', 'Date').getByRole('radio').nth(dayOffset).tap();
-
-const IMPORT_FILE = [
-  'Customer,E-mail,Role,Account No.,Medical expires,Notes',
-  'Ingrid Solheim,ingrid@example.com,Renter,20231,03/31/2029,',
-  'Omar Farouk,omar@example.com,Student,20231,,',
-  'Beth Calloway,beth.calloway@,CFI,20233,11/30/2028,',
-  'Lee Kim,student@example.com,Student,20234,,',
-].join('\n');
-
-async function fillReadings(app) {
-  const [hobbsOut, tachOut] = (await app.getText(/out at Hobbs/).textContent()).match(/\d+\.\d/g).map(Number);
-  await app.fillField('Hobbs in', (hobbsOut + 1.5).toFixed(1));
-  await app.fillField('Tach in', (tachOut + 1.2).toFixed(1));
-}
-
-const chooseOption = (name) => (app) => app.chooseOption(name);
-const ANY_SOLO = [
-  tapButton(/^Aircraft:/),
-  chooseOption('Any aircraft'),
-  tapButton(/^Instructor:/),
-  chooseOption('None (solo)'),
-];
-const GRID = [tapTab('Book'), chooseDay(3), ...ANY_SOLO];
-const CONFIRM = [...GRID, tapFirstButton(/^Book N/)];
-const DETAIL = [tapTab('Schedule'), tapFirstButton(/10:00 AM – 12:00 PM N172SP · Dana/)];
-const STUDENT_CURRENCY = [...openFromMore('Students and pilots'), tapButton(/^Lee Kim/)];
-const STUDENT = [...STUDENT_CURRENCY, tapButton('Hours and lessons')];
-const WORKING_HOURS = [...openFromMore('My availability'), tapButton(/^Working hours/)];
-const CLOSURE = [tapButton('Next day'), tapButton('Board menu'), tapButton('Weather closure')];
-const ATTENTION = tapButton(/^\d+ Need attention/);
-const MECHANIC_AIRCRAFT = [tapTab('Aircraft'), tapButton(/^N172SP/)];
-const findPerson = (name) => [
-  tapTab('People'),
-  (app) => app.getControl('textbox', /^Search/).fill(name),
-  tapButton(new RegExp(`^${name}`)),
-];
-const SETTINGS = openFromMore('Settings');
-const AIRCRAFT = [tapTab('Aircraft'), tapButton(/^N734QD/)];
-const REPAIR = [tapTab('Aircraft'), tapButton(/^N172SP/), tapButton('Move bookings'), tapButton(/^In a week/)];
-const MEMBER = [tapTab('People'), tapButton(/^Alex Novak/)];
-const BOARD_BOOKING = [tapButton('Next day'), tapButton(/^Maya Chen, N172SP, 10:00/)];
-const OUT_BOOKING = [tapButton(/^Tom Brooks.*Checked out/)];
-const IMPORT_COLUMNS = [...openFromMore('Import'), (app) => app.pickCsvFile(IMPORT_FILE)];
-
-const importFile = (tabName, lines) => [
-  ...openFromMore('Import'),
-  tapTab(tabName),
-  (app) => app.pickCsvFile(lines.join('\n')),
-];
-const IMPORT_DATE = new Date(Date.now() + 150 * DAY_MS).toISOString().slice(0, 10);
-const IMPORT_AIRCRAFT = importFile('Aircraft', [
-  'Tail number,Make,Model,Rate code,Hobbs,Tach,Last annual',
-  'N61RL,Diamond,DA40,DA40,812.4,790.1,2026-09-14',
-  'N62RL,Diamond,DA40,DA40,1204.0,1150.6,2026-11-02',
-]);
-const IMPORT_BOOKINGS = [
-  ...importFile('Bookings', [
-    'Date,Start,End,Aircraft,Customer,CFI',
-    `${IMPORT_DATE},8:00 AM,9:45 AM,N172SP,Lee Kim,D. Ortiz`,
-    `${IMPORT_DATE},9:45 AM,11:30 AM,N172SP,Maya Chen,D. Ortiz`,
-    `${IMPORT_DATE},1:15 PM,3:00 PM,N734QD,Maya Chen,`,
-    `${IMPORT_DATE},2:00 PM,4:00 PM,N734QD,Tom Brooks,`,
-    '2026-01-05,2:00 PM,4:00 PM,N734QD,Tom Brooks,',
-  ]),
-  tapButton('Continue'),
-];
-const REPORT = [...openFromMore('Reports'), tapButton('Previous month')];
+import {
+  tapTab,
+  tapButton,
+  tapFirstButton,
+  openFromMore,
+  chooseDay,
+  chooseOption,
+  GRID,
+  CONFIRM,
+  DETAIL,
+  STUDENT_CURRENCY,
+  STUDENT,
+  WORKING_HOURS,
+  CLOSURE,
+  ATTENTION,
+  MECHANIC_AIRCRAFT,
+  findPerson,
+  SETTINGS,
+  AIRCRAFT,
+  REPAIR,
+  MEMBER,
+  IMPORT_COLUMNS,
+  importFile,
+  IMPORT_AIRCRAFT,
+  IMPORT_BOOKINGS,
+  REPORT,
+} from './steps.js';
 
 /** `isMain` adds the 320-point size, `isTablet` runs it on a tablet, and `hasEmptyState` repeats the scene in an organization without data. */
 export const SCREEN_SCENES = {
@@ -273,84 +224,3 @@ export const PREFETCHED_SCENE_NAMES = [
   'requests',
   'deletion-requests',
 ];
-
-export const SHEET_SCENES = {
-  'sheet-date': { role: 'pilot', steps: [tapTab('Book'), tapButton('Choose a date')], isMain: true },
-  'sheet-time': { role: 'pilot', steps: [...GRID, tapButton(/^Time/)] },
-  'sheet-instructor': { role: 'pilot', steps: [...GRID, tapButton(/^Instructor/)] },
-  'sheet-standby': { role: 'pilot', steps: [...GRID, tapFirstButton(/ taken /)] },
-  'sheet-cancel': { role: 'pilot', steps: [...DETAIL, tapButton('Cancel')], isMain: true },
-  'sheet-medical': { role: 'pilot', steps: [tapTab('Currency'), tapButton(/^Third class medical/)] },
-  'sheet-add-medical': {
-    role: 'pilot',
-    steps: [tapTab('Currency'), tapButton('Add an item'), tapButton('Medical'), tapButton(/^Work it out/)],
-  },
-  'sheet-add-landings': {
-    role: 'pilot',
-    steps: [tapTab('Currency'), tapButton('Add an item'), tapButton('Day landings')],
-  },
-  'sheet-endorsement': {
-    role: 'instructor',
-    steps: [...STUDENT_CURRENCY, tapButton(/^Cessna 172 endorsement/)],
-  },
-  'sheet-weekly-block': { role: 'instructor', steps: [...openFromMore('My availability'), tapButton(/^Tue, Thu/)] },
-  'sheet-pilot': { role: 'dispatcher', steps: [tapTab('Book'), tapButton(/^Pilot/)] },
-  'sheet-quick-book': {
-    role: 'dispatcher',
-    steps: [tapButton('Next day'), tapFirstButton(/^N44PA free/), chooseOption(/^Aisha Bello/)],
-  },
-  'sheet-guest': { role: 'dispatcher', steps: [tapTab('People'), tapButton('Add people')] },
-  'sheet-guest-booking': {
-    role: 'dispatcher',
-    steps: [
-      tapButton('Next day'),
-      tapFirstButton(/^N5032G free/),
-      (app) => app.getControl('textbox', /^Search/).fill('Robin'),
-      chooseOption(/^Robin/),
-    ],
-  },
-  'sheet-hold': { role: 'admin', steps: [...MEMBER, tapButton('Put on hold')] },
-  'sheet-key': { role: 'admin', steps: [...AIRCRAFT, tapButton('Edit key instructions')] },
-  'sheet-mechanic-block': {
-    role: 'mechanic',
-    steps: [...MECHANIC_AIRCRAFT, tapButton('Block time'), tapButton('Add unavailable time'), tapButton('Save')],
-  },
-  'sheet-working-day': { role: 'instructor', steps: [...WORKING_HOURS, tapButton(/^Monday:/)], isMain: true },
-  'sheet-teaching-types': {
-    role: 'dispatcher',
-    steps: [...findPerson('Elena Petrova'), tapButton('Availability'), tapButton(/^Teaches in/)],
-  },
-  'sheet-closure-choice': { role: 'dispatcher', steps: [...CLOSURE, tapButton(/Maya Chen/)] },
-  'sheet-lesson-notes': {
-    role: 'instructor',
-    steps: [...STUDENT, tapButton('See all'), tapButton(/N172SP.*Dana Ortiz/), tapButton('Edit notes')],
-  },
-  'sheet-purpose': { role: 'pilot', steps: [...DETAIL, tapButton(/^Purpose/)] },
-  'sheet-board-menu': { role: 'dispatcher', steps: [tapButton('Board menu')] },
-  'sheet-attention': { role: 'dispatcher', steps: [tapButton(/^\d+ Need attention/)] },
-  'sheet-booking': { role: 'dispatcher', steps: BOARD_BOOKING, hasTabletSize: true },
-  'sheet-check-out': { role: 'dispatcher', steps: [...BOARD_BOOKING, tapButton('Check out')] },
-  'sheet-low-reading': {
-    role: 'dispatcher',
-    steps: [...BOARD_BOOKING, tapButton('Check out'), (app) => app.fillField('Hobbs out', '341.2')],
-  },
-  'sheet-extend-overdue': { role: 'dispatcher', steps: [tapButton(/^\d+ Need attention/), tapButton('Extend')] },
-  'sheet-settle': { role: 'dispatcher', steps: [tapButton(/^\d+ Need attention/), tapButton('Mark settled')] },
-  'sheet-proposal': { role: 'admin', steps: [...REPAIR, tapFirstButton(/ – .*N\d/)] },
-  'sheet-edit-inspection': { role: 'admin', steps: [...AIRCRAFT, tapButton(/^100-hour/), tapButton('Edit')] },
-  'sheet-update-squawk': {
-    role: 'admin',
-    steps: [tapTab('Aircraft'), tapButton(/^N4521L/), tapButton(/^COM 2/), chooseOption('Unsafe to fly')],
-  },
-  'sheet-override': {
-    role: 'dispatcher',
-    steps: [tapButton('Next day'), tapButton(/^Jo Weber/), tapButton('Check out')],
-  },
-  'sheet-reassign': { role: 'dispatcher', steps: [...BOARD_BOOKING, tapButton('Reassign')] },
-  'sheet-check-in': { role: 'dispatcher', steps: [...OUT_BOOKING, tapButton('Check in'), fillReadings], isMain: true },
-  'sheet-extend': { role: 'dispatcher', steps: [...OUT_BOOKING, tapButton('Extend')] },
-  'sheet-squawk': { role: 'admin', steps: [...AIRCRAFT, tapButton('Report a squawk')] },
-  'sheet-inspection': { role: 'admin', steps: [...AIRCRAFT, tapButton('Add an inspection')] },
-  'sheet-currency-item': { role: 'admin', steps: [...openFromMore('Currency items'), tapButton('Add an item')] },
-  'sheet-fix-row': { role: 'admin', steps: [...IMPORT_COLUMNS, tapButton('Continue'), tapFirstButton('Fix')] },
-};

@@ -1,0 +1,14 @@
+import { BOOKING_DEFAULTS, listLocalDates } from '@ramplight/domain';
+import { compact } from 'es-toolkit';
+
+/** Returns the entries of a DaySummary, which can be null, as bookings with `isSummary`. No action can start from one. */
+export function listSummaryBookings(daySummary, timeZone) {
+  return Object.entries(daySummary?.bookings ?? {}).map(([id, entry]) => ({
+    ...BOOKING_DEFAULTS,
+    ...entry,
+    id,
+    participantIds: compact([entry.memberId, entry.instructorId]),
+    localDates: listLocalDates(entry, timeZone),
+    isSummary: true,
+  }));
+}
