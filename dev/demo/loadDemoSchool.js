@@ -4,10 +4,11 @@ import { attemptDelivery } from '../../apps/backend/src/billing/attemptDelivery.
 import { refreshOrganizationCurrency } from '../../apps/backend/src/currency/refreshOrganizationCurrency.js';
 import { createEmulatorServices } from '../../apps/backend/test/createServices.js';
 import { School } from '../../apps/backend/test/School.js';
+import { addDeletionRequest, addImports, addLateReschedule } from './addAdminRecords.js';
 import { addAnnouncements } from './addAnnouncements.js';
+import { addDiscoveryFlight, addLeftOpenBooking, addRestrictions, addSelfCheckOut } from './addDispatchScenarios.js';
 import { addEarlierLessons, addLessonNotes, addTeaching } from './addInstruction.js';
 import { addMembers } from './addMembers.js';
-import { addDeletionRequest, addImports, addLateReschedule } from './addOfficeWork.js';
 import {
   addAirworthiness,
   addFlightsInProgress,
@@ -16,7 +17,6 @@ import {
   addUnsentFlights,
 } from './addScenarios.js';
 import { addSchedule } from './addSchedule.js';
-import { addDiscoveryFlight, addLeftOpenBooking, addRestrictions, addSelfCheckOut } from './addUnattendedFlying.js';
 import { checkOutAtStart } from './flyBooking.js';
 import { AIRPORT, DEMO_LOGINS, DEMO_PASSWORD, FLEET, SIMULATOR } from './roster.js';
 
@@ -36,7 +36,7 @@ async function addFleet(school) {
 }
 
 /** Records the past flights as delivered, except the latest, which shows "Billing not sent". */
-async function settleDeliveries(school) {
+async function recordDeliveryAttempts(school) {
   const deliveries = (await school.listRecords('billingDeliveries')).sort(
     (first, second) => second.updatedAt - first.updatedAt,
   );
@@ -106,7 +106,7 @@ export async function loadDemoSchool() {
   await addRestrictions(school, resources);
   await addAnnouncements(school, resources);
   await addDeletionRequest(school);
-  await settleDeliveries(school);
+  await recordDeliveryAttempts(school);
   await refreshOrganizationCurrency(school.context);
   await addSecondOrganization(services, resources.instructors[0]);
   return { school, ...resources };

@@ -103,8 +103,8 @@ test('an admin sets a missing account number during check-in and the typed readi
   school,
   aircraft,
 }) => {
-  const walkIn = await school.addPilot({ billingAccountNo: null });
-  await school.checkOut(await addBookingFromNow(school, walkIn, { aircraftId: aircraft.id }));
+  const pilotWithoutAccount = await school.addPilot({ billingAccountNo: null });
+  await school.checkOut(await addBookingFromNow(school, pilotWithoutAccount, { aircraftId: aircraft.id }));
   await app.signIn(school.admin);
   await app.tapButton(/^Maya Chen/);
   await app.tapButton('Check in');

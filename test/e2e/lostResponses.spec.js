@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import { addBookingFromNow } from '../support/morningSchool.js';
-import { expect, openConfirmForTomorrow, test } from './fixtures.js';
+import { enableBilling, expect, openConfirmForTomorrow, test } from './fixtures.js';
 
 /** Taps a button whose request is committed and gets no reply. */
 async function tapAndLoseReply(app, name) {
@@ -172,4 +172,40 @@ test.describe('a notification switch', () => {
     await expect(app.getControl('switch', /^Standby/)).not.toBeChecked();
     expect(await school.readRecord('preferences', pilot.id)).toMatchObject({ bookingChangeEmail: true });
   });
+});
+
+test('lost response: a closure keeps its plan until the server has answered', async ({
+  app,
+  school,
+  aircraft,
+  pilot,
+  dispatcher,
+}) => {
+  await school.addBooking(pilot, { aircraftId: aircraft.id });
+  await app.signIn(dispatcher);
+  await app.tapButton('Next day');
+  await app.tapButton('Board menu');
+  await app.tapButton('Weather closure');
+  await expect(app.getButton(/Maya Chen/)).toBeVisible();
+  await app.page.route(/handleMemberRequest/, (route) => route.abort());
+
+  await app.tapButton(/^(Cancel|Close).* 1 /);
+
+  await expect(app.getButton('Try again')).toBeEnabled();
+  await expect(app.getButton(/Maya Chen/)).toBeHidden();
+});
+
+test('lost response: the flights to send to billing stay as chosen', async ({ app, school, aircraft, pilot }) => {
+  await school.completeFlight(await addBookingFromNow(school, pilot, { aircraftId: aircraft.id, hourOffset: -3 }));
+  await enableBilling(school);
+  await app.signIn(school.admin);
+  await app.openFromMore('Billing link');
+  await app.tapButton(/^Unsent flights/);
+  await app.tapButton('Select all 1');
+  await app.page.route(/handleMemberRequest/, (route) => route.abort());
+
+  await app.tapButton('Send 1 flight');
+
+  await expect(app.getButton('Try again')).toBeEnabled();
+  await expect(app.getControl('checkbox', /Maya Chen/)).toBeDisabled();
 });

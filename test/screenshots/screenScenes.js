@@ -80,7 +80,11 @@ export const SCREEN_SCENES = {
   },
   'notification-settings': { role: 'pilot', steps: [...SETTINGS, tapButton(/^Notifications/)] },
   rules: { role: 'pilot', steps: [...SETTINGS, tapButton(/^Booking rules/)] },
-  'edit-rules': { role: 'admin', steps: [...SETTINGS, tapButton(/^Booking rules/), tapButton('Edit rules')] },
+  'edit-rules': { role: 'admin', steps: openFromMore('Rules') },
+  'edit-rules-solo': {
+    role: 'admin',
+    steps: [...openFromMore('Rules'), (app) => app.getText('Lessons').scrollIntoViewIfNeeded()],
+  },
   privacy: { role: 'pilot', steps: [...SETTINGS, tapButton(/^Privacy/)] },
   students: { role: 'instructor', steps: openFromMore('Students and pilots') },
   student: { role: 'instructor', steps: STUDENT, isMain: true },
@@ -202,6 +206,7 @@ export const ON_DEMAND_SCENE_NAMES = [
   'reschedule',
   'schedule-past',
   'students',
+
   'nothing-booked',
   'student-currency',
   'availability',

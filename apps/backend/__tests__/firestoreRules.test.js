@@ -24,6 +24,8 @@ const READ_ACCESS = [
   ]),
   [`${ORGANIZATION}/members/owner`, ['owner', ...STAFF], STAFF],
   [`${ORGANIZATION}/memberProfiles/owner`, ['owner', ...INSTRUCTORS_AND_STAFF], INSTRUCTORS_AND_STAFF],
+  [`${ORGANIZATION}/roster/record`, INSTRUCTORS_AND_STAFF, INSTRUCTORS_AND_STAFF],
+  [`${ORGANIZATION}/daySummaries/record`, STAFF, STAFF],
   [`${ORGANIZATION}/bookings/record`, ['owner', 'assigned', ...STAFF], STAFF],
   [`${ORGANIZATION}/bookings/record/events/record`, ['owner', 'assigned', ...STAFF], ['owner', 'assigned', ...STAFF]],
   [`${ORGANIZATION}/currencyItems/record`, ['owner', ...INSTRUCTORS_AND_STAFF], INSTRUCTORS_AND_STAFF],

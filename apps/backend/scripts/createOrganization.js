@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { parseArgs } from 'node:util';
-import { createOrganizationSchema } from '@ramplight/domain';
+import { createOrganizationSchema } from '@ramplight/domain/schemas';
 import { createOrganization } from '../src/organizations/createOrganization.js';
 import { createMailServices } from '../src/services.js';
 

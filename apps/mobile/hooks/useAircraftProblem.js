@@ -1,13 +1,12 @@
 import { findAircraftProblem } from '@ramplight/domain';
-import { getUnavailabilitiesQuery } from '../lib/api/availability';
-import { useRuleContext, useSession, useSessionStart } from './useSession';
-import { useSubscription } from './useSubscription';
+import { useRuleContext, useSession } from './useSession';
+import { useUnavailabilities } from './useUnavailabilities';
 
 /** Returns the function that gives the result of findAircraftProblem for a booking. */
 export function useAircraftProblemFinder() {
   const { aircraftById } = useSession();
   const ruleContext = useRuleContext();
-  const unavailabilities = useSubscription({ list: getUnavailabilitiesQuery(useSessionStart()) }).data?.list;
+  const unavailabilities = useUnavailabilities();
   return (booking) => findAircraftProblem(booking, aircraftById.get(booking.aircraftId), ruleContext, unavailabilities);
 }
 

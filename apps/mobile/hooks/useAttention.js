@@ -2,7 +2,7 @@ import { isBlockedBy, listDates, SCHEDULED_STATUSES, SUGGESTION_DAY_COUNT } from
 import { sortBy, uniqBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { getUnresolvedSquawksQuery } from '../lib/api/aircraft';
-import { getFreeBusyRangeQuery, getUnavailabilitiesQuery } from '../lib/api/availability';
+import { getFreeBusyRangeQuery } from '../lib/api/availability';
 import { getStoppedDeliveriesQuery } from '../lib/api/billing';
 import { getAircraftBookingsQuery, getDaySummaryQueries } from '../lib/api/bookings';
 import { groupUpcomingByAircraft, listAttentionItems, listNotCurrentItems } from '../lib/attentionItems';
@@ -13,6 +13,7 @@ import { useRecordLookup } from './useRecordLookup';
 import { useBookingProfiles } from './useRoster';
 import { useNow, useSession, useSessionStart, useToday } from './useSession';
 import { combineSubscriptions, useSubscription } from './useSubscription';
+import { useUnavailabilities } from './useUnavailabilities';
 
 const CURRENCY_DAY_COUNT = 3;
 
@@ -37,11 +38,8 @@ function useScheduledBookings(today) {
 function useBlockedBookings() {
   const { timeZone } = useSession();
   const sessionStart = useSessionStart();
-  const unavailabilities = useSubscription({ list: getUnavailabilitiesQuery(sessionStart) }).data?.list;
-  const blocks = useMemo(
-    () => unavailabilities?.filter(({ hasKeptBookings }) => hasKeptBookings) ?? [],
-    [unavailabilities],
-  );
+  const unavailabilities = useUnavailabilities();
+  const blocks = useMemo(() => unavailabilities.filter(({ hasKeptBookings }) => hasKeptBookings), [unavailabilities]);
   const bookingsByAircraftId = useSubscription(
     Object.fromEntries(
       blocks.map(({ aircraftId }) => [aircraftId, getAircraftBookingsQuery(aircraftId, sessionStart)]),

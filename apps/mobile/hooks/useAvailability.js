@@ -5,7 +5,7 @@ import {
   findBookingViolation,
   findConflict,
   getDayInterval,
-  getPeopleInterval,
+  getParticipantInterval,
   isInstructorOrStaff,
   isSamePlacement,
   isStaff,
@@ -69,7 +69,7 @@ export function useAvailability({ firstDate, dayCount, isOneQuery, pilotId, inst
 
     /** A briefing can reach into the day before or after. */
     const getLessonBusyIndex = (draft) =>
-      getIntervalBusyIndex(getPeopleInterval(addFullBriefing(draft, recordLookup.organization)));
+      getIntervalBusyIndex(getParticipantInterval(addFullBriefing(draft, recordLookup.organization)));
 
     function findViolation(draft, storedBooking, ruleContext) {
       return findBookingViolation(

@@ -28,7 +28,9 @@ function useDayBookings(date) {
   usePrefetch(getDaySummaryQueries(listDates(addDaysToDate(drawnDate, -1), 3)));
   const summary = useSubscription(getDaySummaryQueries([date])).data?.[date];
   const subscription = useSubscription({ bookings: getDayBookingsQuery(date) });
-  const bookings = subscription.data?.bookings;
+  // A snapshot renders every block again, which must not hold up a touch.
+  const loaded = useDeferredValue(useMemo(() => ({ date, ...subscription.data }), [date, subscription.data]));
+  const bookings = loaded.date === date ? loaded.bookings : undefined;
 
   const data = useMemo(
     () => bookings ?? (summary === undefined ? undefined : listSummaryBookings(summary, timeZone)),

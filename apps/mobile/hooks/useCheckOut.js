@@ -1,24 +1,23 @@
 import {
   canOverrideDeparture,
-  checkOutFormSchema,
   findAircraftDispatchError,
   findDepartureConflict,
   hasCoordinates,
   listMeterFields,
 } from '@ramplight/domain';
+import { checkOutFormSchema } from '@ramplight/domain/schemas';
 import { pick } from 'es-toolkit';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
-import { getUnavailabilitiesQuery } from '../lib/api/availability';
 import { getBookingReference } from '../lib/api/bookings';
 import { checkOutBooking } from '../lib/api/dispatch';
 import { findMissingReadings, findUnconfirmedReason } from '../lib/readingErrors';
 import { useFlightReadiness } from './useFlightReadiness';
 import { useSchemaForm } from './useSchemaForm';
-import { useRuleContext, useSession, useSessionStart, useToday } from './useSession';
+import { useRuleContext, useSession, useToday } from './useSession';
 import { useStableValue } from './useStableValue';
 import { useSubmit } from './useSubmit';
-import { useSubscription } from './useSubscription';
+import { useUnavailabilities } from './useUnavailabilities';
 
 function findFieldErrors(values, { aircraft, requiresOverride }) {
   return {
@@ -41,7 +40,7 @@ export function useCheckOut(booking, { extraInput, onSuccess }) {
   const { organization, member, aircraftById } = useSession();
   const today = useToday();
   const ruleContext = useRuleContext();
-  const unavailabilities = useSubscription({ list: getUnavailabilitiesQuery(useSessionStart()) }).data?.list ?? [];
+  const unavailabilities = useUnavailabilities();
   const { eligibility, pilot } = useFlightReadiness(booking);
   const aircraft = aircraftById.get(booking.aircraftId);
   const isEarly = ruleContext.now < booking.startAt;

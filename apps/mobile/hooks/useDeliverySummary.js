@@ -1,5 +1,6 @@
 import { formatAircraftName } from '../lib/text/bookingText';
-import { formatHours, formatShortDate, joinParts } from '../lib/text/commonText';
+import { formatHours, joinParts } from '../lib/text/commonText';
+import { formatShortDate } from '../lib/text/timeText';
 import { useMemberName } from './useMemberName';
 import { useSession, useToday } from './useSession';
 

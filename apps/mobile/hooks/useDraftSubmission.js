@@ -1,10 +1,9 @@
 import { getInitialStatus, isSamePlacement } from '@ramplight/domain';
 import { createBooking, getBookingReference, rescheduleBooking } from '../lib/api/bookings';
+import { CONFLICT_CODES } from '../lib/bookingDrafts';
 import { useDraftReview } from './useDraftReview';
 import { useRuleContext } from './useSession';
 import { useSubmit } from './useSubmit';
-
-export const CONFLICT_CODES = ['slot_taken', 'pilot_busy', 'resource_unavailable'];
 
 const PARTICIPANT_REASONS = {
   not_eligible: 'Not eligible for this flight',

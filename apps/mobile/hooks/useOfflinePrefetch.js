@@ -7,7 +7,7 @@ import { useSession } from './useSession';
 import { useStudentProfilesQuery } from './useStudentProfilesQuery';
 import { usePrefetch } from './useSubscription';
 
-/** Keeps the cache entries of the member's currency, students and last flights, and of the squawks, current, whether or not a screen shows them. */
+/** Keeps these on the phone, whether or not a screen shows them: the member's currency, students and last flights, and the squawks. */
 export function useOfflinePrefetch() {
   const { member, profile, sessionDate } = useSession();
   // The profile summarizes the currency records, so its listener tells when to read them again.

@@ -1,4 +1,4 @@
-import { isMaintainer, isStaff } from '@ramplight/domain';
+import { isAdmin, isMaintainer, isStaff } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useSession } from './useSession';
@@ -28,7 +28,7 @@ function getTargetRoute(target, member) {
       return ['ConfirmBooking', { draft }];
     }
     case 'deletionRequests':
-      return ['DeletionRequests'];
+      return isAdmin(member) ? ['DeletionRequests'] : getMainRoute('Home', member);
     case 'member':
       return isStaff(member) ? ['MemberDetail', { memberId: target.memberId }] : getMainRoute('Home', member);
     case 'aircraft':

@@ -55,6 +55,7 @@ export function usePrefetch(queries) {
  * Reads live data. Takes named queries from lib/api; a null query is skipped and yields null. Returns:
  *   data         the results by name, or undefined until every query has one
  *   partialData  the results that have arrived
+ *   errors       the error of each failed query
  *   error        the first of `errors`; `data` then holds the last known results, unless the rules refused them
  *   isLive       whether the server has confirmed every result
  *   retry        starts the failed queries again

@@ -2,7 +2,8 @@ import { isHoldingSlots, isInService, SCHEDULED_STATUSES } from '@ramplight/doma
 import { groupBy, union } from 'es-toolkit';
 import { groupAircraftByType } from './aircraftGroups';
 import { getAircraftStatusLabel } from './text/aircraftText';
-import { abbreviateName, joinParts } from './text/commonText';
+import { joinParts } from './text/commonText';
+import { abbreviateName } from './text/nameText';
 
 // A board row is a timeline row with its `bookings`, and the `resources` that a booking gets by being placed on it.
 

@@ -93,3 +93,5 @@ export function rebaseDraft(draft, openedBooking, currentBooking) {
   const unchangedFields = PLACEMENT_FIELDS.filter((field) => draft[field] === openedBooking[field]);
   return { ...draft, ...pick(currentBooking, unchangedFields), ...(hasNewTimes && pick(draft, ['startAt', 'endAt'])) };
 }
+
+export const CONFLICT_CODES = ['slot_taken', 'pilot_busy', 'resource_unavailable'];

@@ -81,5 +81,5 @@ export function findMatchId({ errors, warnings }) {
 
 /** A row that only shares an e-mail address or a time with something stored is not that thing. */
 export function isAlreadyStored({ errors }) {
-  return errors.some(({ matchId, isAlreadyHere }) => matchId || isAlreadyHere);
+  return errors.some(({ matchId, isAlreadyStored }) => matchId || isAlreadyStored);
 }

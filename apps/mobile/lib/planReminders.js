@@ -4,7 +4,7 @@ import {
   formatTime,
   formatTimeRange,
   getInstant,
-  getPeopleInterval,
+  getParticipantInterval,
   HOUR_MS,
   isChannelEnabled,
   NO_EXPIRY,
@@ -31,8 +31,8 @@ function listFlightReminders({ bookings, aircraftById, organization }) {
     .filter((booking) => booking.status === 'confirmed')
     .map((booking) => ({
       id: `booking:${booking.id}`,
-      at: getPeopleInterval(booking).startAt - FLIGHT_REMINDER_LEAD_HOURS * HOUR_MS,
-      title: `Your ${getFirstActivity(booking)} is at ${formatTime(getPeopleInterval(booking).startAt, organization.timezone)}`,
+      at: getParticipantInterval(booking).startAt - FLIGHT_REMINDER_LEAD_HOURS * HOUR_MS,
+      title: `Your ${getFirstActivity(booking)} is at ${formatTime(getParticipantInterval(booking).startAt, organization.timezone)}`,
       body: upperFirst(
         joinParts(formatTimeRange(booking, organization.timezone), formatAircraftName(booking, aircraftById)),
       ),

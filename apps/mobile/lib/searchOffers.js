@@ -19,7 +19,7 @@ export function buildSearchDraft({ search, instructors, availability, movedBooki
 }
 
 /** Returns what keeps a draft from its time, as findConflict does, including the hold of an overdue flight. */
-export function findDraftObstacle(draft, availability, ruleContext) {
+export function findConflictIncludingOverdue(draft, availability, ruleContext) {
   const aircraft = availability.recordLookup.aircraftById.get(draft.aircraftId);
   const hold = aircraft && getOverdueHold(aircraft, ruleContext);
   const overdueConflict =

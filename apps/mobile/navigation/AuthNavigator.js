@@ -9,8 +9,8 @@ export function AuthNavigator() {
   return (
     <NavigationRoot>
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
-        {Object.entries(AUTH_ROUTES).map(([name, { component }]) => (
-          <Stack.Screen key={name} name={name} component={component} />
+        {Object.entries(AUTH_ROUTES).map(([name, { getComponent }]) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Stack.Navigator>
     </NavigationRoot>

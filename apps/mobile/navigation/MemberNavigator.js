@@ -11,8 +11,8 @@ export function MemberNavigator() {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      {Object.entries(getStackRoutes(member)).map(([name, { component }]) => (
-        <Stack.Screen key={name} name={name} component={component} />
+      {Object.entries(getStackRoutes(member)).map(([name, { getComponent }]) => (
+        <Stack.Screen key={name} name={name} getComponent={getComponent} />
       ))}
     </Stack.Navigator>
   );

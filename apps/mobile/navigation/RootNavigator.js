@@ -1,3 +1,4 @@
+import { createElement } from 'react';
 import { useBackPress } from '../hooks/useBackPress';
 import { useConsumeLink } from '../hooks/useConsumeLink';
 import { useSessionStore } from '../hooks/useServices';
@@ -12,14 +13,15 @@ export function RootNavigator() {
   const pendingLink = useSessionStore((state) => state.pendingLink);
   const closeLink = useSessionStore((state) => state.closeLink);
   const consumeLink = useConsumeLink();
-  const LinkScreen = LINK_ROUTES[pendingLink?.name]?.component;
-  useBackPress(closeLink, Boolean(LinkScreen));
+  const linkRoute = LINK_ROUTES[pendingLink?.name];
+  useBackPress(closeLink, Boolean(linkRoute));
 
   if (!isRestored) {
     return null;
   }
-  if (LinkScreen) {
-    return <LinkScreen key={pendingLink.url} link={pendingLink} onComplete={consumeLink} onClose={closeLink} />;
+  if (linkRoute) {
+    const screenProps = { key: pendingLink.url, link: pendingLink, onComplete: consumeLink, onClose: closeLink };
+    return createElement(linkRoute.getComponent(), screenProps);
   }
   return userId ? <MembershipGate key={userId} userId={userId} /> : <AuthNavigator />;
 }

@@ -19,8 +19,8 @@ export function TabNavigator() {
           <TabBar tabs={tabs} isRail={isRail} selectedIndex={state.index} onSelect={navigation.navigate} />
         )}
       >
-        {tabs.map(({ name, component }) => (
-          <Tabs.Screen key={name} name={name} component={component} />
+        {tabs.map(({ name, getComponent }) => (
+          <Tabs.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Tabs.Navigator>
       <SessionEffects />

@@ -60,128 +60,133 @@ import { SetupScreen } from '../screens/settings/SetupScreen';
 import { UnsentFlightsScreen } from '../screens/settings/UnsentFlightsScreen';
 
 // Every route of the app. `params` describes each parameter as a JSDoc type; a trailing "=" marks an optional one.
+// Metro inlines each import where it is used, so `getComponent` loads a screen's modules when it first opens.
 
 export const AUTH_ROUTES = {
-  SignIn: { component: SignInScreen },
-  RequestLink: { component: RequestLinkScreen, params: { kind: "'signIn'|'passwordReset'", email: 'string' } },
+  SignIn: { getComponent: () => SignInScreen },
+  RequestLink: { getComponent: () => RequestLinkScreen, params: { kind: "'signIn'|'passwordReset'", email: 'string' } },
 };
 
 /** The screens that an e-mailed link opens, by link name. They get `params` as `link.parameters`. */
 export const LINK_ROUTES = {
-  invite: { component: AcceptInviteScreen, params: { token: 'string' } },
-  'sign-in': { component: CompleteSignInScreen, params: { oobCode: 'string' } },
-  'reset-password': { component: ResetPasswordScreen, params: { oobCode: 'string' } },
-  'change-email': { component: ConfirmEmailScreen, params: { token: 'string' } },
+  invite: { getComponent: () => AcceptInviteScreen, params: { token: 'string' } },
+  'sign-in': { getComponent: () => CompleteSignInScreen, params: { oobCode: 'string' } },
+  'reset-password': { getComponent: () => ResetPasswordScreen, params: { oobCode: 'string' } },
+  'change-email': { getComponent: () => ConfirmEmailScreen, params: { token: 'string' } },
 };
 
-const BOOK_TAB = { name: 'Book', icon: 'airplane-plus', component: BookFlightScreen };
-const MORE_TAB = { name: 'More', icon: 'dots-horizontal', component: MoreScreen };
+const BOOK_TAB = { name: 'Book', icon: 'airplane-plus', getComponent: () => BookFlightScreen };
+const MORE_TAB = { name: 'More', icon: 'dots-horizontal', getComponent: () => MoreScreen };
 
-const HOME_TAB = { name: 'Home', icon: 'home-variant', component: HomeScreen };
-const SCHEDULE_TAB = { name: 'Schedule', icon: 'calendar-month-outline', component: MyScheduleScreen };
-const AIRCRAFT_TAB = { name: 'Aircraft', icon: 'airplane', component: AircraftListScreen };
+const HOME_TAB = { name: 'Home', icon: 'home-variant', getComponent: () => HomeScreen };
+const SCHEDULE_TAB = { name: 'Schedule', icon: 'calendar-month-outline', getComponent: () => MyScheduleScreen };
+const AIRCRAFT_TAB = { name: 'Aircraft', icon: 'airplane', getComponent: () => AircraftListScreen };
 
 const PILOT_TABS = [
   HOME_TAB,
   BOOK_TAB,
   SCHEDULE_TAB,
-  { name: 'Currency', icon: 'shield-check', component: CurrencyScreen },
+  { name: 'Currency', icon: 'shield-check', getComponent: () => CurrencyScreen },
   MORE_TAB,
 ];
 
 const MECHANIC_TABS = [HOME_TAB, BOOK_TAB, SCHEDULE_TAB, AIRCRAFT_TAB, MORE_TAB];
 
 const STAFF_TABS = [
-  { name: 'Dispatch', icon: 'chart-gantt', component: DispatchScreen },
+  { name: 'Dispatch', icon: 'chart-gantt', getComponent: () => DispatchScreen },
   BOOK_TAB,
   AIRCRAFT_TAB,
-  { name: 'People', icon: 'account-group', component: MemberListScreen },
+  { name: 'People', icon: 'account-group', getComponent: () => MemberListScreen },
   MORE_TAB,
 ];
 
 const MEMBER_ROUTES = {
-  ChooseTime: { component: BookFlightScreen, params: { movedBooking: 'Booking=', search: 'object=' } },
-  Rebook: { component: RebookScreen, params: { bookingId: 'string' } },
+  ChooseTime: { getComponent: () => BookFlightScreen, params: { movedBooking: 'Booking=', search: 'object=' } },
+  Rebook: { getComponent: () => RebookScreen, params: { bookingId: 'string' } },
   ConfirmBooking: {
-    component: ConfirmBookingScreen,
+    getComponent: () => ConfirmBookingScreen,
     params: { draft: 'BookingDraft', movedBooking: 'Booking=', isFromGrid: 'boolean=', hadConflict: 'boolean=' },
   },
-  WeeklySeries: { component: WeeklySeriesScreen, params: { draft: 'BookingDraft' } },
-  BookingDetail: { component: BookingDetailScreen, params: { bookingId: 'string' } },
-  SelfCheckOut: { component: SelfCheckOutScreen, params: { booking: 'Booking' } },
+  WeeklySeries: { getComponent: () => WeeklySeriesScreen, params: { draft: 'BookingDraft' } },
+  BookingDetail: { getComponent: () => BookingDetailScreen, params: { bookingId: 'string' } },
+  SelfCheckOut: { getComponent: () => SelfCheckOutScreen, params: { booking: 'Booking' } },
   Landings: {
-    component: LandingsScreen,
+    getComponent: () => LandingsScreen,
     params: { memberId: 'string', status: '{ kind: string, label: string, landingClass: object }' },
   },
-  Student: { component: StudentScreen, params: { memberId: 'string' } },
-  Lessons: { component: LessonsScreen, params: { memberId: 'string' } },
-  Notifications: { component: NotificationsScreen },
-  Settings: { component: SettingsScreen },
-  NotificationSettings: { component: NotificationSettingsScreen },
-  CalendarFeed: { component: CalendarFeedScreen },
-  Rules: { component: RulesScreen },
-  Privacy: { component: PrivacyScreen },
+  Student: { getComponent: () => StudentScreen, params: { memberId: 'string' } },
+  Lessons: { getComponent: () => LessonsScreen, params: { memberId: 'string' } },
+  Notifications: { getComponent: () => NotificationsScreen },
+  Settings: { getComponent: () => SettingsScreen },
+  NotificationSettings: { getComponent: () => NotificationSettingsScreen },
+  CalendarFeed: { getComponent: () => CalendarFeedScreen },
+  Rules: { getComponent: () => RulesScreen },
+  Privacy: { getComponent: () => PrivacyScreen },
 };
 
 const INSTRUCTOR_AND_STAFF_ROUTES = {
-  Students: { component: StudentsScreen },
-  IdleStudents: { component: IdleStudentsScreen, params: { isWholeSchool: 'boolean' } },
-  WorkingHours: { component: WorkingHoursScreen, params: { memberId: 'string' } },
-  UnverifiedItems: { component: UnverifiedItemsScreen },
-  MemberCurrency: { component: CurrencyScreen, params: { memberId: 'string' } },
+  Students: { getComponent: () => StudentsScreen },
+  IdleStudents: { getComponent: () => IdleStudentsScreen, params: { isWholeSchool: 'boolean' } },
+  WorkingHours: { getComponent: () => WorkingHoursScreen, params: { memberId: 'string' } },
+  UnverifiedItems: { getComponent: () => UnverifiedItemsScreen },
+  MemberCurrency: { getComponent: () => CurrencyScreen, params: { memberId: 'string' } },
 };
 
 const AVAILABILITY_ROUTES = {
-  Availability: { component: AvailabilityScreen, params: { memberId: 'string=', aircraftId: 'string=' } },
+  Availability: { getComponent: () => AvailabilityScreen, params: { memberId: 'string=', aircraftId: 'string=' } },
   EditUnavailability: {
-    component: EditUnavailabilityScreen,
+    getComponent: () => EditUnavailabilityScreen,
     params: { memberId: '?string', aircraftId: '?string', unavailability: 'Unavailability=' },
   },
 };
 
 const MAINTAINER_ROUTES = {
-  Currency: { component: CurrencyScreen },
-  AircraftDetail: { component: AircraftDetailScreen, params: { aircraftId: 'string' } },
-  AircraftHistory: { component: AircraftHistoryScreen, params: { aircraftId: 'string' } },
+  Currency: { getComponent: () => CurrencyScreen },
+  AircraftDetail: { getComponent: () => AircraftDetailScreen, params: { aircraftId: 'string' } },
+  AircraftHistory: { getComponent: () => AircraftHistoryScreen, params: { aircraftId: 'string' } },
 };
 
 const STAFF_ROUTES = {
-  Home: { component: HomeScreen },
-  Schedule: { component: MyScheduleScreen },
-  MemberDetail: { component: MemberDetailScreen, params: { memberId: 'string' } },
-  Requests: { component: RequestsScreen },
-  Announcements: { component: AnnouncementsScreen },
-  FlightList: { component: FlightListScreen, params: { kind: "'out'|'scheduled'", date: 'string=' } },
-  LeftOpen: { component: LeftOpenScreen },
+  Home: { getComponent: () => HomeScreen },
+  Schedule: { getComponent: () => MyScheduleScreen },
+  MemberDetail: { getComponent: () => MemberDetailScreen, params: { memberId: 'string' } },
+  Requests: { getComponent: () => RequestsScreen },
+  Announcements: { getComponent: () => AnnouncementsScreen },
+  FlightList: { getComponent: () => FlightListScreen, params: { kind: "'out'|'scheduled'", date: 'string=' } },
+  LeftOpen: { getComponent: () => LeftOpenScreen },
   RecordFlight: {
-    component: RecordFlightScreen,
+    getComponent: () => RecordFlightScreen,
     params: { booking: 'Booking=', aircraftId: 'string=', gap: 'HobbsGap=' },
   },
   ReplaceResource: {
-    component: ReplaceResourceScreen,
+    getComponent: () => ReplaceResourceScreen,
     params: { aircraftId: 'string=', instructorId: 'string=', bookingIds: 'string[]=' },
   },
-  WeatherClosure: { component: WeatherClosureScreen, params: { date: 'string=' } },
+  WeatherClosure: { getComponent: () => WeatherClosureScreen, params: { date: 'string=' } },
 };
 
 const ADMIN_ROUTES = {
-  Setup: { component: SetupScreen },
-  EditAircraft: { component: EditAircraftScreen, params: { aircraftId: 'string=' } },
-  FleetClasses: { component: FleetClassesScreen },
-  EditMember: { component: EditMemberScreen, params: { member: 'Member=' } },
-  InviteMembers: { component: InviteMembersScreen, params: { memberIds: 'string[]=' } },
-  SelfDispatchers: { component: SelfDispatchersScreen },
-  DeletionRequests: { component: DeletionRequestsScreen },
-  CurrencyDefinitions: { component: CurrencyDefinitionsScreen },
-  EditRules: { component: EditRulesScreen },
-  BillingLink: { component: BillingLinkScreen },
-  UnsentFlights: { component: UnsentFlightsScreen },
-  Import: { component: ImportScreen, params: { kind: 'string=' } },
-  Export: { component: ExportScreen },
-  Reports: { component: ReportsScreen },
+  Setup: { getComponent: () => SetupScreen },
+  EditAircraft: { getComponent: () => EditAircraftScreen, params: { aircraftId: 'string=' } },
+  FleetClasses: { getComponent: () => FleetClassesScreen },
+  EditMember: { getComponent: () => EditMemberScreen, params: { member: 'Member=' } },
+  InviteMembers: { getComponent: () => InviteMembersScreen, params: { memberIds: 'string[]=' } },
+  SelfDispatchers: { getComponent: () => SelfDispatchersScreen },
+  DeletionRequests: { getComponent: () => DeletionRequestsScreen },
+  CurrencyDefinitions: { getComponent: () => CurrencyDefinitionsScreen },
+  EditRules: { getComponent: () => EditRulesScreen },
+  BillingLink: { getComponent: () => BillingLinkScreen },
+  UnsentFlights: { getComponent: () => UnsentFlightsScreen },
+  Import: { getComponent: () => ImportScreen, params: { kind: 'string=' } },
+  Export: { getComponent: () => ExportScreen },
+  Reports: { getComponent: () => ReportsScreen },
   ReportEntries: {
-    component: ReportEntriesScreen,
-    params: { title: 'string', dateRange: '{ firstDate, lastDate }', filter: '{ figure }' },
+    getComponent: () => ReportEntriesScreen,
+    params: {
+      title: 'string',
+      dateRange: '{ firstDate, lastDate }',
+      filter: '{ figure, memberId=, aircraftId=, instructorId=, cancelReason= }',
+    },
   },
 };
 

@@ -6,14 +6,8 @@ import { getNotificationsQuery, getPreferencesQuery } from '../lib/api/notificat
 import { getMembershipsQuery } from '../lib/api/organizations';
 import { getSessionQueries } from '../lib/api/session';
 import { planReminders, toPhoneClock } from '../lib/planReminders';
-import {
-  clearOtherOrganizationEntries,
-  clearQueryCache,
-  getCacheEntryKey,
-  readSeenUntil,
-  writeCacheEntry,
-  writeSeenUntil,
-} from '../lib/queryCache';
+import { clearOtherOrganizationEntries, clearQueryCache, getCacheEntryKey, writeCacheEntry } from '../lib/queryCache';
+import { readSeenUntil, writeSeenUntil } from '../lib/seenNotifications';
 import { createSessionStore, readClock } from './sessionStore';
 
 const NOTIFICATION_COUNT = 20;

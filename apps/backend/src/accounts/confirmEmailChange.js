@@ -1,13 +1,14 @@
-import { DomainError, linkTokenSchema } from '@ramplight/domain';
+import { DomainError } from '@ramplight/domain';
+import { linkTokenSchema } from '@ramplight/domain/schemas';
 import { getCollection, queryRecords, readRecord, runTransaction, updateRecord } from '../firestore/records.js';
 import { getMembershipsCollection } from '../members/memberDocuments.js';
-import { readConfirmation } from './emailConfirmations.js';
+import { getConfirmationRef, readConfirmation } from './emailConfirmations.js';
 import { findAccount } from './findAccount.js';
 import { queueAccountNotice } from './queueAccountEmail.js';
 
 export const inputSchema = linkTokenSchema;
 
-async function changeLoginEmail(context, user, { id, email, previousEmail, createdAt }) {
+async function changeLoginEmail(context, user, { email, previousEmail, createdAt }) {
   // A password change withdraws the link, since someone else may have asked for it.
   if (user?.email !== previousEmail || Date.parse(user.tokensValidAfterTime) > createdAt) {
     throw new DomainError('link_expired', 'Login has changed since the link was sent');
@@ -16,7 +17,6 @@ async function changeLoginEmail(context, user, { id, email, previousEmail, creat
     throw new DomainError('email_in_use', 'Another login has the address');
   }
   await context.auth.updateUser(user.uid, { email, emailVerified: true });
-  await queueAccountNotice(context, { id, kind: 'email_changed', email: previousEmail });
 }
 
 /** A contact address follows the login, unless an admin has set another one or another member has the new one. */
@@ -36,6 +36,14 @@ export async function confirmEmailChange(context, { token }) {
   const [user] = (await context.auth.getUsers([{ uid: confirmation.userId }])).users;
   if (user?.email !== confirmation.email) {
     await changeLoginEmail(context, user, confirmation);
+  }
+  if (!confirmation.isNoticeQueued) {
+    await queueAccountNotice(context, {
+      id: confirmation.id,
+      kind: 'email_changed',
+      email: confirmation.previousEmail,
+    });
+    await getConfirmationRef(context, token).update({ isNoticeQueued: true });
   }
   for (const membership of (await getMembershipsCollection(context, user.uid).get()).docs) {
     await runTransaction({ ...context, organization: { id: membership.id } }, (transactionContext) =>

@@ -14,6 +14,7 @@ export async function createConfirmation(services, { kind, email, userId = null,
     email,
     userId,
     previousEmail,
+    isNoticeQueued: false,
     createdAt: services.now,
     deleteAt: new Date(services.now + HOUR_MS),
   });

@@ -1,4 +1,5 @@
-import { DomainError, emptySchema } from '@ramplight/domain';
+import { DomainError } from '@ramplight/domain';
+import { emptySchema } from '@ramplight/domain/schemas';
 
 export const inputSchema = emptySchema;
 

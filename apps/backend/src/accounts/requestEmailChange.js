@@ -1,4 +1,5 @@
-import { DomainError, emailFormSchema, MINUTE_MS } from '@ramplight/domain';
+import { DomainError, MINUTE_MS } from '@ramplight/domain';
+import { emailFormSchema } from '@ramplight/domain/schemas';
 import { hasAnyMembership } from '../members/memberDocuments.js';
 import { assertTokenNotRevoked } from './assertTokenNotRevoked.js';
 import { queueAccountEmail } from './queueAccountEmail.js';

@@ -4,7 +4,7 @@ import { findMembersByEmail } from '../deletion/findMembersByEmail.js';
 import { toRecord } from '../firestore/records.js';
 import { buildLinkUrl } from '../links/buildLinkUrl.js';
 import { isPermanentFailure } from '../mail/mailer.js';
-import { ACCOUNT_EMAIL_TEXTS } from '../text/userText.js';
+import { ACCOUNT_EMAIL_TEXTS } from '../text/emailText.js';
 import { createConfirmation } from './emailConfirmations.js';
 import { findAccount } from './findAccount.js';
 

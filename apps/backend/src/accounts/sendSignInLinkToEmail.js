@@ -1,4 +1,4 @@
-import { emailFormSchema } from '@ramplight/domain';
+import { emailFormSchema } from '@ramplight/domain/schemas';
 import { queueAccountEmail } from './queueAccountEmail.js';
 
 export const inputSchema = emailFormSchema;

@@ -1,4 +1,5 @@
-import { ADMIN_ROLES, aircraftFormSchema } from '@ramplight/domain';
+import { ADMIN_ROLES } from '@ramplight/domain';
+import { aircraftFormSchema } from '@ramplight/domain/schemas';
 import { createRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';
 import { assertFleetTypes } from './assertFleetTypes.js';

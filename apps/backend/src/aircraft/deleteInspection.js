@@ -1,4 +1,5 @@
-import { inspectionIdSchema, STAFF_ROLES } from '@ramplight/domain';
+import { STAFF_ROLES } from '@ramplight/domain';
+import { inspectionIdSchema } from '@ramplight/domain/schemas';
 import { readRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';
 import { writeAircraftChange } from './writeAircraftChange.js';

@@ -1,4 +1,5 @@
-import { dismissHobbsGapSchema, STAFF_ROLES } from '@ramplight/domain';
+import { STAFF_ROLES } from '@ramplight/domain';
+import { dismissHobbsGapSchema } from '@ramplight/domain/schemas';
 import { pick, without } from 'es-toolkit';
 import { readRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';

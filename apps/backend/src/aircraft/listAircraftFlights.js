@@ -1,4 +1,5 @@
-import { listAircraftFlightsSchema, STAFF_ROLES } from '@ramplight/domain';
+import { STAFF_ROLES } from '@ramplight/domain';
+import { listAircraftFlightsSchema } from '@ramplight/domain/schemas';
 import { pick } from 'es-toolkit';
 import { queryRecords } from '../firestore/records.js';
 import { getCompletedFlightsQuery } from './aircraftFlights.js';

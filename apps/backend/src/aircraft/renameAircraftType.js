@@ -1,12 +1,6 @@
 import { findRecentExperienceRule, isSameAircraftType, listEndorsementsOfType } from '@ramplight/domain';
 import { isEqual, mapValues, pick, without } from 'es-toolkit';
-import {
-  getCollection,
-  getOrganizationRef,
-  queryRecords,
-  readOrganization,
-  updateRecord,
-} from '../firestore/records.js';
+import { getOrganizationRef, readCollection, readOrganization, updateRecord } from '../firestore/records.js';
 import { writeMemberCurrency, writeTeachingTypes } from '../members/memberDocuments.js';
 
 function renameEntries(entries, { oldType, newType }) {
@@ -19,8 +13,8 @@ function renameEntries(entries, { oldType, newType }) {
 export async function readTypeReferences(transactionContext) {
   const [organization, endorsements, profiles] = await Promise.all([
     readOrganization(transactionContext),
-    queryRecords(transactionContext, getCollection(transactionContext, 'endorsements')),
-    queryRecords(transactionContext, getCollection(transactionContext, 'memberProfiles')),
+    readCollection(transactionContext, 'endorsements'),
+    readCollection(transactionContext, 'memberProfiles'),
   ]);
   return { organization, endorsements, profiles };
 }

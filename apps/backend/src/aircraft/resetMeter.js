@@ -1,4 +1,5 @@
-import { ADMIN_ROLES, DomainError, getInspectionTach, resetMeterSchema, subtractHours } from '@ramplight/domain';
+import { ADMIN_ROLES, DomainError, getInspectionTach, subtractHours } from '@ramplight/domain';
+import { resetMeterSchema } from '@ramplight/domain/schemas';
 import { readRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';
 import { writeAircraftChange } from './writeAircraftChange.js';

@@ -1,7 +1,8 @@
-import { aircraftIdSchema, STAFF_ROLES } from '@ramplight/domain';
+import { STAFF_ROLES } from '@ramplight/domain';
+import { aircraftIdSchema } from '@ramplight/domain/schemas';
 import { readRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';
-import { applyReturnToService } from './applyReturnToService.js';
+import { applyReturnToService } from './serviceStatus.js';
 import { writeAircraftChange } from './writeAircraftChange.js';
 
 export const inputSchema = aircraftIdSchema;

@@ -8,10 +8,10 @@ import {
   LIMITS,
   listInspectionStatuses,
   mergeEdit,
-  saveInspectionSchema,
   STAFF_ROLES,
   subtractHours,
 } from '@ramplight/domain';
+import { saveInspectionSchema } from '@ramplight/domain/schemas';
 import { omit, pick } from 'es-toolkit';
 import { readRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';

@@ -1,4 +1,5 @@
-import { mergeEdit, saveKeyInstructionsSchema, STAFF_ROLES } from '@ramplight/domain';
+import { mergeEdit, STAFF_ROLES } from '@ramplight/domain';
+import { saveKeyInstructionsSchema } from '@ramplight/domain/schemas';
 import { deleteRecord, findRecord, readRecord, setRecord, updateRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';
 

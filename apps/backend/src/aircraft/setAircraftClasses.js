@@ -1,4 +1,5 @@
-import { ADMIN_ROLES, getLandingClass, setAircraftClassesSchema } from '@ramplight/domain';
+import { ADMIN_ROLES, getLandingClass } from '@ramplight/domain';
+import { setAircraftClassesSchema } from '@ramplight/domain/schemas';
 import { findRecordsById, updateRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';
 import { assertFleetTypes } from './assertFleetTypes.js';

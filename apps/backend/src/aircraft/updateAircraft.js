@@ -1,6 +1,5 @@
 import {
   ADMIN_ROLES,
-  aircraftFormSchema,
   assertDecreasesConfirmed,
   describeTypeChange,
   DomainError,
@@ -11,8 +10,8 @@ import {
   listMeterDecreases,
   mergeEdit,
   METERS,
-  updateAircraftSchema,
 } from '@ramplight/domain';
+import { aircraftFormSchema, updateAircraftSchema } from '@ramplight/domain/schemas';
 import { isEqual, pick } from 'es-toolkit';
 import {
   assertBookingsReviewed,
@@ -20,7 +19,7 @@ import {
   readUpcomingBookings,
 } from '../bookings/affectedBookings.js';
 import { commitWithCancellations } from '../bookings/bulkCancellation.js';
-import { getCollection, queryRecords, readRecord, updateRecord } from '../firestore/records.js';
+import { readCollection, readRecord, updateRecord } from '../firestore/records.js';
 import { assertNoGroundingSquawk } from '../squawks/assertNoGroundingSquawk.js';
 import { assertFleetTypes } from './assertFleetTypes.js';
 import { assertUniqueRegistration } from './assertUniqueRegistration.js';
@@ -54,7 +53,7 @@ async function readTypeRename(transactionContext, { before, after }, { includesS
   if (isSameAircraftType(before.type, after.type)) {
     return null;
   }
-  const fleet = await queryRecords(transactionContext, getCollection(transactionContext, 'aircraft'));
+  const fleet = await readCollection(transactionContext, 'aircraft');
   const { isRename, siblings } = describeTypeChange({ aircraft: before, fleet, newType: after.type, includesSiblings });
   return isRename ? { siblings, references: await readTypeReferences(transactionContext) } : null;
 }

@@ -1,4 +1,5 @@
-import { deleteAnnouncementSchema, STAFF_ROLES } from '@ramplight/domain';
+import { STAFF_ROLES } from '@ramplight/domain';
+import { deleteAnnouncementSchema } from '@ramplight/domain/schemas';
 import { deleteRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';
 

@@ -4,14 +4,14 @@ import {
   getLocalDate,
   listAudiences,
   mergeEdit,
-  saveAnnouncementSchema,
   STAFF_ROLES,
 } from '@ramplight/domain';
+import { saveAnnouncementSchema } from '@ramplight/domain/schemas';
 import { chunk, pick } from 'es-toolkit';
 import { getCollection, queryRecords, readRecord, saveRecord } from '../firestore/records.js';
 import { writeNotification } from '../notifications/writeNotification.js';
 import { commitRequest, runStep } from '../requests/receipts.js';
-import { buildAnnouncementText } from '../text/userText.js';
+import { buildAnnouncementText } from '../text/notificationText.js';
 
 export const inputSchema = saveAnnouncementSchema;
 export const allowedRoles = STAFF_ROLES;

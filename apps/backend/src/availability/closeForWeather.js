@@ -1,6 +1,5 @@
 import {
   canFly,
-  closeForWeatherSchema,
   DomainError,
   getClosureSearchRange,
   isBlockedBy,
@@ -8,11 +7,13 @@ import {
   STAFF_ROLES,
   UNAVAILABILITY_DEFAULTS,
 } from '@ramplight/domain';
+import { closeForWeatherSchema } from '@ramplight/domain/schemas';
 import { intersection, pick } from 'es-toolkit';
 import { assertBookingsReviewed, queueOperatorCancellation } from '../bookings/affectedBookings.js';
 import { commitWithCancellations } from '../bookings/bulkCancellation.js';
 import { moveBooking } from '../bookings/placeBooking.js';
 import { runBookingAction } from '../bookings/runBookingAction.js';
+import { runBulkSteps } from '../bookings/runBulkSteps.js';
 import { writeBookingChange } from '../bookings/writeBookingChange.js';
 import {
   createRecord,
@@ -22,9 +23,6 @@ import {
   queryRecords,
   readRecord,
 } from '../firestore/records.js';
-import { notifyAfterBulkChange } from '../notifications/notifyParticipants.js';
-import { captureDomainError } from '../requests/captureDomainError.js';
-import { runStep } from '../requests/receipts.js';
 
 export const inputSchema = closeForWeatherSchema;
 export const allowedRoles = STAFF_ROLES;
@@ -70,19 +68,10 @@ function applyDecision(context, decision, { reason, note }) {
 
 /** Applies each decision in its own commit. Returns the ids of the bookings for which it succeeded. */
 async function applyDecisions(context, input) {
-  const bookingIds = [];
-  for (const decision of input.decisions) {
-    const step = runStep({ ...context, isBulk: true }, decision.bookingId, (stepContext) =>
-      applyDecision(stepContext, decision, input),
-    );
-    if (!(await captureDomainError(step))) {
-      bookingIds.push(decision.bookingId);
-    }
-  }
-  if (bookingIds.length > 0) {
-    await notifyAfterBulkChange(context, bookingIds);
-  }
-  return bookingIds;
+  const results = await runBulkSteps(context, input.decisions, (stepContext, decision) =>
+    applyDecision(stepContext, decision, input),
+  );
+  return results.filter(({ error }) => !error).map(({ bookingId }) => bookingId);
 }
 
 /**

@@ -1,4 +1,5 @@
-import { INSTRUCTOR_AND_STAFF_ROLES, unavailabilityIdSchema } from '@ramplight/domain';
+import { INSTRUCTOR_AND_STAFF_ROLES } from '@ramplight/domain';
+import { unavailabilityIdSchema } from '@ramplight/domain/schemas';
 import { deleteRecord, findRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';
 import { assertCanManageUnavailability } from './assertCanManageUnavailability.js';

@@ -8,11 +8,11 @@ import {
   isBlockedBy,
   isStaff,
   mergeEdit,
-  saveUnavailabilitySchema,
   UNAVAILABILITY_DEFAULTS,
 } from '@ramplight/domain';
+import { saveUnavailabilitySchema } from '@ramplight/domain/schemas';
 import { pick } from 'es-toolkit';
-import { notifyBookedMembers, notifyStaffOfMaintenance } from '../aircraft/writeAircraftChange.js';
+import { notifyBookedMembers, notifyStaffOfMaintenance } from '../aircraft/serviceNotifications.js';
 import {
   assertBookingsReviewed,
   queueOperatorCancellation,
@@ -62,7 +62,7 @@ function buildUnavailability({ organization, requestId }, input, existingUnavail
   };
 }
 
-/** It is saved over bookings only by cancelling them, so an aircraft's is never saved over a flight that is out. */
+/** Queues the cancellation of `conflicts`. Fails unless `shouldCancel` is set, all are reviewed and none is checked out. */
 function cancelConflicts(
   transactionContext,
   conflicts,
@@ -74,7 +74,7 @@ function cancelConflicts(
 }
 
 /** A maintainer sees only the times of the bookings, and leaves them to staff. */
-async function referConflicts(transactionContext, conflicts, { aircraft, bookingIds }) {
+async function notifyOfConflicts(transactionContext, conflicts, { aircraft, bookingIds }) {
   assertBookingsReviewed(
     conflicts.map((booking) => pick(booking, ['id', 'startAt', 'endAt'])),
     bookingIds,
@@ -113,13 +113,16 @@ export function saveUnavailability(context, input) {
     const conflicts = upcomingBookings
       .filter(({ status }) => aircraft || status !== 'checked_out')
       .filter((booking) => isBlockedBy(booking, unavailability, transactionContext.organization.timezone));
-    const isReferred = Boolean(aircraft) && !isStaff(context.member);
-    if (isReferred) {
-      await referConflicts(transactionContext, conflicts, { aircraft, bookingIds: input.affectedBookings.bookingIds });
+    const isMaintainerBlock = Boolean(aircraft) && !isStaff(context.member);
+    if (isMaintainerBlock) {
+      await notifyOfConflicts(transactionContext, conflicts, {
+        aircraft,
+        bookingIds: input.affectedBookings.bookingIds,
+      });
     } else {
       cancelConflicts(transactionContext, conflicts, input);
     }
-    const hasKeptBookings = isReferred && conflicts.length > 0;
+    const hasKeptBookings = isMaintainerBlock && conflicts.length > 0;
     saveRecord(transactionContext, 'unavailabilities', { ...unavailability, hasKeptBookings }, existingUnavailability);
     return { unavailabilityId: unavailability.id };
   });

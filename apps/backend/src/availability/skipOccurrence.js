@@ -1,4 +1,5 @@
-import { DomainError, INSTRUCTOR_AND_STAFF_ROLES, isBlockedBy, skipOccurrenceSchema } from '@ramplight/domain';
+import { DomainError, INSTRUCTOR_AND_STAFF_ROLES, isBlockedBy } from '@ramplight/domain';
+import { skipOccurrenceSchema } from '@ramplight/domain/schemas';
 import { pick, without } from 'es-toolkit';
 import { readUpcomingBookings } from '../bookings/affectedBookings.js';
 import { readRecord, updateRecord } from '../firestore/records.js';

@@ -1,4 +1,5 @@
-import { ADMIN_ROLES, emptySchema } from '@ramplight/domain';
+import { ADMIN_ROLES } from '@ramplight/domain';
+import { emptySchema } from '@ramplight/domain/schemas';
 import { findRecord } from '../firestore/records.js';
 
 export const inputSchema = emptySchema;

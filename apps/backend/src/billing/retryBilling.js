@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { bookingIdSchema, shouldRebuildDelivery, STAFF_ROLES } from '@ramplight/domain';
+import { shouldRebuildDelivery, STAFF_ROLES } from '@ramplight/domain';
+import { bookingIdSchema } from '@ramplight/domain/schemas';
 import { writeBookingChange } from '../bookings/writeBookingChange.js';
 import { setRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';

@@ -1,4 +1,5 @@
-import { ADMIN_ROLES, BILLING_LINK_DEFAULTS, DomainError, mergeEdit, saveBillingLinkSchema } from '@ramplight/domain';
+import { ADMIN_ROLES, BILLING_LINK_DEFAULTS, DomainError, mergeEdit } from '@ramplight/domain';
+import { saveBillingLinkSchema } from '@ramplight/domain/schemas';
 import { omit } from 'es-toolkit';
 import { findRecord, getOrganizationRef, readOrganization, setRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';

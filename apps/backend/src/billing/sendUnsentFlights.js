@@ -1,4 +1,5 @@
-import { ADMIN_ROLES, sendUnsentFlightsSchema } from '@ramplight/domain';
+import { ADMIN_ROLES } from '@ramplight/domain';
+import { sendUnsentFlightsSchema } from '@ramplight/domain/schemas';
 import { compact, uniq } from 'es-toolkit';
 import { writeBookingChange } from '../bookings/writeBookingChange.js';
 import { createRecord, findRecord, readRecord } from '../firestore/records.js';
@@ -8,7 +9,7 @@ import { assertBillingLinkEnabled, buildDelivery, readCurrentCharge } from './de
 export const inputSchema = sendUnsentFlightsSchema;
 export const allowedRoles = ADMIN_ROLES;
 
-/** A flight from before charges were stored takes the current account number and rate code. */
+/** A flight without a FlightCharge takes the current account number and rate code. */
 async function readUnsentFlight(transactionContext, bookingId) {
   const [booking, charge] = await Promise.all([
     readRecord(transactionContext, 'bookings', bookingId),

@@ -1,4 +1,5 @@
-import { bookingIdSchema, buildBillingBody, STAFF_ROLES } from '@ramplight/domain';
+import { buildBillingBody, STAFF_ROLES } from '@ramplight/domain';
+import { bookingIdSchema } from '@ramplight/domain/schemas';
 import { writeBookingChange } from '../bookings/writeBookingChange.js';
 import { updateRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';

@@ -5,7 +5,7 @@ import {
   buildRecordLookup,
   findAircraftProblem,
   findBookingViolation,
-  getPeopleInterval,
+  getParticipantInterval,
   hasSoloLimits,
   indexBusyIntervals,
   isBookableInstructor,
@@ -15,7 +15,14 @@ import {
   NO_BRIEFING,
 } from '@ramplight/domain';
 import { compact } from 'es-toolkit';
-import { getCollection, omitTransaction, queryRecords, readRecord, readRecords } from '../firestore/records.js';
+import {
+  getCollection,
+  omitTransaction,
+  queryRecords,
+  readCollection,
+  readRecord,
+  readRecords,
+} from '../firestore/records.js';
 import { readUpcomingBookings } from './affectedBookings.js';
 import { readSlotHolders, readTakenSlots } from './slots.js';
 
@@ -28,7 +35,7 @@ export async function readBookingRecords(context, { memberId, aircraftId, instru
       ['memberProfiles', instructorId],
     ]),
     // Like the organization's other rules, these need no lock, so the read does not wait for the transaction to begin.
-    queryRecords(omitTransaction(context), getCollection(context, 'currencyDefinitions')),
+    readCollection(omitTransaction(context), 'currencyDefinitions'),
   ]);
   const recordLookup = buildRecordLookup({
     aircraftList: compact([aircraft]),
@@ -47,7 +54,7 @@ export async function readUnavailabilities(context, draft) {
   }
   const query = getCollection(context, 'unavailabilities')
     .where('resourceId', 'in', resourceIds)
-    .where('lastEndAt', '>', getPeopleInterval(draft).startAt);
+    .where('lastEndAt', '>', getParticipantInterval(draft).startAt);
   return queryRecords(context, query);
 }
 
@@ -80,8 +87,8 @@ export async function readBookingFacts(context, drafts, storedBooking = null) {
     readBookedTimes(context, briefedDrafts, storedBooking),
   ]);
   const range = {
-    startAt: getPeopleInterval(briefedDrafts[0]).startAt,
-    endAt: getPeopleInterval(briefedDrafts.at(-1)).endAt,
+    startAt: getParticipantInterval(briefedDrafts[0]).startAt,
+    endAt: getParticipantInterval(briefedDrafts.at(-1)).endAt,
   };
   const busyIndex = mergeBusyIndexes([
     slotIndex,

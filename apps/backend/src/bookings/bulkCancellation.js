@@ -1,4 +1,10 @@
-import { MINUTE_MS, SCHEDULED_STATUSES } from '@ramplight/domain';
+import {
+  isLateChangeExcused,
+  isSamePlacement,
+  MINUTE_MS,
+  PLACEMENT_FIELDS,
+  SCHEDULED_STATUSES,
+} from '@ramplight/domain';
 import { chunk, intersection, pick, sortBy, uniq, uniqBy } from 'es-toolkit';
 import {
   createRecord,
@@ -18,11 +24,10 @@ import { writeCancellation } from './writeBookingChange.js';
 // with a list of batches, and then runs one batch in each commit.
 
 const MAX_BATCH_WRITE_COUNT = 1000;
-// The booking, its event and its free/busy entry, weighted for their index entries.
+// The booking, its event and its entries in the day documents, weighted for their index entries.
 const WRITE_COUNT_PER_BOOKING = 10;
 const MAX_BATCH_RECIPIENT_COUNT = 100;
 const STALE_AFTER_MS = 5 * MINUTE_MS;
-const MOVE_EVENT_KINDS = ['rescheduled', 'reassigned', 'converted'];
 
 function splitByWriteCount(bookings) {
   const groups = [];
@@ -62,7 +67,9 @@ export function queueCancellation(transactionContext, { bookings, cancelledBooki
       createdBy: member.id,
       createdAt: now,
       cancellation,
-      bookings: batch.bookings.map((booking) => pick(booking, ['id', 'revision'])),
+      bookings: batch.bookings.map((booking) =>
+        pick(booking, batch.recipientIds.length > 0 ? ['id'] : ['id', ...PLACEMENT_FIELDS]),
+      ),
       recipientIds: batch.recipientIds,
       doneCount,
       totalCount: bookings.length,
@@ -78,11 +85,11 @@ async function cancelBatchBookings(transactionContext, batch) {
     'bookings',
     batch.bookings.map(({ id }) => id),
   );
-  for (const { id, revision } of batch.bookings) {
-    const booking = bookingsById.get(id);
-    const wasMoved = booking.revision !== revision && MOVE_EVENT_KINDS.includes(booking.lastEventKind);
-    if (SCHEDULED_STATUSES.includes(booking.status) && !wasMoved) {
-      await writeCancellation(transactionContext, booking, batch.cancellation);
+  for (const queuedBooking of batch.bookings) {
+    const booking = bookingsById.get(queuedBooking.id);
+    if (SCHEDULED_STATUSES.includes(booking.status) && isSamePlacement(booking, queuedBooking)) {
+      const shouldWaive = batch.cancellation.shouldWaive || isLateChangeExcused(booking, null);
+      await writeCancellation(transactionContext, booking, { ...batch.cancellation, shouldWaive });
     }
   }
 }

@@ -1,11 +1,5 @@
-import {
-  cancelBookingSchema,
-  DomainError,
-  findActionViolation,
-  isLateChangeExcused,
-  isStaff,
-  ROLES,
-} from '@ramplight/domain';
+import { DomainError, findActionViolation, isLateChangeExcused, isStaff, ROLES } from '@ramplight/domain';
+import { cancelBookingSchema } from '@ramplight/domain/schemas';
 import { getCollection, queryRecords } from '../firestore/records.js';
 import { readAircraftProblem } from './bookingChecks.js';
 import { queueCancellation, runWithCancellations } from './bulkCancellation.js';

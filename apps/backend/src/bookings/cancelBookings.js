@@ -1,4 +1,5 @@
-import { cancelBookingsSchema, STAFF_ROLES } from '@ramplight/domain';
+import { STAFF_ROLES } from '@ramplight/domain';
+import { cancelBookingsSchema } from '@ramplight/domain/schemas';
 import { readRecord } from '../firestore/records.js';
 import { queueOperatorCancellation } from './affectedBookings.js';
 import { commitWithCancellations } from './bulkCancellation.js';

@@ -1,4 +1,5 @@
-import { assertCanBookFor, createBookingSchema, DomainError, isSameAircraftType, ROLES } from '@ramplight/domain';
+import { assertCanBookFor, DomainError, isSameAircraftType, ROLES } from '@ramplight/domain';
+import { createBookingSchema } from '@ramplight/domain/schemas';
 import { sortBy } from 'es-toolkit';
 import { getCollection, queryRecords } from '../firestore/records.js';
 import { insertBooking } from './placeBooking.js';

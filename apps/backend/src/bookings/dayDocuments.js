@@ -1,7 +1,7 @@
 import {
   BOOKING_SUMMARY_FIELDS,
   BRIEFING_FIELDS,
-  getPeopleInterval,
+  getParticipantInterval,
   isHoldingSlots,
   listLocalDates,
 } from '@ramplight/domain';
@@ -17,7 +17,7 @@ function buildFreeBusyEntries(booking, timeZone) {
     ...pick(booking, ['startAt', 'endAt', 'aircraftId', ...BRIEFING_FIELDS]),
     instructorIds: compact([booking.instructorId, booking.isPilotInstructor && booking.memberId]),
   };
-  return listLocalDates(getPeopleInterval(booking), timeZone).map((localDate) => [localDate, entry]);
+  return listLocalDates(getParticipantInterval(booking), timeZone).map((localDate) => [localDate, entry]);
 }
 
 function buildSummaryEntries(booking, timeZone) {

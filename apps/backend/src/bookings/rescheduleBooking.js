@@ -4,9 +4,9 @@ import {
   isLateReschedule,
   isStaff,
   LATE_RESCHEDULE_DEFAULTS,
-  rescheduleBookingSchema,
   ROLES,
 } from '@ramplight/domain';
+import { rescheduleBookingSchema } from '@ramplight/domain/schemas';
 import { createRecord } from '../firestore/records.js';
 import { readAircraftProblem } from './bookingChecks.js';
 import { applyResources, moveBooking } from './placeBooking.js';

@@ -1,4 +1,4 @@
-import { getPeopleInterval, HOUR_MS, isHoldingSlots, LIMITS, listSlotStarts, SLOT_MS } from '@ramplight/domain';
+import { getParticipantInterval, HOUR_MS, isHoldingSlots, LIMITS, listSlotStarts, SLOT_MS } from '@ramplight/domain';
 import { differenceBy } from 'es-toolkit';
 import {
   deleteRecord,
@@ -19,11 +19,11 @@ function listSlots(booking) {
   if (!booking || !isHoldingSlots(booking)) {
     return [];
   }
-  const peopleInterval = getPeopleInterval(booking);
+  const participantInterval = getParticipantInterval(booking);
   const resources = [
-    { prefix: 'member', resourceId: booking.memberId, interval: peopleInterval },
+    { prefix: 'member', resourceId: booking.memberId, interval: participantInterval },
     { prefix: 'aircraft', resourceId: booking.aircraftId, interval: booking },
-    { prefix: 'member', resourceId: booking.instructorId, interval: peopleInterval },
+    { prefix: 'member', resourceId: booking.instructorId, interval: participantInterval },
   ];
   return resources
     .filter(({ resourceId }) => resourceId)

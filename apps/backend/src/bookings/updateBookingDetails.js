@@ -1,11 +1,5 @@
-import {
-  bookingDetailsFormSchema,
-  canEditBookingDetails,
-  DomainError,
-  mergeEdit,
-  ROLES,
-  updateBookingDetailsSchema,
-} from '@ramplight/domain';
+import { canEditBookingDetails, DomainError, mergeEdit, ROLES } from '@ramplight/domain';
+import { bookingDetailsFormSchema, updateBookingDetailsSchema } from '@ramplight/domain/schemas';
 import { isEqual } from 'es-toolkit';
 import { readRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';

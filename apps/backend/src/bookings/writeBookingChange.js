@@ -3,7 +3,7 @@ import {
   BOOKING_DETAIL_FIELDS,
   buildCancellation,
   getInitialStatus,
-  listBriefingCuts,
+  listBriefingReductions,
   listLocalDates,
   PLACEMENT_FIELDS,
 } from '@ramplight/domain';
@@ -69,12 +69,12 @@ export async function writeBookingChanges(transactionContext, changes) {
 
 /** Writes one change. `slotHolders` lose the briefing time that it takes. */
 export function writeBookingChange(transactionContext, { slotHolders = [], ...change }) {
-  const cuts = listBriefingCuts(change.after, slotHolders).map(({ before, after }) => ({
+  const reductions = listBriefingReductions(change.after, slotHolders).map(({ before, after }) => ({
     before,
     after,
     event: { kind: after.briefingMinutes < before.briefingMinutes ? 'briefing_shortened' : 'debriefing_shortened' },
   }));
-  return writeBookingChanges(transactionContext, [change, ...cuts]);
+  return writeBookingChanges(transactionContext, [change, ...reductions]);
 }
 
 const OPERATOR_CLOSURE_REASONS = ['weather', 'maintenance'];

@@ -1,4 +1,4 @@
-import { DAY_MS, getPeopleInterval, HOLDING_STATUSES, isInstructorOrStaff } from '@ramplight/domain';
+import { DAY_MS, getParticipantInterval, HOLDING_STATUSES, isInstructorOrStaff } from '@ramplight/domain';
 import ical, { ICalEventStatus } from 'ical-generator';
 import { hashToken } from '../accounts/tokens.js';
 import {
@@ -44,8 +44,8 @@ export async function renderCalendarFeed(services, { orgId, memberId, token }) {
     id: booking.id,
     sequence: booking.revision,
     stamp: new Date(booking.updatedAt),
-    start: new Date(getPeopleInterval(booking).startAt),
-    end: new Date(getPeopleInterval(booking).endAt),
+    start: new Date(getParticipantInterval(booking).startAt),
+    end: new Date(getParticipantInterval(booking).endAt),
     status: booking.status === 'requested' ? ICalEventStatus.TENTATIVE : ICalEventStatus.CONFIRMED,
     location: context.organization.name,
     ...buildCalendarEventText(booking, {

@@ -10,7 +10,7 @@ import { unionBy } from 'es-toolkit';
 import { deleteRecord, getCollection, queryRecords, readRecord, setRecord } from '../firestore/records.js';
 import { writeMemberCurrency } from '../members/memberDocuments.js';
 
-// Beyond the 90 days, enough entries to say when currency ran out: one change removes at most one entry of a kind.
+// Entries of each kind beyond the 90 days, which say when currency ran out. A class that lapsed earlier drops out.
 const LAPSED_ENTRY_READ_COUNT = REQUIRED_LANDING_COUNT + 1;
 
 /** Reads what writeCurrencyChanges needs. The read count does not grow with the member's history. */

@@ -1,4 +1,5 @@
-import { ADMIN_ROLES, definitionIdSchema } from '@ramplight/domain';
+import { ADMIN_ROLES } from '@ramplight/domain';
+import { definitionIdSchema } from '@ramplight/domain/schemas';
 import { deleteRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';
 

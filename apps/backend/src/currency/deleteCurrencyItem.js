@@ -1,4 +1,5 @@
-import { itemIdSchema, ROLES } from '@ramplight/domain';
+import { ROLES } from '@ramplight/domain';
+import { itemIdSchema } from '@ramplight/domain/schemas';
 import { findRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';
 import { assertItemEditable } from './assertItemEditable.js';

@@ -7,9 +7,9 @@ import {
   getLocalDate,
   INSTRUCTOR_AND_STAFF_ROLES,
   isInstructor,
-  recordEndorsementSchema,
 } from '@ramplight/domain';
-import { readPresentMember } from '../members/memberDocuments.js';
+import { recordEndorsementSchema } from '@ramplight/domain/schemas';
+import { readUndeletedMember } from '../members/memberDocuments.js';
 import { assertRequestIdUnused, commitRequest } from '../requests/receipts.js';
 import { readCurrencyRecords, writeCurrencyChanges } from './currencyRecords.js';
 
@@ -28,7 +28,7 @@ export function recordEndorsement(context, input) {
 
   return commitRequest(context, async (transactionContext) => {
     await assertRequestIdUnused(transactionContext, 'endorsements');
-    await readPresentMember(transactionContext, input.memberId);
+    await readUndeletedMember(transactionContext, input.memberId);
     const records = await readCurrencyRecords(transactionContext, input.memberId);
     const expiresAt = getEndorsementExpiry(input, records.profile.role);
     const endorsement = {

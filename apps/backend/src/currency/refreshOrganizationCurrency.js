@@ -10,7 +10,7 @@ import {
   listRosterProfiles,
 } from '@ramplight/domain';
 import { iteratePages } from '../firestore/iteratePages.js';
-import { getCollection, queryRecords, readRecord, runTransaction } from '../firestore/records.js';
+import { getCollection, readCollection, readRecord, runTransaction } from '../firestore/records.js';
 import { writeMemberCurrency } from '../members/memberDocuments.js';
 import { refreshRosterEntries } from '../members/roster.js';
 import { writeNotification } from '../notifications/writeNotification.js';
@@ -46,9 +46,7 @@ async function refreshDerivedFlags(transactionContext, memberId) {
 export async function refreshOrganizationCurrency(context) {
   const today = getLocalDate(context.now, context.organization.timezone);
   const [currencyDefinitions, fleet, instructors, rosterParts] = await Promise.all(
-    ['currencyDefinitions', 'aircraft', 'instructors', 'roster'].map((name) =>
-      queryRecords(context, getCollection(context, name)),
-    ),
+    ['currencyDefinitions', 'aircraft', 'instructors', 'roster'].map((name) => readCollection(context, name)),
   );
   const facts = { organization: context.organization, currencyDefinitions, fleet, today };
   const instructorsById = indexById(instructors);

@@ -5,9 +5,9 @@ import {
   isStaff,
   listEndorsementsOfType,
   requiresEndorsement,
-  revokeEndorsementSchema,
   SCHEDULED_STATUSES,
 } from '@ramplight/domain';
+import { revokeEndorsementSchema } from '@ramplight/domain/schemas';
 import { partition } from 'es-toolkit';
 import {
   assertBookingsReviewed,
@@ -17,7 +17,7 @@ import {
 import { commitWithCancellations } from '../bookings/bulkCancellation.js';
 import { findRecordsById, readRecord } from '../firestore/records.js';
 import { writeNotification } from '../notifications/writeNotification.js';
-import { buildRevocationText } from '../text/userText.js';
+import { buildRevocationText } from '../text/notificationText.js';
 import { readCurrencyRecords, writeCurrencyChanges } from './currencyRecords.js';
 
 export const inputSchema = revokeEndorsementSchema;

@@ -1,11 +1,6 @@
-import {
-  ADMIN_ROLES,
-  DomainError,
-  isDuplicateDefinition,
-  mergeEdit,
-  saveCurrencyDefinitionSchema,
-} from '@ramplight/domain';
-import { getCollection, queryRecords, readRecord, saveRecord } from '../firestore/records.js';
+import { ADMIN_ROLES, DomainError, isDuplicateDefinition, mergeEdit } from '@ramplight/domain';
+import { saveCurrencyDefinitionSchema } from '@ramplight/domain/schemas';
+import { readCollection, readRecord, saveRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';
 
 export const inputSchema = saveCurrencyDefinitionSchema;
@@ -17,7 +12,7 @@ export function saveCurrencyDefinition(context, { definitionId, ...input }) {
     const storedDefinition = await readRecord(transactionContext, 'currencyDefinitions', definitionId);
     const id = definitionId ?? context.requestId;
     const values = mergeEdit(input, storedDefinition ?? {}, inputSchema);
-    const definitions = await queryRecords(transactionContext, getCollection(context, 'currencyDefinitions'));
+    const definitions = await readCollection(transactionContext, 'currencyDefinitions');
     if (values.label !== storedDefinition?.label && isDuplicateDefinition(definitions, { id, ...values })) {
       throw new DomainError('duplicate_item_name', 'Another item has the label', { label: values.label });
     }

@@ -4,7 +4,6 @@ import {
   buildCurrencyItemFields,
   canEnterCurrencyItem,
   canVerifyCurrencyItem,
-  CURRENCY_ITEM_VALUE_FIELDS,
   DomainError,
   getAuthorFields,
   getLocalDate,
@@ -12,11 +11,11 @@ import {
   listRequiredItemFields,
   mergeEdit,
   ROLES,
-  saveCurrencyItemSchema,
 } from '@ramplight/domain';
+import { CURRENCY_ITEM_VALUE_FIELDS, saveCurrencyItemSchema } from '@ramplight/domain/schemas';
 import { pick } from 'es-toolkit';
 import { readRecord, updateRecord } from '../firestore/records.js';
-import { readPresentMember } from '../members/memberDocuments.js';
+import { readUndeletedMember } from '../members/memberDocuments.js';
 import { assertRequestIdUnused, commitRequest } from '../requests/receipts.js';
 import { assertItemEditable } from './assertItemEditable.js';
 import { readCurrencyRecords, writeCurrencyChanges } from './currencyRecords.js';
@@ -80,7 +79,7 @@ export function saveCurrencyItem(context, formInput) {
     const today = getLocalDate(context.now, context.organization.timezone);
     assertDateNotInFuture(item.lastDate, today);
     assertMedicalExpiryPossible(item, today);
-    await readPresentMember(transactionContext, input.memberId);
+    await readUndeletedMember(transactionContext, input.memberId);
     writeCurrencyChanges(transactionContext, await readCurrencyRecords(transactionContext, input.memberId), {
       savedItems: [item],
     });

@@ -1,11 +1,5 @@
-import {
-  ADMIN_ROLES,
-  DomainError,
-  findRecentExperienceRule,
-  LIMITS,
-  mergeEdit,
-  saveRecentExperienceRuleSchema,
-} from '@ramplight/domain';
+import { ADMIN_ROLES, DomainError, findRecentExperienceRule, LIMITS, mergeEdit } from '@ramplight/domain';
+import { saveRecentExperienceRuleSchema } from '@ramplight/domain/schemas';
 import { without } from 'es-toolkit';
 import { getOrganizationRef, readOrganization } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';

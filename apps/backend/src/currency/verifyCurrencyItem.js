@@ -1,9 +1,5 @@
-import {
-  canVerifyCurrencyItem,
-  DomainError,
-  INSTRUCTOR_AND_STAFF_ROLES,
-  verifyCurrencyItemSchema,
-} from '@ramplight/domain';
+import { canVerifyCurrencyItem, DomainError, INSTRUCTOR_AND_STAFF_ROLES } from '@ramplight/domain';
+import { verifyCurrencyItemSchema } from '@ramplight/domain/schemas';
 import { isEqual, pick } from 'es-toolkit';
 import { readRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';

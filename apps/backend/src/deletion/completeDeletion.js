@@ -1,4 +1,5 @@
-import { ADMIN_ROLES, completeDeletionSchema, DomainError, MEMBER_DEFAULTS } from '@ramplight/domain';
+import { ADMIN_ROLES, DomainError, MEMBER_DEFAULTS } from '@ramplight/domain';
+import { completeDeletionSchema } from '@ramplight/domain/schemas';
 import { omit } from 'es-toolkit';
 import { queueAccountNotice } from '../accounts/queueAccountEmail.js';
 import {
@@ -10,7 +11,7 @@ import { commitWithCancellations } from '../bookings/bulkCancellation.js';
 import { getCollection, queryRecords, readRecord, runTransaction, updateRecord } from '../firestore/records.js';
 import { assertNotLastAdmin } from '../members/memberChecks.js';
 import { getMembershipRef, hasAnyMembership, writeMember } from '../members/memberDocuments.js';
-import { DELETED_MEMBER_NAME } from '../text/userText.js';
+import { DELETED_MEMBER_NAME } from '../text/deletionText.js';
 import { erasePersonalData } from './erasePersonalData.js';
 
 export const inputSchema = completeDeletionSchema;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { emailFormSchema } from '@ramplight/domain';
+import { emailFormSchema } from '@ramplight/domain/schemas';
 import { getConfirmationRef, readConfirmation } from '../accounts/emailConfirmations.js';
 import { queueAccountEmail } from '../accounts/queueAccountEmail.js';
 import { loadOrganizationContext, runTransaction } from '../firestore/records.js';

@@ -1,10 +1,9 @@
-import { ADMIN_ROLES, DomainError } from '@ramplight/domain';
-import { without } from 'es-toolkit';
+import { DomainError } from '@ramplight/domain';
 import { createRecord, deleteRecord, findRecord, readRecord } from '../firestore/records.js';
 import { assertNotLastAdmin } from '../members/memberChecks.js';
-import { readStaffIds } from '../notifications/notifyStaff.js';
+import { notifyAdmins } from '../notifications/notifyStaff.js';
 import { writeNotification } from '../notifications/writeNotification.js';
-import { DELETION_REQUEST_TEXT, RECORDED_DELETION_TEXTS } from '../text/userText.js';
+import { DELETION_REQUEST_TEXT, RECORDED_DELETION_TEXTS } from '../text/notificationText.js';
 
 /** Tells a member what an admin has done with their request. A request from the web has no caller. */
 function notifySubject(transactionContext, memberId, text) {
@@ -29,15 +28,7 @@ export async function openDeletionRequest(transactionContext, memberId) {
     requestedAt: transactionContext.now,
     state: 'open',
   });
-  const adminIds = await readStaffIds(transactionContext, { roles: ADMIN_ROLES });
-  for (const adminId of without(adminIds, memberId, transactionContext.member?.id)) {
-    writeNotification(transactionContext, {
-      memberId: adminId,
-      category: 'organization',
-      ...DELETION_REQUEST_TEXT,
-      target: { type: 'deletionRequests' },
-    });
-  }
+  await notifyAdmins(transactionContext, { ...DELETION_REQUEST_TEXT, target: { type: 'deletionRequests' } }, memberId);
   notifySubject(transactionContext, memberId, RECORDED_DELETION_TEXTS.opened);
   return { memberId };
 }

@@ -38,16 +38,19 @@ async function rewriteTexts(texts, getNewText) {
   await Promise.all(changedTexts.map((entry) => entry.ref.update({ [entry.field]: getNewText(entry) })));
 }
 
-/** Removes what the member's bookings were for, and the notes of the lessons that they took or taught. Returns those bookings' ids. */
+/**
+ * Removes what the member's bookings as the pilot were for, and the notes of the lessons that they took or taught.
+ * Returns the ids of all their bookings.
+ */
 async function eraseOwnBookingText(context, member) {
   const fields = Object.keys(CLEARED_BOOKING_FIELDS);
   const { docs: bookings } = await getCollection(context, 'bookings')
     .where('participantIds', 'array-contains', member.id)
-    .select(...fields)
+    .select('memberId', ...fields)
     .get();
   await Promise.all(
     bookings
-      .filter((booking) => fields.some((field) => booking.get(field)))
+      .filter((booking) => booking.get('memberId') === member.id && fields.some((field) => booking.get(field)))
       .map(({ ref }) => ref.update(CLEARED_BOOKING_FIELDS)),
   );
   for (const field of ['memberId', 'instructorId']) {

@@ -1,5 +1,5 @@
 import { compact, deburr, escapeRegExp, upperFirst } from 'es-toolkit';
-import { REDACTED_TEXT } from '../text/userText.js';
+import { REDACTED_TEXT } from '../text/deletionText.js';
 
 const SEPARATOR = '[\\s()./\\p{Pd}]{0,3}';
 const LOCAL_DIGIT_COUNT = 7;

@@ -1,4 +1,5 @@
-import { ADMIN_ROLES, memberIdSchema } from '@ramplight/domain';
+import { ADMIN_ROLES } from '@ramplight/domain';
+import { memberIdSchema } from '@ramplight/domain/schemas';
 import { commitRequest } from '../requests/receipts.js';
 import { closeDeletionRequest } from './deletionRequests.js';
 

@@ -1,4 +1,5 @@
-import { emptySchema, ROLES } from '@ramplight/domain';
+import { ROLES } from '@ramplight/domain';
+import { emptySchema } from '@ramplight/domain/schemas';
 import { commitRequest } from '../requests/receipts.js';
 import { openDeletionRequest } from './deletionRequests.js';
 

@@ -8,7 +8,7 @@ import {
   updateRecord,
 } from '../firestore/records.js';
 import { readStaffIds, writeSafetyNotifications } from '../notifications/notifyStaff.js';
-import { buildOverdueText } from '../text/userText.js';
+import { buildOverdueText } from '../text/notificationText.js';
 
 const ALERT_DELAY_MS = 30 * MINUTE_MS;
 

@@ -6,9 +6,9 @@ import {
   isLongerThanBooking,
   listDecreasedMeters,
   listMeterFields,
-  READING_FIELDS,
   sumHours,
 } from '@ramplight/domain';
+import { READING_FIELDS } from '@ramplight/domain/schemas';
 import { pick } from 'es-toolkit';
 
 function assertMetersAdvance(meters) {

@@ -1,9 +1,8 @@
-import { applyReplacementsSchema, STAFF_ROLES } from '@ramplight/domain';
+import { STAFF_ROLES } from '@ramplight/domain';
+import { applyReplacementsSchema } from '@ramplight/domain/schemas';
 import { applyResources, moveBooking } from '../bookings/placeBooking.js';
 import { runBookingAction } from '../bookings/runBookingAction.js';
-import { notifyAfterBulkChange } from '../notifications/notifyParticipants.js';
-import { captureDomainError } from '../requests/captureDomainError.js';
-import { runStep } from '../requests/receipts.js';
+import { runBulkSteps } from '../bookings/runBulkSteps.js';
 
 export const inputSchema = applyReplacementsSchema;
 export const allowedRoles = STAFF_ROLES;
@@ -25,17 +24,5 @@ function replaceResource(context, replacement) {
 
 /** Reassigns each booking in its own transaction and reports the result of each. */
 export async function applyReplacements(context, { replacements }) {
-  const results = [];
-  for (const replacement of replacements) {
-    const { bookingId } = replacement;
-    const step = runStep({ ...context, isBulk: true }, bookingId, (stepContext) =>
-      replaceResource(stepContext, replacement),
-    );
-    results.push({ bookingId, error: await captureDomainError(step) });
-  }
-  await notifyAfterBulkChange(
-    context,
-    results.map(({ bookingId }) => bookingId),
-  );
-  return { results };
+  return { results: await runBulkSteps(context, replacements, replaceResource) };
 }

@@ -1,4 +1,5 @@
-import { bookingActionSchema, isExpiredRequest, STAFF_ROLES } from '@ramplight/domain';
+import { isExpiredRequest, STAFF_ROLES } from '@ramplight/domain';
+import { bookingActionSchema } from '@ramplight/domain/schemas';
 import { readValidBookingFacts } from '../bookings/bookingChecks.js';
 import { writeExpiry } from '../bookings/expireRequests.js';
 import { runBookingAction } from '../bookings/runBookingAction.js';

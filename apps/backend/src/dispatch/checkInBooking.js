@@ -1,8 +1,9 @@
-import { checkInSchema, getBookedInterval, getEndAfterCheckIn, listMeters, ROLES } from '@ramplight/domain';
+import { getBookedInterval, getEndAfterCheckIn, hasLessonNotes, listMeters, ROLES } from '@ramplight/domain';
+import { checkInSchema } from '@ramplight/domain/schemas';
 import { writeAircraftChange } from '../aircraft/writeAircraftChange.js';
 import { runBookingAction } from '../bookings/runBookingAction.js';
 import { mergeRecord } from '../firestore/records.js';
-import { assertLessonInstructor } from '../instruction/studentRecords.js';
+import { assertLessonInstructor, notifyOfLessonNotes } from '../instruction/studentRecords.js';
 import { assertSquawkAllowed, writeNewSquawk } from '../squawks/writeNewSquawk.js';
 import { applyReadings } from './applyReadings.js';
 import { getMeterFields, readCompletionRecords, writeFlightCompletion } from './flightCompletion.js';
@@ -39,8 +40,9 @@ export function checkInBooking(context, input) {
       await writeAircraftReturn(transactionContext, { aircraft, flight, squawk: input.squawk });
     }
     await writeFlightCompletion(transactionContext, { before: booking, flight, eventKind: 'checked_in' }, records);
-    if (input.notes) {
+    if (input.notes && hasLessonNotes(input.notes)) {
       mergeRecord(transactionContext, 'lessons', { id: booking.id, ...input.notes });
+      notifyOfLessonNotes(transactionContext, records.member, booking);
     }
   });
 }

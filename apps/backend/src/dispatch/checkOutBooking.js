@@ -3,7 +3,6 @@ import {
   assertNoViolation,
   canOverrideDeparture,
   checkDeparture,
-  checkOutSchema,
   DomainError,
   findAircraftDispatchError,
   findDepartureConflict,
@@ -20,6 +19,7 @@ import {
   ROLES,
   SLOT_MS,
 } from '@ramplight/domain';
+import { checkOutSchema } from '@ramplight/domain/schemas';
 import { pick } from 'es-toolkit';
 import { readBookingRecords, readUnavailabilities } from '../bookings/bookingChecks.js';
 import { runBookingAction } from '../bookings/runBookingAction.js';

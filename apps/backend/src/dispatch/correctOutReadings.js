@@ -1,16 +1,11 @@
-import {
-  correctOutReadingsSchema,
-  findDepartureInspection,
-  getLocalDate,
-  listMeterFields,
-  ROLES,
-} from '@ramplight/domain';
+import { findDepartureInspection, getLocalDate, listMeterFields, ROLES } from '@ramplight/domain';
+import { correctOutReadingsSchema } from '@ramplight/domain/schemas';
 import { pick } from 'es-toolkit';
 import { runBookingAction } from '../bookings/runBookingAction.js';
 import { writeBookingChange } from '../bookings/writeBookingChange.js';
 import { readRecord, updateRecord } from '../firestore/records.js';
 import { readStaffIds, writeSafetyNotifications } from '../notifications/notifyStaff.js';
-import { buildLateInspectionText } from '../text/userText.js';
+import { buildLateInspectionText } from '../text/notificationText.js';
 import { buildOutReadingFields } from './outReadings.js';
 
 export const inputSchema = correctOutReadingsSchema;

@@ -2,7 +2,6 @@ import {
   applyCorrectionToDecreases,
   applyCorrectionToGaps,
   assertDecreasesConfirmed,
-  correctReadingsSchema,
   DomainError,
   getDefaultInstructorTime,
   getFlightInstructionTime,
@@ -14,6 +13,7 @@ import {
   STAFF_ROLES,
   sumHours,
 } from '@ramplight/domain';
+import { correctReadingsSchema } from '@ramplight/domain/schemas';
 import { readPreviousFlight } from '../aircraft/aircraftFlights.js';
 import { writeAircraftChange } from '../aircraft/writeAircraftChange.js';
 import { runBookingAction } from '../bookings/runBookingAction.js';

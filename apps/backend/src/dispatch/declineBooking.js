@@ -1,4 +1,5 @@
-import { declineBookingSchema, STAFF_ROLES } from '@ramplight/domain';
+import { STAFF_ROLES } from '@ramplight/domain';
+import { declineBookingSchema } from '@ramplight/domain/schemas';
 import { runBookingAction } from '../bookings/runBookingAction.js';
 import { writeBookingChange } from '../bookings/writeBookingChange.js';
 

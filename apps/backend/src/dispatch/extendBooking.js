@@ -1,4 +1,5 @@
-import { extendBookingSchema, retimeBooking, ROLES } from '@ramplight/domain';
+import { retimeBooking, ROLES } from '@ramplight/domain';
+import { extendBookingSchema } from '@ramplight/domain/schemas';
 import { readValidBookingFacts } from '../bookings/bookingChecks.js';
 import { runBookingAction } from '../bookings/runBookingAction.js';
 import { writeBookingChange } from '../bookings/writeBookingChange.js';

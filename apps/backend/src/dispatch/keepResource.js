@@ -1,4 +1,5 @@
-import { keepResourceSchema, STAFF_ROLES } from '@ramplight/domain';
+import { STAFF_ROLES } from '@ramplight/domain';
+import { keepResourceSchema } from '@ramplight/domain/schemas';
 import { intersection, without } from 'es-toolkit';
 import { readRecord, updateRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';

@@ -1,4 +1,5 @@
-import { reassignBookingSchema, STAFF_ROLES } from '@ramplight/domain';
+import { STAFF_ROLES } from '@ramplight/domain';
+import { reassignBookingSchema } from '@ramplight/domain/schemas';
 import { applyResources, moveBooking } from '../bookings/placeBooking.js';
 import { runBookingAction } from '../bookings/runBookingAction.js';
 

@@ -1,13 +1,13 @@
 import {
   addFullBriefing,
   BOOKING_DEFAULTS,
-  bookingActionSchema,
   fitBriefing,
-  getPeopleInterval,
+  getParticipantInterval,
   INSTRUCTOR_AND_STAFF_ROLES,
   listFreeIntervals,
   removeGapsBefore,
 } from '@ramplight/domain';
+import { bookingActionSchema } from '@ramplight/domain/schemas';
 import { pick } from 'es-toolkit';
 import { runBookingAction } from '../bookings/runBookingAction.js';
 import { writeBookingChange } from '../bookings/writeBookingChange.js';
@@ -34,7 +34,7 @@ export function undoCheckOut(context, input) {
       startAt: booking.bookedStartAt ?? booking.startAt,
       endAt: booking.bookedEndAt ?? booking.endAt,
     };
-    const unheldTimes = listFreeIntervals({ startAt: 0, endAt: Infinity }, [getPeopleInterval(booking)]);
+    const unheldTimes = listFreeIntervals({ startAt: 0, endAt: Infinity }, [getParticipantInterval(booking)]);
     const after = {
       ...booking,
       ...bookedTimes,

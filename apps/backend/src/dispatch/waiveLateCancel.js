@@ -1,4 +1,5 @@
-import { bookingActionSchema, STAFF_ROLES } from '@ramplight/domain';
+import { STAFF_ROLES } from '@ramplight/domain';
+import { bookingActionSchema } from '@ramplight/domain/schemas';
 import { runBookingAction } from '../bookings/runBookingAction.js';
 import { writeBookingChange } from '../bookings/writeBookingChange.js';
 

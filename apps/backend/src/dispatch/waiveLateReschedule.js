@@ -1,4 +1,5 @@
-import { STAFF_ROLES, waiveLateRescheduleSchema } from '@ramplight/domain';
+import { STAFF_ROLES } from '@ramplight/domain';
+import { waiveLateRescheduleSchema } from '@ramplight/domain/schemas';
 import { writeBookingChange } from '../bookings/writeBookingChange.js';
 import { readRecord, updateRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';

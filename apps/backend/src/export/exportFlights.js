@@ -2,7 +2,6 @@ import {
   ADMIN_ROLES,
   AIRCRAFT_CLASS_LABELS,
   DomainError,
-  dateRangeSchema,
   formatTime,
   getDateRangeInterval,
   getFlightInstructionTime,
@@ -13,8 +12,9 @@ import {
   LIMITS,
   PURPOSE_LABELS,
 } from '@ramplight/domain';
+import { dateRangeSchema } from '@ramplight/domain/schemas';
 import { keyBy, partition } from 'es-toolkit';
-import { findRecordsById, getCollection, queryRecords } from '../firestore/records.js';
+import { findRecordsById, getCollection, queryRecords, readCollection } from '../firestore/records.js';
 import { formatCsv } from './formatCsv.js';
 
 export const inputSchema = dateRangeSchema;
@@ -47,7 +47,7 @@ const COLUMNS = {
 };
 
 async function readCollectionById(context, collectionPath) {
-  return keyBy(await queryRecords(context, getCollection(context, collectionPath)), ({ id }) => id);
+  return keyBy(await readCollection(context, collectionPath), ({ id }) => id);
 }
 
 /** Returns the completed flights that start from `firstDate` through `lastDate` as CSV. */
@@ -83,7 +83,7 @@ export async function exportFlights(context, { firstDate, lastDate }) {
     const pilot = membersById[booking.memberId];
     const aircraft = aircraftById[booking.aircraftId];
     const delivery = deliveriesById.get(booking.id);
-    // Only a flight from before charges were stored, and that was never sent, has neither.
+    // An unsent flight of format 1 has neither.
     const charge = delivery?.body ??
       chargesById.get(booking.id) ?? { accountNo: pilot.billingAccountNo, rateCode: aircraft?.rateCode };
     const flight = {

@@ -92,6 +92,10 @@ export async function queryRecords(context, query) {
   return (await readSnapshot(context, query)).docs.map(toRecord);
 }
 
+export function readCollection(context, collectionPath) {
+  return queryRecords(context, getCollection(context, collectionPath));
+}
+
 /** Fails the commit when the document exists. */
 export function createRecord(transactionContext, collectionPath, { id, ...data }) {
   transactionContext.transaction.create(getCollection(transactionContext, collectionPath).doc(id), data);

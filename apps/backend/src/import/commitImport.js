@@ -1,12 +1,6 @@
 import { hash } from 'node:crypto';
-import {
-  addProblems,
-  ADMIN_ROLES,
-  commitImportSchema,
-  DomainError,
-  validateBookingRows,
-  validateImportRows,
-} from '@ramplight/domain';
+import { addProblems, ADMIN_ROLES, DomainError, validateBookingRows, validateImportRows } from '@ramplight/domain';
+import { commitImportSchema } from '@ramplight/domain/schemas';
 import { identity } from 'es-toolkit';
 import { commitSlotChange } from '../bookings/slots.js';
 import { readRecord, runTransaction, updateRecord } from '../firestore/records.js';

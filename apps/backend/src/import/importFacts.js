@@ -1,7 +1,5 @@
 import { getLocalDate, getScheduleRange, HOLDING_STATUSES, SLOT_MS } from '@ramplight/domain';
-import { getCollection, omitTransaction, queryRecords } from '../firestore/records.js';
-
-const readCollection = (context, collectionPath) => queryRecords(context, getCollection(context, collectionPath));
+import { getCollection, omitTransaction, queryRecords, readCollection } from '../firestore/records.js';
 
 /** Reads what validating people and aircraft needs. */
 export async function readImportFacts(context) {

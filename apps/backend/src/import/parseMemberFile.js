@@ -48,14 +48,14 @@ function parseEndorsements({ getCell, parseDate }) {
 }
 
 /** Combines the role with the Instructor, Mechanic and Certificate type columns. A dispatcher who instructs stays a dispatcher. */
-function parseStanding({ getCell }) {
+function parseRoleFields({ getCell }) {
   const { role, isMechanic } = parseRoles(getCell('role'));
   const instructorFlag = parseBoolean(getCell('isInstructor'), false);
   const isStudent = role === 'pilot' && parseRoles(getCell('certificateType')).role === 'student';
-  const teaches = instructorFlag === true && role !== 'dispatcher';
+  const hasInstructorRole = instructorFlag === true && role !== 'dispatcher';
   return {
-    role: (teaches && 'instructor') || (isStudent && 'student') || role,
-    canInstruct: (!teaches && instructorFlag) || parseBoolean(getCell('canInstruct'), false),
+    role: (hasInstructorRole && 'instructor') || (isStudent && 'student') || role,
+    canInstruct: (!hasInstructorRole && instructorFlag) || parseBoolean(getCell('canInstruct'), false),
     canMaintain: isMechanic || parseBoolean(getCell('canMaintain'), false),
   };
 }
@@ -72,7 +72,7 @@ function parseRow(record, currencyDefinitions) {
     }),
     email: parseEmail(getCell('email')),
     phone: splitList(getCell('phone'))[0] || null,
-    ...parseStanding(record),
+    ...parseRoleFields(record),
     billingAccountNo: getCell('billingAccountNo') || null,
     active: parseBoolean(getCell('active'), true),
     medicalClass: parseMedicalClass(getCell('medicalClass')),

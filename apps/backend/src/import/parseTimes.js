@@ -1,4 +1,5 @@
-import { dateSchema, DAY_MINUTES, getInstant, LIMITS, MINUTE_MS } from '@ramplight/domain';
+import { DAY_MINUTES, getInstant, LIMITS, MINUTE_MS } from '@ramplight/domain';
+import { dateSchema } from '@ramplight/domain/schemas';
 import { compact } from 'es-toolkit';
 
 const ZONE_HOURS = { z: 0, utc: 0, gmt: 0, est: -5, edt: -4, cst: -6, cdt: -5, mst: -7, mdt: -6, pst: -8, pdt: -7 };

@@ -1,11 +1,5 @@
-import {
-  ADMIN_ROLES,
-  IMPORT_JOB_DEFAULTS,
-  isPastRow,
-  LIMITS,
-  previewImportSchema,
-  validateBookingRows,
-} from '@ramplight/domain';
+import { ADMIN_ROLES, IMPORT_JOB_DEFAULTS, isPastRow, LIMITS, validateBookingRows } from '@ramplight/domain';
+import { previewImportSchema } from '@ramplight/domain/schemas';
 import { groupBy, mapValues } from 'es-toolkit';
 import { readRecord, saveRecord } from '../firestore/records.js';
 import { commitRequest, runStep } from '../requests/receipts.js';

@@ -1,9 +1,5 @@
-import {
-  aircraftFormSchema,
-  INSPECTION_DEFAULTS,
-  INSPECTION_KINDS_BY_FIELD,
-  INSPECTION_PRESETS,
-} from '@ramplight/domain';
+import { INSPECTION_DEFAULTS, INSPECTION_KINDS_BY_FIELD, INSPECTION_PRESETS } from '@ramplight/domain';
+import { aircraftFormSchema } from '@ramplight/domain/schemas';
 import { pick } from 'es-toolkit';
 import { buildNewAircraft } from '../aircraft/buildNewAircraft.js';
 import { createRecord } from '../firestore/records.js';

@@ -10,7 +10,7 @@ import {
   summarizeCurrency,
 } from '@ramplight/domain';
 import { compact, groupBy, pick } from 'es-toolkit';
-import { findRecordsById, getCollection, queryRecords, setRecord } from '../firestore/records.js';
+import { findRecordsById, getCollection, queryRecords, readCollection, setRecord } from '../firestore/records.js';
 import { buildNewMember, writeMember } from '../members/memberDocuments.js';
 
 const FILLED_FIELDS = ['email', 'phone', 'billingAccountNo'];
@@ -79,7 +79,7 @@ async function readStoredRecords(transactionContext, memberIds) {
       transactionContext,
       getCollection(transactionContext, 'currencyItems').where('kind', 'in', DOCUMENT_KINDS),
     ),
-    queryRecords(transactionContext, getCollection(transactionContext, 'endorsements')),
+    readCollection(transactionContext, 'endorsements'),
   ]);
   const [itemsByMember, endorsementsByMember] = lists.map((records) => groupBy(records, ({ memberId }) => memberId));
   return (memberId) => ({

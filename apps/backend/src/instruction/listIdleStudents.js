@@ -6,8 +6,8 @@ import {
   IDLE_DAY_COUNT,
   INSTRUCTOR_AND_STAFF_ROLES,
   isStaff,
-  listIdleStudentsSchema,
 } from '@ramplight/domain';
+import { listIdleStudentsSchema } from '@ramplight/domain/schemas';
 import { orderBy, pick } from 'es-toolkit';
 import { FieldPath } from 'firebase-admin/firestore';
 import { getUpcomingBookingsQuery } from '../bookings/affectedBookings.js';

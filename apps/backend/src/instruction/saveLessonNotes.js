@@ -1,16 +1,9 @@
-import {
-  hasLessonNotes,
-  INSTRUCTOR_AND_STAFF_ROLES,
-  lessonNotesFormSchema,
-  mergeEdit,
-  saveLessonNotesSchema,
-} from '@ramplight/domain';
+import { hasLessonNotes, INSTRUCTOR_AND_STAFF_ROLES, mergeEdit } from '@ramplight/domain';
+import { lessonNotesFormSchema, saveLessonNotesSchema } from '@ramplight/domain/schemas';
 import { readRecord, updateRecord } from '../firestore/records.js';
 import { readMemberRecords } from '../members/memberDocuments.js';
-import { writeNotification } from '../notifications/writeNotification.js';
 import { commitRequest } from '../requests/receipts.js';
-import { buildLessonNotesText } from '../text/userText.js';
-import { assertLessonInstructor } from './studentRecords.js';
+import { assertLessonInstructor, notifyOfLessonNotes } from './studentRecords.js';
 
 export const inputSchema = saveLessonNotesSchema;
 export const allowedRoles = INSTRUCTOR_AND_STAFF_ROLES;
@@ -23,13 +16,8 @@ export function saveLessonNotes(context, { bookingId, ...input }) {
     const { member: student } = await readMemberRecords(transactionContext, lesson.memberId);
     const notes = mergeEdit(input, lesson, lessonNotesFormSchema);
     updateRecord(transactionContext, 'lessons', { id: bookingId, ...notes });
-    if (student.userId && hasLessonNotes(notes) && !hasLessonNotes(lesson)) {
-      writeNotification(transactionContext, {
-        memberId: student.id,
-        category: 'bookingChange',
-        ...buildLessonNotesText(lesson, context.organization.timezone),
-        target: { type: 'booking', bookingId },
-      });
+    if (hasLessonNotes(notes) && !hasLessonNotes(lesson)) {
+      notifyOfLessonNotes(transactionContext, student, lesson);
     }
     return { bookingId };
   });

@@ -1,4 +1,5 @@
-import { saveTeachingTypesSchema, STAFF_ROLES } from '@ramplight/domain';
+import { STAFF_ROLES } from '@ramplight/domain';
+import { saveTeachingTypesSchema } from '@ramplight/domain/schemas';
 import { editInstructor } from './editInstructor.js';
 
 export const inputSchema = saveTeachingTypesSchema;

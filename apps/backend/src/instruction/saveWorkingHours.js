@@ -1,4 +1,5 @@
-import { INSTRUCTOR_AND_STAFF_ROLES, saveWorkingHoursSchema } from '@ramplight/domain';
+import { INSTRUCTOR_AND_STAFF_ROLES } from '@ramplight/domain';
+import { saveWorkingHoursSchema } from '@ramplight/domain/schemas';
 import { assertCanManageUnavailability } from '../availability/assertCanManageUnavailability.js';
 import { editInstructor } from './editInstructor.js';
 

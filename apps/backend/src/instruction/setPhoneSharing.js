@@ -1,4 +1,5 @@
-import { ROLES, setPhoneSharingSchema } from '@ramplight/domain';
+import { ROLES } from '@ramplight/domain';
+import { setPhoneSharingSchema } from '@ramplight/domain/schemas';
 import { readMemberRecords, writeMemberChange } from '../members/memberDocuments.js';
 import { commitRequest } from '../requests/receipts.js';
 

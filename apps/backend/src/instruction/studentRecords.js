@@ -9,6 +9,8 @@ import {
 import { mapValues, pick } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { mergeRecord } from '../firestore/records.js';
+import { writeNotification } from '../notifications/writeNotification.js';
+import { buildLessonNotesText } from '../text/notificationText.js';
 
 /** Moves the pilot's record by the change of one booking. It reads nothing, so a student's bookings do not contend. */
 export function writeStudentRecordChanges(transactionContext, { before, after }) {
@@ -40,5 +42,16 @@ export function writeSharedPhone(transactionContext, { before, after }) {
 export function assertLessonInstructor(member, { id, instructorId }) {
   if (member.id !== instructorId || !isInstructor(member)) {
     throw new DomainError('forbidden', 'Caller is not the instructor of the lesson', { bookingId: id });
+  }
+}
+
+export function notifyOfLessonNotes(transactionContext, student, lesson) {
+  if (student.userId) {
+    writeNotification(transactionContext, {
+      memberId: student.id,
+      category: 'bookingChange',
+      ...buildLessonNotesText(lesson, transactionContext.organization.timezone),
+      target: { type: 'booking', bookingId: lesson.id },
+    });
   }
 }

@@ -1,4 +1,5 @@
-import { acceptInviteSchema, DomainError } from '@ramplight/domain';
+import { DomainError } from '@ramplight/domain';
+import { acceptInviteSchema } from '@ramplight/domain/schemas';
 import { findAccount } from '../accounts/findAccount.js';
 import { hashToken } from '../accounts/tokens.js';
 import { readRecord, runTransaction, toRecord, updateRecord } from '../firestore/records.js';

@@ -1,4 +1,4 @@
-import { linkTokenSchema } from '@ramplight/domain';
+import { linkTokenSchema } from '@ramplight/domain/schemas';
 import { findAccount } from '../accounts/findAccount.js';
 import { assertInviteOpen, loadInvite } from './inviteTokens.js';
 

@@ -1,4 +1,5 @@
-import { ADMIN_ROLES, inviteMembersSchema } from '@ramplight/domain';
+import { ADMIN_ROLES } from '@ramplight/domain';
+import { inviteMembersSchema } from '@ramplight/domain/schemas';
 import { chunk, uniq } from 'es-toolkit';
 import { captureDomainError } from '../requests/captureDomainError.js';
 import { runStep } from '../requests/receipts.js';

@@ -6,7 +6,7 @@ import { buildLinkUrl } from '../links/buildLinkUrl.js';
 import { isAddressRefused } from '../mail/mailer.js';
 import { recordRefusedEmail } from '../members/recordRefusedEmail.js';
 import { commitRequest, getReceiptRef } from '../requests/receipts.js';
-import { buildInviteText } from '../text/userText.js';
+import { buildInviteText } from '../text/emailText.js';
 import { getInviteRef } from './inviteTokens.js';
 
 function assertInvitable(member, email = member.email) {

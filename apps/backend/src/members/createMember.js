@@ -1,4 +1,5 @@
-import { ADMIN_ROLES, memberFormSchema } from '@ramplight/domain';
+import { ADMIN_ROLES } from '@ramplight/domain';
+import { memberFormSchema } from '@ramplight/domain/schemas';
 import { commitRequest } from '../requests/receipts.js';
 import { assertUniqueMember } from './memberChecks.js';
 import { buildNewMember, writeMember } from './memberDocuments.js';

@@ -1,7 +1,5 @@
-import { DomainError, isAdmin } from '@ramplight/domain';
+import { DomainError, DUPLICATE_CODE_BY_FIELD, isAdmin } from '@ramplight/domain';
 import { getCollection, queryRecords } from '../firestore/records.js';
-
-const DUPLICATE_CODE_BY_FIELD = { email: 'duplicate_email', billingAccountNo: 'duplicate_account_no' };
 
 /** The queries are part of the transaction, so two admins cannot save one value at the same time. */
 export async function assertUniqueMember(transactionContext, member) {

@@ -7,9 +7,9 @@ import {
   isSoloEndorsed,
   isStaff,
   MEMBER_DEFAULTS,
-  memberFormSchema,
   summarizeCurrency,
 } from '@ramplight/domain';
+import { memberFormSchema } from '@ramplight/domain/schemas';
 import { compact, pick } from 'es-toolkit';
 import { deleteRecord, readRecord, saveRecord, setRecord, updateRecord } from '../firestore/records.js';
 import { writeSharedPhone } from '../instruction/studentRecords.js';
@@ -118,19 +118,22 @@ export function writeMemberCurrency(transactionContext, profile, currency) {
   }
 }
 
-/** Returns a member, and fails for one who is deleted. */
-export async function readPresentMember(transactionContext, memberId) {
-  const member = await readRecord(transactionContext, 'members', memberId);
+export function assertNotDeleted(member) {
   if (member.isDeleted) {
-    throw new DomainError('not_found', 'Member was deleted', { memberId });
+    throw new DomainError('not_found', 'Member was deleted', { memberId: member.id });
   }
+}
+
+export async function readUndeletedMember(transactionContext, memberId) {
+  const member = await readRecord(transactionContext, 'members', memberId);
+  assertNotDeleted(member);
   return member;
 }
 
 /** Returns { member, profile }, which writeMemberChange takes. */
 export async function readMemberRecords(transactionContext, memberId) {
   const [member, profile] = await Promise.all([
-    readPresentMember(transactionContext, memberId),
+    readUndeletedMember(transactionContext, memberId),
     readRecord(transactionContext, 'memberProfiles', memberId),
   ]);
   return { member, profile };

@@ -1,4 +1,5 @@
-import { DomainError, guestFormSchema, mergeEdit, saveGuestSchema, STAFF_ROLES } from '@ramplight/domain';
+import { DomainError, mergeEdit, STAFF_ROLES } from '@ramplight/domain';
+import { guestFormSchema, saveGuestSchema } from '@ramplight/domain/schemas';
 import { commitRequest } from '../requests/receipts.js';
 import { assertUniqueMember } from './memberChecks.js';
 import { buildNewMember, readMemberRecords, writeMember, writeMemberChange } from './memberDocuments.js';

@@ -1,4 +1,5 @@
-import { ADMIN_ROLES, mergeEdit, setAccountNoSchema } from '@ramplight/domain';
+import { ADMIN_ROLES, mergeEdit } from '@ramplight/domain';
+import { setAccountNoSchema } from '@ramplight/domain/schemas';
 import { commitRequest } from '../requests/receipts.js';
 import { assertUniqueMember } from './memberChecks.js';
 import { readMemberRecords, writeMemberChange } from './memberDocuments.js';

@@ -1,4 +1,5 @@
-import { canMarkAsGuest, DomainError, setGuestSchema, STAFF_ROLES } from '@ramplight/domain';
+import { canMarkAsGuest, DomainError, STAFF_ROLES } from '@ramplight/domain';
+import { setGuestSchema } from '@ramplight/domain/schemas';
 import { commitRequest } from '../requests/receipts.js';
 import { readMemberRecords, writeMemberChange } from './memberDocuments.js';
 

@@ -1,7 +1,8 @@
-import { DomainError, isAdmin, mergeEdit, setHoldSchema, STAFF_ROLES } from '@ramplight/domain';
+import { DomainError, isAdmin, mergeEdit, STAFF_ROLES } from '@ramplight/domain';
+import { setHoldSchema } from '@ramplight/domain/schemas';
 import { writeNotification } from '../notifications/writeNotification.js';
 import { commitRequest } from '../requests/receipts.js';
-import { HOLD_TEXTS } from '../text/userText.js';
+import { HOLD_TEXTS } from '../text/notificationText.js';
 import { readMemberRecords, writeMemberChange } from './memberDocuments.js';
 
 export const inputSchema = setHoldSchema;

@@ -1,4 +1,5 @@
-import { ADMIN_ROLES, setSelfDispatchSchema } from '@ramplight/domain';
+import { ADMIN_ROLES } from '@ramplight/domain';
+import { setSelfDispatchSchema } from '@ramplight/domain/schemas';
 import { findRecordsById, updateRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';
 

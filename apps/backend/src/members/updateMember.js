@@ -1,4 +1,5 @@
-import { ADMIN_ROLES, isAdmin, isInstructor, memberFormSchema, mergeEdit, updateMemberSchema } from '@ramplight/domain';
+import { ADMIN_ROLES, isAdmin, isInstructor, mergeEdit } from '@ramplight/domain';
+import { memberFormSchema, updateMemberSchema } from '@ramplight/domain/schemas';
 import {
   assertBookingsReviewed,
   queueOperatorCancellation,
@@ -8,7 +9,7 @@ import { commitWithCancellations } from '../bookings/bulkCancellation.js';
 import { writeDayDocuments } from '../bookings/dayDocuments.js';
 import { readRecord, updateRecord } from '../firestore/records.js';
 import { assertNotLastAdmin, assertUniqueMember } from './memberChecks.js';
-import { readPresentMember, writeMember } from './memberDocuments.js';
+import { readUndeletedMember, writeMember } from './memberDocuments.js';
 
 export const inputSchema = updateMemberSchema;
 export const allowedRoles = ADMIN_ROLES;
@@ -38,7 +39,7 @@ function syncPilotInstructorFlags(transactionContext, bookings, member) {
 export function updateMember(context, { memberId, affectedBookings, ...input }) {
   return commitWithCancellations(context, async (transactionContext) => {
     const [before, profile, upcomingBookings] = await Promise.all([
-      readPresentMember(transactionContext, memberId),
+      readUndeletedMember(transactionContext, memberId),
       readRecord(transactionContext, 'memberProfiles', memberId),
       readUpcomingBookings(transactionContext, { memberId }),
     ]);

@@ -2,7 +2,7 @@ import { isClosureCancellation, SCHEDULED_STATUSES } from '@ramplight/domain';
 import { compact, sortBy, uniq, zipWith } from 'es-toolkit';
 import { findRecords, findRecordsById, omitTransaction } from '../firestore/records.js';
 import { commitRequest, runStep } from '../requests/receipts.js';
-import { buildBookingChangeText } from '../text/userText.js';
+import { buildBookingChangeText } from '../text/bookingChangeText.js';
 import { writeNotification } from './writeNotification.js';
 
 // A change is { booking, event }: the booking after the event.

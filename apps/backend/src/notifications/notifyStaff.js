@@ -1,4 +1,4 @@
-import { STAFF_ROLES } from '@ramplight/domain';
+import { ADMIN_ROLES, STAFF_ROLES } from '@ramplight/domain';
 import { compact, uniq, without } from 'es-toolkit';
 import { getCollection, omitTransaction, queryRecords } from '../firestore/records.js';
 import { writeNotification } from './writeNotification.js';
@@ -23,5 +23,13 @@ export async function readStaffIds(context, { roles = STAFF_ROLES, includesMaint
 export function writeSafetyNotifications(transactionContext, memberIds, fields) {
   for (const memberId of without(uniq(memberIds), transactionContext.member?.id)) {
     writeNotification(transactionContext, { ...fields, memberId, category: 'safety' });
+  }
+}
+
+/** Writes a notification for each admin but the caller and `excludedId`. */
+export async function notifyAdmins(transactionContext, fields, excludedId) {
+  const adminIds = await readStaffIds(transactionContext, { roles: ADMIN_ROLES });
+  for (const memberId of without(adminIds, excludedId, transactionContext.member?.id)) {
+    writeNotification(transactionContext, { ...fields, memberId, category: 'organization' });
   }
 }

@@ -4,7 +4,7 @@ import { findRecord, getCollection, loadOrganizationContext, readRecord } from '
 import { buildLinkUrl } from '../links/buildLinkUrl.js';
 import { isAddressRefused, isPermanentFailure } from '../mail/mailer.js';
 import { recordRefusedEmail } from '../members/recordRefusedEmail.js';
-import { buildNotificationEmailText, buildPlainEmailText } from '../text/userText.js';
+import { buildNotificationEmailText, buildPlainEmailText } from '../text/emailText.js';
 
 function shouldSendEmail({ category }, member, preferences) {
   // Imported members have no login until they are invited, and a currency reminder must not be their first e-mail.

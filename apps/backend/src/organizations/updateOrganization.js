@@ -1,4 +1,5 @@
-import { ADMIN_ROLES, mergeEdit, updateOrganizationSchema } from '@ramplight/domain';
+import { ADMIN_ROLES, mergeEdit } from '@ramplight/domain';
+import { updateOrganizationSchema } from '@ramplight/domain/schemas';
 import { getCollection, getOrganizationRef, queryRecords, readOrganization } from '../firestore/records.js';
 import { writeMembership } from '../members/memberDocuments.js';
 import { commitRequest } from '../requests/receipts.js';

@@ -2,7 +2,6 @@ import {
   ADMIN_ROLES,
   CANCEL_REASON_LABELS,
   describeOutcome,
-  exportReportSchema,
   formatTime,
   getFlightInstructionTime,
   getGroundTime,
@@ -10,6 +9,7 @@ import {
   getLocalDate,
   isWaivedEntry,
 } from '@ramplight/domain';
+import { exportReportSchema } from '@ramplight/domain/schemas';
 import { kebabCase, round } from 'es-toolkit';
 import { formatCsv } from '../export/formatCsv.js';
 import { getReport } from './getReport.js';

@@ -1,4 +1,5 @@
-import { ADMIN_ROLES, CANCEL_REASON_LABELS, dateRangeSchema, isSimulator, summarizeEntries } from '@ramplight/domain';
+import { ADMIN_ROLES, CANCEL_REASON_LABELS, isSimulator, summarizeEntries } from '@ramplight/domain';
+import { dateRangeSchema } from '@ramplight/domain/schemas';
 import { findRecordsById } from '../firestore/records.js';
 import { readReportEntries } from './reportEntries.js';
 

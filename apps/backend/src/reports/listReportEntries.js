@@ -1,4 +1,5 @@
-import { ADMIN_ROLES, LIMITS, listReportEntriesSchema } from '@ramplight/domain';
+import { ADMIN_ROLES, LIMITS } from '@ramplight/domain';
+import { listReportEntriesSchema } from '@ramplight/domain/schemas';
 import { addEntryNames, readReportEntries } from './reportEntries.js';
 
 export const inputSchema = listReportEntriesSchema;

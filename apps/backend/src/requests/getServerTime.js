@@ -1,4 +1,4 @@
-import { emptySchema } from '@ramplight/domain';
+import { emptySchema } from '@ramplight/domain/schemas';
 
 export const inputSchema = emptySchema;
 

@@ -1,4 +1,5 @@
-import { DomainError, idSchema } from '@ramplight/domain';
+import { DomainError } from '@ramplight/domain';
+import { idSchema } from '@ramplight/domain/schemas';
 import { z } from 'zod';
 import { assertTokenNotRevoked } from '../accounts/assertTokenNotRevoked.js';
 import { findRecord, getCollection, getOrganizationRef, toRecord } from '../firestore/records.js';

@@ -1,9 +1,10 @@
-import { createSeriesSchema, ROLES } from '@ramplight/domain';
+import { ROLES } from '@ramplight/domain';
+import { createSeriesSchema } from '@ramplight/domain/schemas';
+import { pick } from 'es-toolkit';
 import { insertBooking } from '../bookings/placeBooking.js';
+import { runBulkSteps } from '../bookings/runBulkSteps.js';
 import { getCollection, queryRecords } from '../firestore/records.js';
-import { notifyAfterBulkChange } from '../notifications/notifyParticipants.js';
-import { captureDomainError } from '../requests/captureDomainError.js';
-import { buildReusedIdError, runStep } from '../requests/receipts.js';
+import { buildReusedIdError } from '../requests/receipts.js';
 import { buildSeriesBookings } from './buildSeriesBookings.js';
 
 export const inputSchema = createSeriesSchema;
@@ -23,16 +24,11 @@ async function assertSeriesIdUnused(context) {
 /** Books each week in its own transaction, so that one taken week does not lose the others. */
 export async function createSeries(context, input) {
   await assertSeriesIdUnused(context);
-  const results = [];
-  for (const booking of buildSeriesBookings(context, input, input.weekIndexes)) {
-    const error = await captureDomainError(
-      runStep({ ...context, isBulk: true }, booking.id, (stepContext) => insertBooking(stepContext, booking)),
-    );
-    results.push({ bookingId: booking.id, startAt: booking.startAt, endAt: booking.endAt, error });
-  }
-  await notifyAfterBulkChange(
+  const bookings = buildSeriesBookings(context, input, input.weekIndexes);
+  const results = await runBulkSteps(
     context,
-    results.map(({ bookingId }) => bookingId),
+    bookings.map((booking) => ({ bookingId: booking.id, booking })),
+    (stepContext, { booking }) => insertBooking(stepContext, booking),
   );
-  return { results };
+  return { results: results.map((result, index) => ({ ...result, ...pick(bookings[index], ['startAt', 'endAt']) })) };
 }

@@ -1,4 +1,5 @@
-import { findBookingViolation, previewSeriesSchema, ROLES } from '@ramplight/domain';
+import { findBookingViolation, ROLES } from '@ramplight/domain';
+import { previewSeriesSchema } from '@ramplight/domain/schemas';
 import { pick, range } from 'es-toolkit';
 import { readBookingFacts } from '../bookings/bookingChecks.js';
 import { buildSeriesBookings } from './buildSeriesBookings.js';

@@ -1,4 +1,5 @@
-import { reportSquawkSchema, ROLES } from '@ramplight/domain';
+import { ROLES } from '@ramplight/domain';
+import { reportSquawkSchema } from '@ramplight/domain/schemas';
 import { writeAircraftChange } from '../aircraft/writeAircraftChange.js';
 import { readRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';

@@ -1,7 +1,8 @@
-import { mergeEdit, STAFF_ROLES, updateSquawkSchema } from '@ramplight/domain';
+import { mergeEdit, STAFF_ROLES } from '@ramplight/domain';
+import { updateSquawkSchema } from '@ramplight/domain/schemas';
 import { without } from 'es-toolkit';
-import { applyReturnToService } from '../aircraft/applyReturnToService.js';
-import { applyGrounding, writeAircraftChange } from '../aircraft/writeAircraftChange.js';
+import { applyReturnToService, applyGrounding } from '../aircraft/serviceStatus.js';
+import { writeAircraftChange } from '../aircraft/writeAircraftChange.js';
 import { readRecord, updateRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';
 

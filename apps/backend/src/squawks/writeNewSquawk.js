@@ -1,8 +1,8 @@
 import { canGroundAircraft, DomainError, SQUAWK_DEFAULTS } from '@ramplight/domain';
-import { applyGrounding } from '../aircraft/writeAircraftChange.js';
+import { applyGrounding } from '../aircraft/serviceStatus.js';
 import { createRecord } from '../firestore/records.js';
 import { readStaffIds, writeSafetyNotifications } from '../notifications/notifyStaff.js';
-import { buildUnsafeSquawkText } from '../text/userText.js';
+import { buildUnsafeSquawkText } from '../text/notificationText.js';
 
 /** `booking` is the flight that the squawk is reported with, if any. */
 export function assertSquawkAllowed(member, { isGrounding, isUnsafe }, booking) {

@@ -2,10 +2,10 @@ import {
   assertNoViolation,
   findHoldViolation,
   findTimeLimitViolation,
-  joinStandbySchema,
   ROLES,
   STANDBY_REQUEST_DEFAULTS,
 } from '@ramplight/domain';
+import { joinStandbySchema } from '@ramplight/domain/schemas';
 import { readRecord, setRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';
 

@@ -1,4 +1,5 @@
-import { DomainError, ROLES, standbyIdSchema } from '@ramplight/domain';
+import { DomainError, ROLES } from '@ramplight/domain';
+import { standbyIdSchema } from '@ramplight/domain/schemas';
 import { deleteRecord, findRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';
 

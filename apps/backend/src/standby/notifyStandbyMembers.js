@@ -5,7 +5,7 @@ import {
   findAircraftProblem,
   findBookingViolation,
   getEarliestStart,
-  getPeopleInterval,
+  getParticipantInterval,
   hasOverlap,
   isBlockedBy,
   isHoldingSlots,
@@ -23,7 +23,7 @@ import {
   updateRecord,
 } from '../firestore/records.js';
 import { writeNotification } from '../notifications/writeNotification.js';
-import { buildStandbyText } from '../text/userText.js';
+import { buildStandbyText } from '../text/notificationText.js';
 
 // A release is { id, at, isRelevant(standbyRequest) }: one change that may have freed the time that a member waits for.
 
@@ -98,7 +98,7 @@ function listReleasedTimes(before, after) {
   const heldIds = isHoldingSlots(after) ? [after.aircraftId, ...after.participantIds] : [];
   const resourceIds = isHoldingSlots(before) ? compact([before.aircraftId, ...before.participantIds]) : [];
   const getHeldTime = (booking, resourceId) =>
-    resourceId === booking.aircraftId ? booking : getPeopleInterval(booking);
+    resourceId === booking.aircraftId ? booking : getParticipantInterval(booking);
   return resourceIds.flatMap((resourceId) =>
     listFreeIntervals(
       getHeldTime(before, resourceId),
@@ -118,7 +118,7 @@ export async function notifyStandbyMembers(services, { orgId, before, after }) {
       (time) =>
         (time.resourceId === request.aircraftId && hasOverlap(time, request)) ||
         (time.resourceId === request.instructorId &&
-          hasOverlap(time, getPeopleInterval(addFullBriefing(request, organization)))),
+          hasOverlap(time, getParticipantInterval(addFullBriefing(request, organization)))),
     );
   if (releasedTimes.length > 0) {
     await notifyAfterRelease(services, orgId, {
@@ -132,9 +132,10 @@ export async function notifyStandbyMembers(services, { orgId, before, after }) {
 /** Notifies the members who wait for an aircraft that was out of service, or not back, and no longer is. */
 export async function notifyStandbyAfterReturnToService(services, { orgId, eventId, eventAt, before, after }) {
   const hasReturned = before.status !== 'available' && after.status === 'available';
-  const hasLanded = Boolean(before.openFlightDueAt) && before.openFlightDueAt < services.now && !after.openBookingId;
-  const isSignedOff = !isEqual(before.inspections, after.inspections);
-  if (!hasReturned && !hasLanded && !isSignedOff) {
+  const isOverdueFlightClosed =
+    Boolean(before.openFlightDueAt) && before.openFlightDueAt < services.now && !after.openBookingId;
+  const hasInspectionChange = !isEqual(before.inspections, after.inspections);
+  if (!hasReturned && !isOverdueFlightClosed && !hasInspectionChange) {
     return;
   }
   function isRelevant(request, organization) {

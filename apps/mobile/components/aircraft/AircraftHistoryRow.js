@@ -3,7 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemberName } from '../../hooks/useMemberName';
 import { useSession, useToday } from '../../hooks/useSession';
 import { describeAircraftEvent } from '../../lib/text/aircraftText';
-import { formatHours, formatShortDate, joinParts } from '../../lib/text/commonText';
+import { formatHours, joinParts } from '../../lib/text/commonText';
+import { formatShortDate } from '../../lib/text/timeText';
 import { Icon, ListRow } from '../ui';
 
 function FlightRow({ flight }) {

@@ -1,8 +1,8 @@
 import { findBlockingInspection } from '@ramplight/domain';
 import { useSession, useToday } from '../../hooks/useSession';
 import { formatMeterDecrease } from '../../lib/text/aircraftText';
-import { formatNearTime } from '../../lib/text/commonText';
 import { describeError } from '../../lib/text/errorMessages';
+import { formatNearTime } from '../../lib/text/timeText';
 import { Notice } from '../ui';
 
 /** What keeps an aircraft from flying now, and its unresolved meter readings. `block` is from useCurrentBlocks. */

@@ -1,4 +1,5 @@
-import { formatDecimal, INSPECTION_PRESETS, saveInspectionSchema, sumHours } from '@ramplight/domain';
+import { formatDecimal, INSPECTION_PRESETS, sumHours } from '@ramplight/domain';
+import { saveInspectionSchema } from '@ramplight/domain/schemas';
 import { difference, mapValues, pick } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
 import { useEditForm } from '../../hooks/useEditForm';

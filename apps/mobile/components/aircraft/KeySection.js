@@ -1,4 +1,4 @@
-import { saveKeyInstructionsSchema } from '@ramplight/domain';
+import { saveKeyInstructionsSchema } from '@ramplight/domain/schemas';
 import { useState } from 'react';
 import { useEditForm } from '../../hooks/useEditForm';
 import { useSubmit } from '../../hooks/useSubmit';

@@ -1,4 +1,4 @@
-import { reportSquawkSchema } from '@ramplight/domain';
+import { reportSquawkSchema } from '@ramplight/domain/schemas';
 import { useOfferReplacements } from '../../hooks/useOfferReplacements';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSession } from '../../hooks/useSession';

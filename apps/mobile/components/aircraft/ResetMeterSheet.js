@@ -1,4 +1,5 @@
-import { listMeters, resetMeterSchema } from '@ramplight/domain';
+import { listMeters } from '@ramplight/domain';
+import { resetMeterSchema } from '@ramplight/domain/schemas';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSubmit } from '../../hooks/useSubmit';
 import { resetMeter } from '../../lib/api/aircraft';

@@ -1,7 +1,8 @@
 import { getLocalDate, isInstructorOrStaff } from '@ramplight/domain';
 import { useMemberName } from '../../hooks/useMemberName';
 import { useSession, useToday } from '../../hooks/useSession';
-import { formatRelativeDate, joinParts } from '../../lib/text/commonText';
+import { joinParts } from '../../lib/text/commonText';
+import { formatRelativeDate } from '../../lib/text/timeText';
 import { ListRow, StatusChip } from '../ui';
 
 const STATE_CHIPS = {

@@ -1,4 +1,4 @@
-import { updateSquawkSchema } from '@ramplight/domain';
+import { updateSquawkSchema } from '@ramplight/domain/schemas';
 import { omit, pick } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
 import { useEditForm } from '../../hooks/useEditForm';

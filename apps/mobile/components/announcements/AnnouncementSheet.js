@@ -1,4 +1,5 @@
-import { addDaysToDate, announcementFormSchema, AUDIENCE_LABELS } from '@ramplight/domain';
+import { addDaysToDate, AUDIENCE_LABELS } from '@ramplight/domain';
+import { announcementFormSchema } from '@ramplight/domain/schemas';
 import { pick } from 'es-toolkit';
 import { useEditForm } from '../../hooks/useEditForm';
 import { useToday } from '../../hooks/useSession';

@@ -1,4 +1,4 @@
-import { newPasswordFormSchema, signInFormSchema } from '@ramplight/domain';
+import { newPasswordFormSchema, signInFormSchema } from '@ramplight/domain/schemas';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSessionStore } from '../../hooks/useServices';
 import { useSubmit } from '../../hooks/useSubmit';

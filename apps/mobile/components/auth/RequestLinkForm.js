@@ -1,4 +1,4 @@
-import { emailFormSchema } from '@ramplight/domain';
+import { emailFormSchema } from '@ramplight/domain/schemas';
 import { useState } from 'react';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSessionStore } from '../../hooks/useServices';

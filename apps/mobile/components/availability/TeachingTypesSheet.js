@@ -1,10 +1,5 @@
-import {
-  isSameAircraftType,
-  listAircraftTypes,
-  omitRetired,
-  saveTeachingTypesSchema,
-  teachesIn,
-} from '@ramplight/domain';
+import { isSameAircraftType, listAircraftTypes, omitRetired, teachesIn } from '@ramplight/domain';
+import { saveTeachingTypesSchema } from '@ramplight/domain/schemas';
 import { pick } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
 import { useEditForm } from '../../hooks/useEditForm';

@@ -1,4 +1,4 @@
-import { saveBillingLinkSchema } from '@ramplight/domain';
+import { saveBillingLinkSchema } from '@ramplight/domain/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { pick } from 'es-toolkit';
 import { useEditForm } from '../../hooks/useEditForm';

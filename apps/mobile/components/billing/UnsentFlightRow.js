@@ -1,8 +1,9 @@
-import { getHobbsTime } from '@ramplight/domain';
+import { getCompletedHours } from '@ramplight/domain';
 import { useMemberName } from '../../hooks/useMemberName';
 import { useSession, useToday } from '../../hooks/useSession';
 import { formatAircraftName } from '../../lib/text/bookingText';
-import { formatHours, formatShortDate, joinParts } from '../../lib/text/commonText';
+import { formatHours, joinParts } from '../../lib/text/commonText';
+import { formatShortDate } from '../../lib/text/timeText';
 import { CheckboxRow } from '../ui';
 
 export function UnsentFlightRow({ booking, ...checkboxProps }) {
@@ -15,7 +16,7 @@ export function UnsentFlightRow({ booking, ...checkboxProps }) {
       detail={joinParts(
         formatShortDate(booking.localDates[0], today),
         formatAircraftName(booking, aircraftById),
-        formatHours(booking.aircraftId ? getHobbsTime(booking) : booking.instructorTime),
+        formatHours(getCompletedHours(booking)),
       )}
       {...checkboxProps}
     />

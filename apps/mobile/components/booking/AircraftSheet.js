@@ -4,8 +4,9 @@ import { useAvailability } from '../../hooks/useAvailability';
 import { useBookableAircraft } from '../../hooks/useBookableAircraft';
 import { useRuleContext, useSession } from '../../hooks/useSession';
 import { ANY_AIRCRAFT } from '../../lib/bookingDrafts';
-import { findDraftObstacle } from '../../lib/searchOffers';
-import { getFirstName, joinParts } from '../../lib/text/commonText';
+import { findConflictIncludingOverdue } from '../../lib/searchOffers';
+import { joinParts } from '../../lib/text/commonText';
+import { getFirstName } from '../../lib/text/nameText';
 import { OptionSheet, StatusChip } from '../ui';
 
 /** Chooses the aircraft of a draft, and shows which are free at its time. */
@@ -19,8 +20,11 @@ export function AircraftSheet({ draft, onSelect, onClose }) {
 
   function buildOption({ id, registration, type }) {
     const isBusy =
-      findDraftObstacle({ ...pick(draft, ['id', 'startAt', 'endAt']), aircraftId: id }, availability, ruleContext)
-        ?.resource === 'aircraft';
+      findConflictIncludingOverdue(
+        { ...pick(draft, ['id', 'startAt', 'endAt']), aircraftId: id },
+        availability,
+        ruleContext,
+      )?.resource === 'aircraft';
     return {
       value: id,
       label: registration,

@@ -13,8 +13,9 @@ import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { useRuleContext, useSession } from '../../hooks/useSession';
 import { ANY_INSTRUCTOR } from '../../lib/bookingDrafts';
-import { buildSearchDraft, findDraftObstacle, groupSearchAircraft } from '../../lib/searchOffers';
-import { abbreviateName, formatClock, getSurname } from '../../lib/text/commonText';
+import { buildSearchDraft, findConflictIncludingOverdue, groupSearchAircraft } from '../../lib/searchOffers';
+import { abbreviateName, getSurname } from '../../lib/text/nameText';
+import { formatClock } from '../../lib/text/timeText';
 import { Timeline } from '../timeline/Timeline';
 import { layOutGroups } from '../timeline/timeScale';
 import { useTimeScale } from '../timeline/useTimeScale';
@@ -33,19 +34,19 @@ function describeFreeCount(rows, { startAt }, timeZone) {
   return `${freeCount || 'None'} free at ${formatClock(startAt, timeZone)}`;
 }
 
-function listBookableGroups(finder, ruleContext) {
-  const { search, instructors, availability, movedBooking } = finder;
+function listBookableGroups(searchContext, ruleContext) {
+  const { search, instructors, availability, movedBooking } = searchContext;
 
   function addOffer(row) {
-    const draft = buildSearchDraft(finder, row.resources);
+    const draft = buildSearchDraft(searchContext, row.resources);
     const isUnmoved = movedBooking && isSamePlacement(draft, movedBooking);
     // An aircraft is free whether or not its people are. Confirm says so when they are not.
     const aircraftDraft = { ...draft, memberId: null, instructorId: draft.instructorId && ANY_INSTRUCTOR };
-    const obstacle = findDraftObstacle(draft.aircraftId ? aircraftDraft : draft, availability, ruleContext);
+    const conflict = findConflictIncludingOverdue(draft.aircraftId ? aircraftDraft : draft, availability, ruleContext);
     return {
       ...row,
       offer:
-        isUnmoved || obstacle || isOutsideWorkingHours(row.instructor, draft, ruleContext.organization.timezone)
+        isUnmoved || conflict || isOutsideWorkingHours(row.instructor, draft, ruleContext.organization.timezone)
           ? null
           : draft,
     };
@@ -57,7 +58,7 @@ function listBookableGroups(finder, ruleContext) {
     );
     return [{ title: 'Ground lesson', rows }];
   }
-  return groupSearchAircraft(finder).map(({ title, aircraftList, isDualOnly }) => ({
+  return groupSearchAircraft(searchContext).map(({ title, aircraftList, isDualOnly }) => ({
     title,
     rows: aircraftList.map(({ id, registration }) =>
       addOffer({
@@ -72,11 +73,11 @@ function listBookableGroups(finder, ruleContext) {
 }
 
 /** Who and what is busy on the searched date, with a Book block wherever the searched time is free. */
-export function AvailabilityGrid({ finder, onSelect }) {
+export function AvailabilityGrid({ searchContext, onSelect }) {
   const { member, timeZone, aircraftById } = useSession();
   const ruleContext = useRuleContext();
   const [standbyDraft, setStandbyDraft] = useState(null);
-  const { search, instructors, availability, movedBooking } = finder;
+  const { search, instructors, availability, movedBooking } = searchContext;
   const { date, interval, memberId } = search;
   const day = getDayInterval(date, timeZone);
   const busyIndex = availability.getBusyIndex(date);
@@ -85,7 +86,7 @@ export function AvailabilityGrid({ finder, onSelect }) {
       ({ bookingId }) => !bookingId || bookingId !== movedBooking?.id,
     );
 
-  const bookableGroups = listBookableGroups(finder, ruleContext);
+  const bookableGroups = listBookableGroups(searchContext, ruleContext);
   const bookableRows = bookableGroups.flatMap(({ rows }) => rows);
   const pilotIntervals = listIntervals(memberId).filter(({ bookingId }) => bookingId);
   const shownIds = new Set(bookableRows.flatMap(({ id }) => listIntervals(id)).map(({ bookingId }) => bookingId));
@@ -130,9 +131,11 @@ export function AvailabilityGrid({ finder, onSelect }) {
           ids: pilotIntervals.map(({ bookingId }) => bookingId),
         }}
         currentBooking={isMovedBookingRow && hasOverlap(movedBooking, day) ? movedBooking : null}
-        onSelect={(changes) => onSelect(buildSearchDraft(finder, changes))}
+        onSelect={(changes) => onSelect(buildSearchDraft(searchContext, changes))}
         onStandby={
-          aircraft && memberId === member.id ? (changes) => setStandbyDraft(buildSearchDraft(finder, changes)) : null
+          aircraft && memberId === member.id
+            ? (changes) => setStandbyDraft(buildSearchDraft(searchContext, changes))
+            : null
         }
       />
     );

@@ -1,4 +1,4 @@
-import { getPeopleInterval, listAllowedActions, SCHEDULED_STATUSES } from '@ramplight/domain';
+import { getParticipantInterval, listAllowedActions, SCHEDULED_STATUSES } from '@ramplight/domain';
 import { partition } from 'es-toolkit';
 import { usePrimaryAction } from '../../hooks/usePrimaryAction';
 import { useServices, useShowMessage } from '../../hooks/useServices';
@@ -30,7 +30,7 @@ export function BookingActionTiles({ booking, onAction, children }) {
     const event = {
       title: booking.aircraftId ? `Flight in ${name}` : name,
       location: organization.name,
-      ...getPeopleInterval(booking),
+      ...getParticipantInterval(booking),
       timeZone,
     };
     const outcome = await device.calendar.addEvent(event).catch(() => 'failed');

@@ -1,11 +1,11 @@
 import {
   BOOKING_DEFAULTS,
   BOOKING_DETAIL_FIELDS,
-  bookingDetailsFormSchema,
   getDefaultPurpose,
   isInstructorOrStaff,
   PURPOSE_LABELS,
 } from '@ramplight/domain';
+import { bookingDetailsFormSchema } from '@ramplight/domain/schemas';
 import { pick } from 'es-toolkit';
 import { useEditForm } from '../../hooks/useEditForm';
 import { useSession } from '../../hooks/useSession';

@@ -18,7 +18,7 @@ import { useCallPhone } from '../../hooks/useCallPhone';
 import { useMemberName } from '../../hooks/useMemberName';
 import { useRuleContext, useSession, useToday } from '../../hooks/useSession';
 import { formatBriefing, formatInstructorName } from '../../lib/text/bookingText';
-import { formatLength, formatRelativeTime } from '../../lib/text/commonText';
+import { formatLength, formatRelativeTime } from '../../lib/text/timeText';
 import { Card, ValueRow } from '../ui';
 import { BookingPurpose } from './BookingPurpose';
 

@@ -1,6 +1,6 @@
 import { formatTimeRange, getLocalDate } from '@ramplight/domain';
 import { useSession } from '../../hooks/useSession';
-import { formatLength } from '../../lib/text/commonText';
+import { formatLength } from '../../lib/text/timeText';
 import { Card, DateTile, ExpandableList, ListRow } from '../ui';
 
 /** The times of an aircraft's bookings, for a member who may not see whose they are. */

@@ -1,11 +1,11 @@
 import {
   CANCEL_REASON_LABELS,
   CANCEL_REASONS,
-  cancellationFormSchema,
   isInsideNoticePeriod,
   isLateChangeExcused,
   isStaff,
 } from '@ramplight/domain';
+import { cancellationFormSchema } from '@ramplight/domain/schemas';
 import { useAircraftProblem } from '../../hooks/useAircraftProblem';
 import { useBookingSummary } from '../../hooks/useBookingSummary';
 import { useSchemaForm } from '../../hooks/useSchemaForm';

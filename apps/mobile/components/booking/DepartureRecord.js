@@ -2,7 +2,7 @@ import { findActionViolation, formatDecimal, listMeters } from '@ramplight/domai
 import { upperFirst } from 'es-toolkit';
 import { useRuleContext, useSession, useToday } from '../../hooks/useSession';
 import { METER_LABELS } from '../../lib/text/aircraftText';
-import { formatNearTime } from '../../lib/text/commonText';
+import { formatNearTime } from '../../lib/text/timeText';
 import { Card, ValueRow } from '../ui';
 
 /** When a flight that is out left, and at which readings. Those who may correct a reading can tap it. */

@@ -33,7 +33,7 @@ export function DraftCard({ draft, onChange }) {
   const date = getLocalDate(draft.startAt, timeZone);
   const formatEnd = getFlightDate(draft, timeZone) === date ? formatTime : formatDateTime;
 
-  function handleDetails(values) {
+  function handleDetailsSubmit(values) {
     closeSheet();
     onChange(pick(values, BOOKING_DETAIL_FIELDS));
   }
@@ -85,7 +85,7 @@ export function DraftCard({ draft, onChange }) {
         />
       )}
       {isOpen('details') && (
-        <BookingDetailsSheet booking={draft} submitLabel="Done" onSubmit={handleDetails} onClose={closeSheet} />
+        <BookingDetailsSheet booking={draft} submitLabel="Done" onSubmit={handleDetailsSubmit} onClose={closeSheet} />
       )}
       {isOpen('pilot') && (
         <PilotSheet

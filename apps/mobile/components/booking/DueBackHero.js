@@ -4,7 +4,8 @@ import { useSession, useToday } from '../../hooks/useSession';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getFreeBusyQueries } from '../../lib/api/availability';
 import { formatAircraftName } from '../../lib/text/bookingText';
-import { formatRelativeDate, joinParts } from '../../lib/text/commonText';
+import { joinParts } from '../../lib/text/commonText';
+import { formatRelativeDate } from '../../lib/text/timeText';
 import { BookingHero } from './BookingHero';
 
 /** The hero of a flight that is out: when it is due back, and when its aircraft is needed next on that day. */

@@ -1,7 +1,8 @@
 import { useMemberName } from '../../hooks/useMemberName';
 import { useSession, useToday } from '../../hooks/useSession';
-import { formatRelativeTime, joinParts } from '../../lib/text/commonText';
+import { joinParts } from '../../lib/text/commonText';
 import { describeEvent } from '../../lib/text/eventText';
+import { formatRelativeTime } from '../../lib/text/timeText';
 import { Icon, ListRow, Text } from '../ui';
 
 export function EventRow({ event, instructorId }) {

@@ -9,31 +9,24 @@ import {
 } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
 import { countDatesToLoad, useAvailability } from '../../hooks/useAvailability';
 import { useBookableAircraft } from '../../hooks/useBookableAircraft';
 import { useBookingSearch } from '../../hooks/useBookingSearch';
 import { useIsOffline } from '../../hooks/useServices';
 import { useSession, useToday } from '../../hooks/useSession';
-import { isTrip, listSearchInstructors, listSuggestedAircraft } from '../../lib/bookingDrafts';
+import { isTrip, listSearchInstructors } from '../../lib/bookingDrafts';
 import { toOptions } from '../../lib/text/commonText';
-import { SCREEN_PADDING } from '../../theme/tokens';
 import { NoAircraftState } from '../aircraft/NoAircraftState';
 import { HoldNotice } from '../members/HoldNotice';
 import { Button, EmptyState, Hint, Inset, PendingContent, Screen, SegmentedControl } from '../ui';
-import { AvailabilityGrid } from './AvailabilityGrid';
 import { DateStrip } from './DateStrip';
-import { NextFreeTimes } from './NextFreeTimes';
+import { DayTimes } from './DayTimes';
 import { SearchFilters } from './SearchFilters';
-import { TripList } from './TripList';
 import { WEEK_DAY_COUNT, WeekTimes } from './WeekTimes';
 
 const PERIOD_OPTIONS = toOptions({ day: 'Day', week: 'Week' });
 
-// On a shorter screen, suggestions would leave the grid two rows.
-const MIN_HEIGHT_FOR_SUGGESTIONS = 640;
-
-// The views of a search share a `finder`: { search, aircraftList, instructors, availability, movedBooking }.
+// The views of a search share a `searchContext`: { search, aircraftList, instructors, availability, movedBooking }.
 
 /** The days beside the shown ones are loaded too, so that a step to either side draws at once. */
 function useLoadedDates({ date, period, interval }) {
@@ -45,40 +38,6 @@ function useLoadedDates({ date, period, interval }) {
     firstDate,
     dayCount: countDaysBetween(firstDate, date) + laterDayCount + countDatesToLoad(interval, timeZone),
   };
-}
-
-function DayTimes({ finder, closure, onSelect }) {
-  const { height } = useWindowDimensions();
-  const { timeZone } = useSession();
-  const { search, aircraftList, instructors, movedBooking } = finder;
-  const renderSuggestions = (style) => (
-    <NextFreeTimes
-      pilotId={search.memberId}
-      closure={closure}
-      firstDate={search.date}
-      durationMs={search.durationMs}
-      aircraftList={listSuggestedAircraft(search.aircraftFilter, aircraftList)}
-      instructors={instructors}
-      storedBooking={movedBooking}
-      onSelect={onSelect}
-      style={style}
-    />
-  );
-  if (isTrip(search.interval, timeZone) && !search.aircraftFilter.isGroundLesson) {
-    return (
-      <TripList
-        finder={{ ...finder, aircraftList: listSuggestedAircraft(search.aircraftFilter, aircraftList) }}
-        footer={renderSuggestions()}
-        onSelect={onSelect}
-      />
-    );
-  }
-  return (
-    <>
-      <AvailabilityGrid finder={finder} onSelect={onSelect} />
-      {height >= MIN_HEIGHT_FOR_SUGGESTIONS && renderSuggestions(styles.suggestions)}
-    </>
-  );
 }
 
 /** Finds a time by day or by week. `closure` is an unavailability to avoid besides the stored ones. */
@@ -100,7 +59,7 @@ export function FlightSearch({ title, initialSearch, movedBooking, closure, noti
   );
   // With none left, the views keep them all and say why they cannot be booked.
   const aircraftList = taughtAircraft.length > 0 ? taughtAircraft : filteredAircraft;
-  const finder = { search, aircraftList, instructors, availability, movedBooking };
+  const searchContext = { search, aircraftList, instructors, availability, movedBooking };
   const isReady =
     !isOffline &&
     !search.isLoading &&
@@ -135,9 +94,9 @@ export function FlightSearch({ title, initialSearch, movedBooking, closure, noti
       );
     }
     return period === 'week' ? (
-      <WeekTimes finder={finder} onChange={updateSearch} onSelect={handleSelect} />
+      <WeekTimes searchContext={searchContext} onChange={updateSearch} onSelect={handleSelect} />
     ) : (
-      <DayTimes finder={finder} closure={closure} onSelect={handleSelect} />
+      <DayTimes searchContext={searchContext} closure={closure} onSelect={handleSelect} />
     );
   }
 
@@ -184,7 +143,3 @@ export function FlightSearch({ title, initialSearch, movedBooking, closure, noti
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  suggestions: { paddingHorizontal: SCREEN_PADDING, paddingTop: 8, paddingBottom: 12 },
-});

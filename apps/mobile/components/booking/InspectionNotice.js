@@ -11,7 +11,7 @@ import { clamp } from 'es-toolkit';
 import { useAvailability } from '../../hooks/useAvailability';
 import { useRuleContext, useSession, useToday } from '../../hooks/useSession';
 import { formatInspectionRemaining } from '../../lib/text/aircraftText';
-import { formatShortDate } from '../../lib/text/commonText';
+import { formatShortDate } from '../../lib/text/timeText';
 import { Notice } from '../ui';
 
 /** Warns when a required inspection of the draft's aircraft falls due before the flight ends. */

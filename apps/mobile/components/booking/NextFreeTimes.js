@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useNextFreeTimes } from '../../hooks/useNextFreeTimes';
 import { useSession, useToday } from '../../hooks/useSession';
 import { formatAircraftName } from '../../lib/text/bookingText';
-import { formatUpcomingTime, getFirstName } from '../../lib/text/commonText';
+import { getFirstName } from '../../lib/text/nameText';
+import { formatUpcomingTime } from '../../lib/text/timeText';
 import { Card, Hint, HorizontalScroller, Section, Text } from '../ui';
 
 const SUGGESTION_COUNT = 5;

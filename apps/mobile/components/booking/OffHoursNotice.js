@@ -1,7 +1,7 @@
 import { findWorkingDay, getLocalDate, isOutsideWorkingHours } from '@ramplight/domain';
 import { useSession } from '../../hooks/useSession';
 import { formatWorkingDay } from '../../lib/text/availabilityText';
-import { getFirstName } from '../../lib/text/commonText';
+import { getFirstName } from '../../lib/text/nameText';
 import { Notice } from '../ui';
 
 /** Says that a draft lies outside its instructor's working hours, for those who may book it anyway. */

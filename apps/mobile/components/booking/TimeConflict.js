@@ -1,7 +1,7 @@
 import { formatInterval, getLocalDate } from '@ramplight/domain';
 import { useBookableAircraft } from '../../hooks/useBookableAircraft';
-import { CONFLICT_CODES } from '../../hooks/useDraftSubmission';
 import { useRuleContext, useSession } from '../../hooks/useSession';
+import { CONFLICT_CODES } from '../../lib/bookingDrafts';
 import { describeError, describeKnownConflict } from '../../lib/text/errorMessages';
 import { Hint, InlineActions, Notice } from '../ui';
 import { NextFreeTimes } from './NextFreeTimes';

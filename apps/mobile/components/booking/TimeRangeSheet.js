@@ -15,7 +15,8 @@ import {
 import { clamp, groupBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useRuleContext, useSession, useToday } from '../../hooks/useSession';
-import { formatLength, isSameMonth, joinParts } from '../../lib/text/commonText';
+import { joinParts } from '../../lib/text/commonText';
+import { formatLength, isSameMonth } from '../../lib/text/timeText';
 import { Button, ChoiceChip, Row, Sheet, Text, TimeColumn } from '../ui';
 
 /** Picks the start of a booking on the date of `interval`, its return date and its end. Moving the start keeps the length. */

@@ -3,13 +3,14 @@ import { useMemberName } from '../../hooks/useMemberName';
 import { useRuleContext, useSession } from '../../hooks/useSession';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getBookingQuery } from '../../lib/api/bookings';
-import { buildSearchDraft, findDraftObstacle, groupSearchAircraft } from '../../lib/searchOffers';
+import { buildSearchDraft, findConflictIncludingOverdue, groupSearchAircraft } from '../../lib/searchOffers';
 import { formatTrip, getUnavailabilityTitle } from '../../lib/text/bookingText';
-import { formatLength, joinParts } from '../../lib/text/commonText';
+import { joinParts } from '../../lib/text/commonText';
+import { formatLength } from '../../lib/text/timeText';
 import { CardList, Hint, IconTile, ListRow, Notice, PillButton } from '../ui';
 
 /** Names the booking or block that is in the way of a trip. Only staff can read whose a booking is. */
-function useObstacleText({ resource, bookingId, interval }) {
+function useConflictText({ resource, bookingId, interval }) {
   const { member, timeZone } = useSession();
   const booking = useSubscription({ booking: bookingId && isStaff(member) ? getBookingQuery(bookingId) : null }).data
     ?.booking;
@@ -27,55 +28,55 @@ function useObstacleText({ resource, bookingId, interval }) {
   return `${title}: ${formatInterval(interval, timeZone)}`;
 }
 
-function ParticipantNotice({ obstacle }) {
-  return <Notice tone="warning" title="This trip overlaps another booking" detail={useObstacleText(obstacle)} />;
+function ParticipantNotice({ conflict }) {
+  return <Notice tone="warning" title="This trip overlaps another booking" detail={useConflictText(conflict)} />;
 }
 
-function TakenRow({ aircraft, obstacle }) {
+function TakenRow({ aircraft, conflict }) {
   return (
     <ListRow
       leading={<IconTile icon="airplane" tone="neutral" />}
       title={aircraft.registration}
-      detail={useObstacleText(obstacle)}
+      detail={useConflictText(conflict)}
     />
   );
 }
 
 /** For a search that spans several days, whether each aircraft is free for all of it. `footer` goes below the list. */
-export function TripList({ finder, footer, onSelect }) {
+export function TripList({ searchContext, footer, onSelect }) {
   const { timeZone } = useSession();
   const ruleContext = useRuleContext();
-  const { search, availability } = finder;
+  const { search, availability } = searchContext;
 
   function buildEntry(aircraft) {
-    const draft = buildSearchDraft(finder, { aircraftId: aircraft.id });
+    const draft = buildSearchDraft(searchContext, { aircraftId: aircraft.id });
     return {
       id: aircraft.id,
       aircraft,
       draft,
-      obstacle: findDraftObstacle({ ...draft, memberId: null }, availability, ruleContext),
+      conflict: findConflictIncludingOverdue({ ...draft, memberId: null }, availability, ruleContext),
     };
   }
 
-  const groups = groupSearchAircraft(finder).map(({ isDualOnly, aircraftList }) => ({
+  const groups = groupSearchAircraft(searchContext).map(({ isDualOnly, aircraftList }) => ({
     isDualOnly,
     entries: aircraftList.map(buildEntry),
   }));
   const listFreeEntries = (isDual) =>
     groups
       .filter(({ isDualOnly }) => Boolean(isDualOnly) === isDual)
-      .flatMap(({ entries }) => entries.filter(({ obstacle }) => !obstacle));
-  const takenEntries = groups.flatMap(({ entries }) => entries.filter(({ obstacle }) => obstacle));
-  const pilotObstacle = availability.findDraftConflict({
-    id: finder.movedBooking?.id,
+      .flatMap(({ entries }) => entries.filter(({ conflict }) => !conflict));
+  const takenEntries = groups.flatMap(({ entries }) => entries.filter(({ conflict }) => conflict));
+  const pilotConflict = availability.findDraftConflict({
+    id: searchContext.movedBooking?.id,
     memberId: search.memberId,
     ...search.interval,
   });
-  const hasFreeAircraft = groups.some(({ entries }) => entries.some(({ obstacle }) => !obstacle));
+  const hasFreeAircraft = groups.some(({ entries }) => entries.some(({ conflict }) => !conflict));
 
-  function renderEntry({ aircraft, draft, obstacle }) {
-    if (obstacle) {
-      return <TakenRow aircraft={aircraft} obstacle={obstacle} />;
+  function renderEntry({ aircraft, draft, conflict }) {
+    if (conflict) {
+      return <TakenRow aircraft={aircraft} conflict={conflict} />;
     }
     const label = `Book ${aircraft.registration}, ${formatTrip(draft, timeZone)}`;
     return (
@@ -93,7 +94,7 @@ export function TripList({ finder, footer, onSelect }) {
       header={
         <>
           <Hint>{joinParts(formatInterval(search.interval, timeZone), formatLength(search.durationMs))}</Hint>
-          {pilotObstacle && <ParticipantNotice obstacle={pilotObstacle} />}
+          {pilotConflict && <ParticipantNotice conflict={pilotConflict} />}
         </>
       }
       sections={[

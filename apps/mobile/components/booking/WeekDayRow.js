@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useSession, useToday } from '../../hooks/useSession';
-import { formatUpcomingTime } from '../../lib/text/commonText';
 import { describeAlternative } from '../../lib/text/dayPlanText';
+import { formatUpcomingTime } from '../../lib/text/timeText';
 import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 import { ChipButton, DateTile, Hint, Row, Text, TextButton } from '../ui';
 

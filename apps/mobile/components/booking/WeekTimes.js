@@ -13,8 +13,9 @@ import { useBookableAircraft } from '../../hooks/useBookableAircraft';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useRuleContext, useSession, useToday } from '../../hooks/useSession';
 import { ANY_AIRCRAFT, canChangeInstructor, listSuggestedAircraft } from '../../lib/bookingDrafts';
-import { formatShortDate, formatWeek, toOptions } from '../../lib/text/commonText';
+import { toOptions } from '../../lib/text/commonText';
 import { describeEmptyDay } from '../../lib/text/dayPlanText';
+import { formatShortDate, formatWeek } from '../../lib/text/timeText';
 import { Card, Hint, IconButton, Inset, PendingContent, SegmentedControl, Text } from '../ui';
 import { WeekDayRow } from './WeekDayRow';
 
@@ -27,12 +28,12 @@ function findNearestDraft(plans, date) {
 }
 
 /** The start times of seven days from the searched date, up to the last bookable one. */
-export function WeekTimes({ finder, onChange, onSelect }) {
+export function WeekTimes({ searchContext, onChange, onSelect }) {
   const session = useSession();
   const ruleContext = useRuleContext();
   const today = useToday();
   const isNarrow = useIsNarrow();
-  const { search, aircraftList, instructors, availability, movedBooking } = finder;
+  const { search, aircraftList, instructors, availability, movedBooking } = searchContext;
   const bookableAircraft = useBookableAircraft(ANY_AIRCRAFT);
   const lastDate = getLastBookableDate(ruleContext);
   const dates = listDates(search.date, WEEK_DAY_COUNT).filter((date) => date <= lastDate);

@@ -1,6 +1,5 @@
 import {
   canEnterCurrencyItem,
-  CURRENCY_ITEM_VALUE_FIELDS,
   CURRENCY_KIND_LABELS,
   getLatestMedicalExpiry,
   isClassAssumed,
@@ -10,8 +9,8 @@ import {
   MEDICAL_CLASSES,
   NO_EXPIRY,
   REQUIRED_LANDING_COUNT,
-  saveCurrencyItemSchema,
 } from '@ramplight/domain';
+import { CURRENCY_ITEM_VALUE_FIELDS, saveCurrencyItemSchema } from '@ramplight/domain/schemas';
 import { pick } from 'es-toolkit';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';

@@ -1,4 +1,4 @@
-import { saveCurrencyDefinitionSchema } from '@ramplight/domain';
+import { saveCurrencyDefinitionSchema } from '@ramplight/domain/schemas';
 import { pick } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
 import { useEditForm } from '../../hooks/useEditForm';

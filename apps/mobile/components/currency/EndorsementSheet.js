@@ -1,4 +1,5 @@
-import { listAircraftTypes, recordEndorsementSchema, SOLO_ENDORSEMENT_VALIDITY_DAYS } from '@ramplight/domain';
+import { listAircraftTypes, SOLO_ENDORSEMENT_VALIDITY_DAYS } from '@ramplight/domain';
+import { recordEndorsementSchema } from '@ramplight/domain/schemas';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSession, useToday } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { usePagedSubscription } from '../../hooks/usePagedSubscription';
 import { useToday } from '../../hooks/useSession';
 import { getOlderLandingsQuery } from '../../lib/api/currency';
-import { Button, Card, Hint, PendingContent, Section } from '../ui';
-import { CurrencyRecordRow } from './CurrencyRecordRow';
+import { Button, Hint, PendingContent, Section } from '../ui';
+import { LandingCard } from './LandingList';
 
 /** A member's landing entries from before the 90 days, loaded when they are asked for. */
 export function OlderLandings({ memberId, showsClass }) {
@@ -20,13 +20,7 @@ export function OlderLandings({ memberId, showsClass }) {
     <Section title="Older">
       {!entries && <PendingContent source={subscription} shape="rows" isCompact />}
       {entries?.length === 0 && <Hint>There are none.</Hint>}
-      {entries?.length > 0 && (
-        <Card isList>
-          {entries.map((entry) => (
-            <CurrencyRecordRow key={entry.id} record={entry} showsClass={showsClass} />
-          ))}
-        </Card>
-      )}
+      {entries?.length > 0 && <LandingCard entries={entries} showsClass={showsClass} />}
       {entries?.length === subscription.maxCount && (
         <Button isCompact variant="outlined" label="Show more" onPress={subscription.loadMore} />
       )}

@@ -1,9 +1,5 @@
-import {
-  findRecentExperienceRule,
-  listAircraftTypes,
-  omitRetired,
-  saveRecentExperienceRuleSchema,
-} from '@ramplight/domain';
+import { findRecentExperienceRule, listAircraftTypes, omitRetired } from '@ramplight/domain';
+import { saveRecentExperienceRuleSchema } from '@ramplight/domain/schemas';
 import { useState } from 'react';
 import { useEditForm } from '../../hooks/useEditForm';
 import { useSession } from '../../hooks/useSession';

@@ -2,7 +2,7 @@ import { isStaff } from '@ramplight/domain';
 import { useSession } from '../../hooks/useSession';
 import { useSubmitWithReview } from '../../hooks/useSubmitWithReview';
 import { revokeEndorsement } from '../../lib/api/currency';
-import { getFirstName } from '../../lib/text/commonText';
+import { getFirstName } from '../../lib/text/nameText';
 import { AffectedBookingsSheet } from '../booking/AffectedBookingsSheet';
 import { Sheet, SubmitControls, Text } from '../ui';
 

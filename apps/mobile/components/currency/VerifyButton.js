@@ -1,4 +1,4 @@
-import { CURRENCY_ITEM_VALUE_FIELDS } from '@ramplight/domain';
+import { CURRENCY_ITEM_VALUE_FIELDS } from '@ramplight/domain/schemas';
 import { pick } from 'es-toolkit';
 import { verifyCurrencyItem } from '../../lib/api/currency';
 import { RequestButton } from '../ui';

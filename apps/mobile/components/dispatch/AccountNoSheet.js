@@ -1,4 +1,4 @@
-import { setAccountNoSchema } from '@ramplight/domain';
+import { setAccountNoSchema } from '@ramplight/domain/schemas';
 import { useEditForm } from '../../hooks/useEditForm';
 import { useSubmit } from '../../hooks/useSubmit';
 import { setAccountNo } from '../../lib/api/members';

@@ -1,7 +1,7 @@
 import { CLOSURE_SCOPES, formatInterval } from '@ramplight/domain';
-import { useNow, useSession, useSessionStart } from '../../hooks/useSession';
-import { useSubscription } from '../../hooks/useSubscription';
-import { deleteUnavailability, getUnavailabilitiesQuery } from '../../lib/api/availability';
+import { useNow, useSession } from '../../hooks/useSession';
+import { useUnavailabilities } from '../../hooks/useUnavailabilities';
+import { deleteUnavailability } from '../../lib/api/availability';
 import { getUnavailabilityTitle } from '../../lib/text/bookingText';
 import { InlineActions, Notice, RequestButton } from '../ui';
 
@@ -9,9 +9,9 @@ import { InlineActions, Notice, RequestButton } from '../ui';
 export function ActiveClosures() {
   const { timeZone } = useSession();
   const now = useNow();
-  const { data } = useSubscription({ unavailabilities: getUnavailabilitiesQuery(useSessionStart()) });
-  const closures =
-    data?.unavailabilities.filter(({ resourceId, endAt }) => CLOSURE_SCOPES.includes(resourceId) && endAt > now) ?? [];
+  const closures = useUnavailabilities().filter(
+    ({ resourceId, endAt }) => CLOSURE_SCOPES.includes(resourceId) && endAt > now,
+  );
 
   return closures.map((closure) => (
     <Notice

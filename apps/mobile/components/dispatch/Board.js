@@ -7,8 +7,8 @@ import Animated from 'react-native-reanimated';
 import { useIsOffline } from '../../hooks/useServices';
 import { useRuleContext, useSession, useToday } from '../../hooks/useSession';
 import { buildBoardGroups } from '../../lib/boardRows';
-import { formatClock } from '../../lib/text/commonText';
 import { describeKnownConflict } from '../../lib/text/errorMessages';
+import { formatClock } from '../../lib/text/timeText';
 import { NoAircraftState } from '../aircraft/NoAircraftState';
 import { Timeline } from '../timeline/Timeline';
 import { TimelineBlock } from '../timeline/TimelineBlock';
@@ -33,8 +33,8 @@ export function Board({ boardDay, rowKind, timeScale, focusAt, onAction, onBook 
         ? navigation.navigate('AircraftDetail', { aircraftId })
         : navigation.navigate('MemberDetail', { memberId: instructorId });
     const groups = buildBoardGroups(rowKind, bookings, { fleet, instructors, today, ...recordLookup });
-    const addPress = (row) => ({ ...row, onPress: () => openResource(row.resources) });
-    return layOutGroups(groups.map(({ title, rows }) => ({ title, rows: rows.map(addPress) })));
+    const addPressHandler = (row) => ({ ...row, onPress: () => openResource(row.resources) });
+    return layOutGroups(groups.map(({ title, rows }) => ({ title, rows: rows.map(addPressHandler) })));
   }, [rowKind, bookings, fleet, instructors, today, recordLookup, navigation]);
 
   const { gesture, previewStyle, drag, clearDrag } = useBookingDrag({

@@ -2,24 +2,18 @@ import {
   formatDate,
   formatTime,
   formatTimeRange,
+  getCompletedHours,
   getFlightDate,
   getHeldInterval,
-  getHobbsTime,
   getLocalDate,
   isOverdue,
 } from '@ramplight/domain';
 import { compact, uniq } from 'es-toolkit';
 import { findBookingProblem } from '../../lib/bookingProblems';
 import { formatAircraftName, formatPurpose, getNotablePurpose, getStatusAppearance } from '../../lib/text/bookingText';
-import {
-  formatClock,
-  formatElapsed,
-  formatHours,
-  getFirstName,
-  getInitials,
-  getSurname,
-  joinParts,
-} from '../../lib/text/commonText';
+import { formatHours, joinParts } from '../../lib/text/commonText';
+import { getFirstName, getInitials, getSurname } from '../../lib/text/nameText';
+import { formatClock, formatElapsed } from '../../lib/text/timeText';
 import { TimelineBlock } from '../timeline/TimelineBlock';
 
 /** Returns what a block can say of a booking's progress, longest first. */
@@ -39,7 +33,7 @@ function listProgressTexts(booking, now, timeZone) {
     return ['Done'];
   }
   if (booking.status === 'completed') {
-    return [`Done · ${formatHours(booking.aircraftId ? getHobbsTime(booking) : booking.instructorTime)}`, 'Done'];
+    return [`Done · ${formatHours(getCompletedHours(booking))}`, 'Done'];
   }
   return [];
 }

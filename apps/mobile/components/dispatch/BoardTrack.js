@@ -3,6 +3,7 @@ import {
   CLOSURE_SCOPES,
   getEarliestStart,
   getHeldInterval,
+  getLocalDate,
   hasOverlap,
   listBusyIntervals,
 } from '@ramplight/domain';
@@ -23,23 +24,23 @@ export function BoardTrack({ row, scale, renderedInterval, busyIndex, recordLook
   const { aircraftId } = row.resources;
   const listUnavailableIntervals = (resourceId) =>
     listBusyIntervals(busyIndex, resourceId, scale.day).filter(({ unavailability }) => unavailability);
-  const isWeatherBound = canFly(recordLookup.aircraftById.get(aircraftId));
+  const isAffectedByClosures = canFly(recordLookup.aircraftById.get(aircraftId));
   const blocks = [
     ...listUnavailableIntervals(row.id),
-    ...(isWeatherBound ? listUnavailableIntervals('all_flights') : []),
+    ...(isAffectedByClosures ? listUnavailableIntervals('all_flights') : []),
   ];
   const briefings = aircraftId
     ? []
     : listBusyIntervals(busyIndex, row.id, scale.day).filter(({ isBriefing }) => isBriefing);
   // Lessons can still be booked during these, so they lie under the free time.
-  const soloClosures = isWeatherBound ? listUnavailableIntervals('solo_flights') : [];
+  const soloClosures = isAffectedByClosures ? listUnavailableIntervals('solo_flights') : [];
 
   function handleUnavailabilityPress({ unavailability }) {
-    const isClosure = CLOSURE_SCOPES.includes(unavailability.resourceId);
-    navigation.navigate(
-      isClosure ? 'WeatherClosure' : 'Availability',
-      pick(unavailability, ['memberId', 'aircraftId']),
-    );
+    if (CLOSURE_SCOPES.includes(unavailability.resourceId)) {
+      navigation.navigate('WeatherClosure', { date: getLocalDate(scale.day.startAt, recordLookup.timeZone) });
+    } else {
+      navigation.navigate('Availability', pick(unavailability, ['memberId', 'aircraftId']));
+    }
   }
 
   return (

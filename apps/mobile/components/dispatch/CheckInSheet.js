@@ -1,6 +1,5 @@
 import {
   canFly,
-  checkInFormSchema,
   formatDecimal,
   getDefaultInstructorTime,
   getHobbsTime,
@@ -9,6 +8,7 @@ import {
   LESSON_DEFAULTS,
   mayIncludeNight,
 } from '@ramplight/domain';
+import { checkInFormSchema } from '@ramplight/domain/schemas';
 import { useFlightReadiness } from '../../hooks/useFlightReadiness';
 import { useOfferReplacements } from '../../hooks/useOfferReplacements';
 import { useReadingsForm } from '../../hooks/useReadingsForm';

@@ -1,7 +1,7 @@
 import { useBookingSummary } from '../../hooks/useBookingSummary';
 import { useCheckOut } from '../../hooks/useCheckOut';
 import { useSession, useToday } from '../../hooks/useSession';
-import { formatNearTime, formatRelativeTime } from '../../lib/text/commonText';
+import { formatNearTime, formatRelativeTime } from '../../lib/text/timeText';
 import { SquawkSection } from '../aircraft/SquawkSection';
 import { CheckRow } from '../booking/CheckRow';
 import { FormSheet, TextField } from '../form';

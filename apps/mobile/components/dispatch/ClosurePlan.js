@@ -5,7 +5,8 @@ import { useBookingSummary } from '../../hooks/useBookingSummary';
 import { useRuleContext } from '../../hooks/useSession';
 import { formatAircraftName, getNotablePurpose } from '../../lib/text/bookingText';
 import { getDecisionChip } from '../../lib/text/closureText';
-import { abbreviateName, joinParts } from '../../lib/text/commonText';
+import { joinParts } from '../../lib/text/commonText';
+import { abbreviateName } from '../../lib/text/nameText';
 import { Card, ExpandableList, Hint, ListRow, OptionSheet, StatusChip, TimeTile } from '../ui';
 
 function listOptions(conversions, aircraftById) {
@@ -44,8 +45,8 @@ function DecisionSheet({ entry, plan, facts: { busyIndex, recordLookup }, onSele
   );
 }
 
-/** The result of planClosure. A tap on a flight changes its choice. `facts` are from useReplacementData. */
-export function ClosurePlan({ plan, facts, onDecision }) {
+/** The result of planClosure. Unless `isLocked`, a tap on a flight changes its choice. `facts` are from useReplacementData. */
+export function ClosurePlan({ plan, facts, isLocked, onDecision }) {
   const [editedId, setEditedId] = useState(null);
   const { aircraftById, profilesById } = facts.recordLookup;
   const editedEntry = plan.find(({ booking }) => booking.id === editedId);
@@ -66,7 +67,7 @@ export function ClosurePlan({ plan, facts, onDecision }) {
           getNotablePurpose(booking),
         )}
         status={<StatusChip {...getDecisionChip(decision, aircraftById)} />}
-        onPress={() => setEditedId(booking.id)}
+        onPress={isLocked ? undefined : () => setEditedId(booking.id)}
       />
     );
   }
@@ -74,7 +75,9 @@ export function ClosurePlan({ plan, facts, onDecision }) {
   return (
     <>
       <ExpandableList items={plan}>{(entries) => <Card isList>{entries.map(renderEntry)}</Card>}</ExpandableList>
-      <Hint>Tap a flight to change what becomes of it. Everyone is told, and can cancel with no late flag.</Hint>
+      {!isLocked && (
+        <Hint>Tap a flight to change what becomes of it. Everyone is told, and can cancel with no late flag.</Hint>
+      )}
       {editedEntry && (
         <DecisionSheet
           entry={editedEntry}

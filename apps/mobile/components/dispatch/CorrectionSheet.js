@@ -1,11 +1,5 @@
-import {
-  correctionFormSchema,
-  formatDecimal,
-  getFlightInstructionTime,
-  getInheritedCorrections,
-  METERS,
-  READING_FIELDS,
-} from '@ramplight/domain';
+import { formatDecimal, getFlightInstructionTime, getInheritedCorrections, METERS } from '@ramplight/domain';
+import { correctionFormSchema, READING_FIELDS } from '@ramplight/domain/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { pick, pickBy } from 'es-toolkit';
 import { useEffect } from 'react';

@@ -1,4 +1,4 @@
-import { noteFormSchema } from '@ramplight/domain';
+import { noteFormSchema } from '@ramplight/domain/schemas';
 import { useBookingSummary } from '../../hooks/useBookingSummary';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSubmit } from '../../hooks/useSubmit';

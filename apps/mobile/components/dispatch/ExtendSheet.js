@@ -19,7 +19,8 @@ import { useSubscription } from '../../hooks/useSubscription';
 import { getBookingQuery, getBookingReference } from '../../lib/api/bookings';
 import { extendBooking } from '../../lib/api/dispatch';
 import { formatAircraftName } from '../../lib/text/bookingText';
-import { formatCount, formatNearTime, formatRelativeTime, joinParts } from '../../lib/text/commonText';
+import { formatCount, joinParts } from '../../lib/text/commonText';
+import { formatNearTime, formatRelativeTime } from '../../lib/text/timeText';
 import { ChoiceChip, ConfirmSheet, Hint, InlineActions, Notice, Row, TextButton } from '../ui';
 
 const MAX_OPTION_COUNT = 8;

@@ -3,7 +3,8 @@ import { usePrimaryAction } from '../../hooks/usePrimaryAction';
 import { useRuleContext, useToday } from '../../hooks/useSession';
 import { findBookingProblem } from '../../lib/bookingProblems';
 import { ACTION_APPEARANCES, formatAircraftName, getNotablePurpose } from '../../lib/text/bookingText';
-import { formatElapsed, formatRelativeDate, joinParts } from '../../lib/text/commonText';
+import { joinParts } from '../../lib/text/commonText';
+import { formatElapsed, formatRelativeDate } from '../../lib/text/timeText';
 import { ActionRow, StatusChip, Text, TimeTile } from '../ui';
 
 function renderChip(booking) {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useSession, useToday } from '../../hooks/useSession';
 import { dismissHobbsGap } from '../../lib/api/aircraft';
 import { formatHobbsGap } from '../../lib/text/aircraftText';
-import { formatRelativeTime } from '../../lib/text/commonText';
+import { formatRelativeTime } from '../../lib/text/timeText';
 import { ConfirmSheet, TextButton } from '../ui';
 import { AttentionCard } from './AttentionCard';
 

@@ -1,5 +1,6 @@
 import { useSession, useToday } from '../../hooks/useSession';
-import { formatCount, formatRelativeTime } from '../../lib/text/commonText';
+import { formatCount } from '../../lib/text/commonText';
+import { formatRelativeTime } from '../../lib/text/timeText';
 import { TextButton } from '../ui';
 import { AttentionCard } from './AttentionCard';
 

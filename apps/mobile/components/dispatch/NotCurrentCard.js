@@ -1,7 +1,8 @@
 import { useMemberName } from '../../hooks/useMemberName';
 import { useSession, useToday } from '../../hooks/useSession';
-import { formatRelativeTime, joinParts } from '../../lib/text/commonText';
+import { joinParts } from '../../lib/text/commonText';
 import { getCheckTitle } from '../../lib/text/eligibilityText';
+import { formatRelativeTime } from '../../lib/text/timeText';
 import { TextButton } from '../ui';
 import { AttentionCard } from './AttentionCard';
 

@@ -1,4 +1,5 @@
-import { listMeterFields, outReadingsFormSchema } from '@ramplight/domain';
+import { listMeterFields } from '@ramplight/domain';
+import { outReadingsFormSchema } from '@ramplight/domain/schemas';
 import { pick } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
 import { useSchemaForm } from '../../hooks/useSchemaForm';

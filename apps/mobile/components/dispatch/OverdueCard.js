@@ -7,7 +7,9 @@ import { useNow, useSession, useToday } from '../../hooks/useSession';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getMemberQuery } from '../../lib/api/members';
 import { formatAircraftName, getNotablePurpose } from '../../lib/text/bookingText';
-import { formatElapsed, formatNearTime, getFirstName, joinParts } from '../../lib/text/commonText';
+import { joinParts } from '../../lib/text/commonText';
+import { getFirstName } from '../../lib/text/nameText';
+import { formatElapsed, formatNearTime } from '../../lib/text/timeText';
 import { TextButton } from '../ui';
 import { AttentionCard } from './AttentionCard';
 

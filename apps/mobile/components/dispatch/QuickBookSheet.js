@@ -7,7 +7,7 @@ import { useDraftSubmission } from '../../hooks/useDraftSubmission';
 import { useRuleContext, useSession } from '../../hooks/useSession';
 import { useUsualSearch } from '../../hooks/useUsualSearch';
 import { ANY_AIRCRAFT, ANY_INSTRUCTOR } from '../../lib/bookingDrafts';
-import { findDraftObstacle } from '../../lib/searchOffers';
+import { findConflictIncludingOverdue } from '../../lib/searchOffers';
 import { joinParts } from '../../lib/text/commonText';
 import { BookingTerms } from '../booking/BookingTerms';
 import { DraftReview } from '../booking/DraftReview';
@@ -42,7 +42,8 @@ function UsualDraftSheet({ placement, memberId, onClose }) {
   const [initialDraft, setInitialDraft] = useState(null);
 
   if (!initialDraft && usualSearch && availability.isDateLoaded(date)) {
-    const isFree = ({ id }) => !findDraftObstacle({ ...placement, aircraftId: id }, availability, ruleContext);
+    const isFree = ({ id }) =>
+      !findConflictIncludingOverdue({ ...placement, aircraftId: id }, availability, ruleContext);
     const freeAircraft = union(usualAircraft, allAircraft)
       .filter(
         (aircraft) =>

@@ -8,7 +8,7 @@ import {
 } from '@ramplight/domain';
 import { useEffect, useState } from 'react';
 import { useSession } from '../../hooks/useSession';
-import { formatLength } from '../../lib/text/commonText';
+import { formatLength } from '../../lib/text/timeText';
 import { NumberField, StepperField, SwitchField } from '../form';
 import { Card, Hint, Notice, Row } from '../ui';
 

@@ -1,17 +1,11 @@
 import { addDaysToDate, formatDate } from '@ramplight/domain';
 import { useState } from 'react';
 import { useToday } from '../../hooks/useSession';
+import { NO_RETURN_DATE, listBookingsBefore } from '../../lib/returnDates';
 import { formatCount, joinParts } from '../../lib/text/commonText';
 import { Card, DateSheet, Hint, MenuRow, Section } from '../ui';
 
 const PRESET_DAY_COUNTS = { Tomorrow: 1, 'In 3 days': 3, 'In a week': 7 };
-
-/** The return date of an aircraft or instructor that is not expected back. It sorts after every real date. */
-export const NO_RETURN_DATE = '9999-12-31';
-
-export function listBookingsBefore(bookings, returnDate) {
-  return bookings.filter(({ localDates }) => localDates[0] < returnDate);
-}
 
 /** Asks from which day `name` can be booked again, and shows how many of `bookings` each answer leaves to move. */
 export function ReturnDateQuestion({ name, bookings, onSelect }) {

@@ -1,4 +1,5 @@
-import { dateSchema, formatDate } from '@ramplight/domain';
+import { formatDate } from '@ramplight/domain';
+import { dateSchema } from '@ramplight/domain/schemas';
 import { useController } from 'react-hook-form';
 import { DateSheet } from '../ui';
 import { PickerField } from './PickerField';

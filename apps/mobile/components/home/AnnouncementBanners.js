@@ -2,7 +2,7 @@ import { listAudiences } from '@ramplight/domain';
 import { upperFirst } from 'es-toolkit';
 import { useAnnouncements } from '../../hooks/useAnnouncements';
 import { useSession, useToday } from '../../hooks/useSession';
-import { formatRelativeTime } from '../../lib/text/commonText';
+import { formatRelativeTime } from '../../lib/text/timeText';
 import { Notice } from '../ui';
 
 export function AnnouncementBanners() {

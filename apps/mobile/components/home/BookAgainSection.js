@@ -7,7 +7,8 @@ import { useRecentFlights } from '../../hooks/useRecentFlights';
 import { useIsOffline } from '../../hooks/useServices';
 import { useSession, useToday } from '../../hooks/useSession';
 import { formatAircraftName } from '../../lib/text/bookingText';
-import { formatLength, joinParts } from '../../lib/text/commonText';
+import { joinParts } from '../../lib/text/commonText';
+import { formatLength } from '../../lib/text/timeText';
 import { Card, Icon, IconTile, ListRow, Section } from '../ui';
 
 /** The next time at which the aircraft, instructor and length of `lastFlight` are all possible. */

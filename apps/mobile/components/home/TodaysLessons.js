@@ -1,4 +1,4 @@
-import { getHobbsTime, hasLessonNotes } from '@ramplight/domain';
+import { getCompletedHours, hasLessonNotes } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
 import { pick } from 'es-toolkit';
 import { useState } from 'react';
@@ -33,7 +33,7 @@ function TodaysLessonRow({ booking, onAddNotes }) {
       title={studentName}
       detail={joinParts(
         formatAircraftName(booking, aircraftById),
-        isCompleted && formatHours(booking.aircraftId ? getHobbsTime(booking) : booking.instructorTime),
+        isCompleted && formatHours(getCompletedHours(booking)),
       )}
       status={chip && !lacksNotes && <StatusChip {...chip} />}
       action={

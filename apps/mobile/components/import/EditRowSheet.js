@@ -1,4 +1,5 @@
-import { getNextSlotStart, hasReadableTimes, HOUR_MS, IMPORT_ROW_SCHEMAS, omitProblems } from '@ramplight/domain';
+import { getNextSlotStart, hasReadableTimes, HOUR_MS, omitProblems } from '@ramplight/domain';
+import { IMPORT_ROW_SCHEMAS } from '@ramplight/domain/schemas';
 import { difference, isEqual, pick, pickBy, union } from 'es-toolkit';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useNow, useSession } from '../../hooks/useSession';

@@ -1,21 +1,10 @@
 import { IMPORT_FIELD_LABELS } from '@ramplight/domain';
 import { Fragment } from 'react';
-import { useController } from 'react-hook-form';
-import { useMemberName } from '../../hooks/useMemberName';
 import { useSession, useToday } from '../../hooks/useSession';
 import { listFieldOptions } from '../../lib/importFixes';
 import { ROW_FIELD_LABELS } from '../../lib/text/importProblemText';
-import { PilotSheet } from '../booking/PilotSheet';
-import {
-  ChoiceField,
-  DateField,
-  EmailField,
-  IntervalFields,
-  NumberField,
-  PickerField,
-  SelectField,
-  TextField,
-} from '../form';
+import { PilotField } from '../booking/PilotField';
+import { ChoiceField, DateField, EmailField, IntervalFields, NumberField, SelectField, TextField } from '../form';
 
 function EndorsementFields({ form, row }) {
   const today = useToday();
@@ -52,22 +41,10 @@ function CustomItemFields({ form, row }) {
   ));
 }
 
-function MemberField({ form, name, label }) {
-  const { value, onChange } = useController({ control: form.control, name }).field;
-  const memberName = useMemberName(value);
-  return (
-    <PickerField
-      label={label}
-      text={memberName ?? undefined}
-      renderSheet={(closeSheet) => <PilotSheet value={value} onSelect={onChange} onClose={closeSheet} />}
-    />
-  );
-}
-
 const GROUP_COMPONENTS = {
   endorsements: EndorsementFields,
   customItems: CustomItemFields,
-  memberId: MemberField,
+  memberId: PilotField,
   startAt: IntervalFields,
 };
 const METER_FIELDS = ['hobbs', 'tach', 'hundredHourTach'];

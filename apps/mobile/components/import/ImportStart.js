@@ -4,8 +4,9 @@ import { useSubmit } from '../../hooks/useSubmit';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getImportJobsQuery } from '../../lib/api/imports';
 import { pickAndPreviewFile, shareFile } from '../../lib/importFiles';
-import { formatCount, formatRelativeTime, joinParts } from '../../lib/text/commonText';
+import { formatCount, joinParts } from '../../lib/text/commonText';
 import { buildImportTemplate, formatImportCount, IMPORT_KIND_TEXTS } from '../../lib/text/importText';
+import { formatRelativeTime } from '../../lib/text/timeText';
 import {
   Button,
   Card,

@@ -1,4 +1,5 @@
-import { formatDateTime, lessonNotesFormSchema } from '@ramplight/domain';
+import { formatDateTime } from '@ramplight/domain';
+import { lessonNotesFormSchema } from '@ramplight/domain/schemas';
 import { pick } from 'es-toolkit';
 import { useEditForm } from '../../hooks/useEditForm';
 import { useMemberName } from '../../hooks/useMemberName';

@@ -3,7 +3,7 @@ import { useSession, useToday } from '../../hooks/useSession';
 import { useSheets } from '../../hooks/useSheets';
 import { useSubmitWithReview } from '../../hooks/useSubmitWithReview';
 import { completeDeletion, removeDeletionRequest } from '../../lib/api/members';
-import { formatRelativeTime } from '../../lib/text/commonText';
+import { formatRelativeTime } from '../../lib/text/timeText';
 import { AffectedBookingsSheet } from '../booking/AffectedBookingsSheet';
 import {
   Avatar,
@@ -50,8 +50,9 @@ export function DeletionRequestRow({ request: { memberId, requestedAt } }) {
       {isOpen('complete') && (
         <Sheet title={`Delete ${name}'s data?`} onClose={closeSheet}>
           <Text>
-            Their name, contact details, currency, notes and login are removed, and their future bookings are cancelled.
-            Completed flights stay for billing, without the name. This can't be undone.
+            Their name, contact details, currency, login and the notes of lessons that they took or taught are removed,
+            and their future bookings are cancelled. Completed flights stay for billing, without the name. This can't be
+            undone.
           </Text>
           <SubmitControls
             submission={submission}

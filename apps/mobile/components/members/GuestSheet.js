@@ -1,4 +1,4 @@
-import { guestFormSchema } from '@ramplight/domain';
+import { guestFormSchema } from '@ramplight/domain/schemas';
 import { pick } from 'es-toolkit';
 import { useEditForm } from '../../hooks/useEditForm';
 import { useSubmit } from '../../hooks/useSubmit';

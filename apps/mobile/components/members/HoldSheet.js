@@ -1,8 +1,8 @@
-import { holdFormSchema } from '@ramplight/domain';
+import { holdFormSchema } from '@ramplight/domain/schemas';
 import { useEditForm } from '../../hooks/useEditForm';
 import { useSubmit } from '../../hooks/useSubmit';
 import { setHold } from '../../lib/api/members';
-import { getFirstName } from '../../lib/text/commonText';
+import { getFirstName } from '../../lib/text/nameText';
 import { FormSheet, TextField } from '../form';
 
 /** Puts a member on hold, or changes the reason. */

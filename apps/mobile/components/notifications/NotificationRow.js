@@ -4,7 +4,7 @@ import { useIsOffline } from '../../hooks/useServices';
 import { useNow, useSession, useToday } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
 import { markNotificationsRead } from '../../lib/api/notifications';
-import { formatRelativeTime } from '../../lib/text/commonText';
+import { formatRelativeTime } from '../../lib/text/timeText';
 import { Hint, IconTile, ListRow, StatusChip } from '../ui';
 
 const ICON_BY_CATEGORY = {

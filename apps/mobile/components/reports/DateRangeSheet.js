@@ -1,4 +1,4 @@
-import { dateRangeSchema } from '@ramplight/domain';
+import { dateRangeSchema } from '@ramplight/domain/schemas';
 import { chunk } from 'es-toolkit';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useToday } from '../../hooks/useSession';

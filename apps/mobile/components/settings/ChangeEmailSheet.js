@@ -1,4 +1,4 @@
-import { changeEmailFormSchema } from '@ramplight/domain';
+import { changeEmailFormSchema } from '@ramplight/domain/schemas';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSubmit } from '../../hooks/useSubmit';
 import { requestEmailChange } from '../../lib/api/auth';

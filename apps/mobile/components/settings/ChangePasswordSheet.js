@@ -1,4 +1,4 @@
-import { changePasswordFormSchema } from '@ramplight/domain';
+import { changePasswordFormSchema } from '@ramplight/domain/schemas';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSubmit } from '../../hooks/useSubmit';
 import { changePassword } from '../../lib/api/auth';

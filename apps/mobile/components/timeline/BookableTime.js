@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { FreeTime } from './FreeTime';
 import { getIntervalFrame } from './timeScale';
+import { TouchLayer } from './TouchLayer';
 
 /**
  * The layer under a track's blocks: past time greyed, and each free interval tappable. `onSelect` gets an interval of
@@ -43,15 +44,17 @@ export function BookableTime({
           ]}
         />
       )}
-      {freeIntervals.map((interval, index) => (
-        <FreeTime
-          key={index}
-          scale={scale}
-          interval={interval}
-          rowTitle={rowTitle}
-          onSelect={(tappedStart) => handleSelect(interval, tappedStart)}
-        />
-      ))}
+      <TouchLayer scale={scale}>
+        {freeIntervals.map((interval, index) => (
+          <FreeTime
+            key={index}
+            scale={scale}
+            interval={interval}
+            rowTitle={rowTitle}
+            onSelect={(tappedStart) => handleSelect(interval, tappedStart)}
+          />
+        ))}
+      </TouchLayer>
     </>
   );
 }

@@ -57,9 +57,10 @@ export function Timeline({ timeScale: { scale, zoomTo, onLayout }, layout, focus
   );
   const { height } = layout;
   const viewStartAt = day.startAt + firstSlotIndex * SLOT_MS;
-  const renderedInterval = isDayChanging
-    ? { startAt: viewStartAt, endAt: viewStartAt + (viewportWidth / slotWidth) * SLOT_MS }
-    : day;
+  const renderedInterval =
+    isDayChanging && !isFit
+      ? { startAt: viewStartAt, endAt: viewStartAt + (viewportWidth / slotWidth) * SLOT_MS }
+      : day;
 
   return (
     <View style={styles.timeline} onLayout={onLayout}>

@@ -1,8 +1,8 @@
 import { hasOverlap } from '@ramplight/domain';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { getToneStyle, MIN_TOUCH_SIZE, RADIUS, TONES } from '../../theme/tokens';
-import { Icon, Text, Touchable } from '../ui';
+import { Deferred, Icon, Text, Touchable } from '../ui';
 import { estimateTextWidth, findFittingText, MAX_BLOCK_FONT_SCALE } from './blockText';
 import { Hatching } from './Hatching';
 import { StickyText } from './StickyText';
@@ -23,7 +23,7 @@ function getTextFrame(scale, interval, frame) {
 }
 
 function BlockText({ scale, interval, frame, color, titles, details, isCentered }) {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = scale;
   const { left, width } = getTextFrame(scale, interval, frame);
   const [title, detail] = [titles, details].map((candidates) =>
     findFittingText(candidates, width - TEXT_PADDING - 1, fontScale),
@@ -84,12 +84,14 @@ export function TimelineBlock({
   return (
     <>
       {onPress && margin > 0 && (
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onPress}
-          style={[styles.touchArea, { left: frame.left - margin }]}
-        />
+        <Deferred>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onPress}
+            style={[styles.touchArea, { left: frame.left - margin }]}
+          />
+        </Deferred>
       )}
       <Touchable
         accessible={Boolean(label)}

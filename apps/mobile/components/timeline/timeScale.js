@@ -7,7 +7,7 @@ export const LABEL_WIDTH = 80;
 export const MAX_SLOT_WIDTH = 90;
 const BLOCK_INSET = { horizontal: 1, vertical: 4 };
 
-// A scale is { day, range, slotWidth, fitWidth, isFit }. `day` is the interval of one local day, and `range` the part
+// A scale is { day, range, slotWidth, fitWidth, isFit, fontScale }. `day` is the interval of one local day, and `range` the part
 // of it that the view opens on. `slotWidth` is the width of 30 minutes in points; at `fitWidth`, `range` fills the view.
 
 export function getOffsetX({ day, slotWidth }, instant) {

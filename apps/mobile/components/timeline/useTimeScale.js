@@ -15,7 +15,7 @@ const FIT_TOLERANCE = 1.1;
  */
 export function useTimeScale(name, date, intervals) {
   const { organization } = useSession();
-  const windowWidth = useWindowDimensions().width;
+  const { width: windowWidth, fontScale } = useWindowDimensions();
   const [measuredWidth, setMeasuredWidth] = useState(null);
   const zoomedWidth = useSessionStore((state) => state.slotWidths[name]);
   const setSlotWidth = useSessionStore((state) => state.setSlotWidth);
@@ -30,8 +30,9 @@ export function useTimeScale(name, date, intervals) {
       slotWidth,
       fitWidth,
       isFit: slotWidth === fitWidth,
+      fontScale,
     }),
-    [date, organization.timezone, range, slotWidth, fitWidth],
+    [date, organization.timezone, range, slotWidth, fitWidth, fontScale],
   );
   const zoomTo = useCallback(
     (width) => setSlotWidth(name, width > fitWidth * FIT_TOLERANCE ? Math.min(width, MAX_SLOT_WIDTH) : null),

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Avatar as PaperAvatar, useTheme } from 'react-native-paper';
-import { getInitials } from '../../lib/text/commonText';
+import { getInitials } from '../../lib/text/nameText';
 import { FONTS } from '../../theme/typography';
 
 export function Avatar({ fullName, size = 40 }) {

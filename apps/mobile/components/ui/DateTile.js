@@ -2,7 +2,7 @@ import { countDaysBetween, formatDate } from '@ramplight/domain';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useToday } from '../../hooks/useSession';
-import { isSameMonth } from '../../lib/text/commonText';
+import { isSameMonth } from '../../lib/text/timeText';
 import { getToneStyle, RADIUS, TONES } from '../../theme/tokens';
 import { Text } from './Text';
 

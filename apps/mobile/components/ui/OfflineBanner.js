@@ -1,7 +1,8 @@
 import { useIsOffline } from '../../hooks/useServices';
 import { useSession, useToday } from '../../hooks/useSession';
 import { useOldestUpdate } from '../../hooks/useSubscription';
-import { formatRelativeTime, OFFLINE_MESSAGE } from '../../lib/text/commonText';
+import { OFFLINE_MESSAGE } from '../../lib/text/commonText';
+import { formatRelativeTime } from '../../lib/text/timeText';
 import { InlineActions } from './InlineActions';
 import { Notice } from './Notice';
 import { TextButton } from './TextButton';

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
-import { use, useState } from 'react';
+import { use, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useTheme } from 'react-native-paper';
@@ -31,6 +31,8 @@ export function Screen({
   const navigation = use(NavigationContext);
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const [footerHeight, setFooterHeight] = useState(0);
+  // The header is drawn first, so that a tap is answered, and a transition starts, before a long screen has rendered.
+  const body = useDeferredValue(true, false) && children;
   const bottomInset = isTab ? 0 : insets.bottom;
   const columnStyle = !isWide && styles.column;
   const banner = subscription && (
@@ -73,11 +75,11 @@ export function Screen({
             ]}
           >
             {banner}
-            {children}
+            {body}
           </View>
         </KeyboardAwareScrollView>
       ) : (
-        <View style={[styles.fill, columnStyle, { paddingBottom: footer ? 0 : bottomInset }]}>{children}</View>
+        <View style={[styles.fill, columnStyle, { paddingBottom: footer ? 0 : bottomInset }]}>{body}</View>
       )}
       {footer && (
         <KeyboardStickyView

@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 
 /** With `onBack`, a centred title beside a back button. Otherwise the large title of a tab, which `onTitlePress` makes a menu. */
 export function ScreenHeader({ title, overline, actions, onTitlePress, onBack }) {
-  const isCramped = useIsNarrow() && Boolean(actions);
+  const usesCompactTitle = useIsNarrow() && Boolean(actions);
   if (onBack) {
     return (
       <View style={[styles.header, styles.stackHeader]}>
@@ -39,7 +39,7 @@ export function ScreenHeader({ title, overline, actions, onTitlePress, onBack })
           <Touchable onPress={onTitlePress} style={onTitlePress && styles.titleMenu}>
             <Text
               role="heading"
-              variant={isCramped ? 'subtitle' : 'title'}
+              variant={usesCompactTitle ? 'subtitle' : 'title'}
               numberOfLines={2}
               maxFontSizeMultiplier={1.3}
               style={styles.titleText}

@@ -10,6 +10,7 @@ export { ChoiceChip } from './ChoiceChip';
 export { ConfirmSheet } from './ConfirmSheet';
 export { DateSheet } from './DateSheet';
 export { DateTile } from './DateTile';
+export { Deferred } from './Deferred';
 export { EmptyState } from './EmptyState';
 export { ErrorNotice } from './ErrorNotice';
 export { ExpandableList } from './ExpandableList';

@@ -119,7 +119,7 @@ describe('files', () => {
 
   it('shares a CSV file from the cache directory', async () => {
     const write = jest.fn();
-    File.mockImplementation((recordLookup, name) => ({ uri: `${recordLookup}/${name}`, create: jest.fn(), write }));
+    File.mockImplementation((directory, name) => ({ uri: `${directory}/${name}`, create: jest.fn(), write }));
 
     await files.shareCsv({ fileName: 'people.csv', text: 'Name' });
 

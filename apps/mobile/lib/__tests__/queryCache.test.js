@@ -12,7 +12,7 @@ afterEach(() => AsyncStorage.clear());
 it.each([
   ['is not JSON', '{"version":1,"da'],
   ['has another format version', '{"version":0,"data":[]}'],
-])('discards a copy that %s', async (description, storedText) => {
+])('discards a cache entry that %s', async (description, storedText) => {
   await writeCacheEntry(getFleetKey('o1'), CACHE_ENTRY);
   const [storageKey] = await AsyncStorage.getAllKeys();
   await AsyncStorage.setItem(storageKey, storedText);

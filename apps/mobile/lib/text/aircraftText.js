@@ -1,5 +1,6 @@
 import { formatDate, formatDecimal, getServiceState, METERS, subtractHours } from '@ramplight/domain';
-import { formatCount, formatHours, formatShortDate, joinParts } from './commonText';
+import { formatCount, formatHours, joinParts } from './commonText';
+import { formatShortDate } from './timeText';
 
 export const AIRCRAFT_STATUS_LABELS = { available: 'Available', maintenance: 'Maintenance', retired: 'Retired' };
 

@@ -1,6 +1,7 @@
 import { formatDate, formatMinute, formatTimeRange, getLocalDate, parseWeeklyRule } from '@ramplight/domain';
 import { groupBy } from 'es-toolkit';
-import { formatShortDate, joinParts } from './commonText';
+import { joinParts } from './commonText';
+import { formatShortDate } from './timeText';
 
 export const WEEKDAY_LABELS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 

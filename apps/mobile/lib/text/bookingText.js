@@ -6,7 +6,7 @@ import {
   formatTime,
   getDefaultPurpose,
   getLocalDate,
-  getPeopleInterval,
+  getParticipantInterval,
   getPurpose,
   isOverdue,
   PURPOSE_LABELS,
@@ -110,7 +110,7 @@ export function getUnavailabilityTitle(unavailability) {
 
 /** Returns "From 9:30 AM, until 12:30 PM", or null for a booking without briefing time. */
 export function formatBriefing(booking, timeZone) {
-  const { startAt, endAt } = getPeopleInterval(booking);
+  const { startAt, endAt } = getParticipantInterval(booking);
   const parts = compact([
     startAt < booking.startAt && `from ${formatTime(startAt, timeZone)}`,
     endAt > booking.endAt && `until ${formatTime(endAt, timeZone)}`,
@@ -120,7 +120,9 @@ export function formatBriefing(booking, timeZone) {
 
 /** Returns "briefing at 9:30 AM", or null for a booking without a briefing before it. */
 export function formatBriefingStart(booking, timeZone) {
-  return booking.briefingMinutes > 0 ? `briefing at ${formatTime(getPeopleInterval(booking).startAt, timeZone)}` : null;
+  return booking.briefingMinutes > 0
+    ? `briefing at ${formatTime(getParticipantInterval(booking).startAt, timeZone)}`
+    : null;
 }
 
 /** Returns a line such as "Aircraft: N734QD, was N172SP" for each fact that differs between two versions of a booking. */

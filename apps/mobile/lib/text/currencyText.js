@@ -9,7 +9,8 @@ import {
   NO_EXPIRY,
 } from '@ramplight/domain';
 import { upperFirst } from 'es-toolkit';
-import { formatCount, formatShortDate, joinParts } from './commonText';
+import { formatCount, joinParts } from './commonText';
+import { formatShortDate } from './timeText';
 
 export const CURRENCY_ICONS = {
   medical: 'medical-bag',

@@ -1,6 +1,8 @@
 import { getClosureTitle } from './bookingText';
-import { formatCount, formatLength, getFirstName } from './commonText';
+import { formatCount } from './commonText';
 import { getFailureTitle } from './eligibilityText';
+import { getFirstName } from './nameText';
+import { formatLength } from './timeText';
 
 /** Returns why a day of planDay has no time. */
 export function describeEmptyDay({ kind, failureCode, closureReason }, { instructors, aircraftFilter }, aircraftById) {

@@ -1,5 +1,6 @@
-import { formatCount, formatShortDate } from './commonText';
+import { formatCount } from './commonText';
 import { describeRemedy, describeValidity, isLandingStatus } from './currencyText';
+import { formatShortDate } from './timeText';
 
 const FIXED_FAILURES = {
   member_inactive: { title: 'Membership inactive', detail: 'An admin can make this member active again.' },

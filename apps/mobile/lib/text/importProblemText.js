@@ -21,11 +21,11 @@ function describeOwner({ otherRowNumber, otherMemberName }) {
   return otherRowNumber ? `is also on row ${otherRowNumber}` : `already belongs to ${otherMemberName}`;
 }
 
-function describeOverlap({ isAlreadyHere, resource, otherRowNumber, interval }, timeZone) {
-  const place = otherRowNumber ? `on row ${otherRowNumber}` : 'in the schedule';
-  return isAlreadyHere
+function describeOverlap({ isAlreadyStored, resource, otherRowNumber, interval }, timeZone) {
+  const locationText = otherRowNumber ? `on row ${otherRowNumber}` : 'in the schedule';
+  return isAlreadyStored
     ? 'This booking is already in the schedule.'
-    : `The ${resource} is also booked ${place}: ${formatRowInterval(interval, timeZone)}.`;
+    : `The ${resource} is also booked ${locationText}: ${formatRowInterval(interval, timeZone)}.`;
 }
 
 const VALUE_MESSAGES = {

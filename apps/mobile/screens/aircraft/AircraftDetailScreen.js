@@ -53,8 +53,9 @@ export function AircraftDetail({ aircraftId }) {
   const resolvedSquawks = useSubscription({ squawks: getResolvedSquawksQuery(aircraftId) }).data?.squawks ?? [];
   const aircraft = aircraftById.get(aircraftId);
 
-  if (!subscription.data) {
-    return <PendingScreen title={aircraft.registration} source={subscription} shape="hero" />;
+  // A link can name an aircraft that the stored fleet lacks until the live one arrives.
+  if (!aircraft || !subscription.data) {
+    return <PendingScreen title={aircraft?.registration ?? 'Aircraft'} source={subscription} shape="hero" />;
   }
   const bookings = subscription.data;
   const NextBookingList = isStaff(member) ? BookingList : BusyTimeList;

@@ -1,11 +1,11 @@
 import {
   AIRCRAFT_CLASS_LABELS,
-  aircraftFormSchema,
   canHaveTailwheel,
   isSimulator,
   listAircraftTypes,
   listMeterDecreases,
 } from '@ramplight/domain';
+import { aircraftFormSchema } from '@ramplight/domain/schemas';
 import { pick, pickBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';

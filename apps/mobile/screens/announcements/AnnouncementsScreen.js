@@ -16,7 +16,8 @@ import { useAnnouncements } from '../../hooks/useAnnouncements';
 import { useToday } from '../../hooks/useSession';
 import { useSheets } from '../../hooks/useSheets';
 import { deleteAnnouncement } from '../../lib/api/announcements';
-import { formatRelativeDate, joinParts } from '../../lib/text/commonText';
+import { joinParts } from '../../lib/text/commonText';
+import { formatRelativeDate } from '../../lib/text/timeText';
 
 const TITLE = 'Announcements';
 

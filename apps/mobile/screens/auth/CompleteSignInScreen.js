@@ -1,4 +1,4 @@
-import { emailFormSchema } from '@ramplight/domain';
+import { emailFormSchema } from '@ramplight/domain/schemas';
 import { useEffect, useEffectEvent } from 'react';
 import { RequestLinkForm } from '../../components/auth/RequestLinkForm';
 import { EmailField } from '../../components/form';

@@ -1,4 +1,4 @@
-import { newPasswordFormSchema } from '@ramplight/domain';
+import { newPasswordFormSchema } from '@ramplight/domain/schemas';
 import { RequestLinkForm } from '../../components/auth/RequestLinkForm';
 import { PasswordField } from '../../components/form';
 import { ErrorNotice, PendingScreen, Screen, SubmitButton, Text } from '../../components/ui';

@@ -1,4 +1,4 @@
-import { signInFormSchema } from '@ramplight/domain';
+import { signInFormSchema } from '@ramplight/domain/schemas';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';

@@ -5,8 +5,8 @@ import {
   getUnavailabilityFormValues,
   getWeekdayIndex,
   isStaff,
-  saveUnavailabilitySchema,
 } from '@ramplight/domain';
+import { saveUnavailabilitySchema } from '@ramplight/domain/schemas';
 import { isEqual } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
 import { AffectedBookingsSheet } from '../../components/booking/AffectedBookingsSheet';

@@ -1,4 +1,4 @@
-import { saveWorkingHoursSchema } from '@ramplight/domain';
+import { saveWorkingHoursSchema } from '@ramplight/domain/schemas';
 import { sortBy, without } from 'es-toolkit';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -35,7 +35,7 @@ export function WorkingHoursScreen({ navigation, route }) {
     weekday,
   });
 
-  function handleHours(hours, isForAllDays) {
+  function handleHoursSelect(hours, isForAllDays) {
     setDays(
       workingHours.map((day) => (isForAllDays || day.weekday === editedDay.weekday ? { ...day, ...hours } : day)),
     );
@@ -90,7 +90,7 @@ export function WorkingHoursScreen({ navigation, route }) {
         <WorkingDaySheet
           title={WEEKDAY_NAMES[editedDay.weekday]}
           day={editedDay}
-          onSelect={handleHours}
+          onSelect={handleHoursSelect}
           onClose={() => setEditedDay(null)}
         />
       )}

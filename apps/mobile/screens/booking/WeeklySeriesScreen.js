@@ -33,6 +33,7 @@ import { describeKnownConflict } from '../../lib/text/errorMessages';
 const DEFAULT_WEEK_COUNT = 4;
 
 const REFUSAL_CHIPS = {
+  slot_taken: { label: 'Taken', tone: 'neutral' },
   not_eligible: { label: 'Not eligible', tone: 'error' },
   member_on_hold: { label: 'On hold', tone: 'error' },
   booking_limit: { label: 'Over the limit', tone: 'warning' },
@@ -42,7 +43,7 @@ function getOccurrenceChip(error) {
   if (!error) {
     return { label: 'Free', tone: 'success' };
   }
-  return REFUSAL_CHIPS[error.code] ?? { label: 'Taken', tone: 'neutral' };
+  return REFUSAL_CHIPS[error.code] ?? { label: 'Not available', tone: 'neutral' };
 }
 
 function describeOutcome({ results }, participle) {
@@ -55,11 +56,12 @@ function describeOutcome({ results }, participle) {
 /** Previews `params.draft` on the following weeks and books the free ones. */
 export function WeeklySeriesScreen({ route }) {
   const { draft } = route.params;
-  const { organization, timeZone, aircraftById } = useSession();
+  const { organization, member, timeZone, aircraftById } = useSession();
   const ruleContext = useRuleContext();
   const isRequest = getInitialStatus(draft, ruleContext) === 'requested';
   const finishBooking = useFinishBooking();
   const instructorName = useMemberName(draft.instructorId);
+  const otherPilotName = useMemberName(draft.memberId === member.id ? null : draft.memberId);
   const firstDate = getLocalDate(draft.startAt, timeZone);
   const maxWeekCount = Math.max(1, Math.floor(countDaysBetween(firstDate, getLastBookableDate(ruleContext)) / 7) + 1);
 
@@ -112,7 +114,7 @@ export function WeeklySeriesScreen({ route }) {
                 key={weekIndex}
                 leading={<DateTile date={date} tone={error ? 'neutral' : 'primary'} />}
                 title={formatDate(date, 'MMMM d')}
-                detail={error && describeKnownConflict(error).title}
+                detail={error && describeKnownConflict(error, otherPilotName).title}
                 status={<StatusChip {...getOccurrenceChip(error)} />}
               />
             );

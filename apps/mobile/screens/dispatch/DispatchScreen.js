@@ -38,7 +38,8 @@ import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useIsTablet } from '../../hooks/useIsTablet';
 import { useRuleContext, useSession, useToday } from '../../hooks/useSession';
 import { useSheets } from '../../hooks/useSheets';
-import { formatShortDate, formatWeek, toOptions } from '../../lib/text/commonText';
+import { toOptions } from '../../lib/text/commonText';
+import { formatShortDate, formatWeek } from '../../lib/text/timeText';
 import { WIDE_TABLET_WIDTH } from '../../theme/tokens';
 
 const ROW_KIND_LABELS = { aircraft: 'Aircraft', instructors: 'Instructors' };
@@ -90,10 +91,10 @@ export function DispatchScreen() {
     setPeriod('day');
   }
 
-  const renderStep = (icon, word, direction) => (
+  const renderStep = (icon, labelPrefix, direction) => (
     <IconButton
       icon={icon}
-      label={`${word} ${isWeek ? 'week' : 'day'}`}
+      label={`${labelPrefix} ${isWeek ? 'week' : 'day'}`}
       onPress={() => handleDateChange(addDaysToDate(date, direction * (isWeek ? 7 : 1)))}
     />
   );

@@ -1,4 +1,5 @@
-import { BOOKING_DEFAULTS, isBillable, omitRetired, recordFlightSchema } from '@ramplight/domain';
+import { BOOKING_DEFAULTS, isBillable, omitRetired } from '@ramplight/domain';
+import { recordFlightSchema } from '@ramplight/domain/schemas';
 import { compact, union } from 'es-toolkit';
 import { PilotField } from '../../components/booking/PilotField';
 import { AccountNoNotice } from '../../components/dispatch/AccountNoNotice';

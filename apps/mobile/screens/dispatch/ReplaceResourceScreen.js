@@ -2,7 +2,7 @@ import { formatDate, SCHEDULED_STATUSES } from '@ramplight/domain';
 import { useState } from 'react';
 import { ReplacementProposals } from '../../components/dispatch/ReplacementProposals';
 import { ReplacementResults } from '../../components/dispatch/ReplacementResults';
-import { listBookingsBefore, NO_RETURN_DATE, ReturnDateQuestion } from '../../components/dispatch/ReturnDateQuestion';
+import { ReturnDateQuestion } from '../../components/dispatch/ReturnDateQuestion';
 import {
   Button,
   Card,
@@ -19,6 +19,7 @@ import { useSubmit } from '../../hooks/useSubmit';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getAircraftBookingsQuery, getBookingReference, getScheduleQuery } from '../../lib/api/bookings';
 import { applyReplacements } from '../../lib/api/dispatch';
+import { listBookingsBefore, NO_RETURN_DATE } from '../../lib/returnDates';
 
 const TITLE = 'Repair the schedule';
 

@@ -1,5 +1,4 @@
 import {
-  closeForWeatherSchema,
   CLOSURE_REASON_LABELS,
   getClosureSearchRange,
   getHeldInterval,
@@ -11,6 +10,7 @@ import {
   planClosure,
   UNAVAILABILITY_DEFAULTS,
 } from '@ramplight/domain';
+import { closeForWeatherSchema } from '@ramplight/domain/schemas';
 import { partition } from 'es-toolkit';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -143,6 +143,7 @@ export function WeatherClosureScreen({ navigation, route }) {
         {plan?.length > 0 && (
           <ClosurePlan
             plan={plan}
+            isLocked={submission.isUnresolved}
             facts={factSource.data}
             onDecision={(bookingId, decision) => setDecisionsById({ ...decisionsById, [bookingId]: decision })}
           />

@@ -35,7 +35,7 @@ import { useSubscription } from '../../hooks/useSubscription';
 import { useUpcomingBookings } from '../../hooks/useUpcomingBookings';
 import { getNotificationsQuery } from '../../lib/api/notifications';
 import { listTodaysLessons } from '../../lib/instructorLessons';
-import { getFirstName } from '../../lib/text/commonText';
+import { getFirstName } from '../../lib/text/nameText';
 
 const NEXT_BOOKING_COUNT = 3;
 

@@ -1,4 +1,4 @@
-import { dateRangeSchema } from '@ramplight/domain';
+import { dateRangeSchema } from '@ramplight/domain/schemas';
 import { DateField } from '../../components/form';
 import { ErrorNotice, Hint, Screen, Section, SubmitButton } from '../../components/ui';
 import { useSchemaForm } from '../../hooks/useSchemaForm';

@@ -23,8 +23,9 @@ import { useSession } from '../../hooks/useSession';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getLessonsQuery, getStudentRecordQuery } from '../../lib/api/instruction';
 import { getProfileQuery } from '../../lib/api/members';
-import { getFirstName, joinParts } from '../../lib/text/commonText';
+import { joinParts } from '../../lib/text/commonText';
 import { getRoleLabel } from '../../lib/text/memberText';
+import { getFirstName } from '../../lib/text/nameText';
 
 /** What `params.memberId` has flown here, with their lessons and currency. They see the same as their instructors. */
 export function StudentScreen({ navigation, route }) {

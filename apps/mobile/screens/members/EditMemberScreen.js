@@ -1,4 +1,5 @@
-import { isInstructor, isStaff, memberFormSchema } from '@ramplight/domain';
+import { isInstructor, isStaff } from '@ramplight/domain';
+import { memberFormSchema } from '@ramplight/domain/schemas';
 import { pick } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
 import { AffectedBookingsSheet } from '../../components/booking/AffectedBookingsSheet';

@@ -25,7 +25,7 @@ import { getRoleLabel } from '../../lib/text/memberText';
 const TITLE = 'Self check-out';
 
 /** Returns what keeps a member from checking out alone even when they are allowed to, or null. */
-function findObstacle(profile, organization, today) {
+function findUnmetRequirement(profile, organization, today) {
   if (!profile.hasAccountNo) {
     return 'No account number';
   }
@@ -37,11 +37,11 @@ function findObstacle(profile, organization, today) {
   return statuses.some(({ isUnverified }) => isUnverified) ? 'Not verified' : null;
 }
 
-function ObstacleChip({ profile }) {
+function UnmetRequirementChip({ profile }) {
   const { organization } = useSession();
   const today = useToday();
-  const obstacle = profile && findObstacle(profile, organization, today);
-  return obstacle && <StatusChip tone="warning" label={obstacle} />;
+  const unmetRequirement = profile && findUnmetRequirement(profile, organization, today);
+  return unmetRequirement && <StatusChip tone="warning" label={unmetRequirement} />;
 }
 
 /** Chooses who may check their own solo flights out and in. Only the ticks that were changed are saved. */
@@ -77,7 +77,7 @@ export function SelfDispatchersScreen({ navigation }) {
     <CheckboxRow
       title={member.fullName}
       detail={getRoleLabel(member)}
-      status={<ObstacleChip profile={profilesById.get(member.id)} />}
+      status={<UnmetRequirementChip profile={profilesById.get(member.id)} />}
       isChecked={isAllowed(member)}
       onChange={(isChecked) => setAllowed([member], isChecked)}
     />

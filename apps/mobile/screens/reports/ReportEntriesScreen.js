@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { WAIVER_CONFIRMATIONS } from '../../components/dispatch/waiverConfirmations';
 import { ReportEntryRow } from '../../components/reports/ReportEntryRow';
 import { CardList, ConfirmSheet, EmptyState, Hint, PendingScreen, Screen, Section } from '../../components/ui';
-import { useReportRequest } from '../../hooks/useReportRequest';
+import { useRequestOnFocus } from '../../hooks/useRequestOnFocus';
 import { useSession } from '../../hooks/useSession';
 import { useShareReport } from '../../hooks/useShareReport';
 import { listReportEntries } from '../../lib/api/reports';
@@ -31,7 +31,7 @@ function WaiveSheet({ entry: { id, bookingId, category, pilotName, startAt }, on
 /** The bookings behind one figure of a report. */
 export function ReportEntriesScreen({ route }) {
   const { title, dateRange, filter } = route.params;
-  const request = useReportRequest(listReportEntries, { ...dateRange, filter });
+  const request = useRequestOnFocus(listReportEntries, { ...dateRange, filter });
   const shareAction = useShareReport(dateRange, filter, title);
   const [waivedEntry, setWaivedEntry] = useState(null);
 

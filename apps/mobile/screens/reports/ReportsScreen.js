@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { DateRangeSheet } from '../../components/reports/DateRangeSheet';
 import { ReportSummary } from '../../components/reports/ReportSummary';
 import { ChipButton, IconButton, PendingContent, Screen } from '../../components/ui';
-import { useReportRequest } from '../../hooks/useReportRequest';
+import { useRequestOnFocus } from '../../hooks/useRequestOnFocus';
 import { useToday } from '../../hooks/useSession';
 import { useSheets } from '../../hooks/useSheets';
 import { getReport } from '../../lib/api/reports';
@@ -13,7 +13,7 @@ export function ReportsScreen() {
   const today = useToday();
   const [dateRange, setDateRange] = useState(() => getMonthRange(today));
   const { openSheet, isOpen, closeSheet } = useSheets();
-  const request = useReportRequest(getReport, dateRange);
+  const request = useRequestOnFocus(getReport, dateRange);
   const rangeText = formatReportRange(dateRange);
 
   return (

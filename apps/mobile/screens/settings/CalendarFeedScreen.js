@@ -6,7 +6,7 @@ import { useSession, useToday } from '../../hooks/useSession';
 import { useSheets } from '../../hooks/useSheets';
 import { useSubmit } from '../../hooks/useSubmit';
 import { saveCalendarFeed } from '../../lib/api/members';
-import { formatRelativeTime } from '../../lib/text/commonText';
+import { formatRelativeTime } from '../../lib/text/timeText';
 
 export function CalendarFeedScreen() {
   const { member, timeZone } = useSession();
@@ -23,8 +23,11 @@ export function CalendarFeedScreen() {
   const feed = member.calendarFeed;
   const hasUrl = Boolean(feed && url);
 
-  const handleCreate = () => submission.submit(submission.isUnresolved ? submission.input : { token: randomUUID() });
-  const footer = !feed && (
+  function handleCreate() {
+    setUrl(null);
+    submission.submit(submission.isUnresolved ? submission.input : { token: randomUUID() });
+  }
+  const footer = (!feed || (submission.isUnresolved && !isOpen('replace'))) && (
     <SubmitControls submission={submission} icon="link-variant" label="Create my link" onPress={handleCreate} />
   );
   return (

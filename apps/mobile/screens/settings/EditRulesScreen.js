@@ -1,4 +1,4 @@
-import { updateOrganizationSchema } from '@ramplight/domain';
+import { updateOrganizationSchema } from '@ramplight/domain/schemas';
 import { pick } from 'es-toolkit';
 import { useWatch } from 'react-hook-form';
 import { ChoiceField, FormScreen, NumberField, SwitchField, TextField, TimeField } from '../../components/form';

@@ -43,6 +43,7 @@ export function UnsentFlightsScreen({ navigation }) {
         detail="Leave out any that you have billed another way. Each is sent once."
       />
       <TextButton
+        disabledReason={submission.isUnresolved ? 'Waiting for an answer' : null}
         label={hasSelection ? 'Select none' : `Select all ${flights.length}`}
         onPress={() => setChosenIds(hasSelection ? [] : flightIds)}
       />
@@ -58,6 +59,7 @@ export function UnsentFlightsScreen({ navigation }) {
           <UnsentFlightRow
             booking={booking}
             isChecked={chosenIds.includes(booking.id)}
+            disabled={submission.isUnresolved}
             onChange={() => setChosenIds(xor(chosenIds, [booking.id]))}
           />
         )}

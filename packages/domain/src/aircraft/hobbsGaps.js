@@ -1,7 +1,8 @@
 import { pick } from 'es-toolkit';
 import { METERS } from './meterDecreases.js';
 
-const MAX_GAP_COUNT = 20;
+// Gaps are stored on the aircraft, which every member reads.
+const MAX_GAP_COUNT = 500;
 
 function isOpenGap({ from, to }) {
   return to.hobbs > from.hobbs;

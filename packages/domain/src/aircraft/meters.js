@@ -90,3 +90,8 @@ export function listDecreasedMeters({ hobbsOut, hobbsIn, tachOut, tachIn }) {
   ];
   return meters.filter(({ reading, minimum }) => reading !== null && reading < minimum);
 }
+
+/** Returns the Hobbs time of a completed flight, or the instructor time of a ground lesson. */
+export function getCompletedHours(booking) {
+  return booking.aircraftId ? getHobbsTime(booking) : booking.instructorTime;
+}

@@ -66,7 +66,9 @@ export function buildBusyIndex({ freeBusyDays = [], knownBookings = [], unavaila
 
 /** Returns a busy index with the intervals of all `busyIndexes`. */
 export function mergeBusyIndexes(busyIndexes) {
-  return { getIntervals: (resourceId) => busyIndexes.flatMap((busyIndex) => busyIndex.getIntervals(resourceId)) };
+  return busyIndexes.length === 1
+    ? busyIndexes[0]
+    : { getIntervals: (resourceId) => busyIndexes.flatMap((busyIndex) => busyIndex.getIntervals(resourceId)) };
 }
 
 /** Returns the busy index of intervals that each have a `resourceId`. */
@@ -97,7 +99,7 @@ export function getConflictDetails({ resource, interval }) {
     : { resource };
 }
 
-function findResourceConflict(busyIndex, resource, resourceId, draft) {
+export function findResourceConflict(busyIndex, resource, resourceId, draft) {
   const interval = busyIndex.getIntervals(resourceId).find((candidate) => isConflicting(candidate, draft));
   if (!interval) {
     return null;

@@ -19,15 +19,15 @@ export const DAY_PARTS = {
 
 function findFailureCode(search, date, { organization }) {
   const { pilot, aircraftList, instructors, currencyDefinitions } = search;
-  const crews = instructors.length > 0 ? uniqBy(instructors, ({ isCurrent }) => isCurrent) : [null];
+  const instructorOptions = instructors.length > 0 ? uniqBy(instructors, ({ isCurrent }) => isCurrent) : [null];
   const isEligible = (instructor) => listEligibleAircraft({ ...search, instructor, organization }, date).length > 0;
-  if (!pilot || !aircraftList?.length || crews.some(isEligible)) {
+  if (!pilot || !aircraftList?.length || instructorOptions.some(isEligible)) {
     return null;
   }
   const flight = {
     pilot,
     aircraft: aircraftList[0],
-    instructor: crews[0],
+    instructor: instructorOptions[0],
     organization,
     currencyDefinitions,
     flightDate: date,

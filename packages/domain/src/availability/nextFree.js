@@ -1,5 +1,5 @@
 import { compact, memoize, range, uniq, uniqBy } from 'es-toolkit';
-import { findBriefingObstacle } from '../booking/briefing.js';
+import { findBriefingConflict } from '../booking/briefing.js';
 import { checkEligibility } from '../booking/eligibility.js';
 import { buildRecordLookup } from '../booking/recordLookup.js';
 import { getEarliestStart, getLastBookableDate } from '../booking/timeLimits.js';
@@ -7,7 +7,7 @@ import { findBookingViolation } from '../booking/violations.js';
 import { DAY_MINUTES, DAY_MS, MINUTE_MS, SLOT_MS } from '../time/duration.js';
 import { listLocalDates } from '../time/slots.js';
 import { getInstant } from '../time/timeZone.js';
-import { findConflict, mergeBusyIndexes } from './busyIndex.js';
+import { findConflict, findResourceConflict, mergeBusyIndexes } from './busyIndex.js';
 import { findWorkingDay, teachesIn } from './workingHours.js';
 
 export const SUGGESTION_DAY_COUNT = 14;
@@ -71,8 +71,10 @@ function listSuggestedStarts({ durationMs, startMinutes = [0, DAY_MINUTES] }, in
 
 /** Returns the intervals of the search's length that can be suggested with any of its instructors, in order. */
 export function listCandidateIntervals(search, date, context) {
-  const crews = search.instructors.length > 0 ? search.instructors : [null];
-  const starts = uniq(crews.flatMap((instructor) => listSuggestedStarts(search, instructor, date, context)));
+  const instructorOptions = search.instructors.length > 0 ? search.instructors : [null];
+  const starts = uniq(
+    instructorOptions.flatMap((instructor) => listSuggestedStarts(search, instructor, date, context)),
+  );
   return starts
     .sort((first, second) => first - second)
     .map((startAt) => ({ startAt, endAt: startAt + search.durationMs }));
@@ -125,9 +127,13 @@ function createDraftFinder(search, { date, busyIndex }, context) {
       instructorId: null,
       ...interval,
     };
+    // On a full day, this spares the checks of the people.
+    if (aircraftList?.every(({ id }) => findResourceConflict(busyIndex, 'aircraft', id, draft))) {
+      return undefined;
+    }
     // A suggestion has its full briefing time, even for those who could book with less.
     const hasBriefingTime = (instructorId) =>
-      !findBriefingObstacle({ ...draft, instructorId, aircraftId: aircraftList?.[0]?.id }, busyIndex, context);
+      !findBriefingConflict({ ...draft, instructorId, aircraftId: aircraftList?.[0]?.id }, busyIndex, context);
     const freeInstructors = instructors.filter(
       (instructor) =>
         instructor.id !== draft.memberId &&

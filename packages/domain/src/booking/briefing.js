@@ -10,13 +10,13 @@ export const NO_BRIEFING = { briefingMinutes: 0, debriefingMinutes: 0 };
 export const BRIEFING_FIELDS = Object.keys(NO_BRIEFING);
 
 /** Returns the time for which a booking holds its pilot and instructor. */
-export function getPeopleInterval({ startAt, endAt, briefingMinutes = 0, debriefingMinutes = 0 }) {
+export function getParticipantInterval({ startAt, endAt, briefingMinutes = 0, debriefingMinutes = 0 }) {
   return { startAt: startAt - briefingMinutes * MINUTE_MS, endAt: endAt + debriefingMinutes * MINUTE_MS };
 }
 
 /** Returns the briefing before a booking and the one after it, as far as it has them. */
 export function listBriefingIntervals(booking) {
-  return listFreeIntervals(getPeopleInterval(booking), [booking]);
+  return listFreeIntervals(getParticipantInterval(booking), [booking]);
 }
 
 /** Returns the draft with all the briefing time that the organization's rules give it. */
@@ -38,7 +38,7 @@ export function fitBriefing(booking, busyIntervals) {
 
 /** Returns `booking` at the times of `interval`, with the briefing time that remains of what it held. */
 export function retimeBooking(booking, { startAt = booking.startAt, endAt = booking.endAt }) {
-  const held = getPeopleInterval(booking);
+  const held = getParticipantInterval(booking);
   return {
     ...booking,
     startAt,
@@ -49,7 +49,7 @@ export function retimeBooking(booking, { startAt = booking.startAt, endAt = book
 }
 
 /** Returns { before, after } for each of `otherBookings` whose briefing time `flight` takes from one of its people. */
-export function listBriefingCuts(flight, otherBookings) {
+export function listBriefingReductions(flight, otherBookings) {
   return otherBookings
     .filter(({ participantIds }) => [flight.memberId, flight.instructorId].some((id) => participantIds.includes(id)))
     .map((before) => ({ before, after: { ...before, ...fitBriefing(before, [flight]) } }))
@@ -57,7 +57,7 @@ export function listBriefingCuts(flight, otherBookings) {
 }
 
 /** Returns the times, as { resource, startAt, endAt }, that the briefing of a draft cannot take. */
-export function listBriefingObstacles(draft, busyIndex, { organization, now }) {
+export function listBriefingConflicts(draft, busyIndex, { organization, now }) {
   const listIntervals = (resource, resourceId) =>
     busyIndex
       .getIntervals(resourceId)
@@ -70,13 +70,13 @@ export function listBriefingObstacles(draft, busyIndex, { organization, now }) {
   ];
 }
 
-/** Returns the first obstacle to the full briefing time of a draft, or undefined. */
-export function findBriefingObstacle(draft, busyIndex, context) {
+/** Returns the first briefingConflict to the full briefing time of a draft, or undefined. */
+export function findBriefingConflict(draft, busyIndex, context) {
   const intervals = listBriefingIntervals(addFullBriefing(draft, context.organization));
   return intervals.length === 0
     ? undefined
-    : listBriefingObstacles(draft, busyIndex, context).find((obstacle) =>
-        intervals.some((interval) => hasOverlap(interval, obstacle)),
+    : listBriefingConflicts(draft, busyIndex, context).find((briefingConflict) =>
+        intervals.some((interval) => hasOverlap(interval, briefingConflict)),
       );
 }
 
@@ -93,5 +93,5 @@ export function getBriefing(draft, { busyIndex, storedBooking }, context) {
   if (keepsBriefing(draft, storedBooking)) {
     return pick(storedBooking, BRIEFING_FIELDS);
   }
-  return fitBriefing(addFullBriefing(draft, context.organization), listBriefingObstacles(draft, busyIndex, context));
+  return fitBriefing(addFullBriefing(draft, context.organization), listBriefingConflicts(draft, busyIndex, context));
 }

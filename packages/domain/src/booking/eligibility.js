@@ -1,12 +1,9 @@
-import { compact } from 'es-toolkit';
 import { canFly, getLandingClass } from '../aircraft/classes.js';
-import { requiresEndorsement } from '../currency/endorsement.js';
 import { listClassStatuses } from '../currency/landingStatuses.js';
-import { findRecentExperienceRule, getRecentExperienceStatus } from '../currency/recentExperience.js';
 import {
-  getEndorsementStatus,
   isInstructorCurrent,
   isUnmet,
+  listAircraftStatuses,
   listCustomStatuses,
   listDocumentStatuses,
 } from '../currency/statuses.js';
@@ -64,13 +61,11 @@ function listFlightStatuses({ pilot, aircraft, organization, currencyDefinitions
     return [];
   }
   const input = { profile: pilot, organization, currencyDefinitions, today: flightDate };
-  const rule = findRecentExperienceRule(organization, aircraft.type);
-  return compact([
-    requiresEndorsement(pilot, aircraft) && getEndorsementStatus(pilot, aircraft.type, flightDate),
-    rule && getRecentExperienceStatus(pilot, rule, flightDate),
+  return [
+    ...listAircraftStatuses(input, aircraft),
     ...(canFly(aircraft) ? listDocumentStatuses(input) : []),
     ...listCustomStatuses(input).filter(({ blocksSolo }) => blocksSolo),
-  ]);
+  ];
 }
 
 function checkSoloRequirements({ soloStatuses, instructor }) {

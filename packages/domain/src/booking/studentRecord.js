@@ -1,6 +1,7 @@
 import { mapValues, pickBy, sum } from 'es-toolkit';
 import { isSimulator } from '../aircraft/classes.js';
 import { getGroundTime, getHobbsTime, toHundredths } from '../aircraft/meters.js';
+import { getLatestDate } from '../currency/expiry.js';
 import { isHoldingSlots } from './actions.js';
 
 export const IDLE_DAY_COUNT = 14;
@@ -10,7 +11,7 @@ export function isCompletedLesson({ status, instructorId }) {
 }
 
 /** Returns what one booking adds to each map of its pilot's StudentRecord. */
-function getRecordShare(booking) {
+function getRecordContribution(booking) {
   if (!booking?.isInStudentRecord || !isHoldingSlots(booking)) {
     return {};
   }
@@ -28,9 +29,9 @@ function getRecordShare(booking) {
 
 /** Returns, in the shape of a StudentRecord, the amounts by which the change of a booking moves it. Zeros are left out. */
 export function getRecordDifference({ before, after }) {
-  const [oldShare, newShare] = [before, after].map(getRecordShare);
-  const differences = mapValues({ ...oldShare, ...newShare }, (_, field) => {
-    const [oldAmounts = {}, newAmounts = {}] = [oldShare[field], newShare[field]];
+  const [oldContribution, newContribution] = [before, after].map(getRecordContribution);
+  const differences = mapValues({ ...oldContribution, ...newContribution }, (_, field) => {
+    const [oldAmounts = {}, newAmounts = {}] = [oldContribution[field], newContribution[field]];
     return pickBy(
       mapValues({ ...oldAmounts, ...newAmounts }, (__, id) => (newAmounts[id] ?? 0) - (oldAmounts[id] ?? 0)),
       Boolean,
@@ -55,12 +56,7 @@ export function getStudentTotals(record, aircraftById) {
 
 /** Returns the date of the member's last flight or simulator session here, or null. */
 export function getLastFlownDate({ currency }) {
-  return (
-    currency.flownTypes
-      .map(({ date }) => date)
-      .sort()
-      .at(-1) ?? null
-  );
+  return getLatestDate(currency.flownTypes.map(({ date }) => date));
 }
 
 export function hasLessonNotes({ summary, nextPlan }) {

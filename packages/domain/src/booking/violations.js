@@ -7,7 +7,7 @@ import { DomainError } from '../errors.js';
 import { isStaff } from '../roles.js';
 import { hasOverlap, listFreeIntervals } from '../time/slots.js';
 import { getLocalDate } from '../time/timeZone.js';
-import { BRIEFING_FIELDS, findBriefingObstacle, keepsBriefing } from './briefing.js';
+import { BRIEFING_FIELDS, findBriefingConflict, keepsBriefing } from './briefing.js';
 import { checkBookingEligibility } from './recordLookup.js';
 import { listLimitUsages } from './soloLimits.js';
 import { findExtensionViolation, findTimeViolation } from './timeLimits.js';
@@ -93,7 +93,7 @@ function findTeachingViolation(draft, facts, { member }) {
   }
 
   const isRefused =
-    !isAsAgreed(draft, storedBooking) &&
+    !hasSameTimesAndInstructor(draft, storedBooking) &&
     !canOverrideInstructorTime(draft, member) &&
     isOutsideWorkingHours(instructor, draft, recordLookup.timeZone);
   return isRefused ? { code: 'outside_working_hours', details: {} } : null;
@@ -102,11 +102,11 @@ function findTeachingViolation(draft, facts, { member }) {
 function findBriefingViolation(draft, facts, context) {
   const isExempt =
     isExtension(facts) || keepsBriefing(draft, facts.storedBooking) || canOverrideInstructorTime(draft, context.member);
-  const obstacle = !isExempt && findBriefingObstacle(draft, facts.busyIndex, context);
-  return obstacle
+  const briefingConflict = !isExempt && findBriefingConflict(draft, facts.busyIndex, context);
+  return briefingConflict
     ? {
         code: 'briefing_not_free',
-        details: { resource: obstacle.resource, ...pick(context.organization, BRIEFING_FIELDS) },
+        details: { resource: briefingConflict.resource, ...pick(context.organization, BRIEFING_FIELDS) },
       }
     : null;
 }
@@ -126,7 +126,7 @@ function getExtensionBusyIndex({ busyIndex, storedBooking }, now) {
 }
 
 /** True when the draft has the times and the instructor that the stored booking was agreed with. */
-function isAsAgreed(draft, storedBooking) {
+function hasSameTimesAndInstructor(draft, storedBooking) {
   return hasSameTimes(draft, storedBooking) && storedBooking.instructorId === draft.instructorId;
 }
 
@@ -139,7 +139,7 @@ function findConflictViolation(draft, facts, { member, now }) {
   const conflict = isExtension(facts)
     ? findConflict(getExtensionBusyIndex(facts, now), { ...draft, startAt: storedBooking.endAt }, aircraftById)
     : findConflict(busyIndex, draft, aircraftById, {
-        ignoresExemption: !isStaff(member) && !isAsAgreed(draft, storedBooking),
+        ignoresExemption: !isStaff(member) && !hasSameTimesAndInstructor(draft, storedBooking),
       });
   return conflict && { code: conflict.code, details: getConflictDetails(conflict), bookingId: conflict.bookingId };
 }

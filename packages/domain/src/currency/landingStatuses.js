@@ -32,7 +32,7 @@ export function listClassStatuses({ entries, landingClass, fleetClasses, today }
   const isIncomplete = entries.some(
     ({ aircraftClass, date }) => !aircraftClass && date >= getLandingWindowStart(today),
   );
-  // Sent reminders are recognized by the key, and those from before classes were recorded have the kind alone.
+  // Reminder ids derive from `key`, which for the default class must stay `kind` alone.
   const keySuffix = isEqual(landingClass, DEFAULT_LANDING_CLASS) ? '' : `:${getLandingClassKey(landingClass)}`;
   return Object.entries({ day_landings: day, night_landings: night }).map(([kind, currency]) => ({
     key: kind + keySuffix,

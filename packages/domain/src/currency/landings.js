@@ -56,7 +56,7 @@ export function getLandingCurrency({ entries, aircraft = {}, today }) {
   return { day, night: { ...night, ...getExpiryStatus({ expiresAt, today }) } };
 }
 
-/** True for landings that were typed before classes were recorded. They count as single-engine land. */
+/** True for a manual landing entry whose `aircraftClass` is null. They count as single-engine land. */
 export function isClassAssumed({ kind, aircraftClass, isFromFlight }) {
   return LANDING_KINDS.includes(kind) && aircraftClass === null && !isFromFlight;
 }

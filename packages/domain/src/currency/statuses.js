@@ -104,14 +104,7 @@ export function listSoloStatuses(input) {
 
 /** True when the member meets the endorsement and recent experience that at least one aircraft of the fleet requires. */
 function hasSoloAircraft({ profile, organization, fleet, today }) {
-  function isAllowed(aircraft) {
-    const rule = findRecentExperienceRule(organization, aircraft.type);
-    const statuses = compact([
-      requiresEndorsement(profile, aircraft) && getEndorsementStatus(profile, aircraft.type, today),
-      rule && getRecentExperienceStatus(profile, rule, today),
-    ]);
-    return !statuses.some(isUnmet);
-  }
+  const isAllowed = (aircraft) => !listAircraftStatuses({ profile, organization, today }, aircraft).some(isUnmet);
   const aircraftList = omitRetired(fleet).filter(canFly);
   return aircraftList.length === 0 ? profile.role !== 'student' : aircraftList.some(isAllowed);
 }
@@ -133,4 +126,13 @@ export function getPrivileges(input) {
 export function isInstructorCurrent(profile, today) {
   const statuses = listDocumentStatuses({ profile, organization: { requiresVerification: false }, today });
   return statuses.every(({ status, expiresAt }) => status !== 'expired' || expiresAt === null);
+}
+
+/** Returns the statuses of the endorsement and the recent experience that solo in `aircraft` requires. */
+export function listAircraftStatuses({ profile, organization, today }, aircraft) {
+  const rule = findRecentExperienceRule(organization, aircraft.type);
+  return compact([
+    requiresEndorsement(profile, aircraft) && getEndorsementStatus(profile, aircraft.type, today),
+    rule && getRecentExperienceStatus(profile, rule, today),
+  ]);
 }

@@ -50,7 +50,7 @@ function listRegistrationErrors(row, fleet, findRepeat) {
   const otherRowNumber = findRepeat(row, key);
   const error = { code: 'duplicate_registration', field: 'registration', value: row.registration };
   if (storedAircraft) {
-    return [{ ...error, isAlreadyHere: true }];
+    return [{ ...error, isAlreadyStored: true }];
   }
   return otherRowNumber ? [{ ...error, otherRowNumber }] : [];
 }

@@ -16,7 +16,7 @@ function checkChoice(id, recordsById, field) {
   return id === null || recordsById.has(id) ? { id } : { error: { code: 'choice_removed', field, value: id } };
 }
 
-/** An identifier decides among namesakes. One that points at someone else than the name does decides nothing. */
+/** An identifier decides among nameMatches. One that points at someone else than the name does decides nothing. */
 export function matchPilot({ memberId, pilotName, pilotEmail, pilotAccountNo }, { memberIndex, recordLookup }) {
   if (memberId) {
     return checkChoice(memberId, recordLookup.profilesById, 'memberId');
@@ -26,10 +26,10 @@ export function matchPilot({ memberId, pilotName, pilotEmail, pilotAccountNo }, 
     memberIndex.email.get(pilotEmail ?? pilotName?.toLowerCase()),
     memberIndex.billingAccountNo.get(pilotAccountNo ?? pilotName),
   ]);
-  const namesakes = listMembersNamed(memberIndex, pilotName);
-  const isOwnerNamed = owners.some((owner) => namesakes.includes(owner));
+  const nameMatches = listMembersNamed(memberIndex, pilotName);
+  const isOwnerNamed = owners.some((owner) => nameMatches.includes(owner));
   return value
-    ? matchOne(isOwnerNamed ? owners : [...owners, ...namesakes], 'memberId', value)
+    ? matchOne(isOwnerNamed ? owners : [...owners, ...nameMatches], 'memberId', value)
     : { error: { code: 'missing_value', field: 'memberId', value } };
 }
 

@@ -1,4 +1,4 @@
-import { compact, groupBy, inRange, mapValues, maxBy, minBy, pick, sortBy, takeWhile } from 'es-toolkit';
+import { compact, groupBy, inRange, mapValues, maxBy, minBy, pick } from 'es-toolkit';
 import { getRegistrationKey } from '../aircraft/identity.js';
 import { buildBusyIndex, findConflict, mergeBusyIndexes } from '../availability/busyIndex.js';
 import { suitsInstructor } from '../availability/workingHours.js';
@@ -11,8 +11,8 @@ import { LIMITS } from '../limits.js';
 import { getNameKey } from '../names.js';
 import { isBookableInstructor } from '../roles.js';
 import { instantSchema } from '../schemas/common.js';
-import { HOUR_MS, SLOT_MS } from '../time/duration.js';
-import { getLocalDate, getLocalMinute } from '../time/timeZone.js';
+import { HOUR_MS } from '../time/duration.js';
+import { getLocalMinute } from '../time/timeZone.js';
 import { matchAircraft, matchInstructor, matchPilot } from './bookingMatches.js';
 import { addProblems, checkText, indexMembers, listFieldErrors } from './rowChecks.js';
 
@@ -82,7 +82,8 @@ function findOverlapError(draft, { busyIndex, bookingsById, recordLookup }) {
     resource: conflict.resource,
     interval: { startAt, endAt },
     ...(rowNumber && { otherRowNumber: rowNumber }),
-    ...(storedBooking?.memberId === draft.memberId && isSamePlacement(draft, storedBooking) && { isAlreadyHere: true }),
+    ...(storedBooking?.memberId === draft.memberId &&
+      isSamePlacement(draft, storedBooking) && { isAlreadyStored: true }),
   };
 }
 
@@ -189,21 +190,4 @@ export function validateBookingRows(rows, facts) {
 
 export function isPastRow({ startAt }, context) {
   return Number.isFinite(startAt) && startAt < getEarliestStart(context);
-}
-
-function countSlots({ draft: { startAt, endAt, aircraftId, instructorId } }) {
-  return ((endAt - startAt) / SLOT_MS) * (1 + compact([aircraftId, instructorId]).length);
-}
-
-/** Returns the earliest valid rows that fit one commit. It ends with a whole day, unless the first day alone is too large. */
-export function takeFirstPart(rows, timeZone) {
-  const sortedRows = sortBy(rows, ['startAt']);
-  let slotCount = 0;
-  const part = takeWhile(
-    sortedRows.slice(0, LIMITS.importPartBookingCount),
-    (row) => (slotCount += countSlots(row)) <= LIMITS.importPartSlotCount,
-  );
-  const nextDate = sortedRows[part.length] && getLocalDate(sortedRows[part.length].startAt, timeZone);
-  const wholeDays = part.filter(({ startAt }) => getLocalDate(startAt, timeZone) !== nextDate);
-  return wholeDays.length > 0 ? wholeDays : part;
 }

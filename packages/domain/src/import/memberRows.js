@@ -8,27 +8,27 @@ import { addProblems, createRepeatFinder, indexMembers, listMembersNamed } from 
 // A problem with `matchId` says that the row looks like that member. Setting the row's `memberId` to it fills in the
 // member's empty fields, and adds nobody.
 
-const IDENTIFIER_CODES = { email: 'duplicate_email', billingAccountNo: 'duplicate_account_no' };
-const IDENTIFIER_FIELDS = Object.keys(IDENTIFIER_CODES);
+export const DUPLICATE_CODE_BY_FIELD = { email: 'duplicate_email', billingAccountNo: 'duplicate_account_no' };
+const IDENTIFIER_FIELDS = Object.keys(DUPLICATE_CODE_BY_FIELD);
 
 /** Returns the one member with the row's name who has one of its identifiers, or else none that contradicts it. */
-function findNamesake(row, memberIndex) {
-  const namesakes = listMembersNamed(memberIndex, row.fullName);
-  const owners = namesakes.filter((member) =>
+function findNameMatch(row, memberIndex) {
+  const nameMatches = listMembersNamed(memberIndex, row.fullName);
+  const owners = nameMatches.filter((member) =>
     IDENTIFIER_FIELDS.some((field) => row[field] && member[field] === row[field]),
   );
   const isCompatible = (member) => IDENTIFIER_FIELDS.every((field) => !row[field] || !member[field]);
-  const candidates = owners.length > 0 ? owners : namesakes.filter(isCompatible);
+  const candidates = owners.length > 0 ? owners : nameMatches.filter(isCompatible);
   return candidates.length === 1 ? candidates[0] : null;
 }
 
 /** Returns { errors, warnings } for what a row has in common with the stored members. */
 function listMemberMatches(row, memberIndex) {
-  const namesake = findNamesake(row, memberIndex);
+  const namesake = findNameMatch(row, memberIndex);
   const ownerErrors = IDENTIFIER_FIELDS.map((field) => ({ field, owner: memberIndex[field].get(row[field]) }))
     .filter(({ owner }) => owner && owner.id !== row.memberId)
     .map(({ field, owner }) => ({
-      code: IDENTIFIER_CODES[field],
+      code: DUPLICATE_CODE_BY_FIELD[field],
       field,
       value: row[field],
       otherMemberName: owner.fullName,
@@ -63,7 +63,7 @@ function createFileMatcher() {
   const findRepeat = createRepeatFinder();
   const earlierRowsByName = new Map();
   return (row) => {
-    const errors = Object.entries({ ...IDENTIFIER_CODES, memberId: 'duplicate_match' })
+    const errors = Object.entries({ ...DUPLICATE_CODE_BY_FIELD, memberId: 'duplicate_match' })
       .map(([field, code]) => ({
         code,
         field,

@@ -27,6 +27,7 @@ export const ACCOUNT_EMAIL_DEFAULTS = { userId: null };
  * @property {string} email The address that the token was sent to.
  * @property {?string} userId The login whose address is to change.
  * @property {?string} previousEmail Its address when the token was sent.
+ * @property {boolean} isNoticeQueued True once the e-mail that tells `previousEmail` of the change is queued.
  * @property {number} createdAt
  * @property {Date} deleteAt The expiry, also for the TTL policy.
  */

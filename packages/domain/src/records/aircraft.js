@@ -74,7 +74,7 @@ export const AIRCRAFT_DEFAULTS = {
  * @property {string} aircraftId
  * @property {string} actorId
  * @property {number} at
- * @property {'signed_off'|'meter_reset'|'meters_edited'|'status_changed'} kind
+ * @property {'signed_off'|'meter_reset'|'meters_edited'|'status_changed'|'gap_dismissed'} kind
  * @property {object} details Depends on `kind`.
  */
 

@@ -40,7 +40,7 @@
  * @property {?number} overdueAlertDueAt The due time for which everyone has been told that it is overdue.
  * @property {boolean} wasConfirmed True for a request that was confirmed before it was moved.
  * @property {string[]} keptResourceIds The aircraft or instructor that staff have decided not to replace.
- * @property {boolean} isReleasedTimeClosed True when its last change cleared time for maintenance or weather.
+ * @property {boolean} isReleasedTimeClosed True when the time that its last change released must not be offered to standby.
  * @property {boolean} isChangedByClosure True once a closure has converted or kept it, until it moves to another time.
  * @property {boolean} isInStudentRecord False until a booking of format 1 has been changed or migrated.
  * @property {?string} cancelReason A key of CANCEL_REASON_LABELS.
@@ -156,7 +156,7 @@ export const LATE_RESCHEDULE_DEFAULTS = { isWaived: false };
  * @property {string} createdBy
  * @property {number} createdAt
  * @property {{ reason: string, note: ?string, shouldWaive: boolean, closure: ?object }} cancellation
- * @property {{ id: string, revision: number }[]} bookings
+ * @property {object[]} bookings The `id` of each and, in a batch that cancels, its PLACEMENT_FIELDS.
  * @property {string[]} recipientIds If any, the batch notifies these members of `bookings` and cancels nothing.
  * @property {number} doneCount The number of bookings that the earlier batches cancel.
  * @property {number} totalCount

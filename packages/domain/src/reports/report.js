@@ -92,23 +92,23 @@ function getBookedShare(bookings, { firstDate, lastDate }, organization) {
 
 /** Summarizes the report entries of a date range. */
 export function summarizeEntries(entries, dateRange, organization) {
-  const select = (figure) => entries.filter(REPORT_FILTERS[figure]);
+  const filterEntries = (figure) => entries.filter(REPORT_FILTERS[figure]);
   const summarizeAircraft = (bookings) => ({
     hours: sumHobbsTime(bookings),
     bookedShare: getBookedShare(bookings, dateRange, organization),
   });
   return {
     flightCount: countEntries(entries, 'flights'),
-    hobbsTime: sumHobbsTime(select('flights')),
-    simulatorHours: sumHobbsTime(select('simulator')),
+    hobbsTime: sumHobbsTime(filterEntries('flights')),
+    simulatorHours: sumHobbsTime(filterEntries('simulator')),
     groundLessonCount: countEntries(entries, 'ground'),
-    instruction: summarizeInstruction(select('instruction')),
+    instruction: summarizeInstruction(filterEntries('instruction')),
     cancelledCount: countEntries(entries, 'cancelled'),
     lateness: summarizeLateness(entries),
-    aircraft: summarizeBy(select('booked'), 'aircraftId', summarizeAircraft, 'hours'),
-    instructors: summarizeBy(select('instruction'), 'instructorId', summarizeInstruction, 'hours'),
-    people: summarizeBy(select('late'), 'memberId', summarizeLateness, 'unwaivedCount'),
-    reasons: summarizeBy(select('cancelled'), 'cancelReason', ({ length }) => ({ count: length }), 'count'),
+    aircraft: summarizeBy(filterEntries('booked'), 'aircraftId', summarizeAircraft, 'hours'),
+    instructors: summarizeBy(filterEntries('instruction'), 'instructorId', summarizeInstruction, 'hours'),
+    people: summarizeBy(filterEntries('late'), 'memberId', summarizeLateness, 'unwaivedCount'),
+    reasons: summarizeBy(filterEntries('cancelled'), 'cancelReason', ({ length }) => ({ count: length }), 'count'),
   };
 }
 

@@ -1,4 +1,6 @@
 import { formatInTimeZone, getTimezoneOffset } from 'date-fns-tz';
+import { memoize } from 'es-toolkit';
+import { getDateOfDay } from './calendarDate.js';
 import { DAY_MS, MINUTE_MS } from './duration.js';
 
 // All zone conversion is in this module. An instant is a number of milliseconds since the Unix epoch. A floating time
@@ -8,18 +10,18 @@ import { DAY_MS, MINUTE_MS } from './duration.js';
 // Its UTC offset token does not depend on the host, so everything here is derived from that offset.
 
 // Intl calls are slow, and a timeline converts hundreds of instants from the same few days.
-const offsetByZoneAndDay = new Map();
+const getOffsetsByDay = memoize(() => new Map());
 
 function computeOffsetMs(instant, timeZone) {
   return getTimezoneOffset(formatInTimeZone(instant, timeZone, 'xxx'));
 }
 
 function getOffsetAtUtcMidnight(dayIndex, timeZone) {
-  const key = `${timeZone}:${dayIndex}`;
-  if (!offsetByZoneAndDay.has(key)) {
-    offsetByZoneAndDay.set(key, computeOffsetMs(dayIndex * DAY_MS, timeZone));
+  const offsetsByDay = getOffsetsByDay(timeZone);
+  if (!offsetsByDay.has(dayIndex)) {
+    offsetsByDay.set(dayIndex, computeOffsetMs(dayIndex * DAY_MS, timeZone));
   }
-  return offsetByZoneAndDay.get(key);
+  return offsetsByDay.get(dayIndex);
 }
 
 function getOffsetMs(instant, timeZone) {
@@ -43,7 +45,7 @@ export function fromFloatingTime(floatingTime, timeZone) {
 
 /** Returns the calendar date (YYYY-MM-DD) of `instant` in `timeZone`. */
 export function getLocalDate(instant, timeZone) {
-  return new Date(toFloatingTime(instant, timeZone)).toISOString().slice(0, 10);
+  return getDateOfDay(Math.floor(toFloatingTime(instant, timeZone) / DAY_MS));
 }
 
 /** Returns the wall time of `instant` as minutes after 00:00. */

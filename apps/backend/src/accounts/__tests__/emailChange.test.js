@@ -44,6 +44,16 @@ it('changes the login and the contact address', async () => {
   expect([await readLoginEmail(), (await school.readRecord('members', member.id)).email]).toEqual([email, email]);
 });
 
+it('tells the previous address when a repeat completes an attempt that had changed only the login', async () => {
+  await requestChange();
+  await school.services.auth.updateUser(member.userId, { email });
+
+  await confirmChange();
+  await sendQueuedEmails();
+
+  expect(await listEmails(member.email)).toMatchObject([{ subject: 'Your Ramplight address has changed' }]);
+});
+
 it('tells the previous address once, however often the link is opened', async () => {
   await requestChange();
 

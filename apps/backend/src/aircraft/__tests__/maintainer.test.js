@@ -25,11 +25,15 @@ it('shows a maintainer only the times of the bookings under their block', async 
   ]);
 });
 
-it("leaves the bookings under a maintainer's block to staff, who are told", async () => {
+it("keeps the bookings under a maintainer's block", async () => {
   await blockTomorrow({ affectedBookings: { bookingIds: [bookingId], shouldCancel: true } });
 
   expect(await school.readRecord('bookings', bookingId)).toMatchObject({ status: 'confirmed' });
   expect(await school.listRecords('unavailabilities')).toMatchObject([{ hasKeptBookings: true }]);
+});
+
+it("notifies staff of the bookings under a maintainer's block", async () => {
+  await blockTomorrow({ affectedBookings: { bookingIds: [bookingId], shouldCancel: true } });
   expect(await listNotifications(school, admin)).toMatchObject([{ title: 'Maintenance on N172SP affects a booking' }]);
 });
 

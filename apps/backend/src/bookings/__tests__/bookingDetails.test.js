@@ -1,4 +1,6 @@
+import { HOUR_MS } from '@ramplight/domain';
 import { createScenario, getErrorCode, listNotifications, setUpServices } from '../../../test/scenario.js';
+import { alertOverdueFlights } from '../../dispatch/alertOverdueFlights.js';
 
 const DETAILS = { purpose: 'checkride', destination: 'Sedona', note: 'Examiner arrives at 9' };
 
@@ -64,19 +66,58 @@ describe('the purpose, destination and note', () => {
     expect(text).toContain(`Checkride,Sedona,"'=1+1"`);
   });
 
-  it("are erased with their pilot's data, and others' lose that pilot's name", async () => {
+  async function deleteMember(member) {
+    await school.callOperation(member, 'requestDeletion');
+    await school.callOperation(admin, 'completeDeletion', { memberId: member.id });
+  }
+
+  it("are erased with their pilot's data", async () => {
+    await deleteMember(pilot);
+
+    expect(await readBooking()).toMatchObject({ purpose: null, destination: null, note: null });
+  });
+
+  it('lose the name of another member who is deleted', async () => {
     const otherPilot = await school.addPilot({ fullName: 'Ravi Patel' });
     const otherId = await school.addBooking(otherPilot, {
       aircraftId,
       ...school.getInterval('14:00', '15:00'),
       note: 'With Maya Chen',
     });
-    await school.callOperation(pilot, 'requestDeletion');
 
-    await school.callOperation(admin, 'completeDeletion', { memberId: pilot.id });
+    await deleteMember(pilot);
 
-    expect(await readBooking()).toMatchObject({ purpose: null, destination: null, note: null });
     expect(await readBooking(otherId)).toMatchObject({ note: 'With [removed]' });
+  });
+
+  it("stay on a student's flight when its instructor is deleted", async () => {
+    const instructor = await school.addPilot({ role: 'instructor', fullName: 'Dana Ortiz' });
+    const lessonId = await school.addBooking(pilot, {
+      aircraftId,
+      instructorId: instructor.id,
+      ...school.getInterval('14:00', '15:00'),
+      purpose: 'checkride',
+    });
+    await school.completeFlight(lessonId, { isLongFlightConfirmed: true });
+
+    await deleteMember(instructor);
+
+    expect(await readBooking(lessonId)).toMatchObject({ purpose: 'checkride' });
+  });
+
+  it("lose a deleted member's name in an overdue alert too", async () => {
+    const otherPilot = await school.addPilot({ fullName: 'Ravi Patel' });
+    const interval = school.getInterval('14:00', '15:00');
+    const otherId = await school.addBooking(otherPilot, { aircraftId, ...interval, destination: "Maya Chen's strip" });
+    school.now = interval.startAt;
+    await school.checkOut(otherId);
+    school.now = interval.endAt + HOUR_MS;
+    await alertOverdueFlights(school.context);
+
+    await deleteMember(pilot);
+
+    const alert = (await school.listRecords('notifications')).find(({ category }) => category === 'safety');
+    expect(alert.body).toContain("[removed]'s strip");
   });
 });
 

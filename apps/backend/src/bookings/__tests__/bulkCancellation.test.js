@@ -83,12 +83,16 @@ describe('an interrupted closure', () => {
     expect(await listCancellationTitles(pilot)).toEqual(['10 flights cancelled for weather']);
   });
 
-  it('spares a booking that has moved out of it meanwhile', async () => {
+  it('spares a booking that has moved out of it meanwhile, whatever changed afterwards', async () => {
     const requestId = randomUUID();
     await interruptClosure(requestId);
     await school.callOperation(pilot, 'rescheduleBooking', {
       bookingId: bookingIds[9],
       ...school.getInterval('10:00', '12:00', 90),
+    });
+    await school.callOperation(pilot, 'updateBookingDetails', {
+      bookingId: bookingIds[9],
+      note: 'Moved for the weather',
     });
 
     await closeForWeather(requestId);

@@ -1,4 +1,4 @@
-import { READING_FIELDS } from '@ramplight/domain';
+import { READING_FIELDS } from '@ramplight/domain/schemas';
 import { pick } from 'es-toolkit';
 import { createScenario, setUpServices } from '../../../test/scenario.js';
 

@@ -100,11 +100,16 @@ describe('a pilot who has checked out', () => {
     });
   });
 
-  it('is billed from the corrected out reading, and the gap goes to staff', async () => {
+  it('is billed from the corrected out reading', async () => {
     await callAsPilot('correctOutReadings', { hobbsOut: 1200.4, tachOut: 980.3 });
     await checkIn();
 
     expect(getHobbsTime(await school.readRecord('bookings', bookingId))).toBe(1.1);
+  });
+
+  it('records the gap before the corrected out reading', async () => {
+    await callAsPilot('correctOutReadings', { hobbsOut: 1200.4, tachOut: 980.3 });
+    await checkIn();
     expect((await readAircraft()).hobbsGaps).toMatchObject([{ from: { hobbs: 1200 }, to: { hobbs: 1200.4 } }]);
   });
 

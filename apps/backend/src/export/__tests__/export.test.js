@@ -105,3 +105,18 @@ describe('exportFlights', () => {
     expect(await exportRows('exportFlights', { firstDate: '2027-03-12', lastDate: '2027-03-31' })).toEqual([]);
   });
 });
+
+it("exports the date of each of the organization's own items", async () => {
+  const definition = { label: 'Insurance', validity: 'date', entryRole: 'member', blocksSolo: false };
+  const { definitionId } = await school.callOperation(admin, 'saveCurrencyDefinition', definition);
+  await school.callOperation(pilot, 'saveCurrencyItem', {
+    memberId: pilot.id,
+    kind: 'custom',
+    definitionId,
+    expiresAt: '2027-12-31',
+  });
+
+  expect(await exportRows('exportMembers')).toContainEqual(
+    expect.objectContaining({ 'E-mail': pilot.email, 'Insurance expires': '2027-12-31' }),
+  );
+});

@@ -79,13 +79,13 @@ describe('the preview', () => {
     expect((await previewLines(LESSON_LINE)).rows[0].errorCodes).toEqual(['overlap']);
   });
 
-  it('does not guess between namesakes', async () => {
+  it('does not guess between nameMatches', async () => {
     await school.addMember({ fullName: 'Maya Chen' });
 
     expect((await previewLines(LESSON_LINE)).rows[0].errorCodes).toEqual(['ambiguous_person']);
   });
 
-  it('tells namesakes apart by e-mail address', async () => {
+  it('tells nameMatches apart by e-mail address', async () => {
     const namesake = await school.addMember({ fullName: 'Maya Chen' });
     const text = `Start,End,Aircraft,Pilot,Email\n2027-03-11 10:00,2027-03-11 12:00,N172SP,Maya Chen,${namesake.email}`;
 

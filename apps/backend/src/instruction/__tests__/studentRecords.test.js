@@ -119,6 +119,14 @@ describe('notes at check-in', () => {
     expect(await school.readRecord('lessons', bookingId)).toMatchObject({ memberId: student.id, nextPlan: 'Spins' });
   });
 
+  it('are announced to the student', async () => {
+    await checkIn(instructor);
+
+    expect(await school.listRecords('notifications')).toContainEqual(
+      expect.objectContaining({ memberId: student.id, title: expect.stringMatching(/notes/i) }),
+    );
+  });
+
   it('are refused from staff', async () => {
     expect(await getErrorCode(checkIn(admin))).toBe('forbidden');
   });

@@ -3,10 +3,14 @@ import {
   getHobbsTime,
   getLandingClassKey,
   getStudentTotals,
+  indexById,
+  isHoldingSlots,
   LANDING_KINDS,
+  listRosterProfiles,
   sumHours,
 } from '@ramplight/domain';
 import { noop, uniq } from 'es-toolkit';
+import { expectDaySummariesToMatch } from '../../../test/bookingInvariants.js';
 import { loadFormat1School } from '../../../test/loadDocuments.js';
 import { readAllDocuments } from '../../../test/readAllDocuments.js';
 import { setUpServices } from '../../../test/scenario.js';
@@ -61,6 +65,19 @@ it.each([
   await runMigration();
 
   expect(await findStoppedDelivery()).toMatchObject({ hasUnansweredAttempt: expected });
+});
+
+it('puts the active members on the roster', async () => {
+  await runMigration();
+
+  const activeProfiles = (await school.listRecords('memberProfiles')).filter(({ active }) => active);
+  expect(indexById(listRosterProfiles(await school.listRecords('roster')))).toEqual(indexById(activeProfiles));
+});
+
+it('summarizes the stored bookings', async () => {
+  await runMigration();
+
+  await expectDaySummariesToMatch(school, (await school.listRecords('bookings')).filter(isHoldingSlots));
 });
 
 it('dates the deliveries that are not sent', async () => {

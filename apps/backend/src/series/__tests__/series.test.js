@@ -61,6 +61,27 @@ describe('a weekly series', () => {
     ]);
   });
 
+  it('excuses a later week that was never confirmed', async () => {
+    await school.callOperation(school.admin, 'updateOrganization', {
+      ...school.organization,
+      requiresApproval: true,
+      cancelNoticeHours: 240,
+    });
+    const { results } = await callSeriesOperation(pilot, 'createSeries', { weekIndexes: [0, 1] });
+    await school.callOperation(school.admin, 'approveBooking', { bookingId: results[0].bookingId });
+
+    await school.callOperation(pilot, 'cancelBooking', {
+      bookingId: results[0].bookingId,
+      reason: 'other',
+      includesFollowing: true,
+    });
+
+    expect(await school.listRecords('bookings')).toMatchObject([
+      { lateCancelWaived: false },
+      { lateCancelWaived: true },
+    ]);
+  });
+
   it("does not preview another member's eligibility for a pilot", async () => {
     expect(
       await getErrorCode(callSeriesOperation(pilot, 'previewSeries', { memberId: school.admin.id, weekCount: 1 })),

@@ -47,12 +47,20 @@ describe('Book a flight', () => {
     expect((await screen.findAllByLabelText(/^Next free/))[0]).toHaveAccessibleName(/10:00 AM, N734QD$/);
   });
 
-  it('groups the aircraft that a student cannot fly solo, and Confirm offers an instructor without choosing one', async () => {
+  it('groups the aircraft that a student cannot fly solo', async () => {
     const { school } = await createSchoolWithPilot();
     await addInstructor(school);
     await renderApp(await school.addPilot({ role: 'student', password: PASSWORD }));
     await openGridForTomorrow(school);
-    await screen.findByText('With an instructor only');
+
+    expect(await screen.findByText('With an instructor only')).toBeOnTheScreen();
+  });
+
+  it('offers a student an instructor on Confirm without choosing one', async () => {
+    const { school } = await createSchoolWithPilot();
+    await addInstructor(school);
+    await renderApp(await school.addPilot({ role: 'student', password: PASSWORD }));
+    await openGridForTomorrow(school);
 
     await pressBookBlock();
 

@@ -25,8 +25,18 @@ async function openReschedule() {
 }
 
 describe('Reschedule', () => {
-  it("offers the booking's own aircraft first, and Confirm shows from and to", async () => {
+  it("offers the booking's own aircraft first", async () => {
     await school.addAircraft({ registration: 'N200PA', type: 'Piper PA-28' });
+    const ownAircraft = await school.addAircraft({ registration: 'N4521L', type: 'Piper PA-28' });
+    await school.addBooking(pilot, { aircraftId: ownAircraft.id });
+    await openReschedule();
+
+    await pressLabel(formatDate(school.getDate(2), 'EEEE, MMMM d'));
+
+    expect((await screen.findAllByLabelText(/^Book N/))[0]).toHaveAccessibleName(/^Book N4521L/);
+  });
+
+  it('shows the old and the new date on Confirm', async () => {
     const ownAircraft = await school.addAircraft({ registration: 'N4521L', type: 'Piper PA-28' });
     await school.addBooking(pilot, { aircraftId: ownAircraft.id });
     await openReschedule();

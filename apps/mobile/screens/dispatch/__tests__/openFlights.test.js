@@ -62,9 +62,14 @@ describe('an overdue flight', () => {
 describe('a flight that is out since yesterday', () => {
   beforeEach(() => addOpenFlight(school, otherPilot, { aircraftId: aircraft.id, hourOffset: -20 }));
 
-  it("is drawn on today's board, and its card names the day", async () => {
+  it("is drawn on today's board", async () => {
     await renderApp(school.admin);
-    await screen.findByLabelText(/^Ravi Patel, N172SP.*Overdue$/);
+
+    expect(await screen.findByLabelText(/^Ravi Patel, N172SP.*Overdue$/)).toBeOnTheScreen();
+  });
+
+  it('names its due day on its card', async () => {
+    await renderApp(school.admin);
 
     await pressLabel('1 Need attention');
 
@@ -81,13 +86,21 @@ describe('a flight that is out since yesterday', () => {
     expect(await screen.findByText('Extended')).toBeOnTheScreen();
   });
 
-  it('extends only to the next booking, and offers to move that one', async () => {
+  it('extends only to the next booking', async () => {
     await addBookingFromNow(school, pilot, { aircraftId: aircraft.id, hourOffset: 1.5 });
     await renderApp(school.admin);
     await pressLabel('1 Need attention');
     await pressLabel('Extend');
     await screen.findByText(/^The next booking starts today/);
     expect(screen.getAllByRole('radio')).toHaveLength(3);
+  });
+
+  it('offers to move the booking that limits an extension', async () => {
+    await addBookingFromNow(school, pilot, { aircraftId: aircraft.id, hourOffset: 1.5 });
+    await renderApp(school.admin);
+    await pressLabel('1 Need attention');
+    await pressLabel('Extend');
+    await screen.findByText(/^The next booking starts today/);
 
     await pressLabel('Move that booking');
 

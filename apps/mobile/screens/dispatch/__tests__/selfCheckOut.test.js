@@ -27,15 +27,23 @@ const checkOutAsPilot = () =>
   school.callOperation(pilot, 'checkOutBooking', { bookingId, hobbsOut: 1200, tachOut: 980 });
 const listKeyEntries = async () => (await AsyncStorage.getAllKeys()).filter((key) => key.includes('keyInstructions'));
 
-it('says why a check-out is refused, and calls the school', async () => {
+it('says why a check-out is refused', async () => {
+  await school.callOperation(school.admin, 'updateMember', { ...pilot, memberId: pilot.id, billingAccountNo: null });
+  await renderApp(pilot);
+
+  await pressLabel('Check out');
+
+  expect(await screen.findByText('No account number')).toBeOnTheScreen();
+  expect(screen.getByLabelText("Can't be checked out yet")).toBeDisabled();
+});
+
+it('calls the school from a refused check-out', async () => {
   await school.callOperation(school.admin, 'updateMember', { ...pilot, memberId: pilot.id, billingAccountNo: null });
   const device = await renderApp(pilot);
   await pressLabel('Check out');
   await screen.findByText('No account number');
 
   await pressLabel('Call the school: 303-555-0100');
-
-  expect(screen.getByLabelText("Can't be checked out yet")).toBeDisabled();
   expect(device.links.callPhoneNumber).toHaveBeenCalledWith('303-555-0100');
 });
 

@@ -121,6 +121,16 @@ it('says at once that the flight is already checked in', async () => {
 
   await school.checkIn(bookingId);
 
+  expect(await screen.findByText('This booking is already checked in')).toBeOnTheScreen();
+});
+
+it("shows no long-flight warning after someone else's check-in", async () => {
+  const bookingId = await addOpenFlight();
+  await openAction('Check in');
+  await fillField('Hobbs in', '1201.5');
+
+  await school.checkIn(bookingId);
+
   await screen.findByText('This booking is already checked in');
   expect(screen.queryByText('That is longer than the booking')).toBeNull();
 });

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@ramplight/domain';
 import { screen } from '@testing-library/react-native';
-import { writeSeenUntil } from '../../../lib/queryCache';
+import { writeSeenUntil } from '../../../lib/seenNotifications';
 import { refreshInBackground } from '../../../stores/refreshInBackground';
 import { closeApp, createPhone, createSchoolWithPilot, renderApp } from '../../../test/renderApp';
 

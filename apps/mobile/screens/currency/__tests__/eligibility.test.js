@@ -36,7 +36,7 @@ async function openCurrency(member) {
   await pressText('Currency');
 }
 
-it('asks a student to choose another instructor, and offers one who is current', async () => {
+it('refuses a lesson with an instructor who is not current', async () => {
   await saveOwnItem(school, instructor, { kind: 'medical', medicalClass: 'third', expiresAt: school.getDate(-1) });
   await school.addPilot({ role: 'instructor', fullName: 'Kai Moore' });
   await renderApp(await addStudent());
@@ -45,6 +45,16 @@ it('asks a student to choose another instructor, and offers one who is current',
   await pressLabel(/^Instructor:/);
   await pressText('Dana Ortiz');
   expect(await screen.findByLabelText('Choose another instructor')).toBeDisabled();
+});
+
+it('offers a current instructor instead', async () => {
+  await saveOwnItem(school, instructor, { kind: 'medical', medicalClass: 'third', expiresAt: school.getDate(-1) });
+  await school.addPilot({ role: 'instructor', fullName: 'Kai Moore' });
+  await renderApp(await addStudent());
+  await openGridForTomorrow(school);
+  await pressBookBlock();
+  await pressLabel(/^Instructor:/);
+  await pressText('Dana Ortiz');
 
   await pressLabel('Switch to Kai Moore, free at this time');
 
@@ -84,7 +94,7 @@ it('asks before an expired medical replaces a valid one', async () => {
   expect(await screen.findByLabelText('Confirm the replacement first')).toBeDisabled();
 });
 
-it('shows the instructor the solo bookings before a revocation, which then stays on the record', async () => {
+it('lists the solo bookings before a revocation', async () => {
   const student = await addStudent();
   await endorseMember(student);
   await school.addBooking(student, { aircraftId: aircraft.id });
@@ -95,14 +105,38 @@ it('shows the instructor the solo bookings before a revocation, which then stays
   await pressLabel('Revoke');
 
   await pressLabel('Revoke endorsement');
-  await screen.findByText('This affects 1 booking');
+
+  expect(await screen.findByText('This affects 1 booking')).toBeOnTheScreen();
+});
+
+it('keeps a revoked endorsement on the record', async () => {
+  const student = await addStudent();
+  await endorseMember(student);
+  await school.addBooking(student, { aircraftId: aircraft.id });
+  await renderApp(instructor);
+  await openFromMore('Students and pilots');
+  await pressText('Lee Kim');
+  await pressText('Cessna 172 endorsement');
+  await pressLabel('Revoke');
+
+  await pressLabel('Revoke endorsement');
   await pressLabel('Keep them and revoke');
 
   expect(await screen.findByText('Revoked')).toBeOnTheScreen();
   expect(screen.queryByText('No solo endorsement yet')).toBeNull();
 });
 
-it("shows an endorsement's expiry, and its author as a former instructor", async () => {
+it("shows an endorsement's expiry", async () => {
+  const student = await addStudent();
+  await endorseMember(student);
+  await openCurrency(student);
+
+  await pressText('Cessna 172 endorsement');
+
+  expect(await screen.findByText(/^Dated .* · Through /)).toBeOnTheScreen();
+});
+
+it('names a deactivated author as a former instructor', async () => {
   const student = await addStudent();
   await endorseMember(student);
   await school.callOperation(school.admin, 'updateMember', { ...instructor, memberId: instructor.id, active: false });
@@ -110,8 +144,7 @@ it("shows an endorsement's expiry, and its author as a former instructor", async
 
   await pressText('Cessna 172 endorsement');
 
-  expect(await screen.findByText(/^Dated .* · Through /)).toBeOnTheScreen();
-  expect(screen.getAllByText('Recorded by a former instructor')).not.toEqual([]);
+  expect(await screen.findAllByText('Recorded by a former instructor')).not.toEqual([]);
 });
 
 it('lists who loses an aircraft that gets the type of another', async () => {

@@ -222,12 +222,16 @@ describe('revoking the endorsement of a student with a solo booking', () => {
     });
   });
 
-  it('tells the student, and stays on the record', async () => {
+  it('notifies the student', async () => {
     await revokeEndorsement(instructor, { bookingIds: [bookingId], shouldCancel: false });
 
     expect(await listNotifications(school, student)).toMatchObject([
       { title: 'Your Cessna 172 endorsement was revoked', body: expect.stringContaining('Thu, Mar 11') },
     ]);
+  });
+
+  it('stays on the record', async () => {
+    await revokeEndorsement(instructor, { bookingIds: [bookingId], shouldCancel: false });
     expect(await school.readRecord('endorsements', endorsementId)).toMatchObject({ revokedBy: instructor.id });
   });
 

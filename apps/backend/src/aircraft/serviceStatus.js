@@ -8,3 +8,8 @@ export async function applyReturnToService(transactionContext, aircraft, closing
   await assertNoGroundingSquawk(transactionContext, aircraft.id, closingSquawkId);
   return { ...aircraft, status: 'available' };
 }
+
+/** Returns the aircraft in maintenance, unless it is retired. */
+export function applyGrounding(aircraft) {
+  return aircraft.status === 'available' ? { ...aircraft, status: 'maintenance' } : aircraft;
+}

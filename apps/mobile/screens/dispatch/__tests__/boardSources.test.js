@@ -1,0 +1,64 @@
+import { formatDate } from '@ramplight/domain';
+import { screen } from '@testing-library/react-native';
+import { openBoardForTomorrow, openBooking } from '../../../test/navigation';
+import {
+  addBookingFromNow,
+  waitForBooking,
+  createSchoolWithPilot,
+  pressLabel,
+  pressText,
+  renderApp,
+} from '../../../test/renderApp';
+import { addCompletedFlight } from '../../../test/schoolData';
+
+let school, aircraft, pilot;
+
+beforeEach(async () => {
+  ({ school, aircraft, pilot } = await createSchoolWithPilot());
+});
+
+it("names a former member's flight", async () => {
+  await addCompletedFlight(school, pilot, { aircraftId: aircraft.id, hourOffset: -3 });
+  await school.callOperation(school.admin, 'updateMember', { ...pilot, memberId: pilot.id, active: false });
+
+  await renderApp(school.admin);
+
+  expect(await screen.findByLabelText(/^Maya Chen, N172SP/)).toBeOnTheScreen();
+});
+
+it('shows the bookings of an organization that is not migrated yet', async () => {
+  await school.addBooking(pilot, { aircraftId: aircraft.id });
+  const organizationRef = school.services.firestore.doc(`organizations/${school.id}`);
+  await organizationRef.update({ formatVersion: 1 });
+  for (const name of ['roster', 'daySummaries']) {
+    await school.services.firestore.recursiveDelete(organizationRef.collection(name));
+  }
+
+  expect(await openBoardForTomorrow(school.admin)).toBeOnTheScreen();
+});
+
+it("opens a tapped closure on the board's day", async () => {
+  await school.callOperation(school.admin, 'closeForWeather', {
+    ...school.getInterval('10:00', '14:00', 1),
+    scope: 'all_flights',
+    shouldBlock: true,
+    affectedBookings: { bookingIds: [], shouldCancel: true },
+  });
+  await renderApp(school.admin);
+  await pressLabel('Next day');
+
+  await pressLabel(/Until 2:00 PM$/);
+
+  expect(await screen.findAllByLabelText(new RegExp(`: ${formatDate(school.getDate(1))}`))).not.toEqual([]);
+});
+
+it("waives a no-show from the booking's page", async () => {
+  const bookingId = await addBookingFromNow(school, pilot, { aircraftId: aircraft.id, hourOffset: -1 });
+  await school.callOperation(school.admin, 'markNoShow', { bookingId });
+  await openBooking(school, school.admin, bookingId);
+
+  await pressText(/^Waive/);
+  await pressLabel(/^Waive/);
+
+  await waitForBooking(school, bookingId, { isNoShowWaived: true });
+});

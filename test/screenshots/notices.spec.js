@@ -1,0 +1,140 @@
+import { expect } from '@playwright/test';
+import { listEmails } from '@ramplight/fakes/clients';
+import { recordRefusedEmail } from '../../apps/backend/src/members/recordRefusedEmail.js';
+import { createEmulatorServices } from '../../apps/backend/test/createServices.js';
+import { AppPage } from '../support/AppPage.js';
+import { addBookingFromNow, createMorningSchool, PASSWORD } from '../support/morningSchool.js';
+import { captureState, openScene, test } from './capture.js';
+import { findPerson, openFromMore, tapButton, tapTab } from './steps.js';
+import { INSPECTION_PRESETS } from '@ramplight/domain';
+
+// The notices and outcomes that take a change of data to appear.
+
+let school;
+let aircraftId;
+let pilot;
+
+test.beforeEach(async () => {
+  school = await createMorningSchool(createEmulatorServices(), { phone: '303-555-0100' });
+  aircraftId = (await school.addAircraft()).id;
+  pilot = await school.addPilot({ password: PASSWORD, canSelfDispatch: true });
+});
+
+/** Runs `steps` as `member`, waits for `expectedText`, and saves the state under the test's title. */
+async function captureNotice(page, member, steps, expectedText) {
+  const app = await openScene(page, { role: member.role, steps }, { credentials: member });
+  await app.getText(expectedText).scrollIntoViewIfNeeded();
+  await captureState(page, test.info().title.replace(': ', '.'));
+}
+
+test('self-check-out-warning: content', async ({ page }) => {
+  await school.addBooking(pilot, { aircraftId });
+  await captureNotice(page, pilot, [], /^You can't check yourself out/);
+});
+
+test('self-dispatchers-unverified: content', ({ page }) =>
+  captureNotice(page, school.admin, [tapTab('People'), tapButton('Self check-out')], 'Not verified'));
+
+test('aircraft-blocked: content', async ({ page }) => {
+  const bookingId = await school.addBooking(pilot, { aircraftId });
+  await school.callOperation(await school.addMember({ canMaintain: true }), 'saveUnavailability', {
+    aircraftId,
+    ...school.getInterval('08:00', '17:00'),
+    affectedBookings: { bookingIds: [bookingId], shouldCancel: false },
+  });
+  await captureNotice(page, pilot, [], /^N172SP is blocked/);
+});
+
+test('inspection-overdue-in-flight: content', async ({ page }) => {
+  await school.checkOut(await addBookingFromNow(school, pilot, { aircraftId }));
+  await school.callOperation(school.admin, 'saveInspection', {
+    aircraftId,
+    kind: 'annual',
+    ...INSPECTION_PRESETS.annual,
+    isRequired: true,
+    lastDate: school.getDate(-500),
+  });
+  await captureNotice(page, pilot, [tapButton(/Due back/)], /^Don't take off/);
+});
+
+test('sheet-save-notes: content', async ({ page }) => {
+  const instructor = await school.addPilot({ role: 'instructor', fullName: 'Dana Ortiz', password: PASSWORD });
+  const bookingId = await addBookingFromNow(school, pilot, { aircraftId, instructorId: instructor.id, hourOffset: -1 });
+  await school.checkOut(bookingId);
+  const app = await openScene(page, { role: 'pilot', steps: [tapButton('Check in')] }, { credentials: instructor });
+  await app.fillField(/^What we did/, 'Steep turns');
+  await school.checkIn(bookingId);
+  await app.getButton('Save notes').scrollIntoViewIfNeeded();
+  await captureState(page, 'sheet-save-notes.content');
+});
+
+test('closure-incomplete: content', async ({ page }) => {
+  await school.addBooking(pilot, { aircraftId });
+  const error = {
+    status: 'FAILED_PRECONDITION',
+    message: 'Bookings changed',
+    details: { code: 'bookings_affected', bookings: [] },
+  };
+  await page.route(/handleMemberRequest/, (route) =>
+    route.fulfill({ status: 400, json: { error }, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+  const steps = ['Next day', 'Board menu', 'Weather closure', /^(Cancel|Close).* 1 /].map(tapButton);
+  await captureNotice(page, school.admin, steps, "The closure isn't in place yet");
+});
+
+test('sheet-copy-settings: content', ({ page }) =>
+  captureNotice(
+    page,
+    school.admin,
+    [tapTab('Aircraft'), tapButton('Add aircraft'), tapButton(/^Copy another/)],
+    'Copy settings from',
+  ));
+
+test('import-result: content', ({ page }) => {
+  const pickFile = (app) => app.pickCsvFile('Name,E-mail\nOmar Farouk,omar@example.com');
+  const steps = [...openFromMore('Import'), tapTab('People'), pickFile, tapButton('Continue'), tapButton(/^Import 1/)];
+  return captureNotice(page, school.admin, steps, /imported$/);
+});
+
+test('person-without-details: content', async ({ page }) => {
+  await school.addMember({ fullName: 'Omar Farouk', userId: null, email: null, billingAccountNo: null });
+  await captureNotice(page, school.admin, findPerson('Omar Farouk'), /^No e-mail/);
+});
+
+test('person-refused-address: content', async ({ page }) => {
+  await recordRefusedEmail(school.context, pilot);
+  await captureNotice(page, school.admin, findPerson('Maya Chen'), 'This address is refused');
+});
+
+const CREATE_FEED = [...openFromMore('Settings'), tapButton(/^Calendar feed/), tapButton('Create my link')];
+
+test('calendar-link: content', ({ page }) => captureNotice(page, pilot, CREATE_FEED, 'Keep it private'));
+
+test('sheet-replace-feed: content', ({ page }) => {
+  const steps = [...CREATE_FEED, ...['Back', /^Calendar feed/, 'Replace my link'].map(tapButton)];
+  return captureNotice(page, pilot, steps, 'Replace your link?');
+});
+
+test('former-member: content', async ({ page }) => {
+  await school.callOperation(school.admin, 'updateMember', { ...pilot, memberId: pilot.id, active: false });
+  const app = new AppPage(page);
+  await app.signIn(pilot);
+  await expect(app.getText('Where you are no longer active')).toBeVisible();
+  await captureState(page, 'former-member.content');
+});
+
+test('new-password: content', async ({ page }) => {
+  await school.callPublicOperation('sendPasswordResetEmail', { email: pilot.email });
+  await expect.poll(() => listEmails(pilot.email)).not.toEqual([]);
+  const app = new AppPage(page);
+  await app.openLink((await listEmails(pilot.email))[0].link);
+  await expect(app.getButton('Save and sign in')).toBeVisible();
+  await captureState(page, 'new-password.content');
+});
+
+for (const name of ['privacy', 'delete']) {
+  test(`web-${name}: page`, async ({ page }) => {
+    await page.goto(`${process.env.LINK_BASE_URL}/${name}`);
+    await captureState(page, `web-${name}.page`);
+  });
+}
