@@ -1,7 +1,7 @@
 import { BOOKING_DEFAULTS, listLocalDates } from '@ramplight/domain';
 import { compact } from 'es-toolkit';
 
-/** Returns the entries of a DaySummary, which can be null, as bookings with `isSummary`. No action can start from one. */
+/** Returns the entries of a DaySummary, which can be null, as bookings with `isSummary`. An action needs the whole booking. */
 export function listSummaryBookings(daySummary, timeZone) {
   return Object.entries(daySummary?.bookings ?? {}).map(([id, entry]) => ({
     ...BOOKING_DEFAULTS,

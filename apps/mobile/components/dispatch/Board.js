@@ -15,6 +15,7 @@ import { TimelineBlock } from '../timeline/TimelineBlock';
 import { layOutGroups, ROW_HEIGHT } from '../timeline/timeScale';
 import { EmptyState, Inset } from '../ui';
 import { BoardTrack } from './BoardTrack';
+import { LoadedBooking } from './LoadedBooking';
 import { MoveSheet } from './MoveSheet';
 import { useBookingDrag } from './useBookingDrag';
 
@@ -40,7 +41,7 @@ export function Board({ boardDay, rowKind, timeScale, focusAt, onAction, onBook 
   const { gesture, previewStyle, drag, clearDrag } = useBookingDrag({
     rows: layout.rows,
     scale,
-    isEnabled: !isOffline && !boardDay.isSummary,
+    isEnabled: !isOffline,
   });
   // Releasing a dragged block must not also count as a tap on it.
   const handleAction = drag ? noop : onAction;
@@ -100,7 +101,11 @@ export function Board({ boardDay, rowKind, timeScale, focusAt, onAction, onBook 
         gesture={gesture}
       />
       {drag?.isDropped && (
-        <MoveSheet booking={drag.booking} draft={drag.draft} moveErrorTitle={moveErrorTitle} onClose={clearDrag} />
+        <LoadedBooking booking={drag.booking} onClose={clearDrag}>
+          {(booking) => (
+            <MoveSheet booking={booking} draft={drag.draft} moveErrorTitle={moveErrorTitle} onClose={clearDrag} />
+          )}
+        </LoadedBooking>
       )}
     </>
   );

@@ -1,13 +1,12 @@
-import { useLiveBooking } from '../../hooks/useLiveBooking';
 import { useOpenedBooking } from '../../hooks/useOpenedBooking';
 import { CancelSheet } from '../booking/CancelSheet';
-import { PendingContent, Sheet } from '../ui';
 import { BookingSheet } from './BookingSheet';
 import { CheckInSheet } from './CheckInSheet';
 import { CheckOutSheet } from './CheckOutSheet';
 import { CorrectionSheet } from './CorrectionSheet';
 import { DeclineSheet } from './DeclineSheet';
 import { ExtendSheet } from './ExtendSheet';
+import { LoadedBooking } from './LoadedBooking';
 import { OutReadingsSheet } from './OutReadingsSheet';
 import { ReassignSheet } from './ReassignSheet';
 import { SimpleActionSheet } from './SimpleActionSheet';
@@ -35,26 +34,20 @@ function OpenedBookingSheet({ action, booking, ...sheetProps }) {
   return <ActionSheet action={action} {...opened} {...sheetProps} />;
 }
 
-function LoadedBookingSheet({ action, booking, ...sheetProps }) {
-  const subscription = useLiveBooking(booking);
-  if (!subscription.data) {
-    return (
-      <Sheet title="Booking" onClose={sheetProps.onClose}>
-        <PendingContent source={subscription} shape="rows" isCompact />
-      </Sheet>
-    );
-  }
-  return action === 'view' ? (
-    <BookingSheet booking={subscription.data} {...sheetProps} />
-  ) : (
-    <OpenedBookingSheet action={action} booking={booking.isSummary ? subscription.data : booking} {...sheetProps} />
-  );
-}
-
 /** Shows the sheet for the action from useBookingAction. The action `view` only displays the booking. */
 export function BookingActionSheet({ action, booking, ...sheetProps }) {
   if (!action) {
     return null;
   }
-  return <LoadedBookingSheet key={`${action}:${booking.id}`} action={action} booking={booking} {...sheetProps} />;
+  return (
+    <LoadedBooking key={`${action}:${booking.id}`} booking={booking} onClose={sheetProps.onClose}>
+      {(openedBooking, liveBooking) =>
+        action === 'view' ? (
+          <BookingSheet booking={liveBooking} {...sheetProps} />
+        ) : (
+          <OpenedBookingSheet action={action} booking={openedBooking} {...sheetProps} />
+        )
+      }
+    </LoadedBooking>
+  );
 }
