@@ -16,5 +16,10 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },
-  projects: ['e2e', 'release', 'screenshots'].map((name) => ({ name, testDir: name })),
+  projects: [
+// A tap waits for each animation to end. The screenshots run with them.
+{ name: 'e2e', testDir: 'e2e', use: { contextOptions: { reducedMotion: 'reduce' } } },
+{ name: 'release', testDir: 'release' },
+{ name: 'screenshots', testDir: 'screenshots' },
+],
 });

@@ -106,7 +106,7 @@ test('the date strip stays where it is scrolled to in another month', async ({ a
   await expect(app.getButton(new RegExp(`^${aircraft.registration} free`))).toBeVisible();
   const strip = app.getControl('radiogroup', 'Date');
 
-  await strip.evaluate((element) => element.scrollTo({ left: element.scrollWidth }));
+  await strip.evaluate((element) => (element.scrollLeft = element.scrollWidth));
 
   const lastDate = app.getControl('radio', formatDate(school.getDate(60), 'EEEE, MMMM d'));
   await expect(lastDate).toBeInViewport();

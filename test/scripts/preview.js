@@ -1,24 +1,20 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import path from 'node:path';
-import { execa } from 'execa';
 import sirv from 'sirv';
 import { LOOPBACK_HOST } from '../../dev/stack/ports.js';
 
-/** Builds the dev entry for the browser in production mode. Minifying makes the build slower, and only timings need it. */
-export function buildPreview({ directory, signal }, { isMinified = false } = {}) {
+const DEV_DIRECTORY = path.resolve(import.meta.dirname, '../../dev');
+
+/** Returns the command that builds the dev entry for the browser in production mode. Only timings need it minified. */
+export function getPreviewCommand({ directory }, { isMinified = false } = {}) {
   const options = [...(isMinified ? [] : ['--no-minify']), '--output-dir', getPreviewDirectory(directory)];
-  return execa('expo', ['export', '--platform', 'web', ...options], {
-    cwd: path.resolve(import.meta.dirname, '../../dev'),
-    preferLocal: true,
-    stderr: 'inherit',
-    cancelSignal: signal,
-  });
+  return ['npm', 'exec', '--workspace', 'dev', '--', 'expo', 'export', '--platform', 'web', ...options];
 }
 
 /** Expo exports only into its own project, so each stack has a directory under dev/dist. */
 function getPreviewDirectory(stackDirectory) {
-  return path.resolve(import.meta.dirname, '../../dev/dist', path.basename(stackDirectory));
+  return path.join(DEV_DIRECTORY, 'dist', path.basename(stackDirectory));
 }
 
 /** With `isCached`, the browser keeps the bundle and the fonts, as a phone has them installed. */

@@ -1,58 +1,54 @@
 import { once } from 'node:events';
-import { partition } from 'es-toolkit';
 import { execa } from 'execa';
 import { loadDemoSchool } from '../../dev/demo/loadDemoSchool.js';
 import { runWithoutTriggers } from '../../dev/stack/runWithoutTriggers.js';
 import { runWithStack } from '../../dev/stack/runWithStack.js';
-import { buildPreview, servePreview } from './preview.js';
+import { getPreviewCommand, servePreview } from './preview.js';
 
 const portOffset = Number(process.env.TEST_PORT_OFFSET ?? 10000);
 const [selectedName, ...runnerArguments] = process.argv.slice(2);
 
-function runCommand({ signal }, command, commandArguments) {
-  return execa(command, [...commandArguments, ...runnerArguments], {
-    preferLocal: true,
-    stdio: 'inherit',
-    cancelSignal: signal,
-  });
+/** With `isBackground`, the command gets only spare processor time, and its output is printed when it ends. */
+async function runCommand({ signal, isBackground }, [command, ...commandArguments]) {
+  const options = { preferLocal: true, cancelSignal: signal };
+  if (!isBackground) {
+    await execa(command, commandArguments, { ...options, stdio: 'inherit' });
+    return;
+  }
+  const result = await execa('nice', [command, ...commandArguments], { ...options, all: true, reject: false });
+  console.log(result.all);
+  if (result.failed) {
+    throw result;
+  }
 }
 
-function runJest(stack, workspace, jestArguments = []) {
-  return runCommand(stack, 'npm', ['test', '--workspace', `@ramplight/${workspace}`, '--', ...jestArguments]);
-}
-
-/** The option after the project names keeps Jest from reading a test path as another name. */
-function selectProjects(...names) {
-  return ['--selectProjects', ...names, '--passWithNoTests=false'];
+function runJest(context, workspace, projectNames) {
+  // The option after the project names keeps Jest from reading a test path as another name.
+  const selection = projectNames ? ['--selectProjects', ...projectNames, '--passWithNoTests=false'] : [];
+  return runCommand(context, ['npm', 'test', '--workspace', `@ramplight/${workspace}`, '--', ...selection, ...runnerArguments]);
 }
 
 function runPlaywright(stack, project) {
-  return runCommand(stack, 'playwright', ['test', '--config', 'test/playwright.config.js', `--project=${project}`]);
-}
-
-async function runBrowserTests(stack, project) {
-  await buildPreview(stack);
-  await runPlaywright(stack, project);
+  return runCommand(stack, ['playwright', 'test', '--config', 'test/playwright.config.js', `--project=${project}`, ...runnerArguments]);
 }
 
 const UNIT_LAYERS = {
-  domain: () => runJest({}, 'domain'),
-  'backend-unit': () => runJest({}, 'backend', selectProjects('unit')),
-  'mobile-unit': () => runJest({}, 'mobile', selectProjects('ios-unit', 'android-unit')),
+  domain: (context) => runJest(context, 'domain'),
+  'backend-unit': (context) => runJest(context, 'backend', ['unit']),
+  'mobile-unit': (context) => runJest(context, 'mobile', ['ios-unit', 'android-unit']),
 };
 
-const EMULATOR_LAYERS = {
-  backend: (stack) => runJest(stack, 'backend', selectProjects('emulator')),
-  mobile: (stack) => runJest(stack, 'mobile', selectProjects('ios', 'android')),
-  e2e: (stack) => runBrowserTests(stack, 'e2e'),
-  // Last, because its index check covers the queries that the other layers ran.
+const TASKS = {
+  ...UNIT_LAYERS,
+  backend: (stack) => runJest(stack, 'backend', ['emulator']),
+  mobile: (stack) => runJest(stack, 'mobile', ['ios', 'android']),
+  preview: (stack) => runCommand(stack, getPreviewCommand(stack)),
+  build: (stack) => runCommand(stack, ['npm', 'run', 'build']),
+  e2e: (stack) => runPlaywright(stack, 'e2e'),
   release: (stack) => runPlaywright(stack, 'release'),
-};
-
-const TOOLS = {
   async screenshots(stack) {
     await runWithoutTriggers(stack.ports, loadDemoSchool);
-    await runBrowserTests(stack, 'screenshots');
+    await runPlaywright(stack, 'screenshots');
   },
   async serve({ directory, signal }) {
     console.log(`The test stack is running. Its variables are in ${directory}/stack.env`);
@@ -60,15 +56,37 @@ const TOOLS = {
   },
 };
 
-const TASKS = { ...UNIT_LAYERS, ...EMULATOR_LAYERS, ...TOOLS };
+const BROWSER_TASK_NAMES = ['e2e', 'screenshots'];
 const durations = [];
 
-async function runTasks(names, stack) {
+async function runTasks(names, context) {
   for (const name of names) {
     const startedAt = Date.now();
-    await TASKS[name](stack);
+    await TASKS[name](context);
     durations.push(`${name}: ${Math.round((Date.now() - startedAt) / 1000)} s`);
   }
+}
+
+/** Tests on the emulators often wait, so the builds and the unit tests run beside them. */
+async function runAllLayers(stack) {
+  const backgroundStack = { ...stack, isBackground: true };
+  const preview = runTasks(['preview'], backgroundStack);
+  const outcomes = await Promise.allSettled([
+    preview.then(() => runTasks([...Object.keys(UNIT_LAYERS), 'build'], backgroundStack)),
+    runTasks(['backend', 'mobile'], stack)
+      .then(() => preview)
+      .then(() => runTasks(['e2e'], stack)),
+  ]);
+  const failure = outcomes.find(({ status }) => status === 'rejected');
+  if (failure) {
+    throw failure.reason;
+  }
+  // Last, because its index check covers the queries that the other layers ran.
+  await runTasks(['release'], stack);
+}
+
+function runSelectedTask(stack) {
+  return runTasks(BROWSER_TASK_NAMES.includes(selectedName) ? ['preview', selectedName] : [selectedName], stack);
 }
 
 if (selectedName && !(selectedName in TASKS)) {
@@ -77,15 +95,14 @@ if (selectedName && !(selectedName in TASKS)) {
 }
 process.on('exit', () => console.log(['', 'Duration of each completed layer', ...durations].join('\n  ')));
 
-const names = selectedName ? [selectedName] : Object.keys({ ...UNIT_LAYERS, ...EMULATOR_LAYERS });
-const [unitNames, emulatorNames] = partition(names, (name) => name in UNIT_LAYERS);
-await runTasks(unitNames).catch((error) => {
-  console.error(error.shortMessage);
-  process.exit(1);
-});
-if (emulatorNames.length > 0) {
+if (selectedName in UNIT_LAYERS) {
+  await runSelectedTask({}).catch((error) => {
+    console.error(error.shortMessage);
+    process.exit(1);
+  });
+} else {
   await runWithStack({ name: `test-${portOffset}`, portOffset }, async (stack) => {
     await servePreview(stack);
-    await runTasks(emulatorNames, stack);
+    await (selectedName ? runSelectedTask(stack) : runAllLayers(stack));
   });
 }
