@@ -17,9 +17,9 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-// A tap waits for each animation to end. The screenshots run with them.
-{ name: 'e2e', testDir: 'e2e', use: { contextOptions: { reducedMotion: 'reduce' } } },
-{ name: 'release', testDir: 'release' },
-{ name: 'screenshots', testDir: 'screenshots' },
-],
+    // A tap waits for each animation to end. The screenshots run with them.
+    { name: 'e2e', testDir: 'e2e', use: { contextOptions: { reducedMotion: 'reduce' } } },
+    { name: 'release', testDir: 'release' },
+    { name: 'screenshots', testDir: 'screenshots' },
+  ],
 });

@@ -25,11 +25,26 @@ async function runCommand({ signal, isBackground }, [command, ...commandArgument
 function runJest(context, workspace, projectNames) {
   // The option after the project names keeps Jest from reading a test path as another name.
   const selection = projectNames ? ['--selectProjects', ...projectNames, '--passWithNoTests=false'] : [];
-  return runCommand(context, ['npm', 'test', '--workspace', `@ramplight/${workspace}`, '--', ...selection, ...runnerArguments]);
+  return runCommand(context, [
+    'npm',
+    'test',
+    '--workspace',
+    `@ramplight/${workspace}`,
+    '--',
+    ...selection,
+    ...runnerArguments,
+  ]);
 }
 
 function runPlaywright(stack, project) {
-  return runCommand(stack, ['playwright', 'test', '--config', 'test/playwright.config.js', `--project=${project}`, ...runnerArguments]);
+  return runCommand(stack, [
+    'playwright',
+    'test',
+    '--config',
+    'test/playwright.config.js',
+    `--project=${project}`,
+    ...runnerArguments,
+  ]);
 }
 
 const UNIT_LAYERS = {

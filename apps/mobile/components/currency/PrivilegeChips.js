@@ -49,7 +49,7 @@ export function PrivilegeChips({ profile }) {
       <Text variant="detailStrong" style={styles.label}>
         {label}
       </Text>
-      {chips}
+      <Row gap={6}>{chips}</Row>
     </Row>
   );
   return (

@@ -44,7 +44,7 @@ export function NotificationRow({ notification }) {
       title={notification.title}
       detail={notification.body}
       detailColor="onSurface"
-      trailing={isUnread && <StatusChip tone="solid" label="New" />}
+      status={isUnread && <StatusChip tone="solid" label="New" />}
       onPress={handlePress}
     >
       <Hint>{upperFirst(formatRelativeTime(notification.createdAt, today, timeZone))}</Hint>

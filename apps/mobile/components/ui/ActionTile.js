@@ -26,7 +26,7 @@ export function ActionTile({ icon, label, isDestructive = false, requiresConnect
       ]}
     >
       <Icon name={icon} color={color} />
-      <Text variant="detailStrong" color={color} isCentered>
+      <Text variant="detailStrong" color={color} isCentered maxFontSizeMultiplier={1.35}>
         {label}
       </Text>
       {disabledReason && (

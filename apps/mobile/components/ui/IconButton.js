@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.field,
   },
-  badge: { ...FONTS.bold, position: 'absolute', top: -4, right: -4, fontSize: 11 },
+  badge: { ...FONTS.bold, position: 'absolute', top: -4, right: -4, fontSize: 11, lineHeight: 18 },
 });

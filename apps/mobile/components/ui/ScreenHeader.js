@@ -17,7 +17,7 @@ export function ScreenHeader({ title, overline, actions, onTitlePress, onBack })
           role="heading"
           variant="heading"
           isCentered
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={1.4}
           style={[styles.title, styles.stackTitle]}
         >
