@@ -209,7 +209,6 @@ export const ON_DEMAND_SCENE_NAMES = [
 
   'nothing-booked',
   'student-currency',
-  'availability',
   'weather-closure',
   'aircraft-detail',
   'people',
@@ -225,6 +224,7 @@ export const PREFETCHED_SCENE_NAMES = [
   'schedule',
   'currency',
   'notification-settings',
+  'availability',
   'board',
   'requests',
   'deletion-requests',

@@ -4,6 +4,7 @@ import {
   findActionViolation,
   findBookingViolation,
   findConflict,
+  FREE_BUSY_DAY_DEFAULTS,
   getDayInterval,
   getParticipantInterval,
   isInstructorOrStaff,
@@ -46,21 +47,24 @@ export function useAvailability({ firstDate, dayCount, isOneQuery, pilotId, inst
   }).data?.profile;
   const recordLookup = useRecordLookup(useMemo(() => compact([pilot, instructor]), [pilot, instructor]));
 
-  return useMemo(() => {
-    const isDateLoaded = (date) => Boolean(base.data) && days.daysByDate[date] !== undefined;
-    const getBusyIndex = memoize((date) => {
-      const freeBusyDay = days.daysByDate[date];
-      if (!isDateLoaded(date)) {
-        return undefined;
-      }
-      return buildBusyIndex({
-        freeBusyDays: freeBusyDay ? [freeBusyDay] : [],
+  // A day's index outlasts the changes of the other days.
+  const indexDay = useMemo(() => {
+    const buildDayIndex = (freeBusyDay) =>
+      buildBusyIndex({
+        freeBusyDays: [freeBusyDay],
         knownBookings: base.data.pilotBookings ?? [],
-        unavailabilities: closure ? [...base.data.unavailabilities, closure] : base.data.unavailabilities,
-        range: getDayInterval(date, timeZone),
+        unavailabilities: compact([...base.data.unavailabilities, closure]),
+        range: getDayInterval(freeBusyDay.id, timeZone),
         timeZone,
       });
-    });
+    return memoize(buildDayIndex, { cache: new WeakMap() });
+  }, [base.data, closure, timeZone]);
+
+  return useMemo(() => {
+    const isDateLoaded = (date) => Boolean(base.data) && days.daysByDate[date] !== undefined;
+    const getBusyIndex = memoize((date) =>
+      isDateLoaded(date) ? indexDay(days.daysByDate[date] ?? { ...FREE_BUSY_DAY_DEFAULTS, id: date }) : undefined,
+    );
 
     /** Returns the busy index of the dates of `interval` that have loaded. */
     function getIntervalBusyIndex(interval) {
@@ -111,7 +115,7 @@ export function useAvailability({ firstDate, dayCount, isOneQuery, pilotId, inst
       findViolation,
       findSwappableBooking,
     };
-  }, [base, days, closure, recordLookup, timeZone]);
+  }, [base, days, indexDay, recordLookup, timeZone]);
 }
 
 /** Returns the `dayCount` that covers `interval` and the day after, into which a debriefing can reach. */

@@ -10,7 +10,7 @@ export function StatusChip({ label, tone, icon, ...viewProps }) {
   return (
     <View style={[styles.chip, getToneStyle(colors, tone)]} {...viewProps}>
       {icon && <Icon name={icon} size={14} color={foreground} />}
-      <Text variant="captionStrong" color={foreground} maxFontSizeMultiplier={1.6}>
+      <Text variant="captionStrong" color={foreground} maxFontSizeMultiplier={1.6} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -20,10 +20,12 @@ export function StatusChip({ label, tone, icon, ...viewProps }) {
 const styles = StyleSheet.create({
   chip: {
     minHeight: 24,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,
     paddingHorizontal: 9,
     borderRadius: RADIUS.field,
   },
+  label: { flexShrink: 1 },
 });
