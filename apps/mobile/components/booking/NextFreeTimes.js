@@ -36,25 +36,29 @@ export function NextFreeTimes({ firstDrafts = [], onSelect, style, ...search }) 
     );
   }
 
-  if (!drafts) {
+  if (!search.pilotId) {
     return null;
   }
   return (
     <View style={style}>
       <Section title={instructorName ? `Next free with ${getFirstName(instructorName)}` : 'Next free'}>
-        {drafts.length > 0 ? (
-          <HorizontalScroller>{drafts.map(renderSuggestion)}</HorizontalScroller>
-        ) : (
-          <Hint>
-            Nothing fits in the next {SUGGESTION_DAY_COUNT} days. Try{' '}
-            {search.instructors.length > 0 ? 'another' : 'adding an'} instructor, or a shorter flight.
-          </Hint>
-        )}
+        <View style={styles.results}>
+          {!drafts && <Hint>Looking…</Hint>}
+          {drafts?.length > 0 && <HorizontalScroller>{drafts.map(renderSuggestion)}</HorizontalScroller>}
+          {drafts?.length === 0 && (
+            <Hint>
+              Nothing fits in the next {SUGGESTION_DAY_COUNT} days. Try{' '}
+              {search.instructors.length > 0 ? 'another' : 'adding an'} instructor, or a shorter flight.
+            </Hint>
+          )}
+        </View>
       </Section>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // The height of a suggestion, so that the grid above keeps its size while they load.
+  results: { minHeight: 60 },
   suggestion: { gap: 0, paddingHorizontal: 14, paddingVertical: 10 },
 });

@@ -33,7 +33,7 @@ export function Timeline({ timeScale: { scale, zoomTo, onLayout }, layout, focus
   const focusSlotIndex = Math.max(0, ((isFit ? range.startAt : focusAt) - day.startAt) / SLOT_MS);
   // A new day first draws only what is in view. The rest follows in a deferred render, which a touch can interrupt.
   const isDayChanging = useDeferredValue(day.startAt) !== day.startAt;
-  const { visibleRows, visibleHeaders, verticalScrollProps } = useVisibleRows(layout, { hasOverscan: !isDayChanging });
+  const { visibleRows, visibleHeaders, verticalScrollProps } = useVisibleRows(layout);
   const { scrollX, firstSlotIndex, scrollViewProps } = useTimelineScroll({
     focusSlotIndex,
     slotWidth,
@@ -91,8 +91,9 @@ export function Timeline({ timeScale: { scale, zoomTo, onLayout }, layout, focus
                 <GridLines slotWidth={slotWidth} width={contentWidth} />
                 <CurrentTimeLine scale={scale} />
                 <ScrollOffsetContext value={scrollX}>
-                  {visibleRows.map(({ row, top }) => (
+                  {visibleRows.map(({ row, top, isInView }) => (
                     <TimelineTrack
+                      isInView={isInView}
                       key={row.id}
                       row={row}
                       top={top}

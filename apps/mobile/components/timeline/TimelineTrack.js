@@ -1,13 +1,16 @@
-import { memo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { ROW_HEIGHT } from './timeScale';
 
-export const TimelineTrack = memo(function TimelineTrack({ row, top, renderedInterval, renderTrack }) {
+/** A track that is out of view follows a change in a deferred render. */
+export const TimelineTrack = memo(function TimelineTrack({ row, top, isInView, renderedInterval, renderTrack }) {
+  const blocks = useMemo(() => renderTrack(row, renderedInterval), [renderTrack, row, renderedInterval]);
+  const deferredBlocks = useDeferredValue(blocks, null);
   const { colors } = useTheme();
   return (
     <View style={[styles.track, { top, borderColor: colors.outlineVariant }]}>
-      {renderTrack(row, renderedInterval)}
+      {isInView ? blocks : deferredBlocks}
     </View>
   );
 });

@@ -6,19 +6,20 @@ import { ROW_HEIGHT } from './timeScale';
 const OVERSCAN_HEIGHT = 3 * ROW_HEIGHT;
 
 /** Windows the result of layOutGroups. Labels and tracks scroll apart horizontally, so one list component cannot hold both. */
-export function useVisibleRows(layout, { hasOverscan }) {
+export function useVisibleRows(layout) {
   const windowHeight = useWindowDimensions().height;
   const [scrollTop, setScrollTop] = useState(0);
   const [viewportHeight, setViewportHeight] = useState(null);
   const height = viewportHeight ?? windowHeight;
-  const overscan = hasOverscan ? OVERSCAN_HEIGHT : 0;
+
   const firstTop = clamp(scrollTop, 0, Math.max(0, layout.height - height));
-  const isVisible = ({ top }) =>
-    top > firstTop - ROW_HEIGHT - overscan && top < firstTop + height + ROW_HEIGHT + overscan;
+  const isWithin = ({ top }, margin) =>
+    top > firstTop - ROW_HEIGHT - margin && top < firstTop + height + ROW_HEIGHT + margin;
+  const isRendered = (entry) => isWithin(entry, OVERSCAN_HEIGHT);
 
   return {
-    visibleRows: layout.rows.filter(isVisible),
-    visibleHeaders: layout.headers.filter(isVisible),
+    visibleRows: layout.rows.filter(isRendered).map((entry) => ({ ...entry, isInView: isWithin(entry, 0) })),
+    visibleHeaders: layout.headers.filter(isRendered),
     verticalScrollProps: {
       onLayout: ({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height),
       onScroll: ({ nativeEvent }) => setScrollTop(Math.floor(nativeEvent.contentOffset.y / ROW_HEIGHT) * ROW_HEIGHT),
