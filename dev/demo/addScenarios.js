@@ -68,7 +68,7 @@ export async function addPersonalBookings(
   await getOrganizationRef(school.context).update({ requiresApproval: true });
   await school.addBooking(maya, { ...lesson, ...school.getInterval('15:30', '17:30', 7) });
   await school.addBooking(pilots[7], { aircraftId: N9021E.id, ...school.getInterval('11:30', '13:30') });
-  await getOrganizationRef(school.context).update({ requiresApproval: false });
+  await getOrganizationRef(school.context).update({ approvalAboveHours: 48 });
 
   const [jo] = pilotsWithWarnings;
   await school.addBooking(jo, { aircraftId: N4521L.id });

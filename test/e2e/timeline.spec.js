@@ -136,3 +136,16 @@ test.describe('on a tablet', () => {
     await expect(app.getButton(/^Noor Haddad/)).toBeVisible();
   });
 });
+
+test('a board that is first drawn under another screen opens on the opening hours', async ({ app, school }) => {
+  await app.signIn(school.admin);
+  await app.tapButton('Next day');
+  await app.tapButton(/^Finish setting up/);
+  const { id: aircraftId } = await school.addAircraft();
+  await school.addBooking(await school.addPilot(), { aircraftId, ...school.getInterval('17:00', '19:00') });
+  await expect(app.getButton(/^Add your aircraft Done/)).toBeVisible();
+
+  await app.tapButton('Back');
+
+  await expect(app.getButton(/^Maya Chen, N172SP/)).toBeInViewport();
+});

@@ -140,7 +140,7 @@ export async function captureLoadingAndError(app, name, failRequests) {
 }
 
 export async function createEmptySchool(role) {
-  const school = await School.create(createEmulatorServices());
+  const school = await School.create(createEmulatorServices(), { requiresApproval: true });
   const credentials = await school.addMember({
     role,
     fullName: 'Maximiliana Featherstonehaugh-Villanueva',

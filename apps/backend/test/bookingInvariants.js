@@ -47,6 +47,7 @@ export async function expectFreeBusyToMatch({ school, instructorIds }, bookings)
     const entry = {
       ...pick(booking, ['startAt', 'endAt', 'aircraftId', ...BRIEFING_FIELDS]),
       instructorIds: [instructorId, memberId].filter((memberId) => memberId && instructorIds.includes(memberId)),
+      ...(booking.status === 'completed' && { isCompleted: true }),
     };
     return listLocalDates(getParticipantInterval(entry), school.organization.timezone).map((date) => [
       `${date}:${id}`,

@@ -96,7 +96,7 @@ function findWaitingBooking(flight, { scheduled, recordLookup, now }) {
 export function groupUpcomingByAircraft(freeBusyDays, now) {
   const entriesByBookingId = Object.assign({}, ...freeBusyDays.map((freeBusyDay) => freeBusyDay?.bookings));
   return groupBy(
-    Object.values(entriesByBookingId).filter(({ endAt }) => endAt > now),
+    Object.values(entriesByBookingId).filter(({ endAt, isCompleted }) => endAt > now && !isCompleted),
     ({ aircraftId }) => aircraftId,
   );
 }

@@ -16,6 +16,7 @@ function buildFreeBusyEntries(booking, timeZone) {
   const entry = {
     ...pick(booking, ['startAt', 'endAt', 'aircraftId', ...BRIEFING_FIELDS]),
     instructorIds: compact([booking.instructorId, booking.isPilotInstructor && booking.memberId]),
+    ...(booking.status === 'completed' && { isCompleted: true }),
   };
   return listLocalDates(getParticipantInterval(booking), timeZone).map((localDate) => [localDate, entry]);
 }

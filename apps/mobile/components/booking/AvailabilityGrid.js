@@ -1,4 +1,5 @@
 import {
+  canOverrideInstructorTime,
   getDayInterval,
   getOverdueHold,
   hasOverlap,
@@ -39,16 +40,17 @@ function listBookableGroups(searchContext, ruleContext) {
 
   function addOffer(row) {
     const draft = buildSearchDraft(searchContext, row.resources);
+    const { instructorsById, timeZone } = availability.recordLookup;
+    const isOffHours =
+      (row.instructor || !canOverrideInstructorTime(draft, ruleContext.member)) &&
+      isOutsideWorkingHours(instructorsById.get(draft.instructorId), draft, timeZone);
     const isUnmoved = movedBooking && isSamePlacement(draft, movedBooking);
     // An aircraft is free whether or not its people are. Confirm says so when they are not.
     const aircraftDraft = { ...draft, memberId: null, instructorId: draft.instructorId && ANY_INSTRUCTOR };
     const conflict = findConflictIncludingOverdue(draft.aircraftId ? aircraftDraft : draft, availability, ruleContext);
     return {
       ...row,
-      offer:
-        isUnmoved || conflict || isOutsideWorkingHours(row.instructor, draft, ruleContext.organization.timezone)
-          ? null
-          : draft,
+      offer: isUnmoved || conflict || isOffHours ? null : draft,
     };
   }
 

@@ -44,7 +44,9 @@ export function NextFreeTimes({ firstDrafts = [], onSelect, style, ...search }) 
       <Section title={instructorName ? `Next free with ${getFirstName(instructorName)}` : 'Next free'}>
         <View style={styles.results}>
           {!drafts && <Hint>Looking…</Hint>}
-          {drafts?.length > 0 && <HorizontalScroller>{drafts.map(renderSuggestion)}</HorizontalScroller>}
+          {drafts?.length > 0 && (
+            <HorizontalScroller key={search.firstDate}>{drafts.map(renderSuggestion)}</HorizontalScroller>
+          )}
           {drafts?.length === 0 && (
             <Hint>
               Nothing fits in the next {SUGGESTION_DAY_COUNT} days. Try{' '}

@@ -5,6 +5,7 @@ import {
   getHobbsTime,
   isBillable,
   isInstructor,
+  isStaff,
   LESSON_DEFAULTS,
   mayIncludeNight,
 } from '@ramplight/domain';
@@ -113,7 +114,11 @@ export function CheckInSheet({ booking, change, onClose }) {
           tone="primary"
           icon="receipt-text-outline"
           title={describeCharge(flight)}
-          detail={organization.billingLinkEnabled ? destination : "The billing link is off, so it isn't sent"}
+          detail={
+            organization.billingLinkEnabled
+              ? destination
+              : isStaff(member) && "The billing link is off, so it isn't sent"
+          }
         />
       )}
     </FormSheet>

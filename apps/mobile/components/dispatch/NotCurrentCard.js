@@ -14,6 +14,21 @@ export function NotCurrentCard({ item: { booking, check }, onAction, onNavigate 
   const memberName = useMemberName(memberId);
   const flightText = `${booking.instructorId ? 'dual' : 'solo'}, ${formatRelativeTime(booking.startAt, today, timeZone)}`;
 
+  const cancelButton = <TextButton requiresConnection label="Cancel" onPress={() => onAction('cancel', booking)} />;
+
+  if (check.code === 'member_inactive') {
+    return (
+      <AttentionCard
+        icon="account-off-outline"
+        tone="error"
+        title={`${memberName ?? 'A pilot'} is inactive`}
+        detail={`Still booked: ${flightText}`}
+      >
+        <TextButton label="Open person" onPress={() => onNavigate('MemberDetail', { memberId })} />
+        {cancelButton}
+      </AttentionCard>
+    );
+  }
   return (
     <AttentionCard
       icon="shield-alert-outline"
@@ -31,7 +46,7 @@ export function NotCurrentCard({ item: { booking, check }, onAction, onNavigate 
           onPress={() => onAction('addInstructor', booking)}
         />
       )}
-      <TextButton requiresConnection label="Cancel" onPress={() => onAction('cancel', booking)} />
+      {cancelButton}
     </AttentionCard>
   );
 }

@@ -13,6 +13,13 @@ import { buildDraftFromBooking } from '../../lib/bookingDrafts';
 import { getCheckTitle } from '../../lib/text/eligibilityText';
 import { InlineActions, Notice, TextButton } from '../ui';
 
+function getRemedyLabel({ subject, isUnverified }) {
+  if (subject === 'instructor') {
+    return 'Change instructor';
+  }
+  return isUnverified ? 'Add an instructor' : 'Add an instructor or renew';
+}
+
 /** Warns about the member's first booking that they can no longer fly as it stands. */
 export function IneligibleBookingWarning({ bookings }) {
   const navigation = useNavigation();
@@ -47,7 +54,7 @@ export function IneligibleBookingWarning({ bookings }) {
           <TextButton
             requiresConnection
             color="error"
-            label={check.subject === 'instructor' ? 'Change instructor' : 'Add an instructor or renew'}
+            label={getRemedyLabel(check)}
             onPress={() =>
               navigation.navigate('ConfirmBooking', { draft: buildDraftFromBooking(booking), movedBooking: booking })
             }

@@ -28,12 +28,13 @@ export function useTimelineScroll({ focusSlotIndex, slotWidth, viewportWidth, is
       ? (scrollX.get() + viewportWidth / 2) * (slotWidth / previous.slotWidth) - viewportWidth / 2
       : focusSlotIndex * slotWidth;
     // The offset can lie beyond content that is not laid out yet, so it is applied again when the content has its width.
-    pendingOffsetRef.current = isResized ? offset : null;
+    pendingOffsetRef.current = isResized || pendingOffsetRef.current !== null ? offset : null;
     scrollRef.current?.scrollTo({ x: offset, animated: false });
   }, [focusSlotIndex, slotWidth, viewportWidth, isFit, scrollX]);
 
-  function handleContentSizeChange() {
-    if (pendingOffsetRef.current !== null) {
+  // A screen under another one can be laid out with no width.
+  function handleContentSizeChange(contentWidth) {
+    if (contentWidth > 0 && pendingOffsetRef.current !== null) {
       scrollRef.current?.scrollTo({ x: pendingOffsetRef.current, animated: false });
       pendingOffsetRef.current = null;
     }

@@ -12,7 +12,7 @@ const FIXED_FAILURES = {
   no_pilot_in_command: { title: 'Choose another instructor', detail: "This instructor can't take this flight." },
   class_missing: {
     title: 'Passenger currency is not checked',
-    detail: "An admin has yet to set this aircraft's class. Check your own logbook.",
+    detail: 'This aircraft has no class yet, so go by the logbook.',
   },
   instructor_required: { title: 'Instructor required', detail: 'A ground lesson needs an instructor.' },
 };

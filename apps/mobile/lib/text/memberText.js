@@ -28,8 +28,8 @@ export function getAccessChip({ active, userId, invite, email, refusedEmail, isD
 }
 
 /** Takes a member or a profile. */
-export function getRoleLabel({ role, isGuest }) {
-  return isGuest ? 'Guest' : ROLE_LABELS[role];
+export function getRoleLabel({ role, isGuest, canMaintain }) {
+  return isGuest ? 'Guest' : `${ROLE_LABELS[role]}${canMaintain ? ', mechanic' : ''}`;
 }
 
 /** Returns "No e-mail, phone or account number yet" for what a member lacks, or null. */

@@ -26,7 +26,7 @@ export function IdleStudentsScreen({ route }) {
           <EmptyState
             icon="calendar-check-outline"
             tone="success"
-            title="Everyone is flying"
+            title="Nobody needs a nudge"
             detail={`Each student has a booking, or has flown in the last ${IDLE_DAY_COUNT} days.`}
           />
         }

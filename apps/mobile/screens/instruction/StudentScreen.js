@@ -40,7 +40,7 @@ export function StudentScreen({ navigation, route }) {
     lessons: getLessonsQuery(memberId, SHOWN_LESSON_COUNT + 1),
   });
   const isOwn = memberId === member.id;
-  const title = isOwn ? 'My record' : 'Student';
+  const title = isOwn ? 'My record' : 'Hours and lessons';
 
   if (!subscription.data) {
     return <PendingScreen title={title} source={subscription} shape="hero" />;

@@ -1,6 +1,6 @@
 import { updateOrganizationSchema } from '@ramplight/domain/schemas';
 import { pick } from 'es-toolkit';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { ChoiceField, FormScreen, NumberField, SwitchField, TextField, TimeField } from '../../components/form';
 import { CoordinateFields } from '../../components/settings/CoordinateFields';
 import { Card, Hint, MenuRow, Row, Section } from '../../components/ui';
@@ -15,6 +15,7 @@ export function EditRulesScreen({ navigation }) {
   const { organization } = useSession();
   const form = useEditForm(updateOrganizationSchema, pick(organization, Object.keys(updateOrganizationSchema.shape)));
   const requiresApproval = useWatch({ control: form.control, name: 'requiresApproval' });
+  const { errors } = useFormState({ control: form.control });
   const submission = useSubmit(updateOrganization, {
     successMessage: 'Rules saved',
     onSuccess: () => navigation.goBack(),
@@ -61,7 +62,7 @@ export function EditRulesScreen({ navigation }) {
             detail="Pilots' bookings wait for the front desk, with the time held."
           />
         </Card>
-        {requiresApproval && (
+        {(requiresApproval || errors.approvalAboveHours) && (
           <NumberField
             form={form}
             name="approvalAboveHours"

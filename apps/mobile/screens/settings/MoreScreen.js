@@ -6,7 +6,7 @@ import { useSession } from '../../hooks/useSession';
 import { joinParts, ROLE_LABELS } from '../../lib/text/commonText';
 
 /** Returns [title, rows] for each section that the member's role has. A row is [icon, title, routeName, params]. */
-function listSections(member) {
+function listSections(member, organization) {
   const availabilityRow = ['calendar-remove-outline', 'My availability', 'Availability', { memberId: member.id }];
   const verificationRow = ['shield-search', 'Items to verify', 'UnverifiedItems'];
   return [
@@ -31,7 +31,8 @@ function listSections(member) {
     isStaff(member) && [
       'Front desk',
       [
-        ['calendar-question', 'Requests to approve', 'Requests'],
+        // Requests from before approval was turned off are in Need attention.
+        ...(organization.requiresApproval ? [['calendar-question', 'Requests to approve', 'Requests']] : []),
         verificationRow,
         ['calendar-question-outline', 'Students with nothing booked', 'IdleStudents', { isWholeSchool: true }],
         ['weather-pouring', 'Weather closure', 'WeatherClosure'],
@@ -76,7 +77,7 @@ export function MoreScreen({ navigation }) {
         />
         <MenuRow icon="cog-outline" title="Settings" onPress={() => navigation.navigate('Settings')} />
       </Card>
-      {listSections(member).map(([sectionTitle, rows]) => (
+      {listSections(member, organization).map(([sectionTitle, rows]) => (
         <Section key={sectionTitle} title={sectionTitle}>
           <Card isList>
             {rows.map(([icon, title, routeName, params]) => (

@@ -42,6 +42,7 @@ export const FREE_BUSY_DAY_DEFAULTS = { bookings: {} };
  * @property {number} [debriefingMinutes]
  * @property {?string} aircraftId
  * @property {string[]} instructorIds The booking's instructor, and its pilot if that member is an instructor.
+ * @property {boolean} [isCompleted] A flight that is checked in holds its time until the end of that slot.
  */
 
 /**

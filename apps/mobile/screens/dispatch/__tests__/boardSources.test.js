@@ -62,3 +62,36 @@ it("waives a no-show from the booking's page", async () => {
 
   await waitForBooking(school, bookingId, { isNoShowWaived: true });
 });
+
+it("offers an inactive member's page for their booking", async () => {
+  const bookingId = await school.addBooking(pilot, { aircraftId: aircraft.id });
+  await school.callOperation(school.admin, 'updateMember', {
+    ...pilot,
+    memberId: pilot.id,
+    active: false,
+    affectedBookings: { bookingIds: [bookingId], shouldCancel: false },
+  });
+  await renderApp(school.admin);
+
+  await pressLabel('1 Need attention');
+
+  expect(await screen.findByText('Maya Chen is inactive')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Open person')).toBeOnTheScreen();
+});
+
+it("does not count a flight that is checked in among a grounded aircraft's bookings", async () => {
+  const bookingId = await addBookingFromNow(school, pilot, { aircraftId: aircraft.id });
+  await school.checkOut(bookingId);
+  await school.checkIn(bookingId, { hobbsIn: 1200.2, tachIn: 980.1 });
+  await school.addBooking(pilot, { aircraftId: aircraft.id });
+  await school.callOperation(school.admin, 'reportSquawk', {
+    aircraftId: aircraft.id,
+    description: 'Flat tire',
+    isGrounding: true,
+  });
+  await renderApp(school.admin);
+
+  await pressLabel(/^[1-9] Need attention/);
+
+  expect(await screen.findByText(/^1 booking in the next/)).toBeOnTheScreen();
+});
