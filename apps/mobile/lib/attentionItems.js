@@ -21,7 +21,7 @@ export function listNotCurrentItems(scheduled, recordLookup) {
       const check = findCommandCheck(eligibility) ?? findNotCurrentCheck(eligibility);
       return { key: `notCurrent:${booking.id}`, kind: 'notCurrent', booking, check };
     })
-    .filter(({ check }) => check);
+    .filter(({ check }) => check?.result === 'failed');
 }
 
 function listAircraftItems(aircraft, { upcomingByAircraft, squawks, today, recordLookup }) {

@@ -15,7 +15,7 @@ import { useState } from 'react';
 import { useRuleContext, useSession } from '../../hooks/useSession';
 import { ANY_INSTRUCTOR } from '../../lib/bookingDrafts';
 import { buildSearchDraft, findConflictIncludingOverdue, groupSearchAircraft } from '../../lib/searchOffers';
-import { abbreviateName, getSurname } from '../../lib/text/nameText';
+import { abbreviateName, getFirstName, getSurname } from '../../lib/text/nameText';
 import { formatClock } from '../../lib/text/timeText';
 import { Timeline } from '../timeline/Timeline';
 import { layOutGroups } from '../timeline/timeScale';
@@ -94,6 +94,8 @@ export function AvailabilityGrid({ searchContext, onSelect }) {
   const shownIds = new Set(bookableRows.flatMap(({ id }) => listIntervals(id)).map(({ bookingId }) => bookingId));
   const pilotTitle = memberId === member.id ? 'You' : getSurname(availability.pilot?.fullName ?? '');
   const hasInstructorRow = instructors.length === 1 && !search.aircraftFilter.isGroundLesson;
+  const isInstructorBusy =
+    hasInstructorRow && listIntervals(instructors[0].id).some((busyInterval) => hasOverlap(busyInterval, interval));
   const participantRows = compact([
     pilotIntervals.some(({ bookingId, isBriefing }) => isBriefing || !shownIds.has(bookingId)) && {
       id: memberId,
@@ -103,7 +105,11 @@ export function AvailabilityGrid({ searchContext, onSelect }) {
     hasInstructorRow && buildInstructorRow(instructors[0]),
   ]);
   const layout = layOutGroups([
-    { title: hasInstructorRow ? 'People' : 'Other bookings', rows: participantRows },
+    {
+      title: hasInstructorRow ? 'People' : 'Other bookings',
+      rows: participantRows,
+      caption: isInstructorBusy && `${getFirstName(instructors[0].fullName)} is busy then`,
+    },
     ...bookableGroups.map((group) => ({ ...group, caption: describeFreeCount(group.rows, interval, timeZone) })),
   ]);
   const bookedIntervals = [...participantRows, ...bookableRows]

@@ -49,7 +49,7 @@ export function ReassignSheet({ action, booking, change, onClose }) {
 
   return (
     <ConfirmSheet
-      title="Reassign"
+      title={action === 'addInstructor' && !booking.instructorId ? 'Add an instructor' : 'Reassign'}
       subtitle={summary}
       confirmLabel="Reassign"
       disabledReason={isSamePlacement(draft, booking) ? `Choose an ${noun}` : null}

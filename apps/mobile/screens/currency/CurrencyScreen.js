@@ -1,5 +1,5 @@
 import { CURRENCY_KIND_LABELS, listCurrencyStatuses } from '@ramplight/domain';
-import { pick } from 'es-toolkit';
+import { differenceBy, pick } from 'es-toolkit';
 import { CurrencyCard } from '../../components/currency/CurrencyCard';
 import { CurrencyItemSheet } from '../../components/currency/CurrencyItemSheet';
 import { InstructorActions } from '../../components/currency/InstructorActions';
@@ -29,7 +29,12 @@ export function CurrencyScreen({ navigation, route }) {
   }
   const records = subscription.data;
   const { profile } = records;
-  const statuses = [...listCurrencyStatuses({ ...facts, profile }), ...listRevokedStatuses(records, facts.today)];
+  // A revocation can arrive before the profile that reflects it.
+  const revokedStatuses = listRevokedStatuses(records, facts.today);
+  const statuses = [
+    ...differenceBy(listCurrencyStatuses({ ...facts, profile }), revokedStatuses, ({ key }) => key),
+    ...revokedStatuses,
+  ];
   const isEmpty =
     isOwn &&
     [records.documents, profile.currency.landingEntries, records.endorsements].every((list) => list.length === 0);

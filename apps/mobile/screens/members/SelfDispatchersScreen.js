@@ -1,4 +1,4 @@
-import { indexById, isStaff, listDocumentStatuses } from '@ramplight/domain';
+import { indexById, isStaff, isUnmet, listDocumentStatuses } from '@ramplight/domain';
 import { useMemo, useState } from 'react';
 import { DiscardGuard } from '../../components/form';
 import {
@@ -24,7 +24,7 @@ import { getRoleLabel } from '../../lib/text/memberText';
 
 const TITLE = 'Self check-out';
 
-/** Returns what keeps a member from checking out alone even when they are allowed to, or null. */
+/** Returns what keeps a member from checking out alone even when they are allowed to, if anything. */
 function findUnmetRequirement(profile, organization, today) {
   if (!profile.hasAccountNo) {
     return 'No account number';
@@ -34,7 +34,8 @@ function findUnmetRequirement(profile, organization, today) {
     organization: { ...organization, requiresVerification: true },
     today,
   });
-  return statuses.some(({ isUnverified }) => isUnverified) ? 'Not verified' : null;
+  const unmetStatus = statuses.find(isUnmet);
+  return unmetStatus && (unmetStatus.isUnverified ? 'Not verified' : 'Not current');
 }
 
 function UnmetRequirementChip({ profile }) {

@@ -50,3 +50,25 @@ it("offers no aircraft on the chosen instructor's day off", async () => {
 
   expect(await screen.findByText('None free at 10:00')).toBeOnTheScreen();
 });
+
+it('marks a member without a medical among those who could check out alone', async () => {
+  await school.addMember({ fullName: 'Hugh Mercer' });
+  await renderApp(school.admin);
+  await openFromMore('Rules');
+
+  await pressText('Self check-out');
+
+  expect(await screen.findByText('Not current')).toBeOnTheScreen();
+});
+
+it('says that the chosen instructor is busy at the searched time', async () => {
+  const instructor = await addInstructor(school);
+  await school.addBooking(await school.addPilot(), { aircraftId: null, instructorId: instructor.id });
+  await renderApp(pilot);
+  await openGridForTomorrow(school);
+
+  await pressLabel(/^Instructor:/);
+  await pressText('Dana Ortiz');
+
+  expect(await screen.findByText('Dana is busy then')).toBeOnTheScreen();
+});

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { openBoardForTomorrow, openBooking } from '../../../test/navigation';
 import {
   addBookingFromNow,
+  addInstructor,
   waitForBooking,
   createSchoolWithPilot,
   pressLabel,
@@ -94,4 +95,15 @@ it("does not count a flight that is checked in among a grounded aircraft's booki
   await pressLabel(/^[1-9] Need attention/);
 
   expect(await screen.findByText(/^1 booking in the next/)).toBeOnTheScreen();
+});
+
+it('needs no attention for a lapsed pilot who flies with an instructor', async () => {
+  const lapsedPilot = await school.addPilot({ fullName: 'Jo Weber', flightReviewDate: school.getDate(-900) });
+  await school.addBooking(lapsedPilot, { aircraftId: aircraft.id, instructorId: (await addInstructor(school)).id });
+  await renderApp(school.admin);
+
+  await pressLabel('Next day');
+
+  await screen.findByLabelText(/^Jo Weber.*Not current$/);
+  expect(await screen.findByLabelText('0 Need attention')).toBeOnTheScreen();
 });
