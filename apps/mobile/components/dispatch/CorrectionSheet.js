@@ -1,7 +1,7 @@
 import { formatDecimal, getFlightInstructionTime, getInheritedCorrections, METERS } from '@ramplight/domain';
 import { correctionFormSchema, READING_FIELDS } from '@ramplight/domain/schemas';
 import { useNavigation } from '@react-navigation/native';
-import { pick, pickBy } from 'es-toolkit';
+import { compact, pick, pickBy } from 'es-toolkit';
 import { useEffect } from 'react';
 import { useBookingSummary } from '../../hooks/useBookingSummary';
 import { useMemberName } from '../../hooks/useMemberName';
@@ -19,12 +19,19 @@ import { Card, Hint } from '../ui';
 import { OutMeterFields } from './OutMeterFields';
 import { ReadingsFields } from './ReadingsFields';
 
+const BILLED_STATES = ['pending', 'sent'];
+
 function describeNextFlight(nextFlight, corrections, pilotName) {
   const changes = METERS.filter((meter) => `${meter}Out` in corrections).map(
     (meter) =>
       `${METER_LABELS[meter]} out ${formatDecimal(nextFlight[`${meter}Out`])} becomes ${formatDecimal(corrections[`${meter}Out`])}.`,
   );
-  return [`${pilotName ?? 'The next pilot'} left with this flight's readings.`, ...changes].join(' ');
+  const isBilled = 'hobbsOut' in corrections && BILLED_STATES.includes(nextFlight.billingSyncState);
+  return compact([
+    `${pilotName ?? 'The next pilot'} left with this flight's readings.`,
+    ...changes,
+    isBilled && 'That flight is billed, so adjust it in your billing system too.',
+  ]).join(' ');
 }
 
 export function CorrectionSheet({ booking, change, onClose }) {
@@ -94,7 +101,7 @@ export function CorrectionSheet({ booking, change, onClose }) {
           />
         </Card>
       )}
-      {['pending', 'sent'].includes(booking.billingSyncState) && (
+      {BILLED_STATES.includes(booking.billingSyncState) && (
         <Hint>A correction isn't sent to billing. The booking will show the difference to adjust there.</Hint>
       )}
     </FormSheet>
