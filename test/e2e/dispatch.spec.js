@@ -90,7 +90,7 @@ test('dragging a block to another row and time moves the booking after confirmat
   await app.page.mouse.down();
   await expect(app.getText('Free')).toBeVisible();
   await app.page.mouse.move(x + 20 + width / 2, y + 20 + 44, { steps: 10 });
-  await expect(app.getText(/^9:00( AM)?$/)).toBeVisible();
+  await expect(app.getText(/^9:00(\sAM)?$/)).toBeVisible();
   await app.page.mouse.up();
   await app.tapButton('Move booking');
 
