@@ -3,6 +3,7 @@ import { useIsTablet } from '../hooks/useIsTablet';
 import { useSession } from '../hooks/useSession';
 import { listTabs } from './routes';
 import { SessionEffects } from './SessionEffects';
+import { renderStagedRoute } from './stackOptions';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator();
@@ -19,8 +20,13 @@ export function TabNavigator() {
           <TabBar tabs={tabs} isRail={isRail} selectedIndex={state.index} onSelect={navigation.navigate} />
         )}
       >
-        {tabs.map(({ name, getComponent }) => (
-          <Tabs.Screen key={name} name={name} getComponent={getComponent} />
+        {tabs.map(({ name, getComponent }, index) => (
+          <Tabs.Screen
+            key={name}
+            name={name}
+            getComponent={getComponent}
+            layout={index > 0 ? renderStagedRoute : undefined}
+          />
         ))}
       </Tabs.Navigator>
       <SessionEffects />

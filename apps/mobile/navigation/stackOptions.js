@@ -1,4 +1,5 @@
 import { Dimensions } from 'react-native';
+import { StagedRoute } from '../components/ui';
 
 const MIN_TABLET_SHORT_SIDE = 600;
 
@@ -9,3 +10,8 @@ export const STACK_OPTIONS = {
   headerShown: false,
   orientation: Math.min(width, height) < MIN_TABLET_SHORT_SIDE ? 'portrait_up' : 'default',
 };
+
+/** The `layout` of each route that a tap opens. The first tab is drawn whole, because nothing is on screen before it. */
+export function renderStagedRoute({ children }) {
+  return <StagedRoute>{children}</StagedRoute>;
+}

@@ -1,12 +1,12 @@
 import { createHash } from 'node:crypto';
-import { chunk } from 'es-toolkit';
+import { chunk, groupBy, keyBy } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
 import { findRecordsById, mergeRecord, runTransaction } from '../firestore/records.js';
 
 // The roster holds the active members' profiles in a fixed number of documents, so reading it costs the same at any size.
 
 const PART_COUNT = 32;
-const PROFILES_PER_COMMIT = 500;
+const PROFILES_PER_COMMIT = 1000;
 
 function getPartId(memberId) {
   return String(createHash('sha256').update(memberId).digest()[0] % PART_COUNT);
@@ -20,12 +20,15 @@ export function writeRosterEntry(transactionContext, profile, fields = profile) 
   });
 }
 
-/** Copies the stored profiles of `memberIds` to the roster. */
+/** Copies the stored profiles of the active ones of `memberIds` to the roster. */
 export async function refreshRosterEntries(context, memberIds) {
   for (const ids of chunk(memberIds, PROFILES_PER_COMMIT)) {
     await runTransaction(context, async (transactionContext) => {
       const profilesById = await findRecordsById(transactionContext, 'memberProfiles', ids);
-      profilesById.forEach((profile) => writeRosterEntry(transactionContext, profile));
+      const activeProfiles = [...profilesById.values()].filter(({ active }) => active);
+      for (const [id, profiles] of Object.entries(groupBy(activeProfiles, (profile) => getPartId(profile.id)))) {
+        mergeRecord(transactionContext, 'roster', { id, profiles: keyBy(profiles, (profile) => profile.id) });
+      }
     });
   }
 }

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { NavigationContext } from '@react-navigation/native';
-import { use, useDeferredValue, useState } from 'react';
+import { use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useTheme } from 'react-native-paper';
@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SCREEN_PADDING } from '../../theme/tokens';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader } from './ScreenHeader';
+import { IsContentShownContext } from './StagedRoute';
 
 // Room between the keyboard and the focused input, for the rest of its field and its error.
 const FOCUSED_FIELD_MARGIN = 48;
@@ -31,8 +32,8 @@ export function Screen({
   const navigation = use(NavigationContext);
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const [footerHeight, setFooterHeight] = useState(0);
-  // The header is drawn first, so that a tap is answered, and a transition starts, before a long screen has rendered.
-  const body = useDeferredValue(true, false) && children;
+  const isContentShown = use(IsContentShownContext);
+  const body = isContentShown && children;
   const bottomInset = isTab ? 0 : insets.bottom;
   const columnStyle = !isWide && styles.column;
   const banner = subscription && (
@@ -56,7 +57,7 @@ export function Screen({
         {!isScrollable && (
           <View style={[styles.content, toolbar && styles.toolbar]}>
             {banner}
-            {toolbar}
+            {isContentShown && toolbar}
           </View>
         )}
       </View>

@@ -43,6 +43,7 @@ export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
 export { SnackbarHost } from './SnackbarHost';
 export { SplitView } from './SplitView';
+export { StagedRoute } from './StagedRoute';
 export { StatTile } from './StatTile';
 export { StatusChip } from './StatusChip';
 export { SubmitButton } from './SubmitButton';
