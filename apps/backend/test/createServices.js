@@ -18,8 +18,8 @@ function retryClosedTransactions(firestore) {
         ? Object.assign(error, { code: ABORTED_STATUS })
         : error,
     );
-  firestore.runTransaction = (updateFunction) =>
-    runTransaction((transaction) => updateFunction(transaction).catch(convertError));
+  firestore.runTransaction = (updateFunction, options) =>
+    runTransaction((transaction) => updateFunction(transaction).catch(convertError), options);
   return firestore;
 }
 
