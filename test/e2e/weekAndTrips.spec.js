@@ -104,6 +104,15 @@ test.describe('from tomorrow at 10 until noon two days later', () => {
     await expect(app.getButton(/^Time: \w{3} 10 AM – \w{3} 12 PM$/)).toBeVisible();
   });
 
+  test('overnight trip: with no aircraft free, the suggestions leave at the searched time', async ({ app, school }) => {
+    const { id: aircraftId } = (await school.listRecords('aircraft')).find(
+      ({ registration }) => registration === 'N734QD',
+    );
+    await school.addBooking(await school.addPilot(), { aircraftId, ...school.getInterval('14:00', '16:00', 2) });
+
+    await expect(app.page.getByRole('button', { name: /^Next free: / }).nth(2)).toHaveAccessibleName(/10:00 AM/);
+  });
+
   test('overnight trip: the free aircraft is requested, because the trip is long', async ({ app, school }) => {
     await app.tapButton(/^Book N734QD/);
     await app.tapButton('Request flight');

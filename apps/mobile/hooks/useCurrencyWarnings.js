@@ -1,16 +1,14 @@
-import { isCurrencyWarning, isStaff, listSoloStatuses } from '@ramplight/domain';
+import { listSoloStatuses } from '@ramplight/domain';
 import { useMemo } from 'react';
+import { isWarningFor } from '../lib/currencyAlerts';
 import { useCurrencyFacts } from './useCurrencyFacts';
 
-/** Returns, by member id, the most urgent warning that affects solo flight. Guests and staff who do not fly have none. */
+/** Returns, by member id, the most urgent warning that affects solo flight. */
 export function useCurrencyWarnings(profiles) {
   const facts = useCurrencyFacts();
   return useMemo(() => {
-    function findWarning(profile) {
-      const isRelevant = (status) =>
-        isCurrencyWarning(status) && (status.expiresAt !== null || !(isStaff(profile) || profile.isGuest));
-      return listSoloStatuses({ ...facts, profile }).find(isRelevant);
-    }
+    const findWarning = (profile) =>
+      listSoloStatuses({ ...facts, profile }).find((status) => isWarningFor(profile, status));
     return new Map(profiles?.map((profile) => [profile.id, findWarning(profile)]));
   }, [profiles, facts]);
 }

@@ -4,6 +4,7 @@ import {
   formatInterval,
   getBookedInterval,
   getNoticeDeadline,
+  isInsideNoticePeriod,
   isInstructorOrStaff,
   isLateChangeExcused,
   isStaff,
@@ -27,6 +28,17 @@ function formatLateCancellation({ lateCancel, lateCancelWaived }) {
     return 'No';
   }
   return lateCancelWaived ? 'Waived' : 'Yes';
+}
+
+function NoticeDeadlineRow({ booking }) {
+  const { organization, timeZone } = useSession();
+  const today = useToday();
+  const deadline = getNoticeDeadline(booking, organization);
+  return isInsideNoticePeriod(booking, useRuleContext()) ? (
+    <ValueRow label="Cancelling now" value="Counts as late" />
+  ) : (
+    <ValueRow label="Late cancellation after" value={upperFirst(formatRelativeTime(deadline, today, timeZone))} />
+  );
 }
 
 export function BookingFacts({ booking }) {
@@ -56,12 +68,7 @@ export function BookingFacts({ booking }) {
       <ValueRow label="Length" value={formatLength(booking.endAt - booking.startAt)} />
       {!isBookedTime && <ValueRow label="Booked for" value={formatInterval(bookedInterval, timeZone)} />}
       {booking.seriesId && <ValueRow label="Repeats" value="Weekly" />}
-      {SCHEDULED_STATUSES.includes(booking.status) && !isExcused && (
-        <ValueRow
-          label="Late cancellation after"
-          value={upperFirst(formatRelativeTime(getNoticeDeadline(booking, organization), today, timeZone))}
-        />
-      )}
+      {SCHEDULED_STATUSES.includes(booking.status) && !isExcused && <NoticeDeadlineRow booking={booking} />}
       {isSelfCheckOutAhead && (
         <ValueRow
           label="Self check-out from"

@@ -1,3 +1,4 @@
+import { countFollowingDays, DAY_MINUTES, getLocalMinute } from '@ramplight/domain';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSession } from '../../hooks/useSession';
 import { isTrip, listSuggestedAircraft } from '../../lib/bookingDrafts';
@@ -10,9 +11,16 @@ import { TripList } from './TripList';
 // On a shorter screen, suggestions would leave the grid two rows.
 const MIN_HEIGHT_FOR_SUGGESTIONS = 640;
 
+/** A trip that outlasts the opening hours is suggested from its searched time of day on. */
+function getStartMinutes({ interval, durationMs }, organization) {
+  const searchedMinute = getLocalMinute(interval.startAt, organization.timezone);
+  const isLong = countFollowingDays(durationMs, organization) > 0;
+  return [isLong && searchedMinute < organization.closingMinute ? searchedMinute : 0, DAY_MINUTES];
+}
+
 export function DayTimes({ searchContext, closure, onSelect }) {
   const { height } = useWindowDimensions();
-  const { timeZone } = useSession();
+  const { organization, timeZone } = useSession();
   const { search, aircraftList, instructors, movedBooking } = searchContext;
   const renderSuggestions = (style) => (
     <Deferred>
@@ -21,6 +29,7 @@ export function DayTimes({ searchContext, closure, onSelect }) {
         closure={closure}
         firstDate={search.date}
         durationMs={search.durationMs}
+        startMinutes={getStartMinutes(search, organization)}
         aircraftList={listSuggestedAircraft(search.aircraftFilter, aircraftList)}
         instructors={instructors}
         storedBooking={movedBooking}

@@ -1,7 +1,13 @@
+import { useToday } from '../../hooks/useSession';
 import { ACTION_APPEARANCES } from '../../lib/text/bookingText';
 import { Button } from '../ui';
 
-export function PrimaryActionButton({ action, onAction }) {
+/** Checking out the booking of a later day is the exception, so that button is not filled. */
+export function PrimaryActionButton({ action, booking, onAction }) {
+  const today = useToday();
   const { label, icon } = ACTION_APPEARANCES[action];
-  return <Button requiresConnection label={label} icon={icon} onPress={() => onAction(action)} />;
+  const variant = action === 'checkOut' && booking.localDates[0] > today ? 'outlined' : 'action';
+  return (
+    <Button requiresConnection variant={variant} label={label} icon={icon} onPress={() => onAction(action, booking)} />
+  );
 }

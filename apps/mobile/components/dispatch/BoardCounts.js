@@ -1,18 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useToday } from '../../hooks/useSession';
 import { listFlightsToGo } from '../../lib/boardRows';
 import { ChipButton, OfflineBanner, Sheet } from '../ui';
 import { AttentionList } from './AttentionList';
 
-/** How many flights are out, are still to go on `date`, and need attention. Each count opens its list. */
-export function BoardCounts({ date, bookings, attention, hasSidePanel, onAction }) {
+/**
+ * How many flights are out, are still to go on `date`, and need attention. Each count opens its list. Need attention
+ * gives way to the sheet (`isActionOpen`) or screen of one of its items, and returns afterwards if it has others.
+ */
+export function BoardCounts({ date, bookings, attention, hasSidePanel, isActionOpen, onAction }) {
+  const isFocused = useIsFocused();
   const navigation = useNavigation();
   const today = useToday();
   const [isShowingAttention, setIsShowingAttention] = useState(false);
   const scheduledCount = bookings ? listFlightsToGo(bookings, date, today).length : '–';
   const attentionCount = attention.data?.items.length ?? '–';
-  const closeAttention = () => setIsShowingAttention(false);
 
   return (
     <>
@@ -33,10 +36,14 @@ export function BoardCounts({ date, bookings, attention, hasSidePanel, onAction 
           onPress={() => setIsShowingAttention(true)}
         />
       )}
-      {isShowingAttention && (
-        <Sheet title="Need attention" onClose={closeAttention}>
+      {isShowingAttention && isFocused && !isActionOpen && (
+        <Sheet title="Need attention" onClose={() => setIsShowingAttention(false)}>
           <OfflineBanner subscription={attention} />
-          <AttentionList attention={attention} onAction={onAction} onLeave={closeAttention} />
+          <AttentionList
+            attention={attention}
+            onAction={onAction}
+            onLeave={() => setIsShowingAttention(attentionCount > 1)}
+          />
         </Sheet>
       )}
     </>

@@ -75,7 +75,7 @@ export function BookingSheet({ booking, onAction, onClose }) {
           />
         )}
       </Card>
-      {primaryAction && <PrimaryActionButton action={primaryAction} onAction={handleAction} />}
+      {primaryAction && <PrimaryActionButton action={primaryAction} booking={booking} onAction={onAction} />}
     </Sheet>
   );
 }

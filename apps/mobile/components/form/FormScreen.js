@@ -1,5 +1,5 @@
 import { useFormState } from 'react-hook-form';
-import { Screen } from '../ui';
+import { Screen, Text } from '../ui';
 import { DiscardGuard } from './DiscardGuard';
 import { FormSubmit } from './FormSubmit';
 
@@ -17,7 +17,9 @@ export function FormScreen({
   children,
   ...screenProps
 }) {
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, errors } = useFormState({ control: form.control });
+  // The field can be scrolled out of view. A failed submission has a notice of its own.
+  const hasInvalidField = Object.keys(errors).length > 0 && !submission.error;
   const footer = (
     <FormSubmit
       form={form}
@@ -36,6 +38,11 @@ export function FormScreen({
       footer={
         <>
           {footerContent}
+          {hasInvalidField && (
+            <Text variant="detailStrong" color="error" isCentered>
+              Correct the field that is marked in red.
+            </Text>
+          )}
           {footer}
         </>
       }

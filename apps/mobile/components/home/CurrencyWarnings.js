@@ -1,7 +1,8 @@
-import { isCurrencyWarning, isUnmet, listCurrencyStatuses } from '@ramplight/domain';
+import { isUnmet, listCurrencyStatuses } from '@ramplight/domain';
 import { useCurrencyFacts } from '../../hooks/useCurrencyFacts';
 import { useOpenTarget } from '../../hooks/useOpenTarget';
 import { useSession } from '../../hooks/useSession';
+import { isWarningFor } from '../../lib/currencyAlerts';
 import {
   describeRemedy,
   describeValidity,
@@ -13,12 +14,12 @@ import { Notice } from '../ui';
 
 /** A red notice for each expired item, and an amber one for each that is due within 30 days. */
 export function CurrencyWarnings() {
-  const { profile } = useSession();
+  const { member, profile } = useSession();
   const facts = useCurrencyFacts();
   const openTarget = useOpenTarget();
 
   return listCurrencyStatuses({ ...facts, profile })
-    .filter(isCurrencyWarning)
+    .filter((status) => isWarningFor(member, status))
     .map((warning) => {
       const isExpired = isUnmet(warning);
       return (

@@ -23,7 +23,7 @@ export function StudentProgress({ memberId, record, lessons }) {
       <Row isEven>
         <StatTile value={formatDecimal(dualHours)} label="Hours dual" />
         <StatTile value={formatDecimal(soloHours)} label="Hours solo" />
-        <StatTile value={landingCount} label="Landings" />
+        <StatTile value={landingCount} label={landingCount === 1 ? 'Landing' : 'Landings'} />
       </Row>
       <Hint>Flown here{otherHours.length > 0 && `, besides ${otherHours.join(' and ')}`}.</Hint>
       <Section

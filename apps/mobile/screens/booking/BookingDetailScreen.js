@@ -47,7 +47,7 @@ export function BookingDetailScreen({ route }) {
     <Screen
       title="Booking"
       subscription={subscription}
-      footer={primaryAction && <PrimaryActionButton action={primaryAction} onAction={handleAction} />}
+      footer={primaryAction && <PrimaryActionButton action={primaryAction} booking={booking} onAction={startAction} />}
     >
       {isOut ? (
         <DueBackHero booking={booking} />

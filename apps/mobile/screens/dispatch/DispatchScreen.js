@@ -104,6 +104,7 @@ export function DispatchScreen() {
       bookings={bookings}
       attention={attention}
       hasSidePanel={hasSidePanel}
+      isActionOpen={Boolean(actionSheetProps.action)}
       onAction={startAction}
     />
   );

@@ -108,7 +108,7 @@ export function HomeScreen({ navigation }) {
         </Card>
       )}
       {nextBooking?.status === 'checked_out' && <FlightKey booking={nextBooking} />}
-      {ownAction && <PrimaryActionButton action={ownAction} onAction={(action) => startAction(action, nextBooking)} />}
+      {ownAction && <PrimaryActionButton action={ownAction} booking={nextBooking} onAction={startAction} />}
       <HoldNotice memberId={member.id} />
       {!member.hold && !(ownAction && todaysLessons.length > 0) && (
         <BookFlightButton variant={ownAction ? 'outlined' : 'action'} />

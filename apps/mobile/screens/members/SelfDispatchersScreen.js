@@ -1,4 +1,5 @@
 import { indexById, isStaff, isUnmet, listDocumentStatuses } from '@ramplight/domain';
+import { orderBy } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { DiscardGuard } from '../../components/form';
 import {
@@ -53,7 +54,12 @@ export function SelfDispatchersScreen({ navigation }) {
   const [choicesById, setChoicesById] = useState({});
   const members = subscription.data?.members;
   const candidates = useMemo(
-    () => members?.filter((member) => member.active && !member.isGuest && !isStaff(member)) ?? [],
+    () =>
+      orderBy(
+        members?.filter((member) => member.active && !member.isGuest && !isStaff(member)) ?? [],
+        ['canSelfDispatch'],
+        ['desc'],
+      ),
     [members],
   );
   const { searchText, setSearchText, matches } = useMemberSearch(candidates);

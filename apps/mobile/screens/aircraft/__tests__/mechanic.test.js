@@ -53,3 +53,10 @@ it("hands the bookings under a mechanic's block to staff", async () => {
 
   expect(await screen.findByText('N172SP is blocked during 1 booking')).toBeOnTheScreen();
 });
+
+it('does not warn a mechanic of a medical that they never recorded', async () => {
+  await renderApp(mechanic);
+
+  await screen.findByText('No flights booked');
+  expect(screen.queryByText(/medical/i)).toBeNull();
+});

@@ -109,6 +109,18 @@ describe('Board', () => {
     expect(await screen.findByText('Extended')).toBeOnTheScreen();
   });
 
+  it('returns to "Need attention" after an action while other items remain', async () => {
+    await school.checkOut(await addBookingFromNow(school, pilot, { aircraftId: aircraft.id, hourOffset: -3 }));
+    await school.callOperation(pilot, 'reportSquawk', { aircraftId: aircraft.id, description: 'Dim beacon' });
+    await renderApp(school.admin);
+    await pressLabel('2 Need attention');
+
+    await pressLabel('Extend');
+    await pressLabel(/^Extend to/);
+
+    expect(await screen.findByText(/1 open squawk/)).toBeOnTheScreen();
+  });
+
   it('approves a request', async () => {
     await school.callOperation(school.admin, 'updateOrganization', { ...school.organization, requiresApproval: true });
     const bookingId = await school.addBooking(pilot, { aircraftId: aircraft.id });

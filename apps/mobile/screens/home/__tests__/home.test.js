@@ -191,7 +191,7 @@ describe('Offline cold start', () => {
   it('opens Booking detail from Home with cancelling disabled', async () => {
     await pressText(/^Next flight/);
 
-    await screen.findByText('Late cancellation after');
+    await screen.findByText('Length');
     expect(screen.getByText('Cancel')).toBeDisabled();
   });
 

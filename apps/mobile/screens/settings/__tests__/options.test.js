@@ -72,3 +72,26 @@ it('says that the chosen instructor is busy at the searched time', async () => {
 
   expect(await screen.findByText('Dana is busy then')).toBeOnTheScreen();
 });
+
+it('says beside the button that a field further down is invalid', async () => {
+  await renderApp(school.admin);
+  await openFromMore('Rules');
+  await fillField('Most of those on a weekend', '0');
+
+  await pressLabel('Save rules');
+
+  expect(await screen.findByText('Correct the field that is marked in red.')).toBeOnTheScreen();
+});
+
+it('lists first those who may already check out alone', async () => {
+  const renter = await school.addMember({ fullName: 'Zoe Young' });
+  await school.callOperation(school.admin, 'setSelfDispatch', {
+    members: [{ memberId: renter.id, canSelfDispatch: true }],
+  });
+  await renderApp(school.admin);
+  await openFromMore('Rules');
+
+  await pressText('Self check-out');
+
+  expect((await screen.findAllByText(/^(Maya Chen|Zoe Young)$/))[0]).toHaveTextContent('Zoe Young');
+});
