@@ -28,30 +28,35 @@ test('announcement: a student sees it on Home and by e-mail until staff remove i
   await expect(secondApp.getText(text)).toBeHidden();
 });
 
-test('calendar feed: it follows a booking that is moved, and ends with its replacement', async ({
-  app,
-  school,
-  aircraft,
-  pilot,
-}) => {
-  const bookingId = await school.addBooking(pilot, { aircraftId: aircraft.id });
-  await app.signIn(pilot);
+async function createFeedUrl(app, member) {
+  await app.signIn(member);
   await app.openFromMore('Settings');
   await app.tapButton(/^Calendar feed/);
   await app.tapButton('Create my link');
-  const url = await app.getText(/^http.*\.ics$/).textContent();
+  return app.getText(/^http.*\.ics$/).textContent();
+}
+
+test('calendar feed: it follows a booking that is moved', async ({ app, school, aircraft, pilot }) => {
+  const bookingId = await school.addBooking(pilot, { aircraftId: aircraft.id });
+  const url = await createFeedUrl(app, pilot);
   await expectAccessible(app);
 
   const interval = school.getInterval('14:00', '16:00');
   await school.callOperation(school.admin, 'rescheduleBooking', { bookingId, ...interval });
+
   const calendar = new ICAL.Component(ICAL.parse(await (await fetch(url)).text()));
   const event = new ICAL.Event(calendar.getFirstSubcomponent('vevent'));
   expect([event.uid, event.startDate.toJSDate().getTime()]).toEqual([bookingId, interval.startAt]);
+});
 
+test('calendar feed: its link ends when it is replaced', async ({ app, pilot }) => {
+  const url = await createFeedUrl(app, pilot);
   await app.tapButton('Back');
   await app.tapButton(/^Calendar feed/);
+
   await app.tapButton('Replace my link');
   await app.tapButton('Replace link');
+
   await expect(app.getText('Keep it private')).toBeVisible();
   expect((await fetch(url)).status).toBe(404);
 });

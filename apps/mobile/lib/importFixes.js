@@ -2,6 +2,7 @@ import { AIRCRAFT_CLASS_LABELS, IMPORT_ROLES, listAircraftTypes, MEDICAL_CLASS_L
 import { groupBy, orderBy, uniq } from 'es-toolkit';
 import { AIRCRAFT_STATUS_LABELS } from './text/aircraftText';
 import { ROLE_LABELS, toOptions } from './text/commonText';
+import { toAircraftOption, toMemberOption } from './text/resourceOptions';
 
 /** The problems of a value that means the same in every row. A name that fits two people does not. */
 const REPEATABLE_CODES = [
@@ -36,11 +37,8 @@ export function listFieldOptions(field, { fleet, instructors }) {
     ],
     aircraftClass: toOptions(AIRCRAFT_CLASS_LABELS),
     status: toOptions(AIRCRAFT_STATUS_LABELS),
-    aircraftId: [
-      ...fleet.map(({ id, registration, type }) => ({ value: id, label: registration, detail: type })),
-      noneOption,
-    ],
-    instructorId: [...instructors.map(({ id, fullName }) => ({ value: id, label: fullName })), noneOption],
+    aircraftId: [...fleet.map(toAircraftOption), noneOption],
+    instructorId: [...instructors.map(toMemberOption), noneOption],
     unconfirmedStatus: [{ value: null, label: 'Import as confirmed' }],
     active: BOOLEAN_OPTIONS,
     canInstruct: BOOLEAN_OPTIONS,

@@ -1,6 +1,7 @@
 import { isSimulator } from '@ramplight/domain';
 import { useSession } from '../../hooks/useSession';
 import { useSheets } from '../../hooks/useSheets';
+import { toAircraftOption } from '../../lib/text/resourceOptions';
 import { Button, OptionSheet } from '../ui';
 
 /** Meters and inspections are each aircraft's own. */
@@ -34,7 +35,7 @@ export function CopySettingsButton({ form }) {
         <OptionSheet
           title="Copy settings from"
           subtitle="Type, class, rate code and endorsement rule"
-          options={fleet.map(({ id, registration, type }) => ({ value: id, label: registration, detail: type }))}
+          options={fleet.map(toAircraftOption)}
           onSelect={handleSelect}
           onClose={closeSheet}
         />

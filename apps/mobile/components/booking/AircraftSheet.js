@@ -7,6 +7,7 @@ import { ANY_AIRCRAFT } from '../../lib/bookingDrafts';
 import { findConflictIncludingOverdue } from '../../lib/searchOffers';
 import { joinParts } from '../../lib/text/commonText';
 import { getFirstName } from '../../lib/text/nameText';
+import { GROUND_LESSON_OPTION } from '../../lib/text/resourceOptions';
 import { OptionSheet, StatusChip } from '../ui';
 
 /** Chooses the aircraft of a draft, and shows which are free at its time. */
@@ -35,7 +36,7 @@ export function AircraftSheet({ draft, onSelect, onClose }) {
 
   const options = [
     ...sortBy(aircraftList, ['type']).map(buildOption),
-    ...(draft.instructorId ? [{ value: null, label: 'None (ground lesson)' }] : []),
+    ...(draft.instructorId ? [GROUND_LESSON_OPTION] : []),
   ];
   return (
     <OptionSheet

@@ -3,6 +3,7 @@ import { pick } from 'es-toolkit';
 import { useAvailability } from '../../hooks/useAvailability';
 import { useSession } from '../../hooks/useSession';
 import { ANY_INSTRUCTOR } from '../../lib/bookingDrafts';
+import { SOLO_OPTION } from '../../lib/text/resourceOptions';
 import { Avatar, OptionSheet, StatusChip } from '../ui';
 
 /** Chooses the instructor of a draft or a search and, with `showsTime`, shows who is free at its time. */
@@ -39,7 +40,7 @@ export function InstructorSheet({ draft, allowsAny = false, showsTime = true, on
   }
 
   const options = [
-    { value: null, label: 'None (solo)' },
+    SOLO_OPTION,
     ...(allowsAny && instructors.length > 1 ? [{ value: ANY_INSTRUCTOR, label: 'Any instructor' }] : []),
     ...instructors.filter(({ id }) => id !== draft.memberId).map(buildOption),
   ];

@@ -8,6 +8,7 @@ import { reassignBooking } from '../../lib/api/dispatch';
 import { listBookingDifferences } from '../../lib/text/bookingText';
 import { toOptions } from '../../lib/text/commonText';
 import { buildReplacementOption, listReplacementOptions } from '../../lib/text/replacementText';
+import { GROUND_LESSON_OPTION, SOLO_OPTION } from '../../lib/text/resourceOptions';
 import { ConfirmSheet, EmptyState, Hint, OptionList, PendingContent, SegmentedControl } from '../ui';
 
 const FIELD_OPTIONS = toOptions({ aircraftId: 'Aircraft', instructorId: 'Instructor' });
@@ -22,14 +23,12 @@ function listAlternatives({ booking, draft, field }, facts, ruleContext) {
     field === 'instructorId' &&
     booking.instructorId &&
     !findBookingViolation({ ...draft, instructorId: null }, { ...facts, storedBooking: booking }, ruleContext);
-  return canGoSolo ? [...options, { value: null, label: 'None (solo)' }] : options;
+  return canGoSolo ? [...options, SOLO_OPTION] : options;
 }
 
 function buildCurrentOption(booking, field, recordLookup) {
-  const emptyLabel = field === 'aircraftId' ? 'None (ground lesson)' : 'None (solo)';
-  const option = booking[field]
-    ? buildReplacementOption(field, booking[field], recordLookup)
-    : { value: null, label: emptyLabel };
+  const emptyOption = field === 'aircraftId' ? GROUND_LESSON_OPTION : SOLO_OPTION;
+  const option = booking[field] ? buildReplacementOption(field, booking[field], recordLookup) : emptyOption;
   return { ...option, detail: 'As booked' };
 }
 

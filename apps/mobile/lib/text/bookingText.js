@@ -13,6 +13,7 @@ import {
 } from '@ramplight/domain';
 import { compact, upperFirst } from 'es-toolkit';
 import { joinParts } from './commonText';
+import { SOLO_OPTION } from './resourceOptions';
 
 const STATUS_APPEARANCES = {
   requested: { label: 'Requested', tone: 'tentative', icon: 'clock-outline' },
@@ -61,7 +62,7 @@ export function formatAircraftName({ aircraftId }, aircraftById) {
 
 /** `instructorName` is null for an instructor who has left, whose name a pilot can no longer read. */
 export function formatInstructorName({ instructorId }, instructorName) {
-  return instructorId ? (instructorName ?? 'Former instructor') : 'None (solo)';
+  return instructorId ? (instructorName ?? 'Former instructor') : SOLO_OPTION.label;
 }
 
 /** By the `kind` of listLimitUsages. */

@@ -2,6 +2,7 @@ import { findReplacementWarning, listReplacementIds } from '@ramplight/domain';
 import { sortBy } from 'es-toolkit';
 import { joinParts } from './commonText';
 import { getCheckTitle } from './eligibilityText';
+import { toAircraftOption, toMemberOption } from './resourceOptions';
 
 /** Describes the result of findReplacementWarning. */
 export function describeReplacementWarning({ inspection, check, isOffHours }) {
@@ -13,11 +14,7 @@ export function describeReplacementWarning({ inspection, check, isOffHours }) {
 
 /** Returns the picker option for an aircraft or instructor id. `field` is aircraftId or instructorId. */
 export function buildReplacementOption(field, id, { aircraftById, profilesById }) {
-  if (field === 'instructorId') {
-    return { value: id, label: profilesById.get(id).fullName };
-  }
-  const { registration, type } = aircraftById.get(id);
-  return { value: id, label: registration, detail: type };
+  return field === 'instructorId' ? toMemberOption(profilesById.get(id)) : toAircraftOption(aircraftById.get(id));
 }
 
 /** Returns the options that can replace `search.booking[search.field]`. Those with a warning come last and state it. */

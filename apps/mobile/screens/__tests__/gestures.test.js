@@ -76,13 +76,20 @@ describe('Board gestures', () => {
     return act(async () => fireGestureHandler(getByGestureTestId('timeline-pinch'), events));
   }
 
-  it('doubles the width of a slot after a pinch to twice the size, also after a restart', async () => {
+  it('doubles the width of a slot after a pinch to twice the size', async () => {
     await school.addBooking(pilot, { aircraftId: aircraft.id });
     const block = await openBoardForTomorrow(school.admin);
 
     await pinchBoard(2);
 
     await waitFor(() => expect(block).toHaveStyle({ left: 20 * (2 * SLOT_WIDTH) + 1 }));
+  });
+
+  it('keeps the zoom after a restart', async () => {
+    await school.addBooking(pilot, { aircraftId: aircraft.id });
+    await openBoardForTomorrow(school.admin);
+    await pinchBoard(2);
+
     await closeApp();
     expect(await openBoardForTomorrow(school.admin)).toHaveStyle({ left: 20 * (2 * SLOT_WIDTH) + 1 });
   });

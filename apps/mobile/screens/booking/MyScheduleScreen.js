@@ -1,5 +1,5 @@
 import { countDaysBetween, formatDate, getLocalDate, getWeekdayIndex } from '@ramplight/domain';
-import { groupBy, unionBy } from 'es-toolkit';
+import { unionBy } from 'es-toolkit';
 import { useState } from 'react';
 import { BookFlightButton } from '../../components/booking/BookFlightButton';
 import { BookingRow } from '../../components/booking/BookingRow';
@@ -10,6 +10,7 @@ import { usePagedSubscription } from '../../hooks/usePagedSubscription';
 import { useSession, useSessionStart, useToday } from '../../hooks/useSession';
 import { useUpcomingBookings } from '../../hooks/useUpcomingBookings';
 import { getPastBookingsQuery } from '../../lib/api/bookings';
+import { groupIntoSections } from '../../lib/sections';
 import { toOptions } from '../../lib/text/commonText';
 
 const PERIOD_OPTIONS = toOptions({ upcoming: 'Upcoming', past: 'Past' });
@@ -46,8 +47,9 @@ export function MyScheduleScreen() {
     const bookings = isUpcoming
       ? current.data.upcoming
       : unionBy(current.data.ended, past.data.records, ({ id }) => id);
-    const groups = groupBy(bookings, ({ startAt }) => getSectionTitle(getLocalDate(startAt, timeZone), today, period));
-    return Object.entries(groups).map(([title, items]) => ({ title, items }));
+    return groupIntoSections(bookings, ({ startAt }) =>
+      getSectionTitle(getLocalDate(startAt, timeZone), today, period),
+    );
   }
 
   return (

@@ -16,6 +16,7 @@ import { getBookingReference } from '../../lib/api/bookings';
 import { recordFlight } from '../../lib/api/dispatch';
 import { getProfileQuery } from '../../lib/api/members';
 import { buildPastFlightValues, getLikelyReadings } from '../../lib/pastFlights';
+import { GROUND_LESSON_OPTION, SOLO_OPTION, toAircraftOption, toMemberOption } from '../../lib/text/resourceOptions';
 
 /** Records a flight that has happened: `params.booking`, the one in `params.gap`, or any other. */
 export function RecordFlightScreen({ navigation, route }) {
@@ -37,17 +38,10 @@ export function RecordFlightScreen({ navigation, route }) {
   const aircraft = aircraftById.get(flight.aircraftId);
 
   const aircraftOptions = [
-    ...union(omitRetired(fleet), compact([firstAircraft])).map(({ id, registration, type }) => ({
-      value: id,
-      label: registration,
-      detail: type,
-    })),
-    { value: null, label: 'None (ground lesson)' },
+    ...union(omitRetired(fleet), compact([firstAircraft])).map(toAircraftOption),
+    GROUND_LESSON_OPTION,
   ];
-  const instructorOptions = [
-    { value: null, label: 'None (solo)' },
-    ...instructors.map(({ id, fullName }) => ({ value: id, label: fullName })),
-  ];
+  const instructorOptions = [SOLO_OPTION, ...instructors.map(toMemberOption)];
 
   function prefillReadings(id) {
     Object.entries(getLikelyReadings(aircraftById.get(id))).forEach(([name, value]) => form.setValue(name, value));

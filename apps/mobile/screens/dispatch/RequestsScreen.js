@@ -1,5 +1,4 @@
 import { formatDate, isExpiredRequest } from '@ramplight/domain';
-import { groupBy } from 'es-toolkit';
 import { StyleSheet } from 'react-native';
 import { BookingRow } from '../../components/booking/BookingRow';
 import { BookingActionSheet } from '../../components/dispatch/BookingActionSheet';
@@ -9,6 +8,7 @@ import { usePendingBookings } from '../../hooks/usePendingBookings';
 import { useNow } from '../../hooks/useSession';
 import { getBookingReference } from '../../lib/api/bookings';
 import { approveBooking } from '../../lib/api/dispatch';
+import { groupIntoSections } from '../../lib/sections';
 import { describeApproval } from '../../lib/text/bookingText';
 
 const TITLE = 'Requests to approve';
@@ -45,11 +45,11 @@ export function RequestsScreen() {
     return <PendingScreen title={TITLE} source={subscription} />;
   }
   const requests = subscription.data.requested.filter((booking) => !isExpiredRequest(booking, now));
-  const groups = groupBy(requests, ({ localDates }) => formatDate(localDates[0], 'MMMM'));
+
   return (
     <Screen title={TITLE} isScrollable={false} subscription={subscription}>
       <CardList
-        sections={Object.entries(groups).map(([title, items]) => ({ title, items }))}
+        sections={groupIntoSections(requests, ({ localDates }) => formatDate(localDates[0], 'MMMM'))}
         renderRow={renderRequest}
         emptyState={
           <EmptyState

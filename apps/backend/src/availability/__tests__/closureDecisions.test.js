@@ -26,7 +26,7 @@ function closeDay(decision, input, requestId) {
 
 const readBooking = () => school.readRecord('bookings', bookingId);
 
-it('moves a lesson to the simulator at the same time, and tells its student why', async () => {
+it('moves a lesson to the simulator at the same time', async () => {
   await closeDay({ choice: 'simulator', aircraftId: simulatorId }, { reason: 'airport_closed' });
 
   expect(await readBooking()).toMatchObject({
@@ -34,6 +34,10 @@ it('moves a lesson to the simulator at the same time, and tells its student why'
     aircraftId: simulatorId,
     instructorId: instructor.id,
   });
+});
+
+it('tells the student why their lesson moves to the simulator', async () => {
+  await closeDay({ choice: 'simulator', aircraftId: simulatorId }, { reason: 'airport_closed' });
   expect(await listNotifications(school, pilot)).toMatchObject([
     { title: 'Your lesson moves to the simulator', body: expect.stringContaining('The airport is closed.') },
   ]);

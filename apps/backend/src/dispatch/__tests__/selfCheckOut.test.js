@@ -90,9 +90,13 @@ describe('a pilot who has checked out', () => {
     expect(await getErrorCode(callAsPilot('extendBooking', { endAt: school.getInstant('13:00', 0) }))).toBeNull();
   });
 
-  it('can check in after losing the permission, and their landings are unverified', async () => {
+  it('can check in after losing the permission', async () => {
     await updatePilot({ canSelfDispatch: false });
 
+    expect(await getErrorCode(checkIn())).toBeNull();
+  });
+
+  it('records their landings as unverified', async () => {
     await checkIn();
 
     expect((await school.listRecords('currencyItems')).find(({ isFromFlight }) => isFromFlight)).toMatchObject({

@@ -176,11 +176,16 @@ describe('listIdleStudents', () => {
     expect(await listNames(instructor)).toEqual([]);
   });
 
-  it("gives staff the school's students, and another instructor none", async () => {
+  it('gives staff the students of the whole school', async () => {
     await school.addMember({ role: 'student', fullName: 'Nina Silva' });
     school.now = school.getInstant('09:00', 20);
 
     expect(await listNames(admin, { isWholeSchool: true })).toEqual(['Lee Kim', 'Nina Silva']);
+  });
+
+  it('gives an instructor none of the students of another', async () => {
+    await school.addMember({ role: 'student', fullName: 'Nina Silva' });
+    school.now = school.getInstant('09:00', 20);
     expect(await listNames(await school.addMember({ role: 'instructor' }))).toEqual([]);
   });
 });

@@ -47,7 +47,7 @@ describe('a guest', () => {
     expect(await school.readRecord('flightCharges', bookingId)).toMatchObject({ accountNo: 'GUESTS' });
   });
 
-  it('needs their own account number once they are a member, and keeps their bookings', async () => {
+  it('needs their own account number once they are a member', async () => {
     await saveGuestAccount();
 
     await school.callOperation(dispatcher, 'setGuest', { memberId: guest.id, isGuest: false });

@@ -44,10 +44,14 @@ describe('a member on hold', () => {
     expect(paths).toEqual([`organizations/${school.id}/members/${pilot.id}`]);
   });
 
-  it('is told, and can book again when it is lifted', async () => {
+  it('is told when it is lifted', async () => {
     await school.callOperation(dispatcher, 'setHold', { memberId: pilot.id, reason: null });
 
     expect(await listNotifications(school, pilot)).toHaveLength(2);
+  });
+
+  it('can book again when it is lifted', async () => {
+    await school.callOperation(dispatcher, 'setHold', { memberId: pilot.id, reason: null });
     expect(await getErrorCode(school.addBooking(pilot, laterBooking()))).toBeNull();
   });
 });

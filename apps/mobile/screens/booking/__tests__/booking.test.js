@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { openGridForTomorrow, pressBookBlock } from '../../../test/navigation';
+import { openGridForTomorrow, openNextBooking, pressBookBlock } from '../../../test/navigation';
 import {
   addInstructor,
   createSchool,
@@ -78,7 +78,7 @@ describe('Book a flight', () => {
     expect(await screen.findByLabelText('You, N172SP, 10:00 AM – 12:00 PM')).toBeOnTheScreen();
   });
 
-  it('saves a purpose and a destination, which can be edited afterwards', async () => {
+  it('saves the purpose that was chosen on Confirm', async () => {
     const { school, pilot } = await createSchoolWithPilot();
     await renderApp(pilot);
     await openGridForTomorrow(school);
@@ -87,7 +87,15 @@ describe('Book a flight', () => {
     await pressText('Checkride');
     await pressLabel('Done');
     await pressLabel('Book flight');
+
     await screen.findByText('Booked and confirmed');
+    expect(await school.listRecords('bookings')).toMatchObject([{ purpose: 'checkride' }]);
+  });
+
+  it('adds a destination to a booking', async () => {
+    const { school, aircraft, pilot } = await createSchoolWithPilot();
+    await school.addBooking(pilot, { aircraftId: aircraft.id, purpose: 'checkride' });
+    await openNextBooking(pilot);
 
     await pressLabel('Purpose: Checkride');
     await fillField('Destination (optional)', 'Sedona');

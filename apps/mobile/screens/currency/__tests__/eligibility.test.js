@@ -94,7 +94,8 @@ it('asks before an expired medical replaces a valid one', async () => {
   expect(await screen.findByLabelText('Confirm the replacement first')).toBeDisabled();
 });
 
-it('lists the solo bookings before a revocation', async () => {
+/** Opens the revocation of the endorsement of a student who has a solo booking. */
+async function openRevocation() {
   const student = await addStudent();
   await endorseMember(student);
   await school.addBooking(student, { aircraftId: aircraft.id });
@@ -103,6 +104,10 @@ it('lists the solo bookings before a revocation', async () => {
   await pressText('Lee Kim');
   await pressText('Cessna 172 endorsement');
   await pressLabel('Revoke');
+}
+
+it('lists the solo bookings before a revocation', async () => {
+  await openRevocation();
 
   await pressLabel('Revoke endorsement');
 
@@ -110,14 +115,7 @@ it('lists the solo bookings before a revocation', async () => {
 });
 
 it('keeps a revoked endorsement on the record', async () => {
-  const student = await addStudent();
-  await endorseMember(student);
-  await school.addBooking(student, { aircraftId: aircraft.id });
-  await renderApp(instructor);
-  await openFromMore('Students and pilots');
-  await pressText('Lee Kim');
-  await pressText('Cessna 172 endorsement');
-  await pressLabel('Revoke');
+  await openRevocation();
 
   await pressLabel('Revoke endorsement');
   await pressLabel('Keep them and revoke');

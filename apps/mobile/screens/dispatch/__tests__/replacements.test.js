@@ -45,7 +45,7 @@ it('cancels the bookings that have no replacement', async () => {
   expect(await screen.findByText('No bookings are affected')).toBeOnTheScreen();
 });
 
-it('remembers "Don\'t move it", and leaves that booking out of those to cancel', async () => {
+it('remembers that a booking is not to be moved', async () => {
   await openProposals();
   await pressText('Not moved');
   await pressLabel("Don't move it");
@@ -55,6 +55,17 @@ it('remembers "Don\'t move it", and leaves that booking out of those to cancel',
   await openProposals();
 
   expect(await screen.findByText('Stays')).toBeOnTheScreen();
+});
+
+it('leaves a booking that is not to be moved out of those to cancel', async () => {
+  await openProposals();
+  await pressText('Not moved');
+  await pressLabel("Don't move it");
+  await waitForBooking(school, bookingId, { keptResourceIds: [aircraft.id] });
+  await closeApp();
+
+  await openProposals();
+  await screen.findByText('Stays');
   expect(screen.queryByLabelText(/^Cancel the/)).toBeNull();
 });
 
