@@ -31,7 +31,7 @@ export function BoardCounts({ date, bookings, attention, hasSidePanel, isActionO
         <ChipButton
           label={String(attentionCount)}
           aria-label={`${attentionCount} Need attention`}
-          icon={attentionCount > 0 ? 'alert-circle' : 'check-circle-outline'}
+          icon={attentionCount === 0 ? 'check-circle-outline' : 'alert-circle'}
           tone={attentionCount > 0 ? 'error' : undefined}
           onPress={() => setIsShowingAttention(true)}
         />

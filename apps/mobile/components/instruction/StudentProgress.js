@@ -25,7 +25,7 @@ export function StudentProgress({ memberId, record, lessons }) {
         <StatTile value={formatDecimal(soloHours)} label="Hours solo" />
         <StatTile value={landingCount} label={landingCount === 1 ? 'Landing' : 'Landings'} />
       </Row>
-      <Hint>Flown here{otherHours.length > 0 && `, besides ${otherHours.join(' and ')}`}.</Hint>
+      <Hint>As flown at this school{otherHours.length > 0 && `, besides ${otherHours.join(' and ')}`}.</Hint>
       <Section
         title="Lessons"
         action={

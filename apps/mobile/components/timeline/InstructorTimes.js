@@ -29,7 +29,7 @@ export function BriefingBlock({ scale, interval, rowTitle }) {
     <TimelineBlock
       scale={scale}
       interval={interval}
-      tone="quietOffer"
+      tone="neutral"
       isBackdrop
       titles={['Briefing', 'Brief']}
       label={`${rowTitle} briefing ${formatTimeRange(interval, timeZone)}`}

@@ -30,6 +30,7 @@ import { useCurrencyFacts } from '../../hooks/useCurrencyFacts';
 import { useOpenTarget } from '../../hooks/useOpenTarget';
 import { PAGE_SIZE } from '../../hooks/usePagedSubscription';
 import { usePrimaryAction } from '../../hooks/usePrimaryAction';
+import { useIsOffline } from '../../hooks/useServices';
 import { useRuleContext, useSession, useToday } from '../../hooks/useSession';
 import { useSubscription } from '../../hooks/useSubscription';
 import { useUpcomingBookings } from '../../hooks/useUpcomingBookings';
@@ -63,6 +64,7 @@ export function HomeScreen({ navigation }) {
   const subscription = useUpcomingBookings(member.id);
   const nextBooking = subscription.data?.upcoming[0];
   const today = useToday();
+  const isOffline = useIsOffline();
   const ownAction = usePrimaryAction(
     nextBooking && isDispatchedFromHome(nextBooking, member, today) ? nextBooking : undefined,
   );
@@ -110,7 +112,7 @@ export function HomeScreen({ navigation }) {
       {nextBooking?.status === 'checked_out' && <FlightKey booking={nextBooking} />}
       {ownAction && <PrimaryActionButton action={ownAction} booking={nextBooking} onAction={startAction} />}
       <HoldNotice memberId={member.id} />
-      {!member.hold && !(ownAction && todaysLessons.length > 0) && (
+      {!member.hold && !(ownAction && (todaysLessons.length > 0 || isOffline)) && (
         <BookFlightButton variant={ownAction ? 'outlined' : 'action'} />
       )}
       {todaysLessons.length > 0 && <TodaysLessons lessons={todaysLessons} />}
