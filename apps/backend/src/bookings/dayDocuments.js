@@ -7,7 +7,7 @@ import {
 } from '@ramplight/domain';
 import { compact, isEqual, pick } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
-import { mergeRecord } from '../firestore/records.js';
+import { setMapEntries } from '../firestore/records.js';
 
 // The only writer of the documents that list the bookings of a local date: freeBusy and daySummaries.
 
@@ -40,8 +40,8 @@ function writeEntries(transactionContext, collectionPath, buildEntries, changes)
       }
     }
   }
-  for (const [id, bookings] of Object.entries(bookingsByDate)) {
-    mergeRecord(transactionContext, collectionPath, { id, bookings });
+  for (const [id, entries] of Object.entries(bookingsByDate)) {
+    setMapEntries(transactionContext, collectionPath, { id, field: 'bookings', entries });
   }
 }
 

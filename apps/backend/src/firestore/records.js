@@ -1,5 +1,6 @@
 import { applyRecordDefaults, DomainError, indexById } from '@ramplight/domain';
 import { compact, uniq } from 'es-toolkit';
+import { FieldPath } from 'firebase-admin/firestore';
 
 // A record is a document's data with its `id`. Collection paths are relative to the organization of the context.
 // A transactionContext is a context with a `transaction`: reads through it take part in that transaction, and writes require it.
@@ -110,6 +111,13 @@ export function mergeRecord(transactionContext, collectionPath, { id, ...fields 
   transactionContext.transaction.set(getCollection(transactionContext, collectionPath).doc(id), fields, {
     merge: true,
   });
+}
+
+/** Replaces whole `entries` of the map `field` without reading the record, which need not exist. */
+export function setMapEntries(transactionContext, collectionPath, { id, field, entries }) {
+  const mergeFields = Object.keys(entries).map((key) => new FieldPath(field, key));
+  const ref = getCollection(transactionContext, collectionPath).doc(id);
+  transactionContext.transaction.set(ref, { [field]: entries }, { mergeFields });
 }
 
 /** Replaces `storedRecord`, or creates the record when that is null. A new record never replaces another. */

@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { addProblems, ADMIN_ROLES, DomainError, validateBookingRows, validateImportRows } from '@ramplight/domain';
+import { addBookingRowErrors, addProblems, ADMIN_ROLES, DomainError, validateImportRows } from '@ramplight/domain';
 import { commitImportSchema } from '@ramplight/domain/schemas';
 import { identity } from 'es-toolkit';
 import { commitSlotChange } from '../bookings/slots.js';
@@ -28,15 +28,16 @@ function buildResult(input) {
 }
 
 async function readValidatedRows(transactionContext, { kind, rows }) {
-  const facts = await readImportFacts(transactionContext);
   if (kind !== 'bookings') {
+    const facts = await readImportFacts(transactionContext);
     return { facts, rows: validateImportRows(kind, rows, facts) };
   }
-  const [scheduleFacts, importedKeys] = await Promise.all([
+  const [facts, scheduleFacts, importedKeys] = await Promise.all([
+    readImportFacts(transactionContext),
     readScheduleFacts(transactionContext, rows),
     readImportedKeys(transactionContext),
   ]);
-  const validatedRows = validateBookingRows(rows, { ...facts, ...scheduleFacts });
+  const validatedRows = addBookingRowErrors(rows, { ...facts, ...scheduleFacts });
   return {
     facts,
     rows: validatedRows.map((row) =>

@@ -1,5 +1,5 @@
 import { getLocalDate, getScheduleRange, HOLDING_STATUSES, SLOT_MS } from '@ramplight/domain';
-import { getCollection, omitTransaction, queryRecords, readCollection } from '../firestore/records.js';
+import { getCollection, queryRecords, readCollection } from '../firestore/records.js';
 
 /** Reads what validating people and aircraft needs. */
 export async function readImportFacts(context) {
@@ -19,7 +19,7 @@ export async function readImportFacts(context) {
   };
 }
 
-/** Reads what validating the booking `rows` needs besides. */
+/** Reads what finding the errors of the booking `rows` needs besides. */
 export async function readScheduleFacts(context, rows) {
   const range = getScheduleRange(rows);
   const bookingsQuery =
@@ -28,13 +28,11 @@ export async function readScheduleFacts(context, rows) {
       .where('status', 'in', HOLDING_STATUSES)
       .where('startAt', '>=', range.startAt)
       .where('startAt', '<', range.endAt);
-  const [profiles, bookings, unavailabilities] = await Promise.all([
-    // Eligibility only warns, so a profile needs no lock.
-    readCollection(omitTransaction(context), 'memberProfiles'),
+  const [bookings, unavailabilities] = await Promise.all([
     bookingsQuery ? queryRecords(context, bookingsQuery) : [],
     queryRecords(context, getCollection(context, 'unavailabilities').where('lastEndAt', '>', context.now - SLOT_MS)),
   ]);
-  return { profiles, bookings, unavailabilities };
+  return { bookings, unavailabilities };
 }
 
 /** Reads the keys of the rows that earlier imports have booked. */

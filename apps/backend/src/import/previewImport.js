@@ -1,7 +1,7 @@
 import { ADMIN_ROLES, IMPORT_JOB_DEFAULTS, isPastRow, LIMITS, validateBookingRows } from '@ramplight/domain';
 import { previewImportSchema } from '@ramplight/domain/schemas';
 import { groupBy, mapValues } from 'es-toolkit';
-import { readRecord, saveRecord } from '../firestore/records.js';
+import { readCollection, readRecord, saveRecord } from '../firestore/records.js';
 import { commitRequest, runStep } from '../requests/receipts.js';
 import { readImportedKeys, readImportFacts, readScheduleFacts, summarizeRowErrors } from './importFacts.js';
 import { parseAircraftFile } from './parseAircraftFile.js';
@@ -34,9 +34,13 @@ async function previewBookings(bytes, options, context) {
   if (rows.length > LIMITS.importBookingRowCount) {
     throw buildTooLargeError(rows.length, LIMITS.importBookingRowCount);
   }
+  const [scheduleFacts, profiles] = await Promise.all([
+    readScheduleFacts(context, rows),
+    readCollection(context, 'memberProfiles'),
+  ]);
   return {
     ...layout,
-    rows: validateBookingRows(rows, { ...options, ...(await readScheduleFacts(context, rows)) }),
+    rows: validateBookingRows(rows, { ...options, ...scheduleFacts, profiles }),
     omittedCounts: mapValues(omittedRows, ({ length }) => length),
   };
 }

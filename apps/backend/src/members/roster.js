@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { chunk, groupBy, keyBy } from 'es-toolkit';
 import { FieldValue } from 'firebase-admin/firestore';
-import { findRecordsById, mergeRecord, runTransaction } from '../firestore/records.js';
+import { findRecordsById, mergeRecord, runTransaction, setMapEntries } from '../firestore/records.js';
 
 // The roster holds the active members' profiles in a fixed number of documents, so reading it costs the same at any size.
 
@@ -27,7 +27,11 @@ export async function refreshRosterEntries(context, memberIds) {
       const profilesById = await findRecordsById(transactionContext, 'memberProfiles', ids);
       const activeProfiles = [...profilesById.values()].filter(({ active }) => active);
       for (const [id, profiles] of Object.entries(groupBy(activeProfiles, (profile) => getPartId(profile.id)))) {
-        mergeRecord(transactionContext, 'roster', { id, profiles: keyBy(profiles, (profile) => profile.id) });
+        setMapEntries(transactionContext, 'roster', {
+          id,
+          field: 'profiles',
+          entries: keyBy(profiles, (profile) => profile.id),
+        });
       }
     });
   }

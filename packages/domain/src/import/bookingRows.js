@@ -114,8 +114,17 @@ function listWarnings(row, draft, { recordLookup, bookingsByPilot }, context) {
   ]);
 }
 
+function buildPeopleLookup(people, facts) {
+  return buildRecordLookup({
+    ...facts,
+    profiles: people,
+    aircraftList: facts.fleet,
+    instructors: people.filter(isBookableInstructor),
+  });
+}
+
 function buildSchedule(rows, facts) {
-  const { members, profiles, fleet, bookings, unavailabilities, organization } = facts;
+  const { members, fleet, bookings, unavailabilities, organization } = facts;
   const fileIntervals = new Map();
   const storedIndex = buildBusyIndex({
     knownBookings: bookings,
@@ -126,13 +135,9 @@ function buildSchedule(rows, facts) {
   const schedule = {
     memberIndex: indexMembers(members),
     aircraftByKey: new Map(fleet.map((aircraft) => [getRegistrationKey(aircraft.registration), aircraft])),
-    recordLookup: buildRecordLookup({
-      ...facts,
-      aircraftList: fleet,
-      instructors: profiles.filter(isBookableInstructor),
-    }),
+    recordLookup: buildPeopleLookup(members, facts),
     bookingsById: indexById(bookings),
-    bookingsByPilot: groupBy(bookings, ({ memberId }) => memberId),
+
     busyIndex: mergeBusyIndexes([storedIndex, { getIntervals: (resourceId) => fileIntervals.get(resourceId) ?? [] }]),
   };
 
@@ -142,18 +147,17 @@ function buildSchedule(rows, facts) {
     compact([draft.memberId, draft.aircraftId, draft.instructorId]).forEach((id) =>
       fileIntervals.set(id, [...(fileIntervals.get(id) ?? []), interval]),
     );
-    (schedule.bookingsByPilot[draft.memberId] ??= []).push(draft);
   }
 
   return { ...schedule, reserveTime };
 }
 
 /**
- * Returns the rows of bookings with their problems, and with the `draft` that each stands for, as far as it is matched.
- * `facts` has members, profiles, fleet, currencyDefinitions, the bookings of getScheduleRange, unavailabilities, and
- * a RuleContext's fields.
+ * Returns the rows of bookings with their errors, and with the `draft` that each stands for, as far as it is matched.
+ * `facts` has members, fleet, currencyDefinitions, the bookings of getScheduleRange, unavailabilities, and a
+ * RuleContext's fields.
  */
-export function validateBookingRows(rows, facts) {
+export function addBookingRowErrors(rows, facts) {
   const schedule = buildSchedule(rows, facts);
 
   return rows.map((row) => {
@@ -182,9 +186,23 @@ export function validateBookingRows(rows, facts) {
     if (error) {
       return addProblems({ ...row, draft }, [error]);
     }
-    const warnings = listWarnings(row, draft, schedule, facts);
     schedule.reserveTime(row, draft);
-    return addProblems({ ...row, draft }, [], warnings);
+    return addProblems({ ...row, draft }, []);
+  });
+}
+
+/** As addBookingRowErrors, with the warnings of each row that has no error. Those need `facts.profiles` too. */
+export function validateBookingRows(rows, facts) {
+  const recordLookup = buildPeopleLookup(facts.profiles, facts);
+  const bookingsByPilot = groupBy(facts.bookings, ({ memberId }) => memberId);
+
+  return addBookingRowErrors(rows, facts).map((row) => {
+    if (row.errors.length > 0) {
+      return row;
+    }
+    const warnings = listWarnings(row, row.draft, { recordLookup, bookingsByPilot }, facts);
+    (bookingsByPilot[row.draft.memberId] ??= []).push(row.draft);
+    return addProblems(row, [], warnings);
   });
 }
 
