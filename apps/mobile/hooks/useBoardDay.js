@@ -11,6 +11,7 @@ import { useDeferredValue, useMemo } from 'react';
 import { getUnavailabilitiesQuery } from '../lib/api/availability';
 import { getDayBookingsQuery, getDaySummaryQueries } from '../lib/api/bookings';
 import { listSummaryBookings } from '../lib/daySummaries';
+import { useDebouncedValue } from './useDebouncedValue';
 import { usePendingBookings } from './usePendingBookings';
 import { useRecordLookup } from './useRecordLookup';
 import { useBookingProfiles } from './useRoster';
@@ -19,6 +20,8 @@ import { useStableValue } from './useStableValue';
 import { combineSubscriptions, usePrefetch, useSubscription } from './useSubscription';
 
 const EMPTY_LIST = [];
+// Stepping past a day then reads only its summary.
+const BOOKINGS_DELAY_MS = 600;
 
 /** Subscribes to the bookings of `date` as `data`. Until they arrive, it holds the day's summary, with `isSummary`. */
 function useDayBookings(date) {
@@ -27,9 +30,11 @@ function useDayBookings(date) {
   const drawnDate = useDeferredValue(date);
   usePrefetch(getDaySummaryQueries(listDates(addDaysToDate(drawnDate, -1), 3)));
   const summary = useSubscription(getDaySummaryQueries([date])).data?.[date];
-  const subscription = useSubscription({ bookings: getDayBookingsQuery(date) });
+  const needsBookings = useDebouncedValue(date, BOOKINGS_DELAY_MS) === date || !summary;
+  const subscription = useSubscription({ bookings: needsBookings ? getDayBookingsQuery(date) : null });
+  const liveBookings = subscription.data?.bookings;
   // A snapshot renders every block again, which must not hold up a touch.
-  const loaded = useDeferredValue(useMemo(() => ({ date, ...subscription.data }), [date, subscription.data]));
+  const loaded = useDeferredValue(useMemo(() => ({ date, bookings: liveBookings }), [date, liveBookings]));
   const bookings = loaded.date === date ? loaded.bookings : undefined;
 
   const data = useMemo(
@@ -65,10 +70,10 @@ export function useBoardDay(date) {
       buildBusyIndex({ knownBookings: bookings, unavailabilities, range: getDayInterval(date, timeZone), timeZone }),
     [bookings, unavailabilities, date, timeZone],
   );
-  return combineSubscriptions([day, pending, blocks, profiles], {
-    bookings,
-    isSummary: day.isSummary,
-    recordLookup,
-    busyIndex,
-  });
+  const { isSummary } = day;
+  const data = useMemo(
+    () => ({ bookings, isSummary, recordLookup, busyIndex }),
+    [bookings, isSummary, recordLookup, busyIndex],
+  );
+  return combineSubscriptions([day, pending, blocks, profiles], data);
 }

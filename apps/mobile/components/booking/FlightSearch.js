@@ -1,19 +1,13 @@
-import {
-  addDaysToDate,
-  countDaysBetween,
-  getLatestDate,
-  isStaff,
-  listLocalDates,
-  omitRetired,
-  teachesIn,
-} from '@ramplight/domain';
+import { addDaysToDate, countDaysBetween, isStaff, listLocalDates, omitRetired, teachesIn } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { countDatesToLoad, useAvailability } from '../../hooks/useAvailability';
+import { useAvailability } from '../../hooks/useAvailability';
 import { useBookableAircraft } from '../../hooks/useBookableAircraft';
 import { useBookingSearch } from '../../hooks/useBookingSearch';
 import { useIsOffline } from '../../hooks/useServices';
 import { useSession, useToday } from '../../hooks/useSession';
+import { usePrefetch } from '../../hooks/useSubscription';
+import { getFreeBusyQueries } from '../../lib/api/availability';
 import { isTrip, listSearchInstructors } from '../../lib/bookingDrafts';
 import { toOptions } from '../../lib/text/commonText';
 import { NoAircraftState } from '../aircraft/NoAircraftState';
@@ -28,16 +22,10 @@ const PERIOD_OPTIONS = toOptions({ day: 'Day', week: 'Week' });
 
 // The views of a search share a `searchContext`: { search, aircraftList, instructors, availability, movedBooking }.
 
-/** The days beside the shown ones are loaded too, so that a step to either side draws at once. */
-function useLoadedDates({ date, period, interval }) {
-  const { timeZone } = useSession();
-  const today = useToday();
-  const firstDate = getLatestDate([today, addDaysToDate(date, -1)]);
-  const laterDayCount = period === 'week' ? WEEK_DAY_COUNT : 0;
-  return {
-    firstDate,
-    dayCount: countDaysBetween(firstDate, date) + laterDayCount + countDatesToLoad(interval, timeZone),
-  };
+/** Returns how many dates from the searched one on are shown. */
+function countShownDates({ date, period, interval }, timeZone) {
+  const laterDayCount = countDaysBetween(date, listLocalDates(interval, timeZone).at(-1));
+  return 1 + laterDayCount + (period === 'week' ? WEEK_DAY_COUNT : 0);
 }
 
 /** Finds a time by day or by week. `closure` is an unavailability to avoid besides the stored ones. */
@@ -45,13 +33,11 @@ export function FlightSearch({ title, initialSearch, movedBooking, closure, noti
   const navigation = useNavigation();
   const session = useSession();
   const isOffline = useIsOffline();
+  const today = useToday();
   const [search, updateSearch] = useBookingSearch(initialSearch);
   const { date, period, aircraftFilter } = search;
-  const availability = useAvailability({
-    ...useLoadedDates(search),
-    pilotId: search.memberId,
-    closure,
-  });
+  const dayCount = countShownDates(search, session.timeZone);
+  const availability = useAvailability({ firstDate: date, dayCount, pilotId: search.memberId, closure });
   const filteredAircraft = useBookableAircraft(aircraftFilter, movedBooking?.aircraftId);
   const instructors = listSearchInstructors(search, session.instructors);
   const taughtAircraft = filteredAircraft.filter((aircraft) =>
@@ -64,6 +50,11 @@ export function FlightSearch({ title, initialSearch, movedBooking, closure, noti
     !isOffline &&
     !search.isLoading &&
     [date, ...listLocalDates(search.interval, session.timeZone)].every(availability.isDateLoaded);
+  // The days beside the shown ones load after them, so that a step to either side draws at once.
+  const adjacentDates = [addDaysToDate(date, -1), addDaysToDate(date, dayCount)].filter(
+    (candidate) => candidate >= today,
+  );
+  usePrefetch(getFreeBusyQueries(isReady ? adjacentDates : []));
   const handleDateChange = useCallback((nextDate) => updateSearch({ date: nextDate }), [updateSearch]);
 
   function handleSelect(draft) {

@@ -1,7 +1,7 @@
 import { findBookingViolation, formatTime } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
 import { noop } from 'es-toolkit';
-import { useCallback, useMemo } from 'react';
+import { memo, useCallback, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useIsOffline } from '../../hooks/useServices';
@@ -20,23 +20,25 @@ import { MoveSheet } from './MoveSheet';
 import { useBookingDrag } from './useBookingDrag';
 
 /** The day's timeline with its drag gesture. `boardDay` is the data of useBoardDay. */
-export function Board({ boardDay, rowKind, timeScale, focusAt, onAction, onBook }) {
+export const Board = memo(function Board({ boardDay, rowKind, timeScale, focusAt, onAction, onBook }) {
   const navigation = useNavigation();
-  const { timeZone, fleet, instructors } = useSession();
+  const { timeZone, fleet, aircraftById, instructors } = useSession();
   const ruleContext = useRuleContext();
   const today = useToday();
   const isOffline = useIsOffline();
   const { bookings, recordLookup, busyIndex } = boardDay;
   const { scale } = timeScale;
-  const layout = useMemo(() => {
-    const openResource = ({ aircraftId, instructorId }) =>
-      aircraftId
-        ? navigation.navigate('AircraftDetail', { aircraftId })
-        : navigation.navigate('MemberDetail', { memberId: instructorId });
-    const groups = buildBoardGroups(rowKind, bookings, { fleet, instructors, today, ...recordLookup });
-    const addPressHandler = (row) => ({ ...row, onPress: () => openResource(row.resources) });
-    return layOutGroups(groups.map(({ title, rows }) => ({ title, rows: rows.map(addPressHandler) })));
-  }, [rowKind, bookings, fleet, instructors, today, recordLookup, navigation]);
+  const layout = useMemo(
+    () => layOutGroups(buildBoardGroups(rowKind, bookings, { fleet, instructors, today, ...recordLookup })),
+    [rowKind, bookings, fleet, instructors, today, recordLookup],
+  );
+  const openRow = useCallback(
+    (id) =>
+      aircraftById.has(id)
+        ? navigation.navigate('AircraftDetail', { aircraftId: id })
+        : navigation.navigate('MemberDetail', { memberId: id }),
+    [aircraftById, navigation],
+  );
 
   const { gesture, previewStyle, drag, clearDrag } = useBookingDrag({
     rows: layout.rows,
@@ -99,6 +101,7 @@ export function Board({ boardDay, rowKind, timeScale, focusAt, onAction, onBook 
         renderTrack={renderTrack}
         overlay={preview}
         gesture={gesture}
+        onLabelPress={openRow}
       />
       {drag?.isDropped && (
         <LoadedBooking booking={drag.booking} onClose={clearDrag}>
@@ -109,7 +112,7 @@ export function Board({ boardDay, rowKind, timeScale, focusAt, onAction, onBook 
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   preview: { position: 'absolute', left: 0, right: 0, zIndex: 1, height: ROW_HEIGHT, pointerEvents: 'none' },

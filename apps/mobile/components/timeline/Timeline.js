@@ -21,11 +21,19 @@ const AnimatedScrollView = Animated.createAnimatedComponent(ScrollView);
 
 /**
  * One day as rows of time, with pinned row labels and a pinned ruler. `timeScale` is from useTimeScale and `layout` from
- * layOutGroups. A row is { id, title, label, titleColor, onPress }, and `renderTrack(row, renderedInterval)` draws its
- * blocks that overlap that interval. A zoomed view opens at `focusAt`. `overlay` is drawn above all rows, and `gesture`
- * receives touches in the same coordinates.
+ * layOutGroups. A row is { id, title, label, titleColor }, and `renderTrack(row, renderedInterval)` draws its blocks
+ * that overlap that interval. A zoomed view opens at `focusAt`. `overlay` is drawn above all rows, and `gesture`
+ * receives touches in the same coordinates. `onLabelPress` gets the id of a row.
  */
-export function Timeline({ timeScale: { scale, zoomTo, onLayout }, layout, focusAt, renderTrack, overlay, gesture }) {
+export function Timeline({
+  timeScale: { scale, zoomTo, onLayout },
+  layout,
+  focusAt,
+  renderTrack,
+  overlay,
+  gesture,
+  onLabelPress,
+}) {
   const { colors } = useTheme();
   const { day, range, slotWidth, fitWidth, isFit } = scale;
   const contentWidth = getOffsetX(scale, day.endAt);
@@ -74,7 +82,12 @@ export function Timeline({ timeScale: { scale, zoomTo, onLayout }, layout, focus
       >
         <View style={{ width: LABEL_WIDTH, height }}>
           {visibleRows.map(({ row, top }) => (
-            <TimelineLabel key={row.id} top={top} {...pick(row, ['title', 'label', 'titleColor', 'onPress'])} />
+            <TimelineLabel
+              key={row.id}
+              top={top}
+              onPress={onLabelPress}
+              {...pick(row, ['id', 'title', 'label', 'titleColor'])}
+            />
           ))}
         </View>
         <AnimatedScrollView

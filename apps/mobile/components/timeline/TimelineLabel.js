@@ -5,13 +5,13 @@ import { SCREEN_PADDING } from '../../theme/tokens';
 import { Text, Touchable } from '../ui';
 import { LABEL_WIDTH, ROW_HEIGHT } from './timeScale';
 
-export const TimelineLabel = memo(function TimelineLabel({ top, title, label, titleColor, onPress }) {
+export const TimelineLabel = memo(function TimelineLabel({ id, top, title, label, titleColor, onPress }) {
   const { colors } = useTheme();
   return (
     <Touchable
       accessible
       aria-label={onPress && label}
-      onPress={onPress}
+      onPress={onPress && (() => onPress(id))}
       style={[styles.label, { top, borderColor: colors.outlineVariant }]}
     >
       <Text variant="captionStrong" color={titleColor} numberOfLines={2} maxFontSizeMultiplier={1.1}>

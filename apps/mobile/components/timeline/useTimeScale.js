@@ -38,7 +38,9 @@ export function useTimeScale(name, date, intervals) {
     (width) => setSlotWidth(name, width > fitWidth * FIT_TOLERANCE ? Math.min(width, MAX_SLOT_WIDTH) : null),
     [name, fitWidth, setSlotWidth],
   );
-  // A screen under another one can be laid out with no width.
-  const onLayout = ({ nativeEvent }) => nativeEvent.layout.width > 0 && setMeasuredWidth(nativeEvent.layout.width);
-  return { scale, zoomTo, onLayout };
+  return useMemo(() => {
+    // A screen under another one can be laid out with no width.
+    const onLayout = ({ nativeEvent }) => nativeEvent.layout.width > 0 && setMeasuredWidth(nativeEvent.layout.width);
+    return { scale, zoomTo, onLayout };
+  }, [scale, zoomTo]);
 }
