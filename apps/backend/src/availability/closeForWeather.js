@@ -1,46 +1,29 @@
 import {
   canFly,
   DomainError,
-  getClosureSearchRange,
   isBlockedBy,
   SCHEDULED_STATUSES,
   STAFF_ROLES,
   UNAVAILABILITY_DEFAULTS,
 } from '@ramplight/domain';
 import { closeForWeatherSchema } from '@ramplight/domain/schemas';
-import { intersection, pick } from 'es-toolkit';
+import { intersection, pick, uniq } from 'es-toolkit';
 import { assertBookingsReviewed, queueOperatorCancellation } from '../bookings/affectedBookings.js';
 import { commitWithCancellations } from '../bookings/bulkCancellation.js';
 import { moveBooking } from '../bookings/placeBooking.js';
 import { runBookingAction } from '../bookings/runBookingAction.js';
 import { runBulkSteps } from '../bookings/runBulkSteps.js';
 import { writeBookingChange } from '../bookings/writeBookingChange.js';
-import {
-  createRecord,
-  findRecordsById,
-  getCollection,
-  omitTransaction,
-  queryRecords,
-  readRecord,
-} from '../firestore/records.js';
+import { createRecord, deleteRecord, readRecord } from '../firestore/records.js';
+import { readClosureCandidates, readOpenClosures } from './closures.js';
 
 export const inputSchema = closeForWeatherSchema;
 export const allowedRoles = STAFF_ROLES;
 
 /** Reads the scheduled flights that `closure` applies to. */
 async function readClosedFlights(context, closure) {
-  const searchRange = getClosureSearchRange(closure);
-  const query = getCollection(context, 'bookings')
-    .where('status', 'in', SCHEDULED_STATUSES)
-    .where('startAt', '>=', searchRange.startAt)
-    .where('startAt', '<', searchRange.endAt);
-  const candidates = await queryRecords(context, query);
-  const aircraftById = await findRecordsById(
-    omitTransaction(context),
-    'aircraft',
-    candidates.map(({ aircraftId }) => aircraftId),
-  );
-  return candidates.filter((booking) => isBlockedBy(booking, closure, context.organization.timezone, aircraftById));
+  const { bookings, aircraftById } = await readClosureCandidates(context, closure, SCHEDULED_STATUSES);
+  return bookings.filter((booking) => isBlockedBy(booking, closure, context.organization.timezone, aircraftById));
 }
 
 /** Keeps a flight, or moves it to a simulator or to the ground. */
@@ -74,6 +57,27 @@ async function applyDecisions(context, input) {
   return results.filter(({ error }) => !error).map(({ bookingId }) => bookingId);
 }
 
+/** Stores `closure` in place of those of the same scope and reason that it overlaps or adjoins, with their time added. */
+function writeMergedClosure(transactionContext, closure, openClosures) {
+  const mergedClosures = openClosures.filter(
+    (other) =>
+      other.resourceId === closure.resourceId &&
+      other.closureReason === closure.closureReason &&
+      other.startAt <= closure.endAt &&
+      other.endAt >= closure.startAt,
+  );
+  const parts = [closure, ...mergedClosures];
+  const endAt = Math.max(...parts.map((part) => part.endAt));
+  mergedClosures.forEach(({ id }) => deleteRecord(transactionContext, 'unavailabilities', id));
+  createRecord(transactionContext, 'unavailabilities', {
+    ...closure,
+    startAt: Math.min(...parts.map((part) => part.startAt)),
+    endAt,
+    lastEndAt: endAt,
+    exemptBookingIds: uniq(parts.flatMap((part) => part.exemptBookingIds)),
+  });
+}
+
 /**
  * Converts or keeps the flights of `decisions`, cancels the others in a time range with the late flag waived, and
  * optionally blocks that range. A flight whose decision fails is never cancelled in its place: the request then fails
@@ -95,15 +99,18 @@ export async function closeForWeather(context, input) {
   const exemptBookingIds = intersection(keptIds, decidedIds);
 
   return commitWithCancellations(context, async (transactionContext) => {
-    const bookings = await readClosedFlights(transactionContext, { ...closure, exemptBookingIds });
+    const [bookings, openClosures] = await Promise.all([
+      readClosedFlights(transactionContext, { ...closure, exemptBookingIds }),
+      readOpenClosures(transactionContext),
+    ]);
     assertBookingsReviewed(bookings, affectedBookings.bookingIds);
     queueOperatorCancellation(transactionContext, bookings, {
       reason,
       note: input.note,
-      closure: pick(closure, ['resourceId', 'startAt', 'endAt', 'closureReason']),
+      closure: { ...pick(closure, ['resourceId', 'startAt', 'endAt', 'closureReason']), isBlocking: input.shouldBlock },
     });
     if (input.shouldBlock) {
-      createRecord(transactionContext, 'unavailabilities', { ...closure, exemptBookingIds });
+      writeMergedClosure(transactionContext, { ...closure, exemptBookingIds }, openClosures);
     }
     return { cancelledCount: bookings.length };
   });

@@ -1,8 +1,9 @@
-import { INSTRUCTOR_AND_STAFF_ROLES } from '@ramplight/domain';
+import { CLOSURE_SCOPES, INSTRUCTOR_AND_STAFF_ROLES } from '@ramplight/domain';
 import { unavailabilityIdSchema } from '@ramplight/domain/schemas';
 import { deleteRecord, findRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';
 import { assertCanManageUnavailability } from './assertCanManageUnavailability.js';
+import { notifyOfReopening } from './notifyOfReopening.js';
 
 export const inputSchema = unavailabilityIdSchema;
 export const allowedRoles = INSTRUCTOR_AND_STAFF_ROLES;
@@ -14,6 +15,9 @@ export function deleteUnavailability(context, { unavailabilityId }) {
     if (unavailability) {
       assertCanManageUnavailability(transactionContext.member, unavailability);
       deleteRecord(transactionContext, 'unavailabilities', unavailabilityId);
+    }
+    if (CLOSURE_SCOPES.includes(unavailability?.resourceId)) {
+      await notifyOfReopening(transactionContext, unavailability);
     }
     return { unavailabilityId };
   });

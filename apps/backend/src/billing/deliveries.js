@@ -39,18 +39,6 @@ export async function readCharge(context, member, aircraft) {
   return buildFlightCharge(member, aircraft, link?.guestAccountNo);
 }
 
-/** Returns { booking, delivery }, and fails unless the delivery has no attempt left. */
-export async function readStoppedDelivery(context, bookingId) {
-  const [booking, delivery] = await Promise.all([
-    readRecord(context, 'bookings', bookingId),
-    readRecord(context, 'billingDeliveries', bookingId),
-  ]);
-  if (delivery.state !== 'stopped') {
-    throw new DomainError('billing_retry_unavailable', 'Delivery is not stopped', { bookingId, state: delivery.state });
-  }
-  return { booking, delivery };
-}
-
 export function assertBillingLinkEnabled({ organization }) {
   if (!organization.billingLinkEnabled) {
     throw new DomainError('billing_link_disabled', 'billingLinkEnabled is false', { orgId: organization.id });

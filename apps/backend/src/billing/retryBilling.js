@@ -4,7 +4,8 @@ import { bookingIdSchema } from '@ramplight/domain/schemas';
 import { writeBookingChange } from '../bookings/writeBookingChange.js';
 import { setRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';
-import { assertBillingLinkEnabled, buildDelivery, readCurrentCharge, readStoppedDelivery } from './deliveries.js';
+import { assertBillingLinkEnabled,buildDelivery,readCurrentCharge } from './deliveries.js';
+
 
 export const inputSchema = bookingIdSchema;
 export const allowedRoles = STAFF_ROLES;
@@ -25,4 +26,17 @@ export function retryBilling(context, { bookingId }) {
     });
     return { bookingId };
   });
+}
+
+
+/** Returns { booking, delivery }, and fails unless the delivery has no attempt left. */
+async function readStoppedDelivery(context, bookingId) {
+  const [booking, delivery] = await Promise.all([
+    readRecord(context, 'bookings', bookingId),
+    readRecord(context, 'billingDeliveries', bookingId),
+  ]);
+  if (delivery.state !== 'stopped') {
+    throw new DomainError('billing_retry_unavailable', 'Delivery is not stopped', { bookingId, state: delivery.state });
+  }
+  return { booking, delivery };
 }

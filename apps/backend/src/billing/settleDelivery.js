@@ -1,17 +1,25 @@
-import { buildBillingBody, STAFF_ROLES } from '@ramplight/domain';
+import { buildBillingBody, canSettleDelivery, DomainError, STAFF_ROLES } from '@ramplight/domain';
 import { bookingIdSchema } from '@ramplight/domain/schemas';
 import { writeBookingChange } from '../bookings/writeBookingChange.js';
-import { updateRecord } from '../firestore/records.js';
+import { readRecords, updateRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';
-import { readStoppedDelivery } from './deliveries.js';
 
 export const inputSchema = bookingIdSchema;
 export const allowedRoles = STAFF_ROLES;
 
-/** Records that staff entered a stopped delivery in the billing system by hand, with the flight's current times. */
+/** Records that staff entered a stopped delivery, or the correction of a sent one, in the billing system by hand. */
 export function settleDelivery(context, { bookingId }) {
   return commitRequest(context, async (transactionContext) => {
-    const { booking, delivery } = await readStoppedDelivery(transactionContext, bookingId);
+    const [booking, delivery] = await readRecords(transactionContext, [
+      ['bookings', bookingId],
+      ['billingDeliveries', bookingId],
+    ]);
+    if (!canSettleDelivery(booking, delivery)) {
+      throw new DomainError('nothing_to_settle', 'Delivery is neither stopped nor corrected', {
+        bookingId,
+        state: delivery.state,
+      });
+    }
     updateRecord(transactionContext, 'billingDeliveries', {
       id: bookingId,
       state: 'settled',

@@ -1,4 +1,4 @@
-import { DomainError, findActionViolation, isLateChangeExcused, isStaff, ROLES } from '@ramplight/domain';
+import { DomainError, isFollowingBooking, isLateChangeExcused, isStaff, ROLES } from '@ramplight/domain';
 import { cancelBookingSchema } from '@ramplight/domain/schemas';
 import { getCollection, queryRecords } from '../firestore/records.js';
 import { readAircraftProblem } from './bookingChecks.js';
@@ -14,12 +14,7 @@ async function readFollowingBookings(transactionContext, { seriesId, memberId, s
     transactionContext,
     getCollection(transactionContext, 'bookings').where('seriesId', '==', seriesId),
   );
-  return series.filter(
-    (booking) =>
-      booking.memberId === memberId &&
-      booking.startAt > startAt &&
-      !findActionViolation('cancel', booking, transactionContext),
-  );
+  return series.filter((booking) => isFollowingBooking(booking, { memberId, startAt }, transactionContext));
 }
 
 async function readCancellation(transactionContext, booking, { reason, note, shouldWaive }) {

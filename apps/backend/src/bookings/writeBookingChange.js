@@ -79,7 +79,7 @@ export function writeBookingChange(transactionContext, { slotHolders = [], ...ch
 
 const OPERATOR_CLOSURE_REASONS = ['weather', 'maintenance'];
 
-/** `closure` is the { resourceId, startAt, endAt } of a closure, which the pilot's search for a new time avoids. */
+/** `closure` is the { resourceId, startAt, endAt, closureReason, isBlocking } of the closure that causes it. */
 export function writeCancellation(transactionContext, booking, { reason, note = null, shouldWaive, closure = null }) {
   const cancellation = buildCancellation(booking, { reason, shouldWaive }, transactionContext);
   const details = { reason, isLate: cancellation.lateCancel, isWaived: cancellation.lateCancelWaived, closure };

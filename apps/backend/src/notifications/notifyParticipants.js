@@ -32,7 +32,8 @@ export function listNotifiedMemberIds({ member }, changes) {
 
 async function readNames(context, changes) {
   const placements = changes.flatMap(({ booking, event }) => [booking, event.details?.from]);
-  const [aircraftById, instructorsById] = await Promise.all([
+  const lessonChanges = changes.filter((change) => listRecipientIds(change).length > 1);
+  const [aircraftById, instructorsById, pilotsById] = await Promise.all([
     findRecordsById(
       context,
       'aircraft',
@@ -43,8 +44,13 @@ async function readNames(context, changes) {
       'instructors',
       changes.map(({ booking }) => booking.instructorId),
     ),
+    findRecordsById(
+      context,
+      'memberProfiles',
+      lessonChanges.map(({ booking }) => booking.memberId),
+    ),
   ]);
-  return { aircraftById, instructorsById, timeZone: context.organization.timezone };
+  return { aircraftById, instructorsById, pilotsById, timeZone: context.organization.timezone };
 }
 
 function getTarget(memberId, changes) {

@@ -75,13 +75,19 @@ function includesInstructorName(memberId, { booking, event }) {
   return Boolean(isNewLesson || event.details?.to?.instructorId);
 }
 
-function describeChange(memberId, { booking, event }, { aircraftById, instructorsById, timeZone }) {
+/** True for the lesson's instructor, present or former, who is told whose lesson it is. */
+function includesPilotName(memberId, { booking }) {
+  return booking.memberId !== memberId;
+}
+
+function describeChange(memberId, { booking, event }, { aircraftById, instructorsById, pilotsById, timeZone }) {
   const { from = booking } = event.details ?? {};
   const getAircraftName = ({ aircraftId }) => aircraftById.get(aircraftId)?.registration ?? 'Ground lesson';
   const instructorText = booking.instructorId
     ? `with ${instructorsById.get(booking.instructorId)?.fullName ?? 'another instructor'}`
     : 'solo';
   return compact([
+    includesPilotName(memberId, { booking }) && pilotsById.get(booking.memberId)?.fullName,
     formatInterval(booking, timeZone),
     getAircraftName(booking),
     event.kind === 'created' && includesInstructorName(memberId, { booking, event }) && instructorText,
@@ -95,12 +101,12 @@ function describeChange(memberId, { booking, event }, { aircraftById, instructor
   ]).join(' · ');
 }
 
-function describeReason(kind, { details }) {
+function describeReason(kind, { details }, isPilot) {
   if (kind === 'expired') {
     return 'Its time passed before it was approved.';
   }
   if (kind in CLOSURE_SENTENCES) {
-    return 'You are welcome to book another time.';
+    return isPilot ? 'You are welcome to book another time.' : null;
   }
   if (details?.closureReason) {
     return `${CLOSURE_SENTENCES[details.closureReason]} If you would rather not come, cancel with no late flag.`;
@@ -110,7 +116,7 @@ function describeReason(kind, { details }) {
 
 /** Describes for one member the `changes`, each { booking, event }, that one request made. */
 export function buildBookingChangeText(memberId, changes, names) {
-  const [{ event }] = changes;
+  const [{ booking, event }] = changes;
   const kind = getChangeKind(memberId, changes[0]);
   const [singularTitle, pluralTitle] = CHANGE_TITLES[kind];
   // The notes of these kinds are written for the pilot. Any other stays in the booking's history.
@@ -120,7 +126,9 @@ export function buildBookingChangeText(memberId, changes, names) {
   return {
     title:
       changes.length > 1 ? `${changes.length} ${pluralTitle}` : (singularTitle ?? getReassignmentTitle(event.details)),
-    body: compact([lines, note && `“${note}”`, describeReason(kind, event)]).join('\n'),
-    hasFreeText: Boolean(note) || changes.some((change) => includesInstructorName(memberId, change)),
+    body: compact([lines, note && `“${note}”`, describeReason(kind, event, booking.memberId === memberId)]).join('\n'),
+    hasFreeText:
+      Boolean(note) ||
+      changes.some((change) => includesInstructorName(memberId, change) || includesPilotName(memberId, change)),
   };
 }

@@ -52,6 +52,17 @@ export function buildLateInspectionText({ registration }, { label }, tachOut) {
   };
 }
 
+export function buildReopeningText(booking, timeZone) {
+  const time = formatDateTime(booking.startAt, timeZone);
+  return {
+    title: 'Flying is open again',
+    body:
+      booking.status === 'cancelled'
+        ? `Your flight of ${time} stays cancelled. You are welcome to book again.`
+        : `Your lesson of ${time} stays as it was changed. You can move it back to an aircraft.`,
+  };
+}
+
 export function buildLessonNotesText({ startAt }, timeZone) {
   return {
     title: 'Your lesson has notes',

@@ -2,8 +2,9 @@ import { getBillingAdjustment } from '@ramplight/domain';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getDeliveryQuery } from '../../lib/api/billing';
 import { formatBillingDifference } from '../../lib/text/billingText';
-import { Card, Notice, Section } from '../ui';
+import { Card, InlineActions, Notice, Section } from '../ui';
 import { DeliveryRow } from './DeliveryRow';
+import { SettleBillingButton } from './SettleBillingButton';
 
 /** A flight's billing delivery, and what to adjust after a correction. Staff only. */
 export function BillingSection({ booking }) {
@@ -20,7 +21,13 @@ export function BillingSection({ booking }) {
           icon="receipt-text-edit-outline"
           title="Adjust this in your billing system"
           detail={`${formatBillingDifference(difference)} for account ${delivery.body.accountNo}`}
-        />
+        >
+          {delivery.state !== 'stopped' && canSettleDelivery(booking, delivery) && (
+            <InlineActions>
+              <SettleBillingButton color="warning" delivery={delivery} />
+            </InlineActions>
+          )}
+        </Notice>
       )}
       <Card isList>
         <DeliveryRow delivery={delivery} />

@@ -78,7 +78,8 @@ function listBookableGroups(searchContext, ruleContext) {
 export function AvailabilityGrid({ searchContext, onSelect }) {
   const { member, timeZone, aircraftById } = useSession();
   const ruleContext = useRuleContext();
-  const [standbyDraft, setStandbyDraft] = useState(null);
+  const standbyRequests = useStandbyRequests();
+  const [standby, setStandby] = useState(null);
   const { search, instructors, availability, movedBooking } = searchContext;
   const { date, interval, memberId } = search;
   const day = getDayInterval(date, timeZone);
@@ -117,7 +118,13 @@ export function AvailabilityGrid({ searchContext, onSelect }) {
     .filter(({ bookingId }) => bookingId);
   const timeScale = useTimeScale('grid', date, compact([...bookedIntervals, interval, movedBooking]));
 
-  function renderTrack(row, renderedInterval) {
+  function openStandby(changes) {
+    const draft = buildSearchDraft(searchContext, changes);
+    const storedRequest = standbyRequests.find((request) => request.aircraftId === draft.aircraftId && hasOverlap(request, draft));
+    setStandby({ draft, storedRequest });
+  }
+
+function renderTrack(row, renderedInterval) {
     const aircraft = aircraftById.get(row.id);
     const resourceIds = [
       row.id,
@@ -140,11 +147,8 @@ export function AvailabilityGrid({ searchContext, onSelect }) {
         }}
         currentBooking={isMovedBookingRow && hasOverlap(movedBooking, day) ? movedBooking : null}
         onSelect={(changes) => onSelect(buildSearchDraft(searchContext, changes))}
-        onStandby={
-          aircraft && memberId === member.id
-            ? (changes) => setStandbyDraft(buildSearchDraft(searchContext, changes))
-            : null
-        }
+        standbyIntervals={standbyRequests.filter(({ aircraftId }) => aircraftId === row.id)}
+        onStandby={aircraft && memberId === member.id ? openStandby : null}
       />
     );
   }
@@ -152,7 +156,7 @@ export function AvailabilityGrid({ searchContext, onSelect }) {
   return (
     <>
       <Timeline timeScale={timeScale} layout={layout} focusAt={interval.startAt - HOUR_MS} renderTrack={renderTrack} />
-      {standbyDraft && <StandbySheet draft={standbyDraft} onClose={() => setStandbyDraft(null)} />}
+      {standby && <StandbySheet {...standby} onClose={() => setStandby(null)} />}
     </>
   );
 }

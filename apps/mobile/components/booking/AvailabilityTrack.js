@@ -8,7 +8,8 @@ import { UnavailableBlock } from '../timeline/UnavailableBlock';
 
 /**
  * One row of the availability grid: one view for each busy or free interval, the offered time, and the booking being
- * moved. `pilotBookings` is { title, ids, canOpen }, for the blocks that are the pilot's own.
+ * moved. `pilotBookings` is { title, ids, canOpen }, for the blocks that are the pilot's own. `standbyIntervals` are the
+ * times for which the member waits.
  */
 export function AvailabilityTrack({
   row,
@@ -18,6 +19,7 @@ export function AvailabilityTrack({
   busyIntervals,
   pilotBookings,
   currentBooking,
+  standbyIntervals,
   onSelect,
   onStandby,
 }) {
@@ -49,9 +51,11 @@ export function AvailabilityTrack({
         onPress: pilotBookings.canOpen ? () => navigation.push('BookingDetail', { bookingId }) : undefined,
       };
     }
+    const isAwaited = standbyIntervals.some((standbyInterval) => hasOverlap(standbyInterval, busyInterval));
     return {
+      ...(isAwaited && { tone: 'warning', titles: ['On standby', 'Standby', 'Wait'] }),
       ...(isOverdue && { tone: 'neutral', isHatched: true, titles: ['Not back yet', 'Not back', 'Late'] }),
-      label: isOverdue ? `${row.title} is not back yet` : `${row.title} taken ${timeRange}`,
+      label: isOverdue ? `${row.title} is not back yet` : `${row.title} taken ${timeRange}${isAwaited ? ', on standby' : ''}`,
       onPress: onStandby && endAt > earliestStart ? () => handleTakenPress(busyInterval) : undefined,
     };
   }

@@ -6,14 +6,17 @@ import {
   isStaff,
 } from '@ramplight/domain';
 import { cancellationFormSchema } from '@ramplight/domain/schemas';
+import { useWatch } from 'react-hook-form';
 import { useAircraftProblem } from '../../hooks/useAircraftProblem';
 import { useBookingSummary } from '../../hooks/useBookingSummary';
+import { useFollowingBookings } from '../../hooks/useFollowingBookings';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useRuleContext, useSession } from '../../hooks/useSession';
+import { useRuleContext, useSession, useToday } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
 import { cancelBooking, getBookingReference } from '../../lib/api/bookings';
 import { AIRCRAFT_PROBLEM_LABELS } from '../../lib/text/bookingText';
 import { formatCount, toOptions } from '../../lib/text/commonText';
+import { formatShortDate } from '../../lib/text/timeText';
 import { ChoiceField, FormSheet, SwitchField, TextField } from '../form';
 import { Card, Notice } from '../ui';
 import { CancellationProgress } from './CancellationProgress';
@@ -28,6 +31,7 @@ function describeExcuse({ isChangedByClosure }, aircraftProblem) {
 export function CancelSheet({ booking, change, onClose }) {
   const { organization, member } = useSession();
   const ruleContext = useRuleContext();
+  const today = useToday();
   const isInsideNotice = isInsideNoticePeriod(booking, ruleContext);
   const problem = useAircraftProblem(booking);
   const isExcused = isLateChangeExcused(booking, problem);
@@ -39,7 +43,13 @@ export function CancelSheet({ booking, change, onClose }) {
     shouldWaive: false,
     includesFollowing: false,
   });
-  const submission = useSubmit(cancelBooking, { successMessage: 'Booking cancelled', onSuccess: onClose });
+  const includesFollowing = useWatch({ control: form.control, name: 'includesFollowing' });
+  const followingDates = useFollowingBookings(booking).map(({ localDates }) => formatShortDate(localDates[0], today));
+  const submission = useSubmit(cancelBooking, {
+    successMessage: includesFollowing ? 'Bookings cancelled' : 'Booking cancelled',
+    onSuccess: onClose,
+  });
+  const canIncludeFollowing = includesFollowing || followingDates.length > 0;
   const canWaive = isLate && isStaff(member);
 
   return (
@@ -48,7 +58,7 @@ export function CancelSheet({ booking, change, onClose }) {
       subtitle={summary}
       form={form}
       submission={submission}
-      submitLabel="Cancel booking"
+      submitLabel={includesFollowing ? `Cancel ${formatCount(followingDates.length + 1, 'booking')}` : 'Cancel booking'}
       submitVariant="destructive"
       onSubmit={(values) => submission.submit({ ...getBookingReference(booking), ...values })}
       change={change}
@@ -67,10 +77,15 @@ export function CancelSheet({ booking, change, onClose }) {
       )}
       <ChoiceField form={form} name="reason" label="Reason" options={toOptions(CANCEL_REASON_LABELS, CANCEL_REASONS)} />
       <TextField form={form} name="note" label="Note (optional)" multiline />
-      {(canWaive || booking.seriesId) && (
+      {(canWaive || canIncludeFollowing) && (
         <Card isList>
-          {booking.seriesId && (
-            <SwitchField form={form} name="includesFollowing" label="Also cancel the following weeks" />
+          {canIncludeFollowing && (
+            <SwitchField
+              form={form}
+              name="includesFollowing"
+              label="Also cancel the following weeks"
+              detail={followingDates.join(', ')}
+            />
           )}
           {canWaive && <SwitchField form={form} name="shouldWaive" label="Waive the late cancellation" />}
         </Card>

@@ -2,6 +2,7 @@ import { formatTimeRange, getEarliestStart, getLocalDate, listLocalDates, PLACEM
 import { useNavigation } from '@react-navigation/native';
 import { pick } from 'es-toolkit';
 import { useAvailability } from '../../hooks/useAvailability';
+import { useMemberName } from '../../hooks/useMemberName';
 import { useRuleContext, useSession } from '../../hooks/useSession';
 import { leaveStandby } from '../../lib/api/bookings';
 import { formatAircraftName } from '../../lib/text/bookingText';
@@ -13,6 +14,7 @@ export function StandbyRow({ request }) {
   const navigation = useNavigation();
   const { timeZone, aircraftById } = useSession();
   const ruleContext = useRuleContext();
+  const instructorName = useMemberName(request.instructorId);
   const draft = {
     ...pick(request, ['memberId', ...PLACEMENT_FIELDS]),
     startAt: Math.max(request.startAt, getEarliestStart(ruleContext)),
@@ -30,7 +32,7 @@ export function StandbyRow({ request }) {
     <ListRow
       leading={<DateTile date={getLocalDate(request.startAt, timeZone)} tone={isBookable ? 'success' : 'tentative'} />}
       title={formatTimeRange(request, timeZone)}
-      detail={joinParts(formatAircraftName(request, aircraftById), isBookable && 'Free now')}
+      detail={joinParts(formatAircraftName(request, aircraftById), instructorName, isBookable && 'Free now')}
       trailing={
         <>
           {isBookable && (

@@ -1,15 +1,10 @@
-import { useNow, useSession, useSessionStart } from '../../hooks/useSession';
-import { useSubscription } from '../../hooks/useSubscription';
-import { getStandbyRequestsQuery } from '../../lib/api/bookings';
+import { useStandbyRequests } from '../../hooks/useStandbyRequests';
 import { Card, Section } from '../ui';
 import { StandbyRow } from './StandbyRow';
 
 /** The times that the member is waiting for, if any. */
 export function StandbySection() {
-  const { member } = useSession();
-  const now = useNow();
-  const { data } = useSubscription({ requests: getStandbyRequestsQuery(member.id, useSessionStart()) });
-  const requests = data?.requests.filter(({ endAt }) => endAt > now) ?? [];
+  const requests = useStandbyRequests();
 
   if (requests.length === 0) {
     return null;

@@ -1,16 +1,37 @@
 import { formatInterval } from '@ramplight/domain';
+import { useMemberName } from '../../hooks/useMemberName';
 import { useSession } from '../../hooks/useSession';
-import { joinStandby } from '../../lib/api/bookings';
+import { useStandbyRequests } from '../../hooks/useStandbyRequests';
+import { joinStandby, leaveStandby } from '../../lib/api/bookings';
 import { formatAircraftName } from '../../lib/text/bookingText';
+import { joinParts } from '../../lib/text/commonText';
 import { ConfirmSheet } from '../ui';
 
-export function StandbySheet({ draft, onClose }) {
+/** Joins standby for a draft, or leaves `storedRequest`, with which the member already waits for it. */
+export function StandbySheet({ draft, storedRequest, onClose }) {
   const { timeZone, aircraftById } = useSession();
-  return (
+  const shownRequest = storedRequest ?? draft;
+  const instructorName = useMemberName(shownRequest.instructorId);
+  const aircraftName = formatAircraftName(draft, aircraftById);
+  const subtitle = joinParts(formatInterval(shownRequest, timeZone), instructorName && `with ${instructorName}`);
+
+  return storedRequest ? (
     <ConfirmSheet
-      title={`${formatAircraftName(draft, aircraftById)} is taken`}
-      subtitle={formatInterval(draft, timeZone)}
-      message="Go on standby and we'll tell you if this time becomes free. It isn't held for you: the first to book it gets it."
+      title={`You're waiting for ${aircraftName}`}
+      subtitle={subtitle}
+      message="We'll tell you as soon as you can book this time."
+      confirmLabel="Leave standby"
+      isDestructive
+      request={leaveStandby}
+      input={{ standbyId: storedRequest.id }}
+      successMessage="You're off standby"
+      onClose={onClose}
+    />
+  ) : (
+    <ConfirmSheet
+      title={`${aircraftName} is taken`}
+      subtitle={subtitle}
+      message="Go on standby and we'll tell you as soon as you can book this time. It isn't held for you: the first to book it gets it."
       confirmLabel="Tell me if it frees up"
       request={joinStandby}
       input={draft}

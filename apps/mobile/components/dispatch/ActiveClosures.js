@@ -1,6 +1,6 @@
-import { CLOSURE_SCOPES, formatInterval } from '@ramplight/domain';
-import { useNow, useSession } from '../../hooks/useSession';
-import { useUnavailabilities } from '../../hooks/useUnavailabilities';
+import { formatInterval } from '@ramplight/domain';
+import { useSession } from '../../hooks/useSession';
+import { useOpenClosures } from '../../hooks/useUnavailabilities';
 import { deleteUnavailability } from '../../lib/api/availability';
 import { getUnavailabilityTitle } from '../../lib/text/bookingText';
 import { InlineActions, Notice, RequestButton } from '../ui';
@@ -8,10 +8,7 @@ import { InlineActions, Notice, RequestButton } from '../ui';
 /** The closures that still block bookings, each of which can be lifted. */
 export function ActiveClosures() {
   const { timeZone } = useSession();
-  const now = useNow();
-  const closures = useUnavailabilities().filter(
-    ({ resourceId, endAt }) => CLOSURE_SCOPES.includes(resourceId) && endAt > now,
-  );
+  const closures = useOpenClosures();
 
   return closures.map((closure) => (
     <Notice
@@ -27,7 +24,7 @@ export function ActiveClosures() {
           label="Reopen"
           request={deleteUnavailability}
           input={{ unavailabilityId: closure.id }}
-          successMessage="Open for booking again"
+          successMessage="Closure lifted. Flights that it changed stay as they are."
         />
       </InlineActions>
     </Notice>

@@ -24,7 +24,9 @@ export function BoardTrack({ row, scale, renderedInterval, busyIndex, recordLook
   const { aircraftId } = row.resources;
   const listUnavailableIntervals = (resourceId) =>
     listBusyIntervals(busyIndex, resourceId, scale.day).filter(({ unavailability }) => unavailability);
-  const isAffectedByClosures = canFly(recordLookup.aircraftById.get(aircraftId));
+  const isOutOfService = Boolean(row.outOfServiceLabel) && scale.day.endAt > ruleContext.now;
+  const isAffectedByClosures = !isOutOfService && canFly(recordLookup.aircraftById.get(aircraftId));
+  const isCovered = (interval) => row.bookings.some((booking) => hasOverlap(booking, interval));
   const blocks = [
     ...listUnavailableIntervals(row.id),
     ...(isAffectedByClosures ? listUnavailableIntervals('all_flights') : []),
@@ -47,9 +49,9 @@ export function BoardTrack({ row, scale, renderedInterval, busyIndex, recordLook
     <>
       <OffHours scale={scale} instructor={recordLookup.instructorsById.get(row.id)} />
       {soloClosures.map((interval, index) => (
-        <UnavailableBlock key={index} scale={scale} interval={interval} isBackdrop />
+        <UnavailableBlock key={index} scale={scale} interval={interval} isBackdrop isCovered={isCovered(interval)} />
       ))}
-      {row.outOfServiceLabel && scale.day.endAt > ruleContext.now ? (
+      {isOutOfService ? (
         <TimelineBlock
           scale={scale}
           interval={scale.day}
@@ -83,6 +85,7 @@ export function BoardTrack({ row, scale, renderedInterval, busyIndex, recordLook
           key={index}
           scale={scale}
           interval={interval}
+          isCovered={isCovered(interval)}
           onPress={() => handleUnavailabilityPress(interval)}
         />
       ))}

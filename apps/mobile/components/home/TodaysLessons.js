@@ -1,13 +1,14 @@
 import { getCompletedHours, hasLessonNotes } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
 import { pick } from 'es-toolkit';
-import { useState } from 'react';
 import { useMemberName } from '../../hooks/useMemberName';
 import { useNow, useSession } from '../../hooks/useSession';
+import { useSheets } from '../../hooks/useSheets';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getLatestLessonsQuery } from '../../lib/api/instruction';
 import { formatAircraftName, getNotablePurpose, getStatusAppearance } from '../../lib/text/bookingText';
 import { formatCount, formatHours, joinParts } from '../../lib/text/commonText';
+import { PilotSheet } from '../booking/PilotSheet';
 import { LessonNotesSheet } from '../instruction/LessonNotesSheet';
 import { ActionRow, Card, Section, StatusChip, TimeTile } from '../ui';
 
@@ -51,21 +52,20 @@ function TodaysLessonRow({ booking, onAddNotes }) {
 /** Every lesson that the member teaches today. */
 export function TodaysLessons({ lessons }) {
   const navigation = useNavigation();
-  const [editedLesson, setEditedLesson] = useState(null);
-  const bookAction = {
-    label: 'Book a lesson',
-    requiresConnection: true,
-    onPress: () => navigation.navigate('Tabs', { screen: 'Book' }, { pop: true }),
-  };
+  const { member } = useSession();
+  const { openSheet, isOpen, closeSheet, sheetValue } = useSheets();
+  const bookAction = { label: 'Book a lesson', requiresConnection: true, onPress: () => openSheet('student') };
+  const bookLesson = (memberId) => navigation.navigate('ChooseTime', { search: { memberId, instructorId: member.id } });
 
   return (
     <Section title={`Today · ${formatCount(lessons.length, 'lesson')}`} action={bookAction}>
       <Card isList>
         {lessons.map((booking) => (
-          <TodaysLessonRow key={booking.id} booking={booking} onAddNotes={setEditedLesson} />
+          <TodaysLessonRow key={booking.id} booking={booking} onAddNotes={(lesson) => openSheet('notes', lesson)} />
         ))}
       </Card>
-      {editedLesson && <LessonNotesSheet lesson={editedLesson} onClose={() => setEditedLesson(null)} />}
+      {isOpen('notes') && <LessonNotesSheet lesson={sheetValue} onClose={closeSheet} />}
+      {isOpen('student') && <PilotSheet value={null} onSelect={bookLesson} onClose={closeSheet} />}
     </Section>
   );
 }

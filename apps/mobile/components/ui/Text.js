@@ -6,9 +6,9 @@ import { TEXT_VARIANTS } from '../../theme/typography';
 // Text that is already large grows less, so that a word still fits on a narrow phone.
 const MAX_FONT_SCALES = { brand: 1.2, title: 1.3, subtitle: 1.5 };
 
-/** Keeps a line from breaking between a time and its AM or PM. */
-function bindMeridiems(child) {
-  return typeof child === 'string' ? child.replace(/(\d) ([AP]M)\b/g, '$1\u00A0$2') : child;
+/** Keeps a line from breaking between a number and its AM, PM or h. */
+function bindUnits(child) {
+  return typeof child === 'string' ? child.replace(/(\d) ([AP]M|h)\b/g, '$1\u00A0$2') : child;
 }
 
 /** `variant` is a key of TEXT_VARIANTS, and `color` is the name of a theme colour. */
@@ -20,7 +20,7 @@ export function Text({ variant = 'body', color = 'onSurface', isCentered = false
       style={[styles[variant], isCentered && styles.centered, { color: colors[color] }, style]}
       {...textProps}
     >
-      {Array.isArray(children) ? Children.map(children, bindMeridiems) : bindMeridiems(children)}
+      {Array.isArray(children) ? Children.map(children, bindUnits) : bindUnits(children)}
     </NativeText>
   );
 }

@@ -5,7 +5,7 @@ import { getFirstName } from './nameText';
 import { formatLength } from './timeText';
 
 /** Returns why a day of planDay has no time. */
-export function describeEmptyDay({ kind, failureCode, closureReason }, { instructors, aircraftFilter }, aircraftById) {
+export function describeEmptyDay({ kind, failureCode, closure }, { instructors, aircraftFilter }, aircraftById) {
   const name = instructors.length === 1 ? getFirstName(instructors[0].fullName) : null;
   const aircraftName = aircraftById.get(aircraftFilter.aircraftId)?.registration;
   const texts = {
@@ -14,7 +14,7 @@ export function describeEmptyDay({ kind, failureCode, closureReason }, { instruc
     day_off: name ? `${name} doesn't work that day` : 'No instructor works that day',
     type_not_taught: name ? `${name} doesn't teach in this type` : 'Nobody teaches in this type',
     not_eligible: getFailureTitle(failureCode),
-    closed: getClosureTitle({ resourceId: 'all_flights', closureReason }),
+    closed: closure && getClosureTitle(closure),
     pilot_busy: 'Already booked that day',
     instructor_away: name ? `${name} is away` : 'Every instructor is away',
     instructor_full: name ? `Full with ${name}` : 'Every instructor is booked',

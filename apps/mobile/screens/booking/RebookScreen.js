@@ -20,7 +20,7 @@ export function RebookScreen({ route }) {
   const history = useSubscription({ events: getBookingEventsQuery(route.params.bookingId) });
   const booking = subscription.data?.booking;
   const event = history.data?.events.find(({ kind }) => kind === 'cancelled');
-  // A closure need not block new bookings, and a single cancellation has only its own time.
+  // The search avoids a closure that blocks nothing, or the time of a single cancellation. A blocking one is stored.
   const closure = useStableValue(
     booking && {
       ...UNAVAILABILITY_DEFAULTS,
@@ -40,7 +40,7 @@ export function RebookScreen({ route }) {
         period: 'week',
         aircraftFilter: getSameTypeFilter(booking, fleet, today),
       }}
-      closure={closure}
+      closure={closure.isBlocking ? undefined : closure}
       notice={
         event?.note && (
           <Notice tone="primary" icon="weather-pouring" title={getClosureTitle(closure)} detail={`“${event.note}”`} />

@@ -98,7 +98,7 @@ export function WeeklySeriesScreen({ route }) {
         <ListRow
           leading={<IconTile icon="repeat" />}
           title={`${formatDate(firstDate, 'EEEE')}s, ${formatTimeRange(draft, timeZone)}`}
-          detail={joinParts(formatAircraftName(draft, aircraftById), instructorName ?? 'Solo')}
+          detail={joinParts(otherPilotName, formatAircraftName(draft, aircraftById), instructorName ?? 'Solo')}
         />
       </Card>
       <StepperField form={form} name="weekCount" label="Weeks" minimum={1} maximum={maxWeekCount} />

@@ -14,12 +14,14 @@ import { PrimaryActionButton } from '../../components/booking/PrimaryActionButto
 import { BookingActionSheet } from '../../components/dispatch/BookingActionSheet';
 import { AnnouncementBanners } from '../../components/home/AnnouncementBanners';
 import { BookAgainSection } from '../../components/home/BookAgainSection';
+import { ClosureBanners } from '../../components/home/ClosureBanners';
 import { CurrencyWarnings } from '../../components/home/CurrencyWarnings';
 import { IdleStudentsSection } from '../../components/home/IdleStudentsSection';
 import { InAppReminders } from '../../components/home/InAppReminders';
 import { IneligibleBookingWarning } from '../../components/home/IneligibleBookingWarning';
 import { NextFlightHero } from '../../components/home/NextFlightHero';
 import { SelfCheckOutWarning } from '../../components/home/SelfCheckOutWarning';
+import { TimeOffers } from '../../components/home/TimeOffers';
 import { TodaysLessons } from '../../components/home/TodaysLessons';
 import { PhoneSharingPrompt } from '../../components/instruction/PhoneSharing';
 import { HoldNotice } from '../../components/members/HoldNotice';
@@ -37,6 +39,7 @@ import { useUpcomingBookings } from '../../hooks/useUpcomingBookings';
 import { getNotificationsQuery } from '../../lib/api/notifications';
 import { listTodaysLessons } from '../../lib/instructorLessons';
 import { getFirstName } from '../../lib/text/nameText';
+import { listTimeOffers } from '../../lib/timeOffers';
 
 const NEXT_BOOKING_COUNT = 3;
 
@@ -90,6 +93,7 @@ export function HomeScreen({ navigation }) {
     return <PendingScreen source={subscription} shape="hero" {...headerProps} />;
   }
   const bookings = subscription.data.upcoming;
+  const timeOffers = listTimeOffers(unread, ruleContext.now);
   const affectedBooking = bookings.find(findProblem);
   const todaysLessons = listTodaysLessons(subscription.data, member, today);
   const laterBookings = difference(bookings.slice(1), todaysLessons).slice(0, NEXT_BOOKING_COUNT - 1);
@@ -97,6 +101,7 @@ export function HomeScreen({ navigation }) {
   return (
     <Screen subscription={subscription} {...headerProps}>
       <AnnouncementBanners />
+      <ClosureBanners />
       {nextBooking ? (
         <NextFlightHero booking={nextBooking} />
       ) : (
@@ -115,6 +120,7 @@ export function HomeScreen({ navigation }) {
       {!member.hold && !(ownAction && (todaysLessons.length > 0 || isOffline)) && (
         <BookFlightButton variant={ownAction ? 'outlined' : 'action'} />
       )}
+      <TimeOffers notifications={timeOffers} />
       {todaysLessons.length > 0 && <TodaysLessons lessons={todaysLessons} />}
       {affectedBooking && <AircraftProblemNotice booking={affectedBooking} showsDate onAction={startAction} />}
       <IneligibleBookingWarning bookings={bookings} />
@@ -127,7 +133,7 @@ export function HomeScreen({ navigation }) {
         </Section>
       )}
       <PhoneSharingPrompt bookings={bookings} />
-      <InAppReminders notifications={unread} />
+      <InAppReminders notifications={difference(unread, timeOffers)} />
       {!member.hold && <BookAgainSection />}
       <BookingActionSheet {...actionSheetProps} />
     </Screen>

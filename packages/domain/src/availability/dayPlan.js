@@ -35,7 +35,7 @@ function findFailureCode(search, date, { organization }) {
   return checkEligibility(flight).failureCodes[0];
 }
 
-/** Returns { kind } for what keeps a search from every start on `date`. The kind `not_eligible` has a `failureCode`, and `closed` a `closureReason`. */
+/** Returns { kind } for what keeps a search from every start on `date`. The kind `not_eligible` has a `failureCode`, and `closed` a `closure`. */
 function findEmptyReason(search, date, context) {
   const intervals = listCandidateIntervals(search, date, context);
   const isEveryInstructor = (test) => search.instructors.length > 0 && search.instructors.every(test);
@@ -71,7 +71,7 @@ function findEmptyReason(search, date, context) {
   const closedScope = scopes.find((scope) => isAlwaysBusy(scope));
   if (closedScope) {
     const [{ unavailability }] = listBusyIntervals(busyIndex, closedScope, intervals[0]);
-    return { kind: 'closed', closureReason: unavailability.closureReason };
+    return { kind: 'closed', closure: unavailability };
   }
   const tests = {
     instructor_away: () => areAllBusy(instructors, ({ unavailability }) => unavailability),

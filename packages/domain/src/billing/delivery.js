@@ -79,3 +79,8 @@ export function getBillingAdjustment(booking, delivery) {
   const isRebuiltOnRetry = delivery.state === 'stopped' && shouldRebuildDelivery(delivery);
   return isRebuiltOnRetry ? null : getBillingDifference(booking, delivery.body);
 }
+
+/** True when staff can record that they entered the flight's current times in the billing system by hand. */
+export function canSettleDelivery(booking, { state, body }) {
+  return state === 'stopped' || (state !== 'queued' && getBillingDifference(booking, body) !== null);
+}

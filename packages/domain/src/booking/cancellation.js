@@ -1,6 +1,7 @@
 import { isStaff } from '../roles.js';
 import { HOUR_MS } from '../time/duration.js';
 import { getLocalDate } from '../time/timeZone.js';
+import { findActionViolation } from './actions.js';
 
 /** The reasons that a member can choose. */
 export const CANCEL_REASONS = ['weather', 'illness', 'maintenance', 'schedule_change', 'other'];
@@ -53,5 +54,14 @@ export function isClosureCancellation({ booking, event }) {
   return (
     event.kind === 'cancelled' &&
     Boolean(event.details.closure || (booking.cancelReason === 'weather' && booking.aircraftId))
+  );
+}
+
+/** True when `booking` of a series is cancelled together with `firstBooking` and the following weeks. */
+export function isFollowingBooking(booking, firstBooking, context) {
+  return (
+    booking.memberId === firstBooking.memberId &&
+    booking.startAt > firstBooking.startAt &&
+    !findActionViolation('cancel', booking, context)
   );
 }

@@ -49,6 +49,21 @@ describe('with the link on', () => {
     await school.completeFlight(bookingId);
   });
 
+  it('needs no adjustment once staff have marked that of a correction as made', async () => {
+    await attemptWithStatus(200);
+    await correctFlight({ hobbsIn: 1201.8 });
+
+    await school.callOperation(admin, 'settleDelivery', { bookingId });
+
+    expect(getBillingAdjustment(await school.readRecord('bookings', bookingId), await readDelivery())).toBeNull();
+  });
+
+  it('refuses to settle a sent flight that needs no adjustment', async () => {
+    await attemptWithStatus(200);
+
+    expect(await getErrorCode(school.callOperation(admin, 'settleDelivery', { bookingId }))).toBe('nothing_to_settle');
+  });
+
   it.each([[500], [null]])('keeps the key on Retry after %s and then 401', async (firstStatus) => {
     const { idempotencyKey } = await readDelivery();
     await attemptWithStatus(firstStatus);

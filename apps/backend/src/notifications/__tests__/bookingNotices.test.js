@@ -116,3 +116,11 @@ describe('a booking that is kept', () => {
     expect(await listTitles()).toEqual(['N172SP has been retired']);
   });
 });
+
+it('names the student to the instructor', async () => {
+  await school.addBooking(pilot, { aircraftId, instructorId: instructor.id });
+
+  expect(await listNotifications(school, instructor)).toMatchObject([
+    { body: expect.stringMatching(/^Maya Chen · /), hasFreeText: true },
+  ]);
+});

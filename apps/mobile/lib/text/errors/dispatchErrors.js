@@ -53,5 +53,6 @@ export const DISPATCH_ERRORS = {
     "An admin needs to set this member's account number before check-in.",
   ],
   billing_link_disabled: () => ['The billing link is off', 'An admin can turn it on under More, Billing link.'],
-  billing_retry_unavailable: () => ['Already on its way', 'This flight has been sent, or is being sent now.'],
+  nothing_to_settle: () => ['Nothing to settle', 'Billing already has this flight, or it is being sent now.'],
+billing_retry_unavailable: () => ['Already on its way', 'This flight has been sent, or is being sent now.'],
 };

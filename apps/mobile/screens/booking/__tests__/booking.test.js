@@ -161,7 +161,7 @@ describe('Booking detail', () => {
     await pressText('Cancel');
     await pressText('Schedule change');
     await pressText('Also cancel the following weeks');
-    await pressLabel('Cancel booking');
+    await pressLabel('Cancel 2 bookings');
 
     await waitFor(async () =>
       expect(await school.listRecords('bookings')).toMatchObject([{ status: 'cancelled' }, { status: 'cancelled' }]),

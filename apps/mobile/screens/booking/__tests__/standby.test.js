@@ -1,5 +1,6 @@
 import { formatDate } from '@ramplight/domain';
 import { screen } from '@testing-library/react-native';
+import { openGridForTomorrow } from '../../../test/navigation';
 import { createSchoolWithPilot, pressLabel, pressText, renderApp, waitForBooking } from '../../../test/renderApp';
 
 let school, aircraft, pilot, otherPilot;
@@ -43,19 +44,16 @@ it('swaps a fallback booking for the standby time', async () => {
   await waitForBooking(school, fallbackId, { aircraftId: aircraft.id });
 });
 
-it("shows the closure's note on Rebook", async () => {
-  const bookingId = await school.addBooking(pilot, { aircraftId: aircraft.id });
-  await school.callOperation(school.admin, 'closeForWeather', {
-    ...school.getInterval('07:00', '19:00'),
-    scope: 'all_flights',
-    shouldBlock: true,
-    note: 'Freezing rain until evening',
-    affectedBookings: { bookingIds: [bookingId], shouldCancel: true },
+it('offers to leave standby on a block that the pilot already waits for', async () => {
+  await school.addBooking(otherPilot, { aircraftId: aircraft.id });
+  await school.callOperation(pilot, 'joinStandby', {
+    aircraftId: aircraft.id,
+    ...school.getInterval('09:00', '12:00'),
   });
   await renderApp(pilot);
+  await openGridForTomorrow(school);
 
-  await pressLabel('Notifications, 1 unread');
-  await pressText('Cancelled for weather');
+  await pressLabel(/^N172SP taken/);
 
-  expect(await screen.findByText('“Freezing rain until evening”')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Leave standby')).toBeOnTheScreen();
 });

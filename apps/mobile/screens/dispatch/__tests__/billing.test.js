@@ -102,14 +102,22 @@ describe('a flight that billing refused', () => {
     expect(await screen.findByText('Settled by hand')).toBeOnTheScreen();
   });
 
+  function correctToShortFlight() {
+    const readings = { hobbsOut: 1200, hobbsIn: 1200.1, tachOut: 980, tachIn: 980.1 };
+    return school.callOperation(school.admin, 'correctReadings', { bookingId, ...readings });
+  }
+
+  it('names the corrected hours when it is settled by hand', async () => {
+    await correctToShortFlight();
+    await openBooking(school, school.admin, bookingId);
+
+    await pressLabel('Mark settled');
+
+    expect(await screen.findByText(/^Maya Chen · .* · 0\.1 h$/)).toBeOnTheScreen();
+  });
+
   it('needs no adjustment after a correction', async () => {
-    await school.callOperation(school.admin, 'correctReadings', {
-      bookingId,
-      hobbsOut: 1200,
-      hobbsIn: 1200.1,
-      tachOut: 980,
-      tachIn: 980.1,
-    });
+    await correctToShortFlight();
 
     await openBooking(school, school.admin, bookingId);
 

@@ -32,6 +32,16 @@ describe("an instructor's Home", () => {
     await school.addBooking(pilot, lesson);
   });
 
+  it('asks for the student first when they book a lesson', async () => {
+    await renderApp(instructor);
+
+    await pressLabel('Book a lesson');
+    await screen.findByText('Who is flying?');
+    await pressText('Maya Chen');
+
+    expect(await screen.findByLabelText('Pilot: For M. Chen')).toBeOnTheScreen();
+  });
+
   it("takes the notes of today's lesson later", async () => {
     await renderApp(instructor);
 

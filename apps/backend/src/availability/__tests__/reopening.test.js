@@ -1,0 +1,71 @@
+import { createScenario, listNotifications, setUpServices } from '../../../test/scenario.js';
+
+const services = setUpServices();
+let school, admin, pilot, aircraftId;
+
+beforeEach(async () => {
+  ({ school, admin, pilot, aircraftId } = await createScenario(services));
+});
+
+function closeTime(startTime, endTime, input) {
+  const closure = { ...school.getInterval(startTime, endTime), scope: 'all_flights', shouldBlock: true };
+  return school.callOperation(admin, 'closeForWeather', { ...closure, ...input });
+}
+
+async function reopenClosure(resourceId) {
+  const closure = (await school.listRecords('unavailabilities')).find((record) => record.resourceId === resourceId);
+  await school.callOperation(admin, 'deleteUnavailability', { unavailabilityId: closure.id });
+}
+
+describe('a closure that overlaps one of the same kind', () => {
+  it('extends it', async () => {
+    await closeTime('07:00', '12:00');
+
+    await closeTime('11:00', '19:00');
+
+    expect(await school.listRecords('unavailabilities')).toMatchObject([school.getInterval('07:00', '19:00')]);
+  });
+
+  it('leaves its kept flight exempt', async () => {
+    const bookingId = await school.addBooking(pilot, { aircraftId });
+    await closeTime('07:00', '12:00', { decisions: [{ bookingId, choice: 'keep' }] });
+
+    await closeTime('12:00', '19:00');
+
+    expect(await school.listRecords('unavailabilities')).toMatchObject([{ exemptBookingIds: [bookingId] }]);
+  });
+});
+
+describe('reopening', () => {
+  let bookingId;
+
+  const listReopeningNotices = async () =>
+    (await listNotifications(school, pilot)).filter(({ title }) => title === 'Flying is open again');
+
+  beforeEach(async () => {
+    bookingId = await school.addBooking(pilot, { aircraftId });
+    await closeTime('07:00', '19:00', { affectedBookings: { bookingIds: [bookingId], shouldCancel: true } });
+  });
+
+  it('tells a pilot whose flight was cancelled', async () => {
+    await reopenClosure('all_flights');
+
+    expect(await listReopeningNotices()).toMatchObject([{ target: { type: 'rebook', bookingId } }]);
+  });
+
+  it('does not tell a pilot whose time has passed', async () => {
+    school.now = school.getInstant('13:00', 1);
+
+    await reopenClosure('all_flights');
+
+    expect(await listReopeningNotices()).toEqual([]);
+  });
+
+  it('does not tell a pilot whose time another closure covers', async () => {
+    await closeTime('07:00', '19:00', { scope: 'solo_flights' });
+
+    await reopenClosure('all_flights');
+
+    expect(await listReopeningNotices()).toEqual([]);
+  });
+});

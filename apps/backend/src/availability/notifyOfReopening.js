@@ -1,0 +1,41 @@
+import { canFly, hasOverlap, SCHEDULED_STATUSES } from '@ramplight/domain';
+import { sortBy, uniqBy } from 'es-toolkit';
+import { omitTransaction } from '../firestore/records.js';
+import { writeNotification } from '../notifications/writeNotification.js';
+import { buildReopeningText } from '../text/notificationText.js';
+import { readClosureCandidates, readOpenClosures } from './closures.js';
+
+function isAffectedBy(booking, closure, aircraftById) {
+  if (booking.status === 'cancelled') {
+    return booking.cancelReason === closure.closureReason && booking.isReleasedTimeClosed;
+  }
+  return booking.isChangedByClosure && !canFly(aircraftById.get(booking.aircraftId));
+}
+
+/** Tells each pilot whose flight `closure` cancelled or converted that its time is open, unless that has passed or stays closed. */
+export async function notifyOfReopening(transactionContext, closure) {
+  const context = omitTransaction(transactionContext);
+  const { member, now, organization } = context;
+  const [{ bookings, aircraftById }, openClosures] = await Promise.all([
+    readClosureCandidates(context, closure, ['cancelled', ...SCHEDULED_STATUSES]),
+    readOpenClosures(context),
+  ]);
+  const otherClosures = openClosures.filter(({ id }) => id !== closure.id);
+  const reopenedBookings = bookings.filter(
+    (booking) =>
+      booking.memberId !== member.id &&
+      booking.endAt > now &&
+      hasOverlap(booking, closure) &&
+      isAffectedBy(booking, closure, aircraftById) &&
+      !otherClosures.some((other) => hasOverlap(booking, other)),
+  );
+
+  for (const booking of uniqBy(sortBy(reopenedBookings, ['startAt']), ({ memberId }) => memberId)) {
+    writeNotification(transactionContext, {
+      memberId: booking.memberId,
+      category: 'bookingChange',
+      ...buildReopeningText(booking, organization.timezone),
+      target: { type: booking.status === 'cancelled' ? 'rebook' : 'booking', bookingId: booking.id },
+    });
+  }
+}
