@@ -53,6 +53,7 @@ export const ERROR_CODES = [
   'account_no_missing',
   'billing_link_disabled',
   'billing_retry_unavailable',
+  'nothing_to_settle',
   // Currency
   'date_in_future',
   'item_read_only',

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { shouldRebuildDelivery, STAFF_ROLES } from '@ramplight/domain';
+import { DomainError, shouldRebuildDelivery, STAFF_ROLES } from '@ramplight/domain';
 import { bookingIdSchema } from '@ramplight/domain/schemas';
 import { writeBookingChange } from '../bookings/writeBookingChange.js';
-import { setRecord } from '../firestore/records.js';
+import { readRecord, setRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';
-import { assertBillingLinkEnabled,buildDelivery,readCurrentCharge } from './deliveries.js';
-
+import { assertBillingLinkEnabled, buildDelivery, readCurrentCharge } from './deliveries.js';
 
 export const inputSchema = bookingIdSchema;
 export const allowedRoles = STAFF_ROLES;
@@ -27,7 +26,6 @@ export function retryBilling(context, { bookingId }) {
     return { bookingId };
   });
 }
-
 
 /** Returns { booking, delivery }, and fails unless the delivery has no attempt left. */
 async function readStoppedDelivery(context, bookingId) {

@@ -1,4 +1,4 @@
-import { getBillingAdjustment } from '@ramplight/domain';
+import { canSettleDelivery, getBillingAdjustment } from '@ramplight/domain';
 import { useSubscription } from '../../hooks/useSubscription';
 import { getDeliveryQuery } from '../../lib/api/billing';
 import { formatBillingDifference } from '../../lib/text/billingText';

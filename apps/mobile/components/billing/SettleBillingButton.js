@@ -12,9 +12,10 @@ function SettleSheet({ delivery, onClose }) {
     ...delivery,
     body: booking ? buildBillingBody(booking, delivery.body) : delivery.body,
   });
-  const duplicateText = delivery.state === 'stopped' && delivery.hasUnansweredAttempt
-    ? ' An earlier attempt may have charged it, so look there first.'
-    : '';
+  const duplicateText =
+    delivery.state === 'stopped' && delivery.hasUnansweredAttempt
+      ? ' An earlier attempt may have charged it, so look there first.'
+      : '';
   return (
     <ConfirmSheet
       title="Settled by hand?"

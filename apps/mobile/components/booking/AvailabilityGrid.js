@@ -13,6 +13,7 @@ import {
 import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { useRuleContext, useSession } from '../../hooks/useSession';
+import { useStandbyRequests } from '../../hooks/useStandbyRequests';
 import { ANY_INSTRUCTOR } from '../../lib/bookingDrafts';
 import { buildSearchDraft, findConflictIncludingOverdue, groupSearchAircraft } from '../../lib/searchOffers';
 import { abbreviateName, getFirstName, getSurname } from '../../lib/text/nameText';
@@ -120,11 +121,13 @@ export function AvailabilityGrid({ searchContext, onSelect }) {
 
   function openStandby(changes) {
     const draft = buildSearchDraft(searchContext, changes);
-    const storedRequest = standbyRequests.find((request) => request.aircraftId === draft.aircraftId && hasOverlap(request, draft));
+    const storedRequest = standbyRequests.find(
+      (request) => request.aircraftId === draft.aircraftId && hasOverlap(request, draft),
+    );
     setStandby({ draft, storedRequest });
   }
 
-function renderTrack(row, renderedInterval) {
+  function renderTrack(row, renderedInterval) {
     const aircraft = aircraftById.get(row.id);
     const resourceIds = [
       row.id,

@@ -55,7 +55,9 @@ export function AvailabilityTrack({
     return {
       ...(isAwaited && { tone: 'warning', titles: ['On standby', 'Standby', 'Wait'] }),
       ...(isOverdue && { tone: 'neutral', isHatched: true, titles: ['Not back yet', 'Not back', 'Late'] }),
-      label: isOverdue ? `${row.title} is not back yet` : `${row.title} taken ${timeRange}${isAwaited ? ', on standby' : ''}`,
+      label: isOverdue
+        ? `${row.title} is not back yet`
+        : `${row.title} taken ${timeRange}${isAwaited ? ', on standby' : ''}`,
       onPress: onStandby && endAt > earliestStart ? () => handleTakenPress(busyInterval) : undefined,
     };
   }

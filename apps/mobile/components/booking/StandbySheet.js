@@ -1,7 +1,6 @@
 import { formatInterval } from '@ramplight/domain';
 import { useMemberName } from '../../hooks/useMemberName';
 import { useSession } from '../../hooks/useSession';
-import { useStandbyRequests } from '../../hooks/useStandbyRequests';
 import { joinStandby, leaveStandby } from '../../lib/api/bookings';
 import { formatAircraftName } from '../../lib/text/bookingText';
 import { joinParts } from '../../lib/text/commonText';

@@ -31,7 +31,7 @@ describe('in-app notifications', () => {
       {
         memberId: instructor.id,
         title: 'New booking',
-        body: 'Thu, Mar 11, 10:00 AM – 12:00 PM · N172SP',
+        body: 'Maya Chen · Thu, Mar 11, 10:00 AM – 12:00 PM · N172SP',
         target: { bookingId },
       },
     ]);

@@ -54,5 +54,5 @@ export const DISPATCH_ERRORS = {
   ],
   billing_link_disabled: () => ['The billing link is off', 'An admin can turn it on under More, Billing link.'],
   nothing_to_settle: () => ['Nothing to settle', 'Billing already has this flight, or it is being sent now.'],
-billing_retry_unavailable: () => ['Already on its way', 'This flight has been sent, or is being sent now.'],
+  billing_retry_unavailable: () => ['Already on its way', 'This flight has been sent, or is being sent now.'],
 };
