@@ -43,11 +43,17 @@ export default [
   {
     languageOptions: { ecmaVersion: 'latest', parserOptions: { ecmaVersion: 'latest' }, globals: globals.node },
     // The TypeScript resolver is the one that understands `exports` in package.json. It checks no types.
-    settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
+    settings: {
+      'import/resolver': { typescript: true },
+      'import/ignore': ['node_modules'],
+      'import/cache': { lifetime: Infinity },
+    },
     rules: {
       curly: 'error',
       eqeqeq: 'error',
       'import/named': 'error',
+      // It takes a third of the lint's time, and only the table of operations imports namespaces of this repository.
+      'import/namespace': 'off',
       'import/no-restricted-paths': ['error', DIRECTION_OPTIONS],
       'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true }, 'newlines-between': 'never' }],
       'no-nested-ternary': 'error',

@@ -8,7 +8,8 @@ export const PHONE_CONTEXT = {
   timezoneId: 'Asia/Tokyo',
 };
 
-const BROWSER_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first, because it starts no window process for each test.
+const BROWSER_COMMANDS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 export function getLaunchOptions() {
   const executablePath =

@@ -53,7 +53,7 @@ it('offers to leave standby on a block that the pilot already waits for', async 
   await renderApp(pilot);
   await openGridForTomorrow(school);
 
-  await pressLabel(/^N172SP taken/);
+  await pressLabel(/^N172SP taken .*, on standby$/);
 
   expect(await screen.findByLabelText('Leave standby')).toBeOnTheScreen();
 });
