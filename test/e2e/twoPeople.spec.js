@@ -65,3 +65,28 @@ test("a destination that the pilot adds appears on the dispatcher's board", asyn
 
   await expect(app.getText(/^To Sedona/)).toBeVisible();
 });
+
+test("a pilot's Home follows a closure that the dispatcher reopens", async ({
+  app,
+  secondApp,
+  school,
+  aircraft,
+  pilot,
+  dispatcher,
+}) => {
+  const bookingId = await school.addBooking(pilot, { aircraftId: aircraft.id });
+  await school.callOperation(dispatcher, 'closeForWeather', {
+    ...school.getInterval('07:00', '19:00'),
+    scope: 'all_flights',
+    shouldBlock: true,
+    affectedBookings: { bookingIds: [bookingId], shouldCancel: true },
+  });
+  await Promise.all([app.signIn(dispatcher), secondApp.signIn(pilot)]);
+  await expect(secondApp.getText('Closed for weather')).toBeVisible();
+
+  await app.openFromMore('Weather closure');
+  await app.tapButton('Reopen');
+
+  await expect(secondApp.getText('Flying is open again')).toBeVisible();
+  await expect(secondApp.getText('Closed for weather')).toBeHidden();
+});

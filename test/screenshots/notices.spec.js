@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { listEmails } from '@ramplight/fakes/clients';
+import { getBillingEndpoint, listEmails } from '@ramplight/fakes/clients';
 import { recordRefusedEmail } from '../../apps/backend/src/members/recordRefusedEmail.js';
 import { createEmulatorServices } from '../../apps/backend/test/createServices.js';
 import { AppPage } from '../support/AppPage.js';
@@ -80,6 +80,69 @@ test('closure-incomplete: content', async ({ page }) => {
   );
   const steps = ['Next day', 'Board menu', 'Weather closure', /^(Cancel|Close).* 1 /].map(tapButton);
   await captureNotice(page, school.admin, steps, "The closure isn't in place yet");
+});
+
+test('home-closure: content', async ({ page }) => {
+  const bookingId = await school.addBooking(pilot, { aircraftId });
+  await school.callOperation(school.admin, 'closeForWeather', {
+    ...school.getInterval('07:00', '19:00'),
+    scope: 'all_flights',
+    shouldBlock: true,
+    note: 'Freezing rain until evening',
+    affectedBookings: { bookingIds: [bookingId], shouldCancel: true },
+  });
+  await captureNotice(page, pilot, [], 'Cancelled for weather');
+});
+
+test.describe('on standby', () => {
+  const openGrid = [tapTab('Book'), (app) => app.chooseStripDate(school.getDate(1))];
+
+  test.beforeEach(async () => {
+    await school.addBooking(await school.addPilot(), { aircraftId, ...school.getInterval('10:00', '13:00') });
+    await school.callOperation(pilot, 'joinStandby', { aircraftId, ...school.getInterval('10:00', '12:00') });
+  });
+
+  test('book-on-standby: content', ({ page }) => captureNotice(page, pilot, openGrid, /standby$/i));
+
+  test('sheet-leave-standby: content', ({ page }) =>
+    captureNotice(page, pilot, [...openGrid, tapButton(/, on standby$/)], 'Leave standby'));
+});
+
+test('book-instructor-busy: content', async ({ page }) => {
+  const instructor = await school.addPilot({ role: 'instructor', fullName: 'Dana Ortiz' });
+  await school.addBooking(await school.addPilot(), { aircraftId: null, instructorId: instructor.id });
+  const steps = [
+    tapTab('Book'),
+    (app) => app.chooseStripDate(school.getDate(1)),
+    tapButton(/^Instructor:/),
+    (app) => app.chooseOption(/Dana Ortiz/),
+  ];
+  await captureNotice(page, pilot, steps, 'Dana is busy then');
+});
+
+test('sheet-cancel-series: content', async ({ page }) => {
+  const series = { aircraftId, ...school.getInterval('10:00', '12:00', 3), weekIndexes: [0, 1, 2, 3] };
+  await school.callOperation(pilot, 'createSeries', series);
+  const steps = [tapButton(/Next flight/), tapButton('Cancel'), (app) => app.toggleSwitch(/^Also cancel/)];
+  await captureNotice(page, pilot, steps, 'Cancel 4 bookings');
+});
+
+test('billing-adjustment: content', async ({ page }) => {
+  await school.callOperation(school.admin, 'saveBillingLink', {
+    isEnabled: true,
+    url: getBillingEndpoint(school.id).url,
+  });
+  const bookingId = await addBookingFromNow(school, pilot, { aircraftId, hourOffset: -2 });
+  await school.completeFlight(bookingId);
+  await expect.poll(async () => (await school.readRecord('bookings', bookingId)).billingSyncState).toBe('sent');
+  const readings = { hobbsOut: 1200, hobbsIn: 1201.8, tachOut: 980, tachIn: 981.4 };
+  await school.callOperation(school.admin, 'correctReadings', { bookingId, ...readings });
+  await captureNotice(page, school.admin, [/^Maya Chen, /, 'Details and history'].map(tapButton), 'Mark settled');
+});
+
+test('rules-invalid: content', ({ page }) => {
+  const steps = [...openFromMore('Rules'), (app) => app.fillField(/^Longest booking/, '0'), tapButton('Save rules')];
+  return captureNotice(page, school.admin, steps, /^Correct the field/);
 });
 
 test('sheet-copy-settings: content', ({ page }) =>
