@@ -61,7 +61,17 @@ function formatSurnameFirst(fullName) {
   return uniq([getSurname(fullName), getFirstName(fullName)]).join(', ');
 }
 
-export function BoardBlock({ booking, rowTitle, showsAircraft, scale, recordLookup, ruleContext, onAction }) {
+/** An overdue flight can reach under the block that follows it at `nextStartAt`. */
+export function BoardBlock({
+  booking,
+  nextStartAt = Infinity,
+  rowTitle,
+  showsAircraft,
+  scale,
+  recordLookup,
+  ruleContext,
+  onAction,
+}) {
   const { profilesById, aircraftById, timeZone } = recordLookup;
   const { now } = ruleContext;
   const { label: statusLabel, tone } = getStatusAppearance(booking, now);
@@ -70,6 +80,7 @@ export function BoardBlock({ booking, rowTitle, showsAircraft, scale, recordLook
   const aircraftName = booking.aircraftId ? formatAircraftName(booking, aircraftById) : 'Ground';
   const assignment = showsAircraft ? aircraftName : getSurname(instructorName ?? 'Solo');
   const problem = findBookingProblem(booking, recordLookup, ruleContext);
+  const interval = getHeldInterval(booking, ruleContext);
   const labelParts = [
     pilotName,
     rowTitle,
@@ -82,7 +93,8 @@ export function BoardBlock({ booking, rowTitle, showsAircraft, scale, recordLook
   return (
     <TimelineBlock
       scale={scale}
-      interval={getHeldInterval(booking, ruleContext)}
+      interval={interval}
+      textInterval={{ startAt: interval.startAt, endAt: Math.min(interval.endAt, nextStartAt) }}
       tone={tone}
       titles={[!scale.isFit && formatSurnameFirst(pilotName), getSurname(pilotName), getInitials(pilotName)]}
       details={listDetails(booking, { assignment, problem, now, timeZone })}

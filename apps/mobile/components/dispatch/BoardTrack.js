@@ -91,10 +91,11 @@ export function BoardTrack({ row, scale, renderedInterval, busyIndex, recordLook
       ))}
       {sortBy(row.bookings, ['startAt'])
         .filter((booking) => hasOverlap(getHeldInterval(booking, ruleContext), renderedInterval))
-        .map((booking, index) => (
+        .map((booking, index, bookings) => (
           <BoardBlock
             key={index}
             booking={booking}
+            nextStartAt={bookings[index + 1]?.startAt}
             rowTitle={row.title}
             showsAircraft={aircraftId === undefined}
             scale={scale}

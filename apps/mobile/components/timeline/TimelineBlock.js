@@ -13,18 +13,18 @@ const TEXT_PADDING = 3;
 const MIN_STICKY_TEXT_WIDTH = 120;
 
 /** While the whole day is shown, a block's text belongs in the part of it that is in view. */
-function getTextFrame(scale, interval, frame) {
+function getTextFrame(scale, interval) {
   const { range } = scale;
   const visibleInterval = {
     startAt: Math.max(interval.startAt, range.startAt),
     endAt: Math.min(interval.endAt, range.endAt),
   };
-  return scale.isFit && hasOverlap(interval, range) ? getBlockFrame(scale, visibleInterval) : frame;
+  return getBlockFrame(scale, scale.isFit && hasOverlap(interval, range) ? visibleInterval : interval);
 }
 
 function BlockText({ scale, interval, frame, color, titles, details, isCentered }) {
   const { fontScale } = scale;
-  const { left, width } = getTextFrame(scale, interval, frame);
+  const { left, width } = getTextFrame(scale, interval);
   const [title, detail] = [titles, details].map((candidates) =>
     findFittingText(candidates, width - TEXT_PADDING - 1, fontScale),
   );
@@ -63,11 +63,12 @@ function BlockText({ scale, interval, frame, color, titles, details, isCentered 
 
 /**
  * One interval on a track. Without `tone` it is anonymous busy time. It shows the first of `titles`, and of `details`,
- * that fits. A narrow one also takes the taps beside it that no other block takes.
+ * that fits `textInterval`. A narrow one also takes the taps beside it that no other block takes.
  */
 export function TimelineBlock({
   scale,
   interval,
+  textInterval = interval,
   tone,
   titles = [],
   details = [],
@@ -107,7 +108,11 @@ export function TimelineBlock({
       >
         {isHatched && <Hatching />}
         {titles.length > 0 && (
-          <BlockText {...{ scale, interval, frame, titles, details, isCentered }} color={TONES[tone].foreground} />
+          <BlockText
+            {...{ scale, frame, titles, details, isCentered }}
+            interval={textInterval}
+            color={TONES[tone].foreground}
+          />
         )}
       </Touchable>
       {alertColor && (

@@ -34,6 +34,16 @@ describe('Board', () => {
     expect(block).toHaveAccessibleName(/Not current$/);
   });
 
+  it('shortens the text of an overdue flight to the room before the next booking', async () => {
+    const bookingId = await addBookingFromNow(school, pilot, { aircraftId: aircraft.id, hourOffset: -3 });
+    await addBookingFromNow(school, await school.addPilot(), { aircraftId: aircraft.id, hourOffset: -1 });
+    await school.checkOut(bookingId);
+
+    await renderApp(school.admin);
+
+    expect(await screen.findByLabelText(/^Maya Chen, .*Overdue/)).toHaveTextContent(/Late$/);
+  });
+
   it('books free time for a guest with an instructor', async () => {
     await addInstructor(school);
     await renderApp(school.admin);
