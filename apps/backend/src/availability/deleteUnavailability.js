@@ -3,7 +3,7 @@ import { unavailabilityIdSchema } from '@ramplight/domain/schemas';
 import { deleteRecord, findRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';
 import { assertCanManageUnavailability } from './assertCanManageUnavailability.js';
-import { notifyOfReopening } from './notifyOfReopening.js';
+import { notifyPilotsOfReopening } from './notifyPilotsOfReopening.js';
 
 export const inputSchema = unavailabilityIdSchema;
 export const allowedRoles = INSTRUCTOR_AND_STAFF_ROLES;
@@ -17,7 +17,7 @@ export function deleteUnavailability(context, { unavailabilityId }) {
       deleteRecord(transactionContext, 'unavailabilities', unavailabilityId);
     }
     if (CLOSURE_SCOPES.includes(unavailability?.resourceId)) {
-      await notifyOfReopening(transactionContext, unavailability);
+      await notifyPilotsOfReopening(transactionContext, unavailability);
     }
     return { unavailabilityId };
   });

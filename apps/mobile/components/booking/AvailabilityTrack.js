@@ -51,13 +51,13 @@ export function AvailabilityTrack({
         onPress: pilotBookings.canOpen ? () => navigation.push('BookingDetail', { bookingId }) : undefined,
       };
     }
-    const isAwaited = standbyIntervals.some((standbyInterval) => hasOverlap(standbyInterval, busyInterval));
+    const hasStandbyRequest = standbyIntervals.some((standbyInterval) => hasOverlap(standbyInterval, busyInterval));
     return {
-      ...(isAwaited && { tone: 'warning', titles: ['On standby', 'Standby', 'Wait'] }),
+      ...(hasStandbyRequest && { tone: 'warning', titles: ['On standby', 'Standby', 'Wait'] }),
       ...(isOverdue && { tone: 'neutral', isHatched: true, titles: ['Not back yet', 'Not back', 'Late'] }),
       label: isOverdue
         ? `${row.title} is not back yet`
-        : `${row.title} taken ${timeRange}${isAwaited ? ', on standby' : ''}`,
+        : `${row.title} taken ${timeRange}${hasStandbyRequest ? ', on standby' : ''}`,
       onPress: onStandby && endAt > earliestStart ? () => handleTakenPress(busyInterval) : undefined,
     };
   }

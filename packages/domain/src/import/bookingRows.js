@@ -114,7 +114,7 @@ function listWarnings(row, draft, { recordLookup, bookingsByPilot }, context) {
   ]);
 }
 
-function buildPeopleLookup(people, facts) {
+function buildImportLookup(people, facts) {
   return buildRecordLookup({
     ...facts,
     profiles: people,
@@ -135,7 +135,7 @@ function buildSchedule(rows, facts) {
   const schedule = {
     memberIndex: indexMembers(members),
     aircraftByKey: new Map(fleet.map((aircraft) => [getRegistrationKey(aircraft.registration), aircraft])),
-    recordLookup: buildPeopleLookup(members, facts),
+    recordLookup: buildImportLookup(members, facts),
     bookingsById: indexById(bookings),
 
     busyIndex: mergeBusyIndexes([storedIndex, { getIntervals: (resourceId) => fileIntervals.get(resourceId) ?? [] }]),
@@ -193,7 +193,7 @@ export function addBookingRowErrors(rows, facts) {
 
 /** As addBookingRowErrors, with the warnings of each row that has no error. Those need `facts.profiles` too. */
 export function validateBookingRows(rows, facts) {
-  const recordLookup = buildPeopleLookup(facts.profiles, facts);
+  const recordLookup = buildImportLookup(facts.profiles, facts);
   const bookingsByPilot = groupBy(facts.bookings, ({ memberId }) => memberId);
 
   return addBookingRowErrors(rows, facts).map((row) => {

@@ -1,10 +1,10 @@
 import { createScenario, listNotifications, setUpServices } from '../../../test/scenario.js';
 
 const services = setUpServices();
-let school, admin, pilot, aircraftId;
+let school, admin, pilot, instructor, aircraftId;
 
 beforeEach(async () => {
-  ({ school, admin, pilot, aircraftId } = await createScenario(services));
+  ({ school, admin, pilot, instructor, aircraftId } = await createScenario(services));
 });
 
 function closeTime(startTime, endTime, input) {
@@ -17,6 +17,10 @@ async function reopenClosure(resourceId) {
   await school.callOperation(admin, 'deleteUnavailability', { unavailabilityId: closure.id });
 }
 
+async function listReopeningNotices() {
+  return (await listNotifications(school, pilot)).filter(({ title }) => title === 'Flying is open again');
+}
+
 describe('a closure that overlaps one of the same kind', () => {
   it('extends it', async () => {
     await closeTime('07:00', '12:00');
@@ -26,7 +30,15 @@ describe('a closure that overlaps one of the same kind', () => {
     expect(await school.listRecords('unavailabilities')).toMatchObject([school.getInterval('07:00', '19:00')]);
   });
 
-  it('leaves its kept flight exempt', async () => {
+  it('refuses to reopen the part that it replaced', async () => {
+    await closeTime('07:00', '12:00');
+    const [{ id }] = await school.listRecords('unavailabilities');
+    await closeTime('11:00', '19:00');
+
+    expect(await getErrorCode(school.callOperation(admin, 'deleteUnavailability', { unavailabilityId: id }))).toBe('not_found');
+  });
+
+it('leaves its kept flight exempt', async () => {
     const bookingId = await school.addBooking(pilot, { aircraftId });
     await closeTime('07:00', '12:00', { decisions: [{ bookingId, choice: 'keep' }] });
 
@@ -39,8 +51,7 @@ describe('a closure that overlaps one of the same kind', () => {
 describe('reopening', () => {
   let bookingId;
 
-  const listReopeningNotices = async () =>
-    (await listNotifications(school, pilot)).filter(({ title }) => title === 'Flying is open again');
+  
 
   beforeEach(async () => {
     bookingId = await school.addBooking(pilot, { aircraftId });
@@ -68,4 +79,14 @@ describe('reopening', () => {
 
     expect(await listReopeningNotices()).toEqual([]);
   });
+});
+
+it('tells the student of a converted lesson when only solo flights stay closed', async () => {
+  const bookingId = await school.addBooking(pilot, { aircraftId, instructorId: instructor.id });
+  await closeTime('07:00', '19:00', { decisions: [{ bookingId, choice: 'ground', aircraftId: null }] });
+  await closeTime('07:00', '19:00', { scope: 'solo_flights' });
+
+  await reopenClosure('all_flights');
+
+  expect(await listReopeningNotices()).toMatchObject([{ target: { type: 'booking', bookingId } }]);
 });

@@ -49,7 +49,7 @@ describe('with the link on', () => {
     await school.completeFlight(bookingId);
   });
 
-  it('needs no adjustment once staff have marked that of a correction as made', async () => {
+  it('has no adjustment after a corrected flight is settled', async () => {
     await attemptWithStatus(200);
     await correctFlight({ hobbsIn: 1201.8 });
 
@@ -58,7 +58,18 @@ describe('with the link on', () => {
     expect(getBillingAdjustment(await school.readRecord('bookings', bookingId), await readDelivery())).toBeNull();
   });
 
-  it('refuses to settle a sent flight that needs no adjustment', async () => {
+  it('refuses to settle a flight that was corrected again meanwhile', async () => {
+    await attemptWithStatus(200);
+    await correctFlight({ hobbsIn: 1201.8 });
+    const { revision } = await school.readRecord('bookings', bookingId);
+    await correctFlight({ hobbsIn: 1201.9 });
+
+    const request = school.callOperation(admin, 'settleDelivery', { bookingId, expectedRevision: revision });
+
+    expect(await getErrorCode(request)).toBe('booking_changed');
+  });
+
+it('refuses to settle a sent flight that needs no adjustment', async () => {
     await attemptWithStatus(200);
 
     expect(await getErrorCode(school.callOperation(admin, 'settleDelivery', { bookingId }))).toBe('nothing_to_settle');

@@ -76,7 +76,16 @@ describe('completeDeletion', () => {
     expect(await listPathsWithPersonalData()).toEqual([]);
   });
 
-  it('removes their first name and their phone number from a squawk that they wrote', async () => {
+  it("removes an instructor's notification that names them as they were called before", async () => {
+    await school.addBooking(member, { aircraftId, instructorId: instructor.id });
+    await school.callOperation(admin, 'updateMember', { ...member, memberId: member.id, fullName: 'Zelda Brandt' });
+
+    await completeDeletion();
+
+    expect(JSON.stringify(await school.listRecords('notifications'))).not.toContain('Zelda');
+  });
+
+it('removes their first name and their phone number from a squawk that they wrote', async () => {
     await school.callOperation(member, 'reportSquawk', { aircraftId, description: 'Questions: Zelda, (303) 555-0177' });
 
     await completeDeletion();

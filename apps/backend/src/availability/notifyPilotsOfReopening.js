@@ -13,7 +13,7 @@ function isAffectedBy(booking, closure, aircraftById) {
 }
 
 /** Tells each pilot whose flight `closure` cancelled or converted that its time is open, unless that has passed or stays closed. */
-export async function notifyOfReopening(transactionContext, closure) {
+export async function notifyPilotsOfReopening(transactionContext, closure) {
   const context = omitTransaction(transactionContext);
   const { member, now, organization } = context;
   const [{ bookings, aircraftById }, openClosures] = await Promise.all([
