@@ -20,7 +20,7 @@ import { useStableValue } from './useStableValue';
 import { combineSubscriptions, usePrefetch, useSubscription } from './useSubscription';
 
 const EMPTY_LIST = [];
-// Stepping past a day then reads only its summary.
+// A day's bookings load once it has been shown this long, so that a day that is stepped past costs only its summary.
 const BOOKINGS_DELAY_MS = 600;
 
 /** Subscribes to the bookings of `date` as `data`. Until they arrive, it holds the day's summary, with `isSummary`. */
@@ -30,7 +30,7 @@ function useDayBookings(date) {
   const drawnDate = useDeferredValue(date);
   usePrefetch(getDaySummaryQueries(listDates(addDaysToDate(drawnDate, -1), 3)));
   const summary = useSubscription(getDaySummaryQueries([date])).data?.[date];
-  const needsBookings = useDebouncedValue(date, BOOKINGS_DELAY_MS) === date || !summary;
+  const needsBookings = useDebouncedValue(date, BOOKINGS_DELAY_MS) === date || summary === null;
   const subscription = useSubscription({ bookings: needsBookings ? getDayBookingsQuery(date) : null });
   const liveBookings = subscription.data?.bookings;
   // A snapshot renders every block again, which must not hold up a touch.

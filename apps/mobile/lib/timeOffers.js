@@ -1,17 +1,23 @@
-import { DAY_MS } from '@ramplight/domain';
+import { DAY_MS, hasOverlap } from '@ramplight/domain';
 import { uniqBy } from 'es-toolkit';
 
 const MAX_OFFER_COUNT = 2;
-const REBOOK_LIFETIME_MS = 2 * DAY_MS;
+const OFFER_LIFETIME_MS = 2 * DAY_MS;
 
-function isTimeOffer({ target, createdAt }, now) {
-  return target.type === 'confirm'
-    ? target.endAt > now
-    : target.type === 'rebook' && createdAt > now - REBOOK_LIFETIME_MS;
+function isOpenTarget(target, bookings, now) {
+  if (target.type !== 'confirm') {
+    return target.type === 'rebook';
+  }
+  const isBooked = bookings.some((booking) => booking.aircraftId === target.aircraftId && hasOverlap(booking, target));
+  return target.endAt > now && !isBooked;
 }
 
-/** Returns the latest of `notifications`, which are latest first, that still lead to a time to book. */
-export function listTimeOffers(notifications, now) {
-  const offers = notifications.filter((notification) => isTimeOffer(notification, now));
-  return uniqBy(offers, ({ id, target }) => target.bookingId ?? id).slice(0, MAX_OFFER_COUNT);
+/** Returns the unread ones of `notifications`, which are latest first, that still lead to a time to book beside `bookings`. */
+export function listTimeOffers(notifications, bookings, now) {
+  const offers = notifications.filter(
+    ({ target, createdAt }) => createdAt > now - OFFER_LIFETIME_MS && isOpenTarget(target, bookings, now),
+  );
+  return uniqBy(offers, ({ target }) => target.bookingId ?? `${target.aircraftId}:${target.endAt}`)
+    .filter(({ readAt }) => !readAt)
+    .slice(0, MAX_OFFER_COUNT);
 }

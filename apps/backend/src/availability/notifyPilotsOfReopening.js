@@ -12,6 +12,11 @@ function isAffectedBy(booking, closure, aircraftById) {
   return booking.isChangedByClosure && !canFly(aircraftById.get(booking.aircraftId));
 }
 
+/** Unlike isBlockedBy, it treats a converted lesson as the flight that it was. */
+function isStillClosedBy(booking, closure) {
+  return hasOverlap(booking, closure) && (closure.resourceId === 'all_flights' || !booking.instructorId);
+}
+
 /** Tells each pilot whose flight `closure` cancelled or converted that its time is open, unless that has passed or stays closed. */
 export async function notifyPilotsOfReopening(transactionContext, closure) {
   const context = omitTransaction(transactionContext);
@@ -27,7 +32,7 @@ export async function notifyPilotsOfReopening(transactionContext, closure) {
       booking.endAt > now &&
       hasOverlap(booking, closure) &&
       isAffectedBy(booking, closure, aircraftById) &&
-      !otherClosures.some((other) => hasOverlap(booking, other)),
+      !otherClosures.some((other) => isStillClosedBy(booking, other)),
   );
 
   for (const booking of uniqBy(sortBy(reopenedBookings, ['startAt']), ({ memberId }) => memberId)) {

@@ -1,14 +1,15 @@
 import { buildBillingBody, canSettleDelivery, DomainError, STAFF_ROLES } from '@ramplight/domain';
-import { bookingIdSchema } from '@ramplight/domain/schemas';
+import { bookingActionSchema } from '@ramplight/domain/schemas';
+import { assertRevision } from '../bookings/runBookingAction.js';
 import { writeBookingChange } from '../bookings/writeBookingChange.js';
 import { readRecords, updateRecord } from '../firestore/records.js';
 import { commitRequest } from '../requests/receipts.js';
 
-export const inputSchema = bookingIdSchema;
+export const inputSchema = bookingActionSchema;
 export const allowedRoles = STAFF_ROLES;
 
 /** Records that staff entered a stopped delivery, or the correction of a sent one, in the billing system by hand. */
-export function settleDelivery(context, { bookingId }) {
+export function settleDelivery(context, { bookingId, expectedRevision }) {
   return commitRequest(context, async (transactionContext) => {
     const [booking, delivery] = await readRecords(transactionContext, [
       ['bookings', bookingId],
@@ -20,6 +21,7 @@ export function settleDelivery(context, { bookingId }) {
         state: delivery.state,
       });
     }
+    assertRevision(booking, expectedRevision, 'settleDelivery');
     updateRecord(transactionContext, 'billingDeliveries', {
       id: bookingId,
       state: 'settled',

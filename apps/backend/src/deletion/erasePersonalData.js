@@ -118,6 +118,7 @@ export async function erasePersonalData(context, member) {
     await deleteMatches(getCollection(context, collectionPath).where('memberId', '==', member.id));
   }
   await deleteMatches(getCollection(context, 'notifications').where('subjectId', '==', member.id));
+  await deleteMatches(getCollection(context, 'notifications').where('namedPilotIds', 'array-contains', member.id));
   await getCollection(context, 'preferences').doc(member.id).delete();
   await deleteMatches(
     context.firestore

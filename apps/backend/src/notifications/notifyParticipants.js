@@ -55,7 +55,7 @@ async function readNames(context, changes) {
 
 function getTarget(memberId, changes) {
   const [{ booking }] = changes;
-  if (isClosureCancellation(changes[0])) {
+  if (isClosureCancellation(changes[0]) && booking.memberId === memberId) {
     return { type: 'rebook', bookingId: booking.id };
   }
   const isOneOwnBooking = changes.length === 1 && booking.participantIds.includes(memberId);

@@ -7,7 +7,7 @@ import {
   isClosureCancellation,
   SCHEDULED_STATUSES,
 } from '@ramplight/domain';
-import { compact } from 'es-toolkit';
+import { compact, uniq, without } from 'es-toolkit';
 import { formatLines } from './formatLines.js';
 
 /** By event kind, the title for one booking, and what follows the count of several. */
@@ -75,11 +75,6 @@ function includesInstructorName(memberId, { booking, event }) {
   return Boolean(isNewLesson || event.details?.to?.instructorId);
 }
 
-/** True for the lesson's instructor, present or former, who is told whose lesson it is. */
-function includesPilotName(memberId, { booking }) {
-  return booking.memberId !== memberId;
-}
-
 function describeChange(memberId, { booking, event }, { aircraftById, instructorsById, pilotsById, timeZone }) {
   const { from = booking } = event.details ?? {};
   const getAircraftName = ({ aircraftId }) => aircraftById.get(aircraftId)?.registration ?? 'Ground lesson';
@@ -87,7 +82,7 @@ function describeChange(memberId, { booking, event }, { aircraftById, instructor
     ? `with ${instructorsById.get(booking.instructorId)?.fullName ?? 'another instructor'}`
     : 'solo';
   return compact([
-    includesPilotName(memberId, { booking }) && pilotsById.get(booking.memberId)?.fullName,
+    booking.memberId !== memberId && pilotsById.get(booking.memberId)?.fullName,
     formatInterval(booking, timeZone),
     getAircraftName(booking),
     event.kind === 'created' && includesInstructorName(memberId, { booking, event }) && instructorText,
@@ -127,8 +122,7 @@ export function buildBookingChangeText(memberId, changes, names) {
     title:
       changes.length > 1 ? `${changes.length} ${pluralTitle}` : (singularTitle ?? getReassignmentTitle(event.details)),
     body: compact([lines, note && `“${note}”`, describeReason(kind, event, booking.memberId === memberId)]).join('\n'),
-    hasFreeText:
-      Boolean(note) ||
-      changes.some((change) => includesInstructorName(memberId, change) || includesPilotName(memberId, change)),
+    hasFreeText: Boolean(note) || changes.some((change) => includesInstructorName(memberId, change)),
+    namedPilotIds: without(uniq(changes.map((change) => change.booking.memberId)), memberId),
   };
 }

@@ -119,12 +119,8 @@ export function AvailabilityGrid({ searchContext, onSelect }) {
     .filter(({ bookingId }) => bookingId);
   const timeScale = useTimeScale('grid', date, compact([...bookedIntervals, interval, movedBooking]));
 
-  function openStandby(changes) {
-    const draft = buildSearchDraft(searchContext, changes);
-    const storedRequest = standbyRequests.find(
-      (request) => request.aircraftId === draft.aircraftId && hasOverlap(request, draft),
-    );
-    setStandby({ draft, storedRequest });
+  function openStandby(changes, storedRequest) {
+    setStandby({ draft: buildSearchDraft(searchContext, changes), storedRequest });
   }
 
   function renderTrack(row, renderedInterval) {
@@ -150,7 +146,7 @@ export function AvailabilityGrid({ searchContext, onSelect }) {
         }}
         currentBooking={isMovedBookingRow && hasOverlap(movedBooking, day) ? movedBooking : null}
         onSelect={(changes) => onSelect(buildSearchDraft(searchContext, changes))}
-        standbyIntervals={standbyRequests.filter(({ aircraftId }) => aircraftId === row.id)}
+        standbyRequests={standbyRequests.filter(({ aircraftId }) => aircraftId === row.id)}
         onStandby={aircraft && memberId === member.id ? openStandby : null}
       />
     );

@@ -8,8 +8,8 @@ import { UnavailableBlock } from '../timeline/UnavailableBlock';
 
 /**
  * One row of the availability grid: one view for each busy or free interval, the offered time, and the booking being
- * moved. `pilotBookings` is { title, ids, canOpen }, for the blocks that are the pilot's own. `standbyIntervals` are the
- * times for which the member waits.
+ * moved. `pilotBookings` is { title, ids, canOpen }, for the blocks that are the pilot's own. `standbyRequests` are the
+ * member's for this row.
  */
 export function AvailabilityTrack({
   row,
@@ -19,7 +19,7 @@ export function AvailabilityTrack({
   busyIntervals,
   pilotBookings,
   currentBooking,
-  standbyIntervals,
+  standbyRequests,
   onSelect,
   onStandby,
 }) {
@@ -27,6 +27,8 @@ export function AvailabilityTrack({
   const { organization, timeZone } = useSession();
   const earliestStart = getEarliestStart(useRuleContext());
   const { interval, durationMs, aircraftFilter } = search;
+
+  const findStandbyRequest = (takenInterval) => standbyRequests.find((request) => hasOverlap(request, takenInterval));
 
   /** Waits for the searched time if this block overlaps it, and otherwise for the block's own time on the shown day. */
   function handleTakenPress(takenInterval) {
@@ -37,7 +39,10 @@ export function AvailabilityTrack({
       earliestStart,
     );
     const busyTime = { startAt, endAt: Math.min(takenInterval.endAt, startAt + durationMs) };
-    onStandby({ ...row.resources, ...(hasOverlap(interval, takenInterval) ? interval : busyTime) });
+    onStandby(
+      { ...row.resources, ...(hasOverlap(interval, takenInterval) ? interval : busyTime) },
+      findStandbyRequest(takenInterval),
+    );
   }
 
   function getBlockProps(busyInterval) {
@@ -51,7 +56,7 @@ export function AvailabilityTrack({
         onPress: pilotBookings.canOpen ? () => navigation.push('BookingDetail', { bookingId }) : undefined,
       };
     }
-    const hasStandbyRequest = standbyIntervals.some((standbyInterval) => hasOverlap(standbyInterval, busyInterval));
+    const hasStandbyRequest = Boolean(findStandbyRequest(busyInterval));
     return {
       ...(hasStandbyRequest && { tone: 'warning', titles: ['On standby', 'Standby', 'Wait'] }),
       ...(isOverdue && { tone: 'neutral', isHatched: true, titles: ['Not back yet', 'Not back', 'Late'] }),

@@ -7,7 +7,7 @@ import { AttentionList } from './AttentionList';
 
 /**
  * How many flights are out, are still to go on `date`, and need attention. Each count opens its list. Need attention
- * gives way to the sheet (`isActionOpen`) or screen of one of its items, and returns afterwards if it has others.
+ * is hidden while the sheet (`isActionOpen`) or screen of one of its items is open, and returns afterwards if it has others.
  */
 export function BoardCounts({ date, bookings, attention, hasSidePanel, isActionOpen, onAction }) {
   const isFocused = useIsFocused();

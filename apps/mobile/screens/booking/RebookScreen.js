@@ -20,7 +20,7 @@ export function RebookScreen({ route }) {
   const history = useSubscription({ events: getBookingEventsQuery(route.params.bookingId) });
   const booking = subscription.data?.booking;
   const event = history.data?.events.find(({ kind }) => kind === 'cancelled');
-  // The search avoids a closure that blocks nothing, or the time of a single cancellation. A blocking one is stored.
+  // The search avoids this time, except with `isBlocking`: that closure is stored until it is reopened.
   const closure = useStableValue(
     booking && {
       ...UNAVAILABILITY_DEFAULTS,

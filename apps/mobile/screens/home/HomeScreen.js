@@ -93,7 +93,7 @@ export function HomeScreen({ navigation }) {
     return <PendingScreen source={subscription} shape="hero" {...headerProps} />;
   }
   const bookings = subscription.data.upcoming;
-  const timeOffers = listTimeOffers(unread, ruleContext.now);
+  const timeOffers = listTimeOffers(notifications, bookings, ruleContext.now);
   const affectedBooking = bookings.find(findProblem);
   const todaysLessons = listTodaysLessons(subscription.data, member, today);
   const laterBookings = difference(bookings.slice(1), todaysLessons).slice(0, NEXT_BOOKING_COUNT - 1);

@@ -114,6 +114,7 @@ function listWarnings(row, draft, { recordLookup, bookingsByPilot }, context) {
   ]);
 }
 
+/** `people` are members or their profiles. Only profiles allow an eligibility check. */
 function buildImportLookup(people, facts) {
   return buildRecordLookup({
     ...facts,
@@ -137,7 +138,6 @@ function buildSchedule(rows, facts) {
     aircraftByKey: new Map(fleet.map((aircraft) => [getRegistrationKey(aircraft.registration), aircraft])),
     recordLookup: buildImportLookup(members, facts),
     bookingsById: indexById(bookings),
-
     busyIndex: mergeBusyIndexes([storedIndex, { getIntervals: (resourceId) => fileIntervals.get(resourceId) ?? [] }]),
   };
 

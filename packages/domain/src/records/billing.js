@@ -9,7 +9,7 @@
  * @property {{ accountNo: string, rateCode: ?string, hobbsTime: number, instructorTime: number }} body
  * @property {string} idempotencyKey
  * @property {string} taskId Each new value enqueues one task.
- * @property {'queued'|'sent'|'stopped'|'settled'} state `settled` means that staff entered the charge by hand.
+ * @property {'queued'|'sent'|'stopped'|'settled'} state `settled` means that staff entered the charge, or its correction, by hand.
  * @property {number} attemptCount
  * @property {?{ outcome: string, httpStatus: ?number }} lastResult
  * @property {boolean} hasUnansweredAttempt True once an attempt has ended without showing whether it charged.

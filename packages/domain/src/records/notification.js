@@ -9,6 +9,7 @@
  * @property {{ type: string }} target What the app opens. Its other fields depend on `type`.
  * @property {?{ statusKey: string, expiresAt: string }} reminder The expiry that a currency reminder is about.
  * @property {?string} subjectId Another member whom it is about, and with whose data it is deleted.
+ * @property {string[]} namedPilotIds The pilots whom `body` names to their instructor. It is deleted with their data too.
  * @property {number} createdAt
  * @property {?number} readAt
  * @property {?number} emailedAt
@@ -17,6 +18,7 @@ export const NOTIFICATION_DEFAULTS = {
   hasFreeText: false,
   reminder: null,
   subjectId: null,
+  namedPilotIds: [],
   readAt: null,
   emailedAt: null,
 };
