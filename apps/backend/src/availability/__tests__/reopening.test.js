@@ -1,4 +1,4 @@
-import { createScenario, listNotifications, setUpServices } from '../../../test/scenario.js';
+import { createScenario, getErrorCode, listNotifications, setUpServices } from '../../../test/scenario.js';
 
 const services = setUpServices();
 let school, admin, pilot, instructor, aircraftId;
