@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useTheme } from 'react-native-paper';
@@ -15,8 +15,11 @@ export function TimeColumn({ label, options, value, onSelect }) {
   const { colors } = useTheme();
   const scrollRef = useRef(null);
 
+  const selectedIndex = options.findIndex((option) => option.value === value);
+  // The options that are out of view follow in a deferred render, so that the sheet opens sooner.
+  const isComplete = useDeferredValue(true, false);
+
   function scrollToSelection() {
-    const selectedIndex = options.findIndex((option) => option.value === value);
     scrollRef.current?.scrollTo({
       y: Math.max(0, selectedIndex - OPTION_COUNT_ABOVE_SELECTION) * MIN_TOUCH_SIZE,
       animated: false,
@@ -40,16 +43,24 @@ export function TimeColumn({ label, options, value, onSelect }) {
           nestedScrollEnabled
           onContentSizeChange={scrollToSelection}
           style={styles.list}
+          contentContainerStyle={{ height: options.length * MIN_TOUCH_SIZE }}
         >
-          {options.map((option) => {
-            const isSelected = option.value === value;
+          {options.map((option, index) => {
+            if (!isComplete && Math.abs(index - selectedIndex) > VISIBLE_OPTION_COUNT) {
+              return null;
+            }
+            const isSelected = index === selectedIndex;
             return (
               <Touchable
                 key={option.value}
                 role="radio"
                 aria-checked={isSelected}
                 onPress={() => onSelect(option.value)}
-                style={[styles.option, isSelected && { backgroundColor: colors.primary }]}
+                style={[
+                  styles.option,
+                  { top: index * MIN_TOUCH_SIZE },
+                  isSelected && { backgroundColor: colors.primary },
+                ]}
               >
                 <Text
                   variant="figures"
@@ -72,5 +83,13 @@ const styles = StyleSheet.create({
   column: { gap: 6 },
   card: { paddingHorizontal: 4, paddingVertical: 4 },
   list: { height: VISIBLE_OPTION_COUNT * MIN_TOUCH_SIZE },
-  option: { height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.field },
+  option: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.field,
+  },
 });
