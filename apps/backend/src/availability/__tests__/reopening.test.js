@@ -35,10 +35,12 @@ describe('a closure that overlaps one of the same kind', () => {
     const [{ id }] = await school.listRecords('unavailabilities');
     await closeTime('11:00', '19:00');
 
-    expect(await getErrorCode(school.callOperation(admin, 'deleteUnavailability', { unavailabilityId: id }))).toBe('not_found');
+    expect(await getErrorCode(school.callOperation(admin, 'deleteUnavailability', { unavailabilityId: id }))).toBe(
+      'not_found',
+    );
   });
 
-it('leaves its kept flight exempt', async () => {
+  it('leaves its kept flight exempt', async () => {
     const bookingId = await school.addBooking(pilot, { aircraftId });
     await closeTime('07:00', '12:00', { decisions: [{ bookingId, choice: 'keep' }] });
 
@@ -50,8 +52,6 @@ it('leaves its kept flight exempt', async () => {
 
 describe('reopening', () => {
   let bookingId;
-
-  
 
   beforeEach(async () => {
     bookingId = await school.addBooking(pilot, { aircraftId });

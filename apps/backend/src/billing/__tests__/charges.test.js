@@ -69,7 +69,7 @@ describe('with the link on', () => {
     expect(await getErrorCode(request)).toBe('booking_changed');
   });
 
-it('refuses to settle a sent flight that needs no adjustment', async () => {
+  it('refuses to settle a sent flight that needs no adjustment', async () => {
     await attemptWithStatus(200);
 
     expect(await getErrorCode(school.callOperation(admin, 'settleDelivery', { bookingId }))).toBe('nothing_to_settle');

@@ -85,7 +85,7 @@ describe('completeDeletion', () => {
     expect(JSON.stringify(await school.listRecords('notifications'))).not.toContain('Zelda');
   });
 
-it('removes their first name and their phone number from a squawk that they wrote', async () => {
+  it('removes their first name and their phone number from a squawk that they wrote', async () => {
     await school.callOperation(member, 'reportSquawk', { aircraftId, description: 'Questions: Zelda, (303) 555-0177' });
 
     await completeDeletion();

@@ -124,7 +124,11 @@ it('names the student to the instructor', async () => {
 });
 
 it('leads the instructor of a lesson that a closure cancelled to the booking', async () => {
-  const bookingId = await school.addBooking(instructor, { memberId: pilot.id, aircraftId, instructorId: instructor.id });
+  const bookingId = await school.addBooking(instructor, {
+    memberId: pilot.id,
+    aircraftId,
+    instructorId: instructor.id,
+  });
 
   await closeForWeather(bookingId);
 
