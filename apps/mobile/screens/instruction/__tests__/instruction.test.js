@@ -36,7 +36,7 @@ describe("an instructor's Home", () => {
     await renderApp(instructor);
 
     await pressLabel('Book a lesson');
-    await screen.findByText('Who is flying?');
+    await screen.findByRole('radio', { name: /Maya Chen/ });
     await pressText('Maya Chen');
 
     expect(await screen.findByLabelText('Pilot: For M. Chen')).toBeOnTheScreen();
