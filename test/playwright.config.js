@@ -1,6 +1,10 @@
 import { defineConfig } from '@playwright/test';
 import { getLaunchOptions, PHONE_CONTEXT } from './support/browser.js';
 
+const launchOptions = getLaunchOptions();
+// A test's page closes before V8's top tier of compilation has paid off.
+launchOptions.args.push('--js-flags=--max-optimized-bytecode-size=0');
+
 export default defineConfig({
   reporter: 'list',
   outputDir: `../test-results/${process.env.TEST_PORT_OFFSET ?? 'default'}`,
@@ -12,7 +16,7 @@ export default defineConfig({
   use: {
     ...PHONE_CONTEXT,
     baseURL: process.env.APP_URL,
-    launchOptions: getLaunchOptions(),
+    launchOptions,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },
