@@ -1,10 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { getLaunchOptions, PHONE_CONTEXT } from './support/browser.js';
 
-const launchOptions = getLaunchOptions();
-// A test's page closes before V8's top tier of compilation has paid off.
-launchOptions.args.push('--js-flags=--max-optimized-bytecode-size=0');
-
 export default defineConfig({
   reporter: 'list',
   outputDir: `../test-results/${process.env.TEST_PORT_OFFSET ?? 'default'}`,
@@ -16,7 +12,7 @@ export default defineConfig({
   use: {
     ...PHONE_CONTEXT,
     baseURL: process.env.APP_URL,
-    launchOptions,
+    launchOptions: getLaunchOptions(),
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

@@ -1,8 +1,5 @@
 // Jest loads this file before the Functions logger, which binds console.error when it is imported.
 
-// Jest's limit is 100 frames, and the Admin SDK formats a stack for each request.
-Error.stackTraceLimit = 15;
-
 const printError = console.error;
 const entries = [];
 

@@ -18,9 +18,6 @@ Dimensions.set({ window: PHONE_SIZE, screen: PHONE_SIZE });
 
 configure({ asyncUtilTimeout: 30_000 });
 
-// Jest's limit is 100 frames, and React's development build captures a stack for each element.
-Error.stackTraceLimit = 15;
-
 // Live listeners update state whenever the emulator answers, including between a test's act() scopes.
 const logError = console.error;
 console.error = (message, ...values) => {
