@@ -48,7 +48,7 @@ test('a phone that was signed in before a password reset is signed out at its ne
   await app.tapButton(/^Next flight/);
   await app.tapButton('Cancel');
   await app.chooseOption('Illness');
-  await school.services.auth.updateUser(pilot.userId, { password: 'another-password' });
+  await school.resetPassword(pilot);
 
   await app.tapButton('Cancel booking');
 

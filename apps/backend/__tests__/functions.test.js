@@ -44,9 +44,7 @@ describe('after a password change', () => {
     pilot = await school.addPilot({ password: 'old-password' });
     bookingId = await school.addBooking(pilot, { aircraftId: scenario.aircraftId });
     oldToken = await signInForToken(pilot);
-    // Revocation has a resolution of one second.
-    await delay(1000);
-    await services.auth.updateUser(pilot.userId, { password: 'new-password' });
+    await school.resetPassword(pilot, 'new-password');
   });
 
   function cancelBooking(idToken) {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as delay } from 'node:timers/promises';
 import { addDaysToDate, getInstant, getLocalDate } from '@ramplight/domain';
 import { refreshOrganizationCurrency } from '../src/currency/refreshOrganizationCurrency.js';
 import {
@@ -107,6 +108,12 @@ export class School {
       writeMember(transactionContext, { before: null, after: member }),
     );
     return { ...member, password };
+  }
+
+  /** Revokes the member's sessions and links. It waits first, because Auth compares their times in whole seconds. */
+  async resetPassword(member, password = 'another-password') {
+    await delay(1000);
+    await this.services.auth.updateUser(member.userId, { password });
   }
 
   /** Adds a member with a medical and a flight review. A null date leaves that item out. */

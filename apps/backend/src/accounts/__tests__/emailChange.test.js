@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as delay } from 'node:timers/promises';
 import { HOUR_MS } from '@ramplight/domain';
 import { listEmails } from '@ramplight/fakes/clients';
 import { readLatestLink } from '../../../test/readLatestLink.js';
@@ -88,9 +87,7 @@ it('refuses the link after an hour', async () => {
 
 it('refuses the link after a password change', async () => {
   await requestChange();
-  // Revocation has a resolution of one second.
-  await delay(1000);
-  await services.auth.updateUser(member.userId, { password: 'another-password' });
+  await school.resetPassword(member);
 
   expect(await getErrorCode(confirmChange())).toBe('link_expired');
 });
