@@ -6,11 +6,15 @@ import { ConfirmSheet, Icon, InlineActions, ListRow, MenuRow, RequestButton } fr
 /** Offers "Request data deletion", or shows the member's request. It needs no session, so an inactive member can use it. */
 export function DeletionRow({ orgId, organizationName, memberId }) {
   const { openSheet, isOpen, closeSheet } = useSheets();
-  const request = useSubscription({ request: getDeletionRequestQuery(orgId, memberId) }).data?.request;
+  const { data, error } = useSubscription({ request: getDeletionRequestQuery(orgId, memberId) });
+
+  if (!data && !error) {
+    return <MenuRow icon="trash-can-outline" title="Data deletion" detail="Checking…" trailing={null} />;
+  }
 
   return (
     <>
-      {request ? (
+      {data?.request ? (
         <ListRow
           leading={<Icon name="timer-sand" color="warning" />}
           title="Deletion requested"

@@ -65,6 +65,16 @@ it('shows the state of a deletion request made from Privacy', async () => {
   expect(await screen.findByText('Deletion requested')).toBeOnTheScreen();
 });
 
+it('does not offer deletion before it knows that none is requested', async () => {
+  await school.callOperation(pilot, 'requestDeletion');
+  await renderApp(pilot);
+
+  await openFromMore('Settings');
+
+  expect(screen.queryByText('Request data deletion')).toBeNull();
+  expect(await screen.findByText('Deletion requested')).toBeOnTheScreen();
+});
+
 it('shows a pilot the rules without an edit action', async () => {
   await openSetting(pilot, 'Booking rules');
 
