@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as delay } from 'node:timers/promises';
-import { addDaysToDate, getInstant, getLocalDate } from '@ramplight/domain';
+import { addDaysToDate, getInstant, getLocalDate, summarizeCurrency } from '@ramplight/domain';
+import { saveCurrencyItemSchema } from '@ramplight/domain/schemas';
+import { compact } from 'es-toolkit';
 import { refreshOrganizationCurrency } from '../src/currency/refreshOrganizationCurrency.js';
+import { buildEnteredItem } from '../src/currency/saveCurrencyItem.js';
 import {
   findRecord,
   getCollection,
@@ -9,6 +12,7 @@ import {
   loadOrganizationContext,
   queryRecords,
   runTransaction,
+  setRecord,
 } from '../src/firestore/records.js';
 import { buildNewMember, writeMember } from '../src/members/memberDocuments.js';
 import { buildNewOrganization } from '../src/organizations/buildNewOrganization.js';
@@ -90,8 +94,12 @@ export class School {
     return queryRecords(this.context, getCollection(this.context, collectionPath));
   }
 
-  /** Adds a member who has accepted their invite. With `password`, they also get an Auth user and can sign in. */
-  async addMember({ password, userId = randomUUID(), ...fields } = {}) {
+  /**
+   * Adds a member who has accepted their invite. With `password`, they also get an Auth user and can sign in. The items
+   * of `itemInputs` are written in the same commit, because the queries of saveCurrencyItem deadlock on the emulator with
+   * those of other tests.
+   */
+  async addMember({ password, userId = randomUUID(), itemInputs = [], ...fields } = {}) {
     const id = randomUUID();
     const defaults = {
       id,
@@ -104,10 +112,19 @@ export class School {
     if (password) {
       await this.services.auth.createUser({ uid: userId, email: member.email, password });
     }
-    await runTransaction(this.context, async (transactionContext) =>
-      writeMember(transactionContext, { before: null, after: member }),
-    );
+    const items = itemInputs.map((itemInput) => this.buildItem(member, itemInput));
+    await runTransaction(this.context, async (transactionContext) => {
+      items.forEach((item) => setRecord(transactionContext, 'currencyItems', item));
+      writeMember(transactionContext, { before: null, after: member, currency: summarizeCurrency({ items }) });
+    });
     return { ...member, password };
+  }
+
+  /** A member who can sign in enters their own item, and the admin that of anyone else. */
+  buildItem(member, itemInput) {
+    const author = member.userId && member.active ? member : this.admin;
+    const input = saveCurrencyItemSchema.parse({ memberId: member.id, ...itemInput });
+    return buildEnteredItem({ ...this.context, member: author, requestId: randomUUID() }, input);
   }
 
   /** Revokes the member's sessions and links. It waits first, because Auth compares their times in whole seconds. */
@@ -117,17 +134,12 @@ export class School {
   }
 
   /** Adds a member with a medical and a flight review. A null date leaves that item out. */
-  async addPilot({ medicalExpiresAt = this.getDate(400), flightReviewDate = this.getDate(-100), ...fields } = {}) {
-    const pilot = await this.addMember(fields);
-    const author = pilot.userId && pilot.active ? pilot : this.admin;
-    const saveItem = (item) => this.callOperation(author, 'saveCurrencyItem', { memberId: pilot.id, ...item });
-    if (medicalExpiresAt) {
-      await saveItem({ kind: 'medical', medicalClass: 'third', expiresAt: medicalExpiresAt });
-    }
-    if (flightReviewDate) {
-      await saveItem({ kind: 'flight_review', lastDate: flightReviewDate });
-    }
-    return pilot;
+  addPilot({ medicalExpiresAt = this.getDate(400), flightReviewDate = this.getDate(-100), ...fields } = {}) {
+    const itemInputs = compact([
+      medicalExpiresAt && { kind: 'medical', medicalClass: 'third', expiresAt: medicalExpiresAt },
+      flightReviewDate && { kind: 'flight_review', lastDate: flightReviewDate },
+    ]);
+    return this.addMember({ ...fields, itemInputs });
   }
 
   /** Adds a pilot who may check out their own flights, with verified items. */

@@ -24,13 +24,8 @@ export async function createScenario(services, organizationFields) {
   return { school, admin: school.admin, pilot, instructor, aircraftId: aircraft.id };
 }
 
-/** Adds one pilot at a time, because simultaneous currency transactions of one organization deadlock on the emulator. */
-export async function addPilots(school, pilotCount) {
-  const pilots = [];
-  while (pilots.length < pilotCount) {
-    pilots.push(await school.addPilot());
-  }
-  return pilots;
+export function addPilots(school, pilotCount) {
+  return Promise.all(Array.from({ length: pilotCount }, () => school.addPilot()));
 }
 
 /** Returns the code of the DomainError that `promise` rejects with, or null when it resolves. */

@@ -42,7 +42,20 @@ function isUnchanged(input, definition, existingItem) {
   return listRequiredItemFields(input, definition).every((field) => values[field] === storedValues[field]);
 }
 
-/** Adds or edits an item. It is verified exactly when an instructor or staff member saves it for someone else. A save without a change leaves that as it is. */
+/** The item is verified exactly when `member` is an instructor or staff, and enters it for someone else. */
+export function buildEnteredItem({ member, now, requestId }, input, { definition, existingItem } = {}) {
+  return {
+    ...buildCurrencyItemFields(input, definition),
+    id: input.itemId ?? requestId,
+    memberId: input.memberId,
+    isFromFlight: false,
+    ...getAuthorFields(member),
+    verified: canVerifyCurrencyItem(member, input),
+    createdAt: existingItem?.createdAt ?? now,
+  };
+}
+
+/** Adds or edits an item. A save without a change leaves its verification as it is. */
 export function saveCurrencyItem(context, formInput) {
   return commitRequest(context, async (transactionContext) => {
     const [definition, existingItem] = await Promise.all([
@@ -67,15 +80,7 @@ export function saveCurrencyItem(context, formInput) {
       updateRecord(transactionContext, 'currencyItems', { id: existingItem.id, aircraftClass: input.aircraftClass });
       return { itemId: existingItem.id };
     }
-    const item = {
-      ...buildCurrencyItemFields(input, definition),
-      id: input.itemId ?? transactionContext.requestId,
-      memberId: input.memberId,
-      isFromFlight: false,
-      ...getAuthorFields(context.member),
-      verified: canVerifyCurrencyItem(transactionContext.member, input),
-      createdAt: existingItem?.createdAt ?? transactionContext.now,
-    };
+    const item = buildEnteredItem(transactionContext, input, { definition, existingItem });
     const today = getLocalDate(context.now, context.organization.timezone);
     assertDateNotInFuture(item.lastDate, today);
     assertMedicalExpiryPossible(item, today);
