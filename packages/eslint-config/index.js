@@ -1,10 +1,17 @@
 import path from 'node:path';
 import js from '@eslint/js';
+import { omit } from 'es-toolkit';
 import expoConfig from 'eslint-config-expo/flat.js';
 import prettierConfig from 'eslint-config-prettier';
 import globals from 'globals';
 
 const TEST_FILES = ['**/__tests__/**', 'apps/*/test/**', 'packages/*/test/**'];
+
+const BROWSER_FILES = [
+  'dev/entry/browser*.js',
+  'benchmarks/{measureScreens,pageProbes}.js',
+  'test/screenshots/capture.js',
+];
 
 const DEV_IMPORTS = { group: ['**/dev/**', '@ramplight/dev'], message: 'Production code cannot import from dev/.' };
 const FIREBASE_IMPORTS = { group: ['firebase/*'], message: 'Only lib/api/ and firebase/ use the Firebase SDK.' };
@@ -27,6 +34,11 @@ const DIRECTION_OPTIONS = {
   zones: FORBIDDEN_DIRECTIONS.map(([target, from, options]) => ({ target, from, ...options })),
 };
 
+/** Expo's configuration declares the globals of a browser, such as `document` and `name`, which a phone lacks. */
+function omitGlobals({ languageOptions = {}, ...config }) {
+  return { ...config, languageOptions: omit(languageOptions, ['globals']) };
+}
+
 function restrictImports(files, patterns) {
   return {
     files,
@@ -38,7 +50,7 @@ function restrictImports(files, patterns) {
 export default [
   { ignores: ['**/dist/', '**/.cache/', '**/.expo/', '**/android/', '**/ios/', '**/test-results/'] },
   js.configs.recommended,
-  ...expoConfig,
+  ...expoConfig.map(omitGlobals),
   prettierConfig,
   {
     languageOptions: { ecmaVersion: 'latest', parserOptions: { ecmaVersion: 'latest' }, globals: globals.node },
@@ -52,8 +64,9 @@ export default [
       curly: 'error',
       eqeqeq: 'error',
       'import/named': 'error',
-      // It takes a third of the lint's time, and only the table of operations imports namespaces of this repository.
+      // It takes a quarter of the lint's time, and only the table of operations imports namespaces of this repository.
       'import/namespace': 'off',
+
       'import/no-restricted-paths': ['error', DIRECTION_OPTIONS],
       'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true }, 'newlines-between': 'never' }],
       'no-nested-ternary': 'error',
@@ -71,6 +84,7 @@ export default [
     },
   },
   { files: TEST_FILES, languageOptions: { globals: globals.jest } },
+  { files: BROWSER_FILES, languageOptions: { globals: globals.browser } },
   restrictImports(['apps/**', 'packages/**'], []),
   restrictImports(['packages/domain/**'], [FRAMEWORK_IMPORTS]),
   restrictImports(['apps/mobile/{screens,navigation}/**'], [NODE_IMPORTS, FIREBASE_IMPORTS]),
