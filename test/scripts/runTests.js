@@ -3,7 +3,7 @@ import { execa } from 'execa';
 import { loadDemoSchool } from '../../dev/demo/loadDemoSchool.js';
 import { runWithoutTriggers } from '../../dev/stack/runWithoutTriggers.js';
 import { runWithStack } from '../../dev/stack/runWithStack.js';
-import { getPreviewCommand, servePreview } from './preview.js';
+import { buildPreview, servePreview } from './preview.js';
 
 const portOffset = Number(process.env.TEST_PORT_OFFSET ?? 10000);
 const [selectedName, ...runnerArguments] = process.argv.slice(2);
@@ -22,18 +22,22 @@ async function runCommand({ signal, isBackground }, [command, ...commandArgument
   }
 }
 
-function runJest(context, workspace, projectNames) {
+function runWorkspaceTests(context, workspace, options = []) {
+  const workspaceName = `@ramplight/${workspace}`;
+  return runCommand(context, ['npm', 'test', '--workspace', workspaceName, '--', ...options, ...runnerArguments]);
+}
+
+function runBackendTests(context, projectNames) {
+  return runWorkspaceTests(
+    context,
+    'backend',
+    projectNames.map((name) => `--project=${name}`),
+  );
+}
+
+function runMobileTests(context, projectNames) {
   // The option after the project names keeps Jest from reading a test path as another name.
-  const selection = projectNames ? ['--selectProjects', ...projectNames, '--passWithNoTests=false'] : [];
-  return runCommand(context, [
-    'npm',
-    'test',
-    '--workspace',
-    `@ramplight/${workspace}`,
-    '--',
-    ...selection,
-    ...runnerArguments,
-  ]);
+  return runWorkspaceTests(context, 'mobile', ['--selectProjects', ...projectNames, '--passWithNoTests=false']);
 }
 
 function runPlaywright(stack, project) {
@@ -48,16 +52,16 @@ function runPlaywright(stack, project) {
 }
 
 const UNIT_LAYERS = {
-  domain: (context) => runJest(context, 'domain'),
-  'backend-unit': (context) => runJest(context, 'backend', ['unit']),
-  'mobile-unit': (context) => runJest(context, 'mobile', ['ios-unit', 'android-unit']),
+  domain: (context) => runWorkspaceTests(context, 'domain'),
+  'backend-unit': (context) => runBackendTests(context, ['unit']),
+  'mobile-unit': (context) => runMobileTests(context, ['ios-unit', 'android-unit']),
 };
 
 const TASKS = {
   ...UNIT_LAYERS,
-  backend: (stack) => runJest(stack, 'backend', ['emulator']),
-  mobile: (stack) => runJest(stack, 'mobile', ['ios', 'android']),
-  preview: (stack) => runCommand(stack, getPreviewCommand(stack)),
+  backend: (stack) => runBackendTests(stack, ['emulator', 'entry-points']),
+  mobile: (stack) => runMobileTests(stack, ['ios', 'android']),
+  preview: (stack) => buildPreview(stack, (command) => runCommand(stack, command)),
   build: (stack) => runCommand(stack, ['npm', 'run', 'build']),
   e2e: (stack) => runPlaywright(stack, 'e2e'),
   release: (stack) => runPlaywright(stack, 'release'),

@@ -1,13 +1,15 @@
-// Jest loads this file before the Functions logger, which binds console.error when it is imported.
+// The setup file loads this one before the Functions logger, which binds console.error when it is imported.
 
 const printError = console.error;
 const entries = [];
 
 console.error = (...values) => entries.push(values.join(' '));
 
-/** Returns the errors that the current test has logged. Those that no test takes are printed after it. */
+/** Returns the errors that the current test has logged. */
 export function takeErrorLog() {
   return entries.splice(0);
 }
 
-afterEach(() => takeErrorLog().forEach((entry) => printError(entry)));
+export function printErrorLog() {
+  takeErrorLog().forEach((entry) => printError(entry));
+}

@@ -1,4 +1,4 @@
-import { jest } from '@jest/globals';
+import { vi } from 'vitest';
 import { enqueueDelivery } from '../enqueueDelivery.js';
 
 const change = { orgId: 'org', bookingId: 'booking', after: { taskId: 'task' } };
@@ -9,7 +9,7 @@ function buildFailingQueue(code) {
 
 describe('enqueueDelivery', () => {
   it('enqueues once for a taskId', async () => {
-    const billingQueue = { enqueue: jest.fn() };
+    const billingQueue = { enqueue: vi.fn() };
 
     await enqueueDelivery({ billingQueue }, change);
     await enqueueDelivery({ billingQueue }, { ...change, before: change.after });

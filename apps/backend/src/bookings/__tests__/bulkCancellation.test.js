@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { jest } from '@jest/globals';
 import { HOUR_MS } from '@ramplight/domain';
 import { countBy, range } from 'es-toolkit';
+import { vi } from 'vitest';
 import { createScenario, listNotifications, setUpServices } from '../../../test/scenario.js';
 import { resumeCancellations } from '../bulkCancellation.js';
 
@@ -42,7 +42,7 @@ function closeForWeather(requestId) {
 async function interruptClosure(requestId) {
   const { firestore } = services;
   const { runTransaction } = firestore;
-  const spy = jest.spyOn(firestore, 'runTransaction');
+  const spy = vi.spyOn(firestore, 'runTransaction');
   spy
     .mockImplementationOnce(runTransaction)
     .mockImplementationOnce(runTransaction)

@@ -1,0 +1,3 @@
+import { printErrorLog } from './errorLog.js';
+
+afterEach(printErrorLog);

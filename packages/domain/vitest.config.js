@@ -1,0 +1,12 @@
+import { defineConfig } from 'vitest/config';
+
+// No result may depend on the host's zone.
+const HOST_TIME_ZONES = ['UTC', 'America/Los_Angeles', 'Pacific/Auckland'];
+
+export default defineConfig({
+  test: {
+    projects: HOST_TIME_ZONES.map((timeZone) => ({
+      test: { name: timeZone, env: { TZ: timeZone }, globals: true, isolate: false },
+    })),
+  },
+});
