@@ -31,3 +31,9 @@ export function findBookingProblem(booking, recordLookup, ruleContext) {
     detail: `Aircraft is ${AIRCRAFT_PROBLEM_LABELS[aircraftProblem]}`,
   };
 }
+
+/** Returns the first eligibility check that the pilot or the instructor fails, if any. */
+export function findPeopleFailure(booking, recordLookup) {
+  const { checks } = checkBookingEligibility(booking, recordLookup);
+  return checks.find(({ result, subject }) => result === 'failed' && subject !== 'aircraft');
+}

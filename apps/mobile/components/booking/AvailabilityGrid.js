@@ -155,7 +155,9 @@ export function AvailabilityGrid({ searchContext, onSelect }) {
   return (
     <>
       <Timeline timeScale={timeScale} layout={layout} focusAt={interval.startAt - HOUR_MS} renderTrack={renderTrack} />
-      {standby && <StandbySheet {...standby} onClose={() => setStandby(null)} />}
+      {standby && (
+        <StandbySheet {...standby} recordLookup={availability.recordLookup} onClose={() => setStandby(null)} />
+      )}
     </>
   );
 }

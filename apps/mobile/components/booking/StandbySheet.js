@@ -2,17 +2,28 @@ import { formatInterval } from '@ramplight/domain';
 import { useMemberName } from '../../hooks/useMemberName';
 import { useSession } from '../../hooks/useSession';
 import { joinStandby, leaveStandby } from '../../lib/api/bookings';
+import { findPeopleFailure } from '../../lib/bookingProblems';
 import { formatAircraftName } from '../../lib/text/bookingText';
 import { joinParts } from '../../lib/text/commonText';
-import { ConfirmSheet } from '../ui';
+import { getCheckTitle } from '../../lib/text/eligibilityText';
+import { ConfirmSheet, Notice } from '../ui';
 
 /** Joins standby for a draft, or leaves `storedRequest`, with which the member already waits for it. */
-export function StandbySheet({ draft, storedRequest, onClose }) {
+export function StandbySheet({ draft, storedRequest, recordLookup, onClose }) {
   const { timeZone, aircraftById } = useSession();
   const shownRequest = storedRequest ?? draft;
   const instructorName = useMemberName(shownRequest.instructorId);
   const aircraftName = formatAircraftName(draft, aircraftById);
   const subtitle = joinParts(formatInterval(shownRequest, timeZone), instructorName && `with ${instructorName}`);
+
+  const failure = findPeopleFailure(shownRequest, recordLookup);
+  const warning = failure && (
+    <Notice
+      tone="warning"
+      title={getCheckTitle(failure)}
+      detail="You can't book this time as things stand. Sort that out first, or you won't be told when it frees up."
+    />
+  );
 
   return storedRequest ? (
     <ConfirmSheet
@@ -25,7 +36,9 @@ export function StandbySheet({ draft, storedRequest, onClose }) {
       input={{ standbyId: storedRequest.id }}
       successMessage="You're off standby"
       onClose={onClose}
-    />
+    >
+      {warning}
+    </ConfirmSheet>
   ) : (
     <ConfirmSheet
       title={`${aircraftName} is taken`}
@@ -36,6 +49,8 @@ export function StandbySheet({ draft, storedRequest, onClose }) {
       input={draft}
       successMessage="You're on standby"
       onClose={onClose}
-    />
+    >
+      {warning}
+    </ConfirmSheet>
   );
 }

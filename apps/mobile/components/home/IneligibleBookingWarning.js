@@ -1,15 +1,10 @@
-import {
-  checkBookingEligibility,
-  findActionViolation,
-  formatDate,
-  getLocalDate,
-  SCHEDULED_STATUSES,
-} from '@ramplight/domain';
+import { findActionViolation, formatDate, getLocalDate, SCHEDULED_STATUSES } from '@ramplight/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useRecordLookup } from '../../hooks/useRecordLookup';
 import { useRuleContext, useSession } from '../../hooks/useSession';
 import { buildDraftFromBooking } from '../../lib/bookingDrafts';
+import { findPeopleFailure } from '../../lib/bookingProblems';
 import { getCheckTitle } from '../../lib/text/eligibilityText';
 import { InlineActions, Notice, TextButton } from '../ui';
 
@@ -28,12 +23,7 @@ export function IneligibleBookingWarning({ bookings }) {
   const recordLookup = useRecordLookup(useMemo(() => [profile], [profile]));
   const failures = bookings
     .filter(({ memberId, status }) => memberId === member.id && SCHEDULED_STATUSES.includes(status))
-    .map((booking) => ({
-      booking,
-      check: checkBookingEligibility(booking, recordLookup).checks.find(
-        ({ result, subject }) => result === 'failed' && subject !== 'aircraft',
-      ),
-    }))
+    .map((booking) => ({ booking, check: findPeopleFailure(booking, recordLookup) }))
     .filter(({ check }) => check);
 
   if (failures.length === 0) {

@@ -1,7 +1,14 @@
 import { formatDate } from '@ramplight/domain';
 import { screen } from '@testing-library/react-native';
 import { openGridForTomorrow } from '../../../test/navigation';
-import { createSchoolWithPilot, pressLabel, pressText, renderApp, waitForBooking } from '../../../test/renderApp';
+import {
+  createSchoolWithPilot,
+  PASSWORD,
+  pressLabel,
+  pressText,
+  renderApp,
+  waitForBooking,
+} from '../../../test/renderApp';
 
 let school, aircraft, pilot, otherPilot;
 
@@ -42,6 +49,16 @@ it('swaps a fallback booking for the standby time', async () => {
   await pressLabel('Move booking');
 
   await waitForBooking(school, fallbackId, { aircraftId: aircraft.id });
+});
+
+it('warns a pilot who could not book the time that they would wait for', async () => {
+  await school.addBooking(otherPilot, { aircraftId: aircraft.id });
+  await renderApp(await school.addPilot({ password: PASSWORD, medicalExpiresAt: school.getDate(-1) }));
+  await openGridForTomorrow(school);
+
+  await pressLabel(/^N172SP taken/);
+
+  expect(await screen.findByText(/^You can't book this time as things stand/)).toBeOnTheScreen();
 });
 
 it('offers to leave standby on a block that the pilot already waits for', async () => {
