@@ -1,5 +1,6 @@
 import { sumHours } from '@ramplight/domain';
 import { getBillingEndpoint } from '@ramplight/fakes/clients';
+import { maxBy } from 'es-toolkit';
 import { attemptDelivery } from '../../apps/backend/src/billing/attemptDelivery.js';
 import { refreshOrganizationCurrency } from '../../apps/backend/src/currency/refreshOrganizationCurrency.js';
 import { createEmulatorServices } from '../../apps/backend/test/createServices.js';
@@ -47,6 +48,19 @@ async function recordDeliveryAttempts(school) {
       { orgId: school.id, bookingId, taskId },
     );
   }
+}
+
+/** Adds instructor time to a lesson that billing has accepted, which leaves a difference to adjust. */
+async function correctSentLesson(school, { dispatcher }) {
+  const lessons = (await school.listRecords('bookings')).filter(
+    ({ billingSyncState, aircraftId, instructorId }) => billingSyncState === 'sent' && aircraftId && instructorId,
+  );
+  const lesson = maxBy(lessons, ({ startAt }) => startAt);
+  await school.callOperation(dispatcher, 'correctReadings', {
+    ...lesson,
+    bookingId: lesson.id,
+    instructorTime: sumHours([lesson.instructorTime, 0.2]),
+  });
 }
 
 /** The demo instructor also rents at a flying club, so their sign-in leads to the organization picker. */
@@ -107,6 +121,7 @@ export async function loadDemoSchool() {
   await addAnnouncements(school, resources);
   await addDeletionRequest(school);
   await recordDeliveryAttempts(school);
+  await correctSentLesson(school, resources);
   await refreshOrganizationCurrency(school.context);
   await addSecondOrganization(services, resources.instructors[0]);
   return { school, ...resources };

@@ -3,7 +3,7 @@ import { sortBy, uniqBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { getUnresolvedSquawksQuery } from '../lib/api/aircraft';
 import { getFreeBusyRangeQuery } from '../lib/api/availability';
-import { getStoppedDeliveriesQuery } from '../lib/api/billing';
+import { getUnsettledDeliveriesQuery } from '../lib/api/billing';
 import { getAircraftBookingsQuery, getDaySummaryQueries } from '../lib/api/bookings';
 import { groupUpcomingByAircraft, listAttentionItems, listNotCurrentItems } from '../lib/attentionItems';
 import { listUnverifiedItems } from '../lib/currencyRecords';
@@ -69,7 +69,7 @@ export function useAttention() {
   const pending = usePendingBookings();
   const scheduled = useScheduledBookings(today);
   const profiles = useBookingProfiles(scheduled.bookings);
-  const records = useSubscription({ deliveries: getStoppedDeliveriesQuery(), squawks: getUnresolvedSquawksQuery() });
+  const records = useSubscription({ deliveries: getUnsettledDeliveriesQuery(), squawks: getUnresolvedSquawksQuery() });
   const freeBusyDays = useSubscription({ days: getFreeBusyRangeQuery(listDates(today, SUGGESTION_DAY_COUNT)) }).data
     ?.days;
   const blockedBookings = useBlockedBookings();

@@ -82,6 +82,17 @@ function listBlockedItems({ blockedBookings, recordLookup, now }) {
     .filter(({ bookingIds }) => bookingIds.length > 0);
 }
 
+/** A queued delivery cannot be settled yet. */
+function listBillingItems(deliveries) {
+  return deliveries
+    .filter(({ state }) => state !== 'queued')
+    .map((delivery) => ({
+      key: `billing:${delivery.id}`,
+      kind: delivery.state === 'stopped' ? 'billing' : 'billingDifference',
+      delivery,
+    }));
+}
+
 /** Returns the first booking that an overdue flight is keeping from its aircraft. */
 function findWaitingBooking(flight, { scheduled, recordLookup, now }) {
   const context = { organization: recordLookup.organization, now };
@@ -118,7 +129,7 @@ export function listAttentionItems(sources) {
     ...notCurrentItems.filter(({ booking }) => booking.endAt > now),
     ...listBlockedItems(sources),
     leftOpen.length > 0 && { key: 'leftOpen', kind: 'leftOpen', bookings: leftOpen },
-    ...deliveries.map((delivery) => ({ key: `billing:${delivery.id}`, kind: 'billing', delivery })),
+    ...listBillingItems(deliveries),
     requested.length > 0 && { key: 'requests', kind: 'requests', requested },
     unverifiedCount > 0 && { key: 'unverified', kind: 'unverified', unverifiedCount },
     ...fleet.flatMap((aircraft) => listAircraftItems(aircraft, sources)),

@@ -26,6 +26,7 @@ export function settleDelivery(context, { bookingId, expectedRevision }) {
       id: bookingId,
       state: 'settled',
       body: buildBillingBody(booking, delivery.body),
+      hasDifference: false,
       updatedAt: context.now,
     });
     await writeBookingChange(transactionContext, {

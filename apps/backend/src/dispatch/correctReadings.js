@@ -3,6 +3,7 @@ import {
   applyCorrectionToGaps,
   assertDecreasesConfirmed,
   DomainError,
+  getBillingDifference,
   getDefaultInstructorTime,
   getFlightInstructionTime,
   getGroundTime,
@@ -20,7 +21,7 @@ import { runBookingAction } from '../bookings/runBookingAction.js';
 import { writeBookingChange } from '../bookings/writeBookingChange.js';
 import { readCurrencyRecords, writeCurrencyChanges } from '../currency/currencyRecords.js';
 import { buildLandingChanges, readLandingEntries } from '../currency/flightLandings.js';
-import { readRecord } from '../firestore/records.js';
+import { findRecordsById, readRecord, updateRecord } from '../firestore/records.js';
 import { applyReadings } from './applyReadings.js';
 import { getMeterFields } from './flightCompletion.js';
 
@@ -85,7 +86,11 @@ function applyAircraftCorrection(aircraft, flights, newDecreases) {
   };
 }
 
-function writeCorrection(transactionContext, { before, after }) {
+function writeCorrection(transactionContext, { before, after }, delivery) {
+  if (delivery) {
+    const hasDifference = getBillingDifference(after, delivery.body) !== null;
+    updateRecord(transactionContext, 'billingDeliveries', { id: delivery.id, hasDifference });
+  }
   const details = { previousHobbsTime: getHobbsTime(before), hobbsTime: getHobbsTime(after) };
   return writeBookingChange(transactionContext, { before, after, event: { kind: 'corrected', details } });
 }
@@ -93,7 +98,10 @@ function writeCorrection(transactionContext, { before, after }) {
 /** Corrects a completed flight, and optionally the one that follows it. It posts nothing to billing. */
 export function correctReadings(context, input) {
   return runBookingAction(context, 'correctReadings', input, async (transactionContext, booking) => {
-    const aircraft = await readRecord(transactionContext, 'aircraft', booking.aircraftId);
+    const [aircraft, deliveriesById] = await Promise.all([
+      readRecord(transactionContext, 'aircraft', booking.aircraftId),
+      findRecordsById(transactionContext, 'billingDeliveries', [booking.id, input.nextFlight?.bookingId]),
+    ]);
     const corrections = [{ before: booking, after: applyReadings(booking, aircraft, input) }];
     if (aircraft) {
       const [pilot, newDecreases, currencyRecords, storedEntries] = await Promise.all([
@@ -122,7 +130,7 @@ export function correctReadings(context, input) {
       }
     }
     for (const correction of corrections) {
-      await writeCorrection(transactionContext, correction);
+      await writeCorrection(transactionContext, correction, deliveriesById.get(correction.after.id));
     }
   });
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { EmptyState, ExpandableList, PendingContent } from '../ui';
 import { AircraftAttentionCard } from './AircraftAttentionCard';
+import { BillingDifferenceCard } from './BillingDifferenceCard';
 import { BillingNotSentCard } from './BillingNotSentCard';
 import { HobbsGapCard } from './HobbsGapCard';
 import { LeftOpenCard } from './LeftOpenCard';
@@ -14,6 +15,7 @@ const CARD_BY_KIND = {
   overdue: OverdueCard,
   notCurrent: NotCurrentCard,
   billing: BillingNotSentCard,
+  billingDifference: BillingDifferenceCard,
   requests: RequestsCard,
   unverified: UnverifiedItemsCard,
   grounded: AircraftAttentionCard,

@@ -9,9 +9,12 @@ export function getDeliveryQuery(bookingId) {
   return { collectionPath: 'billingDeliveries', id: bookingId };
 }
 
-/** The deliveries that have no attempt left. */
-export function getStoppedDeliveriesQuery() {
-  return { collectionPath: 'billingDeliveries', filters: [['state', '==', 'stopped']] };
+/** The deliveries that have no attempt left, or whose flight was corrected afterwards. */
+export function getUnsettledDeliveriesQuery() {
+  return {
+    collectionPath: 'billingDeliveries',
+    anyOf: [[['state', '==', 'stopped']], [['hasDifference', '==', true]]],
+  };
 }
 
 /** The deliveries that changed most recently. */

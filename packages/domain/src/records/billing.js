@@ -14,6 +14,7 @@
  * @property {?{ outcome: string, httpStatus: ?number }} lastResult
  * @property {boolean} hasUnansweredAttempt True once an attempt has ended without showing whether it charged.
  * @property {boolean} isAttemptOpen True from before a post until its result is stored.
+ * @property {boolean} hasDifference True while a correction has left the flight's times different from `body`.
  * @property {number} updatedAt
  */
 export const BILLING_DELIVERY_DEFAULTS = {
@@ -22,6 +23,7 @@ export const BILLING_DELIVERY_DEFAULTS = {
   lastResult: null,
   hasUnansweredAttempt: false,
   isAttemptOpen: false,
+  hasDifference: false,
 };
 
 /**

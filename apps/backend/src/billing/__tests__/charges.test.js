@@ -58,6 +58,29 @@ describe('with the link on', () => {
     expect(getBillingAdjustment(await school.readRecord('bookings', bookingId), await readDelivery())).toBeNull();
   });
 
+  describe('a sent flight that is corrected', () => {
+    beforeEach(async () => {
+      await attemptWithStatus(200);
+      await correctFlight({ hobbsIn: 1201.8 });
+    });
+
+    it('is marked on its delivery', async () => {
+      expect(await readDelivery()).toMatchObject({ hasDifference: true });
+    });
+
+    it('loses the mark when it is settled', async () => {
+      await school.callOperation(admin, 'settleDelivery', { bookingId });
+
+      expect(await readDelivery()).toMatchObject({ hasDifference: false });
+    });
+
+    it('loses the mark when it is corrected back to the sent times', async () => {
+      await correctFlight({ hobbsIn: 1201.5 });
+
+      expect(await readDelivery()).toMatchObject({ hasDifference: false });
+    });
+  });
+
   it('refuses to settle a flight that was corrected again meanwhile', async () => {
     await attemptWithStatus(200);
     await correctFlight({ hobbsIn: 1201.8 });

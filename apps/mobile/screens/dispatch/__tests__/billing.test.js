@@ -126,6 +126,21 @@ describe('a flight that billing refused', () => {
   });
 });
 
+it('leads from Need attention to the difference of a sent flight that was corrected', async () => {
+  const link = { isEnabled: true, url: getBillingEndpoint(school.id).url };
+  await school.callOperation(school.admin, 'saveBillingLink', link);
+  const bookingId = await addCompletedFlight(school, pilot, { aircraftId: aircraft.id, hourOffset: -4 });
+  await waitForBooking(school, bookingId, { billingSyncState: 'sent' });
+  const readings = { hobbsOut: 1200, hobbsIn: 1201.8, tachOut: 980, tachIn: 981.4 };
+  await school.callOperation(school.admin, 'correctReadings', { bookingId, ...readings });
+  await renderApp(school.admin);
+
+  await pressLabel('1 Need attention');
+  await pressLabel('See what to adjust');
+
+  expect(await screen.findByText(/^\+0\.3 h flight for account/)).toBeOnTheScreen();
+});
+
 it('offers the flights from while the link was off when it is turned on', async () => {
   const bookingId = await addCompletedFlight(school, pilot, { aircraftId: aircraft.id, hourOffset: -4 });
   await renderApp(school.admin);
