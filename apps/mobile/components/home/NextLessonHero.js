@@ -15,7 +15,7 @@ import { Text } from '../ui';
 
 function formatCaption(booking, today, timeZone) {
   if (booking.status === 'checked_out') {
-    return `Due back ${formatNearTime(booking.endAt, today, timeZone)}`;
+    return `${booking.aircraftId ? 'Due back' : 'Ends'} ${formatNearTime(booking.endAt, today, timeZone)}`;
   }
   const date = getLocalDate(booking.startAt, timeZone);
   const briefingText = date === today && formatBriefingStart(booking, timeZone);
