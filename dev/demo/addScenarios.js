@@ -20,6 +20,11 @@ export async function addUnavailabilities(school, { instructors, dispatcher, air
     label: 'Oil change',
     ...school.getInterval('08:00', '11:30', 1),
   });
+  await school.callOperation(dispatcher, 'closeForWeather', {
+    ...school.getInterval('17:30', '20:00', 1),
+    scope: 'solo_flights',
+    shouldBlock: true,
+  });
 }
 
 /** Books the demo logins' own flights, and one for a pilot whose flight review then turns out to have expired. */

@@ -90,3 +90,23 @@ test("a pilot's Home follows a closure that the dispatcher reopens", async ({
   await expect(secondApp.getText('Flying is open again')).toBeVisible();
   await expect(secondApp.getText('Closed for weather')).toBeHidden();
 });
+
+test("a pilot's Home follows a closure that the dispatcher shortens", async ({
+  app,
+  secondApp,
+  school,
+  pilot,
+  dispatcher,
+}) => {
+  const closure = { ...school.getInterval('07:00', '19:00'), scope: 'all_flights', shouldBlock: true };
+  await school.callOperation(dispatcher, 'closeForWeather', closure);
+  await Promise.all([app.signIn(dispatcher), secondApp.signIn(pilot)]);
+  await app.openFromMore('Weather closure');
+
+  await app.tapButton('Shorten');
+  await app.tapButton(/^End time/);
+  await app.chooseOption('4:00 PM');
+  await app.tapButton('Reopen the rest');
+
+  await expect(secondApp.getText(/7:00\sAM – 4:00\sPM/)).toBeVisible();
+});

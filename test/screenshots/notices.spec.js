@@ -4,8 +4,8 @@ import { recordRefusedEmail } from '../../apps/backend/src/members/recordRefused
 import { createEmulatorServices } from '../../apps/backend/test/createServices.js';
 import { AppPage } from '../support/AppPage.js';
 import { addBookingFromNow, createMorningSchool, PASSWORD } from '../support/morningSchool.js';
-import { captureState, openScene, test } from './capture.js';
-import { findPerson, openFromMore, tapButton, tapTab } from './steps.js';
+import { captureLoadingAndError, captureState, openScene, suspendRequests, test } from './capture.js';
+import { ATTENTION, findPerson, openFromMore, tapButton, tapTab } from './steps.js';
 import { INSPECTION_PRESETS } from '@ramplight/domain';
 
 // The notices and outcomes that take a change of data to appear.
@@ -82,6 +82,60 @@ test('closure-incomplete: content', async ({ page }) => {
   await captureNotice(page, school.admin, steps, "The closure isn't in place yet");
 });
 
+test.describe('with a closure for solo flights', () => {
+  const openShorten = [...openFromMore('Weather closure'), tapButton('Shorten')];
+
+  test.beforeEach(async () => {
+    const instructor = await school.addPilot({ role: 'instructor', fullName: 'Dana Ortiz' });
+    await school.addAircraft({ registration: 'N734QD' });
+    await school.addBooking(await school.addPilot(), { aircraftId, instructorId: instructor.id });
+    const closure = { ...school.getInterval('07:00', '19:00'), scope: 'solo_flights', shouldBlock: true };
+    await school.callOperation(school.admin, 'closeForWeather', closure);
+  });
+
+  test('board-closure: content', ({ page }) => captureNotice(page, school.admin, [tapButton('Next day')], 'N734QD'));
+
+  test('week-closure: content', ({ page }) =>
+    captureNotice(page, pilot, [tapTab('Book'), tapTab('Week')], /^No solo flights/));
+
+  test('closure-active: content', ({ page }) =>
+    captureNotice(page, school.admin, openFromMore('Weather closure'), 'Shorten'));
+
+  test('sheet-shorten-closure: content', ({ page }) =>
+    captureNotice(page, school.admin, openShorten, 'Shorten the closure'));
+
+  test('closure-reopened: content', ({ page }) =>
+    captureNotice(page, school.admin, [...openFromMore('Weather closure'), tapButton('Reopen')], /^Closure lifted/));
+});
+
+test('sheet-booking: loading and error', async ({ page }) => {
+  await school.addBooking(pilot, { aircraftId });
+  const app = await openScene(page, { role: 'admin', steps: [] }, { credentials: school.admin });
+  const failRequests = await suspendRequests(page);
+  await app.tapButton('Next day');
+  await app.tapButton(/^Maya Chen/);
+  await captureLoadingAndError(app, 'sheet-booking', failRequests);
+});
+
+test('sheet-student: content', async ({ page }) => {
+  const instructor = await school.addPilot({ role: 'instructor', fullName: 'Dana Ortiz', password: PASSWORD });
+  const lesson = { aircraftId, instructorId: instructor.id };
+  await school.completeFlight(await addBookingFromNow(school, pilot, { ...lesson, hourOffset: -3 }));
+  await addBookingFromNow(school, pilot, { ...lesson, hourOffset: 3 });
+  const app = await openScene(
+    page,
+    { role: 'pilot', steps: [tapButton('Book a lesson')] },
+    { credentials: instructor },
+  );
+  await expect(app.getControl('radio', /Maya Chen/)).toBeVisible();
+  await captureState(page, 'sheet-student.content');
+});
+
+test('booking-late: content', async ({ page }) => {
+  await addBookingFromNow(school, pilot, { aircraftId, hourOffset: 3 });
+  await captureNotice(page, pilot, [tapButton(/^Next flight/)], 'Counts as late');
+});
+
 test('home-closure: content', async ({ page }) => {
   const bookingId = await school.addBooking(pilot, { aircraftId });
   await school.callOperation(school.admin, 'closeForWeather', {
@@ -97,15 +151,34 @@ test('home-closure: content', async ({ page }) => {
 test.describe('on standby', () => {
   const openGrid = [tapTab('Book'), (app) => app.chooseStripDate(school.getDate(1))];
 
+  let takenId;
+
   test.beforeEach(async () => {
-    await school.addBooking(await school.addPilot(), { aircraftId, ...school.getInterval('10:00', '13:00') });
-    await school.callOperation(pilot, 'joinStandby', { aircraftId, ...school.getInterval('10:00', '12:00') });
+    const instructorId = (await school.addPilot({ role: 'instructor', fullName: 'Dana Ortiz' })).id;
+    takenId = await school.addBooking(await school.addPilot(), { aircraftId, ...school.getInterval('10:00', '13:00') });
+    await school.callOperation(pilot, 'joinStandby', {
+      aircraftId,
+      instructorId,
+      ...school.getInterval('10:00', '12:00'),
+    });
   });
 
   test('book-on-standby: content', ({ page }) => captureNotice(page, pilot, openGrid, /standby$/i));
 
   test('sheet-leave-standby: content', ({ page }) =>
     captureNotice(page, pilot, [...openGrid, tapButton(/, on standby$/)], 'Leave standby'));
+
+  test('sheet-standby-warning: content', async ({ page }) => {
+    const lapsedPilot = await school.addPilot({ password: PASSWORD, medicalExpiresAt: school.getDate(-1) });
+    await captureNotice(page, lapsedPilot, [...openGrid, tapButton(/ taken /)], /^You can't book this time/);
+  });
+
+  test('schedule-standby: content', ({ page }) => captureNotice(page, pilot, [tapTab('Schedule')], /Dana/));
+
+  test('home-standby-offer: content', async ({ page }) => {
+    await school.callOperation(school.admin, 'cancelBooking', { bookingId: takenId, reason: 'other' });
+    await captureNotice(page, pilot, [], /is free/);
+  });
 });
 
 test('book-instructor-busy: content', async ({ page }) => {
@@ -127,7 +200,7 @@ test('sheet-cancel-series: content', async ({ page }) => {
   await captureNotice(page, pilot, steps, 'Cancel 4 bookings');
 });
 
-test('billing-adjustment: content', async ({ page }) => {
+async function correctSentFlight() {
   await school.callOperation(school.admin, 'saveBillingLink', {
     isEnabled: true,
     url: getBillingEndpoint(school.id).url,
@@ -137,6 +210,15 @@ test('billing-adjustment: content', async ({ page }) => {
   await expect.poll(async () => (await school.readRecord('bookings', bookingId)).billingSyncState).toBe('sent');
   const readings = { hobbsOut: 1200, hobbsIn: 1201.8, tachOut: 980, tachIn: 981.4 };
   await school.callOperation(school.admin, 'correctReadings', { bookingId, ...readings });
+}
+
+test('attention-billing-difference: content', async ({ page }) => {
+  await correctSentFlight();
+  await captureNotice(page, school.admin, [ATTENTION], 'Corrected after billing');
+});
+
+test('billing-adjustment: content', async ({ page }) => {
+  await correctSentFlight();
   await captureNotice(page, school.admin, [/^Maya Chen, /, 'Details and history'].map(tapButton), 'Mark settled');
 });
 

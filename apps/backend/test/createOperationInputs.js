@@ -106,6 +106,9 @@ export async function createOperationInputs(scenario) {
     saveGuest: { fullName: 'Gil Ward', phone: '555-0100' },
   };
   const ids = {};
+  const closureId = randomUUID();
+  const closure = { ...school.getInterval('08:00', '18:00', 40), scope: 'solo_flights', shouldBlock: true };
+  await school.callOperation(admin, 'closeForWeather', closure, closureId);
   for (const [operation, input] of Object.entries(setupInputs)) {
     Object.assign(ids, await callAsAdmin(operation, input));
   }
@@ -140,6 +143,7 @@ export async function createOperationInputs(scenario) {
       shouldBlock: true,
       affectedBookings: { bookingIds: [bookingIds.confirmed], shouldCancel: true },
     },
+    shortenClosure: { unavailabilityId: closureId, ...school.getInterval('08:00', '12:00', 40) },
     deleteUnavailability: { unavailabilityId: ids.unavailabilityId },
     skipOccurrence: { unavailabilityId: ids.unavailabilityId, date: school.getDate(3) },
     getBillingLink: {},

@@ -31,6 +31,7 @@ export const ERROR_CODES = [
   'briefing_not_free',
   'no_occurrence',
   'occurrence_booked',
+  'outside_closure',
   // Dispatch and billing
   'no_show_too_early',
   'aircraft_checked_out',

@@ -1,5 +1,5 @@
 import { canFly, hasOverlap, SCHEDULED_STATUSES } from '@ramplight/domain';
-import { sortBy, uniqBy } from 'es-toolkit';
+import { compact, sortBy, uniqBy } from 'es-toolkit';
 import { omitTransaction } from '../firestore/records.js';
 import { writeNotification } from '../notifications/writeNotification.js';
 import { buildReopeningText } from '../text/notificationText.js';
@@ -17,15 +17,18 @@ function isStillClosedBy(booking, closure) {
   return hasOverlap(booking, closure) && (closure.resourceId === 'all_flights' || !booking.instructorId);
 }
 
-/** Tells each pilot whose flight `closure` cancelled or converted that its time is open, unless that has passed or stays closed. */
-export async function notifyPilotsOfReopening(transactionContext, closure) {
+/**
+ * Tells each pilot whose flight `closure` cancelled or converted that its time is open, unless that has passed or stays
+ * closed. `remainder` is the part of `closure` that is kept, if any.
+ */
+export async function notifyPilotsOfReopening(transactionContext, closure, remainder = null) {
   const context = omitTransaction(transactionContext);
   const { member, now, organization } = context;
   const [{ bookings, aircraftById }, openClosures] = await Promise.all([
     readClosureCandidates(context, closure, ['cancelled', ...SCHEDULED_STATUSES]),
     readOpenClosures(context),
   ]);
-  const otherClosures = openClosures.filter(({ id }) => id !== closure.id);
+  const otherClosures = compact([remainder, ...openClosures.filter(({ id }) => id !== closure.id)]);
   const reopenedBookings = bookings.filter(
     (booking) =>
       booking.memberId !== member.id &&

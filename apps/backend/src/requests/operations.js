@@ -18,6 +18,7 @@ import * as saveAnnouncement from '../announcements/saveAnnouncement.js';
 import * as closeForWeather from '../availability/closeForWeather.js';
 import * as deleteUnavailability from '../availability/deleteUnavailability.js';
 import * as saveUnavailability from '../availability/saveUnavailability.js';
+import * as shortenClosure from '../availability/shortenClosure.js';
 import * as skipOccurrence from '../availability/skipOccurrence.js';
 import * as getBillingLink from '../billing/getBillingLink.js';
 import * as retryBilling from '../billing/retryBilling.js';
@@ -108,6 +109,7 @@ export const MEMBER_OPERATIONS = {
   setAircraftClasses,
   updateAircraft,
   closeForWeather,
+  shortenClosure,
   deleteUnavailability,
   saveUnavailability,
   skipOccurrence,

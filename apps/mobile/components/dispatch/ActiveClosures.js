@@ -1,18 +1,18 @@
 import { formatInterval } from '@ramplight/domain';
+import { useState } from 'react';
 import { useSession } from '../../hooks/useSession';
 import { useOpenClosures } from '../../hooks/useUnavailabilities';
 import { deleteUnavailability } from '../../lib/api/availability';
 import { getUnavailabilityTitle } from '../../lib/text/bookingText';
-import { InlineActions, Notice, RequestButton } from '../ui';
+import { InlineActions, Notice, RequestButton, TextButton } from '../ui';
+import { ShortenClosureSheet } from './ShortenClosureSheet';
 
-/** The closures that still block bookings, each of which can be lifted. */
-export function ActiveClosures() {
+function ActiveClosure({ closure }) {
   const { timeZone } = useSession();
-  const closures = useOpenClosures();
+  const [isShortening, setIsShortening] = useState(false);
 
-  return closures.map((closure) => (
+  return (
     <Notice
-      key={closure.id}
       tone="warning"
       icon="weather-pouring"
       title={getUnavailabilityTitle(closure)}
@@ -26,7 +26,14 @@ export function ActiveClosures() {
           input={{ unavailabilityId: closure.id }}
           successMessage="Closure lifted. Flights that it changed stay as they are."
         />
+        <TextButton requiresConnection color="warning" label="Shorten" onPress={() => setIsShortening(true)} />
       </InlineActions>
+      {isShortening && <ShortenClosureSheet closure={closure} onClose={() => setIsShortening(false)} />}
     </Notice>
-  ));
+  );
+}
+
+/** The closures that still block bookings, each of which can be lifted or shortened. */
+export function ActiveClosures() {
+  return useOpenClosures().map((closure) => <ActiveClosure key={closure.id} closure={closure} />);
 }

@@ -32,3 +32,6 @@ export const skipOccurrence = defineOperation('skipOccurrence');
 
 /** Converts, keeps or cancels the flights in a range. Returns { cancelledCount }. */
 export const closeForWeather = defineOperation('closeForWeather', { isBulk: true });
+
+/** Keeps a part of a closure and reopens the rest. */
+export const shortenClosure = defineOperation('shortenClosure');

@@ -68,3 +68,8 @@ export const closeForWeatherSchema = requireEndAfterStart(
     affectedBookings: affectedBookingsSchema,
   }),
 );
+
+/** `startAt` and `endAt` are the part of the closure that stays. */
+export const shortenClosureSchema = requireEndAfterStart(
+  unavailabilityIdSchema.extend({ startAt: instantSchema, endAt: instantSchema }),
+);

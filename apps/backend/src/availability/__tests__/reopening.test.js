@@ -81,6 +81,62 @@ describe('reopening', () => {
   });
 });
 
+describe('shortening', () => {
+  let bookingId, unavailabilityId;
+
+  beforeEach(async () => {
+    bookingId = await school.addBooking(pilot, { aircraftId });
+    await closeTime('07:00', '19:00', { affectedBookings: { bookingIds: [bookingId], shouldCancel: true } });
+    [{ id: unavailabilityId }] = await school.listRecords('unavailabilities');
+  });
+
+  function shortenClosure(startTime, endTime) {
+    return school.callOperation(admin, 'shortenClosure', {
+      unavailabilityId,
+      ...school.getInterval(startTime, endTime),
+    });
+  }
+
+  it('opens the time that it gives up', async () => {
+    await shortenClosure('07:00', '10:00');
+
+    expect(await getErrorCode(school.addBooking(pilot, { aircraftId }))).toBeNull();
+  });
+
+  it('keeps the rest closed', async () => {
+    await shortenClosure('07:00', '11:00');
+
+    expect(await getErrorCode(school.addBooking(pilot, { aircraftId }))).toBe('resource_unavailable');
+  });
+
+  it('tells a pilot whose cancelled time is open again', async () => {
+    await shortenClosure('12:00', '19:00');
+
+    expect(await listReopeningNotices()).toMatchObject([{ target: { type: 'rebook', bookingId } }]);
+  });
+
+  it('does not tell a pilot whose cancelled time stays partly closed', async () => {
+    await shortenClosure('07:00', '11:00');
+
+    expect(await listReopeningNotices()).toEqual([]);
+  });
+
+  it('refuses time that someone else has opened meanwhile', async () => {
+    await shortenClosure('07:00', '10:00');
+
+    expect(await getErrorCode(shortenClosure('07:00', '14:00'))).toBe('outside_closure');
+  });
+
+  it("refuses an aircraft's block", async () => {
+    ({ unavailabilityId } = await school.callOperation(admin, 'saveUnavailability', {
+      aircraftId,
+      ...school.getInterval('07:00', '19:00'),
+    }));
+
+    expect(await getErrorCode(shortenClosure('07:00', '10:00'))).toBe('not_found');
+  });
+});
+
 it('tells the student of a converted lesson when only solo flights stay closed', async () => {
   const bookingId = await school.addBooking(pilot, { aircraftId, instructorId: instructor.id });
   await closeTime('07:00', '19:00', { decisions: [{ bookingId, choice: 'ground', aircraftId: null }] });

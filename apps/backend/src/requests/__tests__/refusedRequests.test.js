@@ -72,6 +72,7 @@ const OPERATIONS_BY_ROLES = [
       'setGuest',
       'setHold',
       'closeForWeather',
+      'shortenClosure',
       'saveAnnouncement',
       'deleteAnnouncement',
       'saveTeachingTypes',

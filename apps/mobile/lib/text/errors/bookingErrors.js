@@ -91,6 +91,10 @@ export const BOOKING_ERRORS = {
   ],
   briefing_not_free: describeBriefingConflict,
   no_occurrence: () => ['This would block nothing', 'None of the chosen days is still to come before the end date.'],
+  outside_closure: () => [
+    "That time isn't all closed",
+    'Choose times inside the closure. To extend it, close the further time.',
+  ],
   occurrence_booked: ({ bookingCount }) => [
     `That day now has ${formatCount(bookingCount, 'booking')}`,
     'Add a one-off block, which lets you move or cancel what is booked.',

@@ -53,6 +53,18 @@ it("opens a tapped closure on the board's day", async () => {
   expect(await screen.findAllByLabelText(new RegExp(`: ${formatDate(school.getDate(1))}`))).not.toEqual([]);
 });
 
+it('draws no closure text under a lesson that it keeps', async () => {
+  await school.addAircraft({ registration: 'N734QD' });
+  await school.addBooking(pilot, { aircraftId: aircraft.id, instructorId: (await addInstructor(school)).id });
+  const closure = { ...school.getInterval('07:00', '19:00'), scope: 'solo_flights', shouldBlock: true };
+  await school.callOperation(school.admin, 'closeForWeather', closure);
+
+  await openBoardForTomorrow(school.admin);
+
+  expect(await screen.findAllByLabelText(/^No solo flights/)).toHaveLength(2);
+  expect(screen.getAllByText(/^No solo flights/, { includeHiddenElements: true })).toHaveLength(1);
+});
+
 it("waives a no-show from the booking's page", async () => {
   const bookingId = await addBookingFromNow(school, pilot, { aircraftId: aircraft.id, hourOffset: -1 });
   await school.callOperation(school.admin, 'markNoShow', { bookingId });
