@@ -11,11 +11,14 @@ import { Avatar, Button, Hint, OptionList, PendingContent, SearchField, Sheet, S
 const MAX_OPTION_COUNT = 30;
 
 /** Finds the member whom a booking is for. Staff can also add a guest, under the typed name. */
-function PilotSearch({ value, onSelect, onAddGuest }) {
+function PilotSearch({ value, excludedId, onSelect, onAddGuest }) {
   const { member } = useSession();
   const subscription = useRoster();
   const profiles = subscription.data;
-  const activeProfiles = useMemo(() => sortByName(profiles ?? []), [profiles]);
+  const activeProfiles = useMemo(
+    () => sortByName((profiles ?? []).filter(({ id }) => id !== excludedId)),
+    [profiles, excludedId],
+  );
   const { searchText, setSearchText, matches } = useMemberSearch(activeProfiles);
   const typedName = searchText.trim();
   const options = sortBy(matches, [({ id }) => (id === member.id ? 0 : 1)])
@@ -50,7 +53,7 @@ function PilotSearch({ value, onSelect, onAddGuest }) {
 }
 
 /** With `staysOpen`, a choice does not call `onClose`, and the caller replaces the sheet. */
-export function PilotSheet({ subtitle, value, staysOpen = false, onSelect, onClose }) {
+export function PilotSheet({ subtitle, value, excludedId, staysOpen = false, onSelect, onClose }) {
   const [guestName, setGuestName] = useState(null);
 
   function handleSelect(memberId) {
@@ -66,7 +69,7 @@ export function PilotSheet({ subtitle, value, staysOpen = false, onSelect, onClo
 
   return (
     <Sheet title="Who is flying?" subtitle={subtitle} isFullHeight onClose={onClose}>
-      <PilotSearch value={value} onSelect={handleSelect} onAddGuest={setGuestName} />
+      <PilotSearch value={value} excludedId={excludedId} onSelect={handleSelect} onAddGuest={setGuestName} />
     </Sheet>
   );
 }

@@ -65,7 +65,9 @@ export function TodaysLessons({ lessons }) {
         ))}
       </Card>
       {isOpen('notes') && <LessonNotesSheet lesson={sheetValue} onClose={closeSheet} />}
-      {isOpen('student') && <PilotSheet value={null} onSelect={bookLesson} onClose={closeSheet} />}
+      {isOpen('student') && (
+        <PilotSheet value={null} excludedId={member.id} onSelect={bookLesson} onClose={closeSheet} />
+      )}
     </Section>
   );
 }
