@@ -1,4 +1,4 @@
-import { defineConfig } from 'vitest/config';
+import { configDefaults, defineConfig } from 'vitest/config';
 
 const UNIT_TESTS = '**/*.unit.test.js';
 // It initializes the default Firebase app, of which a process has one.
@@ -13,6 +13,7 @@ export default defineConfig({
       defineProject({ name: 'emulator', include: ['**/*.test.js'], exclude: [UNIT_TESTS, ENTRY_POINT_TESTS] }),
       defineProject({ name: 'entry-points', include: [ENTRY_POINT_TESTS], isolate: true }),
     ],
+    exclude: [...configDefaults.exclude, 'dist/**'],
     globals: true,
     setupFiles: ['./test/setup.js'],
     // A worker loads and optimizes the Firestore SDK once for all its files, which share no data.

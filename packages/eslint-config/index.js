@@ -66,7 +66,6 @@ export default [
       'import/named': 'error',
       // It takes a quarter of the lint's time, and only the table of operations imports namespaces of this repository.
       'import/namespace': 'off',
-
       'import/no-restricted-paths': ['error', DIRECTION_OPTIONS],
       'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true }, 'newlines-between': 'never' }],
       'no-nested-ternary': 'error',

@@ -151,11 +151,14 @@ test('home-closure: content', async ({ page }) => {
 test.describe('on standby', () => {
   const openGrid = [tapTab('Book'), (app) => app.chooseStripDate(school.getDate(1))];
 
-  let takenId;
+  let conflictingBookingId;
 
   test.beforeEach(async () => {
     const instructorId = (await school.addPilot({ role: 'instructor', fullName: 'Dana Ortiz' })).id;
-    takenId = await school.addBooking(await school.addPilot(), { aircraftId, ...school.getInterval('10:00', '13:00') });
+    conflictingBookingId = await school.addBooking(await school.addPilot(), {
+      aircraftId,
+      ...school.getInterval('10:00', '13:00'),
+    });
     await school.callOperation(pilot, 'joinStandby', {
       aircraftId,
       instructorId,
@@ -176,7 +179,7 @@ test.describe('on standby', () => {
   test('schedule-standby: content', ({ page }) => captureNotice(page, pilot, [tapTab('Schedule')], /Dana/));
 
   test('home-standby-offer: content', async ({ page }) => {
-    await school.callOperation(school.admin, 'cancelBooking', { bookingId: takenId, reason: 'other' });
+    await school.callOperation(school.admin, 'cancelBooking', { bookingId: conflictingBookingId, reason: 'other' });
     await captureNotice(page, pilot, [], /is free/);
   });
 });

@@ -110,6 +110,8 @@ async function listAllowedCallers(sendRequest) {
   return CALLERS.filter((_, index) => results[index]);
 }
 
+afterAll(() => setLogLevel('warn'));
+
 beforeAll(async () => {
   // The SDK logs a warning for each denied write.
   setLogLevel('silent');

@@ -33,7 +33,7 @@ export function findBookingProblem(booking, recordLookup, ruleContext) {
 }
 
 /** Returns the first eligibility check that the pilot or the instructor fails, if any. */
-export function findPeopleFailure(booking, recordLookup) {
+export function findParticipantFailure(booking, recordLookup) {
   const { checks } = checkBookingEligibility(booking, recordLookup);
   return checks.find(({ result, subject }) => result === 'failed' && subject !== 'aircraft');
 }

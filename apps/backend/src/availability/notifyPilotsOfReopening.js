@@ -19,7 +19,7 @@ function isStillClosedBy(booking, closure) {
 
 /**
  * Tells each pilot whose flight `closure` cancelled or converted that its time is open, unless that has passed or stays
- * closed. `remainder` is the part of `closure` that is kept, if any.
+ * closed. `remainder` is the part of `closure` that is kept and has not ended, if any.
  */
 export async function notifyPilotsOfReopening(transactionContext, closure, remainder = null) {
   const context = omitTransaction(transactionContext);

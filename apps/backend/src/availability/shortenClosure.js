@@ -19,7 +19,7 @@ export function shortenClosure(context, { unavailabilityId, startAt, endAt }) {
     }
     const remainder = { ...closure, startAt, endAt, lastEndAt: endAt };
     setRecord(transactionContext, 'unavailabilities', remainder);
-    await notifyPilotsOfReopening(transactionContext, closure, remainder);
+    await notifyPilotsOfReopening(transactionContext, closure, endAt > context.now ? remainder : null);
     return { unavailabilityId };
   });
 }

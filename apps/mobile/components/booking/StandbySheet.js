@@ -2,7 +2,7 @@ import { formatInterval } from '@ramplight/domain';
 import { useMemberName } from '../../hooks/useMemberName';
 import { useSession } from '../../hooks/useSession';
 import { joinStandby, leaveStandby } from '../../lib/api/bookings';
-import { findPeopleFailure } from '../../lib/bookingProblems';
+import { findParticipantFailure } from '../../lib/bookingProblems';
 import { formatAircraftName } from '../../lib/text/bookingText';
 import { joinParts } from '../../lib/text/commonText';
 import { getCheckTitle } from '../../lib/text/eligibilityText';
@@ -16,7 +16,7 @@ export function StandbySheet({ draft, storedRequest, recordLookup, onClose }) {
   const aircraftName = formatAircraftName(draft, aircraftById);
   const subtitle = joinParts(formatInterval(shownRequest, timeZone), instructorName && `with ${instructorName}`);
 
-  const failure = findPeopleFailure(shownRequest, recordLookup);
+  const failure = findParticipantFailure(shownRequest, recordLookup);
   const warning = failure && (
     <Notice
       tone="warning"

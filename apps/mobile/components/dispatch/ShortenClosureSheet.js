@@ -26,7 +26,7 @@ export function ShortenClosureSheet({ closure, onClose }) {
       onSubmit={(values) => submission.submit(values)}
       onClose={onClose}
     >
-      <IntervalFields form={form} />
+      <IntervalFields form={form} isEndFixed />
       <Hint>Pilots whose time opens again are told. Flights that the closure changed stay as they are.</Hint>
     </FormSheet>
   );

@@ -7,10 +7,10 @@ import { PickerField } from './PickerField';
 import { TimePicker } from './TimePicker';
 
 /**
- * Date and time pickers for the form's `startAt` and `endAt`. Moving the start to another date moves the end with it. The dates
- * run from today on, or with `isPast` up to today.
+ * Date and time pickers for the form's `startAt` and `endAt`. Moving the start to another date, or past the end, moves the
+ * end with it unless `isEndFixed`. The dates run from today on, or with `isPast` up to today.
  */
-export function IntervalFields({ form, isPast = false, onStartDateChange }) {
+export function IntervalFields({ form, isPast = false, isEndFixed = false, onStartDateChange }) {
   const { timeZone } = useSession();
   const today = useToday();
   const {
@@ -27,7 +27,7 @@ export function IntervalFields({ form, isPast = false, onStartDateChange }) {
     const nextStartAt = getInstant(date, minute, timeZone);
     setStartAt(nextStartAt);
     onStartDateChange?.(date);
-    if (date !== start.date || nextStartAt >= endAt) {
+    if (!isEndFixed && (date !== start.date || nextStartAt >= endAt)) {
       setEndAt(endAt + nextStartAt - startAt);
     }
   }

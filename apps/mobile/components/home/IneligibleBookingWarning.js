@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { useRecordLookup } from '../../hooks/useRecordLookup';
 import { useRuleContext, useSession } from '../../hooks/useSession';
 import { buildDraftFromBooking } from '../../lib/bookingDrafts';
-import { findPeopleFailure } from '../../lib/bookingProblems';
+import { findParticipantFailure } from '../../lib/bookingProblems';
 import { getCheckTitle } from '../../lib/text/eligibilityText';
 import { InlineActions, Notice, TextButton } from '../ui';
 
@@ -23,7 +23,7 @@ export function IneligibleBookingWarning({ bookings }) {
   const recordLookup = useRecordLookup(useMemo(() => [profile], [profile]));
   const failures = bookings
     .filter(({ memberId, status }) => memberId === member.id && SCHEDULED_STATUSES.includes(status))
-    .map((booking) => ({ booking, check: findPeopleFailure(booking, recordLookup) }))
+    .map((booking) => ({ booking, check: findParticipantFailure(booking, recordLookup) }))
     .filter(({ check }) => check);
 
   if (failures.length === 0) {

@@ -121,6 +121,15 @@ describe('shortening', () => {
     expect(await listReopeningNotices()).toEqual([]);
   });
 
+  it('tells a pilot whose time is open from now on', async () => {
+    const remainder = school.getInterval('07:00', '11:00');
+    school.now = school.getInstant('11:15');
+
+    await school.callOperation(admin, 'shortenClosure', { unavailabilityId, ...remainder });
+
+    expect(await listReopeningNotices()).toHaveLength(1);
+  });
+
   it('refuses time that someone else has opened meanwhile', async () => {
     await shortenClosure('07:00', '10:00');
 

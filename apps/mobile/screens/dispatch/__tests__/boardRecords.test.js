@@ -1,11 +1,12 @@
 import { formatDate } from '@ramplight/domain';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { openBoardForTomorrow, openBooking } from '../../../test/navigation';
 import {
   addBookingFromNow,
   addInstructor,
   waitForBooking,
   createSchoolWithPilot,
+  openFromMore,
   pressLabel,
   pressText,
   renderApp,
@@ -63,6 +64,44 @@ it('draws no closure text under a lesson that it keeps', async () => {
 
   expect(await screen.findAllByLabelText(/^No solo flights/)).toHaveLength(2);
   expect(screen.getAllByText(/^No solo flights/, { includeHiddenElements: true })).toHaveLength(1);
+});
+
+describe('Shorten', () => {
+  let closure;
+
+  beforeEach(async () => {
+    const input = { ...school.getInterval('07:00', '19:00'), scope: 'all_flights', shouldBlock: true };
+    await school.callOperation(school.admin, 'closeForWeather', input);
+    [closure] = await school.listRecords('unavailabilities');
+    await renderApp(school.admin);
+    await openFromMore('Weather closure');
+    await pressLabel('Shorten');
+  });
+
+  async function chooseTime(fieldLabel, time) {
+    await pressLabel(new RegExp(`^${fieldLabel}`));
+    await pressText(time);
+  }
+
+  it("leaves the closure's end where it is when the start passes it", async () => {
+    await chooseTime('Start time', '8:00 PM');
+
+    await pressLabel('Reopen the rest');
+
+    expect(await screen.findByText('Choose an end after the start.')).toBeOnTheScreen();
+  });
+
+  it('stays open, and says so, when someone else has reopened the closure', async () => {
+    await chooseTime('End time', '4:00 PM');
+    await school.callOperation(school.admin, 'deleteUnavailability', { unavailabilityId: closure.id });
+    await waitFor(() =>
+      expect(screen.queryByLabelText('Reopen', { includeHiddenElements: true })).not.toBeOnTheScreen(),
+    );
+
+    await pressLabel('Reopen the rest');
+
+    expect(await screen.findByText('That no longer exists')).toBeOnTheScreen();
+  });
 });
 
 it("waives a no-show from the booking's page", async () => {
