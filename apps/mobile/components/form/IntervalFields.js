@@ -1,10 +1,22 @@
 import { DAY_MINUTES, formatDate, getFlightDate, getInstant, getLocalDate, getLocalMinute } from '@ramplight/domain';
 import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useSession, useToday } from '../../hooks/useSession';
 import { DateSheet, Row } from '../ui';
 import { FieldError } from './FieldError';
 import { PickerField } from './PickerField';
 import { TimePicker } from './TimePicker';
+
+function PickerPair({ children }) {
+  return useIsNarrow() ? (
+    <View style={styles.stacked}>{children}</View>
+  ) : (
+    <Row isEven gap={12}>
+      {children}
+    </Row>
+  );
+}
 
 /**
  * Date and time pickers for the form's `startAt` and `endAt`. Moving the start to another date, or past the end, moves the
@@ -34,7 +46,7 @@ export function IntervalFields({ form, isPast = false, isEndFixed = false, onSta
 
   function renderPickers(label, wallTime, onChange) {
     return (
-      <Row isEven gap={12}>
+      <PickerPair>
         <PickerField
           label={`${label} date`}
           icon="calendar-month-outline"
@@ -55,7 +67,7 @@ export function IntervalFields({ form, isPast = false, isEndFixed = false, onSta
           isEnd={wallTime === end}
           onChange={(minute) => onChange({ ...wallTime, minute })}
         />
-      </Row>
+      </PickerPair>
     );
   }
 
@@ -67,3 +79,5 @@ export function IntervalFields({ form, isPast = false, isEndFixed = false, onSta
     </>
   );
 }
+
+const styles = StyleSheet.create({ stacked: { gap: 12 } });

@@ -1,4 +1,5 @@
 import { memoize, sumBy } from 'es-toolkit';
+import { getUnavailabilityTitle } from '../../lib/text/bookingText';
 
 export const MAX_BLOCK_FONT_SCALE = 1.2;
 
@@ -14,6 +15,8 @@ const GLYPH_WIDTHS = [
 ];
 const OTHER_GLYPH_WIDTH = 12;
 
+const SHORT_CLOSURE_TITLES = { all_flights: 'Closed', solo_flights: 'No solo' };
+
 const getGlyphWidth = memoize(
   (glyph) => GLYPH_WIDTHS.find(([pattern]) => pattern.test(glyph))?.[1] ?? OTHER_GLYPH_WIDTH,
 );
@@ -28,7 +31,7 @@ export function findFittingText(candidates, width, fontScale) {
 }
 
 /** Returns `text`, and then `text` with one word fewer each time. */
-export function listShortenings(text) {
+function listShortenings(text) {
   const words = text.split(' ');
   return words.map((_, index) =>
     words
@@ -36,4 +39,11 @@ export function listShortenings(text) {
       .join(' ')
       .replace(/[\s:,·]+$/, ''),
   );
+}
+
+/** Returns the titles of an unavailability's block, longest first. */
+export function listUnavailabilityTitles(unavailability) {
+  const title = getUnavailabilityTitle(unavailability);
+  const shortTitle = unavailability.memberId ? 'Off' : SHORT_CLOSURE_TITLES[unavailability.resourceId];
+  return shortTitle ? [title, shortTitle] : listShortenings(title);
 }
