@@ -35,11 +35,6 @@ function runBackendTests(context, projectNames) {
   );
 }
 
-function runMobileTests(context, projectNames) {
-  // The option after the project names keeps Jest from reading a test path as another name.
-  return runWorkspaceTests(context, 'mobile', ['--selectProjects', ...projectNames, '--passWithNoTests=false']);
-}
-
 function runPlaywright(stack, project) {
   return runCommand(stack, [
     'playwright',
@@ -54,13 +49,15 @@ function runPlaywright(stack, project) {
 const UNIT_LAYERS = {
   domain: (context) => runWorkspaceTests(context, 'domain'),
   'backend-unit': (context) => runBackendTests(context, ['unit']),
-  'mobile-unit': (context) => runMobileTests(context, ['ios-unit', 'android-unit']),
+  // The last option keeps Jest from reading a test path as another pattern to ignore.
+  'mobile-unit': (context) =>
+    runWorkspaceTests(context, 'mobile', ['--testPathIgnorePatterns', '<rootDir>/screens/', '--passWithNoTests=false']),
 };
 
 const TASKS = {
   ...UNIT_LAYERS,
   backend: (stack) => runBackendTests(stack, ['emulator', 'entry-points']),
-  mobile: (stack) => runMobileTests(stack, ['ios', 'android']),
+  mobile: (stack) => runWorkspaceTests(stack, 'mobile'),
   preview: (stack) => buildPreview(stack, (command) => runCommand(stack, command)),
   build: (stack) => runCommand(stack, ['npm', 'run', 'build']),
   e2e: (stack) => runPlaywright(stack, 'e2e'),
@@ -86,12 +83,12 @@ async function runTasks(names, context) {
   }
 }
 
-/** Tests on the emulators often wait, so the builds and the unit tests run beside them. */
+/** Tests on the emulators often wait, so the builds and the unit tests run beside them. `mobile` includes its own. */
 async function runAllLayers(stack) {
   const backgroundStack = { ...stack, isBackground: true };
   const preview = runTasks(['preview'], backgroundStack);
   const outcomes = await Promise.allSettled([
-    preview.then(() => runTasks([...Object.keys(UNIT_LAYERS), 'build'], backgroundStack)),
+    preview.then(() => runTasks(['domain', 'backend-unit', 'build'], backgroundStack)),
     runTasks(['backend', 'mobile'], stack)
       .then(() => preview)
       .then(() => runTasks(['e2e'], stack)),

@@ -1,4 +1,5 @@
 const { Agent } = require('node:http');
+const path = require('node:path');
 const NodeXMLHttpRequest = require('xhr2');
 const ReactNativeEnvironment = require(require('jest-expo/jest-preset').testEnvironment);
 
@@ -24,10 +25,24 @@ function trackTimers(sandbox) {
   return () => timers.forEach(clearTimeout);
 }
 
-/** Provides `globalThis.backend`. The Admin SDK does not load under React Native's resolver, so it runs out here. */
+/**
+ * Provides `globalThis.backend` to the tests under screens/. The Admin SDK does not load under React Native's resolver,
+ * so it runs out here.
+ */
 module.exports = class EmulatorEnvironment extends ReactNativeEnvironment {
+  constructor(config, context) {
+    super(config, context);
+    this.isScreenTest = path.relative(config.projectConfig.rootDir, context.testPath).startsWith('screens');
+  }
+
   async setup() {
     await super.setup();
+    if (this.isScreenTest) {
+      await this.connectToEmulators();
+    }
+  }
+
+  async connectToEmulators() {
     const { createEmulatorServices } = await import('../../backend/test/createServices.js');
     const { createMorningSchool, ...schoolHelpers } = await import('../../../test/support/morningSchool.js');
     const fakeClients = await import('@ramplight/fakes/clients');
