@@ -1,13 +1,19 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 import { DARK_COLORS, LIGHT_COLORS } from './palette';
 import { FONTS } from './typography';
 
-function buildTheme(baseTheme, colors) {
-  return { ...baseTheme, colors: { ...baseTheme.colors, ...colors }, fonts: configureFonts({ config: FONTS.regular }) };
+// Paper's Babel plugin cannot import MD3DarkTheme alone. Each palette has every colour that the app's Paper components read.
+function buildTheme(colors, { isDark }) {
+  return {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { ...DefaultTheme.colors, ...colors },
+    fonts: configureFonts({ config: FONTS.regular }),
+  };
 }
 
-export const lightTheme = buildTheme(MD3LightTheme, LIGHT_COLORS);
-export const darkTheme = buildTheme(MD3DarkTheme, DARK_COLORS);
+export const lightTheme = buildTheme(LIGHT_COLORS, { isDark: false });
+export const darkTheme = buildTheme(DARK_COLORS, { isDark: true });
 
 export function buildNavigationTheme({ dark, colors }) {
   return {

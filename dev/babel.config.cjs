@@ -1,0 +1,1 @@
+module.exports = require('@ramplight/mobile/babel.config.js');
