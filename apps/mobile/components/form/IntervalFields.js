@@ -1,22 +1,11 @@
 import { DAY_MINUTES, formatDate, getFlightDate, getInstant, getLocalDate, getLocalMinute } from '@ramplight/domain';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useSession, useToday } from '../../hooks/useSession';
-import { DateSheet, Row } from '../ui';
+import { DateSheet } from '../ui';
 import { FieldError } from './FieldError';
 import { PickerField } from './PickerField';
+import { PickerPair } from './PickerPair';
 import { TimePicker } from './TimePicker';
-
-function PickerPair({ children }) {
-  return useIsNarrow() ? (
-    <View style={styles.stacked}>{children}</View>
-  ) : (
-    <Row isEven gap={12}>
-      {children}
-    </Row>
-  );
-}
 
 /**
  * Date and time pickers for the form's `startAt` and `endAt`. Moving the start to another date, or past the end, moves the
@@ -79,5 +68,3 @@ export function IntervalFields({ form, isPast = false, isEndFixed = false, onSta
     </>
   );
 }
-
-const styles = StyleSheet.create({ stacked: { gap: 12 } });

@@ -1,6 +1,4 @@
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { NARROW_SCREEN_WIDTH } from '../../theme/tokens';
 import { Icon, Text } from '../ui';
 import { FieldFrame } from './FieldFrame';
 
@@ -14,13 +12,12 @@ export function PickerField({
   ...frameProps
 }) {
   const [isOpen, setIsOpen] = useState(false);
-  const { width } = useWindowDimensions();
   return (
     <>
       <FieldFrame
         label={label}
         accessibilityLabel={`${label}: ${text ?? placeholder}`}
-        trailing={width >= NARROW_SCREEN_WIDTH && <Icon name={icon} size={20} />}
+        trailing={<Icon name={icon} size={20} />}
         onPress={() => setIsOpen(true)}
         {...frameProps}
       >

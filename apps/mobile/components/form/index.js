@@ -8,6 +8,7 @@ export { IntervalFields } from './IntervalFields';
 export { NumberField } from './NumberField';
 export { PasswordField } from './PasswordField';
 export { PickerField } from './PickerField';
+export { PickerPair } from './PickerPair';
 export { SelectField } from './SelectField';
 export { StepperField } from './StepperField';
 export { SwitchField } from './SwitchField';

@@ -5,8 +5,8 @@ import { PilotField } from '../../components/booking/PilotField';
 import { AccountNoNotice } from '../../components/dispatch/AccountNoNotice';
 import { OutMeterFields } from '../../components/dispatch/OutMeterFields';
 import { ReadingsFields } from '../../components/dispatch/ReadingsFields';
-import { FormScreen, IntervalFields, SelectField } from '../../components/form';
-import { Card, Hint, Row, ValueRow } from '../../components/ui';
+import { FormScreen, IntervalFields, PickerPair, SelectField } from '../../components/form';
+import { Card, Hint, ValueRow } from '../../components/ui';
 import { useOpenedBooking } from '../../hooks/useOpenedBooking';
 import { useReadingsForm } from '../../hooks/useReadingsForm';
 import { useRuleContext, useSession } from '../../hooks/useSession';
@@ -65,7 +65,7 @@ export function RecordFlightScreen({ navigation, route }) {
         <PilotField form={form} />
       )}
       <AccountNoNotice pilot={pilot} />
-      <Row isEven gap={12}>
+      <PickerPair>
         <SelectField
           form={form}
           name="aircraftId"
@@ -74,7 +74,7 @@ export function RecordFlightScreen({ navigation, route }) {
           onValueChange={prefillReadings}
         />
         <SelectField form={form} name="instructorId" label="Instructor" options={instructorOptions} />
-      </Row>
+      </PickerPair>
       <IntervalFields form={form} isPast />
       {aircraft && <OutMeterFields form={form} aircraft={aircraft} nextName="hobbsIn" />}
       <ReadingsFields form={form} flight={flight} />

@@ -1,9 +1,17 @@
 import { updateOrganizationSchema } from '@ramplight/domain/schemas';
 import { pick } from 'es-toolkit';
 import { useFormState, useWatch } from 'react-hook-form';
-import { ChoiceField, FormScreen, NumberField, SwitchField, TextField, TimeField } from '../../components/form';
+import {
+  ChoiceField,
+  FormScreen,
+  NumberField,
+  PickerPair,
+  SwitchField,
+  TextField,
+  TimeField,
+} from '../../components/form';
 import { CoordinateFields } from '../../components/settings/CoordinateFields';
-import { Card, Hint, MenuRow, Row, Section } from '../../components/ui';
+import { Card, Hint, MenuRow, Section } from '../../components/ui';
 import { useEditForm } from '../../hooks/useEditForm';
 import { useSession } from '../../hooks/useSession';
 import { useSubmit } from '../../hooks/useSubmit';
@@ -32,10 +40,10 @@ export function EditRulesScreen({ navigation }) {
           hint="Members find it on their bookings."
           inputMode="tel"
         />
-        <Row isEven gap={12}>
+        <PickerPair>
           <TimeField form={form} name="openingMinute" label="Opens" />
           <TimeField form={form} name="closingMinute" label="Closes" isEnd />
-        </Row>
+        </PickerPair>
       </Section>
       <Section title="Booking and cancelling">
         <NumberField
