@@ -4,7 +4,15 @@ import { createEmulatorServices } from '../../apps/backend/test/createServices.j
 import { DEMO_PASSWORD } from '../../dev/demo/roster.js';
 import { AppPage } from '../support/AppPage.js';
 import { addBookingFromNow, createMorningSchool } from '../support/morningSchool.js';
-import { SMALL_VIEWPORT, captureState, captureSize, openScene, createEmptySchool, test } from './capture.js';
+import {
+  SMALL_VIEWPORT,
+  captureState,
+  captureSize,
+  openScene,
+  createEmptySchool,
+  suspendRequests,
+  test,
+} from './capture.js';
 import { SCREEN_SCENES } from './screenScenes.js';
 
 // The states that the demo school does not hold.
@@ -23,6 +31,48 @@ test('deletion-requests-open: content', async ({ page }) => {
   await school.callOperation(await school.addMember(), 'requestDeletion', {});
   await openScene(page, SCREEN_SCENES['deletion-requests'], { credentials });
   await captureState(page, 'deletion-requests-open.content');
+});
+
+test('settings: loading', async ({ page }) => {
+  const app = await openScene(page, { role: 'pilot', steps: [(app) => app.tapTab('More')] });
+  await suspendRequests(page);
+  await app.tapButton('Settings');
+  await app.getText('Checking…').scrollIntoViewIfNeeded();
+  await captureState(page, 'settings.loading');
+});
+
+test('next-free: loading', async ({ page }) => {
+  const { school, credentials } = await createEmptySchool('pilot');
+  await school.addAircraft();
+  const steps = [(app) => app.tapTab('Book'), (app) => app.chooseStripDate(school.getDate(1))];
+  const app = await openScene(page, { role: 'pilot', steps }, { credentials });
+  await suspendRequests(page);
+  await app.chooseStripDate(school.getDate(5));
+  await expect(app.getText('Looking…')).toBeVisible();
+  await captureState(page, 'next-free.loading');
+});
+
+test('home-ground-lesson: content', async ({ page }) => {
+  const school = await createMorningSchool(createEmulatorServices());
+  const credentials = await school.addPilot({ password: DEMO_PASSWORD });
+  const instructor = await school.addPilot({ role: 'instructor', fullName: 'Dana Ortiz' });
+  await school.checkOut(await addBookingFromNow(school, credentials, { instructorId: instructor.id }));
+  const app = await openScene(page, { role: 'pilot', steps: [] }, { credentials });
+  await expect(app.getText('Ends')).toBeVisible();
+  await captureState(page, 'home-ground-lesson.content');
+});
+
+test('board-short-closures: content', async ({ page }) => {
+  const { school, credentials } = await createEmptySchool('dispatcher');
+  await school.addAircraft();
+  for (const closure of [
+    { ...school.getInterval('08:00', '10:00'), scope: 'all_flights' },
+    { ...school.getInterval('13:00', '15:30'), scope: 'solo_flights' },
+  ]) {
+    await school.callOperation(school.admin, 'closeForWeather', { ...closure, shouldBlock: true });
+  }
+  await openScene(page, { role: 'dispatcher', steps: [(app) => app.tapButton('Next day')] }, { credentials });
+  await captureState(page, 'board-short-closures.content');
 });
 
 test('accept-invite: content', async ({ page }) => {

@@ -145,6 +145,24 @@ it("shows briefing time on the instructor's row", async () => {
   expect(await screen.findByLabelText('D. Ortiz briefing 9:30 – 10:00 AM')).toBeOnTheScreen();
 });
 
+describe('a ground lesson that has started', () => {
+  beforeEach(async () => {
+    await school.checkOut(await addBookingFromNow(school, pilot, { instructorId: instructor.id }));
+  });
+
+  it("says when it ends on the student's Home", async () => {
+    await renderApp(pilot);
+
+    expect(await screen.findByText('Ends')).toBeOnTheScreen();
+  });
+
+  it("says when it ends on the instructor's Home", async () => {
+    await renderApp(instructor);
+
+    expect(await screen.findByText(/^Ends \d/)).toBeOnTheScreen();
+  });
+});
+
 describe('My availability', () => {
   const saveWeeklyBlock = (dayOffset) =>
     school.callOperation(instructor, 'saveUnavailability', {
