@@ -1,7 +1,7 @@
 const { Agent } = require('node:http');
-const path = require('node:path');
 const NodeXMLHttpRequest = require('xhr2');
 const ReactNativeEnvironment = require(require('jest-expo/jest-preset').testEnvironment);
+const { isScreenTest } = require('./isScreenTest.cjs');
 
 function createXMLHttpRequestClass(httpAgent) {
   return class XMLHttpRequest extends NodeXMLHttpRequest {
@@ -12,6 +12,13 @@ function createXMLHttpRequestClass(httpAgent) {
       super.send(body || null);
     }
   };
+}
+
+/** While Babel blocks the event loop, a server can close an idle connection that fetch would then reuse. */
+function fetchWithoutKeepAlive(url, options) {
+  const headers = new Headers(options?.headers);
+  headers.set('Connection', 'close');
+  return fetch(url, { ...options, headers });
 }
 
 /** Returns the function that clears the timers of `sandbox`. A closed WebChannel leaves one running for 45 seconds. */
@@ -25,19 +32,16 @@ function trackTimers(sandbox) {
   return () => timers.forEach(clearTimeout);
 }
 
-/**
- * Provides `globalThis.backend` to the tests under screens/. The Admin SDK does not load under React Native's resolver,
- * so it runs out here.
- */
+/** Gives screen tests `globalThis.backend`. The Admin SDK does not load under React Native's resolver, so it runs out here. */
 module.exports = class EmulatorEnvironment extends ReactNativeEnvironment {
   constructor(config, context) {
     super(config, context);
-    this.isScreenTest = path.relative(config.projectConfig.rootDir, context.testPath).startsWith('screens');
+    this.testPath = context.testPath;
   }
 
   async setup() {
     await super.setup();
-    if (this.isScreenTest) {
+    if (isScreenTest(this.testPath)) {
       await this.connectToEmulators();
     }
   }
@@ -51,6 +55,7 @@ module.exports = class EmulatorEnvironment extends ReactNativeEnvironment {
     this.httpAgent = new Agent();
     // With this, Firestore uses WebChannel as on a phone. The emulator can corrupt a gRPC listen stream.
     this.global.XMLHttpRequest = createXMLHttpRequestClass(this.httpAgent);
+    this.global.fetch = fetchWithoutKeepAlive;
     this.services = createEmulatorServices();
     this.global.backend = {
       ...schoolHelpers,

@@ -1,12 +1,14 @@
 const Sequencer = require('@jest/test-sequencer').default;
 const { union, uniqBy } = require('es-toolkit');
+const { isScreenTest } = require('./isScreenTest.cjs');
 
-/** Starts with one file of each platform. Each platform has its own Babel cache, which one worker then fills once. */
+/** Starts with one screen test of each platform, so that one worker fills each platform's Babel cache once. */
 module.exports = class PlatformSequencer extends Sequencer {
   sort(tests) {
     const sortedTests = super.sort(tests);
+    const screenTests = sortedTests.filter(({ path }) => isScreenTest(path));
     return union(
-      uniqBy(sortedTests, ({ context }) => context),
+      uniqBy(screenTests, ({ context }) => context),
       sortedTests,
     );
   }
