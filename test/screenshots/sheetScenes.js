@@ -74,6 +74,7 @@ export const SHEET_SCENES = {
   },
   'sheet-purpose': { role: 'pilot', steps: [...DETAIL, tapButton(/^Purpose/)] },
   'sheet-board-menu': { role: 'dispatcher', steps: [tapButton('Board menu')] },
+  'sheet-cancellations': { role: 'dispatcher', steps: [tapButton('Board menu'), tapButton(/^Cancelled and no-shows/)] },
   'sheet-attention': { role: 'dispatcher', steps: [tapButton(/^\d+ Need attention/)] },
   'sheet-booking': { role: 'dispatcher', steps: BOARD_BOOKING, hasTabletSize: true },
   'sheet-check-out': { role: 'dispatcher', steps: [...BOARD_BOOKING, tapButton('Check out')] },

@@ -41,6 +41,16 @@ test('settings: loading', async ({ page }) => {
   await captureState(page, 'settings.loading');
 });
 
+test('sheet-cancellations: loading', async ({ page }) => {
+  const app = await openScene(page, SCREEN_SCENES.board);
+  await suspendRequests(page);
+  await app.tapButton('Next day');
+  await app.tapButton('Board menu');
+  await app.tapButton('Cancelled and no-shows');
+  await expect(app.getControl('progressbar', 'Loading')).toBeVisible();
+  await captureState(page, 'sheet-cancellations.loading');
+});
+
 test('next-free: loading', async ({ page }) => {
   const { school, credentials } = await createEmptySchool('pilot');
   await school.addAircraft();

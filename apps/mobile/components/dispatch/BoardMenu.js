@@ -10,18 +10,21 @@ import { BookingListSheet } from './BookingListSheet';
 const ZOOM_FACTOR = 2.5;
 
 /** The button for the board's less frequent actions, among them the equivalents of pinching. */
-export function BoardMenu({ date, boardDay, timeScale: { scale, zoomTo }, onDateChange, onAction }) {
+export function BoardMenu({ date, daySubscription, timeScale: { scale, zoomTo }, onDateChange, onAction }) {
   const navigation = useNavigation();
   const today = useToday();
   const { openSheet, isOpen, closeSheet } = useSheets();
-  const endedBookings = boardDay?.bookings.filter((booking) => !isHoldingSlots(booking)) ?? [];
+  const { data: boardDay } = daySubscription;
+  const endedBookings =
+    boardDay?.isSummary === false ? boardDay.bookings.filter((booking) => !isHoldingSlots(booking)) : null;
+  // No row waits for data, because a sheet that grows moves its rows under the finger.
   const rows = compact([
     date !== today && ['calendar-today', 'Go to today', () => onDateChange(today)],
     ['weather-pouring', 'Weather closure', () => navigation.navigate('WeatherClosure', { date })],
     ['playlist-plus', 'Record a past flight', () => navigation.navigate('RecordFlight')],
-    boardDay?.isSummary === false && [
+    [
       'calendar-remove-outline',
-      `Cancelled and no-shows (${endedBookings.length})`,
+      endedBookings ? `Cancelled and no-shows (${endedBookings.length})` : 'Cancelled and no-shows',
       () => openSheet('ended'),
     ],
     scale.slotWidth < MAX_SLOT_WIDTH && [
@@ -54,6 +57,7 @@ export function BoardMenu({ date, boardDay, timeScale: { scale, zoomTo }, onDate
           title="Cancelled and no-shows"
           emptyTitle="None on this day"
           bookings={endedBookings}
+          source={daySubscription}
           onAction={onAction}
           onClose={closeSheet}
         />

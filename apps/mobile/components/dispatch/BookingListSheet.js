@@ -1,8 +1,9 @@
 import { sortBy } from 'es-toolkit';
 import { BookingList } from '../booking/BookingList';
-import { EmptyState, Sheet } from '../ui';
+import { EmptyState, PendingContent, Sheet } from '../ui';
 
-export function BookingListSheet({ title, emptyTitle, bookings, onAction, onClose }) {
+/** `bookings` is null until the subscription `source` has loaded them. */
+export function BookingListSheet({ title, emptyTitle, bookings, source, onAction, onClose }) {
   function handleSelect(booking) {
     onClose();
     onAction('view', booking);
@@ -10,11 +11,9 @@ export function BookingListSheet({ title, emptyTitle, bookings, onAction, onClos
 
   return (
     <Sheet title={title} onClose={onClose}>
-      {bookings.length > 0 ? (
-        <BookingList bookings={sortBy(bookings, ['startAt'])} onSelect={handleSelect} />
-      ) : (
-        <EmptyState isCompact icon="check" title={emptyTitle} />
-      )}
+      {!bookings && <PendingContent source={source} shape="rows" isCompact />}
+      {bookings?.length === 0 && <EmptyState isCompact icon="check" title={emptyTitle} />}
+      {bookings?.length > 0 && <BookingList bookings={sortBy(bookings, ['startAt'])} onSelect={handleSelect} />}
     </Sheet>
   );
 }

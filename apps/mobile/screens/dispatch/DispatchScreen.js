@@ -134,7 +134,7 @@ export function DispatchScreen() {
       {renderStep('chevron-right', 'Next', 1)}
       <BoardMenu
         date={date}
-        boardDay={subscription.data}
+        daySubscription={subscription}
         timeScale={timeScale}
         onDateChange={handleDateChange}
         onAction={startAction}

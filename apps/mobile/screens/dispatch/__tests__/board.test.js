@@ -19,6 +19,31 @@ beforeEach(async () => {
   ({ school, aircraft, pilot } = await createSchoolWithPilot());
 });
 
+describe('Board menu', () => {
+  it("has every row before the day's bookings load, so that none moves under a finger", async () => {
+    await school.addBooking(pilot, { aircraftId: aircraft.id });
+    await renderApp(school.admin);
+    await screen.findByLabelText('Board menu');
+
+    await pressLabel('Next day');
+    await pressLabel('Board menu');
+
+    expect(screen.getByText(/^Cancelled and no-shows/)).toBeOnTheScreen();
+  });
+
+  it("lists the day's cancellations once they load", async () => {
+    const bookingId = await school.addBooking(pilot, { aircraftId: aircraft.id });
+    await school.callOperation(pilot, 'cancelBooking', { bookingId, reason: 'other' });
+    await renderApp(school.admin);
+
+    await pressLabel('Next day');
+    await pressLabel('Board menu');
+    await pressText(/^Cancelled and no-shows/);
+
+    expect(await screen.findByText(/Maya Chen/)).toBeOnTheScreen();
+  });
+});
+
 describe('Board', () => {
   it('marks a booking whose pilot is not current', async () => {
     await school.addBooking(pilot, { aircraftId: aircraft.id });
