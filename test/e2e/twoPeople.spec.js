@@ -104,6 +104,8 @@ test("a pilot's Home follows a closure that the dispatcher shortens", async ({
   await app.openFromMore('Weather closure');
 
   await app.tapButton('Shorten');
+  // The screen under the sheet has an End time too.
+  await expect(app.getControl('dialog', 'Shorten the closure')).toBeVisible();
   await app.tapButton(/^End time/);
   await app.chooseOption('4:00 PM');
   await app.tapButton('Reopen the rest');
