@@ -14,13 +14,29 @@ import { AircraftProblemNotice } from '../booking/AircraftProblemNotice';
 import { BookingActionTiles } from '../booking/BookingActionTiles';
 import { PrimaryActionButton } from '../booking/PrimaryActionButton';
 import { HoldNotice } from '../members/HoldNotice';
-import { Card, MenuRow, Notice, Row, Sheet, StatusChip } from '../ui';
+import { Card, Icon, ListRow, MenuRow, Notice, Row, Sheet, StatusChip } from '../ui';
+
+/** Shown without a number too, so that the actions above it do not move when `pilotMember` loads. */
+function PhoneRow({ pilotMember }) {
+  const callPhone = useCallPhone();
+
+  if (pilotMember?.phone) {
+    const { phone } = pilotMember;
+    return <MenuRow icon="phone-outline" title={`Call ${phone}`} onPress={() => callPhone(phone)} />;
+  }
+  return (
+    <ListRow
+      leading={<Icon name="phone-outline" />}
+      title={pilotMember ? 'No phone number' : 'Phone'}
+      titleColor="onSurfaceVariant"
+    />
+  );
+}
 
 /** What opens on a block of the board: a summary of the booking, with the actions that its state allows. */
 export function BookingSheet({ booking, onAction, onClose }) {
   const navigation = useNavigation();
   const { timeZone, aircraftById } = useSession();
-  const callPhone = useCallPhone();
   const pilotName = useMemberName(booking.memberId);
   const instructorName = useMemberName(booking.instructorId);
   const primaryAction = usePrimaryAction(booking);
@@ -67,13 +83,7 @@ export function BookingSheet({ booking, onAction, onClose }) {
           title="Pilot's currency"
           onPress={() => openScreen('MemberCurrency', { memberId: booking.memberId })}
         />
-        {pilotMember?.phone && (
-          <MenuRow
-            icon="phone-outline"
-            title={`Call ${pilotMember.phone}`}
-            onPress={() => callPhone(pilotMember.phone)}
-          />
-        )}
+        <PhoneRow pilotMember={pilotMember} />
       </Card>
       {primaryAction && <PrimaryActionButton action={primaryAction} booking={booking} onAction={onAction} />}
     </Sheet>

@@ -66,6 +66,30 @@ it('draws no closure text under a lesson that it keeps', async () => {
   expect(screen.getAllByText(/^No solo flights/, { includeHiddenElements: true })).toHaveLength(1);
 });
 
+describe("the phone row of a booking's sheet", () => {
+  async function openSheet(bookedPilot) {
+    await school.addBooking(bookedPilot, { aircraftId: aircraft.id });
+    const device = await renderApp(school.admin);
+    await pressLabel('Next day');
+    await pressLabel(/^Maya Chen, N172SP/);
+    return device;
+  }
+
+  it('calls the pilot', async () => {
+    const device = await openSheet(await school.addPilot({ phone: '303-555-0142' }));
+
+    await pressText('Call 303-555-0142');
+
+    expect(device.links.callPhoneNumber).toHaveBeenCalledWith('303-555-0142');
+  });
+
+  it('says when the pilot has no number', async () => {
+    await openSheet(pilot);
+
+    expect(await screen.findByText('No phone number')).toBeOnTheScreen();
+  });
+});
+
 describe('Shorten', () => {
   let closure;
 
