@@ -176,6 +176,13 @@ test.describe('on standby', () => {
     await captureNotice(page, lapsedPilot, [...openGrid, tapButton(/ taken /)], /^You can't book this time/);
   });
 
+  test('sheet-standby-limit: content', async ({ page }) => {
+    await school.callOperation(school.admin, 'updateOrganization', { ...school.organization, maxSoloBookings: 1 });
+    const limitedPilot = await school.addPilot({ password: PASSWORD });
+    await school.addBooking(limitedPilot, { aircraftId, ...school.getInterval('10:00', '12:00', 2) });
+    await captureNotice(page, limitedPilot, [...openGrid, tapButton(/ taken /)], 'Booking limit reached');
+  });
+
   test('schedule-standby: content', ({ page }) => captureNotice(page, pilot, [tapTab('Schedule')], /Dana/));
 
   test('home-standby-offer: content', async ({ page }) => {

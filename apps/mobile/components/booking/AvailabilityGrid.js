@@ -155,9 +155,7 @@ export function AvailabilityGrid({ searchContext, onSelect }) {
   return (
     <>
       <Timeline timeScale={timeScale} layout={layout} focusAt={interval.startAt - HOUR_MS} renderTrack={renderTrack} />
-      {standby && (
-        <StandbySheet {...standby} recordLookup={availability.recordLookup} onClose={() => setStandby(null)} />
-      )}
+      {standby && <StandbySheet {...standby} availability={availability} onClose={() => setStandby(null)} />}
     </>
   );
 }

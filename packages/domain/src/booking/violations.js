@@ -7,6 +7,7 @@ import { DomainError } from '../errors.js';
 import { isStaff } from '../roles.js';
 import { hasOverlap, listFreeIntervals } from '../time/slots.js';
 import { getLocalDate } from '../time/timeZone.js';
+import { SCHEDULED_STATUSES } from './actions.js';
 import { BRIEFING_FIELDS, findBriefingConflict, keepsBriefing } from './briefing.js';
 import { checkBookingEligibility } from './recordLookup.js';
 import { listLimitUsages } from './soloLimits.js';
@@ -191,6 +192,20 @@ export function findBookingViolation(draft, facts, context) {
     }
   }
   return null;
+}
+
+/**
+ * Returns the teaching rule or booking limit that `draft` would break even if its time were free, or null. The pilot's
+ * own booking at that time is not counted, because a standby offer moves it.
+ */
+export function findStandbyViolation(draft, { recordLookup, pilotBookings }, context) {
+  const storedBooking = pilotBookings.find(
+    (booking) =>
+      booking.memberId === draft.memberId && SCHEDULED_STATUSES.includes(booking.status) && hasOverlap(booking, draft),
+  );
+  const movedDraft = { ...draft, id: storedBooking?.id };
+  const facts = { recordLookup, pilotBookings, storedBooking };
+  return findTeachingViolation(movedDraft, facts, context) ?? findLimitViolation(movedDraft, facts, context);
 }
 
 export function assertNoViolation(violation) {

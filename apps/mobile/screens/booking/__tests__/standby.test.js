@@ -1,7 +1,8 @@
-import { formatDate } from '@ramplight/domain';
+import { formatDate, getWeekdayIndex } from '@ramplight/domain';
 import { screen } from '@testing-library/react-native';
 import { openGridForTomorrow } from '../../../test/navigation';
 import {
+  addInstructor,
   createSchoolWithPilot,
   PASSWORD,
   pressLabel,
@@ -59,6 +60,33 @@ it('warns a pilot who could not book the time that they would wait for', async (
   await pressLabel(/^N172SP taken/);
 
   expect(await screen.findByText(/^You can't book this time as things stand/)).toBeOnTheScreen();
+});
+
+it('warns a pilot who has reached the booking limit', async () => {
+  await school.callOperation(school.admin, 'updateOrganization', { ...school.organization, maxSoloBookings: 1 });
+  await school.addBooking(pilot, { aircraftId: aircraft.id, ...school.getInterval('10:00', '12:00', 2) });
+  await school.addBooking(otherPilot, { aircraftId: aircraft.id });
+  await renderApp(pilot);
+  await openGridForTomorrow(school);
+
+  await pressLabel(/^N172SP taken/);
+
+  expect(await screen.findByText('Booking limit reached')).toBeOnTheScreen();
+});
+
+it('warns that the chosen instructor does not work at that time', async () => {
+  const instructor = await addInstructor(school);
+  const workingHours = [{ weekday: getWeekdayIndex(school.getDate(2)), startMinute: 480, endMinute: 1020 }];
+  await school.callOperation(instructor, 'saveWorkingHours', { memberId: instructor.id, workingHours });
+  await school.addBooking(otherPilot, { aircraftId: aircraft.id });
+  await renderApp(pilot);
+  await openGridForTomorrow(school);
+  await pressLabel(/^Instructor:/);
+  await pressText('Dana Ortiz');
+
+  await pressLabel(/^N172SP taken/);
+
+  expect(await screen.findByText("The instructor doesn't work then")).toBeOnTheScreen();
 });
 
 it('offers to leave standby on a block that the pilot already waits for', async () => {

@@ -10,18 +10,22 @@ import {
 } from '../../../test/builders.js';
 import { buildBusyIndex } from '../../availability/busyIndex.js';
 import { buildRecordLookup } from '../recordLookup.js';
-import { findBookingViolation } from '../violations.js';
+import { findBookingViolation, findStandbyViolation } from '../violations.js';
 
 const INSTRUCTOR = buildPilot({ id: 'instructor', role: 'instructor' });
 
-function findViolationCode(draft, { knownBookings = [], storedBooking, pilot = buildPilot() } = {}) {
-  const recordLookup = buildRecordLookup({
+function buildLookup(pilot = buildPilot()) {
+  return buildRecordLookup({
     aircraftList: [buildAircraft()],
     profiles: [pilot, INSTRUCTOR],
     instructors: [INSTRUCTOR],
     currencyDefinitions: [],
     organization: buildOrganization(),
   });
+}
+
+function findViolationCode(draft, { knownBookings = [], storedBooking, pilot } = {}) {
+  const recordLookup = buildLookup(pilot);
   const busyIndex = buildBusyIndex({ knownBookings, unavailabilities: [] });
   return findBookingViolation(draft, { recordLookup, busyIndex, storedBooking }, buildContext())?.code ?? null;
 }
@@ -62,5 +66,21 @@ describe('findBookingViolation', () => {
     const pilot = buildPilot({ medicalExpiresAt: TODAY });
 
     expect(findViolationCode({ ...storedBooking, endAt: buildInstant('13:00') }, { storedBooking, pilot })).toBeNull();
+  });
+});
+
+describe('findStandbyViolation, for a pilot whose one booking reaches the limit', () => {
+  function findStandbyCode(bookedInterval) {
+    const facts = { recordLookup: buildLookup(), pilotBookings: [buildBooking({ id: 'other', ...bookedInterval })] };
+    const context = buildContext({ organization: buildOrganization({ maxSoloBookings: 1 }) });
+    return findStandbyViolation(buildBooking(buildInterval('10:00', '12:00')), facts, context)?.code ?? null;
+  }
+
+  it('returns the limit when that booking is at another time', () => {
+    expect(findStandbyCode(buildInterval('14:00', '16:00'))).toBe('booking_limit');
+  });
+
+  it('returns null when that booking overlaps the standby time', () => {
+    expect(findStandbyCode(buildInterval('11:00', '13:00'))).toBeNull();
   });
 });
