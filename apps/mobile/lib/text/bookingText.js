@@ -25,6 +25,8 @@ const STATUS_APPEARANCES = {
   no_show: { label: 'No-show', tone: 'warning', icon: 'account-off-outline' },
 };
 
+const STARTED_GROUND_LESSON_APPEARANCE = { label: 'Started', tone: 'solid', icon: 'school-outline' };
+
 // The server can be newer than the installed app.
 const UNKNOWN_STATUS_APPEARANCE = { label: 'Updated', tone: 'neutral', icon: 'pencil-outline' };
 
@@ -53,7 +55,13 @@ export function getStatusAppearance(booking, now) {
   if (UNANSWERED_REASONS.includes(booking.cancelReason)) {
     return { ...STATUS_APPEARANCES.cancelled, label: CANCEL_REASON_LABELS[booking.cancelReason] };
   }
-  return STATUS_APPEARANCES[isOverdue(booking, now) ? 'overdue' : booking.status] ?? UNKNOWN_STATUS_APPEARANCE;
+  if (isOverdue(booking, now)) {
+    return STATUS_APPEARANCES.overdue;
+  }
+  if (booking.status === 'checked_out' && !booking.aircraftId) {
+    return STARTED_GROUND_LESSON_APPEARANCE;
+  }
+  return STATUS_APPEARANCES[booking.status] ?? UNKNOWN_STATUS_APPEARANCE;
 }
 
 export function formatAircraftName({ aircraftId }, aircraftById) {

@@ -156,6 +156,12 @@ describe('a ground lesson that has started', () => {
     expect(await screen.findByText('Ends')).toBeOnTheScreen();
   });
 
+  it('has the status "Started"', async () => {
+    await renderApp(pilot);
+
+    expect(await screen.findByText('Started')).toBeOnTheScreen();
+  });
+
   it("says when it ends on the instructor's Home", async () => {
     await renderApp(instructor);
 
