@@ -62,6 +62,8 @@ test('sheet-save-notes: content', async ({ page }) => {
   const bookingId = await addBookingFromNow(school, pilot, { aircraftId, instructorId: instructor.id, hourOffset: -1 });
   await school.checkOut(bookingId);
   const app = await openScene(page, { role: 'pilot', steps: [tapButton('Check in')] }, { credentials: instructor });
+  // A tap waits for the sheet to stop. Focusing a field that is still off screen would scroll the sheet's container.
+  await app.getControl('textbox', /^What we did/).tap();
   await app.fillField(/^What we did/, 'Steep turns');
   await school.checkIn(bookingId);
   await app.getButton('Save notes').scrollIntoViewIfNeeded();
