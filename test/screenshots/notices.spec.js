@@ -193,6 +193,11 @@ test.describe('on standby', () => {
   });
 });
 
+test('sheet-booking-without-phone: content', async ({ page }) => {
+  await school.addBooking(pilot, { aircraftId });
+  await captureNotice(page, school.admin, ['Next day', /^Maya Chen, N172SP/].map(tapButton), 'No phone number');
+});
+
 test('book-instructor-busy: content', async ({ page }) => {
   const instructor = await school.addPilot({ role: 'instructor', fullName: 'Dana Ortiz' });
   await school.addBooking(await school.addPilot(), { aircraftId: null, instructorId: instructor.id });
